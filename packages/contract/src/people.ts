@@ -1,0 +1,201 @@
+import { z } from 'zod';
+import { endpoints } from './core/endpoint';
+import {
+  ById,
+  DateText,
+  Id,
+  InstantText,
+  Paging,
+  TimeZone,
+  WorkWeek,
+  optionalText,
+  pageOf,
+  saying,
+  text,
+} from './core/fields';
+import { refusals } from './core/refusals';
+
+export const Role = z.enum(['employee', 'approver', 'hr']);
+export type Role = z.output<typeof Role>;
+export const EmployeeStatus = z.enum(['active', 'inactive']);
+
+/** A login name: it need not receive mail. */
+export const Email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .refine(
+    value => /^[^\s@]+@[^\s@]+$/.test(value),
+    saying([
+      'Write an email such as name@company.co.id',
+      'Tulis email seperti nama@perusahaan.co.id',
+    ]),
+  );
+
+/** What an employee may change themselves. */
+export const PersonalFields = z.object({
+  phoneNumber: optionalText(40),
+  birthDate: DateText.nullable().optional(),
+  nationalId: optionalText(40),
+  address: optionalText(500),
+});
+
+export const EmployeeFields = PersonalFields.extend({
+  email: Email,
+  fullName: text(200),
+  role: Role,
+  branchId: Id,
+  joinDate: DateText,
+  employeeNumber: optionalText(40),
+  managerId: Id.nullable().optional(),
+  jobTitle: optionalText(200),
+  department: optionalText(200),
+  leaveDate: DateText.nullable().optional(),
+  annualLeaveDays: z.int().min(0).max(365).optional(),
+  defaultShiftId: Id.nullable().optional(),
+  workWeek: WorkWeek.nullable().optional(),
+  extraBranchIds: z.array(Id).max(500).optional(),
+  status: EmployeeStatus.optional(),
+});
+export type EmployeeFields = z.output<typeof EmployeeFields>;
+
+export const EmployeeChange = EmployeeFields.partial().extend({
+  /** The first date of a new branch, default shift or work week. Today, if left out. */
+  from: DateText.optional(),
+});
+export type EmployeeChange = z.output<typeof EmployeeChange>;
+
+export const Employee = z.object({
+  id: Id,
+  companyId: Id,
+  email: z.string(),
+  fullName: z.string(),
+  role: Role,
+  employeeNumber: z.string().nullable(),
+  /** Null only for the first HR user, until the first branch is added. */
+  branchId: Id.nullable(),
+  branchName: z.string().nullable(),
+  timeZone: TimeZone,
+  extraBranchIds: z.array(Id),
+  managerId: Id.nullable(),
+  managerName: z.string().nullable(),
+  jobTitle: z.string().nullable(),
+  department: z.string().nullable(),
+  joinDate: DateText,
+  leaveDate: DateText.nullable(),
+  defaultShiftId: Id.nullable(),
+  defaultShiftName: z.string().nullable(),
+  workWeek: z.array(z.number()).nullable(),
+  phoneNumber: z.string().nullable(),
+  birthDate: DateText.nullable(),
+  nationalId: z.string().nullable(),
+  address: z.string().nullable(),
+  annualLeaveDays: z.number(),
+  activeDeviceId: z.string().nullable(),
+  status: EmployeeStatus,
+  /** Whether a password has been set. */
+  activated: z.boolean(),
+  companyName: z.string(),
+  /** The company's payroll cut-off, which decides the month that a date belongs to. */
+  cutoffDay: z.number().nullable(),
+});
+export type Employee = z.output<typeof Employee>;
+
+export const Activation = z.object({
+  activationCode: z.string(),
+  activationExpiresAt: InstantText,
+});
+export type Activation = z.output<typeof Activation>;
+
+export const EmployeeFilter = Paging.extend({
+  search: z.string().trim().max(200).optional(),
+  branchId: Id.optional(),
+  role: Role.optional(),
+  status: EmployeeStatus.optional(),
+});
+export type EmployeeFilter = z.output<typeof EmployeeFilter>;
+
+export const peopleRefusals = refusals({
+  last_hr: {
+    wording: [
+      'The last active HR user cannot be demoted or deactivated',
+      'Pengguna HRD aktif terakhir tidak dapat diturunkan atau dinonaktifkan',
+    ],
+  },
+  manager_role: {
+    wording: [
+      'A manager must be an approver or HR',
+      'Atasan harus berperan sebagai penyetuju atau HRD',
+    ],
+  },
+  manager_loop: {
+    wording: [
+      'That would make someone their own manager',
+      'Pilihan ini membuat seseorang menjadi atasannya sendiri',
+    ],
+  },
+});
+
+export const peopleCalls = endpoints({
+  profile: {
+    method: 'GET',
+    path: '/profile',
+    summary: "The caller's own record",
+    access: 'employee',
+    response: Employee,
+    topics: ['people', 'company'],
+  },
+  updateProfile: {
+    method: 'PUT',
+    path: '/profile',
+    summary: "Change the caller's personal fields",
+    access: 'employee',
+    body: PersonalFields,
+    response: Employee,
+  },
+  list: {
+    method: 'GET',
+    path: '/admin/employees',
+    summary: 'Employees, by name',
+    access: 'hr',
+    query: EmployeeFilter,
+    response: pageOf(Employee),
+    topics: ['people'],
+  },
+  read: {
+    method: 'GET',
+    path: '/admin/employees/:id',
+    summary: 'One employee',
+    access: 'hr',
+    params: ById,
+    response: Employee,
+    topics: ['people'],
+  },
+  create: {
+    method: 'POST',
+    path: '/admin/employees',
+    summary: 'Add an employee, and get their activation code',
+    access: 'hr',
+    body: EmployeeFields,
+    response: Employee.extend(Activation.shape),
+    creates: true,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/admin/employees/:id',
+    summary: 'Change or deactivate an employee',
+    access: 'hr',
+    params: ById,
+    body: EmployeeChange,
+    response: Employee,
+  },
+  resetAccess: {
+    method: 'POST',
+    path: '/admin/employees/:id/reset-access',
+    summary: 'Clear the password, end every session and get a new code',
+    access: 'hr',
+    params: ById,
+    response: Activation,
+  },
+});

@@ -1,0 +1,3 @@
+import type { Wording } from '../core/wording';
+
+export const recordNotices = {} satisfies Record<string, Wording>;

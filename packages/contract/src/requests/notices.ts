@@ -1,0 +1,3 @@
+import type { Wording } from '../core/wording';
+
+export const requestNotices = {} satisfies Record<string, Wording>;

@@ -1,0 +1,187 @@
+import {
+  MINUTE,
+  dateAt,
+  inRange,
+  instantAt,
+  type Instant,
+  type LocalDate,
+} from '../time/calendar';
+import type { Facts, LeaveFact } from './facts';
+import { midpoint, planFor, type DayPlan, type Span } from './schedule';
+import type { Mark, Timeline } from './timeline';
+
+export const DAY_STATUSES = [
+  'incomplete',
+  'review',
+  'present',
+  'leave',
+  'absent',
+  'off',
+  'holiday',
+  'working',
+  'upcoming',
+] as const;
+export type DayStatus = (typeof DAY_STATUSES)[number];
+
+export interface LeaveTaken {
+  requestId: string;
+  kind: string;
+  days: number;
+}
+
+export interface Day {
+  date: LocalDate;
+  status: DayStatus;
+  branchId: string;
+  shiftId: string | null;
+  firstIn: Instant | null;
+  lastOut: Instant | null;
+  lateMinutes: number;
+  earlyLeaveMinutes: number;
+  workedMinutes: number;
+  overtimeMinutes: number;
+  leave: LeaveTaken[];
+  corrected: boolean;
+  /** The day must be derived again after this instant, even if no fact changes. */
+  changesAt: Instant | null;
+}
+
+const wholeMinutes = (span: number): number =>
+  Math.max(0, Math.floor(span / MINUTE));
+
+/** The one place where punches, the roster and approved requests become a day. */
+export function dayOn(timeline: Timeline, date: LocalDate): Day {
+  const { facts, now } = timeline;
+  const plan = planFor(facts.schedule, date);
+  const marks = afterCorrections(timeline.marksOn(date), facts, date);
+  const leave = plan.working
+    ? facts.leave.filter(fact => inRange(date, fact))
+    : [];
+  const wholeDayOff = leave.length > 1 || leave[0]?.half === null;
+  const expected = wholeDayOff ? null : expectedHours(plan, leave[0]);
+
+  const [first, last] = [marks[0], marks.at(-1)];
+  const firstIn = first?.type === 'in' ? first : undefined;
+  const lastOut = last?.type === 'out' ? last : undefined;
+  const { status, until } = last
+    ? punchedStatus(firstIn, lastOut, timeline.closesAfter(last), now)
+    : unpunchedStatus(facts, plan, wholeDayOff, expected, now);
+  const graceMin = plan.shift?.graceMin ?? 0;
+  const givenBack = status === 'present' && wholeDayOff;
+
+  return {
+    date,
+    status,
+    branchId: plan.branchId,
+    shiftId: plan.shift?.id ?? null,
+    firstIn: firstIn?.at ?? null,
+    lastOut: lastOut?.at ?? null,
+    lateMinutes:
+      expected && firstIn
+        ? wholeMinutes(firstIn.at - expected.start - graceMin * MINUTE)
+        : 0,
+    earlyLeaveMinutes:
+      expected && lastOut ? wholeMinutes(expected.end - lastOut.at) : 0,
+    workedMinutes: wholeMinutes(timeBetweenPairs(marks)),
+    overtimeMinutes: facts.overtime
+      .filter(span => span.date === date)
+      .reduce((sum, span) => sum + wholeMinutes(span.end - span.start), 0),
+    leave: leave
+      .filter(fact => !(givenBack && fact.half === null))
+      .map(({ requestId, kind, half }) => ({
+        requestId,
+        kind,
+        days: half ? 0.5 : 1,
+      })),
+    corrected: marks.some(mark => mark.punchId === null),
+    changesAt: until ?? null,
+  };
+}
+
+interface Verdict {
+  status: DayStatus;
+  until?: Instant;
+}
+
+function punchedStatus(
+  firstIn: Mark | undefined,
+  lastOut: Mark | undefined,
+  closes: Instant,
+  now: Instant,
+): Verdict {
+  if (firstIn && lastOut) {
+    return {
+      status: firstIn.flagged || lastOut.flagged ? 'review' : 'present',
+    };
+  }
+  return now > closes
+    ? { status: 'incomplete' }
+    : { status: 'working', until: closes };
+}
+
+function unpunchedStatus(
+  facts: Facts,
+  plan: DayPlan,
+  wholeDayOff: boolean,
+  expected: Span | null,
+  now: Instant,
+): Verdict {
+  if (wholeDayOff) return { status: 'leave' };
+  if (!plan.working) return { status: plan.holiday ? 'holiday' : 'off' };
+  if (plan.date < facts.schedule.calendar.startsOn) return { status: 'off' };
+  if (plan.shift && expected) {
+    return now > plan.shift.end
+      ? { status: 'absent' }
+      : { status: 'upcoming', until: plan.shift.end };
+  }
+  return dateAt(now, plan.zone) > plan.date
+    ? { status: 'off' }
+    : {
+        status: 'upcoming',
+        until: instantAt(plan.date, '24:00', plan.zone) - 1,
+      };
+}
+
+/** Half a day of leave moves the expected start or end to the shift's midpoint. */
+function expectedHours({ shift }: DayPlan, leave?: LeaveFact): Span | null {
+  if (!shift) return null;
+  return {
+    start: leave?.half === 'first' ? midpoint(shift) : shift.start,
+    end: leave?.half === 'second' ? midpoint(shift) : shift.end,
+  };
+}
+
+/** A corrected in overrules what came before it, and a corrected out what came after. */
+function afterCorrections(
+  marks: readonly Mark[],
+  { corrections }: Facts,
+  date: LocalDate,
+): readonly Mark[] {
+  const corrected = marks.filter(mark => mark.punchId === null);
+  if (corrected.length === 0) return marks;
+  const askedAt = Math.max(
+    ...corrections.filter(fact => fact.date === date).map(fact => fact.askedAt),
+  );
+  const overruled = (mark: Mark): boolean =>
+    mark.punchId !== null &&
+    mark.at <= askedAt &&
+    corrected.some(({ type, at }) =>
+      type === 'in' ? mark.at <= at : mark.at >= at,
+    );
+  return marks.filter(mark => !overruled(mark));
+}
+
+/** Of two ins in a row the first counts, and of two outs the last. */
+function timeBetweenPairs(marks: readonly Mark[]): number {
+  let total = 0;
+  let since: Instant | undefined;
+  marks.forEach((mark, index) => {
+    if (mark.type === 'in') {
+      since ??= mark.at;
+    } else if (since !== undefined && marks[index + 1]?.type !== 'out') {
+      total += mark.at - since;
+      since = undefined;
+    }
+  });
+  return total;
+}
