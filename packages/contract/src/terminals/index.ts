@@ -1,1 +1,2 @@
 export * from './notices';
+export * from './spreadsheets';

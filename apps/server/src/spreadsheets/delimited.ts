@@ -1,0 +1,65 @@
+import { sheetRefusals } from '@attendance/contract';
+import Papa from 'papaparse';
+import {
+  EMPTY_CELL,
+  MAX_COLUMNS,
+  UnreadableFile,
+  hasContent,
+  type Cell,
+  type Sheet,
+} from './sheet';
+
+const SEPARATORS = ['\t', ';', ',', '|'];
+const SEPARATOR_LINE = /^"?sep=(.)"?[ \t]*\n/i;
+const MAX_ROW_NUMBER = 1_048_576;
+
+/** The separator that splits the most rows alike. Papa's own guess is misled by title rows. */
+function likeliestSeparator(text: string): string {
+  const sample = text.trimStart().slice(0, 20_000);
+  const scores = SEPARATORS.map(delimiter => {
+    const cellsByWidth = new Map<number, number>();
+    for (const { length } of Papa.parse<string[]>(sample, { delimiter }).data) {
+      cellsByWidth.set(length, (cellsByWidth.get(length) ?? 0) + length - 1);
+    }
+    return Math.max(0, ...cellsByWidth.values());
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+function toCell(value: string): Cell {
+  // ="007" is how exports stop Excel from dropping zeros.
+  const text = value.trim().replace(/^="(.*)"$/, '$1');
+  return text === '' ? EMPTY_CELL : { text, kind: 'text' };
+}
+
+export function readDelimited(source: string, maxRows: number): Sheet {
+  const whole = source.replace(/\r\n?/g, '\n');
+  const declared = SEPARATOR_LINE.exec(whole);
+  // Excel hides that line, so it takes no row number.
+  const text = whole.slice(declared?.[0].length ?? 0).trimEnd();
+  const rows: Sheet = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: declared?.[1] ?? likeliestSeparator(text),
+    newline: '\n',
+    step: ({ data, errors }) => {
+      number += 1;
+      if (errors.length > 0) {
+        throw new UnreadableFile(sheetRefusals.open_quote, { row: number });
+      }
+      if (data.findLastIndex(value => value !== '') >= MAX_COLUMNS) {
+        throw new UnreadableFile(sheetRefusals.too_many_columns, {
+          limit: MAX_COLUMNS,
+        });
+      }
+      const row = { number, cells: data.slice(0, MAX_COLUMNS).map(toCell) };
+      if (hasContent(row)) rows.push(row);
+      if (rows.length > maxRows || number > MAX_ROW_NUMBER) {
+        throw new UnreadableFile(sheetRefusals.too_many_rows, {
+          limit: maxRows,
+        });
+      }
+    },
+  });
+  return rows;
+}

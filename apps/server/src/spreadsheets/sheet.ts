@@ -1,0 +1,47 @@
+import type { RefusalKind, WordingValues } from '@attendance/contract';
+
+export const MAX_COLUMNS = 200;
+
+export interface Cell {
+  /** Trimmed. A workbook's number has the digits that it stores, and its date reads `YYYY-MM-DD HH:mm:ss`. */
+  text: string;
+  /** Only a workbook has numbers and dates. A time with no date is dated 1899-12-30. */
+  kind: 'text' | 'number' | 'date';
+}
+
+export interface SheetRow {
+  /** The number that a spreadsheet shows beside the row. */
+  number: number;
+  cells: Cell[];
+}
+
+/** The rows that hold anything, in order. */
+export type Sheet = SheetRow[];
+
+export const EMPTY_CELL: Cell = { text: '', kind: 'text' };
+
+export class UnreadableFile extends Error {
+  constructor(
+    readonly kind: RefusalKind,
+    readonly values: WordingValues = {},
+  ) {
+    super(kind.wording[0]);
+  }
+}
+
+export function hasContent(row: SheetRow): boolean {
+  return row.cells.some(cell => cell.text !== '');
+}
+
+/** Excel keeps 15 digits of a number, and writes a long one into a CSV as `3,20101E+15`. */
+export function lostDigits({ text, kind }: Cell): boolean {
+  return (
+    /^\d([.,]\d+)?E\+\d+$/i.test(text) ||
+    (kind === 'number' && /^\d{15,}0$/.test(text))
+  );
+}
+
+/** A letter that was saved in a code page, not as Unicode, cannot be told from here. */
+export function lostLetters({ text }: Cell): boolean {
+  return text.includes('\uFFFD');
+}

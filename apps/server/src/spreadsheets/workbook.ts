@@ -1,0 +1,114 @@
+import { sheetRefusals } from '@attendance/contract';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/node';
+import {
+  EMPTY_CELL,
+  MAX_COLUMNS,
+  UnreadableFile,
+  hasContent,
+  type Cell,
+  type Sheet,
+} from './sheet';
+
+const MAX_UNZIPPED_MB = 100;
+const MAX_GRID_CELLS = 10_000_000;
+const ZIP_STEP = 16 * 1024;
+
+/** Counts the bytes as they unpack, since an archive can lie about its sizes. */
+function unpack(bytes: Uint8Array): Record<string, Buffer> {
+  const parts: Record<string, Buffer> = {};
+  let size = 0;
+  const archive = new Unzip(file => {
+    if (!/\.(xml|rels)$/.test(file.name)) return;
+    const chunks: Uint8Array[] = [];
+    file.ondata = (error, chunk, final) => {
+      if (error) throw error;
+      size += chunk.length;
+      if (size > MAX_UNZIPPED_MB * 1024 * 1024) {
+        throw new UnreadableFile(sheetRefusals.workbook_too_large, {
+          limit: MAX_UNZIPPED_MB,
+        });
+      }
+      chunks.push(chunk);
+      if (final) parts[file.name] = Buffer.concat(chunks);
+    };
+    file.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += ZIP_STEP) {
+    const end = at + ZIP_STEP;
+    archive.push(bytes.subarray(at, end), end >= bytes.length);
+  }
+  return parts;
+}
+
+const ADDRESS =
+  /<(?:\w+:)?(?:c|row)\s[^<>]*?\br=["']([A-Z]*)([^"'<>]*)["'][^<>]*>/g;
+
+/** The reader fills the whole grid up to the farthest cell, so a tiny file can ask for gigabytes. */
+function checkExtents(parts: Buffer[], maxRows: number): void {
+  let gridCells = 0;
+  for (const part of parts) {
+    let [rows, columns] = [0, 1];
+    const addresses = part.toString('latin1').matchAll(ADDRESS);
+    for (const [tag, letters = '', digits] of addresses) {
+      rows = Math.max(rows, Number(digits));
+      if (tag.endsWith('/>')) continue;
+      const column = [...letters].reduce(
+        (sum, letter) => sum * 26 + letter.charCodeAt(0) - 64,
+        0,
+      );
+      columns = Math.max(columns, column);
+    }
+    if (columns > MAX_COLUMNS) {
+      throw new UnreadableFile(sheetRefusals.too_many_columns, {
+        limit: MAX_COLUMNS,
+      });
+    }
+    gridCells += rows * columns;
+    if (!(gridCells <= MAX_GRID_CELLS)) {
+      throw new UnreadableFile(sheetRefusals.too_many_rows, { limit: maxRows });
+    }
+  }
+}
+
+/** Writers store a long whole number as `3.2010145089E+15`, and some store 7 as `7.0`. */
+function numberCell(stored: string): Cell {
+  const value = Number(stored);
+  const plain = /^-?\d+$/.test(stored) || !Number.isFinite(value);
+  return { text: plain ? stored : String(value), kind: 'number' };
+}
+
+function toCell(value: unknown): Cell {
+  if (value === null) return EMPTY_CELL;
+  if (value instanceof Date) {
+    // A date is stored as a fraction of a day, which can fall just short of its second.
+    const rounded = new Date(Math.round(value.getTime() / 1000) * 1000);
+    const iso = rounded.toJSON() as string | null;
+    return { text: iso?.slice(0, 19).replace('T', ' ') ?? '?', kind: 'date' };
+  }
+  if (typeof value === 'object') return value as Cell;
+  return { text: String(value).trim(), kind: 'text' };
+}
+
+export async function readWorkbook(
+  bytes: Uint8Array,
+  maxRows: number,
+): Promise<Sheet[]> {
+  try {
+    const parts = unpack(bytes);
+    checkExtents(Object.values(parts), maxRows);
+    const sheets = await readXlsxFile(
+      Buffer.from(zipSync(parts, { level: 0 })),
+      { parseNumber: numberCell },
+    );
+    return sheets.map(({ data }) =>
+      data
+        .map((row, index) => ({ number: index + 1, cells: row.map(toCell) }))
+        .filter(hasContent),
+    );
+  } catch (error) {
+    if (error instanceof UnreadableFile) throw error;
+    throw new UnreadableFile(sheetRefusals.damaged_workbook);
+  }
+}
