@@ -1,3 +1,4 @@
+import { nationalIdProblem, tidyNationalId } from '@attendance/rules';
 import { z } from 'zod';
 import { endpoints } from './core/endpoint';
 import {
@@ -33,11 +34,28 @@ export const Email = z
     ]),
   );
 
-/** What an employee may change themselves. */
+const NationalId = optionalText(40)
+  .refine(
+    id => !id || nationalIdProblem(id) !== 'shortened_by_excel',
+    saying([
+      'Excel has shortened this NIK. Format the cell as text and type it again.',
+      'Excel telah memotong NIK ini. Ubah format sel menjadi teks lalu ketik ulang.',
+    ]),
+  )
+  .refine(
+    id => !id || nationalIdProblem(id) !== 'malformed',
+    saying([
+      'A NIK has 16 digits. Foreign staff may give a passport number.',
+      'NIK terdiri dari 16 angka. Karyawan asing boleh memakai nomor paspor.',
+    ]),
+  )
+  .overwrite(id => id && tidyNationalId(id));
+
+/** What an employee may change themselves. The server stores the phone number as +62…. */
 export const PersonalFields = z.object({
   phoneNumber: optionalText(40),
   birthDate: DateText.nullable().optional(),
-  nationalId: optionalText(40),
+  nationalId: NationalId,
   address: optionalText(500),
 });
 
@@ -115,6 +133,10 @@ export const EmployeeFilter = Paging.extend({
   status: EmployeeStatus.optional(),
 });
 export type EmployeeFilter = z.output<typeof EmployeeFilter>;
+
+/** A list of the caller's own records or, for HR, of one employee's. */
+export const OwnedPaging = Paging.extend({ employeeId: Id.optional() });
+export type OwnedPaging = z.output<typeof OwnedPaging>;
 
 export const peopleRefusals = refusals({
   last_hr: {

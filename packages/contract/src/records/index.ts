@@ -1,1 +1,4 @@
+export * from './documents';
+export * from './education';
 export * from './notices';
+export * from './privacy';

@@ -1,1 +1,2 @@
-export {};
+export * from './education';
+export * from './national-id';
