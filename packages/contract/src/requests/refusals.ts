@@ -1,0 +1,180 @@
+import { refusals } from '../core/refusals';
+
+export const requestRefusals = refusals({
+  balance: {
+    wording: [
+      'Not enough annual leave in {{year}}: this needs {{days}}, and {{available}} can still be requested.',
+      'Sisa cuti tahun {{year}} tidak cukup: perlu {{days}} hari, sedangkan yang masih bisa diajukan {{available}} hari.',
+    ],
+  },
+  adjustment_overdraws: {
+    code: 'balance',
+    wording: [
+      'That would leave a balance of {{after}} in {{year}}',
+      'Penyesuaian ini membuat sisa cuti tahun {{year}} menjadi {{after}}',
+    ],
+  },
+  overlap: {
+    wording: [
+      'Another pending or approved request already covers {{date}}',
+      'Sudah ada pengajuan lain yang menunggu atau disetujui untuk {{date}}',
+    ],
+  },
+  overlaps_shift: {
+    code: 'overlap',
+    wording: [
+      'Overtime cannot overlap a shift. Start it when the shift ends.',
+      'Lembur tidak boleh bertumpuk dengan shift. Mulailah setelah shift berakhir.',
+    ],
+  },
+  no_working_days: {
+    wording: [
+      'These dates hold no working day, so no leave is needed',
+      'Tidak ada hari kerja pada tanggal ini, jadi tidak perlu cuti',
+    ],
+  },
+  not_employed: {
+    code: 'no_working_days',
+    wording: [
+      'That date is outside the period of employment',
+      'Tanggal itu di luar masa kerja',
+    ],
+  },
+  kind_limit: {
+    wording: [
+      'The limit for this kind of leave is {{limit}} in working days, and these dates hold {{days}}',
+      'Jenis cuti ini paling lama {{limit}} hari kerja, sedangkan tanggal ini berisi {{days}} hari kerja',
+    ],
+  },
+  unknown_kind: {
+    status: 400,
+    code: 'invalid',
+    wording: [
+      'The company does not offer that kind of leave',
+      'Jenis cuti itu tidak tersedia di perusahaan ini',
+    ],
+  },
+  too_many_kinds: {
+    wording: [
+      'A company can have {{limit}} kinds of leave at most',
+      'Perusahaan paling banyak memiliki {{limit}} jenis cuti',
+    ],
+  },
+  correction_future: {
+    status: 400,
+    code: 'invalid',
+    wording: [
+      'A corrected time cannot be in the future',
+      'Jam koreksi tidak boleh melewati waktu sekarang',
+    ],
+  },
+  correction_date: {
+    status: 400,
+    code: 'invalid',
+    wording: [
+      'The corrected times do not belong to that work date',
+      'Jam koreksi tidak sesuai dengan tanggal kerjanya',
+    ],
+  },
+  correction_order: {
+    status: 400,
+    code: 'invalid',
+    wording: [
+      "That would put the day's clock-out before its clock-in. Check the time, or correct both.",
+      'Jam pulang hari itu menjadi lebih awal dari jam masuknya. Periksa jamnya, atau koreksi keduanya.',
+    ],
+  },
+  attachment_required: {
+    wording: [
+      "Sick leave longer than 1 day needs a doctor's note. Attach a photo or PDF.",
+      'Sakit lebih dari 1 hari perlu surat keterangan dokter. Lampirkan foto atau PDF.',
+    ],
+  },
+  kind_needs_attachment: {
+    code: 'attachment_required',
+    wording: [
+      'This kind of leave needs a supporting document. Attach a photo or PDF.',
+      'Jenis cuti ini perlu dokumen pendukung. Lampirkan foto atau PDF.',
+    ],
+  },
+  foreign_attachment: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'That attachment is not one that you uploaded. Attach the file again.',
+      'Lampiran itu bukan unggahan Anda. Lampirkan ulang berkasnya.',
+    ],
+  },
+  id_taken: {
+    status: 409,
+    code: 'conflict',
+    wording: [
+      "That id belongs to someone else's request",
+      'Id itu sudah dipakai pengajuan orang lain',
+    ],
+  },
+  comment_required: {
+    wording: [
+      'Add a comment that says why you reject it',
+      'Tulis komentar yang menjelaskan alasan penolakan',
+    ],
+  },
+  no_approver: {
+    wording: [
+      'Nobody can decide this request. It needs a manager or a second HR user.',
+      'Tidak ada yang dapat memutuskan pengajuan ini. Perlu atasan atau pengguna HRD kedua.',
+    ],
+  },
+  not_pending: {
+    wording: [
+      'This request is no longer pending',
+      'Pengajuan ini sudah tidak menunggu persetujuan',
+    ],
+  },
+  moved_on: {
+    code: 'not_pending',
+    wording: [
+      'This request has changed since you opened it. Look at it again.',
+      'Pengajuan ini berubah sejak Anda membukanya. Periksa kembali.',
+    ],
+  },
+  not_approved: {
+    wording: [
+      'Only an approved request can be revoked',
+      'Hanya pengajuan yang sudah disetujui yang dapat dicabut',
+    ],
+  },
+  not_your_level: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'This request is not waiting for your decision',
+      'Pengajuan ini tidak sedang menunggu keputusan Anda',
+    ],
+  },
+  own_record: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'This concerns you, so another HR user must do it',
+      'Ini menyangkut diri Anda, jadi harus dilakukan pengguna HRD lain',
+    ],
+  },
+  cannot_take_level: {
+    wording: [
+      'Choose an active approver who neither made nor decided this request. The last level needs an HR user.',
+      'Pilih penyetuju aktif yang bukan pengaju dan belum memutuskannya. Tingkat terakhir harus pengguna HRD.',
+    ],
+  },
+  cannot_deputise: {
+    wording: [
+      'A deputy is another active approver. HR already decides last, and so neither needs nor is one.',
+      'Pengganti harus penyetuju aktif yang lain. HRD sudah memutuskan di tingkat terakhir, jadi tidak memerlukan atau menjadi pengganti.',
+    ],
+  },
+  deputy_in_past: {
+    status: 400,
+    code: 'invalid',
+    wording: ['Those dates have passed', 'Tanggal itu sudah lewat'],
+  },
+});

@@ -1,0 +1,206 @@
+import { REQUEST_STATUSES, REQUEST_TYPES, SEATS } from '@attendance/rules';
+import { z } from 'zod';
+import { endpoints } from '../core/endpoint';
+import {
+  ById,
+  DateText,
+  Id,
+  InstantText,
+  Paging,
+  TimeZone,
+  pageOf,
+} from '../core/fields';
+import { DayView } from '../days';
+import { StoredFile } from '../files';
+import { Punch } from '../punches';
+import { LeaveBalance } from './balance';
+import { HalfDayChoice, RequestFields, RequestPeriod } from './fields';
+
+export const Decision = z.enum(['approved', 'rejected']);
+export type Decision = z.output<typeof Decision>;
+
+export const ChainLevel = z.object({
+  level: z.number(),
+  seat: z.enum(SEATS),
+  /** Who decided, or who is to. Null for a level that is open to any HR user. */
+  approverId: Id.nullable(),
+  approverName: z.string().nullable(),
+  /** Who else may decide a level that is still open. */
+  deputyNames: z.array(z.string()),
+  /** For whom a deputy decided. */
+  onBehalfOfName: z.string().nullable(),
+  decision: Decision.nullable(),
+  comment: z.string().nullable(),
+  at: InstantText.nullable(),
+});
+export type ChainLevel = z.output<typeof ChainLevel>;
+
+const InBothLanguages = z.tuple([z.string(), z.string()]).readonly();
+
+export const LeaveRequest = z.object({
+  id: Id,
+  employeeId: Id,
+  employeeName: z.string(),
+  type: z.enum(REQUEST_TYPES),
+  kindId: Id.nullable(),
+  /** The type or the kind of leave, in English and Indonesian. */
+  title: InBothLanguages,
+  /** Dates for leave, and instants for overtime and corrections. */
+  start: z.string(),
+  end: z.string(),
+  halfDay: HalfDayChoice.nullable(),
+  /** Null for leave. */
+  workDate: DateText.nullable(),
+  inAt: InstantText.nullable(),
+  outAt: InstantText.nullable(),
+  timeZone: TimeZone,
+  days: z.number(),
+  hours: z.number(),
+  reason: z.string(),
+  attachmentRef: Id.nullable(),
+  attachment: StoredFile.nullable(),
+  status: z.enum(REQUEST_STATUSES),
+  currentLevel: z.number(),
+  /** Goes up with each edit. */
+  revision: z.number(),
+  chain: z.array(ChainLevel),
+  /** The decisions that an edit set aside. */
+  earlierDecisions: z.array(ChainLevel),
+  /** Set when HR cancelled an approved request. */
+  revocation: z
+    .object({ byName: z.string(), reason: z.string(), at: InstantText })
+    .nullable(),
+  waitingSince: InstantText.nullable(),
+  /** Pending, with nobody who may decide it. */
+  stuck: z.boolean(),
+  createdAt: InstantText,
+  /** What the caller may do, a closed month aside. */
+  can: z.object({
+    edit: z.boolean(),
+    decide: z.boolean(),
+    reassign: z.boolean(),
+    revoke: z.boolean(),
+  }),
+});
+export type LeaveRequest = z.output<typeof LeaveRequest>;
+
+/** Someone's pending or approved leave, without its reason. */
+export const TeamLeave = LeaveRequest.pick({
+  id: true,
+  employeeId: true,
+  employeeName: true,
+  type: true,
+  title: true,
+  halfDay: true,
+  status: true,
+}).extend({ start: DateText, end: DateText });
+export type TeamLeave = z.output<typeof TeamLeave>;
+
+/** What a request would change. */
+export const RequestImpact = z.object({
+  /** One for each year that annual leave draws on. `pending` leaves this request out. */
+  balances: z.array(
+    LeaveBalance.extend({ cost: z.number(), after: z.number() }),
+  ),
+  /** Totals with the person's other pending and approved overtime. */
+  overtime: z
+    .object({
+      dayHours: z.number(),
+      weekHours: z.number(),
+      weekRestDayHours: z.number(),
+      overDayCap: z.boolean(),
+      overWeekCap: z.boolean(),
+    })
+    .nullable(),
+});
+export type RequestImpact = z.output<typeof RequestImpact>;
+
+export const RequestPreview = RequestImpact.extend({
+  days: z.number(),
+  hours: z.number(),
+  attachmentRequired: z.boolean(),
+  chain: z.array(ChainLevel),
+});
+export type RequestPreview = z.output<typeof RequestPreview>;
+
+export const RequestBriefing = RequestImpact.extend({
+  /** Colleagues under the same manager who are off on the same dates. The owner is shown none. */
+  othersOff: z.array(TeamLeave),
+  /** The work date of overtime or a correction, with its original punches. */
+  day: DayView.nullable(),
+  punches: z.array(Punch),
+});
+export type RequestBriefing = z.output<typeof RequestBriefing>;
+
+export const RequestFilter = Paging.extend({
+  status: z.enum(REQUEST_STATUSES).optional(),
+  type: z.enum(REQUEST_TYPES).optional(),
+});
+export type RequestFilter = z.output<typeof RequestFilter>;
+
+export const requestCalls = endpoints({
+  list: {
+    method: 'GET',
+    path: '/requests',
+    summary: "The caller's own requests, newest first",
+    access: 'employee',
+    query: RequestFilter,
+    response: pageOf(LeaveRequest),
+    topics: ['request'],
+  },
+  create: {
+    method: 'POST',
+    path: '/requests',
+    summary: 'Ask for leave, overtime or a correction',
+    access: 'employee',
+    body: RequestFields,
+    response: LeaveRequest,
+    creates: true,
+  },
+  preview: {
+    method: 'POST',
+    path: '/requests/preview',
+    summary:
+      'What a request would cost and who would decide it, or its refusal',
+    access: 'employee',
+    query: z.object({ replaces: Id.optional() }),
+    body: RequestPeriod,
+    response: RequestPreview,
+    topics: ['request', 'roster'],
+  },
+  read: {
+    method: 'GET',
+    path: '/requests/:id',
+    summary: 'One request, for its owner, its chain and HR',
+    access: 'employee',
+    params: ById,
+    response: LeaveRequest,
+    topics: ['request', 'people'],
+  },
+  briefing: {
+    method: 'GET',
+    path: '/requests/:id/briefing',
+    summary: 'The balance, colleagues off, punches and overtime totals',
+    access: 'employee',
+    params: ById,
+    response: RequestBriefing,
+    topics: ['request', 'roster'],
+  },
+  update: {
+    method: 'PUT',
+    path: '/requests/:id',
+    summary: 'Change a pending request, which restarts its chain',
+    access: 'employee',
+    params: ById,
+    body: RequestFields,
+    response: LeaveRequest,
+  },
+  cancel: {
+    method: 'POST',
+    path: '/requests/:id/cancel',
+    summary: 'Withdraw a pending request',
+    access: 'employee',
+    params: ById,
+    response: LeaveRequest,
+  },
+});
