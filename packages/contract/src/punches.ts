@@ -30,14 +30,16 @@ export type AppMethod = z.output<typeof AppMethod>;
 export const Turn = z.enum(['left', 'right']);
 export type Turn = z.output<typeof Turn>;
 
-/** What a phone may report about itself. The server ignores any other code. */
-export const DEVICE_HINTS = [
-  'rooted',
-  'developer_options',
-  'emulator',
-  'auto_time_off',
-] as const;
-export type DeviceHint = (typeof DEVICE_HINTS)[number];
+export { DEVICE_HINTS, type DeviceHint } from '@attendance/rules';
+
+/** `withdrawn` needs HR before enrolling again; `photo_only` takes selfies with no template. */
+export const FaceState = z.enum([
+  'none',
+  'enrolled',
+  'withdrawn',
+  'photo_only',
+]);
+export type FaceState = z.output<typeof FaceState>;
 
 const SentFix = z.object({
   lat: Latitude,
@@ -139,8 +141,7 @@ export const Today = z.object({
     publicKey: z.string().nullable(),
     /** False while punches from this phone or key are flagged `new_device`. */
     trusted: z.boolean(),
-    /** `withdrawn` needs HR before enrolling again; `photo_only` takes selfies with no template. */
-    face: z.enum(['none', 'enrolled', 'withdrawn', 'photo_only']),
+    face: FaceState,
   }),
 });
 export type Today = z.output<typeof Today>;

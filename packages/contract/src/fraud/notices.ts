@@ -1,3 +1,28 @@
 import type { Wording } from '../core/wording';
 
-export const fraudNotices = {} satisfies Record<string, Wording>;
+export const fraudNotices = {
+  punch_accepted: [
+    'Your punch of {{date}} at {{time}} was accepted.',
+    'Absen Anda tanggal {{date}} pukul {{time}} diterima.',
+  ],
+  punch_voided: [
+    'Your punch of {{date}} at {{time}} was voided: {{reason}}. If you did work, ask for a correction.',
+    'Absen Anda tanggal {{date}} pukul {{time}} dibatalkan: {{reason}}. Jika Anda memang bekerja, ajukan koreksi absen.',
+  ],
+  selfie_failed: [
+    'Your selfie of {{date}} at {{time}} did not pass the face check. The punch is saved, and HR will review it.',
+    'Selfie Anda tanggal {{date}} pukul {{time}} tidak lolos pemeriksaan wajah. Absen tetap tersimpan dan akan ditinjau HRD.',
+  ],
+  face_reset: [
+    'HR reset your face enrolment. You may enrol again.',
+    'HRD mengatur ulang data wajah Anda. Anda dapat mendaftar lagi.',
+  ],
+  face_photo_only: [
+    'You may now clock with selfies from which no face template is made.',
+    'Kini Anda dapat absen dengan selfie tanpa pembuatan templat wajah.',
+  ],
+  same_face: [
+    '{{first}} and {{second}} enrolled what looks like the same face.',
+    '{{first}} dan {{second}} mendaftarkan wajah yang tampak sama.',
+  ],
+} satisfies Record<string, Wording>;

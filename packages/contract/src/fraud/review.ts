@@ -1,0 +1,120 @@
+import { FACE_FAULTS } from '@attendance/rules';
+import { z } from 'zod';
+import { Branch } from '../company';
+import { endpoints } from '../core/endpoint';
+import {
+  ById,
+  DateText,
+  Id,
+  MAX_PAGE,
+  Paging,
+  optionalText,
+  pageOf,
+  saying,
+  text,
+} from '../core/fields';
+import { refusals } from '../core/refusals';
+import { Punch, PunchStatus } from '../punches';
+
+export const NamedPerson = z.object({ id: Id, fullName: z.string() });
+export type NamedPerson = z.output<typeof NamedPerson>;
+
+/** A punch with all that its reviewer needs. */
+export const PunchCase = Punch.extend({
+  employeeName: z.string(),
+  branch: Branch.pick({
+    name: true,
+    lat: true,
+    lng: true,
+    radiusM: true,
+  }).nullable(),
+  hints: z.array(z.string()),
+  faceFault: z.enum(FACE_FAULTS).nullable(),
+  turnedRef: Id.nullable(),
+  enrolledRef: Id.nullable(),
+  /** Who else had clocked with this phone or key. */
+  sharedWith: z.array(NamedPerson),
+  /** False for the caller's own punch, while another HR user could review it. */
+  mayReview: z.boolean(),
+});
+export type PunchCase = z.output<typeof PunchCase>;
+
+export const PunchFilter = Paging.extend({
+  status: PunchStatus.optional(),
+  employeeId: Id.optional(),
+  branchId: Id.optional(),
+  from: DateText.optional(),
+  to: DateText.optional(),
+});
+export type PunchFilter = z.output<typeof PunchFilter>;
+
+export const VoidReason = z.object({ reason: text(500) });
+
+export const Review = z
+  .object({
+    decision: z.enum(['accept', 'void']),
+    reason: optionalText(500),
+  })
+  .refine(
+    review => review.decision === 'accept' || Boolean(review.reason),
+    saying(
+      ['Voiding a punch needs a reason', 'Pembatalan absen memerlukan alasan'],
+      ['reason'],
+    ),
+  );
+export type Review = z.output<typeof Review>;
+
+export const BulkOutcome = z.object({
+  reviewed: z.array(Id),
+  skipped: z.array(z.object({ id: Id, code: z.string() })),
+});
+export type BulkOutcome = z.output<typeof BulkOutcome>;
+
+export const reviewRefusals = refusals({
+  own_punch: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'Another HR user must review your own punch',
+      'Absen Anda sendiri harus ditinjau pengguna HRD lain',
+    ],
+  },
+  already_reviewed: {
+    status: 409,
+    code: 'conflict',
+    wording: [
+      'This punch has already been settled',
+      'Absen ini sudah selesai ditinjau',
+    ],
+  },
+});
+
+export const reviewCalls = endpoints({
+  punches: {
+    method: 'GET',
+    path: '/admin/punches',
+    summary: 'Punches with their evidence, newest first',
+    access: 'hr',
+    query: PunchFilter,
+    response: pageOf(PunchCase),
+    topics: ['punch', 'people'],
+  },
+  review: {
+    method: 'POST',
+    path: '/admin/punches/:id/review',
+    summary: 'Accept a flagged punch, or void a punch with a reason',
+    access: 'hr',
+    params: ById,
+    body: Review,
+    response: Punch,
+  },
+  reviewMany: {
+    method: 'POST',
+    path: '/admin/punches/review',
+    summary:
+      'Decide many flagged punches at once. Those that cannot be decided are skipped and listed.',
+    access: 'hr',
+    body: Review.safeExtend({ ids: z.array(Id).min(1).max(MAX_PAGE) }),
+    response: BulkOutcome,
+  },
+});

@@ -1,0 +1,112 @@
+import type {
+  AttemptReason,
+  Hint,
+  Language,
+  PunchFlag,
+} from '@attendance/rules';
+import { say, type Wording } from '../core/wording';
+
+/** Every flag, hint and reason for a block, in words that suit both HR and the employee. */
+const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
+  outside_radius: [
+    'Made on field duty, outside the branch radius.',
+    'Dilakukan saat dinas luar, di luar radius cabang.',
+  ],
+  low_accuracy: [
+    'The location was accurate to worse than 100 m.',
+    'Akurasi lokasi lebih buruk dari 100 m.',
+  ],
+  new_device: [
+    'Made with a new phone or a newly added fingerprint.',
+    'Dilakukan dengan ponsel baru atau sidik jari yang baru ditambahkan.',
+  ],
+  shared_device: [
+    'The same phone also clocks for someone else.',
+    'Ponsel yang sama juga dipakai absen oleh orang lain.',
+  ],
+  face_check: [
+    'The selfie did not pass the face check.',
+    'Selfie tidak lolos pemeriksaan wajah.',
+  ],
+  face_pending: [
+    'The selfie is still being checked. This usually settles by itself.',
+    'Selfie masih diperiksa. Biasanya selesai dengan sendirinya.',
+  ],
+  hints: [
+    'The phone and its location both look unusual.',
+    'Ponsel dan lokasinya sama-sama tampak tidak wajar.',
+  ],
+  rooted: ['The phone appears to be rooted.', 'Ponsel tampaknya di-root.'],
+  developer_options: [
+    'Developer options are on.',
+    'Opsi pengembang sedang aktif.',
+  ],
+  emulator: [
+    'The app appears to run in an emulator.',
+    'Aplikasi tampaknya berjalan di emulator.',
+  ],
+  auto_time_off: [
+    'Automatic date and time is off.',
+    'Tanggal dan waktu otomatis dimatikan.',
+  ],
+  on_branch_pin: [
+    'The position is exactly on the branch pin.',
+    'Posisi tepat berada di titik cabang.',
+  ],
+  same_spot_daily: [
+    'The coordinates are the very same as on earlier days.',
+    'Koordinat sama persis dengan hari-hari sebelumnya.',
+  ],
+  same_spot_as_colleague: [
+    "The coordinates are the very same as a colleague's.",
+    'Koordinat sama persis dengan milik rekan kerja.',
+  ],
+  mock_provider: [
+    'The phone reported a fake location.',
+    'Ponsel melaporkan lokasi palsu.',
+  ],
+  impossible_travel: [
+    'The position jumped at more than 150 km/h.',
+    'Posisi berpindah lebih cepat dari 150 km/jam.',
+  ],
+  bad_proof: [
+    'The fingerprint or face signature was not valid.',
+    'Tanda tangan digital sidik jari atau wajah tidak sah.',
+  ],
+  unreadable: ['The photo could not be read.', 'Foto tidak dapat dibaca.'],
+  no_face: ['No face was found in a photo.', 'Tidak ada wajah pada foto.'],
+  many_faces: [
+    'A photo holds more than one face.',
+    'Ada lebih dari satu wajah pada foto.',
+  ],
+  not_frontal: [
+    'The first photo does not face the camera.',
+    'Foto pertama tidak menghadap kamera.',
+  ],
+  no_match: [
+    'The face does not match the enrolled one.',
+    'Wajah tidak cocok dengan yang terdaftar.',
+  ],
+  no_turn: [
+    'The head did not turn, as with a printed photo.',
+    'Kepala tidak menoleh, seperti pada foto cetak.',
+  ],
+  wrong_turn: [
+    'The head turned the wrong way.',
+    'Kepala menoleh ke arah yang salah.',
+  ],
+  other_face: [
+    'The two photos look like different people.',
+    'Kedua foto tampak seperti orang yang berbeda.',
+  ],
+  reused: [
+    'The photo is a copy of an earlier one.',
+    'Foto merupakan salinan dari foto sebelumnya.',
+  ],
+};
+
+/** A code from a newer server than this app is shown as it is. */
+export function signalSentence(code: string, language: Language): string {
+  const wording: Wording | undefined = SENTENCES[code as PunchFlag];
+  return wording ? say(wording, language) : code;
+}
