@@ -1,3 +1,4 @@
+import { daysBetween } from '@attendance/rules';
 import { z } from 'zod';
 import { endpoints } from './core/endpoint';
 import {
@@ -7,6 +8,7 @@ import {
   Paging,
   TimeText,
   pageOf,
+  saying,
   text,
 } from './core/fields';
 
@@ -44,6 +46,101 @@ export const Holiday = HolidayFields.extend({
 });
 export type Holiday = z.output<typeof Holiday>;
 
+const Year = z.coerce.number<number>().int().min(1900).max(2199);
+const EmployeeIds = z.array(Id).min(1).max(10_000);
+
+export const PeopleOnDates = z.object({
+  employeeIds: EmployeeIds,
+  dates: z.array(DateText).min(1).max(366),
+});
+
+/** For an object with `from` and `to`: the dates run forward, over a limited stretch. */
+const spanningAtMost = (days: number) =>
+  z.refine<{ from: string; to: string }>(
+    ({ from, to }) => to >= from && daysBetween(from, to) < days,
+    saying(
+      [
+        `End on or after the start, within ${days} days`,
+        `Akhiri pada atau setelah tanggal mulai, dalam ${days} hari`,
+      ],
+      ['to'],
+    ),
+  );
+
+export const DateSpan = z
+  .object({ from: DateText, to: DateText })
+  .check(spanningAtMost(366));
+
+const FilledSpan = DateSpan.safeExtend({
+  /** An assignment outranks a holiday, so by default a holiday gets none. */
+  keepHolidays: z.boolean().default(true),
+});
+
+export const WeekCopy = FilledSpan.safeExtend({
+  employeeIds: EmployeeIds,
+  /** The first of the seven days to copy. Each lands on the same weekday. */
+  weekStart: DateText,
+});
+export type WeekCopy = z.output<typeof WeekCopy>;
+
+export const RotationFields = FilledSpan.safeExtend({
+  crews: z.array(EmployeeIds).min(1).max(12),
+  steps: z
+    .array(z.object({ shiftId: Id.nullable(), days: z.int().min(1).max(31) }))
+    .min(1)
+    .max(62),
+  offsetDays: z.int().min(0).max(366).optional(),
+});
+export type RotationFields = z.output<typeof RotationFields>;
+
+export const RosterChange = z.object({
+  assigned: z.number(),
+  cleared: z.number(),
+});
+export type RosterChange = z.output<typeof RosterChange>;
+
+export const PeopleFilter = Paging.extend({
+  search: z.string().trim().max(200).optional(),
+  branchId: Id.optional(),
+});
+export type PeopleFilter = z.output<typeof PeopleFilter>;
+
+export const PersonRow = z.object({
+  employeeId: Id,
+  fullName: z.string(),
+  employeeNumber: z.string().nullable(),
+  branchName: z.string().nullable(),
+});
+export type PersonRow = z.output<typeof PersonRow>;
+
+export const RosterCell = z.object({
+  date: DateText,
+  shiftId: Id.nullable(),
+  working: z.boolean(),
+  /** False where the date follows the work week and the default shift. */
+  assigned: z.boolean(),
+  holiday: z.string().nullable(),
+});
+export type RosterCell = z.output<typeof RosterCell>;
+
+export const RosterRow = PersonRow.extend({ days: z.array(RosterCell) });
+export type RosterRow = z.output<typeof RosterRow>;
+
+export const HolidayAdvice = z.object({
+  year: z.number(),
+  /** The year has no holidays, so every one of them would count as a working day. */
+  empty: z.boolean(),
+  /** The decreed dates that the company has not taken up. */
+  offers: z.array(
+    z.object({
+      date: DateText,
+      name: z.string(),
+      kind: z.enum(['national', 'cuti_bersama']),
+    }),
+  ),
+});
+export type HolidayAdvice = z.output<typeof HolidayAdvice>;
+
 export const rosterCalls = endpoints({
   shifts: {
     method: 'GET',
@@ -77,13 +174,51 @@ export const rosterCalls = endpoints({
     path: '/admin/shift-assignments',
     summary: 'Give people a shift, or a day off, on some dates',
     access: 'hr',
-    body: z.object({
-      employeeIds: z.array(Id).min(1).max(10_000),
-      dates: z.array(DateText).min(1).max(366),
-      shiftId: Id.nullable(),
-    }),
+    body: PeopleOnDates.extend({ shiftId: Id.nullable() }),
     response: pageOf(ShiftAssignment),
     creates: true,
+  },
+  clear: {
+    method: 'POST',
+    path: '/admin/shift-assignments/clear',
+    summary: 'Remove assignments, so that the dates follow the work week again',
+    access: 'hr',
+    body: PeopleOnDates,
+    response: RosterChange,
+  },
+  copyWeek: {
+    method: 'POST',
+    path: '/admin/shift-assignments/copy-week',
+    summary: "Repeat one week's assignments over other dates",
+    access: 'hr',
+    body: WeekCopy,
+    response: RosterChange,
+  },
+  rotate: {
+    method: 'POST',
+    path: '/admin/shift-assignments/rotate',
+    summary: 'Put crews on a repeating cycle of shifts and days off',
+    access: 'hr',
+    body: RotationFields,
+    response: RosterChange,
+  },
+  grid: {
+    method: 'GET',
+    path: '/admin/roster',
+    summary: 'What each date holds for each person, for up to 62 days',
+    access: 'hr',
+    query: PeopleFilter.extend(DateSpan.shape).check(spanningAtMost(62)),
+    response: pageOf(RosterRow),
+    topics: ['roster', 'people', 'company'],
+  },
+  holidayAdvice: {
+    method: 'GET',
+    path: '/admin/holiday-advice',
+    summary: 'Whether a year lacks holidays, and the decreed dates on offer',
+    access: 'hr',
+    query: z.object({ year: Year }),
+    response: HolidayAdvice,
+    topics: ['roster'],
   },
   holidays: {
     method: 'GET',
@@ -91,7 +226,7 @@ export const rosterCalls = endpoints({
     summary: 'Holidays, by date',
     access: 'hr',
     query: Paging.extend({
-      year: z.coerce.number<number>().int().min(1900).max(2199).optional(),
+      year: Year.optional(),
     }),
     response: pageOf(Holiday),
     topics: ['roster'],
@@ -104,6 +239,15 @@ export const rosterCalls = endpoints({
     body: HolidayFields,
     response: Holiday,
     creates: true,
+  },
+  updateHoliday: {
+    method: 'PATCH',
+    path: '/admin/holidays/:id',
+    summary: 'Move or rename a holiday',
+    access: 'hr',
+    params: ById,
+    body: HolidayFields.partial(),
+    response: Holiday,
   },
   deleteHoliday: {
     method: 'DELETE',

@@ -4,12 +4,7 @@ import { DateText, Id, InstantText, MonthText } from './core/fields';
 import { DayView } from './days';
 import { Punch } from './punches';
 
-export const MonthSummary = z.object({
-  id: Id,
-  employeeId: Id,
-  month: MonthText,
-  from: DateText,
-  to: DateText,
+export const MonthTotals = z.object({
   presentDays: z.number(),
   lateMinutes: z.number(),
   absentDays: z.number(),
@@ -17,6 +12,15 @@ export const MonthSummary = z.object({
   overtimeHours: z.number(),
   incompleteDays: z.number(),
   reviewDays: z.number(),
+});
+
+export const MonthSummary = z.object({
+  id: Id,
+  employeeId: Id,
+  month: MonthText,
+  from: DateText,
+  to: DateText,
+  ...MonthTotals.shape,
   locked: z.boolean(),
   exportedAt: InstantText.nullable(),
 });

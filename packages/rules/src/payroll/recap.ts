@@ -1,0 +1,35 @@
+import type { Day, DayStatus } from '../days/day';
+
+/** Hadir, sakit, izin, cuti, alpa and libur, then tidak lengkap and perlu ditinjau. */
+export const RECAP_LETTERS = [
+  'H',
+  'S',
+  'I',
+  'C',
+  'A',
+  'L',
+  'TL',
+  'PT',
+] as const;
+export type RecapLetter = (typeof RECAP_LETTERS)[number];
+
+const BY_STATUS: Record<Exclude<DayStatus, 'leave'>, RecapLetter | null> = {
+  present: 'H',
+  absent: 'A',
+  off: 'L',
+  holiday: 'L',
+  incomplete: 'TL',
+  review: 'PT',
+  working: null,
+  upcoming: null,
+};
+
+/** A day as an Indonesian recap sheet marks it. A day that is not over has no letter. */
+export function recapLetter(
+  day: Pick<Day, 'status' | 'leave'>,
+): RecapLetter | null {
+  if (day.status !== 'leave') return BY_STATUS[day.status];
+  const kinds = day.leave.map(taken => taken.kind);
+  if (kinds.includes('sick')) return 'S';
+  return kinds.includes('annual') ? 'C' : 'I';
+}
