@@ -1,0 +1,54 @@
+import { Group, Modal, Stack, type MantineSize } from '@mantine/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export interface DialogProps {
+  title: string;
+  onClose(): void;
+  size?: MantineSize | number | string;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted, so that each opening starts afresh. */
+export function Dialog({
+  title,
+  onClose,
+  size,
+  children,
+}: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+  return (
+    <Modal.Root
+      opened
+      onClose={onClose}
+      size={size}
+      radius={16}
+      padding="lg"
+      returnFocus={false}
+    >
+      <Modal.Overlay backgroundOpacity={0.7} />
+      <Modal.Content bd="1px solid var(--edge)">
+        <Modal.Header role="none">
+          <Modal.Title fw={700} fz="lg">
+            {title}
+          </Modal.Title>
+          <Modal.CloseButton aria-label={t('common.close')} />
+        </Modal.Header>
+        <Modal.Body>
+          <Stack>{children}</Stack>
+        </Modal.Body>
+      </Modal.Content>
+    </Modal.Root>
+  );
+}
+
+/** The buttons at the foot of a dialog or form, the main one last. */
+export function Actions({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Group justify="flex-end" gap="xs" mt="xs">
+      {children}
+    </Group>
+  );
+}

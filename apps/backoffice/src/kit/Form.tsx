@@ -1,0 +1,59 @@
+import { CallError } from '@attendance/client';
+import { Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import {
+  get,
+  useFormState,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { ErrorNote } from './states';
+
+export interface FormProps<Values extends FieldValues, Result> {
+  form: UseFormReturn<Values, unknown, Result>;
+  /** A refusal that it throws is shown beside its field, or else above the buttons. */
+  onSubmit(values: Result): Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function Form<Values extends FieldValues, Result>({
+  form,
+  onSubmit,
+  footer,
+  children,
+}: FormProps<Values, Result> & { footer: ReactNode }): ReactNode {
+  const { errors } = useFormState({ control: form.control });
+
+  async function submit(values: Result): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      if (!(error instanceof CallError)) throw error;
+      const { field = '' } = error.refusal;
+      const shown = field !== '' && get(form.getValues(), field) !== undefined;
+      form.setError(
+        shown ? (field as Path<Values>) : 'root',
+        { type: error.code, message: error.message },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  return (
+    <form
+      noValidate
+      onSubmit={event => {
+        // A dialog's form may be a React child of the page's.
+        event.stopPropagation();
+        void form.handleSubmit(submit)(event);
+      }}
+    >
+      <Stack>
+        {children}
+        <ErrorNote error={errors.root} />
+        {footer}
+      </Stack>
+    </form>
+  );
+}

@@ -1,0 +1,211 @@
+import {
+  Checkbox,
+  Chip,
+  Group,
+  Input,
+  MultiSelect,
+  NumberInput,
+  PasswordInput,
+  Select,
+  TextInput,
+  Textarea,
+  type CheckboxProps,
+  type MultiSelectProps,
+  type NumberInputProps,
+  type PasswordInputProps,
+  type SelectProps,
+  type TextInputProps,
+  type TextareaProps,
+} from '@mantine/core';
+import { addDays } from '@attendance/rules';
+import { useId, type ReactNode } from 'react';
+import {
+  useController,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from './useFormat';
+
+export type FieldProps<Values extends FieldValues, Result, Own = object> = Omit<
+  Own,
+  'form' | 'name'
+> & {
+  form: UseFormReturn<Values, unknown, Result>;
+  name: Path<Values>;
+  label: string;
+};
+
+interface Binding<Value> {
+  value: Value;
+  onChange(value: unknown): void;
+  onBlur(): void;
+  ref(element: unknown): void;
+  error: string | undefined;
+}
+
+/** A form's field as the props of an input, with `blank` standing for no value. */
+export function useBinding<Values extends FieldValues, Result, Value>(
+  form: UseFormReturn<Values, unknown, Result>,
+  name: Path<Values>,
+  blank: Value,
+): Binding<Value> {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { onChange, onBlur, ref } = field;
+  return {
+    value: field.value ?? blank,
+    onChange,
+    onBlur,
+    ref,
+    error: fieldState.error?.message,
+  };
+}
+
+export function TextField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, TextInputProps>): ReactNode {
+  return <TextInput {...props} {...useBinding(form, name, '')} />;
+}
+
+export function TextAreaField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, TextareaProps>): ReactNode {
+  return <Textarea rows={3} {...props} {...useBinding(form, name, '')} />;
+}
+
+export function PasswordField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, PasswordInputProps>): ReactNode {
+  return <PasswordInput {...props} {...useBinding(form, name, '')} />;
+}
+
+/** Holds `YYYY-MM-DD`, or null when blank. */
+export function DateField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, TextInputProps>): ReactNode {
+  const bound = useBinding(form, name, '');
+  return (
+    <TextInput
+      type="date"
+      max="2199-12-31"
+      {...props}
+      {...bound}
+      onChange={event => bound.onChange(event.target.value || null)}
+    />
+  );
+}
+
+/** Holds a number, or null when blank. */
+export function NumberField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, NumberInputProps>): ReactNode {
+  const { value, onChange, ...bound } = useBinding<V, R, number | ''>(
+    form,
+    name,
+    '',
+  );
+  return (
+    <NumberInput
+      hideControls
+      allowedDecimalSeparators={['.', ',']}
+      {...props}
+      {...bound}
+      value={value}
+      onValueChange={({ floatValue }, { source }) => {
+        if (source === 'event') onChange(floatValue ?? null);
+      }}
+    />
+  );
+}
+
+/** Holds the chosen value, or null. */
+export function SelectField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, SelectProps>): ReactNode {
+  const { onChange, ...bound } = useBinding<V, R, string | null>(
+    form,
+    name,
+    null,
+  );
+  return <Choice {...props} {...bound} onChange={value => onChange(value)} />;
+}
+
+export function MultiSelectField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, MultiSelectProps>): ReactNode {
+  return (
+    <MultiSelect
+      searchable
+      {...props}
+      {...useBinding<V, R, string[]>(form, name, [])}
+    />
+  );
+}
+
+export function CheckField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, CheckboxProps>): ReactNode {
+  const { value, ...bound } = useBinding(form, name, false);
+  return <Checkbox {...props} {...bound} checked={value} />;
+}
+
+const A_SUNDAY = '2023-12-31';
+
+/** Holds ISO weekdays, or null when none is ticked. */
+export function WeekdaysField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, { description?: string }>): ReactNode {
+  const format = useFormat();
+  const id = useId();
+  const { value, onChange, error } = useBinding<V, R, number[]>(form, name, []);
+  return (
+    <Input.Wrapper {...props} id={id} labelElement="div" error={error}>
+      <Chip.Group
+        multiple
+        value={value.map(String)}
+        onChange={days => onChange(days.length > 0 ? days.map(Number) : null)}
+      >
+        <Group gap={6} my={4} role="group" aria-labelledby={`${id}-label`}>
+          {[1, 2, 3, 4, 5, 6, 7].map(day => (
+            <Chip key={day} value={String(day)} variant="light">
+              {format.date(addDays(A_SUNDAY, day), 'ddd')}
+            </Chip>
+          ))}
+        </Group>
+      </Chip.Group>
+    </Input.Wrapper>
+  );
+}
+
+/** A select outside a form, such as a filter. */
+export function Choice(props: SelectProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Select
+      allowDeselect={false}
+      checkIconPosition="right"
+      nothingFoundMessage={t('office.kit.noMatch')}
+      clearButtonProps={{ 'aria-label': t('office.kit.clear') }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { frame } from './frame';
+
+export const office = { ...frame } as const;
