@@ -1,2 +1,6 @@
+export * from './calls';
+export * from './imports';
 export * from './notices';
+export * from './scans';
 export * from './spreadsheets';
+export * from './terminal';

@@ -1,1 +1,3 @@
-export {};
+export * from './contact';
+export * from './holds';
+export * from './pins';

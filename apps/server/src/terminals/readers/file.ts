@@ -1,0 +1,111 @@
+import {
+  scanFileRefusals,
+  type DateOrder,
+  type ScanImport,
+} from '@attendance/contract';
+import { addDays, type Zone } from '@attendance/rules';
+import {
+  UnreadableFile,
+  lostDigits,
+  type Sheet,
+} from '../../spreadsheets/sheet';
+import { writtenScans, type WrittenScan } from './layouts';
+import { addScan, emptyReading, plainText, type Reading } from './reading';
+import { orderShownBy, readWallTime } from './wall-time';
+
+export interface FileContext {
+  zone: Zone;
+  dateOrder?: DateOrder;
+  /** The serial of the terminal that HR picked, and those of the company's others. */
+  serial: string;
+  otherSerials: readonly string[];
+}
+
+export type FileReading = Reading &
+  Pick<ScanImport, 'assumedDateOrder' | 'otherTerminals'>;
+
+/** One date past the 12th settles the order for the whole file. */
+function dateOrderOf(
+  written: WrittenScan[],
+  asked: DateOrder = 'day_first',
+): { order: DateOrder; assumed: boolean } {
+  const examples = new Map<string | undefined, WrittenScan>();
+  for (const scan of written) {
+    const shown = orderShownBy(scan.time);
+    if (!examples.has(shown)) examples.set(shown, scan);
+  }
+  const [day, month] = [examples.get('day_first'), examples.get('month_first')];
+  if (day && month) {
+    throw new UnreadableFile(scanFileRefusals.mixed_dates, {
+      dayRow: day.row,
+      dayText: plainText(day.time, 30),
+      monthRow: month.row,
+      monthText: plainText(month.time, 30),
+    });
+  }
+  if (day) return { order: 'day_first', assumed: false };
+  if (month) return { order: 'month_first', assumed: false };
+  return { order: asked, assumed: examples.has('either') };
+}
+
+/** Fingerspot's software exports all of its terminals in one file, and a PIN may be someone else on each. */
+function splitBySerial(
+  written: WrittenScan[],
+  context: FileContext,
+): { own: WrittenScan[]; otherTerminals: ScanImport['otherTerminals'] } {
+  const serialOf = (scan: Pick<WrittenScan, 'serial'>): string =>
+    plainText(scan.serial ?? '', 64).toUpperCase();
+  const picked = serialOf(context);
+  const others = new Set(context.otherSerials.map(s => s.toUpperCase()));
+  const namesPicked = written.some(scan => serialOf(scan) === picked);
+  const counts = new Map<string, number>();
+  const own = written.filter(scan => {
+    const serial = serialOf(scan);
+    if (serial === '' || serial === picked) return true;
+    if (!namesPicked && !others.has(serial)) return true;
+    counts.set(serial, (counts.get(serial) ?? 0) + 1);
+    return false;
+  });
+  const otherTerminals = [...counts].map(([serial, scans]) => ({
+    serial,
+    scans,
+  }));
+  return { own, otherTerminals };
+}
+
+export function readScanFile(
+  sheets: Sheet[],
+  context: FileContext,
+): FileReading {
+  const written = sheets.flatMap(writtenScans);
+  const { own, otherTerminals } = splitBySerial(written, context);
+  const { order, assumed } = dateOrderOf(written, context.dateOrder);
+  const reading = emptyReading();
+  for (const scan of own) {
+    if (lostDigits(scan.pin)) {
+      const values = { row: scan.row, text: plainText(scan.pin.text, 40) };
+      throw new UnreadableFile(scanFileRefusals.ruined_pin, values);
+    }
+    let wallTime = readWallTime(scan.time, context.zone, order);
+    const earlier =
+      scan.follows && readWallTime(scan.follows, context.zone, order);
+    if (wallTime && earlier && wallTime < earlier) {
+      wallTime = addDays(wallTime.slice(0, 10), 1) + wallTime.slice(10);
+    }
+    addScan(reading, { ...scan, pin: scan.pin.text, wallTime });
+  }
+  if (reading.scans.length === 0 && otherTerminals.length === 0) {
+    const top = sheets[0]?.[0];
+    const line = top?.cells.map(cell => cell.text).join(' ') ?? '';
+    const { row, text } = reading.rejected[0] ?? {
+      row: top?.number ?? 1,
+      text: plainText(line, 80),
+    };
+    throw new UnreadableFile(scanFileRefusals.no_scans, { row, text });
+  }
+  return {
+    ...reading,
+    otherTerminals,
+    assumedDateOrder: assumed ? order : null,
+  };
+}

@@ -1,0 +1,152 @@
+import { DAY } from '@attendance/rules';
+import { cellAt, findTable, type Table } from '../../spreadsheets/header';
+import type { Cell, Sheet, SheetRow } from '../../spreadsheets/sheet';
+
+/** One scan as a file writes it, before its date is understood. */
+export interface WrittenScan {
+  row: number;
+  pin: Cell;
+  time: string;
+  status?: string;
+  verify?: string;
+  name?: string;
+  serial?: string;
+  /** In a row for a whole day, the time that this one follows: it is on the next date if it reads earlier. */
+  follows?: string;
+}
+
+const COLUMNS = {
+  pin: ['PIN', 'EnNo', 'No.ID', 'AC-No', 'User ID', 'Person ID', 'ID'],
+  dateTime: [
+    'Tanggal scan',
+    'DateTime',
+    'Tgl/Waktu',
+    'Tanggal/Waktu',
+    'Timestamp',
+  ],
+  date: ['Tanggal', 'Tgl', 'Date'],
+  time: ['Jam', 'Waktu', 'Time'],
+  firstScan: ['Scan Masuk', 'Clock In'],
+  lastScan: ['Scan Pulang', 'Scan Keluar', 'Clock Out'],
+  name: ['Nama', 'Name'],
+  status: ['Status', 'I/O', 'IOMd', 'IN/OUT'],
+  verify: ['Verifikasi', 'Mode', 'VerifyCode'],
+  serial: ['SN'],
+};
+type Column = keyof typeof COLUMNS;
+
+const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
+const CLOCK = /^\d\d?[:.]\d\d([:.]\d\d)?( ?[ap]m)?$/i;
+const HAS_CLOCK = /[ T]\d\d?[:.]\d\d|^\d{14}$/;
+
+/** A date that has lost its format in Excel shows as a count of days. */
+function asMoment(cell: Cell): Cell {
+  const days = /^(0[.,]\d{3,}|[3-6]\d{4}([.,]\d+)?)$/.test(cell.text)
+    ? Number(cell.text.replace(',', '.'))
+    : undefined;
+  if (days === undefined) return cell;
+  const at = new Date(EXCEL_EPOCH + Math.round((days * DAY) / 1000) * 1000);
+  return { kind: 'date', text: at.toJSON().slice(0, 19).replace('T', ' ') };
+}
+
+function joined(dateCell: Cell, timeCell: Cell): string {
+  const [date, time] = [asMoment(dateCell), asMoment(timeCell)];
+  const day = date.text.replace(/[ T]0?0[:.]00([:.]00)?$/, '');
+  return `${day} ${time.kind === 'date' ? time.text.slice(11) : time.text}`;
+}
+
+/** `attlog.dat` has no header: PIN, time, machine number, status and verify method. */
+function attlogScans(sheet: Sheet): WrittenScan[] {
+  const scans = sheet.map(row => {
+    const second = asMoment(cellAt(row, 1));
+    const third = cellAt(row, 2);
+    // Excel's text import puts the time in a column of its own.
+    const split = third.kind === 'date' || CLOCK.test(third.text) ? 1 : 0;
+    return {
+      row: row.number,
+      pin: cellAt(row, 0),
+      time: split ? joined(second, third) : second.text,
+      status: cellAt(row, 3 + split).text,
+      verify: cellAt(row, 4 + split).text,
+    };
+  });
+  // Rows above the first scan are a title, unless they begin like a scan.
+  const first = scans.findIndex(
+    ({ pin, time }) => /^\S*\d\S*$/.test(pin.text) && time !== '',
+  );
+  return scans.slice(Math.max(0, first));
+}
+
+function tableScans({ columns, rows }: Table<Column>): WrittenScan[] {
+  return rows.flatMap((row): WrittenScan[] => {
+    const cell = (column: Column): Cell => cellAt(row, columns[column]);
+    const scan = {
+      row: row.number,
+      pin: cell('pin'),
+      name: cell('name').text,
+      status: cell('status').text,
+      verify: cell('verify').text,
+      serial: cell('serial').text,
+    };
+    const on = (column: Column): string => joined(cell('date'), cell(column));
+    if (columns.dateTime !== undefined) {
+      return [{ ...scan, time: asMoment(cell('dateTime')).text }];
+    }
+    if (columns.firstScan === undefined && columns.lastScan === undefined) {
+      const only = cell(columns.date === undefined ? 'time' : 'date');
+      const both = columns.date !== undefined && columns.time !== undefined;
+      return [{ ...scan, time: both ? on('time') : asMoment(only).text }];
+    }
+    const scanned = (column: Column): boolean => /\d/.test(cell(column).text);
+    const first = { ...scan, time: on('firstScan') };
+    const last = { ...scan, time: on('lastScan'), follows: first.time };
+    return [
+      ...(scanned('firstScan') ? [first] : []),
+      ...(scanned('lastScan') ? [last] : []),
+    ];
+  });
+}
+
+function withoutLeadingColumns(sheet: Sheet): Sheet {
+  const start = sheet.reduce(
+    (least, { cells }) =>
+      cells.filter(cell => cell.text !== '').length > 1
+        ? Math.min(
+            least,
+            cells.findIndex(cell => cell.text !== ''),
+          )
+        : least,
+    Infinity,
+  );
+  if (start === 0 || start === Infinity) return sheet;
+  return sheet.map(row => ({ ...row, cells: row.cells.slice(start) }));
+}
+
+/** GLog headers carry extra tabs that their rows lack, whereas an untitled column of a desktop export is real. */
+function aligned(table: Table<Column>): Table<Column> {
+  const header: SheetRow = {
+    ...table.header,
+    cells: table.header.cells.filter(cell => cell.text !== ''),
+  };
+  const closedUp = {
+    ...table,
+    columns: findTable([header], COLUMNS)?.columns ?? {},
+  };
+  const timesIn = (candidate: Table<Column>): number =>
+    tableScans({ ...candidate, rows: table.rows.slice(0, 20) }).filter(scan =>
+      HAS_CLOCK.test(scan.time),
+    ).length;
+  return timesIn(closedUp) > timesIn(table) ? closedUp : table;
+}
+
+/** Finds the scans of a sheet by its header, or by position where it has none. */
+export function writtenScans(whole: Sheet): WrittenScan[] {
+  const sheet = withoutLeadingColumns(whole);
+  const table = findTable(sheet, COLUMNS);
+  const { pin, dateTime, date, time } = table?.columns ?? {};
+  const named = pin !== undefined && (dateTime ?? date ?? time) !== undefined;
+  if (table && named) return tableScans(aligned(table));
+  // Under a header with no PIN, the first column is more likely a row number.
+  const otherHeader = Object.keys(table?.columns ?? {}).length > 1;
+  return otherHeader ? [] : attlogScans(sheet);
+}

@@ -1,0 +1,203 @@
+import { pinKey } from '@attendance/rules';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { readSheets } from '../../src/spreadsheets/read';
+import { readScanFile } from '../../src/terminals/readers/file';
+import { readWallTime } from '../../src/terminals/readers/wall-time';
+import {
+  EXPECTED,
+  NEEDS_SAMPLES,
+  RESAVED,
+  sample,
+  samplesMissing,
+} from './samples';
+
+const read = async (file: string | Buffer, context = {}) =>
+  readScanFile(await readSheets(Buffer.from(file), 10_000), {
+    zone: 'Asia/Jakarta',
+    serial: 'OURS',
+    otherSerials: [],
+    ...context,
+  });
+const keys = reading =>
+  reading.scans.map(scan => `${pinKey(scan.pin)} ${scan.wallTime}`);
+const workbook = (rows: unknown[][]): Promise<Buffer> =>
+  writeXlsxFile(rows as never, { dateFormat: 'dd/mm/yyyy hh:mm' }).toBuffer();
+
+const TWO_SCANS = ['302 2027-03-01 07:28:00', '302 2027-03-13 17:05:00'];
+const LAYOUTS = {
+  'attlog.dat':
+    '      302\t2027-03-01 07:28:00\t1\t0\t1\t0\n      302\t2027-03-13 17:05:00\t1\t1\t1\t0\n',
+  'attlog.dat split by Excel':
+    '302\t01/03/2027\t7:28:00\t1\t0\n302\t13/03/2027\t17:05:00\t1\t1\n',
+  'GLog with extra tabs in its header':
+    'No\tMchn\tEnNo\t\tName\t\tMode\tIOMd\tDateTime\t\n000001\t1\t000000302\tSari\t1\t0\t2027/03/01  07:28:00\n000002\t1\t000000302\t\t1\t4\t2027/03/13  17:05:00\n',
+  'GLog with a 12-hour clock and the month first':
+    'No\tTMNo\tEnNo\tName\t\tGMNo\tMode\tIN/OUT\tAntipass\tDateTime\n1\t1\t302\t   \t1\t1\tE\t0\t03-01-2027  07:28:00AM\n2\t1\t302\t   \t1\t1\tS\t0\t03-13-2027  05:05:00PM\n',
+  'a Fingerspot scan log':
+    '"Tanggal scan",Tanggal,Jam,PIN,NIP,Nama,Perusahaan,Jabatan,Penempatan,Verifikasi,I/O,Workcode,SN,Mesin\n01-03-2027 07:28:00,01-03-2027,07:28:00,302,77,"Sari",,,,1,2,0,X1,Mesin 1\n13-03-2027 17:05:00,13-03-2027,17:05:00,302,,Sari,,,,1,1,0,X1,Mesin 1\n',
+  'a desktop export with dots and an untitled column':
+    'Departemen\tNama\t\tNo.ID\tTgl/Waktu\tStatus\nDapur\tSari\t9\t302\t01/03/2027 07.28.00\tC/Masuk\nDapur\tSari\t9\t302\t13/03/2027 17.05\tC/Keluar\n',
+  'a report with a row for each day':
+    'No. ID\tNama\tTanggal\tScan Masuk\tScan Pulang\n302\tSari\t01/03/2027\t07.28\t\n302\tSari\t02/03/2027\t\t-\n302\tSari\t13/03/2027\t\t17:05\n',
+};
+
+describe.each(Object.entries(RESAVED))('saved %s', (_, resave) => {
+  it.each(Object.entries(LAYOUTS))('%s gives its scans', async (_, text) => {
+    const reading = await read(resave(text));
+    expect(keys(reading)).toEqual(TWO_SCANS);
+    expect(reading.rejected).toEqual([]);
+  });
+
+  it.skipIf(samplesMissing).each(Object.entries(EXPECTED))(
+    `%s gives its counts (${NEEDS_SAMPLES})`,
+    async (name, expected) => {
+      const reading = await read(resave(sample(name).toString()));
+      const times = reading.scans.map(scan => scan.wallTime).sort();
+      expect([
+        reading.scans.length,
+        new Set(keys(reading)).size,
+        new Set(reading.scans.map(scan => pinKey(scan.pin))).size,
+        times[0],
+        times.at(-1),
+      ]).toEqual(expected);
+      expect(reading.rejected).toEqual([]);
+    },
+  );
+});
+
+it('a workbook is read from its date cells, on every sheet', async () => {
+  const header = ['PIN', 'Tanggal', 'Jam'];
+  const day = (date: string, time: string) => ({
+    data: [header, [302, new Date(date), new Date(`1899-12-30T${time}Z`)]],
+  });
+  const file = await writeXlsxFile(
+    [day('2027-03-01', '07:28'), day('2027-03-13', '17:05')] as never,
+    { dateFormat: 'dd/mm/yyyy hh:mm' },
+  ).toBuffer();
+  expect(keys(await read(file))).toEqual(TWO_SCANS);
+});
+
+it('a date that lost its format in Excel is still read', async () => {
+  const file = await workbook([
+    ['No.ID', 'Tgl/Waktu'],
+    ['302', 46447.3111111111],
+  ]);
+  expect(keys(await read(file))).toEqual([TWO_SCANS[0]]);
+});
+
+it("a night shift's out in a daily report falls on the next date", async () => {
+  const file = 'No.ID;Tanggal;Scan Masuk;Scan Pulang\n7;31/03/2027;22.00;06.02';
+  expect(keys(await read(file))).toEqual([
+    '7 2027-03-31 22:00:00',
+    '7 2027-04-01 06:02:00',
+  ]);
+});
+
+it('an id of 18 digits stays exact, and one that Excel shortened is refused', async () => {
+  const file = (pin: string) => `No.ID;Tgl/Waktu\n${pin};13/03/2027 07.00`;
+  expect((await read(file('198001012005011003'))).scans[0].pin).toBe(
+    '198001012005011003',
+  );
+  await expect(read(file('1,98001E+17'))).rejects.toMatchObject({
+    kind: { detail: 'ruined_pin' },
+    values: { row: 2 },
+  });
+});
+
+it('dates that fit both orders are read day first, say so, and follow the option', async () => {
+  const file = 'EnNo\tDateTime\n1\t03-05-2027 10:53:05AM';
+  expect(await read(file)).toMatchObject({
+    assumedDateOrder: 'day_first',
+    scans: [{ wallTime: '2027-05-03 10:53:05' }],
+  });
+  expect(await read(file, { dateOrder: 'month_first' })).toMatchObject({
+    assumedDateOrder: 'month_first',
+    scans: [{ wallTime: '2027-03-05 10:53:05' }],
+  });
+});
+
+it('a file that mixes the two orders is refused, naming both rows', async () => {
+  await expect(
+    read('1\t13/03/2027 07:00\n1\t03/14/2027 07:00'),
+  ).rejects.toMatchObject({
+    kind: { detail: 'mixed_dates' },
+    values: { dayRow: 1, monthRow: 2 },
+  });
+});
+
+it('a bad row is set aside with its number, and the rest are kept', async () => {
+  const reading = await read(
+    '1\t2027-02-31 07:00:00\n\n2\t2027-03-01 07:00:00\n\t2027-03-01 07:00:00',
+  );
+  expect(keys(reading)).toEqual(['2 2027-03-01 07:00:00']);
+  expect(reading.rejected).toEqual([
+    { row: 1, code: 'bad_time', text: '1 2027-02-31 07:00:00' },
+    { row: 4, code: 'bad_pin', text: '2027-03-01 07:00:00' },
+  ]);
+});
+
+it('row numbers are never taken for PINs', async () => {
+  await expect(
+    read('No;Tgl/Waktu;Nama\n1;13/03/2027 07.00;Sari'),
+  ).rejects.toMatchObject({
+    kind: { detail: 'no_scans' },
+  });
+});
+
+it("rows with another terminal's serial are left out and counted", async () => {
+  const file =
+    'PIN,Tanggal scan,SN\n1,13-03-2027 07:00:00,ours\n1,13-03-2027 08:00:00,B2';
+  expect(await read(file)).toMatchObject({
+    scans: [{ wallTime: '2027-03-13 07:00:00' }],
+    otherTerminals: [{ serial: 'B2', scans: 1 }],
+  });
+});
+
+it.each([
+  ['2027-03-01T07:58:11', '2027-03-01 07:58:11'],
+  ['20270301075811', '2027-03-01 07:58:11'],
+  ['2027-03-01T00:58:11.250Z', '2027-03-01 07:58:11'],
+  ['2027-03-01T00:30:00+08:00', '2027-02-28 23:30:00'],
+  ['1 Maret 2027 7.58', '2027-03-01 07:58:00'],
+  ['01-Mar-27 07:58', '2027-03-01 07:58:00'],
+  ['Mar 1, 2027, 7:58 PM', '2027-03-01 19:58:00'],
+  ['01.03.07 12:05 AM', '2007-03-01 00:05:00'],
+  ['2027-03-01', undefined],
+  ['2027-03-01 24:00:00', undefined],
+  ['2027-02-29 07:00:00', undefined],
+  ['0000-00-00 00:00:00', undefined],
+])('the time %s reads as %s', (text, wallTime) => {
+  expect(readWallTime(text, 'Asia/Jakarta')).toBe(wallTime);
+});
+
+it('a damaged file of any layout gives real times or a refusal', async () => {
+  const damage = fc.tuple(
+    fc.nat(300),
+    fc.nat(8),
+    fc.string({ unit: 'binary', maxLength: 6 }),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...Object.values(LAYOUTS)),
+      fc.array(damage, { maxLength: 5 }),
+      async (layout, edits) => {
+        const text = edits.reduce(
+          (sofar, [at, cut, put]) =>
+            sofar.slice(0, at) + put + sofar.slice(at + cut),
+          layout,
+        );
+        const result = await read(text).catch(error => error);
+        if (result instanceof Error)
+          return void expect(result).toHaveProperty('kind.wording');
+        for (const { wallTime } of result.scans) {
+          expect(new Date(`${wallTime}Z`).toJSON().slice(0, 19)).toBe(
+            wallTime.replace(' ', 'T'),
+          );
+        }
+      },
+    ),
+    { seed: 5, numRuns: 600 },
+  );
+});

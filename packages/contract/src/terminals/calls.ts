@@ -1,0 +1,175 @@
+import { z } from 'zod';
+import { endpoints } from '../core/endpoint';
+import { ById, InstantText, Paging, pageOf, text } from '../core/fields';
+import { MAX_SCAN_FILE_BYTES, ScanImport, ScanImportOptions } from './imports';
+import {
+  HeldScan,
+  HeldScanDecision,
+  HeldScanFilter,
+  PinFilter,
+  PinMapping,
+  TerminalPin,
+} from './scans';
+import {
+  NewCommand,
+  Terminal,
+  TerminalChange,
+  TerminalCommand,
+  TerminalDetail,
+  TerminalFields,
+  TerminalLogEntry,
+  UnregisteredTerminal,
+} from './terminal';
+
+const reads = { method: 'GET', access: 'hr', topics: ['terminal'] } as const;
+const acts = { method: 'POST', access: 'hr', params: ById } as const;
+
+/** How many scans became punches, and how many of those looked at are still held. */
+const Settled = z.object({ applied: z.number(), held: z.number() });
+export type Settled = z.output<typeof Settled>;
+
+export const terminalCalls = endpoints({
+  list: {
+    ...reads,
+    path: '/admin/terminals',
+    summary: 'Terminals, by name, with what needs attention on each',
+    query: Paging,
+    response: pageOf(Terminal),
+  },
+  create: {
+    method: 'POST',
+    path: '/admin/terminals',
+    summary: 'Register a terminal',
+    access: 'hr',
+    body: TerminalFields,
+    response: TerminalDetail,
+    creates: true,
+  },
+  unregistered: {
+    ...reads,
+    path: '/admin/terminals/unregistered',
+    summary: 'Terminals that called in the last week but are not registered',
+    response: pageOf(UnregisteredTerminal),
+  },
+  read: {
+    ...reads,
+    path: '/admin/terminals/:id',
+    summary: 'One terminal, with the settings to type into it',
+    params: ById,
+    response: TerminalDetail,
+  },
+  update: {
+    ...acts,
+    method: 'PATCH',
+    path: '/admin/terminals/:id',
+    summary: 'Change a terminal, or switch it off',
+    body: TerminalChange,
+    response: TerminalDetail,
+  },
+  renewSecret: {
+    ...acts,
+    path: '/admin/terminals/:id/secret',
+    summary: 'Replace the secret `pushPath`',
+    response: TerminalDetail,
+  },
+  clearClockWarning: {
+    ...acts,
+    path: '/admin/terminals/:id/clock-checked',
+    summary: "Clear the warning about a terminal's clock",
+  },
+  decideAddress: {
+    ...acts,
+    path: '/admin/terminals/:id/addresses',
+    summary:
+      'Trust an address or its range and apply its scans, or forget it and set them aside',
+    body: z.object({
+      address: text(100),
+      action: z.enum(['trust', 'trust_range', 'forget']),
+    }),
+    response: Settled,
+  },
+  log: {
+    ...reads,
+    path: '/admin/terminals/:id/log',
+    summary: 'Rejected lines and events on the terminal, newest first',
+    params: ById,
+    query: Paging,
+    response: pageOf(TerminalLogEntry),
+  },
+  commands: {
+    ...reads,
+    path: '/admin/terminals/:id/commands',
+    summary: 'Commands and their results, newest first',
+    params: ById,
+    query: Paging,
+    response: pageOf(TerminalCommand),
+  },
+  command: {
+    ...acts,
+    path: '/admin/terminals/:id/commands',
+    summary: "Queue commands for a ZKTeco or Solution terminal's next poll",
+    body: NewCommand,
+    response: z.object({
+      queued: z.number(),
+      /** The people who have no PIN that could be sent. */
+      skipped: z.array(z.string()),
+    }),
+  },
+  import: {
+    ...acts,
+    path: '/admin/terminals/:id/import',
+    summary: "Add the new scans of a terminal's file, or preview them",
+    query: ScanImportOptions,
+    upload: { files: { file: 1 }, maxBytes: MAX_SCAN_FILE_BYTES },
+    response: ScanImport,
+  },
+  pins: {
+    ...reads,
+    path: '/admin/terminal-pins',
+    summary: 'PINs and whose they are',
+    query: PinFilter,
+    response: pageOf(TerminalPin),
+    topics: ['terminal', 'people'],
+  },
+  mapPins: {
+    method: 'POST',
+    path: '/admin/terminal-pins',
+    summary: 'Say whose PINs are. Their scans in open months follow.',
+    access: 'hr',
+    body: z.object({ items: z.array(PinMapping).min(1).max(500) }),
+    response: Settled,
+  },
+  heldScans: {
+    ...reads,
+    path: '/admin/held-scans',
+    summary: 'Scans that do not count yet, newest first',
+    query: HeldScanFilter,
+    response: pageOf(HeldScan),
+  },
+  decideHeld: {
+    ...acts,
+    path: '/admin/terminals/:id/held-scans',
+    summary: 'Release, dismiss or restore held scans',
+    body: HeldScanDecision,
+    response: Settled,
+  },
+});
+
+/** Served by the `demo` command alone. */
+export const demoTerminalCalls = endpoints({
+  scan: {
+    method: 'POST',
+    path: '/demo/scan',
+    summary: "Have the simulated terminal at the caller's branch send a scan",
+    access: 'employee',
+    body: z.object({ stranger: z.boolean().optional() }),
+    response: z.object({
+      terminalName: z.string(),
+      pin: z.string(),
+      at: InstantText,
+      /** The line that the terminal sent, and the receiver's answer. */
+      sent: z.string(),
+      reply: z.string(),
+    }),
+  },
+});

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { DateText, Flag, Id } from '../core/fields';
+import { refusals } from '../core/refusals';
+
+export const MAX_SCAN_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_SCAN_FILE_ROWS = 200_000;
+
+export const DateOrder = z.enum(['day_first', 'month_first']);
+export type DateOrder = z.output<typeof DateOrder>;
+
+export const ScanImportOptions = z.object({
+  preview: Flag.optional(),
+  dateOrder: DateOrder.optional(),
+});
+export type ScanImportOptions = z.output<typeof ScanImportOptions>;
+
+export const ScanImport = z.object({
+  /** Rows read. */
+  scans: z.number(),
+  /** New scans, held ones included. */
+  added: z.number(),
+  duplicates: z.number(),
+  held: z.number(),
+  from: DateText.nullable(),
+  to: DateText.nullable(),
+  /** The order that was used, when the dates could be read either way. */
+  assumedDateOrder: DateOrder.nullable(),
+  pins: z.array(
+    z.object({
+      pin: z.string(),
+      name: z.string().nullable(),
+      employeeId: Id.nullable(),
+      fullName: z.string().nullable(),
+      scans: z.number(),
+    }),
+  ),
+  /** Rows that name another terminal's serial number, and were left out. */
+  otherTerminals: z.array(z.object({ serial: z.string(), scans: z.number() })),
+  rejected: z.number(),
+  /** The first 50 rows that could not be read. */
+  rejectedRows: z.array(
+    z.object({
+      row: z.number(),
+      code: z.enum(['bad_pin', 'bad_time', 'bad_message']),
+      text: z.string(),
+    }),
+  ),
+});
+export type ScanImport = z.output<typeof ScanImport>;
+
+const invalid = { status: 400, code: 'invalid' };
+
+export const scanFileRefusals = refusals({
+  no_scans: {
+    ...invalid,
+    wording: [
+      'No scans were found. The file needs a PIN column (PIN, EnNo or No.ID) and a date with a time. Row {{row}} reads "{{text}}".',
+      'Tidak ada data scan. Berkas harus memuat kolom PIN (PIN, EnNo, atau No.ID) serta tanggal dan jam. Baris {{row}} berisi "{{text}}".',
+    ],
+  },
+  mixed_dates: {
+    ...invalid,
+    wording: [
+      'Row {{dayRow}} puts the day first ({{dayText}}) and row {{monthRow}} the month ({{monthText}}). Export the file again, without opening it in Excel.',
+      'Baris {{dayRow}} diawali tanggal ({{dayText}}), sedangkan baris {{monthRow}} diawali bulan ({{monthText}}). Ekspor ulang berkasnya tanpa membukanya di Excel.',
+    ],
+  },
+  ruined_pin: {
+    ...invalid,
+    wording: [
+      'Excel has shortened the PIN in row {{row}} to {{text}}. Export the file again as text, without opening it in Excel.',
+      'Excel memotong PIN di baris {{row}} menjadi {{text}}. Ekspor ulang sebagai teks tanpa membukanya di Excel.',
+    ],
+  },
+});
