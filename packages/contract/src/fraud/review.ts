@@ -64,11 +64,11 @@ export const Review = z
   );
 export type Review = z.output<typeof Review>;
 
-export const BulkOutcome = z.object({
+export const ReviewOutcome = z.object({
   reviewed: z.array(Id),
   skipped: z.array(z.object({ id: Id, code: z.string() })),
 });
-export type BulkOutcome = z.output<typeof BulkOutcome>;
+export type ReviewOutcome = z.output<typeof ReviewOutcome>;
 
 export const reviewRefusals = refusals({
   own_punch: {
@@ -115,6 +115,6 @@ export const reviewCalls = endpoints({
       'Decide many flagged punches at once. Those that cannot be decided are skipped and listed.',
     access: 'hr',
     body: Review.safeExtend({ ids: z.array(Id).min(1).max(MAX_PAGE) }),
-    response: BulkOutcome,
+    response: ReviewOutcome,
   },
 });
