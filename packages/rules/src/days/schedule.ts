@@ -121,6 +121,7 @@ export function windowFor(
   schedule: Schedule,
   date: LocalDate,
   overtime: readonly Span[],
+  nextOvertime: readonly Span[] = [],
 ): WorkWindow | null {
   const { shift } = planFor(schedule, date);
   const spans = shift ? [shift, ...overtime] : overtime;
@@ -130,13 +131,15 @@ export function windowFor(
     end: Math.max(...spans.map(span => span.end)),
   };
   const main = shift ?? whole;
-  const next = planFor(schedule, addDays(date, 1)).shift;
+  const nextStart =
+    planFor(schedule, addDays(date, 1)).shift?.start ??
+    Math.min(...nextOvertime.map(span => span.start));
   return {
     start: main.start,
     opens: Math.min(main.start - OPENS_BEFORE, whole.start - OVERTIME_MARGIN),
     closes: Math.min(
       Math.max(main.end + CLOSES_AFTER, whole.end + OVERTIME_MARGIN),
-      next ? (whole.end + next.start) / 2 : Infinity,
+      (whole.end + nextStart) / 2,
     ),
   };
 }

@@ -44,7 +44,8 @@ export class Timeline {
       (a, b) =>
         a.at - b.at ||
         Number(a.type === null) - Number(b.type === null) ||
-        (a.type ?? a.id ?? '').localeCompare(b.type ?? b.id ?? ''),
+        (a.type ?? '').localeCompare(b.type ?? '') ||
+        (a.id ?? '').localeCompare(b.id ?? ''),
     );
     for (const entry of entries) this.place(entry);
     for (const marks of this.byDate.values()) this.settleScans(marks);
@@ -58,8 +59,14 @@ export class Timeline {
   windowOn(date: LocalDate): WorkWindow | null {
     let window = this.windows.get(date);
     if (window === undefined) {
-      const overtime = this.facts.overtime.filter(span => span.date === date);
-      window = windowFor(this.facts.schedule, date, overtime);
+      const { schedule, overtime } = this.facts;
+      const next = addDays(date, 1);
+      window = windowFor(
+        schedule,
+        date,
+        overtime.filter(span => span.date === date),
+        overtime.filter(span => span.date === next),
+      );
       this.windows.set(date, window);
     }
     return window;
@@ -69,8 +76,11 @@ export class Timeline {
   closesAfter(mark: Mark): Instant {
     const window = this.windowOn(mark.date);
     if (window && mark.at <= window.closes) return window.closes;
-    if (mark.type === 'in' && !mark.scanned)
-      return mark.at + OPEN_WITHOUT_SHIFT;
+    if (mark.type === 'in' && !mark.scanned) {
+      // An in after the day's own window must not keep its owner out of the next shift.
+      const next = window && this.windowOn(addDays(mark.date, 1));
+      return Math.min(mark.at + OPEN_WITHOUT_SHIFT, next?.opens ?? Infinity);
+    }
     const { zone } = planFor(this.facts.schedule, mark.date);
     return instantAt(addDays(mark.date, 1), '00:00', zone) - 1;
   }
