@@ -124,13 +124,20 @@ export const RequestPreview = RequestImpact.extend({
 export type RequestPreview = z.output<typeof RequestPreview>;
 
 export const RequestBriefing = RequestImpact.extend({
-  /** Colleagues under the same manager who are off on the same dates. The owner is shown none. */
-  othersOff: z.array(TeamLeave),
+  /** Colleagues under the same manager who are off on the same dates. Null for the owner. */
+  othersOff: z.array(TeamLeave).nullable(),
   /** The work date of overtime or a correction, with its original punches. */
   day: DayView.nullable(),
   punches: z.array(Punch),
 });
 export type RequestBriefing = z.output<typeof RequestBriefing>;
+
+/** What a form needs to know about the date that it asks about. */
+export const WorkDay = z.object({
+  day: DayView,
+  shift: z.object({ start: InstantText, end: InstantText }).nullable(),
+});
+export type WorkDay = z.output<typeof WorkDay>;
 
 export const RequestFilter = Paging.extend({
   status: z.enum(REQUEST_STATUSES).optional(),
@@ -167,6 +174,15 @@ export const requestCalls = endpoints({
     body: RequestPeriod,
     response: RequestPreview,
     topics: ['request', 'roster'],
+  },
+  workDay: {
+    method: 'GET',
+    path: '/work-days/:date',
+    summary: "The caller's shift and recorded times on a date",
+    access: 'employee',
+    params: z.object({ date: DateText }),
+    response: WorkDay,
+    topics: ['punch', 'request', 'roster'],
   },
   read: {
     method: 'GET',

@@ -1,0 +1,78 @@
+import {
+  MAX_DECISIONS,
+  approvalCalls,
+  type Decision,
+  type LeaveRequest,
+} from '@attendance/contract';
+import { useState } from 'react';
+import { useWrite } from '../hooks';
+import type { CallError, Input } from '../http';
+
+/** A decision names the level and revision on screen, so that it never lands on something unseen. */
+export function decisionOn(
+  { id, currentLevel: level, revision }: LeaveRequest,
+  decision: Decision,
+  comment?: string | null,
+): Input<typeof approvalCalls.decide> {
+  return { params: { id }, body: { decision, comment, level, revision } };
+}
+
+export interface ApprovalSelection {
+  count: number;
+  busy: boolean;
+  error: CallError | null;
+  has(request: LeaveRequest): boolean;
+  toggle(request: LeaveRequest): void;
+  selectAll(): void;
+  clear(): void;
+  approve(): void;
+  /** Why the last attempt could not approve a request. */
+  refusalOf(request: LeaveRequest): string | undefined;
+}
+
+/** An edit or a move to another level unticks a request. */
+const stateOf = ({ id, revision, currentLevel }: LeaveRequest): string =>
+  `${revision} ${currentLevel} ${id}`;
+
+/** Ticks requests in the inbox, and approves them together. */
+export function useApprovalSelection(
+  inbox: readonly LeaveRequest[],
+  onDone: (approved: number, refused: number) => void,
+): ApprovalSelection {
+  const [ticked, setTicked] = useState<readonly string[]>([]);
+  const write = useWrite(approvalCalls.approveMany, {
+    onSuccess({ approved, refused }) {
+      setTicked([]);
+      onDone(approved.length, refused.length);
+    },
+  });
+  const has = (request: LeaveRequest): boolean =>
+    ticked.includes(stateOf(request));
+  const chosen = inbox.filter(has);
+  const choose = (requests: readonly LeaveRequest[]): void =>
+    setTicked(requests.slice(0, MAX_DECISIONS).map(stateOf));
+  return {
+    count: chosen.length,
+    busy: write.isPending,
+    error: write.error,
+    has,
+    toggle: request =>
+      choose(
+        has(request)
+          ? chosen.filter(({ id }) => id !== request.id)
+          : [...chosen, request],
+      ),
+    selectAll: () => choose(inbox),
+    clear: () => choose([]),
+    approve() {
+      const requests = chosen.map(({ id, currentLevel: level, revision }) => ({
+        id,
+        level,
+        revision,
+      }));
+      write.mutate({ body: { requests } });
+    },
+    refusalOf: request =>
+      write.data?.refused.find(({ id }) => id === request.id)?.message,
+  };
+}
