@@ -1,0 +1,2 @@
+export const defaultServerUrl: string = window.location.origin;
+export const hasMapsKey: boolean = false;

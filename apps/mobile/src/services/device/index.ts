@@ -1,0 +1,41 @@
+import type { DeviceHint } from '@attendance/contract';
+import type { Instant, Language } from '@attendance/rules';
+import { getUniqueId, isEmulator } from 'react-native-device-info';
+import {
+  findBestLanguageTag,
+  getTimeZone,
+  usesAutoDateAndTime,
+} from 'react-native-localize';
+import { tamperChecks } from './tamper-checks';
+
+export function deviceId(): Promise<string> {
+  return getUniqueId();
+}
+
+export function deviceTimeZone(): string {
+  return getTimeZone();
+}
+
+export function deviceLanguage(): Language {
+  // Android before 15 calls Indonesian by its old code, "in".
+  const best = findBestLanguageTag(['en', 'id', 'in'])?.languageTag ?? 'en';
+  return best === 'en' ? 'en' : 'id';
+}
+
+export function deviceNow(): Instant {
+  return Date.now();
+}
+
+/** Weak signs for HR's review. A check that breaks must not stop a punch, so it counts as no sign. */
+export async function deviceHints(): Promise<DeviceHint[]> {
+  const checks: typeof tamperChecks = [
+    ...tamperChecks,
+    ['emulator', isEmulator],
+    // Only Android knows; iOS answers undefined.
+    ['auto_time_off', async () => usesAutoDateAndTime() === false],
+  ];
+  const found = await Promise.all(
+    checks.map(([, check]) => check().catch(() => false)),
+  );
+  return checks.filter((_, index) => found[index]).map(([hint]) => hint);
+}

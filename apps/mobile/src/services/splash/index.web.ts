@@ -1,0 +1,3 @@
+export async function hideSplash(): Promise<void> {
+  document.getElementById('splash')?.remove();
+}
