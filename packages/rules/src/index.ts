@@ -1,3 +1,4 @@
+export * from './board/standing';
 export * from './days/day';
 export * from './days/facts';
 export * from './days/schedule';

@@ -1,1 +1,3 @@
-export {};
+export * from './board';
+export * from './imports';
+export * from './setup';

@@ -1,3 +1,4 @@
 import { frame } from './frame';
+import { setup, today } from './today';
 
-export const office = { ...frame } as const;
+export const office = { ...frame, today, setup } as const;

@@ -1,0 +1,86 @@
+export const today = {
+  title: ['Today', 'Hari ini'],
+  state: {
+    people: ['People', 'Karyawan'],
+    in: ['In', 'Sudah masuk'],
+    out: ['Clocked out', 'Sudah pulang'],
+    late: ['Late', 'Terlambat'],
+    expected: ['Not yet in', 'Belum masuk'],
+    review: ['Under review', 'Perlu ditinjau'],
+    leave: ['On leave', 'Cuti atau izin'],
+    absent: ['Absent', 'Alpa'],
+    incomplete: ['Incomplete', 'Tidak lengkap'],
+    off: ['Day off', 'Libur'],
+  },
+  live: ['Live', 'Langsung'],
+  branches: ['Branches today', 'Cabang hari ini'],
+  findBranch: ['Search branches', 'Cari cabang'],
+  findPerson: ['Search by name or number', 'Cari nama atau nomor'],
+  turnout: ['Turnout', 'Kehadiran'],
+  arrived: ['{{arrived}} of {{due}}', '{{arrived}} dari {{due}}'],
+  nobodyDue: ['Nobody is due', 'Tidak ada jadwal'],
+  countLabel: [
+    '{{branch}}, {{state}}: {{people}}',
+    '{{branch}}, {{state}}: {{people}}',
+  ],
+  everyBranch: ['All branches', 'Semua cabang'],
+  shift: ['Shift', 'Shift'],
+  firstIn: ['In', 'Masuk'],
+  lastOut: ['Out', 'Pulang'],
+  lateBy: ['{{minutes}} min late', 'Telat {{minutes}} menit'],
+  nobody: ['Nobody here right now', 'Saat ini tidak ada siapa pun'],
+  noBranches: ['Nothing to show yet', 'Belum ada yang ditampilkan'],
+  noBranchesHint: [
+    'Branches appear here once people work at them.',
+    'Cabang muncul di sini setelah ada karyawannya.',
+  ],
+  noTeamHint: [
+    'Nobody reports to you yet. HR sets each person’s manager.',
+    'Anda belum memiliki bawahan. HRD yang menetapkan atasan tiap karyawan.',
+  ],
+} as const;
+
+export const setup = {
+  title: ['Set up your company', 'Siapkan perusahaan Anda'],
+  progress: [
+    '{{done}} of {{steps}} steps done',
+    '{{done}} dari {{steps}} langkah selesai',
+  ],
+  hide: ['Hide', 'Sembunyikan'],
+  done: ['Done', 'Selesai'],
+  branches: {
+    title: ['Add your branches', 'Tambahkan cabang'],
+    text: [
+      'Where people clock in, and in which time zone.',
+      'Tempat karyawan absen dan zona waktunya.',
+    ],
+  },
+  shifts: {
+    title: ['Create shifts', 'Buat shift'],
+    text: [
+      'Working hours and the grace for lateness.',
+      'Jam kerja dan toleransi keterlambatan.',
+    ],
+  },
+  employees: {
+    title: ['Add employees', 'Tambahkan karyawan'],
+    text: [
+      'Import the spreadsheet that you already have.',
+      'Impor dari lembar kerja yang sudah Anda miliki.',
+    ],
+  },
+  schedule: {
+    title: ['Give people shifts', 'Atur jadwal kerja'],
+    text: [
+      'With no shift, nobody is ever late or absent.',
+      'Tanpa shift, terlambat dan alpa tidak dihitung.',
+    ],
+  },
+  activation: {
+    title: ['Hand out activation slips', 'Bagikan slip aktivasi'],
+    text: [
+      'Each person sets a password with their code.',
+      'Tiap karyawan membuat kata sandi dengan kodenya.',
+    ],
+  },
+} as const;
