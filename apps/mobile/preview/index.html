@@ -4,12 +4,12 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Hadir</title>
-    <link rel="icon" href="../assets/icon.svg" />
+    <link rel="icon" href="../assets/logo.svg" />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.ts"></script>
   </head>
   <body>
     <div id="root"></div>
-    <div id="splash"><img src="../assets/icon.svg" alt="" width="108" /></div>
+    <div id="splash"><img src="../assets/logo.svg" alt="" width="100" /></div>
   </body>
 </html>

@@ -1,0 +1,119 @@
+// Everything about the native builds that can be checked with Node alone.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+
+const MAX_ANDROID_BYTES = 6_000_000;
+const HERMES_FOLDERS = {
+  linux: 'linux64-bin',
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+};
+
+const app = join(import.meta.dirname, '..');
+const require = createRequire(import.meta.url);
+const folderOf = name => dirname(require.resolve(`${name}/package.json`));
+const packages = dirname(folderOf('react-native'));
+
+async function run(program, ...args) {
+  const options = { cwd: app, maxBuffer: 100_000_000 };
+  return (await promisify(execFile)(program, args, options)).stdout;
+}
+
+function reactNative(...args) {
+  return run(process.execPath, join(packages, 'react-native/cli.js'), ...args);
+}
+
+/** Every dependency that has native code is linked on both platforms, but for jail-monkey on iOS. */
+async function checkAutolinking() {
+  const { project, dependencies } = JSON.parse(await reactNative('config'));
+  assert(project.android && project.ios, 'A native project was not found');
+  const native = Object.keys(require('../package.json').dependencies).filter(
+    name => existsSync(join(packages, name, 'android/build.gradle')),
+  );
+  for (const name of native) {
+    const { android, ios } = dependencies[name]?.platforms ?? {};
+    assert(android, `${name} is not linked on Android`);
+    assert.equal(
+      Boolean(ios),
+      name !== 'jail-monkey',
+      `${name} is wrongly linked on iOS`,
+    );
+  }
+  console.log(`Autolinking: ${native.length} native libraries`);
+}
+
+async function checkLocationPatch() {
+  const path = 'react-native-geolocation-service/ios/LocationUtils.swift';
+  assert(
+    (await readFile(join(packages, path), 'utf8')).includes(
+      'isSimulatedBySoftware',
+    ),
+    'iOS would not report a simulated location. Run "npx patch-package" at the root.',
+  );
+}
+
+/** The source map lists every file that went into the bundle. */
+async function checkContents(platform, bundle) {
+  const { sources } = JSON.parse(await readFile(`${bundle}.map`, 'utf8'));
+  const paths = sources.map(source => source.replaceAll('\\', '/'));
+  const holding = pattern => paths.filter(path => pattern.test(path));
+  assert.equal(holding(/src\/services\/location\/index\.ts$/).length, 1);
+  assert.deepEqual(
+    holding(/mobile\/preview\/|mobile\/src\/.*\.web\.tsx?$|react-native-web/),
+    [],
+    `The ${platform} bundle holds the browser preview`,
+  );
+  assert(
+    !/simulated-?device/i.test(await readFile(bundle, 'utf8')),
+    `The ${platform} bundle names the simulated device`,
+  );
+  assert.equal(
+    holding(/jail-monkey/).length > 0,
+    platform === 'android',
+    'jail-monkey belongs in the Android bundle alone',
+  );
+}
+
+/** Bundles and compiles as a release build does, and gives the size of the bytecode. */
+async function buildRelease(platform, folder) {
+  const bundle = join(folder, `${platform}.js`);
+  const bytecode = join(folder, `${platform}.hbc`);
+  await reactNative(
+    'bundle',
+    ...['--platform', platform, '--entry-file', 'index.js'],
+    ...['--dev', 'false', '--minify', 'false'],
+    ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
+    ...['--assets-dest', folder],
+  );
+  await checkContents(platform, bundle);
+  await run(
+    join(
+      folderOf('hermes-compiler'),
+      'hermesc',
+      HERMES_FOLDERS[process.platform],
+      'hermesc',
+    ),
+    ...['-w', '-O', '-output-source-map', '-emit-binary'],
+    ...['-out', bytecode, bundle],
+  );
+  const { size } = await stat(bytecode);
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  return size;
+}
+
+const folder = await mkdtemp(join(tmpdir(), 'hadir-bundles-'));
+try {
+  await checkAutolinking();
+  const androidBytes = await buildRelease('android', folder);
+  await buildRelease('ios', folder);
+  assert(androidBytes < MAX_ANDROID_BYTES, 'Android is over its 6 MB budget');
+  await checkLocationPatch();
+} finally {
+  await rm(folder, { recursive: true });
+}
