@@ -1,1 +1,3 @@
+export * from './faces';
+export * from './hints';
 export * from './signals';
