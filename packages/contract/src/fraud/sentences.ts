@@ -5,6 +5,7 @@ import type {
   PunchFlag,
 } from '@attendance/rules';
 import { say, type Wording } from '../core/wording';
+import type { PunchCase } from './review';
 
 /** Every flag, hint and reason for a block, in words that suit both HR and the employee. */
 const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
@@ -109,4 +110,17 @@ const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
 export function signalSentence(code: string, language: Language): string {
   const wording: Wording | undefined = SENTENCES[code as PunchFlag];
   return wording ? say(wording, language) : code;
+}
+
+/** Why a punch was flagged, with what the face check found in place of the bare flag. */
+export function reasonsFor(
+  { flags, faceFault }: Pick<PunchCase, 'flags' | 'faceFault'>,
+  language: Language,
+): string[] {
+  return flags.map(flag =>
+    signalSentence(
+      flag === 'face_check' ? (faceFault ?? flag) : flag,
+      language,
+    ),
+  );
 }

@@ -43,8 +43,6 @@ export type SignalCount = z.output<typeof SignalCount>;
 
 export const SignalOverview = z.object({
   days: z.number(),
-  /** Flagged punches that await HR, of any date. */
-  waiting: z.number(),
   people: z.array(SignalCount),
   branches: z.array(SignalCount),
 });
@@ -76,11 +74,18 @@ export const signalCalls = endpoints({
     response: pageOf(BlockedAttempt),
     topics: ['punch'],
   },
+  waiting: {
+    method: 'GET',
+    path: '/admin/fraud/waiting',
+    summary: 'How many flagged punches await review',
+    access: 'hr',
+    response: z.object({ count: z.number() }),
+    topics: ['punch'],
+  },
   overview: {
     method: 'GET',
     path: '/admin/fraud/signals',
-    summary:
-      'How many punches await review, and the people and branches with the most signals',
+    summary: 'The people and branches with the most signals',
     access: 'hr',
     query: z.object({
       days: z.coerce.number<number>().int().min(1).max(366).default(30),
