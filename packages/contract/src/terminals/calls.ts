@@ -13,7 +13,6 @@ import {
 import {
   NewCommand,
   Terminal,
-  TerminalChange,
   TerminalCommand,
   TerminalDetail,
   TerminalFields,
@@ -63,7 +62,7 @@ export const terminalCalls = endpoints({
     method: 'PATCH',
     path: '/admin/terminals/:id',
     summary: 'Change a terminal, or switch it off',
-    body: TerminalChange,
+    body: TerminalFields.partial(),
     response: TerminalDetail,
   },
   renewSecret: {

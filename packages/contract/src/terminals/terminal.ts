@@ -25,13 +25,9 @@ export const TerminalFields = z.object({
   kind: z.enum(TERMINAL_KINDS),
   /** Scans from before this date are held. A terminal sends its whole history to a new server. */
   startsOn: DateText.nullable().optional(),
-});
-export type TerminalFields = z.output<typeof TerminalFields>;
-
-export const TerminalChange = TerminalFields.partial().extend({
   active: z.boolean().optional(),
 });
-export type TerminalChange = z.output<typeof TerminalChange>;
+export type TerminalFields = z.output<typeof TerminalFields>;
 
 export const Terminal = z.object({
   ...TerminalFields.shape,
@@ -57,6 +53,8 @@ export const Terminal = z.object({
     }),
   ),
   unconfirmedPins: z.number(),
+  /** The unconfirmed PINs and the unknown ones. */
+  pinsToReview: z.number(),
   rejectedLines: z.number(),
   /** The addresses that wait for HR's trust. */
   newAddresses: z.array(z.object({ address: z.string(), range: z.string() })),

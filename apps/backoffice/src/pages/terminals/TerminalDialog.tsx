@@ -1,0 +1,84 @@
+import { useSchemaForm, useWrite } from '@attendance/client';
+import { terminalDraft } from '@attendance/client/src/terminals';
+import { TerminalFields, terminalCalls } from '@attendance/contract';
+import { TERMINAL_KINDS } from '@attendance/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import {
+  BranchField,
+  CheckField,
+  DateField,
+  FormDialog,
+  SelectField,
+  TextField,
+  showDone,
+} from '../../kit';
+
+interface Props {
+  /** The terminal to change. Without it, one is added. */
+  id?: string;
+  draft: Partial<TerminalFields>;
+  onClose(): void;
+}
+
+export function TerminalDialog({ id, draft, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const form = useSchemaForm(TerminalFields, terminalDraft(draft));
+  const create = useWrite(terminalCalls.create, {
+    onSuccess: added => navigate(`/terminals/${added.id}`),
+  });
+  const update = useWrite(terminalCalls.update, {
+    onSuccess: () => showDone(),
+  });
+  return (
+    <FormDialog
+      title={t(id ? 'terminals.edit' : 'terminals.add')}
+      form={form}
+      onSubmit={body =>
+        id
+          ? update.mutateAsync({ params: { id }, body })
+          : create.mutateAsync({ body })
+      }
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('common.name')}
+        data-autofocus
+      />
+      <BranchField form={form} name="branchId" label={t('common.branch')} />
+      <SelectField
+        form={form}
+        name="kind"
+        label={t('terminals.kindLabel')}
+        data={TERMINAL_KINDS.map(value => ({
+          value,
+          label: t(`terminals.kind.${value}`),
+        }))}
+      />
+      <TextField
+        form={form}
+        name="serial"
+        label={t('terminals.serial')}
+        description={t('terminals.serialHint')}
+      />
+      <DateField
+        form={form}
+        name="startsOn"
+        label={t('terminals.startsOn')}
+        description={t('terminals.startsOnHint')}
+      />
+      {id && (
+        <CheckField
+          form={form}
+          name="active"
+          label={t('terminals.active')}
+          description={t('terminals.activeHint')}
+        />
+      )}
+    </FormDialog>
+  );
+}

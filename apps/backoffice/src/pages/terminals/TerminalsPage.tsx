@@ -1,0 +1,77 @@
+import {
+  describeCaller,
+  useUnregisteredTerminals,
+} from '@attendance/client/src/terminals';
+import type { TerminalFields } from '@attendance/contract';
+import { Button, Stack } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Note, Page, PageTabs, useMe } from '../../kit';
+import { HeldScansTable } from './HeldScansTable';
+import { ImportAnywhere } from './ImportPanel';
+import { PinsTable } from './PinsTable';
+import { TerminalDialog } from './TerminalDialog';
+import { TerminalsTable } from './TerminalsTable';
+
+const CALLERS_SHOWN = 3;
+
+export default function TerminalsPage(): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useMe();
+  const [adding, setAdding] = useState<Partial<TerminalFields>>();
+  const callers = useUnregisteredTerminals().slice(0, CALLERS_SHOWN);
+  return (
+    <Page
+      title={t('terminals.title')}
+      subtitle={t('terminals.hint')}
+      actions={
+        <Button onClick={() => setAdding({})}>{t('terminals.add')}</Button>
+      }
+    >
+      {callers.map((caller, index) => {
+        const { title, message, draft } = describeCaller(caller, timeZone);
+        return (
+          <Note key={index} tone="info" title={title}>
+            <Stack gap="xs" align="flex-start">
+              {message}
+              <Button
+                size="xs"
+                variant="default"
+                onClick={() => setAdding(draft)}
+              >
+                {t('terminals.unregistered.register')}
+              </Button>
+            </Stack>
+          </Note>
+        );
+      })}
+      <PageTabs
+        tabs={[
+          {
+            id: 'terminals',
+            label: t('terminals.title'),
+            content: <TerminalsTable />,
+          },
+          {
+            id: 'pins',
+            label: t('terminals.pins.title'),
+            content: <PinsTable />,
+          },
+          {
+            id: 'held',
+            label: t('terminals.held.title'),
+            content: <HeldScansTable />,
+          },
+          {
+            id: 'import',
+            label: t('terminals.import.title'),
+            content: <ImportAnywhere />,
+          },
+        ]}
+      />
+      {adding && (
+        <TerminalDialog draft={adding} onClose={() => setAdding(undefined)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './commands';
+export * from './issues';
+export * from './pins';
+export * from './setup';
+export * from './summary';

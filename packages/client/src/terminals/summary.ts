@@ -1,0 +1,111 @@
+import {
+  MAX_PAGE,
+  terminalCalls,
+  type HeldScan,
+  type Settled,
+  type Terminal,
+  type TerminalFields,
+  type UnregisteredTerminal,
+} from '@attendance/contract';
+import {
+  OPEN_HOLDS,
+  formatDate,
+  formatInstant,
+  type DateRange,
+  type Zone,
+} from '@attendance/rules';
+import { usePages, useRead, type PagesResult } from '../hooks';
+import { currentLanguage, i18n } from '../i18n';
+
+export const TERMINAL_TONES = {
+  online: 'good',
+  files: 'good',
+  waiting: 'warn',
+  off: 'warn',
+  silent: 'bad',
+} as const;
+
+/** A terminal falls silent with no event to tell of it. */
+export const RECHECK_TERMINALS = { refetchInterval: 60_000 };
+
+export function useTerminals(): PagesResult<typeof terminalCalls.list> {
+  const query = { limit: MAX_PAGE };
+  return usePages(terminalCalls.list, { query }, RECHECK_TERMINALS);
+}
+
+export function useUnregisteredTerminals(): UnregisteredTerminal[] {
+  const callers = useRead(terminalCalls.unregistered, {}, RECHECK_TERMINALS);
+  return callers.data?.items ?? [];
+}
+
+export function heldScanCount({ held }: Terminal): number {
+  return held
+    .filter(group => OPEN_HOLDS.includes(group.reason))
+    .reduce((sum, group) => sum + group.scans, 0);
+}
+
+export function terminalTime(instant: string | null, zone: Zone): string {
+  if (instant === null) return i18n.t('terminals.never');
+  return formatInstant(instant, zone, 'D MMM YYYY, HH:mm z', currentLanguage());
+}
+
+export function heldScanTime({ wallTime }: HeldScan): string {
+  return formatDate(wallTime, 'ddd, D MMM YYYY, HH:mm:ss', currentLanguage());
+}
+
+export function scanDates({ from, to }: DateRange): string {
+  return [...new Set([from, to])]
+    .map(date => formatDate(date, 'D MMM YYYY', currentLanguage()))
+    .join(' – ');
+}
+
+/** Contact, scans and rejected lines stand apart, since a terminal can be online and still deliver nothing. */
+export function terminalFacts(terminal: Terminal): [string, string][] {
+  const { t } = i18n;
+  const when = (instant: string | null): string =>
+    terminalTime(instant, terminal.timeZone);
+  const byFile = terminal.status === 'files';
+  return [
+    byFile
+      ? [t('terminals.lastImport'), when(terminal.lastImportAt)]
+      : [t('terminals.lastContact'), when(terminal.lastContactAt)],
+    [t('terminals.lastScan'), when(terminal.lastScanAt)],
+    [t('terminals.rejectedLines'), String(terminal.rejectedLines)],
+    [t('terminals.serial'), terminal.serial],
+  ];
+}
+
+export function settledText(settled: Settled): string {
+  const changed = settled.applied + settled.held > 0;
+  return changed
+    ? i18n.t('terminals.settled', settled)
+    : i18n.t('common.saved');
+}
+
+export function describeCaller(
+  caller: UnregisteredTerminal,
+  zone: Zone,
+): { title: string; message: string; draft: Partial<TerminalFields> } {
+  const { t } = i18n;
+  const { kind, serial, address } = caller;
+  const message = t('terminals.unregistered.message', {
+    kind: t(`terminals.kind.${kind}`),
+    when: terminalTime(caller.lastContactAt, zone),
+  });
+  return {
+    title: t('terminals.unregistered.title', { serial }),
+    message: address
+      ? `${message} ${t('terminals.unregistered.from', { address })}`
+      : message,
+    draft: { kind, serial: caller.masked ? '' : serial },
+  };
+}
+
+/** What a terminal's form opens with. */
+export function terminalDraft(
+  known: Partial<TerminalFields> = {},
+): TerminalFields {
+  const { name = '', branchId = '', serial = '', kind = 'zkteco' } = known;
+  const { startsOn = null, active = true } = known;
+  return { name, branchId, serial, kind, startsOn, active };
+}
