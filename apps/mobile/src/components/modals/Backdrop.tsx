@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, useTheme } from '../../themes/theme';
+
+interface Props {
+  label: string;
+  place: ViewStyle['justifyContent'];
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The dimmed layer under a dialog or a sheet. A tap on it, or Back, closes. */
+export function Backdrop({
+  label,
+  place,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.fill,
+          {
+            justifyContent: place,
+            paddingTop: top + sizes.gutter,
+            backgroundColor: colors.scrim,
+          },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../themes/theme';
+
+export function Loading(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.good}
+      size="large"
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: 24 } });

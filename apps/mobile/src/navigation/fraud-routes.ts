@@ -1,0 +1,9 @@
+import type { Area } from './area';
+
+declare module './routes' {
+  interface RouteParams {
+    FlaggedPunches: undefined;
+  }
+}
+
+export const fraudArea: Area = {};

@@ -1,0 +1,63 @@
+import type { Fix, Geofence } from '@attendance/rules';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BranchMap, Button } from '../../components';
+import { Fade } from '../../components/pictures/Fade';
+import { makeStyles, radii, sizes } from '../../themes/theme';
+
+interface Props {
+  branch: Geofence | null | undefined;
+  position: Fix | undefined;
+  locating: boolean;
+  onRefresh(): void;
+}
+
+export function ClockMap({
+  branch,
+  position,
+  locating,
+  onRefresh,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      {branch && (
+        <BranchMap
+          branch={branch}
+          position={position}
+          covered={{ bottom: radii.sheet, control: sizes.target }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Fade edge="top" height={48} />
+      <Button
+        compact
+        variant="secondary"
+        icon={LocateFixed}
+        label={t('clock.refresh')}
+        busy={locating}
+        onPress={onRefresh}
+        style={styles.refresh}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    flexGrow: 1,
+    minHeight: 220,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.mapGround,
+  },
+  refresh: {
+    alignSelf: 'flex-end',
+    marginHorizontal: sizes.gutter,
+    marginBottom: radii.sheet + sizes.gap,
+    borderColor: colors.barEdge,
+    backgroundColor: colors.sheet,
+  },
+}));
