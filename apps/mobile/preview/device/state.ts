@@ -92,6 +92,11 @@ export const simulatedDevice = {
   },
 };
 
+/** Each simulated phone has a storage of its own. */
+export function storageKey(deviceId: string, key: string): string {
+  return `${deviceId}/${key}`;
+}
+
 // Saving at once keeps the random id across reloads.
 simulatedDevice.set({});
 window.simulatedDevice = simulatedDevice;

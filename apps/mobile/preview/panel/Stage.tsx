@@ -2,6 +2,7 @@ import { i18n, useLanguage } from '@attendance/client';
 import type { JSX } from 'react';
 import { HONEST_PHONE, simulatedDevice } from '../device/state';
 import { DeviceSettings } from './DeviceSettings';
+import { TerminalScan } from './TerminalScan';
 import { usePanelText } from './texts';
 
 /** The phone is a window of its own, so that its dialogs and its size stay inside the frame. */
@@ -30,6 +31,7 @@ export function Stage(): JSX.Element {
         </header>
         <div className="groups">
           <DeviceSettings />
+          <TerminalScan />
         </div>
       </div>
     </main>

@@ -56,7 +56,6 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 0 10px;
-  margin-bottom: 16px;
 }
 
 .panel button,
@@ -77,12 +76,8 @@
   background: #62c26822;
 }
 
-.panel button:disabled {
-  opacity: 0.5;
-  cursor: default;
-}
-
 .groups {
+  margin-top: 16px;
   columns: 340px;
   column-gap: 12px;
 }
@@ -100,7 +95,9 @@
   outline: 2px solid #fff;
 }
 
-.group .hint {
+.group .hint,
+.group output:not(:empty) {
+  display: block;
   margin-top: 10px;
 }
 

@@ -63,6 +63,18 @@ const texts = {
   firstPhone: ['First phone', 'Ponsel pertama'],
   secondPhone: ['Second phone', 'Ponsel kedua'],
   rooted: ['The phone is rooted', 'Ponsel sudah di-root'],
+
+  terminal: ['Attendance terminal', 'Mesin absensi'],
+  terminalHint: [
+    'A scan within 2 minutes of your last punch merges into it. An unknown PIN is held for HR.',
+    'Pindaian dalam 2 menit setelah absen terakhir digabungkan. PIN tak dikenal ditahan untuk HRD.',
+  ],
+  scan: ['Scan my finger', 'Pindai jari saya'],
+  scanStranger: ['Scan an unknown PIN', 'Pindai PIN tak dikenal'],
+  signInFirst: [
+    'Sign in on the phone first.',
+    'Masuk di ponsel terlebih dahulu.',
+  ],
 } as const satisfies Record<string, Wording>;
 
 export type TextKey = keyof typeof texts;

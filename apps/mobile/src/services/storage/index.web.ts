@@ -1,12 +1,12 @@
-import { simulatedDevice } from '../../../preview/device/state';
+import { simulatedDevice, storageKey } from '../../../preview/device/state';
 import type { PersistStorage } from './types';
 
-/** Each simulated phone has a storage of its own. */
+/** Read once: the page reloads when the phone changes, and must not write to the other one meanwhile. */
 const { deviceId } = simulatedDevice.get();
 
 export const persistStorage: PersistStorage = {
-  getItem: async key => localStorage.getItem(`${deviceId}/${key}`),
+  getItem: async key => localStorage.getItem(storageKey(deviceId, key)),
   setItem: async (key, value) =>
-    localStorage.setItem(`${deviceId}/${key}`, value),
-  removeItem: async key => localStorage.removeItem(`${deviceId}/${key}`),
+    localStorage.setItem(storageKey(deviceId, key), value),
+  removeItem: async key => localStorage.removeItem(storageKey(deviceId, key)),
 };
