@@ -1,5 +1,7 @@
-import type { Area } from './area';
 import type { PunchPlan } from '../clocking/punch-plan';
+import { FaceEnrolmentScreen } from '../screens/selfie/FaceEnrolmentScreen';
+import { SelfieScreen } from '../screens/selfie/SelfieScreen';
+import type { Area } from './area';
 
 declare module './routes' {
   interface RouteParams {
@@ -8,4 +10,6 @@ declare module './routes' {
   }
 }
 
-export const selfieArea: Area = {};
+export const selfieArea: Area = {
+  screens: { Selfie: SelfieScreen, FaceEnrolment: FaceEnrolmentScreen },
+};
