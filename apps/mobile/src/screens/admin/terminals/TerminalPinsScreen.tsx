@@ -1,0 +1,155 @@
+import {
+  PIN_TONES,
+  PIN_VIEWS,
+  changesOwner,
+  usePinReview,
+  type PinChoice,
+  type PinUnderReview,
+} from '@attendance/client/src/terminals';
+import Hash from 'lucide-react-native/icons/hash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Chip,
+  DateInput,
+  ErrorBanner,
+  FilterChips,
+  Page,
+  PagedList,
+  PickerSheet,
+  Row,
+  Stack,
+  toast,
+  type ListQuery,
+  type Option,
+} from '../../../components';
+import { useEmployeeOptions } from '../../../hooks/option-sources';
+import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import type { ScreenProps } from '../../../navigation/routes';
+
+const NOBODY = 'nobody';
+
+function useOwnerOptions(search: string): ListQuery<Option> {
+  const { t } = useTranslation();
+  const people = useEmployeeOptions(search);
+  const nobody = { value: NOBODY, label: t('terminals.pins.nobody') };
+  return search ? people : { ...people, items: [nobody, ...people.items] };
+}
+
+export function TerminalPinsScreen({
+  route,
+}: ScreenProps<'TerminalPins'>): ReactElement {
+  const { t } = useTranslation();
+  const { terminalId } = route.params;
+  const [show, setShow] = useState(route.params.show ?? 'open');
+  const [picking, setPicking] = useState<PinUnderReview>();
+  const review = usePinReview({ terminalId, show }, toast);
+  useUnsavedGuard(review.edited);
+  const footer = review.ready > 0 && (
+    <>
+      <ErrorBanner error={review.error} />
+      <Button
+        label={t('terminals.pins.confirm', { count: review.ready })}
+        busy={review.saving}
+        onPress={review.save}
+      />
+    </>
+  );
+  return (
+    <Page title={t('terminals.pins.title')} scroll={false} footer={footer}>
+      <PagedList
+        query={review.query}
+        keyOf={pin => pin.key}
+        gap={0}
+        header={
+          <FilterChips
+            label={t('terminals.pins.title')}
+            value={show}
+            onChange={setShow}
+            options={PIN_VIEWS.map(value => ({
+              value,
+              label: t(`terminals.pins.show.${value}`),
+            }))}
+          />
+        }
+        empty={{
+          icon: Hash,
+          title: t('terminals.pins.empty'),
+          message: t('terminals.pins.emptyHint'),
+        }}
+        renderItem={pin => (
+          <PinRow
+            pin={pin}
+            named={!terminalId}
+            onPress={() => setPicking(pin)}
+            onChoose={choice => review.choose(pin, choice)}
+          />
+        )}
+      />
+      {picking && (
+        <PickerSheet
+          title={t('terminals.pins.ownerOf', { pin: picking.pin })}
+          source={useOwnerOptions}
+          chosen={picking.choice && [picking.choice.employeeId ?? NOBODY]}
+          onPick={({ value, label }) =>
+            review.choose(
+              picking,
+              value === NOBODY
+                ? { employeeId: null }
+                : { employeeId: value, fullName: label },
+            )
+          }
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </Page>
+  );
+}
+
+interface RowProps {
+  pin: PinUnderReview;
+  /** Whether to name its terminal. */
+  named: boolean;
+  onPress(): void;
+  onChoose(choice: PinChoice): void;
+}
+
+function PinRow({ pin, named, onPress, onChoose }: RowProps): ReactElement {
+  const { t } = useTranslation();
+  const { choice, shownState } = pin;
+  const about = [
+    t('terminals.pins.named', { pin: pin.pin }),
+    pin.name,
+    named && pin.terminalName,
+  ];
+  return (
+    <Stack gap={0}>
+      <Row
+        title={
+          choice
+            ? (choice.fullName ?? t('terminals.pins.nobody'))
+            : t('terminals.pins.choose')
+        }
+        color={choice ? undefined : 'good'}
+        subtitle={about.filter(Boolean).join(' · ')}
+        trailing={
+          <Chip
+            label={t(`terminals.pins.state.${shownState}`)}
+            tone={PIN_TONES[shownState]}
+          />
+        }
+        onPress={onPress}
+      />
+      {choice && changesOwner(pin) && (
+        <DateInput
+          label={t('terminals.pins.from')}
+          hint={t('terminals.pins.fromHint')}
+          clearable
+          value={choice.from ?? null}
+          onChange={from => onChoose({ ...choice, from: from ?? undefined })}
+        />
+      )}
+    </Stack>
+  );
+}
