@@ -1,3 +1,6 @@
+import { useFlaggedCount } from '@attendance/client';
+import Flag from 'lucide-react-native/icons/flag';
+import { FlaggedPunchesScreen } from '../screens/admin/flagged/FlaggedPunchesScreen';
 import type { Area } from './area';
 
 declare module './routes' {
@@ -6,4 +9,17 @@ declare module './routes' {
   }
 }
 
-export const fraudArea: Area = {};
+export const fraudArea: Area = {
+  screens: { FlaggedPunches: FlaggedPunchesScreen },
+  adminRows: [
+    {
+      section: 'review',
+      icon: Flag,
+      title: 'fraud.title',
+      hint: 'fraud.menuHint',
+      route: 'FlaggedPunches',
+      order: 10,
+      useCount: useFlaggedCount,
+    },
+  ],
+};
