@@ -5,3 +5,5 @@ export * from './hooks';
 export * from './http';
 export * from './i18n';
 export * from './live';
+export * from './months';
+export * from './roster';

@@ -25,6 +25,11 @@ export const ShiftFields = z.object({
 export const Shift = ShiftFields.extend({ id: Id, companyId: Id });
 export type Shift = z.output<typeof Shift>;
 
+export const ShiftChange = ShiftFields.partial().extend({
+  from: DateText.optional(),
+});
+export type ShiftChange = z.output<typeof ShiftChange>;
+
 export const ShiftAssignment = z.object({
   id: Id,
   employeeId: Id,
@@ -47,12 +52,19 @@ export const Holiday = HolidayFields.extend({
 export type Holiday = z.output<typeof Holiday>;
 
 const Year = z.coerce.number<number>().int().min(1900).max(2199);
-const EmployeeIds = z.array(Id).min(1).max(10_000);
+export const EmployeeIds = z.array(Id).min(1).max(10_000);
 
 export const PeopleOnDates = z.object({
   employeeIds: EmployeeIds,
   dates: z.array(DateText).min(1).max(366),
 });
+
+export const Assignment = PeopleOnDates.extend({
+  shiftId: Id.nullable(),
+  /** Leaves out the dates that are a holiday for the person. */
+  keepHolidays: z.boolean().optional(),
+});
+export type Assignment = z.output<typeof Assignment>;
 
 /** For an object with `from` and `to`: the dates run forward, over a limited stretch. */
 const spanningAtMost = (days: number) =>
@@ -71,7 +83,7 @@ export const DateSpan = z
   .object({ from: DateText, to: DateText })
   .check(spanningAtMost(366));
 
-const FilledSpan = DateSpan.safeExtend({
+export const FilledSpan = DateSpan.safeExtend({
   /** An assignment outranks a holiday, so by default a holiday gets none. */
   keepHolidays: z.boolean().default(true),
 });
@@ -89,7 +101,7 @@ export const RotationFields = FilledSpan.safeExtend({
     .array(z.object({ shiftId: Id.nullable(), days: z.int().min(1).max(31) }))
     .min(1)
     .max(62),
-  offsetDays: z.int().min(0).max(366).optional(),
+  offsetDays: z.int().min(0).max(366).nullable().optional(),
 });
 export type RotationFields = z.output<typeof RotationFields>;
 
@@ -166,7 +178,7 @@ export const rosterCalls = endpoints({
     summary: 'Change a shift. New times apply from today or `from`.',
     access: 'hr',
     params: ById,
-    body: ShiftFields.partial().extend({ from: DateText.optional() }),
+    body: ShiftChange,
     response: Shift,
   },
   assign: {
@@ -174,7 +186,7 @@ export const rosterCalls = endpoints({
     path: '/admin/shift-assignments',
     summary: 'Give people a shift, or a day off, on some dates',
     access: 'hr',
-    body: PeopleOnDates.extend({ shiftId: Id.nullable() }),
+    body: Assignment,
     response: pageOf(ShiftAssignment),
     creates: true,
   },

@@ -14,6 +14,8 @@ export const MonthTotals = z.object({
   reviewDays: z.number(),
 });
 
+export const TOTAL_NAMES = MonthTotals.keyof().options;
+
 export const MonthSummary = z.object({
   id: Id,
   employeeId: Id,

@@ -9,6 +9,10 @@ import { ByMonth } from './close';
 export const ExportFormat = z.enum(['xlsx', 'csv', 'json', 'odoo', 'frappe']);
 export type ExportFormat = z.output<typeof ExportFormat>;
 
+export function isPunchLayout(format?: ExportFormat): boolean {
+  return format === 'odoo' || format === 'frappe';
+}
+
 export const ExportSheet = z.enum(['summary', 'days', 'overtime']);
 export type ExportSheet = z.output<typeof ExportSheet>;
 
@@ -64,7 +68,7 @@ export function exportFileName(
   locked: boolean,
   { format, sheet }: Pick<z.input<typeof ExportQuery>, 'format' | 'sheet'>,
 ): string {
-  const punches = format === 'odoo' || format === 'frappe';
+  const punches = isPunchLayout(format);
   const parts = [
     'attendance',
     month,

@@ -12,7 +12,7 @@ export interface Rotation {
   steps: readonly RotationStep[];
   crewCount: number;
   /** How far each crew runs ahead of the one before it. Left out, the crews spread evenly. */
-  offsetDays?: number;
+  offsetDays?: number | null;
 }
 
 export function cycleDays(steps: readonly RotationStep[]): number {
@@ -30,7 +30,7 @@ export function rotationShift(
 ): string | null {
   const cycle = cycleDays(steps);
   const ahead =
-    offsetDays === undefined
+    offsetDays == null
       ? Math.floor((crew * cycle) / crewCount)
       : crew * offsetDays;
   let position = wrap(daysBetween(from, date) + ahead, cycle);

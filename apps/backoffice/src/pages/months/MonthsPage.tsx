@@ -1,0 +1,51 @@
+import { periodText } from '@attendance/client';
+import { monthRange } from '@attendance/rules';
+import { lazy, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MonthSwitcher,
+  Page,
+  PageTabs,
+  useMe,
+  useMonth,
+  type PageTab,
+} from '../../kit';
+import { CloseTab } from './CloseTab';
+import { RecapTab } from './RecapTab';
+
+// The chart library is large, and only this tab needs it.
+const BranchesTab = lazy(() => import('./BranchesTab'));
+
+export default function MonthsPage(): ReactNode {
+  const { t } = useTranslation();
+  const { role, cutoffDay } = useMe();
+  const [month, setMonth] = useMonth();
+  const tabs: PageTab[] = [
+    {
+      id: 'recap',
+      label: t('months.recap'),
+      content: <RecapTab month={month} />,
+    },
+    {
+      id: 'branches',
+      label: t('months.byBranch'),
+      content: <BranchesTab month={month} />,
+    },
+  ];
+  if (role === 'hr') {
+    tabs.push({
+      id: 'close',
+      label: t('months.close.tab'),
+      content: <CloseTab key={month} month={month} />,
+    });
+  }
+  return (
+    <Page
+      title={t('months.title')}
+      subtitle={periodText(monthRange(month, cutoffDay))}
+      actions={<MonthSwitcher month={month} onChange={setMonth} />}
+    >
+      <PageTabs tabs={tabs} />
+    </Page>
+  );
+}

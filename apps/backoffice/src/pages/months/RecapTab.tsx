@@ -1,0 +1,139 @@
+import { figureText, usePages } from '@attendance/client';
+import { recapCalls, type RecapRow } from '@attendance/contract';
+import {
+  RECAP_LETTERS,
+  datesIn,
+  monthRange,
+  type Month,
+  type RecapLetter,
+} from '@attendance/rules';
+import { Group, Text } from '@mantine/core';
+import { Users } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  PagedTable,
+  PersonCell,
+  StatusBadge,
+  Toolbar,
+  useFormat,
+  useMe,
+  type Column,
+  type Tone,
+} from '../../kit';
+import { DayButton, DayGrid } from '../roster/DayGrid';
+import { PeopleFilters, usePeopleFilter } from '../roster/PeopleFilters';
+import { DayDialog, type PersonDay } from './DayDialog';
+
+const LETTER_TONES: Record<RecapLetter, Tone> = {
+  H: 'good',
+  S: 'info',
+  I: 'info',
+  C: 'info',
+  A: 'bad',
+  L: 'muted',
+  TL: 'bad',
+  PT: 'warn',
+};
+
+const TOTALS = [
+  'presentDays',
+  'lateMinutes',
+  'absentDays',
+  'leaveDays',
+  'overtimeHours',
+] as const;
+
+export function RecapTab({ month }: { month: Month }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const range = monthRange(month, useMe().cutoffDay);
+  const [opened, open] = useState<PersonDay>();
+  const rows = usePages(recapCalls.grid, {
+    params: { month },
+    query: { ...usePeopleFilter(), limit: 50 },
+  });
+
+  const dayColumns = datesIn(range).map((date, index): Column<RecapRow> => {
+    const dateText = format.date(date);
+    return {
+      header: format.date(date, 'dd[\n]D'),
+      align: 'center',
+      cell({ employeeId, fullName, days }) {
+        const day = days[index];
+        if (!day) return null;
+        const { letter, status, lateMinutes } = day;
+        const words = [
+          letter
+            ? t(`months.letters.${letter}`)
+            : t(`common.dayStatus.${status}`),
+          lateMinutes > 0 && t('months.day.lateBy', { minutes: lateMinutes }),
+          day.halfDayLeave && t('months.day.halfDay'),
+        ];
+        return (
+          <DayButton
+            label={`${fullName}, ${dateText}: ${words.filter(Boolean).join(', ')}`}
+            tone={letter ? LETTER_TONES[letter] : 'muted'}
+            marked={lateMinutes > 0}
+            onClick={() => open({ employeeId, fullName, date })}
+          >
+            {letter ?? (status === 'working' ? '…' : '')}
+            {day.halfDayLeave && '½'}
+          </DayButton>
+        );
+      },
+    };
+  });
+
+  return (
+    <>
+      <Toolbar>
+        <PeopleFilters />
+      </Toolbar>
+      <DayGrid>
+        <PagedTable
+          label={t('months.recap')}
+          query={rows}
+          rowKey={row => row.employeeId}
+          maxHeight="max(360px, 100dvh - 290px)"
+          empty={{
+            icon: Users,
+            title: t('roster.nobody'),
+            hint: t('roster.nobodyHint'),
+          }}
+          columns={[
+            {
+              header: t('common.employee'),
+              cell: row => (
+                <PersonCell
+                  name={row.fullName}
+                  details={[row.employeeNumber, row.branchName]}
+                />
+              ),
+            },
+            ...dayColumns,
+            ...TOTALS.map((total): Column<RecapRow> => ({
+              header: t(`months.totals.${total}`).replace(' ', '\n'),
+              align: 'center',
+              cell: row => figureText(row[total]),
+            })),
+          ]}
+        />
+      </DayGrid>
+      <Group gap="sm">
+        {RECAP_LETTERS.map(letter => (
+          <Group key={letter} gap={4} fz="xs">
+            <StatusBadge tone={LETTER_TONES[letter]}>{letter}</StatusBadge>
+            {t(`months.letters.${letter}`)}
+          </Group>
+        ))}
+        <Text size="xs" c="dimmed">
+          {t('months.lateMark')}
+        </Text>
+      </Group>
+      {opened && (
+        <DayDialog month={month} {...opened} onClose={() => open(undefined)} />
+      )}
+    </>
+  );
+}

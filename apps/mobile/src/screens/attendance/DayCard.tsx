@@ -1,0 +1,138 @@
+import { dayRemarks, punchTimeText, useLanguage } from '@attendance/client';
+import type { DayView, Punch } from '@attendance/contract';
+import { formatInstant, zoneLabel } from '@attendance/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Card,
+  Chip,
+  DateBlock,
+  Divider,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../components';
+import { DAY_TONES, PUNCH_TONES } from '../../constants/tones';
+import { formatMinutes } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+
+interface Props {
+  day: DayView;
+  punches: Punch[];
+  correctable: boolean;
+}
+
+/** The first in and the last out, with a gap where one is missing. */
+export function hoursText({
+  firstIn,
+  lastOut,
+  timeZone,
+}: Pick<DayView, 'firstIn' | 'lastOut' | 'timeZone'>): string | null {
+  if (!firstIn && !lastOut) return null;
+  const times = [firstIn, lastOut].map(at =>
+    at ? formatInstant(at, timeZone, 'HH:mm') : '…',
+  );
+  return `${times.join(' – ')} ${zoneLabel(timeZone)}`;
+}
+
+export function DayCard({ day, ...details }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [open, setOpen] = useState(false);
+  const tone = DAY_TONES[day.status];
+  const hours = hoursText(day);
+  const remarks = [
+    day.shiftName,
+    day.workedMinutes > 0 && formatMinutes(day.workedMinutes, language),
+    ...dayRemarks(day),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Card tone={tone} style={styles.card}>
+      <Touchable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.head}
+      >
+        <DateBlock date={day.date} />
+        <Divider vertical />
+        <Stack grow gap={2}>
+          <Stack row wrap gap={4} style={styles.spread}>
+            {hours && <Text variant="label">{hours}</Text>}
+            <Chip label={t(`common.dayStatus.${day.status}`)} tone={tone} />
+          </Stack>
+          {remarks ? (
+            <Text variant="caption" color="muted">
+              {remarks}
+            </Text>
+          ) : null}
+        </Stack>
+      </Touchable>
+      {open && <DayPunches day={day} {...details} />}
+    </Card>
+  );
+}
+
+function DayPunches({ day, punches, correctable }: Props): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  return (
+    <View style={styles.details}>
+      <Divider />
+      {punches.map(punch => (
+        <Row
+          key={punch.id}
+          title={`${t(`common.punchType.${punch.type}`)} · ${punchTimeText(punch)}`}
+          subtitle={[
+            t(`common.method.${punch.method}`),
+            punch.note,
+            punch.reviewReason,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            <Chip
+              label={t(`common.punchStatus.${punch.status}`)}
+              tone={PUNCH_TONES[punch.status]}
+            />
+          }
+        />
+      ))}
+      {punches.length === 0 && (
+        <Text color="muted" style={styles.none}>
+          {t('months.day.noPunches')}
+        </Text>
+      )}
+      {correctable && (
+        <Button
+          variant="link"
+          label={t('months.day.correct')}
+          onPress={() =>
+            stack.navigate('NewRequest', {
+              type: 'correction',
+              workDate: day.date,
+            })
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingLeft: 5 },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+    paddingHorizontal: 12,
+  },
+  spread: { justifyContent: 'space-between' },
+  details: { paddingHorizontal: 12 },
+  none: { paddingVertical: 12 },
+});
