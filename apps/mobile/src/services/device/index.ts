@@ -17,9 +17,7 @@ export function deviceTimeZone(): string {
 }
 
 export function deviceLanguage(): Language {
-  // Android before 15 calls Indonesian by its old code, "in".
-  const best = findBestLanguageTag(['en', 'id', 'in'])?.languageTag ?? 'en';
-  return best === 'en' ? 'en' : 'id';
+  return findBestLanguageTag(['en', 'id'])?.languageTag ?? 'en';
 }
 
 export function deviceNow(): Instant {
