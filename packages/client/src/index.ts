@@ -1,3 +1,4 @@
+export * from './conversation';
 export * from './forms';
 export * from './fraud/evidence';
 export * from './fraud/queue';

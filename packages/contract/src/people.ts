@@ -4,6 +4,7 @@ import { endpoints } from './core/endpoint';
 import {
   ById,
   DateText,
+  Flag,
   Id,
   InstantText,
   Paging,
@@ -58,6 +59,8 @@ export const PersonalFields = z.object({
   nationalId: NationalId,
   address: optionalText(500),
 });
+
+export type PersonalFields = z.output<typeof PersonalFields>;
 
 export const EmployeeFields = PersonalFields.extend({
   email: Email,
@@ -130,6 +133,8 @@ export const EmployeeFilter = Paging.extend({
   search: z.string().trim().max(200).optional(),
   branchId: Id.optional(),
   role: Role.optional(),
+  /** Only those who may be a manager: approvers and HR. */
+  managers: Flag.optional(),
   status: EmployeeStatus.optional(),
 });
 export type EmployeeFilter = z.output<typeof EmployeeFilter>;

@@ -21,6 +21,10 @@ export const people = {
     company: ['Company', 'Perusahaan'],
   },
   notSet: ['Not set', 'Belum diisi'],
+  checkFields: [
+    'Check the fields marked in red',
+    'Periksa isian yang bertanda merah',
+  ],
   nikMismatch: [
     'This NIK holds a different birth date. Check both against the KTP.',
     'Tanggal lahir dalam NIK ini berbeda. Cocokkan keduanya dengan KTP.',
@@ -46,6 +50,29 @@ export const people = {
     signOutText: [
       'Your data and files are removed from this phone, with anything that has not been sent yet.',
       'Data dan berkas Anda dihapus dari ponsel ini, termasuk yang belum terkirim.',
+    ],
+  },
+  face: {
+    none: ['Not enrolled', 'Belum didaftarkan'],
+    enrolled: ['Enrolled', 'Sudah terdaftar'],
+    withdrawn: ['Consent withdrawn', 'Persetujuan ditarik'],
+    photo_only: ['Selfies without a template', 'Selfie tanpa templat'],
+    consented: [
+      'You agreed to a template of your face on {{date}}.',
+      'Anda menyetujui pembuatan templat wajah pada {{date}}.',
+    ],
+    withdraw: ['Withdraw face consent', 'Tarik persetujuan data wajah'],
+    withdrawText: [
+      'The template is erased at once. You then clock with your fingerprint or a terminal, and enrolling again needs HR.',
+      'Templat langsung dihapus. Selanjutnya Anda absen dengan sidik jari atau mesin absensi, dan pendaftaran ulang perlu izin HRD.',
+    ],
+    allowPhotoOnly: [
+      'Allow selfies without a template',
+      'Izinkan selfie tanpa templat',
+    ],
+    allowPhotoOnlyText: [
+      'For someone who declines enrolment. Any template is erased, and the selfies of {{name}} are not matched with a face.',
+      'Untuk yang menolak pendaftaran wajah. Templat yang ada dihapus, dan selfie {{name}} tidak dicocokkan dengan wajah.',
     ],
   },
   password: {
@@ -201,7 +228,10 @@ export const people = {
       'Add a branch before the first employee',
       'Tambahkan cabang sebelum karyawan pertama',
     ],
-    ownWorkWeek: ['Has their own work week', 'Punya hari kerja sendiri'],
+    workWeekHint: [
+      "With none chosen, the company's applies",
+      'Jika kosong, mengikuti hari kerja perusahaan',
+    ],
     codeTitle: ['Activation code', 'Kode aktivasi'],
     codeText: [
       'Give it to {{name}}. It works once, until {{date}}, and is not shown again.',
@@ -264,9 +294,9 @@ export const people = {
     name: ['Company name', 'Nama perusahaan'],
     approvalLevels: ['Requests are approved by', 'Pengajuan disetujui oleh'],
     levels: {
-      1: ['HR', 'HRD'],
-      2: ['Manager, then HR', 'Atasan, lalu HRD'],
-      3: ['Two managers, then HR', 'Dua atasan, lalu HRD'],
+      one: ['HR', 'HRD'],
+      two: ['Manager, then HR', 'Atasan, lalu HRD'],
+      three: ['Two managers, then HR', 'Dua atasan, lalu HRD'],
     },
     startsOn: ['Count absences from', 'Hitung alpa mulai'],
     cutoffDay: ['Payroll cut-off day', 'Tanggal tutup buku'],

@@ -1,9 +1,5 @@
 export const support = {
   title: ['Help chat', 'Chat bantuan'],
-  unreadLabel: [
-    'Help chat, {{number}} unread',
-    'Chat bantuan, {{number}} belum dibaca',
-  ],
   empty: ['How can we help?', 'Ada yang bisa dibantu?'],
   emptyText: [
     "Ask about clocking, leave or your record. Your company's HR answers here.",

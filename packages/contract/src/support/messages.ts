@@ -26,7 +26,7 @@ export type SupportMessage = z.output<typeof SupportMessage>;
 
 export const NewMessage = z.object({
   /** Made by the client, so that a retry never says it twice. */
-  id: z.guid().optional(),
+  id: Id.optional(),
   text: text(MAX_MESSAGE_LENGTH),
 });
 export type NewMessage = z.output<typeof NewMessage>;

@@ -1,2 +1,3 @@
 export * from './education';
 export * from './national-id';
+export * from './work-week';

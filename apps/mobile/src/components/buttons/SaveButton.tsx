@@ -1,0 +1,56 @@
+import { CallError } from '@attendance/client';
+import type { ReactElement } from 'react';
+import {
+  useFormState,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../states/Banner';
+import { Button } from './Button';
+
+interface Props<Values extends FieldValues, Result> {
+  form: UseFormReturn<Values, unknown, Result>;
+  /** A refusal that it throws is shown beside its field, or else above the button. */
+  onSave(values: Result): Promise<unknown>;
+}
+
+export function SaveButton<Values extends FieldValues, Result>({
+  form,
+  onSave,
+}: Props<Values, Result>): ReactElement {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+
+  async function save(values: Result): Promise<void> {
+    try {
+      await onSave(values);
+    } catch (error) {
+      if (!(error instanceof CallError)) throw error;
+      const { field = 'root', message } = error.refusal;
+      form.setError(
+        field in form.getValues() ? (field as Path<Values>) : 'root',
+        // The server's prefix is for integrations: here the label names the field.
+        { message: message.replace(`${field}: `, '') },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  // The wrong field may have scrolled out of sight.
+  const fieldsWrong =
+    Object.keys(errors).length > 0
+      ? { message: t('people.checkFields') }
+      : null;
+  return (
+    <>
+      <ErrorBanner error={errors.root ?? fieldsWrong} />
+      <Button
+        label={t('common.save')}
+        busy={isSubmitting}
+        onPress={form.handleSubmit(save)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useRead, useWrite } from '@attendance/client';
+import {
+  faceCalls,
+  privacyCalls,
+  type DeletionRequest,
+} from '@attendance/contract';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, ErrorBanner, confirm } from '../../components';
+import { useDates } from '../../hooks/useDates';
+
+export function FaceConsent(): ReactElement | null {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { data: face } = useRead(faceCalls.read);
+  const withdraw = useWrite(faceCalls.withdraw);
+  if (face?.state !== 'enrolled' || !face.consentAt) return null;
+
+  const label = t('people.face.withdraw');
+  const ask = (): Promise<boolean> =>
+    confirm({
+      title: label,
+      message: t('people.face.withdrawText'),
+      confirmLabel: label,
+      danger: true,
+      action: () => withdraw.mutateAsync({}),
+    });
+  return (
+    <Banner
+      icon={ScanFace}
+      message={t('people.face.consented', {
+        date: dates.dayOf(face.consentAt),
+      })}
+      action={{ label, onPress: ask }}
+    />
+  );
+}
+
+export function DeletionChoice({
+  deletion,
+}: {
+  deletion: DeletionRequest | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const request = useWrite(privacyCalls.requestDeletion);
+  const withdraw = useWrite(privacyCalls.withdrawDeletion);
+
+  if (deletion?.status === 'open') {
+    return (
+      <>
+        <Banner
+          tone="warn"
+          message={t('people.privacy.waiting', {
+            date: dates.dayOf(deletion.at),
+          })}
+          action={{
+            label: t('people.privacy.withdraw'),
+            onPress: () => withdraw.mutate({ params: { id: deletion.id } }),
+          }}
+        />
+        <ErrorBanner error={withdraw.error} />
+      </>
+    );
+  }
+
+  const ask = (): Promise<boolean> =>
+    confirm({
+      title: t('people.privacy.requestTitle'),
+      message: t('people.privacy.effect'),
+      confirmLabel: t('people.privacy.send'),
+      danger: true,
+      action: () => request.mutateAsync({}),
+    });
+  return (
+    <>
+      {deletion?.doneAt && (
+        <Banner
+          tone="good"
+          message={t('people.privacy.erased', {
+            date: dates.dayOf(deletion.doneAt),
+          })}
+        />
+      )}
+      <Button
+        variant="danger"
+        label={t('people.privacy.request')}
+        onPress={ask}
+      />
+    </>
+  );
+}
