@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc, Page, Row, Section } from '../../components';
@@ -38,7 +39,7 @@ function MenuRow({
       title={t(title)}
       subtitle={hint && t(hint)}
       count={count}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => navigation.dispatch(CommonActions.navigate(route))}
     />
   );
 }

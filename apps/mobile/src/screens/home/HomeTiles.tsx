@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Timer from 'lucide-react-native/icons/timer';
@@ -65,7 +66,7 @@ function CountedTile({
       icon={icon}
       label={t(title)}
       count={useCount()}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => navigation.dispatch(CommonActions.navigate(route))}
     />
   );
 }
