@@ -7,4 +7,6 @@ export * from './http';
 export * from './i18n';
 export * from './live';
 export * from './months';
+export * from './requests';
 export * from './roster';
+export * from './terminals';

@@ -1,0 +1,86 @@
+import { hash } from 'node:crypto';
+import type { CompiledQuery, QueryResult } from 'kysely';
+import pg from 'pg';
+import {
+  kyselyOver,
+  type Database,
+  type Db,
+  type WriteScope,
+} from './database';
+import { statementName } from './prepared';
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const ignore = (): void => undefined;
+
+function over(client: pg.Pool | pg.PoolClient): Db {
+  return kyselyOver(
+    'postgres',
+    async ({
+      sql,
+      parameters,
+    }: CompiledQuery): Promise<QueryResult<unknown>> => {
+      const { rows, rowCount } = await client.query({
+        name: statementName(sql),
+        text: sql,
+        values: [...parameters],
+      });
+      return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+    },
+  );
+}
+
+/** Every lock is taken at the start and in one order, so transactions cannot deadlock. */
+function locksFor({ companyId, employeeId }: WriteScope): string {
+  const key = (id: string) => parseInt(hash('md5', id).slice(0, 13), 16);
+  return employeeId
+    ? `pg_advisory_xact_lock_shared(${key(companyId)}), pg_advisory_xact_lock(${key(employeeId)})`
+    : `pg_advisory_xact_lock(${key(companyId)})`;
+}
+
+function poolFor(connectionString: string, max: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A broken connection fails its own query and leaves the pool; unheard, it would end the process.
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return pool;
+}
+
+export function openPostgres(url: string): Database {
+  // Two pools, so that writers queueing for a lock never hold up reads.
+  const readers = poolFor(url, 6);
+  const writers = poolFor(url, 12);
+  const handles = new WeakMap<pg.PoolClient, Db>();
+  const listeners: (() => void)[] = [];
+
+  return {
+    dialect: 'postgres',
+    read: over(readers),
+    async write(scope, work) {
+      const client = await writers.connect();
+      const tx = handles.get(client) ?? over(client);
+      handles.set(client, tx);
+      let broken = false;
+      try {
+        await client.query(`begin; select ${locksFor(scope)}`);
+        const result = await work(tx);
+        const { command } = await client.query('commit');
+        if (command !== 'COMMIT')
+          throw new Error('The transaction was aborted');
+        for (const listener of listeners) listener();
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+    onCommit: listener => void listeners.push(listener),
+    close: async () => void (await Promise.all([readers.end(), writers.end()])),
+  };
+}

@@ -1,0 +1,112 @@
+import Sqlite from 'better-sqlite3';
+import type { CompiledQuery, QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { kyselyOver, type Database, type Db } from './database';
+
+export const IN_MEMORY = ':memory:';
+/** A group stops growing after this long, so that reads get their turn. */
+const GROUP_MS = 25;
+
+interface Waiting {
+  work(tx: Db): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+type Runner = (
+  query: Pick<CompiledQuery, 'sql' | 'parameters'>,
+) => Promise<QueryResult<unknown>>;
+
+function runnerFor(connection: Sqlite.Database): Runner {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: sql => connection.prepare(sql),
+  });
+  return async ({ sql, parameters }) => {
+    const statement = statements.memo(sql);
+    if (statement.reader) return { rows: statement.all(parameters) };
+    const { changes } = statement.run(parameters);
+    return { rows: [], numAffectedRows: BigInt(changes) };
+  };
+}
+
+/**
+ * SQLite with group commit: the transactions that are waiting share one sync,
+ * each in its own savepoint, and none is answered before that sync.
+ */
+export function openSqlite(file: string): Database {
+  const writer = new Sqlite(file);
+  writer.pragma('journal_mode = WAL');
+  // A reopened WAL file falls back to NORMAL, which can lose the last commits.
+  writer.pragma('synchronous = FULL');
+  writer.pragma('temp_store = MEMORY');
+  const reader =
+    file === IN_MEMORY ? writer : new Sqlite(file, { readonly: true });
+  const runWrite = runnerFor(writer);
+  const runRead = runnerFor(reader);
+  const exec = (sql: string) => runWrite({ sql, parameters: [] });
+  const tx = kyselyOver('sqlite', runWrite);
+
+  const queue: Waiting[] = [];
+  const listeners: (() => void)[] = [];
+  let draining: Promise<void> | undefined;
+  let committing: Promise<void> | undefined;
+
+  async function commitGroup(): Promise<void> {
+    const group = queue.splice(0, 1);
+    const answers: (() => void)[] = [];
+    const deadline = performance.now() + GROUP_MS;
+    try {
+      await exec('begin immediate');
+      for (const { work, resolve, reject } of group) {
+        await exec('savepoint work');
+        try {
+          const result = await work(tx);
+          answers.push(() => resolve(result));
+        } catch (error) {
+          // A full disk ends the whole transaction, and with it the group.
+          if (!writer.inTransaction) throw error;
+          await exec('rollback to work');
+          answers.push(() => reject(error));
+        }
+        await exec('release work');
+        if (performance.now() < deadline) group.push(...queue.splice(0, 1));
+      }
+      await exec('commit');
+    } catch (error) {
+      if (writer.inTransaction) await exec('rollback');
+      for (const { reject } of group) reject(error);
+      return;
+    }
+    for (const answer of [...answers, ...listeners]) answer();
+  }
+
+  async function drain(): Promise<void> {
+    while (queue.length > 0) {
+      await new Promise(setImmediate);
+      await (committing = commitGroup());
+      committing = undefined;
+    }
+    draining = undefined;
+  }
+
+  return {
+    dialect: 'sqlite',
+    read: kyselyOver('sqlite', async query => {
+      // A database in memory has one connection, which would show uncommitted rows.
+      while (reader === writer && committing) await committing;
+      return runRead(query);
+    }),
+    write: (_scope, work) =>
+      new Promise((resolve, reject) => {
+        queue.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    onCommit: listener => void listeners.push(listener),
+    async close() {
+      await draining;
+      reader.close();
+      writer.close();
+    },
+  };
+}

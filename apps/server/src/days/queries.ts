@@ -1,0 +1,170 @@
+import type { DateRange } from '@attendance/rules';
+import type { Db } from '../database/database';
+import { inserter, ofCompany, prepared } from '../database/prepared';
+import type { Row } from '../database/tables';
+
+interface Slice extends DateRange {
+  companyId: string;
+  ids: string[];
+}
+
+export const assignmentsIn = prepared(
+  (db, { companyId, ids, from, to }: Slice) =>
+    db
+      .selectFrom('shiftAssignments')
+      .select(['employeeId', 'date', 'shiftId'])
+      .where('employeeId', 'in', ids)
+      .where('date', '>=', from)
+      .where('date', '<=', to)
+      .where(ofCompany('shiftAssignments', companyId)),
+);
+
+export const punchesIn = prepared((db, { companyId, ids, from, to }: Slice) =>
+  db
+    .selectFrom('punches')
+    .select([
+      'id',
+      'employeeId',
+      'at',
+      'type',
+      'workDate',
+      'merged',
+      'status',
+      'source',
+      'branchId',
+      'lat',
+      'lng',
+      'accuracyM',
+    ])
+    .where('employeeId', 'in', ids)
+    .where('workDate', '>=', from)
+    .where('workDate', '<=', to)
+    .where('status', '!=', 'voided')
+    .where(ofCompany('punches', companyId)),
+);
+export type LedgerPunch = Awaited<ReturnType<typeof punchesIn>>[number];
+
+export const approvedRequestsIn = prepared(
+  (db, { companyId, ids, from, to }: Slice) =>
+    db
+      .selectFrom('requests')
+      .select([
+        'id',
+        'employeeId',
+        'type',
+        'fromDate',
+        'toDate',
+        'startAt',
+        'endAt',
+        'halfDay',
+        'kindId',
+        'askedAt',
+      ])
+      .where('employeeId', 'in', ids)
+      .where('toDate', '>=', from)
+      .where('fromDate', '<=', to)
+      .where(eb => eb(eb.cast('status', 'text'), '=', 'approved'))
+      .where(ofCompany('requests', companyId)),
+);
+export type ApprovedRequest = Awaited<
+  ReturnType<typeof approvedRequestsIn>
+>[number];
+
+export const daysIn = prepared((db, { companyId, ids, from, to }: Slice) =>
+  db
+    .selectFrom('days')
+    .select(['employeeId', 'date', ...DERIVED])
+    .where('employeeId', 'in', ids)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .where(ofCompany('days', companyId)),
+);
+export type StoredDay = Omit<Row<'days'>, 'companyId'>;
+
+const DERIVED = [
+  'status',
+  'branchId',
+  'shiftId',
+  'firstIn',
+  'lastOut',
+  'lateMinutes',
+  'earlyLeaveMinutes',
+  'workedMinutes',
+  'overtimeMinutes',
+  'leave',
+  'corrected',
+  'changesAt',
+] as const;
+
+export const saveDays = inserter('days', insert =>
+  insert.onConflict(conflict =>
+    conflict
+      .columns(['employeeId', 'date'])
+      .doUpdateSet(eb =>
+        Object.fromEntries(
+          DERIVED.map(column => [column, eb.ref(`excluded.${column}`)]),
+        ),
+      ),
+  ),
+);
+
+export const deleteDays = prepared((db, { companyId, ids, from, to }: Slice) =>
+  db
+    .deleteFrom('days')
+    .where('employeeId', 'in', ids)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .where(ofCompany('days', companyId)),
+);
+
+export const insertPunches = inserter('punches');
+
+export const movePunch = prepared(
+  (db, punch: Pick<Row<'punches'>, 'id' | 'type' | 'workDate' | 'merged'>) =>
+    db
+      .updateTable('punches')
+      .set({ type: punch.type, workDate: punch.workDate, merged: punch.merged })
+      .where('id', '=', punch.id),
+);
+
+/** Who has stored days in a range, and the last such date of each. */
+export function lastStoredDates(
+  db: Db,
+  companyId: string,
+  { from, to }: DateRange,
+  ids?: string[],
+): Promise<{ employeeId: string; last: string }[]> {
+  return db
+    .selectFrom('days')
+    .select(eb => ['employeeId', eb.fn.max('date').as('last')])
+    .where(eb =>
+      ids
+        ? eb.and([eb('employeeId', 'in', ids), ofCompany('days', companyId)])
+        : eb('companyId', '=', companyId),
+    )
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .groupBy('employeeId')
+    .execute();
+}
+
+export const daysChangedByTime = prepared((db, { now }: { now: number }) =>
+  db
+    .selectFrom('days')
+    .select(['companyId', 'employeeId', 'date'])
+    .where('changesAt', '<', now)
+    .where(eb =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('monthLocks')
+            .select('month')
+            .whereRef('monthLocks.companyId', '=', 'days.companyId')
+            .whereRef('fromDate', '<=', 'days.date')
+            .whereRef('toDate', '>=', 'days.date'),
+        ),
+      ),
+    )
+    .orderBy('changesAt')
+    .limit(256),
+);

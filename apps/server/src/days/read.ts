@@ -1,0 +1,140 @@
+import type { DayView } from '@attendance/contract';
+import {
+  Timeline,
+  datesIn,
+  dayOn,
+  leaveDaysOf,
+  spanOf,
+  toHours,
+  toIso,
+  withoutActivity,
+  type DateRange,
+  type Day,
+  type Instant,
+  type LeaveTaken,
+  type LocalDate,
+} from '@attendance/rules';
+import { loadCompany, type Company } from '../company/company';
+import type { Database, Db } from '../database/database';
+import { groupBy } from '../database/prepared';
+import { found } from '../http/refusal';
+import { loadPeople, type Person } from '../people/person';
+import { loadSchedules } from './ledger';
+import { daysChangedByTime, daysIn, type StoredDay } from './queries';
+import { recount } from './recount';
+
+function toDay({ employeeId, leave, corrected, ...day }: StoredDay): Day {
+  return Object.assign(day, {
+    leave: leave ? (JSON.parse(leave) as LeaveTaken[]) : [],
+    corrected: corrected === 1,
+  });
+}
+
+/**
+ * Every day of `range` for up to a few hundred people, in the order given: the
+ * stored ones, and the rest from the roster. A closed month stands as it was at its close.
+ */
+export async function storedDays(
+  db: Db,
+  company: Company,
+  people: readonly Person[],
+  range: DateRange,
+  now: Instant,
+): Promise<Day[][]> {
+  if (people.length === 0) return [];
+  const ids = people.map(person => person.id);
+  const rows = groupBy(
+    await daysIn(db, { companyId: company.id, ids, ...range }),
+    row => row.employeeId,
+  );
+  const schedules = await loadSchedules(db, company, people, range);
+  const dates = datesIn(range).map(date => ({
+    date,
+    asOf: company.lockOn(date)?.closedAt ?? now,
+  }));
+  return people.map((person, index) => {
+    const stored = new Map(rows.get(person.id)?.map(row => [row.date, row]));
+    let empty: Timeline | undefined;
+    return dates.map(({ date, asOf }) => {
+      const row = stored.get(date);
+      if (row) return toDay(row);
+      if (empty?.now !== asOf)
+        empty = new Timeline(withoutActivity(found(schedules[index])), asOf);
+      return dayOn(empty, date);
+    });
+  });
+}
+
+interface Outdated {
+  employeeId: string;
+  date: LocalDate;
+}
+
+function settle(
+  db: Database,
+  companyId: string,
+  days: Outdated[],
+  now: Instant,
+): Promise<void> {
+  const ids = [...new Set(days.map(day => day.employeeId))];
+  return db.write(
+    { companyId, employeeId: ids.length === 1 ? ids[0] : undefined },
+    async tx => {
+      const people = await loadPeople(tx, companyId, ids);
+      await recount(
+        tx,
+        await loadCompany(tx, companyId),
+        people,
+        spanOf(days.map(day => day.date)),
+        now,
+      );
+    },
+  );
+}
+
+/** `storedDays`, after recounting any day whose window has closed since it was stored. Not for use inside a transaction. */
+export async function readDays(
+  db: Database,
+  company: Company,
+  people: readonly Person[],
+  range: DateRange,
+  now: Instant,
+): Promise<Day[][]> {
+  const days = await storedDays(db.read, company, people, range, now);
+  const outdated = people.flatMap(({ id: employeeId }, index) =>
+    found(days[index])
+      .filter(
+        ({ changesAt, date }) =>
+          changesAt !== null && changesAt < now && !company.lockOn(date),
+      )
+      .map(({ date }) => ({ employeeId, date })),
+  );
+  if (outdated.length === 0) return days;
+  await settle(db, company.id, outdated, now);
+  return storedDays(db.read, company, people, range, now);
+}
+
+/** Recounts every stored day that time has changed, so that queries over the table are current. */
+export async function settleDays(db: Database, now: Instant): Promise<void> {
+  for (;;) {
+    const outdated = await daysChangedByTime(db.read, { now });
+    if (outdated.length === 0) return;
+    for (const [companyId, days] of groupBy(outdated, day => day.companyId)) {
+      await settle(db, companyId, days, now);
+    }
+  }
+}
+
+export function toDayView(company: Company, day: Day): DayView {
+  const { branchId, changesAt, overtimeMinutes, firstIn, lastOut, ...same } =
+    day;
+  return {
+    ...same,
+    timeZone: company.zoneOf(branchId),
+    shiftName: company.shifts.get(day.shiftId ?? '')?.name ?? null,
+    firstIn: firstIn === null ? null : toIso(firstIn),
+    lastOut: lastOut === null ? null : toIso(lastOut),
+    overtimeHours: toHours(overtimeMinutes),
+    leaveDays: leaveDaysOf(day),
+  };
+}

@@ -1,0 +1,3 @@
+import type { FastifyInstance } from 'fastify';
+
+export function faceRoutes(_app: FastifyInstance): void {}

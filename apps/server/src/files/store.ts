@@ -1,0 +1,37 @@
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+/** Where files' bytes live. A file is written once and never changed. */
+export interface FileStore {
+  /** Resolves once the bytes are durable. */
+  put(id: string, bytes: Buffer): Promise<void>;
+  get(id: string): Promise<Buffer>;
+  remove(id: string): Promise<void>;
+}
+
+export function folderStore(folder: string): FileStore {
+  const pathOf = (id: string): string => join(folder, id.slice(0, 2), id);
+  return {
+    async put(id, bytes) {
+      const path = pathOf(id);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(path, bytes, { mode: 0o600, flush: true });
+      // Windows cannot sync a folder, and needs no such sync.
+      if (process.platform === 'win32') return;
+      const parent = await open(dirname(path));
+      await parent.sync().finally(() => parent.close());
+    },
+    get: id => readFile(pathOf(id)),
+    remove: id => rm(pathOf(id), { force: true }),
+  };
+}
+
+export function memoryStore(): FileStore {
+  const files = new Map<string, Buffer>();
+  return {
+    put: async (id, bytes) => void files.set(id, bytes),
+    get: async id =>
+      files.get(id) ?? Promise.reject(new Error(`No file ${id}`)),
+    remove: async id => void files.delete(id),
+  };
+}

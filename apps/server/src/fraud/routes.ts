@@ -1,0 +1,3 @@
+import type { FastifyInstance } from 'fastify';
+
+export function fraudRoutes(_app: FastifyInstance): void {}

@@ -1,0 +1,5 @@
+import type { TableSpecs } from '../database/columns';
+
+export type FraudTables = Record<never, never>;
+
+export const fraudTables: TableSpecs = {};

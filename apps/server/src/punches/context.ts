@@ -1,0 +1,52 @@
+import type { Branch } from '@attendance/contract';
+import {
+  dateAt,
+  valueOn,
+  type Fix,
+  type Instant,
+  type LocalDate,
+} from '@attendance/rules';
+import type { Company } from '../company/company';
+import type { Ledger } from '../days/ledger';
+import type { Person } from '../people/person';
+
+export function todayOf(
+  company: Company,
+  person: Person,
+  now: Instant,
+): LocalDate {
+  return dateAt(now, company.zoneOf(person.branchId));
+}
+
+/** The active branches where a person may clock on a date, their own first. */
+export function branchesOf(
+  company: Company,
+  person: Person,
+  date: LocalDate,
+): Branch[] {
+  const ids = new Set([
+    valueOn(person.terms, date).branchId,
+    ...person.extraBranchIds,
+  ]);
+  return [...ids]
+    .flatMap(id => company.branches.get(id) ?? [])
+    .filter(branch => branch.active);
+}
+
+/** Where the last stored punch was made. A terminal scan stands at its branch. */
+export function lastFixIn({ company, punches }: Ledger): Fix | undefined {
+  const last = punches.toSorted((a, b) => a.at - b.at).at(-1);
+  if (!last) return undefined;
+  const { at, lat, lng, accuracyM } = last;
+  if (lat !== null && lng !== null)
+    return { at, lat, lng, accuracyM: accuracyM ?? 0 };
+  const branch = company.branches.get(last.branchId ?? '');
+  return (
+    branch && {
+      at,
+      lat: branch.lat,
+      lng: branch.lng,
+      accuracyM: branch.radiusM,
+    }
+  );
+}

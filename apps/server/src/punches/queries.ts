@@ -1,0 +1,62 @@
+import type { DateRange } from '@attendance/rules';
+import type { Db } from '../database/database';
+import { inserter, ofCompany, prepared } from '../database/prepared';
+import type { Row } from '../database/tables';
+
+export type PunchRow = Row<'punches'>;
+
+/** Ids are made by phones, so this looks across companies. Check whose it is. */
+export const punchById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('punches').selectAll().where('id', '=', id),
+);
+
+export const lastPunchOf = prepared(
+  (db, { id, companyId }: { id: string; companyId: string }) =>
+    db
+      .selectFrom('punches')
+      .selectAll()
+      .where('employeeId', '=', id)
+      .where('merged', '=', 0)
+      .where('status', '!=', 'voided')
+      .where(ofCompany('punches', companyId))
+      .orderBy('workDate', 'desc')
+      .orderBy('at', 'desc')
+      .limit(1),
+);
+
+/** The punches that people see: voided ones too, but no scan that merged into another. */
+export function punchesOf(
+  db: Db,
+  person: { id: string; companyId: string },
+  { from, to }: DateRange,
+): Promise<PunchRow[]> {
+  return db
+    .selectFrom('punches')
+    .selectAll()
+    .where('employeeId', '=', person.id)
+    .where('workDate', '>=', from)
+    .where('workDate', '<=', to)
+    .where('merged', '=', 0)
+    .where(ofCompany('punches', person.companyId))
+    .orderBy('workDate')
+    .orderBy('at')
+    .execute();
+}
+
+export const keyOfPhone = prepared(
+  (db, { id, deviceId }: { id: string; deviceId: string }) =>
+    db
+      .selectFrom('deviceKeys')
+      .select('publicKey')
+      .where('employeeId', '=', id)
+      .where('deviceId', '=', deviceId),
+);
+
+export const saveKeys = inserter('deviceKeys', insert =>
+  insert.onConflict(conflict =>
+    conflict.columns(['employeeId', 'deviceId']).doUpdateSet(eb => ({
+      publicKey: eb.ref('excluded.publicKey'),
+      registeredAt: eb.ref('excluded.registeredAt'),
+    })),
+  ),
+);

@@ -1,0 +1,93 @@
+import type { Punch } from '@attendance/contract';
+import type { Bit, TableSpecs } from '../database/columns';
+
+export interface PunchTables {
+  punches: Pick<
+    Punch,
+    | 'id'
+    | 'employeeId'
+    | 'branchId'
+    | 'lat'
+    | 'lng'
+    | 'accuracyM'
+    | 'distanceM'
+    | 'deviceTz'
+    | 'method'
+    | 'selfieRef'
+    | 'note'
+    | 'status'
+    | 'source'
+    | 'deviceId'
+    | 'reviewReason'
+  > & {
+    companyId: string;
+    at: number;
+    deviceTime: number;
+    serverTime: number;
+    fieldDuty: Bit;
+    mockDetected: Bit;
+    /** Codes joined by spaces, or null. */
+    flags: string | null;
+    reviewedAt: number | null;
+    /** These three are derived, and kept true by the recount. An app punch keeps its own type. */
+    type: Punch['type'];
+    workDate: string;
+    merged: Bit;
+  };
+  deviceKeys: {
+    companyId: string;
+    employeeId: string;
+    deviceId: string;
+    /** Base64 DER SPKI, as the phone sent it. */
+    publicKey: string;
+    registeredAt: number;
+  };
+}
+
+export const punchTables: TableSpecs = {
+  punches: {
+    columns: {
+      id: 'text',
+      companyId: 'text',
+      employeeId: 'text',
+      branchId: 'text?',
+      at: 'instant',
+      deviceTime: 'instant',
+      serverTime: 'instant',
+      lat: 'real?',
+      lng: 'real?',
+      accuracyM: 'real?',
+      distanceM: 'real?',
+      deviceTz: 'text',
+      method: 'text',
+      selfieRef: 'text?',
+      fieldDuty: 'int',
+      note: 'text?',
+      mockDetected: 'int',
+      status: 'text',
+      flags: 'text?',
+      source: 'text',
+      deviceId: 'text',
+      reviewedAt: 'instant?',
+      reviewReason: 'text?',
+      type: 'text',
+      workDate: 'text',
+      merged: 'int',
+    },
+    primaryKey: ['id'],
+    indexes: [
+      ['employeeId', 'workDate', 'at'],
+      ['companyId', 'status', 'at'],
+    ],
+  },
+  deviceKeys: {
+    columns: {
+      companyId: 'text',
+      employeeId: 'text',
+      deviceId: 'text',
+      publicKey: 'text',
+      registeredAt: 'instant',
+    },
+    primaryKey: ['employeeId', 'deviceId'],
+  },
+};

@@ -1,0 +1,5 @@
+import type { TableSpecs } from '../database/columns';
+
+export type RecordTables = Record<never, never>;
+
+export const recordTables: TableSpecs = {};
