@@ -1,3 +1,4 @@
+import { AVERAGE_FACE } from './average-face';
 import type { FaceFault } from './signals';
 
 /** 128 numbers that stand for a face. Two faces are alike when theirs lie close together. */
@@ -13,8 +14,11 @@ export interface SeenFace {
 }
 
 export const DEFAULT_MATCH_DISTANCE = 0.42;
+/** What that default allows of each of the two measures in `unlikeness`. */
+const PLAIN_LIMIT = 0.45;
+const DIRECTION_LIMIT = 0.98;
 /** Everyone is compared with everyone, so the one-to-one threshold would pair up strangers. */
-export const SAME_FACE_DISTANCE = 0.28;
+const SAME_FACE_DISTANCE = 0.28;
 /** A turn alone moves one person's descriptor by about 0.5. */
 const TURNED_DISTANCE = 0.65;
 /** Photos of one enrolment are seconds apart, or at worst from different occasions. */
@@ -27,6 +31,30 @@ export function faceDistance(a: Descriptor, b: Descriptor): number {
   let sum = 0;
   for (let i = 0; i < a.length; i++) sum += ((a[i] ?? 0) - (b[i] ?? 0)) ** 2;
   return Math.sqrt(sum);
+}
+
+/** Where a face lies from the average one, as a direction of length 1. */
+function directionOf(face: Descriptor): Descriptor {
+  const length = faceDistance(face, AVERAGE_FACE);
+  return face.map((value, i) => (value - (AVERAGE_FACE[i] ?? 0)) / length);
+}
+
+/**
+ * How unlike two frontal faces are, on the scale of `DEFAULT_MATCH_DISTANCE`. The net packs Asian faces
+ * close together, so they must also differ from the average Asian face in the same direction.
+ */
+export function unlikeness(a: Descriptor, b: Descriptor): number {
+  const byDistance = faceDistance(a, b) / PLAIN_LIMIT;
+  const byDirection =
+    faceDistance(directionOf(a), directionOf(b)) / DIRECTION_LIMIT;
+  return DEFAULT_MATCH_DISTANCE * Math.max(byDistance, byDirection);
+}
+
+/** The plain distance comes first, since it rules out nearly everyone for little work. */
+export function sameFace(a: Descriptor, b: Descriptor): boolean {
+  return (
+    faceDistance(a, b) < PLAIN_LIMIT && unlikeness(a, b) < SAME_FACE_DISTANCE
+  );
 }
 
 /** The mean of the enrolled photos' descriptors. */
@@ -62,9 +90,11 @@ export function selfieFault(selfie: SelfieEvidence): FaceFault | undefined {
   if (!front || !turned) return 'no_face';
   if (front.accompanied || turned.accompanied) return 'many_faces';
   if (Math.abs(front.noseOffset) > MAX_FRONTAL_OFFSET) return 'not_frontal';
-  if (apart(front.descriptor, selfie.template, selfie.matchDistance)) {
-    return 'no_match';
-  }
+  const unlike =
+    front.descriptor && selfie.template
+      ? unlikeness(front.descriptor, selfie.template)
+      : 0;
+  if (unlike >= selfie.matchDistance) return 'no_match';
   const side = selfie.turn === 'right' ? 1 : -1;
   const movement = side * (turned.noseOffset - front.noseOffset);
   if (movement <= -MIN_TURN) return 'wrong_turn';

@@ -1,7 +1,7 @@
 import type { SeenFace } from '@attendance/rules';
 import sharp from 'sharp';
 import { alignFace, noseOffsetOf } from './geometry';
-import { loadModels } from './models';
+import { loadModels, type FoundFace } from './models';
 import { PRINT_SIZE, printOf, type Print } from './reuse';
 
 export interface PhotoTask {
@@ -16,7 +16,7 @@ export interface ReadFace extends SeenFace {
   print: Print | null;
 }
 
-/** A face smaller than this share of the main one is a passer-by. */
+/** A face smaller than this share of the largest one is a passer-by. */
 const BYSTANDER_SHARE = 0.5;
 
 const models = await loadModels();
@@ -27,11 +27,19 @@ async function readFace(task: PhotoTask): Promise<ReadFace | null> {
     .toBuffer({ resolveWithObject: true });
   const image = { data, width: info.width, height: info.height };
   const faces = await models.findFaces(image);
-  const [main, second] = faces.sort((a, b) => b.size - a.size);
+  const largest = Math.max(...faces.map(face => face.size));
+  const offCentre = ({ mesh: [spot] }: FoundFace): number =>
+    Math.hypot(
+      (spot?.x ?? 0) - info.width / 2,
+      (spot?.y ?? 0) - info.height / 2,
+    );
+  const [main, second] = faces
+    .filter(face => face.size > largest * BYSTANDER_SHARE)
+    .sort((a, b) => offCentre(a) - offCentre(b));
   if (!main) return null;
   return {
     noseOffset: noseOffsetOf(main.mesh),
-    accompanied: (second?.size ?? 0) > main.size * BYSTANDER_SHARE,
+    accompanied: second !== undefined,
     descriptor: task.describe
       ? models.describe(alignFace(image, main.mesh, 150, 0.25))
       : null,
