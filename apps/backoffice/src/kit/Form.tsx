@@ -57,3 +57,19 @@ export function Form<Values extends FieldValues, Result>({
     </form>
   );
 }
+
+/** Only what was edited, so that a save leaves alone what someone else changed meanwhile. */
+export function changedValues<
+  Values extends FieldValues,
+  Result extends object,
+>(
+  form: UseFormReturn<Values, unknown, Result>,
+  result: Result,
+): Partial<Result> {
+  const [before, after] = [form.formState.defaultValues, form.getValues()];
+  const edited = (name: string): boolean =>
+    JSON.stringify(get(before, name)) !== JSON.stringify(get(after, name));
+  return Object.fromEntries(
+    Object.entries(result).filter(([name]) => edited(name)),
+  ) as Partial<Result>;
+}

@@ -17,7 +17,6 @@ import {
   type TextInputProps,
   type TextareaProps,
 } from '@mantine/core';
-import { addDays } from '@attendance/rules';
 import { useId, type ReactNode } from 'react';
 import {
   useController,
@@ -166,8 +165,6 @@ export function CheckField<V extends FieldValues, R>({
   return <Checkbox {...props} {...bound} checked={value} />;
 }
 
-const A_SUNDAY = '2023-12-31';
-
 /** Holds ISO weekdays, or null when none is ticked. */
 export function WeekdaysField<V extends FieldValues, R>({
   form,
@@ -187,7 +184,7 @@ export function WeekdaysField<V extends FieldValues, R>({
         <Group gap={6} my={4} role="group" aria-labelledby={`${id}-label`}>
           {[1, 2, 3, 4, 5, 6, 7].map(day => (
             <Chip key={day} value={String(day)} variant="light">
-              {format.date(addDays(A_SUNDAY, day), 'ddd')}
+              {format.weekday(day)}
             </Chip>
           ))}
         </Group>

@@ -1,5 +1,6 @@
 import { useLanguage } from '@attendance/client';
 import {
+  addDays,
   dateAt,
   formatDate,
   formatInstant,
@@ -10,12 +11,15 @@ import {
 } from '@attendance/rules';
 import { useMe } from './me';
 
+const A_SUNDAY = '2023-12-31';
+
 export interface Formats {
   /** Today and this payroll month, at the viewer's branch. */
   today: LocalDate;
   thisMonth: Month;
   date(date: LocalDate, pattern?: string): string;
   month(month: Month): string;
+  weekday(isoWeekday: number): string;
   /** Instants are shown on a branch's clock: the viewer's, unless one is given. */
   time(instant: string, zone?: Zone): string;
   instant(instant: string, zone?: Zone): string;
@@ -31,6 +35,7 @@ export function useFormat(): Formats {
     thisMonth: monthOf(today, cutoffDay),
     date: (date, pattern = 'D MMM YYYY') => formatDate(date, pattern, language),
     month: month => formatDate(month, 'MMMM YYYY', language),
+    weekday: day => formatDate(addDays(A_SUNDAY, day), 'ddd', language),
     time: (instant, zone = timeZone) => formatInstant(instant, zone, 'HH:mm z'),
     instant: (instant, zone = timeZone) =>
       formatInstant(instant, zone, 'D MMM YYYY, HH:mm z', language),

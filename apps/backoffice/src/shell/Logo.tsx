@@ -1,12 +1,6 @@
 import type { ReactNode } from 'react';
+import logo from '../theme/logo.svg';
 
 export function Logo({ size }: { size: number }): ReactNode {
-  return (
-    <img
-      src={`${import.meta.env.BASE_URL}logo.svg`}
-      alt=""
-      width={size}
-      height={size}
-    />
-  );
+  return <img src={logo} alt="" width={size} height={size} />;
 }

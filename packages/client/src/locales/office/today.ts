@@ -12,18 +12,12 @@ export const today = {
     incomplete: ['Incomplete', 'Tidak lengkap'],
     off: ['Day off', 'Libur'],
   },
-  live: ['Live', 'Langsung'],
+  everyone: ['Everyone', 'Semua karyawan'],
   branches: ['Branches today', 'Cabang hari ini'],
   findBranch: ['Search branches', 'Cari cabang'],
-  findPerson: ['Search by name or number', 'Cari nama atau nomor'],
   turnout: ['Turnout', 'Kehadiran'],
   arrived: ['{{arrived}} of {{due}}', '{{arrived}} dari {{due}}'],
   nobodyDue: ['Nobody is due', 'Tidak ada jadwal'],
-  countLabel: [
-    '{{branch}}, {{state}}: {{people}}',
-    '{{branch}}, {{state}}: {{people}}',
-  ],
-  everyBranch: ['All branches', 'Semua cabang'],
   shift: ['Shift', 'Shift'],
   firstIn: ['In', 'Masuk'],
   lastOut: ['Out', 'Pulang'],
@@ -33,10 +27,6 @@ export const today = {
   noBranchesHint: [
     'Branches appear here once people work at them.',
     'Cabang muncul di sini setelah ada karyawannya.',
-  ],
-  noTeamHint: [
-    'Nobody reports to you yet. HR sets each person’s manager.',
-    'Anda belum memiliki bawahan. HRD yang menetapkan atasan tiap karyawan.',
   ],
 } as const;
 

@@ -1,0 +1,115 @@
+import { useSchemaForm, useWrite } from '@attendance/client';
+import { BranchFields, companyCalls, type Branch } from '@attendance/contract';
+import { ZONES, zoneLabel } from '@attendance/rules';
+import { SimpleGrid, Text } from '@mantine/core';
+import type { ClipboardEvent, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CheckField,
+  FormDialog,
+  NumberField,
+  SelectField,
+  TextField,
+  changedValues,
+  showDone,
+} from '../../kit';
+
+/** A position as map apps copy it: `-6.1754, 106.8272`, with either decimal mark. */
+const POSITION = /(-?\d{1,2}[.,]\d+)[,;\s]+(-?\d{1,3}[.,]\d+)/;
+
+export function BranchDialog({
+  branch,
+  onClose,
+}: {
+  branch?: Branch;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(
+    BranchFields,
+    branch ?? { name: '', radiusM: 100, timeZone: 'Asia/Jakarta' },
+  );
+  const create = useWrite(companyCalls.createBranch, {
+    onSuccess: () => showDone(),
+  });
+  const update = useWrite(companyCalls.updateBranch, {
+    onSuccess: () => showDone(),
+  });
+
+  function pasteBoth(event: ClipboardEvent): void {
+    const [, lat, lng] =
+      POSITION.exec(event.clipboardData.getData('text')) ?? [];
+    if (!lat || !lng) return;
+    event.preventDefault();
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('lat', Number(lat.replace(',', '.')), options);
+    form.setValue('lng', Number(lng.replace(',', '.')), options);
+  }
+
+  return (
+    <FormDialog
+      title={t(branch ? 'people.branches.edit' : 'people.branches.add')}
+      form={form}
+      onClose={onClose}
+      onSubmit={body =>
+        branch
+          ? update.mutateAsync({
+              params: { id: branch.id },
+              body: changedValues(form, body),
+            })
+          : create.mutateAsync({ body })
+      }
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('common.name')}
+        data-autofocus
+      />
+      <SimpleGrid cols={2}>
+        <NumberField
+          form={form}
+          name="lat"
+          label={t('people.branches.lat')}
+          placeholder="-6.17540"
+          onPaste={pasteBoth}
+        />
+        <NumberField
+          form={form}
+          name="lng"
+          label={t('people.branches.lng')}
+          placeholder="106.82720"
+          onPaste={pasteBoth}
+        />
+      </SimpleGrid>
+      <Text size="xs" c="dimmed" mt={-10}>
+        {t('office.branches.pasteHint')}
+      </Text>
+      <SimpleGrid cols={2}>
+        <NumberField
+          form={form}
+          name="radiusM"
+          label={t('people.branches.radiusM')}
+          description={t('people.branches.radiusHint')}
+          allowDecimal={false}
+        />
+        <SelectField
+          form={form}
+          name="timeZone"
+          label={t('people.branches.timeZone')}
+          data={ZONES.map(zone => ({
+            value: zone,
+            label: `${zoneLabel(zone)} (${zone.replace('Asia/', '')})`,
+          }))}
+        />
+      </SimpleGrid>
+      {branch && (
+        <CheckField
+          form={form}
+          name="active"
+          label={t('people.branches.active')}
+        />
+      )}
+    </FormDialog>
+  );
+}

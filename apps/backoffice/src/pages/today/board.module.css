@@ -1,0 +1,21 @@
+.tile,
+.count {
+  border-radius: var(--mantine-radius-default);
+}
+
+.tile {
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border: 1px solid var(--edge);
+  background: var(--surface);
+}
+
+.count {
+  min-width: 44px;
+  padding: 6px 8px;
+  text-align: center;
+}
+
+.tile:hover,
+.count:hover {
+  background: var(--mantine-color-gray-light-hover);
+}
