@@ -51,6 +51,8 @@ export const AuditEntry = z.object({
   actorName: z.string().nullable(),
   action: z.string(),
   subjectId: z.string().nullable(),
+  /** Set when the subject is an employee. */
+  subjectName: z.string().nullable(),
   detail: z.record(z.string(), z.unknown()),
 });
 export type AuditEntry = z.output<typeof AuditEntry>;

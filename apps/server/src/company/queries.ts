@@ -90,12 +90,24 @@ export function auditPage(
   db: Db,
   companyId: string,
   { subjectId, ...paging }: Paging & { subjectId?: string },
-): Promise<Page<Row<'auditLog'> & { actorName: string | null }>> {
+): Promise<
+  Page<
+    Row<'auditLog'> & { actorName: string | null; subjectName: string | null }
+  >
+> {
   const query = db
     .selectFrom('auditLog')
     .leftJoin('employees', 'employees.id', 'auditLog.actorId')
+    .leftJoin('employees as subject', join =>
+      join
+        .onRef('subject.id', '=', 'auditLog.subjectId')
+        .onRef('subject.companyId', '=', 'auditLog.companyId'),
+    )
     .selectAll('auditLog')
-    .select('employees.fullName as actorName')
+    .select([
+      'employees.fullName as actorName',
+      'subject.fullName as subjectName',
+    ])
     .where('auditLog.companyId', '=', companyId)
     .$if(subjectId !== undefined, q =>
       q.where('subjectId', '=', subjectId ?? ''),

@@ -25,7 +25,6 @@ export const TeamMember = z.object({
   employeeId: Id,
   fullName: z.string(),
   employeeNumber: z.string().nullable(),
-  jobTitle: z.string().nullable(),
   branchId: Id,
   branchName: z.string(),
   timeZone: TimeZone,
