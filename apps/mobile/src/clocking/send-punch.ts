@@ -50,13 +50,15 @@ function unanswered(
   { code, status }: CallError,
   knownUnsaved: boolean,
 ): CallError {
-  const message =
-    code === 'offline'
-      ? i18n.t('clock.offline.title')
-      : i18n.t(
-          knownUnsaved
-            ? 'clock.unanswered.unsaved'
+  const refusal = knownUnsaved
+    ? { code: 'timeout', message: i18n.t('clock.unanswered.unsaved') }
+    : {
+        code,
+        message: i18n.t(
+          code === 'offline'
+            ? 'clock.offline.title'
             : 'clock.unanswered.unknown',
-        );
-  return new CallError(status, { code, message });
+        ),
+      };
+  return new CallError(status, refusal);
 }

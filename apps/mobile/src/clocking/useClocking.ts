@@ -1,6 +1,7 @@
 import { CallError, i18n } from '@attendance/client';
 import type { NewPunch, Today } from '@attendance/contract';
 import { MINUTE, type PunchType } from '@attendance/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '../hooks/useOnline';
@@ -38,6 +39,8 @@ export function useClocking(): Clocking {
   const methods = useMethod(today.data);
   const punching = usePunch();
   const online = useOnline();
+  const focused = useIsFocused();
+  const [triedAt, setTriedAt] = useState(0);
 
   async function withBiometrics(
     punch: NewPunch,
@@ -59,11 +62,14 @@ export function useClocking(): Clocking {
   async function attempt(intent: Intent): Promise<PunchFailure> {
     const { reading } = fix;
     const { method } = methods;
-    if (!online)
-      return { code: 'offline', message: i18n.t('clock.offline.title') };
-    const aged =
-      today.isError || Date.now() - today.dataUpdatedAt > OLDEST_CHALLENGE;
-    const { data } = aged ? await today.refetch({ throwOnError: true }) : today;
+    // Even when the phone seems offline, only a call that fails may stop a punch.
+    const doubtful =
+      !online ||
+      today.isError ||
+      Date.now() - today.dataUpdatedAt > OLDEST_CHALLENGE;
+    const { data } = doubtful
+      ? await today.refetch({ throwOnError: true })
+      : today;
     if (!data || !reading || !method) return undefined;
 
     const plan = { ...intent, id, reading };
@@ -87,11 +93,12 @@ export function useClocking(): Clocking {
         if (error instanceof CallError) return error.refusal;
         throw error;
       }),
+    onSettled: () => setTriedAt(Date.now()),
   });
 
   // A punch that got no answer may turn up later, and the live stream then brings it.
   const lastPunch = today.data?.lastPunch;
-  const turnedUp = work.data !== undefined && lastPunch?.id === id;
+  const turnedUp = focused && !work.isPending && lastPunch?.id === id;
   const finishLate = useEffectEvent(
     () => lastPunch && void punching.finish(lastPunch),
   );
@@ -99,16 +106,20 @@ export function useClocking(): Clocking {
     if (turnedUp) finishLate();
   }, [turnedUp]);
 
+  const refusal = work.data?.code === 'offline' ? undefined : work.data;
+  // A punch that found no connection stands as news only until the server is next heard from.
+  const cutOff =
+    work.data?.code === 'offline' && today.dataUpdatedAt <= triedAt;
   return {
     today,
     fix,
     methods,
-    offline: !online || today.error?.code === 'offline',
+    offline: !online || cutOff || today.error?.code === 'offline',
     busy: work.isPending || turnedUp,
     asking: punching.phase === 'asking',
     failure: work.error
       ? { code: 'unexpected', message: i18n.t('clock.unexpected') }
-      : work.data,
+      : refusal,
     forgetFailure: () => void (work.isPending || work.reset()),
     clock: work.mutate,
   };

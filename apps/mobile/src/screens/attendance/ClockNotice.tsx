@@ -24,7 +24,7 @@ export function ClockNotice({
   };
 
   if (clocking.asking) return <Banner message={t('clock.asking')} />;
-  if (clocking.offline || failure?.code === 'offline') {
+  if (clocking.offline) {
     return (
       <Banner
         tone="bad"
