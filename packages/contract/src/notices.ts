@@ -26,6 +26,7 @@ export const NoticeLink = z.object({
     'request',
     'approvals',
     'summary',
+    'balance',
     'flagged',
     'terminals',
     'employee',
