@@ -28,7 +28,7 @@ export const auth = {
     title: ['Activate your account', 'Aktifkan akun Anda'],
     subtitle: [
       'Enter the code from HR, then choose a password',
-      'Masukkan kode dari HRD, lalu buat kata sandi',
+      'Isi kode dari HRD, lalu buat kata sandi',
     ],
     code: ['Activation code', 'Kode aktivasi'],
     password: ['New password', 'Kata sandi baru'],

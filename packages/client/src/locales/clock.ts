@@ -37,6 +37,7 @@ export const clock = {
   fieldDuty: {
     label: ['Field duty', 'Dinas luar'],
     hint: ['Working away from the branch', 'Bekerja di luar cabang'],
+    mark: ['Mark Field duty', 'Tandai Dinas luar'],
     note: ['Note for HR', 'Keterangan untuk HRD'],
     example: ['Where you are, and why', 'Di mana Anda, dan untuk apa'],
     noteMissing: ['Field duty needs a note', 'Dinas luar perlu keterangan'],

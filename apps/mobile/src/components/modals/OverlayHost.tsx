@@ -38,7 +38,7 @@ export function OverlayHost(): ReactElement | null {
     <>
       {question && <QuestionDialog key={question.id} question={question} />}
       {toast && (
-        <View style={[styles.toast, { top: top + 8 }]}>
+        <View style={[styles.toast, { top: top + sizes.header + sizes.gap }]}>
           <Banner {...toast} />
         </View>
       )}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
-import { makeStyles, useTheme } from '../../themes/theme';
+import { useTheme } from '../../themes/theme';
 import { Icon, type Glyph } from '../texts/Icon';
 
 /** A phone that shows what is wrong, standing on the branch's radius. */
 export function BlockedPicture({ icon }: { icon: Glyph }): ReactElement {
-  const styles = useStyles();
   const { colors, fills, tints } = useTheme();
   return (
     <View aria-hidden style={styles.picture}>
@@ -70,7 +69,7 @@ export function BlockedPicture({ icon }: { icon: Glyph }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   picture: { alignItems: 'center' },
   screen: { position: 'absolute', top: 54 },
-}));
+});

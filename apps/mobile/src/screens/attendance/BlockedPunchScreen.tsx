@@ -6,7 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPinX from 'lucide-react-native/icons/map-pin-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useToday } from '../../clocking/useToday';
 import { Button, Page, Stack, Text } from '../../components';
 import { BlockedPicture } from '../../components/pictures/BlockedPicture';
@@ -20,6 +20,8 @@ const ICONS = {
   month_locked: Lock,
   no_branch: Building,
 };
+/** Up to this height, the picture would push the steps out of sight. */
+const SHORT_SCREEN = 700;
 const STEPS = ['first', 'second', 'third'] as const;
 
 function causeOf({ code, detail }: RefusalBody): keyof typeof ICONS {
@@ -33,6 +35,7 @@ export function BlockedPunchScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const workDate = useToday().data?.workDate;
+  const { height } = useWindowDimensions();
   const { refusal } = route.params;
   const cause = causeOf(refusal);
   // Nothing on the phone mends these two, and a correction would be refused as well.
@@ -68,7 +71,7 @@ export function BlockedPunchScreen({
         </>
       }
     >
-      <BlockedPicture icon={ICONS[cause]} />
+      {height > SHORT_SCREEN && <BlockedPicture icon={ICONS[cause]} />}
       <Stack gap={8} role="alert">
         <Text role="heading" variant="headline" color="bad" center>
           {cause === 'mock'

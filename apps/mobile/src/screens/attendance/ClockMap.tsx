@@ -7,6 +7,8 @@ import { BranchMap, Button } from '../../components';
 import { Fade } from '../../components/pictures/Fade';
 import { makeStyles, radii, sizes } from '../../themes/theme';
 
+const FADE = 28;
+
 interface Props {
   branch: Geofence | null | undefined;
   position: Fix | undefined;
@@ -28,11 +30,15 @@ export function ClockMap({
         <BranchMap
           branch={branch}
           position={position}
-          covered={{ bottom: radii.sheet, control: sizes.target }}
+          covered={{
+            top: FADE / 2,
+            bottom: radii.sheet,
+            control: sizes.target,
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}
-      <Fade edge="top" height={48} />
+      <Fade edge="top" height={FADE} />
       <Button
         compact
         variant="secondary"

@@ -4,15 +4,21 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Clocking } from '../../clocking/useClocking';
-import { Banner, ErrorBanner } from '../../components';
+import { Banner } from '../../components';
 import { openPhoneSettings } from '../../services/permissions';
+
+const EXCUSED_BY_FIELD_DUTY = ['outside_radius', 'low_accuracy'];
+
+interface Props {
+  clocking: Clocking;
+  onFieldDuty(): void;
+}
 
 /** The one thing that stands most in the way of clocking, with its way out. */
 export function ClockNotice({
   clocking,
-}: {
-  clocking: Clocking;
-}): ReactElement | null {
+  onFieldDuty,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const { today, fix, methods, failure } = clocking;
   const retry = {
@@ -54,7 +60,18 @@ export function ClockNotice({
       />
     );
   }
-  if (failure) return <ErrorBanner error={failure} />;
+  if (failure) {
+    const excuse = { label: t('clock.fieldDuty.mark'), onPress: onFieldDuty };
+    return (
+      <Banner
+        tone="bad"
+        message={failure.message}
+        action={
+          EXCUSED_BY_FIELD_DUTY.includes(failure.code) ? excuse : undefined
+        }
+      />
+    );
+  }
   if (!methods.steered) return null;
   return (
     <Banner

@@ -39,6 +39,11 @@ export function ClockScreen(): ReactElement {
   const busy = clocking.busy || (waiting && !offline);
   const disabled = !next || (fix.problem !== undefined && !offline);
 
+  function markFieldDuty(on: boolean): void {
+    clocking.forgetFailure();
+    setFieldDuty(on);
+  }
+
   function clock(type: PunchType): void {
     setTried(noteMissing);
     if (!noteMissing) clocking.clock({ type, fieldDuty, note });
@@ -50,7 +55,10 @@ export function ClockScreen(): ReactElement {
       gutter={0}
       footer={
         <View style={styles.footer}>
-          <ClockNotice clocking={clocking} />
+          <ClockNotice
+            clocking={clocking}
+            onFieldDuty={() => markFieldDuty(true)}
+          />
           <Button
             label={t(next ? `common.punchType.${next}` : 'clock.title')}
             icon={methods.method && METHOD_ICONS[methods.method]}
@@ -91,10 +99,7 @@ export function ClockScreen(): ReactElement {
           hint={t('clock.fieldDuty.hint')}
           icon={Briefcase}
           value={fieldDuty}
-          onChange={on => {
-            clocking.forgetFailure();
-            setFieldDuty(on);
-          }}
+          onChange={markFieldDuty}
         />
         {fieldDuty && (
           <Input

@@ -31,7 +31,10 @@ export function HomeScreen(): ReactElement {
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={16}
-        onScroll={event => scrolled.setValue(event.nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          // A browser reports the top for a screen that has just been hidden.
+          if (layoutMeasurement.height > 0) scrolled.setValue(contentOffset.y);
+        }}
         contentContainerStyle={{ paddingBottom }}
       >
         <HomeMap

@@ -2,6 +2,7 @@ import { useLanguage } from '@attendance/client';
 import type { Punch } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { punchTime } from '../../clocking/status';
 import { Button, Card, Chip, Divider, Stack, Text } from '../../components';
 import { PUNCH_TONES } from '../../constants/tones';
@@ -24,16 +25,16 @@ export function LastPunchCard({ punch }: { punch: Punch }): ReactElement {
   const review = reviewState(punch);
   return (
     <Card tone={tone} role="group" aria-label={t('home.lastPunch')}>
-      <Stack row>
-        <Stack grow gap={0}>
-          <Text variant="caption" color="muted">
+      <Stack gap={0}>
+        <Stack row>
+          <Text variant="caption" color="muted" style={styles.caption}>
             {t('home.lastPunch')} · {t(`common.method.${punch.method}`)}
           </Text>
-          <Text variant="label">
-            {t(`clock.disc.${punch.type}`)} · {punchTime(punch, language)}
-          </Text>
+          <Chip label={t(`common.punchStatus.${punch.status}`)} tone={tone} />
         </Stack>
-        <Chip label={t(`common.punchStatus.${punch.status}`)} tone={tone} />
+        <Text variant="label">
+          {t(`clock.disc.${punch.type}`)} · {punchTime(punch, language)}
+        </Text>
       </Stack>
       {review && (
         <>
@@ -59,3 +60,5 @@ export function LastPunchCard({ punch }: { punch: Punch }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ caption: { flex: 1 } });

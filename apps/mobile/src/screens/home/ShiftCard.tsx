@@ -17,8 +17,8 @@ import { makeStyles, radii } from '../../themes/theme';
 export function ShiftCard({ today }: { today: Today }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const styles = useStyles();
   const { shift, day, branch, workDate } = today;
-  const onLeave = day.status === 'leave';
   // Around midnight, the shift at hand belongs to another date.
   const caption =
     workDate === dateAt(Date.parse(today.serverTime), day.timeZone)
@@ -28,31 +28,31 @@ export function ShiftCard({ today }: { today: Today }): ReactElement {
         });
   return (
     <Card>
-      <Stack row>
-        <Stack grow gap={0}>
-          <Text variant="caption" color="muted">
+      <Stack gap={0}>
+        <Stack row>
+          <Text variant="caption" color="muted" style={styles.caption}>
             {[caption, shift?.name].filter(Boolean).join(' · ')}
           </Text>
-          <Text variant="figure">
-            {shift
-              ? `${shift.start} – ${shift.end} `
-              : (today.holiday ?? t('home.shift.none'))}
-            {shift && (
-              <Text variant="label" color="muted">
-                {zoneLabel(day.timeZone)}
-              </Text>
-            )}
-          </Text>
-          <Text color="muted">{branch?.name ?? t('home.shift.noBranch')}</Text>
+          {day.status !== 'upcoming' && (
+            <Chip
+              label={t(`common.dayStatus.${day.status}`)}
+              tone={DAY_TONES[day.status]}
+            />
+          )}
         </Stack>
-        {day.status !== 'upcoming' && (
-          <Chip
-            label={t(`common.dayStatus.${day.status}`)}
-            tone={DAY_TONES[day.status]}
-          />
-        )}
+        <Text variant="figure">
+          {shift
+            ? `${shift.start} – ${shift.end} `
+            : (today.holiday ?? t('home.shift.none'))}
+          {shift && (
+            <Text variant="label" color="muted">
+              {zoneLabel(day.timeZone)}
+            </Text>
+          )}
+        </Text>
+        <Text color="muted">{branch?.name ?? t('home.shift.noBranch')}</Text>
       </Stack>
-      {shift && !onLeave && (
+      {shift && day.firstIn && (
         <Progress
           from={shift.startsAt}
           to={shift.endsAt}
@@ -111,6 +111,7 @@ function DayTimes({ day }: Pick<Today, 'day'>): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  caption: { flex: 1 },
   track: {
     height: 6,
     marginTop: 4,
