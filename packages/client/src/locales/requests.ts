@@ -13,7 +13,7 @@ export const requests = {
   type: ['Type', 'Jenis'],
   allTypes: ['All types', 'Semua jenis'],
   allStatuses: ['All statuses', 'Semua status'],
-  filterByType: ['Filter by type', 'Saring menurut jenis'],
+  filter: ['Filter', 'Saring'],
   when: ['When', 'Waktu'],
   amount: ['Length', 'Lama'],
   submitted: ['Submitted', 'Diajukan'],
@@ -110,6 +110,7 @@ export const requests = {
     title: ['Approval chain', 'Alur persetujuan'],
     level: ['Level {{level}}', 'Tingkat {{level}}'],
     hr: ['HR', 'HRD'],
+    then: [', then ', ', lalu '],
     or: [' or ', ' atau '],
     onBehalf: ['{{name}}, for {{other}}', '{{name}}, mewakili {{other}}'],
     waiting: ['Waiting', 'Menunggu'],
@@ -208,6 +209,7 @@ export const requests = {
     stopSelecting: ['Stop selecting', 'Selesai memilih'],
     select: ['Select', 'Pilih'],
     selectOne: ['Select {{name}}, {{period}}', 'Pilih {{name}}, {{period}}'],
+    selectNone: ['Select none', 'Batalkan pilihan'],
     selectAll: ['Select all', 'Pilih semua'],
     approveSelected: [
       'Approve {{number}} selected',
@@ -222,7 +224,7 @@ export const requests = {
       'Level {{level}} of {{levels}}',
       'Tingkat {{level}} dari {{levels}}',
     ],
-    waitedFor: ['Waiting {{days}}', 'Menunggu {{days}}'],
+    waitedFor: ['{{days}} at this level', 'sudah {{days}} di tingkat ini'],
     open: ['Details', 'Rincian'],
   },
   deputies: {
@@ -246,6 +248,7 @@ export const requests = {
   },
   admin: {
     title: ['Requests and leave', 'Pengajuan dan cuti'],
+    hint: ['Long waits, revocations and balances', 'Yang tertunda, pencabutan, dan sisa cuti'],
     overdue: ['Waiting too long', 'Terlalu lama menunggu'],
     overdueShort: ['Overdue', 'Tertunda'],
     overdueEmpty: [
@@ -274,7 +277,7 @@ export const requests = {
   },
   balance: {
     title: ['Leave balance', 'Sisa cuti'],
-    card: ['Annual leave {{year}}', 'Cuti tahunan {{year}}'],
+    ask: ['Ask for annual leave', 'Ajukan cuti tahunan'],
     remaining: ['Days left', 'Sisa hari'],
     used: ['Used', 'Terpakai'],
     pending: ['Pending', 'Menunggu'],

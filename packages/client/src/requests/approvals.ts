@@ -1,12 +1,31 @@
 import {
   MAX_DECISIONS,
   approvalCalls,
+  type BulkOutcome,
   type Decision,
   type LeaveRequest,
 } from '@attendance/contract';
 import { useState } from 'react';
-import { useWrite } from '../hooks';
+import { useRead, useWrite } from '../hooks';
 import type { CallError, Input } from '../http';
+import { i18n } from '../i18n';
+
+const COUNT_ONLY = { query: { limit: 1 } };
+
+export function useInboxCount(): number | undefined {
+  return useRead(approvalCalls.inbox, COUNT_ONLY).data?.total;
+}
+
+export function useOverdueCount(): number | undefined {
+  return useRead(approvalCalls.overdue, COUNT_ONLY).data?.total;
+}
+
+export function bulkOutcomeWords({ approved, refused }: BulkOutcome): string {
+  return [
+    i18n.t('requests.approvals.approvedMany', { number: approved.length }),
+    refused.length > 0 && i18n.t('requests.approvals.someRefused', { number: refused.length }),
+  ].filter(Boolean).join('; ');
+}
 
 /** A decision names the level and revision on screen, so that it never lands on something unseen. */
 export function decisionOn(
@@ -37,13 +56,13 @@ const stateOf = ({ id, revision, currentLevel }: LeaveRequest): string =>
 /** Ticks requests in the inbox, and approves them together. */
 export function useApprovalSelection(
   inbox: readonly LeaveRequest[],
-  onDone: (approved: number, refused: number) => void,
+  onDone: (outcome: BulkOutcome) => void,
 ): ApprovalSelection {
   const [ticked, setTicked] = useState<readonly string[]>([]);
   const write = useWrite(approvalCalls.approveMany, {
-    onSuccess({ approved, refused }) {
+    onSuccess(outcome) {
       setTicked([]);
-      onDone(approved.length, refused.length);
+      onDone(outcome);
     },
   });
   const has = (request: LeaveRequest): boolean =>

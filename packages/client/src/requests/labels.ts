@@ -7,6 +7,7 @@ import {
   say,
   type BalanceEntry,
   type ChainLevel,
+  type LeaveKind,
   type LeaveRequest,
 } from '@attendance/contract';
 import {
@@ -97,6 +98,13 @@ export function waitedWords({
   return i18n.t('requests.approvals.waitedFor', {
     days: describeDays(days, currentLanguage()),
   });
+}
+
+export function kindWords({ paid, maxDays }: LeaveKind): string {
+  const pay = i18n.t(paid ? 'requests.form.paid' : 'requests.form.unpaid');
+  if (maxDays === null) return pay;
+  const days = describeDays(maxDays, currentLanguage());
+  return `${pay} · ${i18n.t('requests.form.kindLimit', { days })}`;
 }
 
 export function momentWords(at: string, zone: Zone): string {

@@ -70,6 +70,12 @@ export type Deputy = z.output<typeof Deputy>;
 export const Approver = z.object({ id: Id, fullName: z.string(), role: Role });
 export type Approver = z.output<typeof Approver>;
 
+export const ApproverFilter = Paging.extend({
+  search: z.string().trim().max(200).optional(),
+  role: z.enum(['approver', 'hr']).optional(),
+});
+export type ApproverFilter = z.output<typeof ApproverFilter>;
+
 export const CompanyRequestFilter = RequestFilter.extend({
   employeeId: Id.optional(),
 });
@@ -143,7 +149,7 @@ export const approvalCalls = endpoints({
     path: '/approvers',
     summary: 'Active approvers and HR users, by name',
     access: 'approver',
-    query: Paging.extend({ search: z.string().trim().max(200).optional() }),
+    query: ApproverFilter,
     response: pageOf(Approver),
     topics: ['people'],
   },

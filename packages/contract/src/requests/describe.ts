@@ -10,7 +10,7 @@ import {
   type Zone,
 } from '@attendance/rules';
 import { say, type Wording } from '../core/wording';
-import type { RequestPeriod } from './fields';
+import type { RequestFields, RequestPeriod } from './fields';
 import type { LeaveRequest } from './request';
 
 export const REQUEST_TITLES: Record<RequestType, Wording> = {
@@ -26,13 +26,18 @@ export const HALF_DAY_TITLES = {
   second: ['Second half', 'Paruh kedua'],
 } satisfies Record<string, Wording>;
 
-/** The fields that a stored request was made from. */
 export function periodOf(request: LeaveRequest): RequestPeriod {
   const { type, start, end, halfDay, kindId, inAt, outAt } = request;
   if (isLeave(type)) return { type, start, end, halfDay, kindId };
   return type === 'overtime'
     ? { type, start, end }
     : { type, workDate: request.workDate ?? start, inAt, outAt };
+}
+
+/** The fields that a stored request was made from. */
+export function fieldsOf(request: LeaveRequest): RequestFields {
+  const { reason, attachmentRef } = request;
+  return { ...periodOf(request), reason, attachmentRef };
 }
 
 /** The date on which a period starts, on the branch's calendar. */

@@ -1,0 +1,57 @@
+import type { StoredFile } from '@attendance/contract';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { store } from '../redux/store';
+import { discardFile, type PickResult, type PickedFile } from '../services/files';
+
+/** A file on this phone, or one that the server holds. */
+export type Attachment = PickedFile | StoredFile;
+
+export interface AttachmentChoice {
+  value: Attachment | null;
+  /** Why the last pick failed. The earlier file then stays. */
+  error: string | undefined;
+  pick(picker: () => Promise<PickResult>): Promise<void>;
+  remove(): void;
+}
+
+export function isPicked(file: Attachment | null): file is PickedFile {
+  return file !== null && 'path' in file;
+}
+
+/** A form's attachment. When the form closes, the copies that no draft needs are deleted. */
+export function useAttachment(initial: Attachment | null): AttachmentChoice {
+  const { t } = useTranslation();
+  const [value, setValue] = useState(initial);
+  const [error, setError] = useState<string>();
+  const { current: copies } = useRef([initial].filter(isPicked));
+
+  useEffect(
+    () => () => {
+      const needed = store.getState().drafts.items.map(draft => draft.file?.path);
+      for (const copy of copies) {
+        if (!needed.includes(copy.path)) void discardFile(copy);
+      }
+    },
+    [copies],
+  );
+
+  return {
+    value,
+    error,
+    async pick(picker) {
+      const result = await picker();
+      if (result.status === 'picked') {
+        copies.push(result.file);
+        setValue(result.file);
+        setError(undefined);
+      } else if (result.status !== 'cancelled') {
+        setError(t(`requests.attachment.${result.status}`));
+      }
+    },
+    remove() {
+      setValue(null);
+      setError(undefined);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { requestWords, waitedWords, type ApprovalSelection } from '@attendance/client';
+import type { LeaveRequest } from '@attendance/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Banner, Card, Divider, Icon, Stack, Text, Touchable } from '../../components';
+import { useStack } from '../../navigation/routes';
+import { AttachmentRow } from '../requests/AttachmentRow';
+import { Briefing } from '../requests/FactList';
+import { DecisionButtons } from './DecisionButtons';
+
+interface Props {
+  request: LeaveRequest;
+  selection: ApprovalSelection;
+  selecting: boolean;
+}
+
+export function ApprovalCard({ request, selection, selecting }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { title, period, amount } = requestWords(request);
+  const ticked = selection.has(request);
+  const refusal = selection.refusalOf(request);
+  const level = t('requests.approvals.levelOf', { level: request.currentLevel, levels: request.chain.length });
+  const opener = selecting
+    ? ({ role: 'checkbox', 'aria-checked': ticked, onPress: () => selection.toggle(request) } as const)
+    : { onPress: () => navigation.navigate('RequestDetail', { id: request.id }) };
+  return (
+    <Card tone={ticked ? 'good' : 'warn'}>
+      <Touchable {...opener}>
+        <Stack row>
+          <Avatar name={request.employeeName} size={48} />
+          <Stack grow gap={0}>
+            <Text variant="title">{request.employeeName}</Text>
+            <Text variant="caption" color="muted">
+              {[level, waitedWords(request)].filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          <Icon icon={selecting ? (ticked ? SquareCheck : Square) : ChevronRight} color={ticked ? 'good' : 'muted'} />
+        </Stack>
+      </Touchable>
+      <Stack gap={0}>
+        <Text variant="label">{[title, amount].filter(Boolean).join(' · ')}</Text>
+        <Text>{period}</Text>
+        <Text color="muted" numberOfLines={3}>
+          {request.reason}
+        </Text>
+      </Stack>
+      {request.attachment && <AttachmentRow file={request.attachment} />}
+      <Divider />
+      <Briefing request={request} />
+      {refusal && <Banner tone="bad" message={refusal} />}
+      {!selecting && <DecisionButtons request={request} />}
+    </Card>
+  );
+}

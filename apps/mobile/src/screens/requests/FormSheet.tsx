@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorBanner, Sheet, toast } from '../../components';
+
+interface Props<Values extends FieldValues, Result> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Result>;
+  onSubmit(result: Result): Promise<unknown>;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet, which closes once it is saved. */
+export function FormSheet<Values extends FieldValues, Result>({ title, form, onSubmit, onClose, children }: Props<Values, Result>): ReactElement {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const save = useMutation({
+    mutationFn: (result: Result) => onSubmit(result),
+    onSuccess() {
+      onClose();
+      toast(t('common.saved'));
+    },
+  });
+  const footer = (
+    <>
+      <ErrorBanner error={save.error} />
+      <Button label={t('common.save')} busy={save.isPending} onPress={form.handleSubmit(result => save.mutate(result))} />
+    </>
+  );
+  return (
+    <Sheet title={title} dirty={isDirty} onClose={onClose} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { kindWords, useLanguage } from '@attendance/client';
+import { HALF_DAY_TITLES, kindTitle, say } from '@attendance/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, DateField, DateInput, SelectField } from '../../components';
+import type { RequestForm } from '../../requesting/useRequestForm';
+import { Pair } from './Pair';
+
+export function LeaveFields({ form, values, kinds }: RequestForm): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { control } = form;
+  const kind = kinds.find(({ id }) => id === values.kindId);
+
+  /** The end follows the start, until it has been moved past it. */
+  function startOn(date: string | null): void {
+    if (!date) return;
+    if (values.endDate === values.date || values.endDate < date) form.setValue('endDate', date);
+    form.setValue('date', date, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      {values.type === 'other' && (
+        <SelectField
+          control={control}
+          name="kindId"
+          label={t('requests.form.kind')}
+          hint={kind && kindWords(kind)}
+          options={kinds.map(each => ({ value: each.id, label: say(kindTitle(each), language) }))}
+        />
+      )}
+      <Pair>
+        <DateInput label={t('requests.form.startDate')} value={values.date} onChange={startOn} error={form.formState.errors.date?.message} />
+        <DateField control={control} name="endDate" label={t('requests.form.endDate')} min={values.date} />
+      </Pair>
+      {values.date === values.endDate && (
+        <ChoiceField
+          control={control}
+          name="halfDay"
+          label={t('requests.form.partOfDay')}
+          options={[
+            { value: null, label: t('requests.form.wholeDay') },
+            { value: 'first', label: say(HALF_DAY_TITLES.first, language) },
+            { value: 'second', label: say(HALF_DAY_TITLES.second, language) },
+          ]}
+        />
+      )}
+    </>
+  );
+}
