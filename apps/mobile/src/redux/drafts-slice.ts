@@ -1,7 +1,39 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { RequestFields, Wording } from '@attendance/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PickedFile } from '../services/files';
+
+/** A request that the server has not taken yet. */
+export interface Draft {
+  /** Also the id of the request, so that sending twice stores one. */
+  id: string;
+  /** Drafts outlive a sign-out, and only their author sees or sends them. */
+  ownerId: string;
+  title: Wording;
+  fields: RequestFields;
+  /** The attachment's copy on this phone. It is uploaded unless `fields` has its reference. */
+  file: PickedFile | null;
+  /** Why the server refused it. It then waits for an edit. */
+  refusal: string | null;
+}
+
+const initialState: { items: Draft[] } = { items: [] };
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    draftSaved(state, { payload }: PayloadAction<Draft>) {
+      const index = state.items.findIndex(({ id }) => id === payload.id);
+      state.items[index < 0 ? state.items.length : index] = payload;
+    },
+    draftChanged(state, { payload }: PayloadAction<Pick<Draft, 'id'> & Partial<Draft>>) {
+      const draft = state.items.find(({ id }) => id === payload.id);
+      if (draft) Object.assign(draft, payload);
+    },
+    draftRemoved(state, { payload }: PayloadAction<string>) {
+      state.items = state.items.filter(({ id }) => id !== payload);
+    },
+  },
 });
+
+export const { draftSaved, draftChanged, draftRemoved } = draftsSlice.actions;

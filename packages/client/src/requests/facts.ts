@@ -3,10 +3,8 @@ import {
   describeDays,
   describeHours,
   type LeaveRequest,
-  type Punch,
   type RequestBriefing,
   type RequestImpact,
-  type TeamLeave,
 } from '@attendance/contract';
 import {
   OVERTIME_CAP_HOURS,
@@ -97,7 +95,7 @@ function overtimeFacts(load: RequestImpact['overtime']): RequestFact[] {
   ];
 }
 
-function punchesFact(punches: readonly Punch[]): RequestFact {
+function punchesFact(punches: RequestBriefing['punches']): RequestFact {
   const list = punches.map(({ type, at, timeZone, status }) => {
     const doubt =
       status === 'valid' ? '' : ` (${i18n.t(`common.punchStatus.${status}`)})`;
@@ -113,7 +111,7 @@ function punchesFact(punches: readonly Punch[]): RequestFact {
   };
 }
 
-function teamFacts(othersOff: readonly TeamLeave[]): RequestFact[] {
+function teamFacts(othersOff: NonNullable<RequestBriefing['othersOff']>): RequestFact[] {
   if (othersOff.length === 0) {
     return [
       { about: 'team', text: i18n.t('requests.facts.nobodyOff'), warns: false },

@@ -124,11 +124,10 @@ export const RequestPreview = RequestImpact.extend({
 export type RequestPreview = z.output<typeof RequestPreview>;
 
 export const RequestBriefing = RequestImpact.extend({
-  /** Colleagues under the same manager who are off on the same dates. Null for the owner. */
-  othersOff: z.array(TeamLeave).nullable(),
-  /** The work date of overtime or a correction, with its original punches. */
-  day: DayView.nullable(),
-  punches: z.array(Punch),
+  /** Colleagues under the same manager who are off on the same dates. Null for the owner, and once it is decided. */
+  othersOff: z.array(TeamLeave.pick({ employeeName: true, start: true, end: true, status: true })).nullable(),
+  /** The original punches on the work date of overtime or a correction. */
+  punches: z.array(Punch.pick({ type: true, at: true, timeZone: true, status: true })),
 });
 export type RequestBriefing = z.output<typeof RequestBriefing>;
 

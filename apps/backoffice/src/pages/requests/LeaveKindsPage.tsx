@@ -20,7 +20,7 @@ export default function LeaveKindsPage(): ReactNode {
             label={t('requests.kinds.title')}
             rows={items}
             rowKey={kind => kind.id}
-            onOpen={setEditing}
+            onOpen={kind => setEditing(kind)}
             empty={{ icon: TreePalm, title: t('common.none') }}
             columns={[
               { header: t('common.name'), cell: kind => say(kindTitle(kind), language) },
