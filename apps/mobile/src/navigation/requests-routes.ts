@@ -19,7 +19,14 @@ import type { Area } from './area';
 
 declare module './routes' {
   interface RouteParams {
-    NewRequest: { type?: RequestType; workDate?: LocalDate; requestId?: string; draftId?: string } | undefined;
+    NewRequest:
+      | {
+          type?: RequestType;
+          workDate?: LocalDate;
+          requestId?: string;
+          draftId?: string;
+        }
+      | undefined;
     RequestDetail: { id: string };
     Approvals: undefined;
     LeaveBalance: undefined;
@@ -39,11 +46,26 @@ export const requestsArea: Area = {
   },
   tabs: { Requests: RequestsScreen },
   homeTiles: [
-    { icon: Inbox, title: 'requests.approvals.title', route: 'Approvals', order: 10, roles: ['approver', 'hr'], useCount: useInboxCount },
+    {
+      icon: Inbox,
+      title: 'requests.approvals.title',
+      route: 'Approvals',
+      order: 10,
+      roles: ['approver', 'hr'],
+      useCount: useInboxCount,
+    },
     { icon: FilePlus, title: 'requests.new', route: 'NewRequest', order: 40 },
   ],
   adminRows: [
-    { section: 'review', icon: ClipboardList, title: 'requests.admin.title', hint: 'requests.admin.hint', route: 'RequestsAdmin', order: 20, useCount: useOverdueCount },
+    {
+      section: 'review',
+      icon: ClipboardList,
+      title: 'requests.admin.title',
+      hint: 'requests.admin.hint',
+      route: 'RequestsAdmin',
+      order: 20,
+      useCount: useOverdueCount,
+    },
   ],
   homeActions: [NoticesBell],
   homePrompts: [MissedPunchPrompt],

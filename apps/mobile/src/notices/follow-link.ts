@@ -12,7 +12,10 @@ const ROUTES = {
   months: 'MonthClose',
 } satisfies Record<string, PlainRoute>;
 
-export function followLink(navigation: StackNavigation, { to, id = '' }: NoticeLink): void {
+export function followLink(
+  navigation: StackNavigation,
+  { to, id = '' }: NoticeLink,
+): void {
   switch (to) {
     case 'request':
       return navigation.navigate('RequestDetail', { id });

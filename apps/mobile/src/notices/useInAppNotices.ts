@@ -9,6 +9,8 @@ import { pushGateway } from './push-gateway';
 export function useInAppNotices(): void {
   useEffect(() => {
     void deviceId().then(id => pushGateway.register(id));
-    return pushGateway.onMessage(notice => toast(noticeText(notice, currentLanguage()), 'neutral'));
+    return pushGateway.onMessage(notice =>
+      toast(noticeText(notice, currentLanguage()), 'neutral'),
+    );
   }, []);
 }

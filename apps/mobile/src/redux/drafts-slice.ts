@@ -16,17 +16,23 @@ export interface Draft {
   refusal: string | null;
 }
 
-const initialState: { items: Draft[] } = { items: [] };
+interface Drafts {
+  items: Draft[];
+}
+
+const initialState: Drafts = { items: [] };
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftSaved(state, { payload }: PayloadAction<Draft>) {
-      const index = state.items.findIndex(({ id }) => id === payload.id);
-      state.items[index < 0 ? state.items.length : index] = payload;
-    },
-    draftChanged(state, { payload }: PayloadAction<Pick<Draft, 'id'> & Partial<Draft>>) {
+    draftSaved: ({ items }, { payload }: PayloadAction<Draft>): Drafts => ({
+      items: [...items.filter(({ id }) => id !== payload.id), payload],
+    }),
+    draftChanged(
+      state,
+      { payload }: PayloadAction<Pick<Draft, 'id'> & Partial<Draft>>,
+    ) {
       const draft = state.items.find(({ id }) => id === payload.id);
       if (draft) Object.assign(draft, payload);
     },

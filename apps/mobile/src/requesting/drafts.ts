@@ -54,10 +54,14 @@ export async function sendDrafts(): Promise<SendingOutcome> {
 }
 
 function nextDraft(): Draft | undefined {
-  return ownDrafts(store.getState()).find(({ id, refusal }) => refusal === null && !beingEdited.has(id));
+  return ownDrafts(store.getState()).find(
+    ({ id, refusal }) => refusal === null && !beingEdited.has(id),
+  );
 }
 
-async function sendDraft(draft: Draft): Promise<keyof SendingOutcome | undefined> {
+async function sendDraft(
+  draft: Draft,
+): Promise<keyof SendingOutcome | undefined> {
   const { id } = draft;
   try {
     const fields = await withUpload(draft.fields, draft.file);

@@ -38,19 +38,45 @@ export interface WallClock {
 }
 
 export function blankValues(type: RequestType, date: LocalDate): FormValues {
-  return { type, kindId: null, date, endDate: date, halfDay: null, startTime: null, endTime: null, reason: '' };
+  return {
+    type,
+    kindId: null,
+    date,
+    endDate: date,
+    halfDay: null,
+    startTime: null,
+    endTime: null,
+    reason: '',
+  };
 }
 
 export function valuesOf(fields: RequestFields, zone: Zone): FormValues {
-  const time = (at: string | null | undefined): TimeOfDay | null => (at ? formatInstant(at, zone, 'HH:mm') : null);
-  const values = { ...blankValues(fields.type, firstDateOf(fields, zone)), reason: fields.reason };
+  const time = (at: string | null | undefined): TimeOfDay | null =>
+    at ? formatInstant(at, zone, 'HH:mm') : null;
+  const values = {
+    ...blankValues(fields.type, firstDateOf(fields, zone)),
+    reason: fields.reason,
+  };
   switch (fields.type) {
     case 'overtime':
-      return { ...values, startTime: time(fields.start), endTime: time(fields.end) };
+      return {
+        ...values,
+        startTime: time(fields.start),
+        endTime: time(fields.end),
+      };
     case 'correction':
-      return { ...values, startTime: time(fields.inAt), endTime: time(fields.outAt) };
+      return {
+        ...values,
+        startTime: time(fields.inAt),
+        endTime: time(fields.outAt),
+      };
     default:
-      return { ...values, endDate: fields.end, halfDay: fields.halfDay ?? null, kindId: fields.kindId ?? null };
+      return {
+        ...values,
+        endDate: fields.end,
+        halfDay: fields.halfDay ?? null,
+        kindId: fields.kindId ?? null,
+      };
   }
 }
 
@@ -62,7 +88,8 @@ export function instantsOf(
   const recorded = type === 'correction' ? workDay : undefined;
   const shift = recorded?.shift;
   let start = startTime ? instantAt(date, startTime, zone) : null;
-  if (start !== null && shift && start + DAY < Date.parse(shift.end)) start += DAY;
+  if (start !== null && shift && start + DAY < Date.parse(shift.end))
+    start += DAY;
   const began = recorded?.day.firstIn ?? shift?.start;
   const after = start ?? (began ? Date.parse(began) : -Infinity);
   const end = endTime ? instantAt(date, endTime, zone) : null;
@@ -81,16 +108,26 @@ function uncheckedPeriod(values: FormValues, clock: WallClock): object {
     };
   }
   const instants = instantsOf(values, clock);
-  const [start, end] = [instants.start, instants.end].map(at => (at === null ? null : toIso(at)));
-  return type === 'overtime' ? { type, start, end } : { type, workDate: date, inAt: start, outAt: end };
+  const [start, end] = [instants.start, instants.end].map(at =>
+    at === null ? null : toIso(at),
+  );
+  return type === 'overtime'
+    ? { type, start, end }
+    : { type, workDate: date, inAt: start, outAt: end };
 }
 
 /** The period, once the form says enough to ask what it would cost. */
-export function periodFrom(values: FormValues, clock: WallClock): RequestPeriod | undefined {
+export function periodFrom(
+  values: FormValues,
+  clock: WallClock,
+): RequestPeriod | undefined {
   return RequestPeriod.safeParse(uncheckedPeriod(values, clock)).data;
 }
 
-const LEAVE_INPUTS: Record<string, keyof FormValues> = { start: 'date', end: 'endDate' };
+const LEAVE_INPUTS: Record<string, keyof FormValues> = {
+  start: 'date',
+  end: 'endDate',
+};
 const TIME_INPUTS: Record<string, keyof FormValues> = {
   workDate: 'date',
   start: 'startTime',
@@ -100,7 +137,9 @@ const TIME_INPUTS: Record<string, keyof FormValues> = {
 };
 
 /** The contract's own schema, with each error moved to the input that it is about. */
-export function formSchema(clockOn: (date: LocalDate) => WallClock): z.ZodType<RequestFields, FormValues> {
+export function formSchema(
+  clockOn: (date: LocalDate) => WallClock,
+): z.ZodType<RequestFields, FormValues> {
   return z.custom<FormValues>().transform((values, context) => {
     const { data, error } = RequestFields.safeParse({
       ...uncheckedPeriod(values, clockOn(values.date)),
@@ -109,7 +148,10 @@ export function formSchema(clockOn: (date: LocalDate) => WallClock): z.ZodType<R
     const inputs = isLeave(values.type) ? LEAVE_INPUTS : TIME_INPUTS;
     for (const issue of error?.issues ?? []) {
       const field = String(issue.path[0]);
-      context.issues.push({ ...issue, path: [inputs[field] ?? field] } as z.core.$ZodRawIssue);
+      context.issues.push({
+        ...issue,
+        path: [inputs[field] ?? field],
+      } as z.core.$ZodRawIssue);
     }
     return data ?? z.NEVER;
   });

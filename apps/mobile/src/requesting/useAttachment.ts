@@ -2,7 +2,11 @@ import type { StoredFile } from '@attendance/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { store } from '../redux/store';
-import { discardFile, type PickResult, type PickedFile } from '../services/files';
+import {
+  discardFile,
+  type PickResult,
+  type PickedFile,
+} from '../services/files';
 
 /** A file on this phone, or one that the server holds. */
 export type Attachment = PickedFile | StoredFile;
@@ -28,7 +32,9 @@ export function useAttachment(initial: Attachment | null): AttachmentChoice {
 
   useEffect(
     () => () => {
-      const needed = store.getState().drafts.items.map(draft => draft.file?.path);
+      const needed = store
+        .getState()
+        .drafts.items.map(draft => draft.file?.path);
       for (const copy of copies) {
         if (!needed.includes(copy.path)) void discardFile(copy);
       }

@@ -1,4 +1,9 @@
-import { keyOf, useRead, useSchemaForm, type CallError } from '@attendance/client';
+import {
+  keyOf,
+  useRead,
+  useSchemaForm,
+  type CallError,
+} from '@attendance/client';
 import {
   REQUEST_TITLES,
   kindTitle,
@@ -18,8 +23,18 @@ import { useUnsavedGuard } from '../hooks/useUnsavedGuard';
 import { useStack } from '../navigation/routes';
 import { newId } from '../services/ids';
 import { useDraftHold } from './drafts';
-import { formSchema, periodFrom, type FormValues, type WallClock } from './form-values';
-import { isPicked, useAttachment, type Attachment, type AttachmentChoice } from './useAttachment';
+import {
+  formSchema,
+  periodFrom,
+  type FormValues,
+  type WallClock,
+} from './form-values';
+import {
+  isPicked,
+  useAttachment,
+  type Attachment,
+  type AttachmentChoice,
+} from './useAttachment';
 import { useSubmitRequest } from './useSubmitRequest';
 
 export interface FormStart {
@@ -52,36 +67,55 @@ export function useRequestForm(start: FormStart): RequestForm {
   useDraftHold(id);
 
   function clockOn(date: LocalDate): WallClock {
-    const workDay = queries.getQueryData<WorkDay>(keyOf(requestCalls.workDay, { params: { date } }));
+    const workDay = queries.getQueryData<WorkDay>(
+      keyOf(requestCalls.workDay, { params: { date } }),
+    );
     return { zone: workDay?.day.timeZone ?? timeZone, workDay };
   }
 
   const form = useSchemaForm(formSchema(clockOn), start.values);
   const values = form.watch();
   const { type, date } = values;
-  const { data: workDay } = useRead(requestCalls.workDay, { params: { date } }, { enabled: !isLeave(type) });
+  const { data: workDay } = useRead(
+    requestCalls.workDay,
+    { params: { date } },
+    { enabled: !isLeave(type) },
+  );
   const clock = { ...clockOn(date), workDay };
-  const kinds = useRead(leaveKindCalls.list).data?.items.filter(kind => kind.active) ?? [];
+  const kinds =
+    useRead(leaveKindCalls.list).data?.items.filter(kind => kind.active) ?? [];
   const period = periodFrom(values, clock);
   const preview = useRead(
     requestCalls.preview,
-    { query: { replaces: id }, body: period ?? { type: 'annual', start: date, end: date } },
+    {
+      query: { replaces: id },
+      body: period ?? { type: 'annual', start: date, end: date },
+    },
     { enabled: period !== undefined, keepLast: true },
   );
 
   const attachment = useAttachment(start.attachment);
-  const leave = useUnsavedGuard(form.formState.isDirty || attachment.value !== start.attachment);
-  const showList = (): void => navigation.navigate('Tabs', { screen: 'Requests' }, { pop: true });
-  const sending = useSubmitRequest(() => leave(start.stored ? undefined : showList));
+  const leave = useUnsavedGuard(
+    form.formState.isDirty || attachment.value !== start.attachment,
+  );
+  const showList = (): void =>
+    navigation.navigate('Tabs', { screen: 'Requests' }, { pop: true });
+  const sending = useSubmitRequest(() =>
+    leave(start.stored ? undefined : showList),
+  );
 
   function send(fields: RequestFields): void {
     const { value: file } = attachment;
-    const kind = type === 'other' && kinds.find(each => each.id === values.kindId);
+    const kind =
+      type === 'other' && kinds.find(each => each.id === values.kindId);
     sending.mutate({
       id,
       stored: start.stored,
       title: kind ? kindTitle(kind) : REQUEST_TITLES[type],
-      fields: { ...fields, attachmentRef: isPicked(file) ? null : (file?.fileRef ?? null) },
+      fields: {
+        ...fields,
+        attachmentRef: isPicked(file) ? null : (file?.fileRef ?? null),
+      },
       file: isPicked(file) ? file : null,
     });
   }

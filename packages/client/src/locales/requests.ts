@@ -248,7 +248,10 @@ export const requests = {
   },
   admin: {
     title: ['Requests and leave', 'Pengajuan dan cuti'],
-    hint: ['Long waits, revocations and balances', 'Yang tertunda, pencabutan, dan sisa cuti'],
+    hint: [
+      'Long waits, revocations and balances',
+      'Yang tertunda, pencabutan, dan sisa cuti',
+    ],
     overdue: ['Waiting too long', 'Terlalu lama menunggu'],
     overdueShort: ['Overdue', 'Tertunda'],
     overdueEmpty: [

@@ -23,8 +23,11 @@ export function useOverdueCount(): number | undefined {
 export function bulkOutcomeWords({ approved, refused }: BulkOutcome): string {
   return [
     i18n.t('requests.approvals.approvedMany', { number: approved.length }),
-    refused.length > 0 && i18n.t('requests.approvals.someRefused', { number: refused.length }),
-  ].filter(Boolean).join('; ');
+    refused.length > 0 &&
+      i18n.t('requests.approvals.someRefused', { number: refused.length }),
+  ]
+    .filter(Boolean)
+    .join('; ');
 }
 
 /** A decision names the level and revision on screen, so that it never lands on something unseen. */

@@ -111,7 +111,9 @@ function punchesFact(punches: RequestBriefing['punches']): RequestFact {
   };
 }
 
-function teamFacts(othersOff: NonNullable<RequestBriefing['othersOff']>): RequestFact[] {
+function teamFacts(
+  othersOff: NonNullable<RequestBriefing['othersOff']>,
+): RequestFact[] {
   if (othersOff.length === 0) {
     return [
       { about: 'team', text: i18n.t('requests.facts.nobodyOff'), warns: false },

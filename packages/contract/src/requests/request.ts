@@ -125,9 +125,20 @@ export type RequestPreview = z.output<typeof RequestPreview>;
 
 export const RequestBriefing = RequestImpact.extend({
   /** Colleagues under the same manager who are off on the same dates. Null for the owner, and once it is decided. */
-  othersOff: z.array(TeamLeave.pick({ employeeName: true, start: true, end: true, status: true })).nullable(),
+  othersOff: z
+    .array(
+      TeamLeave.pick({
+        employeeName: true,
+        start: true,
+        end: true,
+        status: true,
+      }),
+    )
+    .nullable(),
   /** The original punches on the work date of overtime or a correction. */
-  punches: z.array(Punch.pick({ type: true, at: true, timeZone: true, status: true })),
+  punches: z.array(
+    Punch.pick({ type: true, at: true, timeZone: true, status: true }),
+  ),
 });
 export type RequestBriefing = z.output<typeof RequestBriefing>;
 

@@ -13,18 +13,54 @@ export default function ApprovalsPage(): ReactNode {
   const lists =
     useMe().role === 'hr'
       ? [
-          { id: 'overdue', label: <Counted label={t('requests.admin.overdue')} useCount={useOverdueCount} />, content: <OverdueRequests /> },
-          { id: 'all', label: t('requests.admin.all'), content: <AllRequests /> },
+          {
+            id: 'overdue',
+            label: (
+              <Counted
+                label={t('requests.admin.overdue')}
+                useCount={useOverdueCount}
+              />
+            ),
+            content: <OverdueRequests />,
+          },
+          {
+            id: 'all',
+            label: t('requests.admin.all'),
+            content: <AllRequests />,
+          },
         ]
-      : [{ id: 'decided', label: t('requests.approvals.decided'), content: <DecidedRequests /> }];
+      : [
+          {
+            id: 'decided',
+            label: t('requests.approvals.decided'),
+            content: <DecidedRequests />,
+          },
+        ];
   return (
     <Page title={t('requests.approvals.title')}>
       <PageTabs
         tabs={[
-          { id: 'waiting', label: <Counted label={t('requests.approvals.waiting')} useCount={useInboxCount} />, content: <InboxTable /> },
+          {
+            id: 'waiting',
+            label: (
+              <Counted
+                label={t('requests.approvals.waiting')}
+                useCount={useInboxCount}
+              />
+            ),
+            content: <InboxTable />,
+          },
           ...lists,
-          { id: 'calendar', label: t('requests.calendar.title'), content: <LeaveCalendar /> },
-          { id: 'deputies', label: t('requests.deputies.title'), content: <Deputies /> },
+          {
+            id: 'calendar',
+            label: t('requests.calendar.title'),
+            content: <LeaveCalendar />,
+          },
+          {
+            id: 'deputies',
+            label: t('requests.deputies.title'),
+            content: <Deputies />,
+          },
         ]}
       />
       <OpenRequest />
@@ -32,7 +68,13 @@ export default function ApprovalsPage(): ReactNode {
   );
 }
 
-function Counted({ label, useCount }: { label: string; useCount(): number | undefined }): ReactNode {
+function Counted({
+  label,
+  useCount,
+}: {
+  label: string;
+  useCount(): number | undefined;
+}): ReactNode {
   const count = useCount();
   return count ? `${label} (${count})` : label;
 }

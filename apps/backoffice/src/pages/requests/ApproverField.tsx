@@ -12,12 +12,20 @@ interface Own {
 }
 
 /** Unlike the employee picker, this one also works for approvers. */
-export function ApproverField<Values extends FieldValues, Result>({ role, ...props }: FieldProps<Values, Result, Own>): ReactNode {
+export function ApproverField<Values extends FieldValues, Result>({
+  role,
+  ...props
+}: FieldProps<Values, Result, Own>): ReactNode {
   const { t } = useTranslation();
-  const approvers = useEveryItem<typeof approvalCalls.approvers>(usePages(approvalCalls.approvers, { query: { role, limit: MAX_PAGE } }));
+  const approvers = useEveryItem<typeof approvalCalls.approvers>(
+    usePages(approvalCalls.approvers, { query: { role, limit: MAX_PAGE } }),
+  );
   const data = approvers.map(person => ({
     value: person.id,
-    label: person.role === 'hr' ? `${person.fullName} (${t('common.role.hr')})` : person.fullName,
+    label:
+      person.role === 'hr'
+        ? `${person.fullName} (${t('common.role.hr')})`
+        : person.fullName,
   }));
   return <SelectField searchable limit={50} data={data} {...props} />;
 }

@@ -12,8 +12,12 @@ interface Props {
 /** The balance, who else is off, the real punches and the overtime caps. */
 export function Briefing({ request, size }: Props): ReactNode {
   const { t } = useTranslation();
-  const { data, error } = useRead(requestCalls.briefing, { params: { id: request.id } });
-  const lines = data ? briefingFacts(request, data) : [{ text: error?.message ?? t('common.loading'), warns: false }];
+  const { data, error } = useRead(requestCalls.briefing, {
+    params: { id: request.id },
+  });
+  const lines = data
+    ? briefingFacts(request, data)
+    : [{ text: error?.message ?? t('common.loading'), warns: false }];
   return (
     <div>
       {lines.map(({ text, warns }, index) => (

@@ -1,10 +1,30 @@
-import { useLanguage, usePages, useSchemaForm, useWrite } from '@attendance/client';
-import { DeputyFields, approvalCalls, describeDates, type Deputy } from '@attendance/contract';
+import {
+  useLanguage,
+  usePages,
+  useSchemaForm,
+  useWrite,
+} from '@attendance/client';
+import {
+  DeputyFields,
+  approvalCalls,
+  describeDates,
+  type Deputy,
+} from '@attendance/contract';
 import { Button, SimpleGrid } from '@mantine/core';
 import { Trash, UserRoundCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, DateField, FormDialog, IconButton, PagedTable, Toolbar, showDone, useFormat, useMe } from '../../kit';
+import {
+  ConfirmDialog,
+  DateField,
+  FormDialog,
+  IconButton,
+  PagedTable,
+  Toolbar,
+  showDone,
+  useFormat,
+  useMe,
+} from '../../kit';
 import { ApproverField } from './ApproverField';
 
 export function Deputies(): ReactNode {
@@ -16,22 +36,46 @@ export function Deputies(): ReactNode {
   return (
     <>
       <Toolbar>
-        <Button onClick={() => setNaming(true)}>{t('requests.deputies.name')}</Button>
+        <Button onClick={() => setNaming(true)}>
+          {t('requests.deputies.name')}
+        </Button>
       </Toolbar>
       <PagedTable
         label={t('requests.deputies.title')}
         query={usePages(approvalCalls.deputies)}
         rowKey={deputy => deputy.id}
-        empty={{ icon: UserRoundCheck, title: t('requests.deputies.empty'), hint: t('requests.deputies.emptyHint') }}
+        empty={{
+          icon: UserRoundCheck,
+          title: t('requests.deputies.empty'),
+          hint: t('requests.deputies.emptyHint'),
+        }}
         columns={[
-          { header: t('requests.deputies.approver'), cell: deputy => deputy.approverName },
-          { header: t('requests.deputies.deputy'), cell: deputy => deputy.deputyName },
-          { header: t('requests.when'), cell: deputy => describeDates(deputy, language) },
+          {
+            header: t('requests.deputies.approver'),
+            cell: deputy => deputy.approverName,
+          },
+          {
+            header: t('requests.deputies.deputy'),
+            cell: deputy => deputy.deputyName,
+          },
+          {
+            header: t('requests.when'),
+            cell: deputy => describeDates(deputy, language),
+          },
           {
             header: t('requests.deputies.removeAction'),
             hideHeader: true,
             align: 'right',
-            cell: deputy => <IconButton danger icon={Trash} label={t('requests.deputies.remove', { name: deputy.deputyName })} onClick={() => setRemoving(deputy)} />,
+            cell: deputy => (
+              <IconButton
+                danger
+                icon={Trash}
+                label={t('requests.deputies.remove', {
+                  name: deputy.deputyName,
+                })}
+                onClick={() => setRemoving(deputy)}
+              />
+            ),
           },
         ]}
       />
@@ -44,7 +88,10 @@ export function Deputies(): ReactNode {
           onConfirm={() => remove.mutateAsync({ params: { id: removing.id } })}
           onClose={() => setRemoving(undefined)}
         >
-          {t('requests.chain.onBehalf', { name: removing.deputyName, other: removing.approverName })}
+          {t('requests.chain.onBehalf', {
+            name: removing.deputyName,
+            other: removing.approverName,
+          })}
         </ConfirmDialog>
       )}
     </>
@@ -55,14 +102,41 @@ function DeputyDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { today } = useFormat();
   const { id, role } = useMe();
-  const form = useSchemaForm(DeputyFields, { approverId: role === 'hr' ? '' : id, from: today, to: today });
-  const name = useWrite(approvalCalls.nameDeputy, { onSuccess: () => showDone() });
+  const form = useSchemaForm(DeputyFields, {
+    approverId: role === 'hr' ? '' : id,
+    from: today,
+    to: today,
+  });
+  const name = useWrite(approvalCalls.nameDeputy, {
+    onSuccess: () => showDone(),
+  });
   return (
-    <FormDialog title={t('requests.deputies.name')} form={form} onSubmit={body => name.mutateAsync({ body })} onClose={onClose}>
-      {role === 'hr' && <ApproverField form={form} name="approverId" role="approver" label={t('requests.deputies.approver')} />}
-      <ApproverField form={form} name="deputyId" role="approver" label={t('requests.deputies.deputy')} />
+    <FormDialog
+      title={t('requests.deputies.name')}
+      form={form}
+      onSubmit={body => name.mutateAsync({ body })}
+      onClose={onClose}
+    >
+      {role === 'hr' && (
+        <ApproverField
+          form={form}
+          name="approverId"
+          role="approver"
+          label={t('requests.deputies.approver')}
+        />
+      )}
+      <ApproverField
+        form={form}
+        name="deputyId"
+        role="approver"
+        label={t('requests.deputies.deputy')}
+      />
       <SimpleGrid cols={2}>
-        <DateField form={form} name="from" label={t('requests.deputies.from')} />
+        <DateField
+          form={form}
+          name="from"
+          label={t('requests.deputies.from')}
+        />
         <DateField form={form} name="to" label={t('requests.deputies.to')} />
       </SimpleGrid>
     </FormDialog>

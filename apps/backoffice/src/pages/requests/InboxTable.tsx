@@ -1,10 +1,21 @@
-import { bulkOutcomeWords, requestWords, useApprovalSelection, usePages } from '@attendance/client';
+import {
+  bulkOutcomeWords,
+  requestWords,
+  useApprovalSelection,
+  usePages,
+} from '@attendance/client';
 import { approvalCalls } from '@attendance/contract';
 import { Button, Checkbox, Text } from '@mantine/core';
 import { Inbox } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNote, PagedTable, Toolbar, showDone, showFailure } from '../../kit';
+import {
+  ErrorNote,
+  PagedTable,
+  Toolbar,
+  showDone,
+  showFailure,
+} from '../../kit';
 import { Briefing } from './Briefing';
 import { useOpenRequest, useRequestColumns } from './columns';
 
@@ -22,11 +33,24 @@ export function InboxTable(): ReactNode {
     <>
       {inbox.items.length > 0 && (
         <Toolbar>
-          <Button disabled={selection.count === 0} loading={selection.busy} onClick={selection.approve}>
-            {t('requests.approvals.approveSelected', { number: selection.count })}
+          <Button
+            disabled={selection.count === 0}
+            loading={selection.busy}
+            onClick={selection.approve}
+          >
+            {t('requests.approvals.approveSelected', {
+              number: selection.count,
+            })}
           </Button>
-          <Button variant="default" onClick={selection.count > 0 ? selection.clear : selection.selectAll}>
-            {t(`requests.approvals.${selection.count > 0 ? 'selectNone' : 'selectAll'}`)}
+          <Button
+            variant="default"
+            onClick={
+              selection.count > 0 ? selection.clear : selection.selectAll
+            }
+          >
+            {t(
+              `requests.approvals.${selection.count > 0 ? 'selectNone' : 'selectAll'}`,
+            )}
           </Button>
         </Toolbar>
       )}
@@ -36,7 +60,11 @@ export function InboxTable(): ReactNode {
         query={inbox}
         rowKey={request => request.id}
         onOpen={request => open(request.id)}
-        empty={{ icon: Inbox, title: t('requests.approvals.empty'), hint: t('requests.approvals.emptyHint') }}
+        empty={{
+          icon: Inbox,
+          title: t('requests.approvals.empty'),
+          hint: t('requests.approvals.emptyHint'),
+        }}
         columns={[
           employee,
           what,
@@ -58,7 +86,10 @@ export function InboxTable(): ReactNode {
             width: 64,
             cell: request => (
               <Checkbox
-                aria-label={t('requests.approvals.selectOne', { name: request.employeeName, period: requestWords(request).period })}
+                aria-label={t('requests.approvals.selectOne', {
+                  name: request.employeeName,
+                  period: requestWords(request).period,
+                })}
                 checked={selection.has(request)}
                 onChange={() => selection.toggle(request)}
               />

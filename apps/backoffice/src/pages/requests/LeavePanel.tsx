@@ -1,17 +1,43 @@
-import { balanceEntryWords, dayCount, useRead, useSchemaForm, useWrite } from '@attendance/client';
-import { AdjustmentFields, balanceCalls, type Employee } from '@attendance/contract';
+import {
+  balanceEntryWords,
+  dayCount,
+  useRead,
+  useSchemaForm,
+  useWrite,
+} from '@attendance/client';
+import {
+  AdjustmentFields,
+  balanceCalls,
+  type Employee,
+} from '@attendance/contract';
 import { yearOf } from '@attendance/rules';
 import { Button } from '@mantine/core';
 import { TreePalm } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Choice, DataTable, Facts, FormDialog, NumberField, PersonCell, QueryState, Section, TextAreaField, showDone, useFormat } from '../../kit';
+import {
+  Choice,
+  DataTable,
+  Facts,
+  FormDialog,
+  NumberField,
+  PersonCell,
+  QueryState,
+  Section,
+  TextAreaField,
+  showDone,
+  useFormat,
+} from '../../kit';
 
 const FIGURES = ['entitled', 'used', 'remaining', 'pending'] as const;
 
 /** One person's annual leave, on their employee page. */
-export default function LeavePanel({ employee }: { employee: Employee }): ReactNode {
+export default function LeavePanel({
+  employee,
+}: {
+  employee: Employee;
+}): ReactNode {
   const { t } = useTranslation();
   const thisYear = yearOf(useFormat().today);
   const [year, setYear] = useState(thisYear);
@@ -26,43 +52,94 @@ export default function LeavePanel({ employee }: { employee: Employee }): ReactN
         value={String(year)}
         onChange={chosen => setYear(Number(chosen))}
       />
-      <Button variant="default" component={Link} to={`/approvals?tab=all&employee=${employeeId}`}>
+      <Button
+        variant="default"
+        component={Link}
+        to={`/approvals?tab=all&employee=${employeeId}`}
+      >
         {t('requests.admin.all')}
       </Button>
-      <Button onClick={() => setAdjusting(true)}>{t('requests.balance.adjust')}</Button>
+      <Button onClick={() => setAdjusting(true)}>
+        {t('requests.balance.adjust')}
+      </Button>
     </>
   );
   return (
     <Section title={t('requests.balance.title')} actions={actions}>
-      <QueryState query={useRead(balanceCalls.read, { query: { year, employeeId } })}>
+      <QueryState
+        query={useRead(balanceCalls.read, { query: { year, employeeId } })}
+      >
         {balance => (
           <>
-            <Facts columns={4} facts={FIGURES.map(name => [t(`requests.balance.${name}`), dayCount(balance[name])])} />
+            <Facts
+              columns={4}
+              facts={FIGURES.map(name => [
+                t(`requests.balance.${name}`),
+                dayCount(balance[name]),
+              ])}
+            />
             <DataTable
               label={t('requests.balance.history')}
-              rows={balance.history.map(entry => ({ id: entry.id, ...balanceEntryWords(entry) }))}
+              rows={balance.history.map(entry => ({
+                id: entry.id,
+                ...balanceEntryWords(entry),
+              }))}
               rowKey={entry => entry.id}
               empty={{ icon: TreePalm, title: t('common.none') }}
               columns={[
-                { header: t('requests.balance.history'), cell: entry => <PersonCell name={entry.title} details={[entry.detail]} /> },
-                { header: t('requests.balance.days'), align: 'right', width: 100, cell: entry => entry.days },
+                {
+                  header: t('requests.balance.history'),
+                  cell: entry => (
+                    <PersonCell name={entry.title} details={[entry.detail]} />
+                  ),
+                },
+                {
+                  header: t('requests.balance.days'),
+                  align: 'right',
+                  width: 100,
+                  cell: entry => entry.days,
+                },
               ]}
             />
           </>
         )}
       </QueryState>
-      {adjusting && <AdjustmentDialog employeeId={employeeId} year={year} onClose={() => setAdjusting(false)} />}
+      {adjusting && (
+        <AdjustmentDialog
+          employeeId={employeeId}
+          year={year}
+          onClose={() => setAdjusting(false)}
+        />
+      )}
     </Section>
   );
 }
 
-function AdjustmentDialog({ onClose, ...whose }: { employeeId: string; year: number; onClose(): void }): ReactNode {
+function AdjustmentDialog({
+  onClose,
+  ...whose
+}: {
+  employeeId: string;
+  year: number;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(AdjustmentFields, { ...whose, reason: '' });
   const adjust = useWrite(balanceCalls.adjust, { onSuccess: () => showDone() });
   return (
-    <FormDialog title={`${t('requests.balance.adjust')} ${whose.year}`} form={form} onSubmit={body => adjust.mutateAsync({ body })} onClose={onClose}>
-      <NumberField form={form} name="days" label={t('requests.balance.days')} description={t('requests.balance.daysHint')} data-autofocus />
+    <FormDialog
+      title={`${t('requests.balance.adjust')} ${whose.year}`}
+      form={form}
+      onSubmit={body => adjust.mutateAsync({ body })}
+      onClose={onClose}
+    >
+      <NumberField
+        form={form}
+        name="days"
+        label={t('requests.balance.days')}
+        description={t('requests.balance.daysHint')}
+        data-autofocus
+      />
       <TextAreaField form={form} name="reason" label={t('common.reason')} />
     </FormDialog>
   );

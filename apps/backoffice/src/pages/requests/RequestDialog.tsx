@@ -1,14 +1,34 @@
-import { deciderName, levelMark, momentWords, requestWords, useRead } from '@attendance/client';
-import { requestCalls, type ChainLevel, type LeaveRequest } from '@attendance/contract';
+import {
+  deciderName,
+  levelMark,
+  momentWords,
+  requestWords,
+  useRead,
+} from '@attendance/client';
+import {
+  requestCalls,
+  type ChainLevel,
+  type LeaveRequest,
+} from '@attendance/contract';
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Actions, Dialog, Facts, Note, QueryState, fileUrl } from '../../kit';
-import { ApproveDialog, ReassignDialog, RejectDialog, RevokeDialog } from './action-dialogs';
+import {
+  ApproveDialog,
+  ReassignDialog,
+  RejectDialog,
+  RevokeDialog,
+} from './action-dialogs';
 import { Briefing } from './Briefing';
 import { MarkBadge, useOpenRequest } from './columns';
 
-const ACTION_DIALOGS = { approve: ApproveDialog, reject: RejectDialog, reassign: ReassignDialog, revoke: RevokeDialog };
+const ACTION_DIALOGS = {
+  approve: ApproveDialog,
+  reject: RejectDialog,
+  reassign: ReassignDialog,
+  revoke: RevokeDialog,
+};
 type Action = keyof typeof ACTION_DIALOGS;
 
 /** The request that the address names. */
@@ -17,22 +37,44 @@ export function OpenRequest(): ReactNode {
   return id && <RequestDialog key={id} id={id} onClose={() => open(null)} />;
 }
 
-function RequestDialog({ id, onClose }: { id: string; onClose(): void }): ReactNode {
+function RequestDialog({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const query = useRead(requestCalls.read, { params: { id } });
   // An action keeps the request as it was read, so that an edit meanwhile is refused and not approved unseen.
-  const [acting, setActing] = useState<{ action: Action; request: LeaveRequest }>();
+  const [acting, setActing] = useState<{
+    action: Action;
+    request: LeaveRequest;
+  }>();
   if (acting) {
     const ActionDialog = ACTION_DIALOGS[acting.action];
-    return <ActionDialog request={acting.request} onDone={onClose} onClose={() => setActing(undefined)} />;
+    return (
+      <ActionDialog
+        request={acting.request}
+        onDone={onClose}
+        onClose={() => setActing(undefined)}
+      />
+    );
   }
   return (
-    <Dialog title={query.data?.employeeName ?? t('requests.detail')} size="lg" onClose={onClose}>
+    <Dialog
+      title={query.data?.employeeName ?? t('requests.detail')}
+      size="lg"
+      onClose={onClose}
+    >
       <QueryState query={query}>
         {request => (
           <>
             <Details request={request} />
-            <ActionButtons can={request.can} onChoose={action => setActing({ action, request })} />
+            <ActionButtons
+              can={request.can}
+              onChoose={action => setActing({ action, request })}
+            />
           </>
         )}
       </QueryState>
@@ -45,7 +87,11 @@ function Details({ request }: { request: LeaveRequest }): ReactNode {
   const { title, period, amount, status } = requestWords(request);
   const { attachment, revocation } = request;
   const link = attachment && (
-    <Anchor href={fileUrl(attachment.fileRef)} target="_blank" underline="always">
+    <Anchor
+      href={fileUrl(attachment.fileRef)}
+      target="_blank"
+      underline="always"
+    >
       {attachment.name}
     </Anchor>
   );
@@ -58,14 +104,20 @@ function Details({ request }: { request: LeaveRequest }): ReactNode {
       <Facts
         facts={[
           [t('requests.when'), [period, amount].filter(Boolean).join(' · ')],
-          [t('requests.submitted'), momentWords(request.createdAt, request.timeZone)],
+          [
+            t('requests.submitted'),
+            momentWords(request.createdAt, request.timeZone),
+          ],
           [t('common.reason'), request.reason],
           [t('requests.attachment.title'), link],
         ]}
       />
       <Briefing request={request} size="sm" />
       {revocation && (
-        <Note tone="warn" title={t('requests.chain.revokedBy', { name: revocation.byName })}>
+        <Note
+          tone="warn"
+          title={t('requests.chain.revokedBy', { name: revocation.byName })}
+        >
           {revocation.reason}
         </Note>
       )}
@@ -74,23 +126,45 @@ function Details({ request }: { request: LeaveRequest }): ReactNode {
           {t('requests.chain.stuckHint')}
         </Note>
       )}
-      <Levels title={t('requests.chain.title')} request={request} levels={request.chain} />
-      <Levels title={t('requests.chain.earlier')} request={request} levels={request.earlierDecisions} />
+      <Levels
+        title={t('requests.chain.title')}
+        request={request}
+        levels={request.chain}
+      />
+      <Levels
+        title={t('requests.chain.earlier')}
+        request={request}
+        levels={request.earlierDecisions}
+      />
     </>
   );
 }
 
-function Levels({ title, request, levels }: { title: string; request: LeaveRequest; levels: ChainLevel[] }): ReactNode {
+function Levels({
+  title,
+  request,
+  levels,
+}: {
+  title: string;
+  request: LeaveRequest;
+  levels: ChainLevel[];
+}): ReactNode {
   const { t } = useTranslation();
   if (levels.length === 0) return null;
   return (
     <Stack gap="xs">
       <Text fw={700}>{title}</Text>
       {levels.map((level, index) => (
-        <Group key={index} justify="space-between" align="flex-start" wrap="nowrap">
+        <Group
+          key={index}
+          justify="space-between"
+          align="flex-start"
+          wrap="nowrap"
+        >
           <div>
             <Text size="sm">
-              {t('requests.chain.level', { level: level.level })} · {deciderName(level)}
+              {t('requests.chain.level', { level: level.level })} ·{' '}
+              {deciderName(level)}
             </Text>
             <Text size="xs" c="dimmed">
               {level.at && momentWords(level.at, request.timeZone)}
@@ -104,10 +178,19 @@ function Levels({ title, request, levels }: { title: string; request: LeaveReque
   );
 }
 
-function ActionButtons({ can, onChoose }: { can: LeaveRequest['can']; onChoose(action: Action): void }): ReactNode {
+function ActionButtons({
+  can,
+  onChoose,
+}: {
+  can: LeaveRequest['can'];
+  onChoose(action: Action): void;
+}): ReactNode {
   const { t } = useTranslation();
   const button = (action: Action, label: string): ReactNode => (
-    <Button variant={action === 'approve' ? undefined : 'default'} onClick={() => onChoose(action)}>
+    <Button
+      variant={action === 'approve' ? undefined : 'default'}
+      onClick={() => onChoose(action)}
+    >
       {label}
     </Button>
   );

@@ -4,7 +4,13 @@ import { REQUEST_STATUSES, REQUEST_TYPES } from '@attendance/rules';
 import { ClipboardList } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice, EmployeePicker, PagedTable, Toolbar, useUrlState } from '../../kit';
+import {
+  Choice,
+  EmployeePicker,
+  PagedTable,
+  Toolbar,
+  useUrlState,
+} from '../../kit';
 import { useOpenRequest, useRequestColumns } from './columns';
 
 interface Props {
@@ -29,12 +35,24 @@ function RequestTable({ label, emptyTitle, query }: Props): ReactNode {
 
 export function OverdueRequests(): ReactNode {
   const { t } = useTranslation();
-  return <RequestTable label={t('requests.admin.overdue')} emptyTitle={t('requests.admin.overdueEmpty')} query={usePages(approvalCalls.overdue)} />;
+  return (
+    <RequestTable
+      label={t('requests.admin.overdue')}
+      emptyTitle={t('requests.admin.overdueEmpty')}
+      query={usePages(approvalCalls.overdue)}
+    />
+  );
 }
 
 export function DecidedRequests(): ReactNode {
   const { t } = useTranslation();
-  return <RequestTable label={t('requests.approvals.decided')} emptyTitle={t('requests.approvals.noneDecided')} query={usePages(approvalCalls.decided)} />;
+  return (
+    <RequestTable
+      label={t('requests.approvals.decided')}
+      emptyTitle={t('requests.approvals.noneDecided')}
+      query={usePages(approvalCalls.decided)}
+    />
+  );
 }
 
 export function AllRequests(): ReactNode {
@@ -45,7 +63,9 @@ export function AllRequests(): ReactNode {
   const [typeName, setType] = useUrlState('type');
   const status = REQUEST_STATUSES.find(each => each === statusName);
   const type = REQUEST_TYPES.find(each => each === typeName);
-  const query = usePages(approvalCalls.all, { query: { employeeId, status, type } });
+  const query = usePages(approvalCalls.all, {
+    query: { employeeId, status, type },
+  });
   return (
     <>
       <Toolbar>
@@ -54,7 +74,10 @@ export function AllRequests(): ReactNode {
           clearable
           aria-label={t('common.status')}
           placeholder={t('requests.allStatuses')}
-          data={REQUEST_STATUSES.map(value => ({ value, label: t(`requests.status.${value}`) }))}
+          data={REQUEST_STATUSES.map(value => ({
+            value,
+            label: t(`requests.status.${value}`),
+          }))}
           value={status ?? null}
           onChange={setStatus}
         />
@@ -62,12 +85,19 @@ export function AllRequests(): ReactNode {
           clearable
           aria-label={t('requests.type')}
           placeholder={t('requests.allTypes')}
-          data={REQUEST_TYPES.map(value => ({ value, label: say(REQUEST_TITLES[value], language) }))}
+          data={REQUEST_TYPES.map(value => ({
+            value,
+            label: say(REQUEST_TITLES[value], language),
+          }))}
           value={type ?? null}
           onChange={setType}
         />
       </Toolbar>
-      <RequestTable label={t('requests.admin.all')} emptyTitle={t('requests.noMatch')} query={query} />
+      <RequestTable
+        label={t('requests.admin.all')}
+        emptyTitle={t('requests.noMatch')}
+        query={query}
+      />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { requestWords, waitedWords, waitingWords, type RequestMark } from '@attendance/client';
+import {
+  requestWords,
+  waitedWords,
+  waitingWords,
+  type RequestMark,
+} from '@attendance/client';
 import type { LeaveRequest } from '@attendance/contract';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -6,7 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { PersonCell, StatusBadge, useUrlState, type Column } from '../../kit';
 
 export function MarkBadge({ label, tone }: RequestMark): ReactNode {
-  return <StatusBadge tone={tone === 'neutral' ? 'muted' : tone}>{label}</StatusBadge>;
+  return (
+    <StatusBadge tone={tone === 'neutral' ? 'muted' : tone}>
+      {label}
+    </StatusBadge>
+  );
 }
 
 /** The request whose dialog is open. It lives in the address, so that a notice can link to it. */
@@ -14,12 +23,20 @@ export function useOpenRequest(): ReturnType<typeof useUrlState> {
   return useUrlState('request');
 }
 
-export function useRequestColumns(): Record<'employee' | 'what' | 'reason' | 'status', Column<LeaveRequest>> {
+export function useRequestColumns(): Record<
+  'employee' | 'what' | 'reason' | 'status',
+  Column<LeaveRequest>
+> {
   const { t } = useTranslation();
   return {
     employee: {
       header: t('common.employee'),
-      cell: request => <PersonCell name={request.employeeName} details={[waitedWords(request)]} />,
+      cell: request => (
+        <PersonCell
+          name={request.employeeName}
+          details={[waitedWords(request)]}
+        />
+      ),
     },
     what: {
       header: t('requests.detail'),

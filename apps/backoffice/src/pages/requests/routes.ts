@@ -9,7 +9,12 @@ export const requestsArea: Area = {
       path: '/approvals',
       access: 'approver',
       Page: lazy(() => import('./ApprovalsPage')),
-      menu: { label: 'requests.approvals.title', icon: ClipboardCheck, group: 'daily', useCount: useInboxCount },
+      menu: {
+        label: 'requests.approvals.title',
+        icon: ClipboardCheck,
+        group: 'daily',
+        useCount: useInboxCount,
+      },
     },
     {
       path: '/leave-kinds',
@@ -18,5 +23,11 @@ export const requestsArea: Area = {
       menu: { label: 'requests.kinds.title', icon: TreePalm, group: 'people' },
     },
   ],
-  employeePanels: [{ id: 'leave', label: 'requests.balance.title', Panel: lazy(() => import('./LeavePanel')) }],
+  employeePanels: [
+    {
+      id: 'leave',
+      label: 'requests.balance.title',
+      Panel: lazy(() => import('./LeavePanel')),
+    },
+  ],
 };

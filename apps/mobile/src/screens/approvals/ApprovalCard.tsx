@@ -1,11 +1,24 @@
-import { requestWords, waitedWords, type ApprovalSelection } from '@attendance/client';
+import {
+  requestWords,
+  waitedWords,
+  type ApprovalSelection,
+} from '@attendance/client';
 import type { LeaveRequest } from '@attendance/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Banner, Card, Divider, Icon, Stack, Text, Touchable } from '../../components';
+import {
+  Avatar,
+  Banner,
+  Card,
+  Divider,
+  Icon,
+  Stack,
+  Text,
+  Touchable,
+} from '../../components';
 import { useStack } from '../../navigation/routes';
 import { AttachmentRow } from '../requests/AttachmentRow';
 import { Briefing } from '../requests/FactList';
@@ -17,16 +30,29 @@ interface Props {
   selecting: boolean;
 }
 
-export function ApprovalCard({ request, selection, selecting }: Props): ReactElement {
+export function ApprovalCard({
+  request,
+  selection,
+  selecting,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const { title, period, amount } = requestWords(request);
   const ticked = selection.has(request);
   const refusal = selection.refusalOf(request);
-  const level = t('requests.approvals.levelOf', { level: request.currentLevel, levels: request.chain.length });
+  const level = t('requests.approvals.levelOf', {
+    level: request.currentLevel,
+    levels: request.chain.length,
+  });
   const opener = selecting
-    ? ({ role: 'checkbox', 'aria-checked': ticked, onPress: () => selection.toggle(request) } as const)
-    : { onPress: () => navigation.navigate('RequestDetail', { id: request.id }) };
+    ? ({
+        role: 'checkbox',
+        'aria-checked': ticked,
+        onPress: () => selection.toggle(request),
+      } as const)
+    : {
+        onPress: () => navigation.navigate('RequestDetail', { id: request.id }),
+      };
   return (
     <Card tone={ticked ? 'good' : 'warn'}>
       <Touchable {...opener}>
@@ -38,11 +64,16 @@ export function ApprovalCard({ request, selection, selecting }: Props): ReactEle
               {[level, waitedWords(request)].filter(Boolean).join(' · ')}
             </Text>
           </Stack>
-          <Icon icon={selecting ? (ticked ? SquareCheck : Square) : ChevronRight} color={ticked ? 'good' : 'muted'} />
+          <Icon
+            icon={selecting ? (ticked ? SquareCheck : Square) : ChevronRight}
+            color={ticked ? 'good' : 'muted'}
+          />
         </Stack>
       </Touchable>
       <Stack gap={0}>
-        <Text variant="label">{[title, amount].filter(Boolean).join(' · ')}</Text>
+        <Text variant="label">
+          {[title, amount].filter(Boolean).join(' · ')}
+        </Text>
         <Text>{period}</Text>
         <Text color="muted" numberOfLines={3}>
           {request.reason}

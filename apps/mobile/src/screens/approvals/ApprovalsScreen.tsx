@@ -1,11 +1,23 @@
-import { bulkOutcomeWords, useApprovalSelection, usePages } from '@attendance/client';
+import {
+  bulkOutcomeWords,
+  useApprovalSelection,
+  usePages,
+} from '@attendance/client';
 import { approvalCalls } from '@attendance/contract';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner, IconButton, Page, PagedList, SegmentedTabs, toast } from '../../components';
+import {
+  Button,
+  ErrorBanner,
+  IconButton,
+  Page,
+  PagedList,
+  SegmentedTabs,
+  toast,
+} from '../../components';
 import { RequestCard } from '../requests/RequestCard';
 import { ApprovalCard } from './ApprovalCard';
 import { DeputyList } from './DeputyList';
@@ -19,7 +31,10 @@ export function ApprovalsScreen(): ReactElement {
   const inbox = usePages(approvalCalls.inbox, { query: { limit: 20 } });
   const selection = useApprovalSelection(inbox.items, outcome => {
     setSelecting(false);
-    toast(bulkOutcomeWords(outcome), outcome.refused.length > 0 ? 'warn' : 'good');
+    toast(
+      bulkOutcomeWords(outcome),
+      outcome.refused.length > 0 ? 'warn' : 'good',
+    );
   });
 
   function toggleSelecting(): void {
@@ -38,14 +53,23 @@ export function ApprovalsScreen(): ReactElement {
       ]}
     />
   );
-  const selector = (selecting || (tab === 'waiting' && inbox.items.length > 1)) && (
-    <IconButton icon={selecting ? X : ListChecks} label={t(`requests.approvals.${selecting ? 'stopSelecting' : 'selectSeveral'}`)} onPress={toggleSelecting} />
+  const selector = (selecting ||
+    (tab === 'waiting' && inbox.items.length > 1)) && (
+    <IconButton
+      icon={selecting ? X : ListChecks}
+      label={t(
+        `requests.approvals.${selecting ? 'stopSelecting' : 'selectSeveral'}`,
+      )}
+      onPress={toggleSelecting}
+    />
   );
   const footer = selecting && (
     <>
       <ErrorBanner error={selection.error} />
       <Button
-        label={t('requests.approvals.approveSelected', { number: selection.count })}
+        label={t('requests.approvals.approveSelected', {
+          number: selection.count,
+        })}
         disabled={selection.count === 0}
         busy={selection.busy}
         onPress={selection.approve}
@@ -53,13 +77,33 @@ export function ApprovalsScreen(): ReactElement {
     </>
   );
   return (
-    <Page title={t('requests.approvals.title')} scroll={false} actions={selector} footer={footer}>
+    <Page
+      title={t('requests.approvals.title')}
+      scroll={false}
+      actions={selector}
+      footer={footer}
+    >
       {tab === 'waiting' && (
         <PagedList
           query={inbox}
-          header={tabs || <Button compact variant="secondary" label={t('requests.approvals.selectAll')} onPress={selection.selectAll} />}
-          empty={{ icon: Inbox, title: t('requests.approvals.empty'), message: t('requests.approvals.emptyHint') }}
-          renderItem={request => <ApprovalCard {...{ request, selection, selecting }} />}
+          header={
+            tabs || (
+              <Button
+                compact
+                variant="secondary"
+                label={t('requests.approvals.selectAll')}
+                onPress={selection.selectAll}
+              />
+            )
+          }
+          empty={{
+            icon: Inbox,
+            title: t('requests.approvals.empty'),
+            message: t('requests.approvals.emptyHint'),
+          }}
+          renderItem={request => (
+            <ApprovalCard {...{ request, selection, selecting }} />
+          )}
         />
       )}
       {tab === 'decided' && <DecidedList header={tabs} />}
@@ -74,7 +118,11 @@ function DecidedList({ header }: { header: ReactNode }): ReactElement {
     <PagedList
       query={usePages(approvalCalls.decided, { query: { limit: 30 } })}
       header={header}
-      empty={{ icon: Inbox, tone: 'neutral', title: t('requests.approvals.noneDecided') }}
+      empty={{
+        icon: Inbox,
+        tone: 'neutral',
+        title: t('requests.approvals.noneDecided'),
+      }}
       renderItem={request => <RequestCard request={request} named />}
     />
   );

@@ -1,5 +1,15 @@
-import { decisionOn, requestWords, useLanguage, useWrite } from '@attendance/client';
-import { approvalCalls, requestRefusals, say, type LeaveRequest } from '@attendance/contract';
+import {
+  decisionOn,
+  requestWords,
+  useLanguage,
+  useWrite,
+} from '@attendance/client';
+import {
+  approvalCalls,
+  requestRefusals,
+  say,
+  type LeaveRequest,
+} from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, prompt, toast } from '../../components';
@@ -11,11 +21,21 @@ interface Props {
   offerComment?: boolean;
 }
 
-export function DecisionButtons({ request, offerComment }: Props): ReactElement {
+export function DecisionButtons({
+  request,
+  offerComment,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const decide = useWrite(approvalCalls.decide, {
-    onSuccess: ({ status }) => toast(t(status === 'rejected' ? 'requests.approvals.rejectedToast' : 'requests.approvals.approvedToast')),
+    onSuccess: ({ status }) =>
+      toast(
+        t(
+          status === 'rejected'
+            ? 'requests.approvals.rejectedToast'
+            : 'requests.approvals.approvedToast',
+        ),
+      ),
   });
   const { title, period } = requestWords(request);
   const name = request.employeeName;
@@ -26,9 +46,16 @@ export function DecisionButtons({ request, offerComment }: Props): ReactElement 
       title: t('requests.approvals.approveQuestion', { name }),
       message,
       confirmLabel: t('requests.approvals.approve'),
-      action: (comment: string) => decide.mutateAsync(decisionOn(request, 'approved', comment)),
+      action: (comment: string) =>
+        decide.mutateAsync(decisionOn(request, 'approved', comment)),
     };
-    void (offerComment ? prompt({ ...question, label: t('requests.approvals.optionalComment'), optional: true }) : confirm(question));
+    void (offerComment
+      ? prompt({
+          ...question,
+          label: t('requests.approvals.optionalComment'),
+          optional: true,
+        })
+      : confirm(question));
   }
 
   function reject(): void {
@@ -39,14 +66,24 @@ export function DecisionButtons({ request, offerComment }: Props): ReactElement 
       requiredMessage: say(requestRefusals.comment_required.wording, language),
       confirmLabel: t('requests.approvals.reject'),
       danger: true,
-      action: comment => decide.mutateAsync(decisionOn(request, 'rejected', comment)),
+      action: comment =>
+        decide.mutateAsync(decisionOn(request, 'rejected', comment)),
     });
   }
 
   return (
     <Pair>
-      <Button compact variant="danger" label={t('requests.approvals.reject')} onPress={reject} />
-      <Button compact label={t('requests.approvals.approve')} onPress={approve} />
+      <Button
+        compact
+        variant="danger"
+        label={t('requests.approvals.reject')}
+        onPress={reject}
+      />
+      <Button
+        compact
+        label={t('requests.approvals.approve')}
+        onPress={approve}
+      />
     </Pair>
   );
 }

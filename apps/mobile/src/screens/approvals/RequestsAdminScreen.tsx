@@ -29,7 +29,9 @@ export function RequestsAdminScreen(): ReactElement {
   ];
   return (
     <Page title={t('requests.admin.title')} scroll={tab === 'balances'}>
-      <Contents tabs={<SegmentedTabs options={options} value={tab} onChange={setTab} />} />
+      <Contents
+        tabs={<SegmentedTabs options={options} value={tab} onChange={setTab} />}
+      />
     </Page>
   );
 }
@@ -58,7 +60,11 @@ function AllRequests({ tabs }: TabProps): ReactElement {
           <RequestFilters value={filters} onChange={setFilters} />
         </>
       }
-      empty={{ icon: ClipboardList, tone: 'neutral', title: t('requests.noMatch') }}
+      empty={{
+        icon: ClipboardList,
+        tone: 'neutral',
+        title: t('requests.noMatch'),
+      }}
       renderItem={request => <RequestCard request={request} named />}
     />
   );

@@ -11,14 +11,39 @@ interface Props {
   onClose(): void;
 }
 
-export function AdjustmentSheet({ employeeId, year, onClose }: Props): ReactElement {
+export function AdjustmentSheet({
+  employeeId,
+  year,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(AdjustmentFields, { employeeId, year, reason: '' });
+  const form = useSchemaForm(AdjustmentFields, {
+    employeeId,
+    year,
+    reason: '',
+  });
   const adjust = useWrite(balanceCalls.adjust);
   return (
-    <FormSheet title={`${t('requests.balance.adjust')} ${year}`} form={form} onSubmit={body => adjust.mutateAsync({ body })} onClose={onClose}>
-      <NumberField control={form.control} name="days" label={t('requests.balance.days')} hint={t('requests.balance.daysHint')} decimal signed />
-      <TextField control={form.control} name="reason" label={t('common.reason')} multiline />
+    <FormSheet
+      title={`${t('requests.balance.adjust')} ${year}`}
+      form={form}
+      onSubmit={body => adjust.mutateAsync({ body })}
+      onClose={onClose}
+    >
+      <NumberField
+        control={form.control}
+        name="days"
+        label={t('requests.balance.days')}
+        hint={t('requests.balance.daysHint')}
+        decimal
+        signed
+      />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('common.reason')}
+        multiline
+      />
     </FormSheet>
   );
 }

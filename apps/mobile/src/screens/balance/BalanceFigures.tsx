@@ -4,7 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, Figure, Stack } from '../../components';
 
-export function BalanceFigures({ balance }: { balance: LeaveBalance | undefined }): ReactElement {
+export function BalanceFigures({
+  balance,
+}: {
+  balance: LeaveBalance | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const figure = (name: 'remaining' | 'pending' | 'used') => ({
     caption: t(`requests.balance.${name}`),
@@ -12,9 +16,15 @@ export function BalanceFigures({ balance }: { balance: LeaveBalance | undefined 
   });
   return (
     <Stack row gap={4}>
-      <Figure {...figure('remaining')} color={balance && balance.remaining < 0 ? 'bad' : 'good'} />
+      <Figure
+        {...figure('remaining')}
+        color={balance && balance.remaining < 0 ? 'bad' : 'good'}
+      />
       <Divider vertical />
-      <Figure {...figure('pending')} color={balance?.pending ? 'warn' : 'text'} />
+      <Figure
+        {...figure('pending')}
+        color={balance?.pending ? 'warn' : 'text'}
+      />
       <Divider vertical />
       <Figure {...figure('used')} color="text" />
     </Stack>

@@ -3,7 +3,15 @@ import { balanceCalls, type BalanceEntry } from '@attendance/contract';
 import { dateAt, yearOf } from '@attendance/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, QueryState, Row, Section, SegmentedTabs, Text } from '../../components';
+import {
+  Button,
+  Card,
+  QueryState,
+  Row,
+  Section,
+  SegmentedTabs,
+  Text,
+} from '../../components';
 import { useMe } from '../../hooks/useMe';
 import { useStack } from '../../navigation/routes';
 import { deviceNow } from '../../services/device';
@@ -22,7 +30,10 @@ export function BalanceStatement({ employeeId }: Props): ReactElement {
   const [year, setYear] = useState(thisYear);
   const [adjusting, setAdjusting] = useState(false);
   const statement = useRead(balanceCalls.read, { query: { year, employeeId } });
-  const years = [thisYear - 1, thisYear, thisYear + 1].map(value => ({ value, label: String(value) }));
+  const years = [thisYear - 1, thisYear, thisYear + 1].map(value => ({
+    value,
+    label: String(value),
+  }));
   return (
     <>
       <SegmentedTabs options={years} value={year} onChange={setYear} />
@@ -32,7 +43,14 @@ export function BalanceStatement({ employeeId }: Props): ReactElement {
             <Card>
               <BalanceFigures balance={balance} />
             </Card>
-            {employeeId && <Button compact variant="secondary" label={t('requests.balance.adjust')} onPress={() => setAdjusting(true)} />}
+            {employeeId && (
+              <Button
+                compact
+                variant="secondary"
+                label={t('requests.balance.adjust')}
+                onPress={() => setAdjusting(true)}
+              />
+            )}
             <Section title={t('requests.balance.history')} gap={0}>
               {balance.history.map(entry => (
                 <EntryRow key={entry.id} entry={entry} />
@@ -41,7 +59,13 @@ export function BalanceStatement({ employeeId }: Props): ReactElement {
           </>
         )}
       </QueryState>
-      {adjusting && employeeId && <AdjustmentSheet employeeId={employeeId} year={year} onClose={() => setAdjusting(false)} />}
+      {adjusting && employeeId && (
+        <AdjustmentSheet
+          employeeId={employeeId}
+          year={year}
+          onClose={() => setAdjusting(false)}
+        />
+      )}
     </>
   );
 }
@@ -54,9 +78,18 @@ function EntryRow({ entry }: { entry: BalanceEntry }): ReactElement {
     <Row
       title={title}
       subtitle={detail}
-      onPress={isRequest ? () => navigation.navigate('RequestDetail', { id: entry.id }) : undefined}
+      onPress={
+        isRequest
+          ? () => navigation.navigate('RequestDetail', { id: entry.id })
+          : undefined
+      }
       trailing={
-        <Text variant="title" color={entry.kind === 'pending' ? 'warn' : entry.days > 0 ? 'good' : 'text'}>
+        <Text
+          variant="title"
+          color={
+            entry.kind === 'pending' ? 'warn' : entry.days > 0 ? 'good' : 'text'
+          }
+        >
           {days}
         </Text>
       }

@@ -23,7 +23,11 @@ export function LeaveBalanceCard(): ReactElement {
         </Stack>
         <Icon icon={ChevronRight} color="muted" size={20} />
       </Stack>
-      {error && !data ? <Text color="muted">{t('requests.balance.unavailable')}</Text> : <BalanceFigures balance={data} />}
+      {error && !data ? (
+        <Text color="muted">{t('requests.balance.unavailable')}</Text>
+      ) : (
+        <BalanceFigures balance={data} />
+      )}
     </Card>
   );
 }

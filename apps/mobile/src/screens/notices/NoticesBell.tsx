@@ -10,5 +10,12 @@ export function NoticesBell(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const { data } = useRead(noticeCalls.list, { query: { limit: 1 } });
-  return <IconButton icon={Bell} label={t('requests.notices.title')} count={data?.unread} onPress={() => navigation.navigate('Notices')} />;
+  return (
+    <IconButton
+      icon={Bell}
+      label={t('requests.notices.title')}
+      count={data?.unread}
+      onPress={() => navigation.navigate('Notices')}
+    />
+  );
 }

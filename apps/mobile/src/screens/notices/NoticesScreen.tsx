@@ -1,10 +1,24 @@
-import { momentWords, useLanguage, usePages, useWrite } from '@attendance/client';
+import {
+  momentWords,
+  useLanguage,
+  usePages,
+  useWrite,
+} from '@attendance/client';
 import { noticeCalls, noticeText, type Notice } from '@attendance/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, ErrorBanner, IconButton, Page, PagedList, Stack, Text } from '../../components';
+import {
+  Card,
+  Chip,
+  ErrorBanner,
+  IconButton,
+  Page,
+  PagedList,
+  Stack,
+  Text,
+} from '../../components';
 import { useMe } from '../../hooks/useMe';
 import { useStack } from '../../navigation/routes';
 import { followLink } from '../../notices/follow-link';
@@ -38,12 +52,23 @@ export function NoticesScreen(): ReactElement {
       <PagedList
         query={notices}
         header={<ErrorBanner error={markRead.error} />}
-        empty={{ icon: Bell, title: t('requests.notices.empty'), message: t('requests.notices.emptyHint') }}
+        empty={{
+          icon: Bell,
+          title: t('requests.notices.empty'),
+          message: t('requests.notices.emptyHint'),
+        }}
         renderItem={notice => (
-          <Card tone={notice.read ? undefined : 'good'} onPress={() => open(notice)}>
-            <Text weight={notice.read ? 'regular' : 'medium'}>{noticeText(notice, language)}</Text>
+          <Card
+            tone={notice.read ? undefined : 'good'}
+            onPress={() => open(notice)}
+          >
+            <Text weight={notice.read ? 'regular' : 'medium'}>
+              {noticeText(notice, language)}
+            </Text>
             <Stack row wrap gap={8}>
-              {!notice.read && <Chip label={t('requests.notices.unread')} tone="good" />}
+              {!notice.read && (
+                <Chip label={t('requests.notices.unread')} tone="good" />
+              )}
               <Text variant="caption" color="muted">
                 {momentWords(notice.at, timeZone)}
               </Text>

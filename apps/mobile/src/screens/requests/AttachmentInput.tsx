@@ -18,19 +18,41 @@ export function AttachmentInput({ choice, required }: Props): ReactElement {
   const { t } = useTranslation();
   const { value, error, pick, remove } = choice;
   return (
-    <FieldFrame bare label={t(`requests.attachment.${required ? 'required' : 'optional'}`)} hint={t('requests.attachment.hint')} error={error}>
+    <FieldFrame
+      bare
+      label={t(`requests.attachment.${required ? 'required' : 'optional'}`)}
+      hint={t('requests.attachment.hint')}
+      error={error}
+    >
       {value ? (
         <Stack row gap={0}>
           <Stack grow>
             <AttachmentRow file={value} />
           </Stack>
-          <IconButton icon={X} color="muted" label={t('requests.attachment.remove')} onPress={remove} />
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t('requests.attachment.remove')}
+            onPress={remove}
+          />
         </Stack>
       ) : (
-<Pair>
-<Button compact variant="secondary" icon={ImageIcon} label={t('requests.attachment.photo')} onPress={() => pick(pickPhoto)} />
-<Button compact variant="secondary" icon={FileText} label={t('requests.attachment.pdf')} onPress={() => pick(pickPdf)} />
-</Pair>
+        <Pair>
+          <Button
+            compact
+            variant="secondary"
+            icon={ImageIcon}
+            label={t('requests.attachment.photo')}
+            onPress={() => pick(pickPhoto)}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon={FileText}
+            label={t('requests.attachment.pdf')}
+            onPress={() => pick(pickPdf)}
+          />
+        </Pair>
       )}
     </FieldFrame>
   );

@@ -26,7 +26,11 @@ export function AttachmentRow({ file }: { file: Attachment }): ReactElement {
       />
       {open && (
         <Sheet title={file.name} scroll={false} onClose={() => setOpen(false)}>
-          {isPicked(file) ? <PickedView file={file} /> : <StoredView file={file} />}
+          {isPicked(file) ? (
+            <PickedView file={file} />
+          ) : (
+            <StoredView file={file} />
+          )}
         </Sheet>
       )}
     </>
@@ -34,19 +38,41 @@ export function AttachmentRow({ file }: { file: Attachment }): ReactElement {
 }
 
 function PickedView({ file }: { file: PickedFile }): ReactElement {
-  const { data: uri, isError } = useQuery({ queryKey: ['picked', file.path], queryFn: () => uriOf(file) });
+  const { data: uri, isError } = useQuery({
+    queryKey: ['picked', file.path],
+    queryFn: () => uriOf(file),
+  });
   if (isError) return <Unreadable />;
   return uri ? <Contents {...file} uri={uri} /> : <Loading />;
 }
 
 function StoredView({ file }: { file: StoredFile }): ReactElement {
-  return <QueryState query={useStoredFile(file.fileRef, file.name)}>{local => <Contents {...local} />}</QueryState>;
+  return (
+    <QueryState query={useStoredFile(file.fileRef, file.name)}>
+      {local => <Contents {...local} />}
+    </QueryState>
+  );
 }
 
-function Contents({ name, uri, type }: { name: string; uri: string; type: string }): ReactElement {
+function Contents({
+  name,
+  uri,
+  type,
+}: {
+  name: string;
+  uri: string;
+  type: string;
+}): ReactElement {
   const [failed, setFailed] = useState(false);
   if (failed) return <Unreadable />;
-  return <FileView file={{ uri, type }} label={name} style={styles.contents} onError={() => setFailed(true)} />;
+  return (
+    <FileView
+      file={{ uri, type }}
+      label={name}
+      style={styles.contents}
+      onError={() => setFailed(true)}
+    />
+  );
 }
 
 function Unreadable(): ReactElement {

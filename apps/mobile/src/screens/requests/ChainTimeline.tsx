@@ -1,4 +1,9 @@
-import { deciderName, levelMark, momentWords, type RequestTone } from '@attendance/client';
+import {
+  deciderName,
+  levelMark,
+  momentWords,
+  type RequestTone,
+} from '@attendance/client';
 import type { ChainLevel, LeaveRequest } from '@attendance/contract';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -10,7 +15,12 @@ import { View } from 'react-native';
 import { IconDisc, Stack, Text, type Glyph } from '../../components';
 import { makeStyles } from '../../themes/theme';
 
-const ICONS: Record<RequestTone, Glyph> = { good: Check, warn: Hourglass, bad: X, neutral: Ellipsis };
+const ICONS: Record<RequestTone, Glyph> = {
+  good: Check,
+  warn: Hourglass,
+  bad: X,
+  neutral: Ellipsis,
+};
 
 interface Props {
   request: LeaveRequest;
@@ -34,7 +44,8 @@ export function ChainTimeline({ request, levels }: Props): ReactElement {
             </View>
             <Stack grow gap={2} style={styles.words}>
               <Text variant="label">
-                {t('requests.chain.level', { level: level.level })} · {deciderName(level)}
+                {t('requests.chain.level', { level: level.level })} ·{' '}
+                {deciderName(level)}
               </Text>
               <Text variant="caption" color="muted">
                 <Text variant="caption" weight="medium" color={tone}>
@@ -54,6 +65,11 @@ export function ChainTimeline({ request, levels }: Props): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   level: { flexDirection: 'row', gap: 12 },
   rail: { alignItems: 'center' },
-  line: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.divider },
+  line: {
+    flex: 1,
+    width: 2,
+    marginVertical: 2,
+    backgroundColor: colors.divider,
+  },
   words: { paddingBottom: 20 },
 }));

@@ -15,7 +15,11 @@ const ICONS: Record<RequestFact['about'], Glyph> = {
   team: Users,
 };
 
-export function FactList({ facts }: { facts: RequestFact[] }): ReactElement | null {
+export function FactList({
+  facts,
+}: {
+  facts: RequestFact[];
+}): ReactElement | null {
   if (facts.length === 0) return null;
   return (
     <Stack gap={6}>
@@ -26,7 +30,15 @@ export function FactList({ facts }: { facts: RequestFact[] }): ReactElement | nu
   );
 }
 
-export function FactLine({ icon, text, warns }: { icon: Glyph; text: string; warns?: boolean }): ReactElement {
+export function FactLine({
+  icon,
+  text,
+  warns,
+}: {
+  icon: Glyph;
+  text: string;
+  warns?: boolean;
+}): ReactElement {
   return (
     <Stack row gap={8}>
       <Icon icon={icon} size={16} color={warns ? 'warn' : 'muted'} />
@@ -42,7 +54,9 @@ export function FactLine({ icon, text, warns }: { icon: Glyph; text: string; war
 /** What an approver needs in order to decide. */
 export function Briefing({ request }: { request: LeaveRequest }): ReactElement {
   const { t } = useTranslation();
-  const { data, error } = useRead(requestCalls.briefing, { params: { id: request.id } });
+  const { data, error } = useRead(requestCalls.briefing, {
+    params: { id: request.id },
+  });
   if (data) return <FactList facts={briefingFacts(request, data)} />;
   return (
     <Text variant="caption" color="muted">

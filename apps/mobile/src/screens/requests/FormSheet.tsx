@@ -1,6 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, Sheet, toast } from '../../components';
 
@@ -13,7 +17,13 @@ interface Props<Values extends FieldValues, Result> {
 }
 
 /** A short form in a sheet, which closes once it is saved. */
-export function FormSheet<Values extends FieldValues, Result>({ title, form, onSubmit, onClose, children }: Props<Values, Result>): ReactElement {
+export function FormSheet<Values extends FieldValues, Result>({
+  title,
+  form,
+  onSubmit,
+  onClose,
+  children,
+}: Props<Values, Result>): ReactElement {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const save = useMutation({
@@ -26,7 +36,11 @@ export function FormSheet<Values extends FieldValues, Result>({ title, form, onS
   const footer = (
     <>
       <ErrorBanner error={save.error} />
-      <Button label={t('common.save')} busy={save.isPending} onPress={form.handleSubmit(result => save.mutate(result))} />
+      <Button
+        label={t('common.save')}
+        busy={save.isPending}
+        onPress={form.handleSubmit(result => save.mutate(result))}
+      />
     </>
   );
   return (

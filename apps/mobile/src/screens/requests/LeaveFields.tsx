@@ -2,11 +2,20 @@ import { kindWords, useLanguage } from '@attendance/client';
 import { HALF_DAY_TITLES, kindTitle, say } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, DateField, DateInput, SelectField } from '../../components';
+import {
+  ChoiceField,
+  DateField,
+  DateInput,
+  SelectField,
+} from '../../components';
 import type { RequestForm } from '../../requesting/useRequestForm';
 import { Pair } from './Pair';
 
-export function LeaveFields({ form, values, kinds }: RequestForm): ReactElement {
+export function LeaveFields({
+  form,
+  values,
+  kinds,
+}: RequestForm): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { control } = form;
@@ -15,7 +24,8 @@ export function LeaveFields({ form, values, kinds }: RequestForm): ReactElement 
   /** The end follows the start, until it has been moved past it. */
   function startOn(date: string | null): void {
     if (!date) return;
-    if (values.endDate === values.date || values.endDate < date) form.setValue('endDate', date);
+    if (values.endDate === values.date || values.endDate < date)
+      form.setValue('endDate', date);
     form.setValue('date', date, { shouldDirty: true });
   }
 
@@ -27,12 +37,25 @@ export function LeaveFields({ form, values, kinds }: RequestForm): ReactElement 
           name="kindId"
           label={t('requests.form.kind')}
           hint={kind && kindWords(kind)}
-          options={kinds.map(each => ({ value: each.id, label: say(kindTitle(each), language) }))}
+          options={kinds.map(each => ({
+            value: each.id,
+            label: say(kindTitle(each), language),
+          }))}
         />
       )}
       <Pair>
-        <DateInput label={t('requests.form.startDate')} value={values.date} onChange={startOn} error={form.formState.errors.date?.message} />
-        <DateField control={control} name="endDate" label={t('requests.form.endDate')} min={values.date} />
+        <DateInput
+          label={t('requests.form.startDate')}
+          value={values.date}
+          onChange={startOn}
+          error={form.formState.errors.date?.message}
+        />
+        <DateField
+          control={control}
+          name="endDate"
+          label={t('requests.form.endDate')}
+          min={values.date}
+        />
       </Pair>
       {values.date === values.endDate && (
         <ChoiceField

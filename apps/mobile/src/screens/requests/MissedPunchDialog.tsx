@@ -1,5 +1,9 @@
 import { useRead } from '@attendance/client';
-import { REQUEST_TITLES, requestCalls, type DayView } from '@attendance/contract';
+import {
+  REQUEST_TITLES,
+  requestCalls,
+  type DayView,
+} from '@attendance/contract';
 import { formatInstant } from '@attendance/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +18,11 @@ interface Props {
   onClose(): void;
 }
 
-export function MissedPunchDialog({ day, title, onClose }: Props): ReactElement {
+export function MissedPunchDialog({
+  day,
+  title,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const [id] = useState(newId);
@@ -29,7 +37,12 @@ export function MissedPunchDialog({ day, title, onClose }: Props): ReactElement 
     const missing = firstIn
       ? { outAt: at, reason: t('requests.forgotten.reasonOut') }
       : { inAt: at, reason: t('requests.forgotten.reasonIn') };
-    submit.mutate({ id, title: REQUEST_TITLES.correction, file: null, fields: { type: 'correction', workDate, ...missing } });
+    submit.mutate({
+      id,
+      title: REQUEST_TITLES.correction,
+      file: null,
+      fields: { type: 'correction', workDate, ...missing },
+    });
   }
 
   function openForm(): void {
@@ -38,7 +51,11 @@ export function MissedPunchDialog({ day, title, onClose }: Props): ReactElement 
   }
 
   return (
-    <Dialog title={title} message={t('requests.forgotten.message')} onClose={onClose}>
+    <Dialog
+      title={title}
+      message={t('requests.forgotten.message')}
+      onClose={onClose}
+    >
       {workDay.isLoading || submit.isPending ? (
         <Loading />
       ) : (
@@ -46,13 +63,27 @@ export function MissedPunchDialog({ day, title, onClose }: Props): ReactElement 
           <ErrorBanner error={submit.error} />
           {usual ? (
             <Choice
-              action={t(firstIn ? 'requests.forgotten.leftOnTime' : 'requests.forgotten.cameOnTime')}
-              result={t('requests.forgotten.sends', { time: formatInstant(usual, day.timeZone, 'HH:mm z') })}
+              action={t(
+                firstIn
+                  ? 'requests.forgotten.leftOnTime'
+                  : 'requests.forgotten.cameOnTime',
+              )}
+              result={t('requests.forgotten.sends', {
+                time: formatInstant(usual, day.timeZone, 'HH:mm z'),
+              })}
               onPress={() => sendCorrection(usual)}
             />
           ) : null}
-          <Choice action={t('requests.forgotten.otherTime')} result={t('requests.forgotten.otherTimeResult')} onPress={openForm} />
-          <Choice action={t('requests.forgotten.later')} result={t('requests.forgotten.laterResult')} onPress={onClose} />
+          <Choice
+            action={t('requests.forgotten.otherTime')}
+            result={t('requests.forgotten.otherTimeResult')}
+            onPress={openForm}
+          />
+          <Choice
+            action={t('requests.forgotten.later')}
+            result={t('requests.forgotten.laterResult')}
+            onPress={onClose}
+          />
         </>
       )}
     </Dialog>
@@ -60,7 +91,15 @@ export function MissedPunchDialog({ day, title, onClose }: Props): ReactElement 
 }
 
 /** An action over its consequence. */
-function Choice({ action, result, onPress }: { action: string; result: string; onPress(): void }): ReactElement {
+function Choice({
+  action,
+  result,
+  onPress,
+}: {
+  action: string;
+  result: string;
+  onPress(): void;
+}): ReactElement {
   return (
     <Card onPress={onPress}>
       <Text variant="label" color="good">

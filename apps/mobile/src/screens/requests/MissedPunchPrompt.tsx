@@ -23,14 +23,19 @@ export function MissedPunchPrompt(): ReactElement | null {
     { enabled: incomplete.length > 0 },
   );
   const asked = [
-    ...useDrafts().map(({ fields }) => fields.type === 'correction' && fields.workDate),
+    ...useDrafts().map(
+      ({ fields }) => fields.type === 'correction' && fields.workDate,
+    ),
     ...(pending?.items.map(request => request.workDate) ?? []),
   ];
   const day = pending && incomplete.find(({ date }) => !asked.includes(date));
   if (!day) return null;
-  const title = t(day.firstIn ? 'requests.forgotten.noOut' : 'requests.forgotten.noIn', {
-    date: formatDate(day.date, 'dddd, D MMM', language),
-  });
+  const title = t(
+    day.firstIn ? 'requests.forgotten.noOut' : 'requests.forgotten.noIn',
+    {
+      date: formatDate(day.date, 'dddd, D MMM', language),
+    },
+  );
   return (
     <>
       <Banner
@@ -38,9 +43,18 @@ export function MissedPunchPrompt(): ReactElement | null {
         icon={ClockAlert}
         title={title}
         message={t('requests.forgotten.message')}
-        action={{ label: t('requests.forgotten.correct'), onPress: () => setOpenFor(day.date) }}
+        action={{
+          label: t('requests.forgotten.correct'),
+          onPress: () => setOpenFor(day.date),
+        }}
       />
-      {focused && openFor === day.date && <MissedPunchDialog day={day} title={title} onClose={() => setOpenFor(undefined)} />}
+      {focused && openFor === day.date && (
+        <MissedPunchDialog
+          day={day}
+          title={title}
+          onClose={() => setOpenFor(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -12,15 +12,24 @@ import { deviceNow } from '../../services/device';
 import { RequestFormPage } from './RequestFormPage';
 
 /** The form for a new request, a draft, or a pending request. */
-export function NewRequestScreen({ route }: ScreenProps<'NewRequest'>): ReactElement {
+export function NewRequestScreen({
+  route,
+}: ScreenProps<'NewRequest'>): ReactElement {
   const { type = 'annual', workDate, requestId, draftId } = route.params ?? {};
   const { timeZone } = useMe();
   const drafts = useDrafts();
   const [draft] = useState(() => drafts.find(({ id }) => id === draftId));
   if (requestId) return <StoredRequestForm id={requestId} />;
   const start = draft
-    ? { id: draft.id, values: valuesOf(draft.fields, timeZone), attachment: draft.file }
-    : { values: blankValues(type, workDate ?? dateAt(deviceNow(), timeZone)), attachment: null };
+    ? {
+        id: draft.id,
+        values: valuesOf(draft.fields, timeZone),
+        attachment: draft.file,
+      }
+    : {
+        values: blankValues(type, workDate ?? dateAt(deviceNow(), timeZone)),
+        attachment: null,
+      };
   return <RequestFormPage start={start} draft={draft} />;
 }
 
@@ -36,5 +45,9 @@ function StoredRequestForm({ id }: { id: string }): ReactElement {
     );
   }
   const values = valuesOf(fieldsOf(request), request.timeZone);
-  return <RequestFormPage start={{ id, stored: true, values, attachment: request.attachment }} />;
+  return (
+    <RequestFormPage
+      start={{ id, stored: true, values, attachment: request.attachment }}
+    />
+  );
 }

@@ -5,8 +5,15 @@ import { sizes } from '../../themes/theme';
 const HALF_WIDTH = 140;
 
 /** Two fields or buttons side by side, or one under the other when the text is large. */
-export function Pair({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
-  const half = { flexGrow: 1, flexBasis: HALF_WIDTH * useWindowDimensions().fontScale - sizes.gap };
+export function Pair({
+  children,
+}: {
+  children: [ReactElement, ReactElement];
+}): ReactElement {
+  const half = {
+    flexGrow: 1,
+    flexBasis: HALF_WIDTH * useWindowDimensions().fontScale - sizes.gap,
+  };
   return (
     <View style={styles.pair}>
       <View style={half}>{children[0]}</View>
@@ -15,4 +22,6 @@ export function Pair({ children }: { children: [ReactElement, ReactElement] }): 
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: sizes.gap } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: sizes.gap },
+});

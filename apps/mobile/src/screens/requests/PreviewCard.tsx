@@ -13,22 +13,39 @@ interface Props extends Pick<RequestForm, 'preview'> {
 }
 
 /** What sending would cost and who would decide, or why it would be refused. */
-export function PreviewCard({ preview: { data, error }, drafts }: Props): ReactElement | null {
+export function PreviewCard({
+  preview: { data, error },
+  drafts,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   if (error) {
-    return <Banner tone={error.passing ? 'neutral' : 'warn'} message={error.passing && drafts ? t('requests.form.previewOffline') : error.message} />;
+    return (
+      <Banner
+        tone={error.passing ? 'neutral' : 'warn'}
+        message={
+          error.passing && drafts
+            ? t('requests.form.previewOffline')
+            : error.message
+        }
+      />
+    );
   }
   if (!data) return null;
   const cost =
-    (data.days > 0 && `${t('requests.form.cost')}: ${describeDays(data.days, language)}`) ||
-    (data.hours > 0 && `${t('requests.form.hours')}: ${describeHours(data.hours, language)}`);
+    (data.days > 0 &&
+      `${t('requests.form.cost')}: ${describeDays(data.days, language)}`) ||
+    (data.hours > 0 &&
+      `${t('requests.form.hours')}: ${describeHours(data.hours, language)}`);
   const deciders = data.chain.map(deciderName).join(t('requests.chain.then'));
   return (
     <Card role="status" aria-live="polite">
       {cost ? <Text variant="label">{cost}</Text> : null}
       <FactList facts={impactFacts(data)} />
-      <FactLine icon={UserRoundCheck} text={`${t('requests.form.deciders')} ${deciders}`} />
+      <FactLine
+        icon={UserRoundCheck}
+        text={`${t('requests.form.deciders')} ${deciders}`}
+      />
     </Card>
   );
 }

@@ -1,5 +1,9 @@
 import { useWrite } from '@attendance/client';
-import { approvalCalls, requestCalls, type LeaveRequest } from '@attendance/contract';
+import {
+  approvalCalls,
+  requestCalls,
+  type LeaveRequest,
+} from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, prompt, toast } from '../../components';
@@ -14,7 +18,9 @@ interface Props {
 export function OwnerActions({ request: { id } }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
-  const cancel = useWrite(requestCalls.cancel, { onSuccess: () => toast(t('requests.cancel.done')) });
+  const cancel = useWrite(requestCalls.cancel, {
+    onSuccess: () => toast(t('requests.cancel.done')),
+  });
   const askToCancel = (): Promise<boolean> =>
     confirm({
       title: t('requests.cancel.question'),
@@ -26,8 +32,18 @@ export function OwnerActions({ request: { id } }: Props): ReactElement {
     });
   return (
     <Pair>
-      <Button compact variant="danger" label={t('requests.cancel.action')} onPress={askToCancel} />
-      <Button compact variant="secondary" label={t('common.edit')} onPress={() => navigation.navigate('NewRequest', { requestId: id })} />
+      <Button
+        compact
+        variant="danger"
+        label={t('requests.cancel.action')}
+        onPress={askToCancel}
+      />
+      <Button
+        compact
+        variant="secondary"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('NewRequest', { requestId: id })}
+      />
     </Pair>
   );
 }
@@ -37,7 +53,12 @@ export function ReassignButton({ request }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button compact variant="secondary" label={t('requests.admin.reassign')} onPress={() => setOpen(true)} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('requests.admin.reassign')}
+        onPress={() => setOpen(true)}
+      />
       {open && <ReassignSheet id={request.id} onClose={() => setOpen(false)} />}
     </>
   );
@@ -45,7 +66,9 @@ export function ReassignButton({ request }: Props): ReactElement {
 
 export function RevokeButton({ request }: Props): ReactElement {
   const { t } = useTranslation();
-  const revoke = useWrite(approvalCalls.revoke, { onSuccess: () => toast(t('requests.admin.revoked')) });
+  const revoke = useWrite(approvalCalls.revoke, {
+    onSuccess: () => toast(t('requests.admin.revoked')),
+  });
   const askForReason = (): Promise<unknown> =>
     prompt({
       title: t('requests.admin.revoke'),
@@ -53,7 +76,15 @@ export function RevokeButton({ request }: Props): ReactElement {
       label: t('common.reason'),
       confirmLabel: t('requests.admin.revoke'),
       danger: true,
-      action: reason => revoke.mutateAsync({ params: { id: request.id }, body: { reason } }),
+      action: reason =>
+        revoke.mutateAsync({ params: { id: request.id }, body: { reason } }),
     });
-  return <Button compact variant="danger" label={t('requests.admin.revoke')} onPress={askForReason} />;
+  return (
+    <Button
+      compact
+      variant="danger"
+      label={t('requests.admin.revoke')}
+      onPress={askForReason}
+    />
+  );
 }

@@ -1,5 +1,17 @@
-import { requestWords, useLanguage, waitedWords, waitingWords, type RequestMark } from '@attendance/client';
-import { describePeriod, firstDateOf, periodOf, say, type LeaveRequest } from '@attendance/contract';
+import {
+  requestWords,
+  useLanguage,
+  waitedWords,
+  waitingWords,
+  type RequestMark,
+} from '@attendance/client';
+import {
+  describePeriod,
+  firstDateOf,
+  periodOf,
+  say,
+  type LeaveRequest,
+} from '@attendance/contract';
 import type { LocalDate } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +36,9 @@ export function RequestCard({ request, named }: Props): ReactElement {
       title={named ? request.employeeName : what}
       lines={named ? [what, period] : [period]}
       mark={status}
-      note={[waitingWords(request), named && waitedWords(request)].filter(Boolean).join(' · ')}
+      note={[waitingWords(request), named && waitedWords(request)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => navigation.navigate('RequestDetail', { id: request.id })}
     />
   );
@@ -40,7 +54,11 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
       date={firstDateOf(draft.fields, timeZone)}
       title={say(draft.title, language)}
       lines={[describePeriod(draft.fields, timeZone, language)]}
-      mark={draft.refusal ? { label: t('requests.draft.refused'), tone: 'bad' } : { label: t('requests.draft.chip'), tone: 'neutral' }}
+      mark={
+        draft.refusal
+          ? { label: t('requests.draft.refused'), tone: 'bad' }
+          : { label: t('requests.draft.chip'), tone: 'neutral' }
+      }
       note={draft.refusal ?? t('requests.draft.waiting')}
       onPress={() => navigation.navigate('NewRequest', { draftId: draft.id })}
     />
@@ -56,7 +74,14 @@ interface DatedProps {
   onPress(): void;
 }
 
-function DatedCard({ date, title, lines, mark, note, onPress }: DatedProps): ReactElement {
+function DatedCard({
+  date,
+  title,
+  lines,
+  mark,
+  note,
+  onPress,
+}: DatedProps): ReactElement {
   return (
     <Card tone={mark.tone} onPress={onPress}>
       <Stack row>

@@ -2,7 +2,16 @@ import { momentWords, requestWords, useRead } from '@attendance/client';
 import { requestCalls, type LeaveRequest } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Chip, Detail, Page, QueryState, Section, Text } from '../../components';
+import {
+  Banner,
+  Card,
+  Chip,
+  Detail,
+  Page,
+  QueryState,
+  Section,
+  Text,
+} from '../../components';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
 import { DecisionButtons } from '../approvals/DecisionButtons';
@@ -11,14 +20,22 @@ import { ChainTimeline } from './ChainTimeline';
 import { Briefing } from './FactList';
 import { OwnerActions, ReassignButton, RevokeButton } from './RequestActions';
 
-export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
+export function RequestDetailScreen({
+  route,
+}: ScreenProps<'RequestDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useRead(requestCalls.read, { params: route.params });
   const request = query.error && !query.error.passing ? undefined : query.data;
-  const footer = (request?.can.decide && <DecisionButtons request={request} offerComment />) || (request?.can.edit && <OwnerActions request={request} />);
+  const footer =
+    (request?.can.decide && (
+      <DecisionButtons request={request} offerComment />
+    )) ||
+    (request?.can.edit && <OwnerActions request={request} />);
   return (
     <Page title={t('requests.detail')} refreshable footer={footer}>
-      <QueryState query={query}>{data => <Details request={data} />}</QueryState>
+      <QueryState query={query}>
+        {data => <Details request={data} />}
+      </QueryState>
     </Page>
   );
 }
@@ -38,10 +55,25 @@ function Details({ request }: { request: LeaveRequest }): ReactElement {
         <Text>{[period, amount].filter(Boolean).join(' · ')}</Text>
         <Briefing request={request} />
       </Card>
-      {revocation && <Banner tone="warn" title={t('requests.chain.revokedBy', { name: revocation.byName })} message={revocation.reason} />}
-      {request.stuck && <Banner tone="warn" title={t('requests.chain.stuck')} message={t('requests.chain.stuckHint')} />}
+      {revocation && (
+        <Banner
+          tone="warn"
+          title={t('requests.chain.revokedBy', { name: revocation.byName })}
+          message={revocation.reason}
+        />
+      )}
+      {request.stuck && (
+        <Banner
+          tone="warn"
+          title={t('requests.chain.stuck')}
+          message={t('requests.chain.stuckHint')}
+        />
+      )}
       <Detail label={t('common.reason')} value={request.reason} />
-      <Detail label={t('requests.submitted')} value={momentWords(request.createdAt, request.timeZone)} />
+      <Detail
+        label={t('requests.submitted')}
+        value={momentWords(request.createdAt, request.timeZone)}
+      />
       {attachment && <AttachmentRow file={attachment} />}
       {chain.length > 0 && (
         <Section title={t('requests.chain.title')}>

@@ -1,6 +1,11 @@
 import { useLanguage } from '@attendance/client';
 import { REQUEST_TITLES, say } from '@attendance/contract';
-import { REQUEST_STATUSES, REQUEST_TYPES, type RequestStatus, type RequestType } from '@attendance/rules';
+import {
+  REQUEST_STATUSES,
+  REQUEST_TYPES,
+  type RequestStatus,
+  type RequestType,
+} from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, Stack } from '../../components';
@@ -24,7 +29,10 @@ export function RequestFilters({ value, onChange }: Props): ReactElement {
         label={t('common.status')}
         options={[
           { value: undefined, label: t('common.all') },
-          ...REQUEST_STATUSES.map(status => ({ value: status, label: t(`requests.status.${status}`) })),
+          ...REQUEST_STATUSES.map(status => ({
+            value: status,
+            label: t(`requests.status.${status}`),
+          })),
         ]}
         value={value.status}
         onChange={status => onChange({ ...value, status })}
@@ -33,7 +41,10 @@ export function RequestFilters({ value, onChange }: Props): ReactElement {
         label={t('requests.type')}
         options={[
           { value: undefined, label: t('requests.allTypes') },
-          ...REQUEST_TYPES.map(type => ({ value: type, label: say(REQUEST_TITLES[type], language) })),
+          ...REQUEST_TYPES.map(type => ({
+            value: type,
+            label: say(REQUEST_TITLES[type], language),
+          })),
         ]}
         value={value.type}
         onChange={type => onChange({ ...value, type })}

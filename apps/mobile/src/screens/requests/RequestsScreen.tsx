@@ -15,27 +15,61 @@ export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const [filters, setFilters] = useState<Filters | null>(null);
-  const requests = usePages(requestCalls.list, { query: { ...filters, limit: 30 } });
+  const requests = usePages(requestCalls.list, {
+    query: { ...filters, limit: 30 },
+  });
   const stored = new Set(requests.items.map(({ id }) => id));
-  const drafts = useDrafts().filter(({ id, refusal }) => refusal || !stored.has(id));
+  const drafts = useDrafts().filter(
+    ({ id, refusal }) => refusal || !stored.has(id),
+  );
   const actions = (
     <>
-      <IconButton icon={ListFilter} label={t('requests.filter')} color={filters ? 'good' : 'text'} onPress={() => setFilters(filters ? null : {})} />
-      <IconButton filled icon={Plus} label={t('requests.new')} onPress={() => navigation.navigate('NewRequest')} />
+      <IconButton
+        icon={ListFilter}
+        label={t('requests.filter')}
+        color={filters ? 'good' : 'text'}
+        onPress={() => setFilters(filters ? null : {})}
+      />
+      <IconButton
+        filled
+        icon={Plus}
+        label={t('requests.new')}
+        onPress={() => navigation.navigate('NewRequest')}
+      />
     </>
   );
   return (
     <Page title={t('requests.title')} scroll={false} actions={actions}>
       <PagedList
         query={{ ...requests, items: [...drafts.reverse(), ...requests.items] }}
-        header={filters && <RequestFilters value={filters} onChange={setFilters} />}
+        header={
+          filters && <RequestFilters value={filters} onChange={setFilters} />
+        }
         empty={
           filters?.status || filters?.type
-            ? { icon: ListFilter, tone: 'neutral', title: t('requests.noMatch'), action: { label: t('requests.clearFilters'), onPress: () => setFilters(null) } }
-            : { icon: ClipboardList, title: t('requests.empty'), message: t('requests.emptyHint') }
+            ? {
+                icon: ListFilter,
+                tone: 'neutral',
+                title: t('requests.noMatch'),
+                action: {
+                  label: t('requests.clearFilters'),
+                  onPress: () => setFilters(null),
+                },
+              }
+            : {
+                icon: ClipboardList,
+                title: t('requests.empty'),
+                message: t('requests.emptyHint'),
+              }
         }
         keyOf={item => ('fields' in item ? `draft ${item.id}` : item.id)}
-        renderItem={item => ('fields' in item ? <DraftCard draft={item} /> : <RequestCard request={item} />)}
+        renderItem={item =>
+          'fields' in item ? (
+            <DraftCard draft={item} />
+          ) : (
+            <RequestCard request={item} />
+          )
+        }
       />
     </Page>
   );

@@ -1,0 +1,140 @@
+import type { DateRange } from '@attendance/rules';
+import type { Db } from '../database/database';
+import { inserter, ofCompany, prepared } from '../database/prepared';
+import type { Row } from '../database/tables';
+import type { FileRow } from '../files/queries';
+
+export type RequestRow = Row<'requests'>;
+export type ApprovalRow = Row<'approvals'>;
+
+interface Ids {
+  companyId: string;
+  ids: string[];
+}
+
+/** It gives back only the rows whose id was free. */
+export const insertRequests = inserter('requests', insert =>
+  insert.onConflict(conflict => conflict.doNothing()).returning('id'),
+);
+export const insertApprovals = inserter('approvals');
+
+export const requestsWithIds = prepared((db, { companyId, ids }: Ids) =>
+  db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where(ofCompany('requests', companyId)),
+);
+
+export async function findRequest(
+  db: Db,
+  companyId: string,
+  id: string,
+): Promise<RequestRow | undefined> {
+  return (await requestsWithIds(db, { companyId, ids: [id] }))[0];
+}
+
+export async function changeRequest(
+  tx: Db,
+  row: RequestRow,
+  change: Partial<RequestRow>,
+): Promise<RequestRow> {
+  await tx
+    .updateTable('requests')
+    .set(change)
+    .where('id', '=', row.id)
+    .where(ofCompany('requests', row.companyId))
+    .execute();
+  return { ...row, ...change };
+}
+
+/** One person's pending and approved requests that touch a range. */
+export const standingRequests = prepared(
+  (
+    db,
+    {
+      companyId,
+      employeeId,
+      from,
+      to,
+    }: DateRange & { companyId: string; employeeId: string },
+  ) =>
+    db
+      .selectFrom('requests')
+      .selectAll()
+      .where('employeeId', '=', employeeId)
+      .where('toDate', '>=', from)
+      .where('fromDate', '<=', to)
+      .where('status', 'in', ['pending', 'approved'])
+      .where(ofCompany('requests', companyId))
+      .orderBy('toDate'),
+);
+
+/** The company's pending requests that touch a range, oldest first. */
+export function pendingRequestsIn(
+  db: Db,
+  companyId: string,
+  { from, to }: DateRange,
+): Promise<RequestRow[]> {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('status', '=', 'pending')
+    .where('toDate', '>=', from)
+    .where('fromDate', '<=', to)
+    .orderBy('createdAt')
+    .execute();
+}
+
+export const approvalsOf = prepared((db, { companyId, ids }: Ids) =>
+  db
+    .selectFrom('approvals')
+    .selectAll()
+    .where('requestId', 'in', ids)
+    .where(ofCompany('approvals', companyId))
+    .orderBy('at')
+    .orderBy('id'),
+);
+
+export const attachmentsWithIds = prepared((db, { companyId, ids }: Ids) =>
+  db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where(ofCompany('files', companyId)),
+);
+
+export function requestsWithAttachment(
+  db: Db,
+  { id, companyId }: Pick<FileRow, 'id' | 'companyId'>,
+): Promise<RequestRow[]> {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('attachmentRef', '=', id)
+    .where(ofCompany('requests', companyId))
+    .execute();
+}
+
+/** Takes every attachment off a person's requests, and gives all the attachments that they have uploaded. */
+export async function detachAll(
+  tx: Db,
+  companyId: string,
+  employeeId: string,
+): Promise<string[]> {
+  await tx
+    .updateTable('requests')
+    .set({ attachmentRef: null })
+    .where('employeeId', '=', employeeId)
+    .where(ofCompany('requests', companyId))
+    .execute();
+  const files = await tx
+    .selectFrom('files')
+    .select('id')
+    .where('ownerId', '=', employeeId)
+    .where('purpose', '=', 'attachment')
+    .where(ofCompany('files', companyId))
+    .execute();
+  return files.map(file => file.id);
+}
