@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { draftChanged, draftRemoved, type Draft } from '../redux/drafts-slice';
 import { store, useStoreSelector, type RootState } from '../redux/store';
-import { discardFile } from '../services/files';
+import { discardFile, type PickedFile } from '../services/files';
 import { sendRequest, withUpload } from './send-request';
 
 export interface SendingOutcome {
@@ -23,6 +23,13 @@ export function useDrafts(): Draft[] {
   return useStoreSelector(ownDrafts, shallowEqual);
 }
 
+/** Deletes the copy of a picked file, unless a draft needs it. */
+export function releaseCopy(file: PickedFile): void {
+  const { drafts }: RootState = store.getState();
+  if (!drafts.items.some(draft => draft.file?.path === file.path))
+    void discardFile(file);
+}
+
 /** Keeps a draft from being sent while its form is open. */
 export function useDraftHold(id: string): void {
   useEffect(() => {
@@ -33,7 +40,7 @@ export function useDraftHold(id: string): void {
 
 export function dropDraft({ id, file }: Pick<Draft, 'id' | 'file'>): void {
   store.dispatch(draftRemoved(id));
-  if (file) void discardFile(file);
+  if (file) releaseCopy(file);
 }
 
 /** Sends the waiting drafts in order, and stops at the first that gets no answer. */

@@ -1,12 +1,8 @@
 import type { StoredFile } from '@attendance/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { store } from '../redux/store';
-import {
-  discardFile,
-  type PickResult,
-  type PickedFile,
-} from '../services/files';
+import type { PickResult, PickedFile } from '../services/files';
+import { releaseCopy } from './drafts';
 
 /** A file on this phone, or one that the server holds. */
 export type Attachment = PickedFile | StoredFile;
@@ -30,17 +26,7 @@ export function useAttachment(initial: Attachment | null): AttachmentChoice {
   const [error, setError] = useState<string>();
   const { current: copies } = useRef([initial].filter(isPicked));
 
-  useEffect(
-    () => () => {
-      const needed = store
-        .getState()
-        .drafts.items.map(draft => draft.file?.path);
-      for (const copy of copies) {
-        if (!needed.includes(copy.path)) void discardFile(copy);
-      }
-    },
-    [copies],
-  );
+  useEffect(() => () => copies.forEach(releaseCopy), [copies]);
 
   return {
     value,

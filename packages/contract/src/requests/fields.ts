@@ -1,4 +1,4 @@
-import { DAY, MINUTE, daysBetween } from '@attendance/rules';
+import { DAY, MINUTE } from '@attendance/rules';
 import { z } from 'zod';
 import { DateText, Id, InstantText, saying, text } from '../core/fields';
 
@@ -28,7 +28,7 @@ const LeavePeriod = z
     ),
   )
   .refine(
-    ({ start, end }) => !(daysBetween(start, end) >= MAX_LEAVE_DATES),
+    ({ start, end }) => !(between(start, end) >= MAX_LEAVE_DATES * DAY),
     saying(
       [
         'One request covers a year at most',
