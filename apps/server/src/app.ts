@@ -7,7 +7,7 @@ import { boardRoutes } from './board/routes';
 import { companyRoutes } from './company/routes';
 import { settleDays } from './days/read';
 import { eventRoutes } from './events/routes';
-import { faceRoutes } from './faces/routes';
+import { addFacePool, faceRoutes } from './faces/routes';
 import { fileRoutes } from './files/routes';
 import { fraudRoutes } from './fraud/routes';
 import { createHttpServer, type HttpOptions } from './http/server';
@@ -59,6 +59,7 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const { pages, preview } = options;
   const app = createHttpServer(storage, options);
+  addFacePool(app);
   app.decorate('jobs', new Jobs(app.services));
   app.addHook('onClose', () => app.jobs.stop());
   app.jobs.every('settle-days', MINUTE, () =>

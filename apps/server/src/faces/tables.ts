@@ -1,5 +1,62 @@
+import type { FaceState } from '@attendance/contract';
 import type { TableSpecs } from '../database/columns';
 
-export type FaceTables = Record<never, never>;
+export interface FaceTables {
+  faces: {
+    employeeId: string;
+    companyId: string;
+    state: FaceState;
+    /** 128 floats in base64. No call ever returns it. */
+    template: string | null;
+    photoRef: string | null;
+    /** The phone on which the face was enrolled. */
+    deviceId: string | null;
+    consentAt: number | null;
+    withdrawnAt: number | null;
+  };
+  /** Each photo of an enrolment or a stored punch, so that it cannot serve again. */
+  usedPhotos: {
+    fileRef: string;
+    companyId: string;
+    employeeId: string;
+    /** Both are null for an enrolment's photo. */
+    punchId: string | null;
+    workDate: string | null;
+    /** SHA-256 of the upload. It says nothing about the face, and outlives the photo. */
+    digest: string;
+    /** The print of a frontal photo. */
+    hash: string | null;
+    detail: string | null;
+  };
+}
 
-export const faceTables: TableSpecs = {};
+export const faceTables: TableSpecs = {
+  faces: {
+    columns: {
+      employeeId: 'text',
+      companyId: 'text',
+      state: 'text',
+      template: 'text?',
+      photoRef: 'text?',
+      deviceId: 'text?',
+      consentAt: 'instant?',
+      withdrawnAt: 'instant?',
+    },
+    primaryKey: ['employeeId'],
+    indexes: [['companyId', 'employeeId']],
+  },
+  usedPhotos: {
+    columns: {
+      fileRef: 'text',
+      companyId: 'text',
+      employeeId: 'text',
+      punchId: 'text?',
+      workDate: 'text?',
+      digest: 'text',
+      hash: 'text?',
+      detail: 'text?',
+    },
+    primaryKey: ['fileRef'],
+    indexes: [['digest'], ['employeeId'], ['companyId', 'workDate']],
+  },
+};

@@ -1,6 +1,6 @@
 import type { DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
-import { inserter, ofCompany, prepared } from '../database/prepared';
+import { chunksOf, ofCompany, prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
 
 export type PunchRow = Row<'punches'>;
@@ -43,20 +43,23 @@ export function punchesOf(
     .execute();
 }
 
-export const keyOfPhone = prepared(
-  (db, { id, deviceId }: { id: string; deviceId: string }) =>
-    db
-      .selectFrom('deviceKeys')
-      .select('publicKey')
-      .where('employeeId', '=', id)
-      .where('deviceId', '=', deviceId),
-);
-
-export const saveKeys = inserter('deviceKeys', insert =>
-  insert.onConflict(conflict =>
-    conflict.columns(['employeeId', 'deviceId']).doUpdateSet(eb => ({
-      publicKey: eb.ref('excluded.publicKey'),
-      registeredAt: eb.ref('excluded.registeredAt'),
-    })),
-  ),
-);
+export async function updatePunches(
+  tx: Db,
+  companyId: string,
+  ids: readonly string[],
+  change: Partial<
+    Pick<
+      PunchRow,
+      'status' | 'flags' | 'selfieRef' | 'reviewedAt' | 'reviewReason'
+    >
+  >,
+): Promise<void> {
+  for (const chunk of chunksOf(ids)) {
+    await tx
+      .updateTable('punches')
+      .set(change)
+      .where('id', 'in', chunk)
+      .where(ofCompany('punches', companyId))
+      .execute();
+  }
+}

@@ -1,43 +1,51 @@
 import { punchCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { maySee, ownScope } from '../accounts/callers';
+import { clockWithSelfie } from '../faces/selfie';
+import { keepAttempt } from '../fraud/attempts';
+import { isTrusted, registerKey } from '../fraud/phones';
 import { forbidden, found } from '../http/refusal';
 import { route } from '../http/route';
 import { loadPerson } from '../people/person';
-import { punchById, saveKeys } from './queries';
-import { clock } from './service';
-import { assertRsa2048 } from './signature';
+import { Blocked } from './admission';
+import { punchById } from './queries';
+import { clockSigned } from './service';
+import { parseKey } from './signature';
 import { readToday } from './today';
 import { toPunch } from './views';
 
 export function punchRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(app, punchCalls.today, ({ caller, now }) =>
-    readToday(db.read, caller, now),
-  );
+  route(app, punchCalls.today, async ({ caller, now }) => {
+    const today = await readToday(db.read, caller, now);
+    if (['enrolled', 'photo_only'].includes(today.proof.face)) app.faces.warm();
+    return today;
+  });
 
-  route(
-    app,
-    punchCalls.registerKey,
-    async ({ caller, body: { publicKey }, now }) => {
-      const { id: employeeId, companyId, deviceId } = caller;
-      assertRsa2048(publicKey);
-      await db.write(ownScope(caller), tx =>
-        saveKeys(tx, [
-          { companyId, employeeId, deviceId, publicKey, registeredAt: now },
-        ]),
-      );
-      return { trusted: true };
-    },
-  );
-
-  route(app, punchCalls.create, async ({ caller, body, now, reply }) => {
-    const { punch, repeated } = await db.write(ownScope(caller), tx =>
-      clock(tx, caller, body, now),
+  route(app, punchCalls.registerKey, async ({ caller, body, now }) => {
+    const key = parseKey(body.publicKey);
+    const phone = await db.write(ownScope(caller), tx =>
+      registerKey(tx, caller, key, now),
     );
-    if (repeated) void reply.code(200);
-    return punch;
+    return { trusted: isTrusted(phone, true) };
+  });
+
+  route(app, punchCalls.create, async ({ caller, body, files, now, reply }) => {
+    const arrival = { caller, sent: body, now };
+    try {
+      const { punch, repeated } = await (body.method === 'selfie'
+        ? clockWithSelfie(app.services, app.faces, arrival, files)
+        : db.write(ownScope(caller), tx => clockSigned(tx, arrival)));
+      if (repeated) void reply.code(200);
+      return punch;
+    } catch (error) {
+      // A failed face check has been kept already, in the transaction that counted the tries.
+      if (error instanceof Blocked && !error.selfieRef) {
+        await db.write(ownScope(caller), tx => keepAttempt(tx, error));
+      }
+      throw error;
+    }
   });
 
   route(app, punchCalls.read, async ({ caller, params }) => {

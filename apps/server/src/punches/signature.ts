@@ -1,23 +1,37 @@
 import { signedText, type NewPunch } from '@attendance/contract';
-import { createPublicKey, verify, type KeyObject } from 'node:crypto';
+import { createPublicKey, hash, verify, type KeyObject } from 'node:crypto';
 import { invalid } from '../http/refusal';
 
-function parseKey(publicKey: string): KeyObject {
+export interface PhoneKey {
+  /** Base64 DER SPKI, as the phone sent it. */
+  publicKey: string;
+  /** The same key as base64 PKCS#1, which OpenSSL reads many times faster. */
+  bareKey: string;
+  /** The same for every spelling of one key. */
+  keyHash: string;
+}
+
+function readKey(base64: string, type: 'spki' | 'pkcs1'): KeyObject {
   return createPublicKey({
-    key: Buffer.from(publicKey, 'base64'),
+    key: Buffer.from(base64, 'base64'),
     format: 'der',
-    type: 'spki',
+    type,
   });
 }
 
-export function assertRsa2048(publicKey: string): void {
+/** The key, or a 400. */
+export function parseKey(publicKey: string): PhoneKey {
   try {
-    const key = parseKey(publicKey);
+    const key = readKey(publicKey, 'spki');
     if (
       key.asymmetricKeyType === 'rsa' &&
       key.asymmetricKeyDetails?.modulusLength === 2048
-    )
-      return;
+    ) {
+      const bareKey = key
+        .export({ format: 'der', type: 'pkcs1' })
+        .toString('base64');
+      return { publicKey, bareKey, keyHash: hash('sha256', bareKey, 'base64') };
+    }
   } catch {
     // Refused below, like a key of the wrong kind.
   }
@@ -27,12 +41,12 @@ export function assertRsa2048(publicKey: string): void {
   ]);
 }
 
-export function signatureHolds(punch: NewPunch, publicKey: string): boolean {
+export function signatureHolds(punch: NewPunch, bareKey: string): boolean {
   const signature = Buffer.from(punch.signature ?? '', 'base64');
   return verify(
     'sha256',
     Buffer.from(signedText(punch)),
-    parseKey(publicKey),
+    readKey(bareKey, 'pkcs1'),
     signature,
   );
 }

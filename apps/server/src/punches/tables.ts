@@ -34,14 +34,6 @@ export interface PunchTables {
     workDate: string;
     merged: Bit;
   };
-  deviceKeys: {
-    companyId: string;
-    employeeId: string;
-    deviceId: string;
-    /** Base64 DER SPKI, as the phone sent it. */
-    publicKey: string;
-    registeredAt: number;
-  };
 }
 
 export const punchTables: TableSpecs = {
@@ -79,15 +71,6 @@ export const punchTables: TableSpecs = {
       ['employeeId', 'workDate', 'at'],
       ['companyId', 'status', 'at'],
     ],
-  },
-  deviceKeys: {
-    columns: {
-      companyId: 'text',
-      employeeId: 'text',
-      deviceId: 'text',
-      publicKey: 'text',
-      registeredAt: 'instant',
-    },
-    primaryKey: ['employeeId', 'deviceId'],
+    sparseIndexes: [['lat', 'lng', 'companyId', 'at']],
   },
 };

@@ -11,10 +11,12 @@ import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/database';
 import { loadLedger, timelineOf } from '../days/ledger';
 import { toDayView } from '../days/read';
+import { faceOf } from '../faces/queries';
+import { isTrusted, phoneOf } from '../fraud/phones';
 import { loadPerson } from '../people/person';
 import { issueChallenge, turnFor } from './challenge';
 import { branchesOf, todayOf } from './context';
-import { keyOfPhone, lastPunchOf } from './queries';
+import { lastPunchOf } from './queries';
 import { toPunch } from './views';
 
 /** How far back Home offers to correct a forgotten punch. */
@@ -38,10 +40,8 @@ export async function readToday(
     companyId: company.id,
   });
   const lastType = timeline.marks.find(mark => mark.punchId === last?.id)?.type;
-  const [key] = await keyOfPhone(db, {
-    id: person.id,
-    deviceId: caller.deviceId,
-  });
+  const { phone } = await phoneOf(db, caller);
+  const [face] = await faceOf(db, { id: person.id, companyId: company.id });
   const challenge = issueChallenge(caller, now);
   return {
     serverTime: toIso(now),
@@ -68,6 +68,10 @@ export async function readToday(
       : null,
     challenge,
     turn: turnFor(challenge),
-    proof: { publicKey: key?.publicKey ?? null, trusted: true, face: 'none' },
+    proof: {
+      publicKey: phone.publicKey,
+      trusted: isTrusted(phone, true),
+      face: face?.state ?? 'none',
+    },
   };
 }

@@ -3,6 +3,12 @@ import { toIso } from '@attendance/rules';
 import type { Company } from '../company/company';
 import type { PunchRow } from './queries';
 
+/** A list of codes or ids is stored as one text. */
+export const joinCodes = (codes: readonly string[]): string | null =>
+  codes.join(' ') || null;
+export const splitCodes = (codes: string | null | undefined): string[] =>
+  codes?.split(' ') ?? [];
+
 export function toPunch(company: Company, row: PunchRow): Punch {
   return {
     id: row.id,
@@ -25,7 +31,7 @@ export function toPunch(company: Company, row: PunchRow): Punch {
     note: row.note,
     mockDetected: row.mockDetected === 1,
     status: row.status,
-    flags: row.flags?.split(' ') ?? [],
+    flags: splitCodes(row.flags),
     source: row.source,
     deviceId: row.deviceId,
     reviewedAt: row.reviewedAt === null ? null : toIso(row.reviewedAt),

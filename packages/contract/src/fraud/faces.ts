@@ -115,14 +115,6 @@ export const faceRefusals = refusals({
       'Wajah Anda sudah pernah didaftarkan. Minta HRD mengatur ulang, lalu daftar lagi.',
     ],
   },
-  photo_missing: {
-    status: 400,
-    code: 'invalid',
-    wording: [
-      'The photo `{{field}}` is missing',
-      'Foto `{{field}}` belum dikirim',
-    ],
-  },
   face_busy: {
     status: 429,
     code: 'too_many_attempts',

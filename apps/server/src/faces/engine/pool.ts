@@ -29,6 +29,11 @@ export class FacePool {
     return (this.pool?.queueSize ?? 0) >= this.size * QUEUE_PER_WORKER;
   }
 
+  /** An enrolment cannot be settled later, so it may wait longer than a punch, though not without limit. */
+  get swamped(): boolean {
+    return (this.pool?.queueSize ?? 0) >= this.size * QUEUE_PER_WORKER * 5;
+  }
+
   /** Rejects if the worker dies or hangs. The pool then starts another. */
   read(tasks: PhotoTask[]): Promise<(ReadFace | null)[]> {
     return this.start().run(tasks, {

@@ -13,6 +13,7 @@ const HASH_SIDE = 16;
 const SHORTLIST_BITS = 48;
 const SHORTLIST_LENGTH = 4;
 const COPY_CORRELATION = 0.9;
+const WORTH_REFINING = 0.65;
 /** Left out of the comparison, so that a shifted face still covers it. */
 const RIM = 8;
 
@@ -146,6 +147,7 @@ function bestCorrelation(a: Pixels, b: Pixels, flip: number): number {
   let pose: Pose = [0, 0, 0, 0];
   let best = correlationAt(a, b, pose, flip);
   for (const step of [1.5, 1, 0.7, 0.4, 0.2]) {
+    if (step < 1 && best < WORTH_REFINING) break;
     for (let axis = 0; axis < pose.length; axis++) {
       for (const move of [step, -step]) {
         const moved: [...Pose] = [...pose];
@@ -162,7 +164,7 @@ function bestCorrelation(a: Pixels, b: Pixels, flip: number): number {
 }
 
 /** How well two details agree at best, over small shifts, scales, turns and the mirror image. */
-export function likeness(a: string, b: string): number {
+function likeness(a: string, b: string): number {
   const decode = (detail: string): Pixels => ({
     data: Float32Array.from(new Int8Array(Buffer.from(detail, 'base64'))),
     width: PRINT_SIZE,

@@ -1,0 +1,47 @@
+import type { FaceFault, PunchFlag } from '@attendance/rules';
+import { bit, type Bit } from '../database/columns';
+import type { Db } from '../database/database';
+import type { PunchRow } from '../punches/queries';
+import { joinCodes } from '../punches/views';
+import { insertEvidence } from './review-queries';
+import type { Weighed } from './weighing';
+
+/** Field duty is declared and a queue is the server's own doing, so neither counts against anyone. */
+const INNOCENT: string[] = [
+  'outside_radius',
+  'low_accuracy',
+  'face_pending',
+] satisfies PunchFlag[];
+
+export function signalIn(flags: readonly string[]): Bit {
+  return bit(flags.some(flag => !INNOCENT.includes(flag)));
+}
+
+export async function saveEvidence(
+  tx: Db,
+  {
+    id,
+    companyId,
+    employeeId,
+    branchId,
+    at,
+  }: Pick<PunchRow, 'id' | 'companyId' | 'employeeId' | 'branchId' | 'at'>,
+  found: Weighed & { turnedRef?: string; faceFault?: FaceFault | null },
+): Promise<void> {
+  if (found.flags.length + found.hints.length === 0 && !found.turnedRef) return;
+  await insertEvidence(tx, [
+    {
+      punchId: id,
+      companyId,
+      employeeId,
+      branchId,
+      at,
+      signal: signalIn(found.flags),
+      hints: joinCodes(found.hints),
+      sharedWith: joinCodes(found.sharedWith),
+      keyHash: found.keyHash,
+      turnedRef: found.turnedRef ?? null,
+      faceFault: found.faceFault ?? null,
+    },
+  ]);
+}

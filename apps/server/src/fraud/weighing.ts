@@ -1,0 +1,89 @@
+import {
+  DAY,
+  deviceHints,
+  hintsFlag,
+  locationFaults,
+  locationHints,
+  type Hint,
+  type PunchFlag,
+} from '@attendance/rules';
+import type { Db } from '../database/database';
+import type { Admitted } from '../punches/admission';
+import { splitCodes } from '../punches/views';
+import { notePairs } from './pairs';
+import {
+  othersOnPhone,
+  punchesAtSpot,
+  savePhones,
+  type Phone,
+} from './phone-queries';
+import { isTrusted } from './phones';
+
+/** A phone that its earlier owner gave up this long ago is no longer shared. */
+const SHARED_WITHIN = 45 * DAY;
+const SAME_SPOT_WITHIN = 30 * DAY;
+/** A phone's use is written at most this often, to keep a write off every punch. */
+const NOTE_USE_EVERY = 7 * DAY;
+
+export interface Weighed {
+  flags: PunchFlag[];
+  hints: Hint[];
+  sharedWith: string[];
+  keyHash: string | null;
+}
+
+/** The colleagues who clock with this phone or key without HR's leave. */
+async function unallowedSharers(
+  tx: Db,
+  phone: Phone,
+  now: number,
+): Promise<string[]> {
+  const { companyId, employeeId, deviceId } = phone;
+  if (now - (phone.clockedAt ?? 0) > NOTE_USE_EVERY) {
+    await savePhones(tx, [{ ...phone, clockedAt: now }]);
+  }
+  const others = await othersOnPhone(tx, {
+    companyId,
+    employeeId,
+    deviceId,
+    keyHash: phone.keyHash ?? '',
+    since: now - SHARED_WITHIN,
+  });
+  const ids = others.map(other => other.employeeId);
+  return notePairs(tx, 'device', { id: employeeId, companyId }, ids, now);
+}
+
+/** Why a punch with sound proof should still wait for HR, if it should. */
+export async function weigh(
+  tx: Db,
+  punch: Admitted,
+  phone: Phone,
+  faceFlags: PunchFlag[] = [],
+): Promise<Weighed> {
+  const { sent, attempt, branch, workDate, now } = punch;
+  const { companyId, employeeId } = phone;
+  const flags: PunchFlag[] = [
+    ...locationFaults(attempt.fix, branch),
+    ...faceFlags,
+  ];
+  if (!isTrusted(phone, sent.method !== 'selfie')) flags.push('new_device');
+  const sharedWith = await unallowedSharers(tx, phone, now);
+  if (sharedWith.length > 0) flags.push('shared_device');
+
+  const hints = deviceHints(sent.hints);
+  // Alone, a location hint changes nothing and nobody reads it, so most punches skip the search.
+  if (hints.length > 0 || flags.length > 0) {
+    const { lat, lng } = sent;
+    const sameSpot = await punchesAtSpot(tx, {
+      companyId,
+      lat,
+      lng,
+      since: now - SAME_SPOT_WITHIN,
+    });
+    hints.push(
+      ...locationHints({ lat, lng, employeeId, workDate }, branch, sameSpot),
+    );
+  }
+  if (hintsFlag(hints, splitCodes(phone.acceptedHints))) flags.push('hints');
+  return { flags, hints, sharedWith, keyHash: phone.keyHash };
+}
