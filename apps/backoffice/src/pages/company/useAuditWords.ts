@@ -1,17 +1,61 @@
-import type { AuditEntry } from '@attendance/contract';
+import { DateText, MonthText, type AuditEntry } from '@attendance/contract';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useBranches, useFormat } from '../../kit';
+import { useFieldNames } from './useFieldNames';
 
+/** The details that get a phrase of their own, in the order shown. */
+const PHRASED = [
+  'override',
+  'stopClocking',
+  'own',
+  'ownPunch',
+  'employeeName',
+  'branch',
+  'reason',
+] as const;
+
+/** An entry as a sentence, and the details to show under it. */
 export function useAuditWords(): (entry: AuditEntry) => {
   name: string;
-  details: string[];
+  details: (string | undefined)[];
 } {
   const { t } = useTranslation();
-  return ({ action, detail }) => ({
-    name: t(`office.audit.action.${action}` as ParseKeys, {
-      defaultValue: action,
-      replace: detail,
-    }),
-    details: [],
-  });
+  const format = useFormat();
+  const fieldNames = useFieldNames();
+  const branches = useBranches();
+
+  function dates({ date, from = date, to }: AuditEntry['detail']): string {
+    const known = [from, to].flatMap(
+      value => DateText.safeParse(value).data ?? [],
+    );
+    return [...new Set(known)].map(value => format.date(value)).join(' – ');
+  }
+
+  return ({ action, subjectId, subjectName, detail }) => {
+    const { fields, names, name: given, ...rest } = detail;
+    const month = MonthText.safeParse(detail.month ?? subjectId).data;
+    const branch = branches.find(({ id }) => id === subjectId);
+    const name = Array.isArray(names)
+      ? names.join(', ')
+      : (given ?? subjectName ?? branch?.name ?? '');
+    const changed = Array.isArray(fields)
+      ? (fields as string[])
+      : Object.keys(rest);
+    return {
+      name: t(`office.audit.action.${action}` as ParseKeys, {
+        defaultValue: action,
+        replace: { ...detail, name, month: month && format.month(month) },
+      }),
+      details: [
+        action.endsWith('.change')
+          ? fieldNames(changed.filter(field => field !== 'from'))
+          : undefined,
+        dates(detail),
+        ...PHRASED.filter(key => detail[key]).map(key =>
+          t(`office.audit.detail.${key}`, { value: detail[key] }),
+        ),
+      ],
+    };
+  };
 }

@@ -1,3 +1,5 @@
+import { action } from './audit-actions';
+
 export const audit = {
   title: ['Audit log', 'Log audit'],
   intro: [
@@ -10,7 +12,34 @@ export const audit = {
   who: ['Who', 'Oleh'],
   what: ['What', 'Tindakan'],
   system: ['System', 'Sistem'],
+  action,
+  detail: {
+    override: [
+      'With unsettled things overridden',
+      'Dengan mengabaikan hal yang belum selesai',
+    ],
+    stopClocking: [
+      'Clocking was stopped for the rest of it',
+      'Absen dihentikan untuk sisa periode',
+    ],
+    own: ['Their own', 'Milik sendiri'],
+    ownPunch: [
+      'Their own punch, as the only HR user',
+      'Absen sendiri, sebagai satu-satunya HRD',
+    ],
+    employeeName: ['Employee: {{value}}', 'Karyawan: {{value}}'],
+    branch: ['Branch: {{value}}', 'Cabang: {{value}}'],
+    reason: ['Reason: {{value}}', 'Alasan: {{value}}'],
+  },
   field: {
+    active: ['Status', 'Status'],
+    status: ['Status', 'Status'],
+    approvalLevels: ['Approval levels', 'Tingkat persetujuan'],
+    start: ['Start', 'Jam mulai'],
+    end: ['End', 'Jam selesai'],
+    graceMin: ['Grace', 'Toleransi'],
+    paid: ['Paid', 'Dibayar'],
+    serial: ['Serial number', 'Nomor seri'],
     faceMatchDistance: ['Face match limit', 'Batas kecocokan wajah'],
   },
 } as const;
