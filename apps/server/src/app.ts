@@ -1,5 +1,4 @@
 import { MINUTE } from '@attendance/rules';
-import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { join } from 'node:path';
 import { accountRoutes } from './accounts/routes';
@@ -13,6 +12,7 @@ import { fraudRoutes } from './fraud/routes';
 import { createHttpServer, type HttpOptions } from './http/server';
 import { serveOpenApi } from './http/openapi';
 import { serveOffice, servePreview } from './http/pages';
+import { acceptUploads } from './http/uploads';
 import { importRoutes } from './imports/routes';
 import { Jobs } from './jobs/jobs';
 import { monthRoutes } from './months/routes';
@@ -68,7 +68,7 @@ export async function buildApp(
 
   await serveOpenApi(app);
   await app.register(async api => {
-    await api.register(multipart);
+    await acceptUploads(api);
     for (const routes of AREAS) routes(api);
   });
   await app.register(async scope => terminalReceivers(scope));

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import product from '../../../../package.json' with { type: 'json' };
 import { init, resetAccessOf } from './accounts';
+import { backup, moveToPostgres, restore } from './backup';
 import { DEFAULT_PORT, parsePort } from './running';
 import type { ServeOptions } from './serve';
 
@@ -56,6 +57,22 @@ withData('reset-access', 'issue a new activation code for a locked-out user')
   .requiredOption('--email <email>', "the user's email")
   .option('--json', 'print the activation code as JSON')
   .action(resetAccessOf);
+
+withData('backup', 'copy the database and the files, also while serving')
+  .requiredOption('--to <path>', 'a new folder for the copy')
+  .action(backup);
+
+withData(
+  'restore',
+  'fill an empty data folder, or an empty PostgreSQL database, from a backup',
+)
+  .requiredOption('--from <path>', 'the folder that backup made')
+  .action(restore);
+
+withData(
+  'move-to-postgres',
+  "move a stopped server's data from SQLite to DATABASE_URL",
+).action(moveToPostgres);
 
 try {
   await program.parseAsync();

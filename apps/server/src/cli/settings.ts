@@ -19,7 +19,23 @@ export function storageSettings(
       `${data} holds no database. Check the path, or run "attendance-hris init" first.`,
     );
   }
-  return { data, databaseUrl };
+  return { data, databaseUrl, s3: s3Settings() };
+}
+
+function s3Settings(): StorageSettings['s3'] {
+  if (!process.env.S3_BUCKET) return undefined;
+  const setting = (name: string): string => {
+    const value = process.env[name];
+    if (!value) throw new Error(`S3_BUCKET is set, so ${name} is needed too.`);
+    return value;
+  };
+  return {
+    bucket: setting('S3_BUCKET'),
+    endpoint: setting('S3_ENDPOINT'),
+    accessKeyId: setting('S3_ACCESS_KEY_ID'),
+    secretAccessKey: setting('S3_SECRET_ACCESS_KEY'),
+    region: process.env.S3_REGION || 'us-east-1',
+  };
 }
 
 export async function withStorage<Result>(

@@ -28,6 +28,9 @@ export interface WriteScope {
 /** The scope of changes that belong to no company. */
 export const SYSTEM: WriteScope = { companyId: 'system' };
 
+export const SNAPSHOT_BATCH = 2048;
+export type TableReader = (table: string) => AsyncIterable<object[]>;
+
 export interface Database {
   dialect: Dialect;
   /** Sees only what is committed. Never use it inside `write`. */
@@ -37,6 +40,8 @@ export interface Database {
     scope: WriteScope,
     work: (tx: Db) => Promise<Result>,
   ): Promise<Result>;
+  /** Lets `work` read whole tables, a batch at a time, all as they stood at one moment. */
+  snapshot(work: (batchesOf: TableReader) => Promise<void>): Promise<void>;
   onCommit(listener: () => void): void;
   close(): Promise<void>;
 }

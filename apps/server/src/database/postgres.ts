@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import pg from 'pg';
 import {
+  SNAPSHOT_BATCH,
   kyselyOver,
   type Database,
   type Db,
@@ -78,6 +79,26 @@ export function openPostgres(url: string): Database {
         throw error;
       } finally {
         client.release(broken);
+      }
+    },
+    async snapshot(work) {
+      const client = await readers.connect();
+      try {
+        await client.query('begin isolation level repeatable read read only');
+        await work(async function* (table) {
+          await client.query(
+            `declare "${table}" cursor for select * from "${table}"`,
+          );
+          for (;;) {
+            const { rows } = await client.query<object>(
+              `fetch ${SNAPSHOT_BATCH} from "${table}"`,
+            );
+            if (rows.length === 0) return;
+            yield rows;
+          }
+        });
+      } finally {
+        client.release(true);
       }
     },
     onCommit: listener => void listeners.push(listener),

@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { kyselyOver, type Database, type Db } from './database';
+import { SNAPSHOT_BATCH, kyselyOver, type Database, type Db } from './database';
 
 export const IN_MEMORY = ':memory:';
 /** A group stops growing after this long, so that reads get their turn. */
@@ -34,9 +34,9 @@ function runnerFor(connection: Sqlite.Database): Runner {
  * SQLite with group commit: the transactions that are waiting share one sync,
  * each in its own savepoint, and none is answered before that sync.
  */
-export function openSqlite(file: string): Database {
-  const writer = new Sqlite(file);
-  writer.pragma('journal_mode = WAL');
+export function openSqlite(file: string, { readonly = false } = {}): Database {
+  const writer = new Sqlite(file, { readonly });
+  if (!readonly) writer.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose the last commits.
   writer.pragma('synchronous = FULL');
   writer.pragma('temp_store = MEMORY');
@@ -102,6 +102,20 @@ export function openSqlite(file: string): Database {
         queue.push({ work, resolve, reject });
         draining ??= drain();
       }),
+    async snapshot(work) {
+      const own = new Sqlite(file, { readonly: true }).exec('begin');
+      await work(async function* (table) {
+        let batch: object[] = [];
+        for (const row of own
+          .prepare<[], object>(`select * from "${table}"`)
+          .iterate()) {
+          if (batch.push(row) < SNAPSHOT_BATCH) continue;
+          yield batch;
+          batch = [];
+        }
+        yield batch;
+      }).finally(() => own.close());
+    },
     onCommit: listener => void listeners.push(listener),
     async close() {
       await draining;

@@ -66,6 +66,7 @@ export function route<E extends Endpoint>(
       request.caller = await authorise(app.services.db, request, access);
     },
     async handler(request, reply) {
+      if (upload && request.isMultipart()) await app.limitUploads(request);
       const sent = upload ? await readUpload(request, upload) : undefined;
       void reply.code(endpoint.creates ? 201 : answers ? 200 : 204);
       const answer = await handler({

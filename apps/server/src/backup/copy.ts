@@ -1,0 +1,54 @@
+import { open } from 'node:fs/promises';
+import { SYSTEM, type Database } from '../database/database';
+import { formatOf, migrate, type Step } from '../database/migrations';
+import { chunksOf } from '../database/prepared';
+import { openSqlite } from '../database/sqlite';
+import type { FileStore } from '../files/store';
+import { copyRows, vacuumInto } from './queries';
+
+/** Copies a database as it stands at one moment, in its own format, into an empty one of either kind. */
+export async function copyDatabase(
+  from: Database,
+  to: Database,
+  steps: Step[],
+): Promise<void> {
+  await migrate(to, steps.slice(0, await formatOf(from.read, steps)));
+  await from.snapshot(batchesOf =>
+    to.write(SYSTEM, tx => copyRows(batchesOf, tx)),
+  );
+}
+
+/** Every backup is a SQLite file, so that it can be restored to either kind of database. */
+export async function copyToSqlite(
+  from: Database,
+  file: string,
+  steps: Step[],
+): Promise<void> {
+  if (from.dialect === 'sqlite') {
+    await vacuumInto(from.read, file);
+    const written = await open(file, 'r+');
+    return written.sync().finally(() => written.close());
+  }
+  const to = openSqlite(file);
+  await copyDatabase(from, to, steps).finally(() => to.close());
+}
+
+/** Gives the ids that could not be read. */
+export async function copyFiles(
+  ids: string[],
+  from: FileStore,
+  to: FileStore,
+): Promise<string[]> {
+  const unread: string[] = [];
+  for (const group of chunksOf(ids, 16)) {
+    await Promise.all(
+      group.map(id =>
+        from.get(id).then(
+          bytes => to.put(id, bytes),
+          () => unread.push(id),
+        ),
+      ),
+    );
+  }
+  return unread;
+}
