@@ -17,6 +17,8 @@ import {
 } from './core/fields';
 import { refusals } from './core/refusals';
 
+export const DEFAULT_LEAVE_DAYS = 12;
+
 export const Role = z.enum(['employee', 'approver', 'hr']);
 export type Role = z.output<typeof Role>;
 export const EmployeeStatus = z.enum(['active', 'inactive']);
@@ -154,6 +156,26 @@ export const peopleRefusals = refusals({
     wording: [
       'A manager must be an approver or HR',
       'Atasan harus berperan sebagai penyetuju atau HRD',
+    ],
+  },
+  has_reports: {
+    code: 'manager_role',
+    wording: [
+      '{{name}} is the manager of {{reports}} active staff. Give them another manager first.',
+      '{{name}} masih menjadi atasan {{reports}} karyawan aktif. Tetapkan atasan lain untuk mereka dahulu.',
+    ],
+  },
+  email_taken: {
+    status: 409,
+    code: 'conflict',
+    wording: ['That email is already in use', 'Email itu sudah dipakai'],
+  },
+  number_taken: {
+    status: 409,
+    code: 'conflict',
+    wording: [
+      'That employee number is already in use',
+      'Nomor karyawan itu sudah dipakai',
     ],
   },
   manager_loop: {

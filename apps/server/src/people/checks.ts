@@ -1,9 +1,10 @@
 import { peopleRefusals, type EmployeeFields } from '@attendance/contract';
+import type { LocalDate } from '@attendance/rules';
 import type { Company } from '../company/company';
 import type { Db } from '../database/database';
-import { Refusal, conflict, invalid } from '../http/refusal';
-import { loadPeople } from './person';
-import { holderOfEmail, holderOfNumber } from './queries';
+import { Refusal, invalid } from '../http/refusal';
+import { loadPeople, type Person } from './person';
+import { countActiveReports, holderOfEmail, holderOfNumber } from './queries';
 
 function assertReferencesExist(
   company: Company,
@@ -26,10 +27,7 @@ export async function assertEmailFree(
   ownId?: string,
 ): Promise<void> {
   if (((await holderOfEmail(db, email)) ?? ownId) !== ownId) {
-    throw conflict(
-      ['That email is already in use', 'Email itu sudah dipakai'],
-      'email',
-    );
+    throw new Refusal(peopleRefusals.email_taken, {}, { field: 'email' });
   }
 }
 
@@ -57,6 +55,32 @@ async function assertMayManage(
   }
 }
 
+export function assertJoinsBeforeLeaving(
+  joinDate: LocalDate,
+  leaveDate?: LocalDate | null,
+): void {
+  if (leaveDate && leaveDate < joinDate) {
+    throw invalid('leaveDate', [
+      'Must not be before the join date',
+      'Tidak boleh sebelum tanggal masuk',
+    ]);
+  }
+}
+
+export async function assertManagesNobody(
+  db: Db,
+  person: Person,
+): Promise<void> {
+  const reports = await countActiveReports(db, person);
+  if (reports > 0) {
+    throw new Refusal(
+      peopleRefusals.has_reports,
+      { name: person.fullName, reports },
+      { field: 'role' },
+    );
+  }
+}
+
 /** Checks the given fields of one employee against the rest of the company. */
 export async function checkEmployee(
   db: Db,
@@ -71,12 +95,10 @@ export async function checkEmployee(
     employeeNumber &&
     ((await holderOfNumber(db, company.id, employeeNumber)) ?? id) !== id
   ) {
-    throw conflict(
-      [
-        'That employee number is already in use',
-        'Nomor karyawan itu sudah dipakai',
-      ],
-      'employeeNumber',
+    throw new Refusal(
+      peopleRefusals.number_taken,
+      {},
+      { field: 'employeeNumber' },
     );
   }
   if (managerId) await assertMayManage(db, company.id, id, managerId);

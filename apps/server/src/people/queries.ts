@@ -86,10 +86,11 @@ export function employeePage(
   companyId: string,
   filter: EmployeeFilter,
 ): Promise<Page<EmployeeViewRow>> {
-  const { search, branchId, role, status } = filter;
+  const { search, branchId, role, managers, status } = filter;
   let query = employeeViews(db, companyId);
   if (branchId) query = query.where('employees.branchId', '=', branchId);
   if (role) query = query.where('employees.role', '=', role);
+  if (managers) query = query.where('employees.role', '!=', 'employee');
   if (status) query = query.where('employees.status', '=', status);
   if (search) {
     const columns = ['nameKey', 'email', 'employeeNumber'];
@@ -153,4 +154,18 @@ export async function holderOfNumber(
     .where('employeeNumber', '=', employeeNumber)
     .executeTakeFirst();
   return row?.id;
+}
+
+export async function countActiveReports(
+  db: Db,
+  manager: { id: string; companyId: string },
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('employees')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('managerId', '=', manager.id)
+    .where(ofCompany('employees', manager.companyId))
+    .where('status', '=', 'active')
+    .executeTakeFirstOrThrow();
+  return count;
 }

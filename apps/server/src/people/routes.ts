@@ -8,6 +8,7 @@ import { mapPage } from '../database/paging';
 import { HR, publish } from '../events/publish';
 import { route } from '../http/route';
 import { loadPerson } from './person';
+import { withNormalPhone } from './phone-numbers';
 import { employeePage, updateEmployee } from './queries';
 import { changeEmployee, hireEmployee } from './service';
 import { readEmployee, toEmployee } from './views';
@@ -21,7 +22,7 @@ export function peopleRoutes(app: FastifyInstance): void {
 
   route(app, peopleCalls.updateProfile, ({ caller, body }) =>
     db.write(ownScope(caller), async tx => {
-      await updateEmployee(tx, caller, body);
+      await updateEmployee(tx, caller, withNormalPhone(body));
       await publish(tx, caller.companyId, 'people', [caller.id, HR]);
       return readEmployee(tx, caller.companyId, caller.id);
     }),
@@ -39,7 +40,12 @@ export function peopleRoutes(app: FastifyInstance): void {
 
   route(app, peopleCalls.create, ({ caller, body, now }) =>
     db.write(companyScope(caller), async tx => {
-      const activation = await hireEmployee(tx, caller, body, now);
+      const activation = await hireEmployee(
+        tx,
+        caller,
+        withNormalPhone(body),
+        now,
+      );
       return {
         ...(await readEmployee(tx, caller.companyId, activation.id)),
         ...activation,
@@ -49,7 +55,7 @@ export function peopleRoutes(app: FastifyInstance): void {
 
   route(app, peopleCalls.update, ({ caller, params, body, now }) =>
     db.write(companyScope(caller), async tx => {
-      await changeEmployee(tx, caller, params.id, body, now);
+      await changeEmployee(tx, caller, params.id, withNormalPhone(body), now);
       return readEmployee(tx, caller.companyId, params.id);
     }),
   );

@@ -57,15 +57,6 @@ export const people = {
     enrolled: ['Enrolled', 'Sudah terdaftar'],
     withdrawn: ['Consent withdrawn', 'Persetujuan ditarik'],
     photo_only: ['Selfies without a template', 'Selfie tanpa templat'],
-    consented: [
-      'You agreed to a template of your face on {{date}}.',
-      'Anda menyetujui pembuatan templat wajah pada {{date}}.',
-    ],
-    withdraw: ['Withdraw face consent', 'Tarik persetujuan data wajah'],
-    withdrawText: [
-      'The template is erased at once. You then clock with your fingerprint or a terminal, and enrolling again needs HR.',
-      'Templat langsung dihapus. Selanjutnya Anda absen dengan sidik jari atau mesin absensi, dan pendaftaran ulang perlu izin HRD.',
-    ],
     allowPhotoOnly: [
       'Allow selfies without a template',
       'Izinkan selfie tanpa templat',

@@ -18,9 +18,10 @@ import {
   Text,
 } from '../../components';
 import { useMe } from '../../hooks/useMe';
+import type { ScreenProps } from '../../navigation/routes';
 import { downloadFile } from '../../services/downloads';
 import { shareFile } from '../../services/share';
-import { DeletionChoice, FaceConsent } from './privacy-choices';
+import { DeletionChoice } from './DeletionChoice';
 
 const NOTICE = [
   ['location', MapPin],
@@ -29,7 +30,9 @@ const NOTICE = [
   ['record', IdCard],
 ] as const;
 
-export function PrivacyScreen(): ReactElement {
+export function PrivacyScreen({
+  navigation,
+}: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();
   const { companyName } = useMe();
   const privacy = useRead(privacyCalls.read);
@@ -47,13 +50,17 @@ export function PrivacyScreen(): ReactElement {
               {NOTICE.map(([topic, icon]) => (
                 <Row
                   key={topic}
+                  onPress={
+                    topic === 'selfies'
+                      ? () => navigation.navigate('FaceEnrolment')
+                      : undefined
+                  }
                   icon={icon}
                   title={t(`people.privacy.notice.${topic}.title`)}
                   subtitle={t(`people.privacy.notice.${topic}.text`, { days })}
                 />
               ))}
             </Stack>
-            <FaceConsent />
             <ErrorBanner error={download.error} />
             <Button
               icon={Download}

@@ -1,5 +1,6 @@
 import { useSchemaForm, useWrite } from '@attendance/client';
 import {
+  DEFAULT_LEAVE_DAYS,
   EmployeeFields,
   Role,
   peopleCalls,
@@ -27,8 +28,6 @@ import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import { AccountRows } from './AccountRows';
 import { ActivationDialog } from './ActivationDialog';
 import { JobInputs } from './JobInputs';
-
-const DEFAULT_LEAVE_DAYS = 12;
 
 export function EmployeeForm({
   employee,

@@ -1,41 +1,9 @@
-import { useRead, useWrite } from '@attendance/client';
-import {
-  faceCalls,
-  privacyCalls,
-  type DeletionRequest,
-} from '@attendance/contract';
-import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useWrite } from '@attendance/client';
+import { privacyCalls, type DeletionRequest } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, confirm } from '../../components';
 import { useDates } from '../../hooks/useDates';
-
-export function FaceConsent(): ReactElement | null {
-  const { t } = useTranslation();
-  const dates = useDates();
-  const { data: face } = useRead(faceCalls.read);
-  const withdraw = useWrite(faceCalls.withdraw);
-  if (face?.state !== 'enrolled' || !face.consentAt) return null;
-
-  const label = t('people.face.withdraw');
-  const ask = (): Promise<boolean> =>
-    confirm({
-      title: label,
-      message: t('people.face.withdrawText'),
-      confirmLabel: label,
-      danger: true,
-      action: () => withdraw.mutateAsync({}),
-    });
-  return (
-    <Banner
-      icon={ScanFace}
-      message={t('people.face.consented', {
-        date: dates.dayOf(face.consentAt),
-      })}
-      action={{ label, onPress: ask }}
-    />
-  );
-}
 
 export function DeletionChoice({
   deletion,

@@ -1,0 +1,31 @@
+import type { Instant } from '@attendance/rules';
+import type { Db } from '../database/database';
+import { HR, publish } from '../events/publish';
+import { discardFiles } from '../files/queries';
+import { updateEmployee } from '../people/queries';
+import { deleteRowsOf, fileIdsOf, type Owner } from './queries';
+
+const ERASED_TABLES = [
+  'documents',
+  'education',
+  'supportMessages',
+  'supportThreads',
+] as const;
+
+/** Erases what payroll does not need. Punches, days, requests and totals stay. */
+export async function erasePersonalData(
+  tx: Db,
+  owner: Owner,
+  _now: Instant,
+): Promise<void> {
+  await updateEmployee(tx, owner, {
+    phoneNumber: null,
+    birthDate: null,
+    nationalId: null,
+    address: null,
+  });
+  for (const table of ERASED_TABLES) await deleteRowsOf(tx, table, owner);
+  // By owner, so that an upload which no record has claimed goes too.
+  await discardFiles(tx, owner.companyId, await fileIdsOf(tx, owner));
+  await publish(tx, owner.companyId, 'support', [owner.id, HR]);
+}

@@ -1,0 +1,57 @@
+import { toIso, type Instant } from '@attendance/rules';
+import type { Db } from '../database/database';
+import { tableSpecs } from '../database/tables';
+import { readEmployee } from '../people/views';
+import {
+  auditEntriesAbout,
+  rowsOf,
+  type OwnedTable,
+  type Owner,
+} from './queries';
+
+/** Named one by one, so that a table of secrets can never slip in. */
+const DISCLOSED_TABLES: OwnedTable[] = [
+  'education',
+  'documents',
+  'shiftAssignments',
+  'punches',
+  'days',
+  'supportMessages',
+  'deletionRequests',
+];
+
+/** A row with its instants as ISO 8601 text. */
+function readable(table: string, row: object): object {
+  const columns = tableSpecs[table]?.columns ?? {};
+  return Object.fromEntries(
+    Object.entries(row)
+      .filter(([name]) => name !== 'companyId')
+      .map(([name, value]: [string, unknown]) => [
+        name,
+        typeof value === 'number' && columns[name]?.startsWith('instant')
+          ? toIso(value)
+          : value,
+      ]),
+  );
+}
+
+/** What is stored about one person, and what HR has done to their record. */
+export async function ownData(
+  db: Db,
+  owner: Owner,
+  now: Instant,
+): Promise<object> {
+  const data: Record<string, unknown> = {
+    exportedAt: toIso(now),
+    employee: await readEmployee(db, owner.companyId, owner.id),
+  };
+  for (const table of DISCLOSED_TABLES) {
+    data[table] = (await rowsOf(db, table, owner)).map(row =>
+      readable(table, row),
+    );
+  }
+  data.history = (await auditEntriesAbout(db, owner)).map(entry =>
+    readable('auditLog', entry),
+  );
+  return data;
+}

@@ -1,0 +1,165 @@
+import type { DeletionStatus, Page, Paging } from '@attendance/contract';
+import type { Db } from '../database/database';
+import { readPage } from '../database/paging';
+import { inserter, ofCompany } from '../database/prepared';
+import type { Row, Tables } from '../database/tables';
+import type { RecordTables } from './tables';
+
+export interface Owner {
+  id: string;
+  companyId: string;
+}
+
+/** The tables whose rows each belong to one employee. */
+export type OwnedTable = {
+  [Table in keyof Tables]: Tables[Table] extends {
+    companyId: string;
+    employeeId: string | null;
+  }
+    ? Table
+    : never;
+}[keyof Tables];
+
+export const insertEducation = inserter('education');
+export const insertDocuments = inserter('documents');
+export const insertDeletionRequests = inserter('deletionRequests');
+
+export async function rowsOf<Table extends OwnedTable>(
+  db: Db,
+  table: Table,
+  owner: Owner,
+): Promise<Row<Table>[]> {
+  const rows = await db
+    .selectFrom<OwnedTable>(table)
+    .selectAll()
+    .where('employeeId', '=', owner.id)
+    .where(ofCompany(table, owner.companyId))
+    .execute();
+  return rows as Row<Table>[];
+}
+
+export async function deleteRowsOf(
+  db: Db,
+  table: OwnedTable,
+  owner: Owner,
+): Promise<void> {
+  await db
+    .deleteFrom(table)
+    .where('employeeId', '=', owner.id)
+    .where(ofCompany(table, owner.companyId))
+    .execute();
+}
+
+export async function findRecord<Table extends keyof RecordTables>(
+  db: Db,
+  table: Table,
+  companyId: string,
+  id: string,
+): Promise<Row<Table> | undefined> {
+  const row = await db
+    .selectFrom<keyof RecordTables>(table)
+    .selectAll()
+    .where('id', '=', id)
+    .where('companyId', '=', companyId)
+    .executeTakeFirst();
+  return row as Row<Table> | undefined;
+}
+
+export async function deleteRecord(
+  db: Db,
+  table: keyof RecordTables,
+  { id, companyId }: { id: string; companyId: string },
+): Promise<void> {
+  await db
+    .deleteFrom(table)
+    .where('id', '=', id)
+    .where('companyId', '=', companyId)
+    .execute();
+}
+
+export type DeletionRow = Row<'deletionRequests'> & { employeeName: string };
+
+function deletionViews(db: Db, companyId: string) {
+  return db
+    .selectFrom('deletionRequests')
+    .innerJoin('employees', 'employees.id', 'deletionRequests.employeeId')
+    .selectAll('deletionRequests')
+    .select('employees.fullName as employeeName')
+    .where('deletionRequests.companyId', '=', companyId);
+}
+
+export function findDeletion(
+  db: Db,
+  companyId: string,
+  id: string,
+): Promise<DeletionRow | undefined> {
+  return deletionViews(db, companyId)
+    .where('deletionRequests.id', '=', id)
+    .executeTakeFirst();
+}
+
+/** The open request if there is one, else the last that was done. */
+export function latestDeletion(
+  db: Db,
+  owner: Owner,
+): Promise<DeletionRow | undefined> {
+  return deletionViews(db, owner.companyId)
+    .where('employeeId', '=', owner.id)
+    .orderBy('deletionRequests.status', 'desc')
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function deletionPage(
+  db: Db,
+  companyId: string,
+  { status, ...paging }: Paging & { status?: DeletionStatus },
+): Promise<Page<DeletionRow>> {
+  const all = deletionViews(db, companyId);
+  const query = status
+    ? all.where('deletionRequests.status', '=', status)
+    : all;
+  return readPage(
+    query,
+    ['deletionRequests.at', 'deletionRequests.id'],
+    'desc',
+    paging,
+  );
+}
+
+export async function markDeletionDone(
+  db: Db,
+  { id, companyId }: DeletionRow,
+  doneAt: number,
+): Promise<void> {
+  await db
+    .updateTable('deletionRequests')
+    .set({ status: 'done', doneAt })
+    .where('id', '=', id)
+    .where('companyId', '=', companyId)
+    .execute();
+}
+
+export async function fileIdsOf(db: Db, owner: Owner): Promise<string[]> {
+  const rows = await db
+    .selectFrom('files')
+    .select('id')
+    .where('ownerId', '=', owner.id)
+    .where(ofCompany('files', owner.companyId))
+    .execute();
+  return rows.map(row => row.id);
+}
+
+export function auditEntriesAbout(
+  db: Db,
+  owner: Owner,
+): Promise<{ at: number; action: string }[]> {
+  return db
+    .selectFrom('auditLog')
+    .select(['at', 'action'])
+    .where('subjectId', '=', owner.id)
+    .where(ofCompany('auditLog', owner.companyId))
+    .orderBy('id')
+    .execute();
+}
