@@ -1,6 +1,7 @@
 import { Group, Modal, Stack, type MantineSize } from '@mantine/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import classes from './Dialog.module.css';
 
 export interface DialogProps {
   title: string;
@@ -29,7 +30,7 @@ export function Dialog({
       returnFocus={false}
     >
       <Modal.Overlay backgroundOpacity={0.7} />
-      <Modal.Content bd="1px solid var(--edge)">
+      <Modal.Content classNames={{ content: classes.content }}>
         <Modal.Header role="none">
           <Modal.Title fw={700} fz="lg">
             {title}
@@ -47,7 +48,7 @@ export function Dialog({
 /** The buttons at the foot of a dialog or form, the main one last. */
 export function Actions({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Group justify="flex-end" gap="xs" mt="xs">
+    <Group justify="flex-end" gap="xs" className={classes.actions}>
       {children}
     </Group>
   );

@@ -85,19 +85,22 @@ export function PasswordField<V extends FieldValues, R>({
   return <PasswordInput {...props} {...useBinding(form, name, '')} />;
 }
 
-/** Holds `YYYY-MM-DD`, or null when blank. */
+/** Holds `YYYY-MM-DD`, or null when blank. The date is also spelled out, since many browsers put the month first. */
 export function DateField<V extends FieldValues, R>({
   form,
   name,
   ...props
 }: FieldProps<V, R, TextInputProps>): ReactNode {
+  const format = useFormat();
   const bound = useBinding(form, name, '');
+  const spelled = bound.value && format.date(bound.value, 'dddd, D MMMM YYYY');
   return (
     <TextInput
       type="date"
       max="2199-12-31"
       {...props}
       {...bound}
+      description={[spelled, props.description].filter(Boolean).join('. ')}
       onChange={event => bound.onChange(event.target.value || null)}
     />
   );

@@ -75,7 +75,7 @@ export function BranchBoard({ board, onSelect }: Props): ReactNode {
         )}
         rowKey={branch => branch.branchId}
         onOpen={({ branchId }) => onSelect({ branchId })}
-        maxHeight="max(360px, 100dvh - 340px)"
+        maxHeight="max(360px, 100dvh - 390px)"
         empty={
           search
             ? { title: t('office.kit.noMatch') }

@@ -9,6 +9,7 @@ import { NamesDialog } from './NamesDialog';
 import { SetupChecklist } from './SetupChecklist';
 import { CLOCK_REFRESH, type Selection } from './states';
 import { Totals } from './Totals';
+import { Waiting } from './Waiting';
 
 export default function TodayPage(): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export default function TodayPage(): ReactNode {
               <Totals counts={data.totals} onSelect={select} />
             )}
             <BranchBoard board={data} onSelect={select} />
+            <Waiting />
           </>
         )}
       </QueryState>

@@ -12,6 +12,7 @@ export const today = {
     incomplete: ['Incomplete', 'Tidak lengkap'],
     off: ['Day off', 'Libur'],
   },
+  waiting: ['{{number}} waiting', '{{number}} menunggu'],
   everyone: ['Everyone', 'Semua karyawan'],
   branches: ['Branches today', 'Cabang hari ini'],
   findBranch: ['Search branches', 'Cari cabang'],
