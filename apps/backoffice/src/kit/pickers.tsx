@@ -5,7 +5,6 @@ import {
   peopleCalls,
   type Branch,
   type Employee,
-  type Role,
 } from '@attendance/contract';
 import type { SelectProps } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
@@ -96,23 +95,19 @@ export function EmployeePicker({
   );
   const search =
     chosen && settled === labelOf(chosen) ? '' : settled.slice(0, 200);
-  const matching = (role?: Role) => ({
-    query: { search, role, status: 'active' as const, limit: SUGGESTIONS },
-  });
-  const first = useRead(
+  const { data: matches } = useRead(
     peopleCalls.list,
-    matching(managersOnly ? 'approver' : undefined),
+    {
+      query: {
+        search,
+        managers: managersOnly,
+        status: 'active',
+        limit: SUGGESTIONS,
+      },
+    },
     { keepLast: true },
   );
-  const hr = useRead(peopleCalls.list, matching('hr'), {
-    keepLast: true,
-    enabled: managersOnly === true,
-  });
-  const found = [
-    chosen ?? [],
-    first.data?.items ?? [],
-    (managersOnly && hr.data?.items) || [],
-  ].flat();
+  const found = [chosen ?? [], matches?.items ?? []].flat();
   const options = new Map(found.map(person => [person.id, labelOf(person)]));
   return (
     <Choice

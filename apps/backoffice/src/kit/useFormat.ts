@@ -1,17 +1,15 @@
 import { useLanguage } from '@attendance/client';
 import {
-  addDays,
   dateAt,
   formatDate,
   formatInstant,
+  formatWeekday,
   monthOf,
   type LocalDate,
   type Month,
   type Zone,
 } from '@attendance/rules';
 import { useMe } from './me';
-
-const A_SUNDAY = '2023-12-31';
 
 export interface Formats {
   /** Today and this payroll month, at the viewer's branch. */
@@ -35,7 +33,7 @@ export function useFormat(): Formats {
     thisMonth: monthOf(today, cutoffDay),
     date: (date, pattern = 'D MMM YYYY') => formatDate(date, pattern, language),
     month: month => formatDate(month, 'MMMM YYYY', language),
-    weekday: day => formatDate(addDays(A_SUNDAY, day), 'ddd', language),
+    weekday: day => formatWeekday(day, language),
     time: (instant, zone = timeZone) => formatInstant(instant, zone, 'HH:mm z'),
     instant: (instant, zone = timeZone) =>
       formatInstant(instant, zone, 'D MMM YYYY, HH:mm z', language),

@@ -1,3 +1,43 @@
+import { importCalls, setupCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
+import { companyScope } from '../accounts/callers';
+import { loadCompany } from '../company/company';
+import { requiredFile } from '../http/input';
+import { download, route } from '../http/route';
+import { XLSX_MIME } from '../spreadsheets/write';
+import { lookupsOf } from './cells';
+import { importEmployees } from './service';
+import { issueSlips } from './slips';
+import { writeTemplate } from './template';
 
-export function importRoutes(_app: FastifyInstance): void {}
+export function importRoutes(app: FastifyInstance): void {
+  const { db } = app.services;
+
+  route(app, importCalls.employees, ({ caller, files, query, language, now }) =>
+    importEmployees(db, caller, requiredFile(files.file), {
+      preview: query.preview ?? false,
+      language,
+      now,
+    }),
+  );
+
+  route(app, importCalls.template, async ({ caller, language, now, reply }) => {
+    const lookups = lookupsOf(
+      await loadCompany(db.read, caller.companyId),
+      now,
+    );
+    const content = await writeTemplate(lookups, language);
+    return download(reply, {
+      name: language === 'id' ? 'karyawan.xlsx' : 'employees.xlsx',
+      mime: XLSX_MIME,
+      content,
+    });
+  });
+
+  route(app, setupCalls.issueSlips, ({ caller, body }) =>
+    db.write(companyScope(caller), async tx => ({
+      items: await issueSlips(tx, caller, body.branchId),
+      next: null,
+    })),
+  );
+}

@@ -1,5 +1,6 @@
 import { useSchemaForm, useWrite } from '@attendance/client';
 import {
+  DEFAULT_LEAVE_DAYS,
   peopleCalls,
   type ActivationSlip,
   type Employee,
@@ -29,7 +30,7 @@ export function NewEmployeeDialog({ onCreated, onClose }: NewProps): ReactNode {
     email: '',
     role: 'employee',
     joinDate: useFormat().today,
-    annualLeaveDays: 12,
+    annualLeaveDays: DEFAULT_LEAVE_DAYS,
   });
   const create = useWrite(peopleCalls.create, {
     onSuccess: person => onCreated({ ...person, employeeId: person.id }),
