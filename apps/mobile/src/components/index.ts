@@ -17,6 +17,7 @@ export { SearchInput } from './inputs/SearchInput';
 export { SelectInput } from './inputs/SelectInput';
 export { SwitchInput } from './inputs/SwitchInput';
 export { TapField } from './inputs/TapField';
+export { ChipLine } from './layout/ChipLine';
 export { Page } from './layout/Page';
 export { Divider, Section } from './layout/Section';
 export { Stack } from './layout/Stack';

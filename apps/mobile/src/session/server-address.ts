@@ -8,7 +8,7 @@ const OWN_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1|10\.0\.2\.2)([:/]|$)/i;
 /** People leave out the scheme, or paste the back office's link. */
 function tidy(typed: string): string {
   const address = typed.includes('://') ? typed : `https://${typed}`;
-  return address.replace(/\/office(\/.*)?$/, '').replace(/\/+$/, '');
+  return address.replace(/([^/])\/office(\/.*)?$/, '$1').replace(/\/+$/, '');
 }
 
 export const ServerFields = z.object({

@@ -7,9 +7,9 @@ export const home = {
     evening: ['Good evening, {{name}}', 'Selamat malam, {{name}}'],
   },
   status: {
-    in: ['Clocked in', 'Sudah absen masuk'],
-    out: ['Clocked out', 'Sudah absen pulang'],
-    notYet: ['Not clocked in', 'Belum absen masuk'],
+    in: ['Clocked in', 'Sudah masuk'],
+    out: ['Clocked out', 'Sudah pulang'],
+    notYet: ['Not clocked in', 'Belum absen'],
   },
   shift: {
     today: ["Today's shift", 'Shift hari ini'],
@@ -41,10 +41,6 @@ export const home = {
     accepted: [
       'HR reviewed this punch and accepted it.',
       'HRD sudah meninjau dan menerima absen ini.',
-    ],
-    voided: [
-      'HR voided this punch: {{reason}}',
-      'HRD membatalkan absen ini: {{reason}}',
     ],
   },
   ask: {

@@ -41,7 +41,11 @@ export function ChoicePill({
 }
 
 const useStyles = makeStyles(({ colors, tints }) => ({
-  target: { minHeight: sizes.target, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.target,
+    paddingVertical: 4,
+    justifyContent: 'center',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

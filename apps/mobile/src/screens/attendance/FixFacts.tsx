@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CurrentFix } from '../../clocking/useFix';
-import { Chip, Divider, Stack, Text } from '../../components';
+import { Chip, ChipLine, Divider, Stack, Text } from '../../components';
 import { formatDistance } from '../../i18n/format';
 import { deviceTimeZone } from '../../services/device';
 import type { Tone } from '../../themes/theme';
@@ -42,26 +42,27 @@ export function FixFacts(props: Props): ReactElement {
   const zone = deviceTimeZone();
   return (
     <>
-      <Stack row>
-        <Stack grow gap={0}>
-          <Text role="heading" variant="heading">
-            {branch?.name ?? t('common.branch')}
+      <ChipLine
+        chip={
+          <View aria-live="polite">
+            <Chip
+              label={t(`clock.verdict.${verdict}`)}
+              tone={VERDICT_TONES[verdict]}
+            />
+          </View>
+        }
+      >
+        <Text role="heading" variant="heading">
+          {branch?.name ?? t('common.branch')}
+        </Text>
+        {branch && (
+          <Text variant="caption" color="muted">
+            {t('clock.radius', {
+              radius: formatDistance(branch.radiusM, language),
+            })}
           </Text>
-          {branch && (
-            <Text variant="caption" color="muted">
-              {t('clock.radius', {
-                radius: formatDistance(branch.radiusM, language),
-              })}
-            </Text>
-          )}
-        </Stack>
-        <View aria-live="polite">
-          <Chip
-            label={t(`clock.verdict.${verdict}`)}
-            tone={VERDICT_TONES[verdict]}
-          />
-        </View>
-      </Stack>
+        )}
+      </ChipLine>
       <Stack row wrap>
         <Fact
           label={t('clock.distance')}

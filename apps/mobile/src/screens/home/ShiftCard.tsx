@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Chip, Stack, Text } from '../../components';
+import { Card, Chip, ChipLine, Stack, Text } from '../../components';
 import { DAY_TONES } from '../../constants/tones';
 import { formatMinutes } from '../../i18n/format';
 import { makeStyles, radii } from '../../themes/theme';
@@ -17,7 +17,6 @@ import { makeStyles, radii } from '../../themes/theme';
 export function ShiftCard({ today }: { today: Today }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const { shift, day, branch, workDate } = today;
   // Around midnight, the shift at hand belongs to another date.
   const caption =
@@ -29,17 +28,20 @@ export function ShiftCard({ today }: { today: Today }): ReactElement {
   return (
     <Card>
       <Stack gap={0}>
-        <Stack row>
-          <Text variant="caption" color="muted" style={styles.caption}>
+        <ChipLine
+          chip={
+            day.status !== 'upcoming' && (
+              <Chip
+                label={t(`common.dayStatus.${day.status}`)}
+                tone={DAY_TONES[day.status]}
+              />
+            )
+          }
+        >
+          <Text variant="caption" color="muted">
             {[caption, shift?.name].filter(Boolean).join(' · ')}
           </Text>
-          {day.status !== 'upcoming' && (
-            <Chip
-              label={t(`common.dayStatus.${day.status}`)}
-              tone={DAY_TONES[day.status]}
-            />
-          )}
-        </Stack>
+        </ChipLine>
         <Text variant="figure">
           {shift
             ? `${shift.start} – ${shift.end} `
@@ -111,7 +113,6 @@ function DayTimes({ day }: Pick<Today, 'day'>): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  caption: { flex: 1 },
   track: {
     height: 6,
     marginTop: 4,
