@@ -10,3 +10,4 @@ export * from './months';
 export * from './requests';
 export * from './roster';
 export * from './terminals';
+export * from './terminals';

@@ -1,4 +1,4 @@
-import { useTerminalIssueCount } from '@attendance/client/src/terminals';
+import { useTerminalIssueCount } from '@attendance/client';
 import type { PinFilter, TerminalFields } from '@attendance/contract';
 import type { Zone } from '@attendance/rules';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';

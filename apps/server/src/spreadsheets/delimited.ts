@@ -1,9 +1,9 @@
 import { sheetRefusals } from '@attendance/contract';
 import Papa from 'papaparse';
+import { Refusal } from '../http/refusal';
 import {
   EMPTY_CELL,
   MAX_COLUMNS,
-  UnreadableFile,
   hasContent,
   type Cell,
   type Sheet,
@@ -45,17 +45,17 @@ export function readDelimited(source: string, maxRows: number): Sheet {
     step: ({ data, errors }) => {
       number += 1;
       if (errors.length > 0) {
-        throw new UnreadableFile(sheetRefusals.open_quote, { row: number });
+        throw new Refusal(sheetRefusals.open_quote, { row: number });
       }
       if (data.findLastIndex(value => value !== '') >= MAX_COLUMNS) {
-        throw new UnreadableFile(sheetRefusals.too_many_columns, {
+        throw new Refusal(sheetRefusals.too_many_columns, {
           limit: MAX_COLUMNS,
         });
       }
       const row = { number, cells: data.slice(0, MAX_COLUMNS).map(toCell) };
       if (hasContent(row)) rows.push(row);
       if (rows.length > maxRows || number > MAX_ROW_NUMBER) {
-        throw new UnreadableFile(sheetRefusals.too_many_rows, {
+        throw new Refusal(sheetRefusals.too_many_rows, {
           limit: maxRows,
         });
       }

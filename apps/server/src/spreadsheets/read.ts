@@ -1,7 +1,8 @@
 import { sheetRefusals } from '@attendance/contract';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { Refusal } from '../http/refusal';
 import { readDelimited } from './delimited';
-import { UnreadableFile, type Sheet } from './sheet';
+import { type Sheet } from './sheet';
 import { readWorkbook } from './workbook';
 
 const ZIP = '504b0304';
@@ -13,10 +14,10 @@ function readText(bytes: Buffer, maxRows: number): Sheet {
   if (
     /^\s*<(!doctype|\?xml|html|head|body|table|meta|style|div)/i.test(start)
   ) {
-    throw new UnreadableFile(sheetRefusals.web_page);
+    throw new Refusal(sheetRefusals.web_page);
   }
   if (/^%PDF|[^\P{Cc}\0\t\n\r\f]./su.test(start)) {
-    throw new UnreadableFile(sheetRefusals.not_a_table);
+    throw new Refusal(sheetRefusals.not_a_table);
   }
   // Terminals pad names, and the end of a file, with NUL.
   return readDelimited(decoded.replaceAll('\0', ''), maxRows);
@@ -29,16 +30,16 @@ export async function readSheets(
 ): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === OLD_OFFICE) {
-    throw new UnreadableFile(sheetRefusals.old_excel);
+    throw new Refusal(sheetRefusals.old_excel);
   }
   const all =
     signature === ZIP
       ? await readWorkbook(bytes, maxRows)
       : [readText(bytes, maxRows)];
   const sheets = all.filter(sheet => sheet.length > 0);
-  if (sheets.length === 0) throw new UnreadableFile(sheetRefusals.empty_file);
+  if (sheets.length === 0) throw new Refusal(sheetRefusals.empty_file);
   if (sheets.reduce((sum, sheet) => sum + sheet.length, 0) > maxRows) {
-    throw new UnreadableFile(sheetRefusals.too_many_rows, { limit: maxRows });
+    throw new Refusal(sheetRefusals.too_many_rows, { limit: maxRows });
   }
   return sheets;
 }

@@ -1,5 +1,3 @@
-import type { RefusalKind, WordingValues } from '@attendance/contract';
-
 export const MAX_COLUMNS = 200;
 
 export interface Cell {
@@ -19,15 +17,6 @@ export interface SheetRow {
 export type Sheet = SheetRow[];
 
 export const EMPTY_CELL: Cell = { text: '', kind: 'text' };
-
-export class UnreadableFile extends Error {
-  constructor(
-    readonly kind: RefusalKind,
-    readonly values: WordingValues = {},
-  ) {
-    super(kind.wording[0]);
-  }
-}
 
 export function hasContent(row: SheetRow): boolean {
   return row.cells.some(cell => cell.text !== '');

@@ -1,10 +1,10 @@
 import { sheetRefusals } from '@attendance/contract';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
+import { Refusal } from '../http/refusal';
 import {
   EMPTY_CELL,
   MAX_COLUMNS,
-  UnreadableFile,
   hasContent,
   type Cell,
   type Sheet,
@@ -25,7 +25,7 @@ function unpack(bytes: Uint8Array): Record<string, Buffer> {
       if (error) throw error;
       size += chunk.length;
       if (size > MAX_UNZIPPED_MB * 1024 * 1024) {
-        throw new UnreadableFile(sheetRefusals.workbook_too_large, {
+        throw new Refusal(sheetRefusals.workbook_too_large, {
           limit: MAX_UNZIPPED_MB,
         });
       }
@@ -61,13 +61,13 @@ function checkExtents(parts: Buffer[], maxRows: number): void {
       columns = Math.max(columns, column);
     }
     if (columns > MAX_COLUMNS) {
-      throw new UnreadableFile(sheetRefusals.too_many_columns, {
+      throw new Refusal(sheetRefusals.too_many_columns, {
         limit: MAX_COLUMNS,
       });
     }
     gridCells += rows * columns;
     if (!(gridCells <= MAX_GRID_CELLS)) {
-      throw new UnreadableFile(sheetRefusals.too_many_rows, { limit: maxRows });
+      throw new Refusal(sheetRefusals.too_many_rows, { limit: maxRows });
     }
   }
 }
@@ -108,7 +108,7 @@ export async function readWorkbook(
         .filter(hasContent),
     );
   } catch (error) {
-    if (error instanceof UnreadableFile) throw error;
-    throw new UnreadableFile(sheetRefusals.damaged_workbook);
+    if (error instanceof Refusal) throw error;
+    throw new Refusal(sheetRefusals.damaged_workbook);
   }
 }

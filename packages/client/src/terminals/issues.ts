@@ -44,7 +44,7 @@ const SETTLED_IN_PINS: Partial<Record<Hold, 'open' | 'all'>> = {
 export function holdRemedies(
   id: string,
   reason: Hold,
-  ids?: string[],
+  ids?: number[],
 ): TerminalRemedy[] {
   const remedy = (action: HeldScanDecision['action']): TerminalRemedy => ({
     label: i18n.t(`terminals.issue.${action}`),

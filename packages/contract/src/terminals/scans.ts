@@ -52,7 +52,7 @@ export const PinMapping = z.object({
 export type PinMapping = z.output<typeof PinMapping>;
 
 export const HeldScan = z.object({
-  id: Id,
+  id: z.number(),
   terminalId: Id,
   terminalName: z.string(),
   pin: z.string(),
@@ -76,6 +76,6 @@ export const HeldScanDecision = z.object({
   action: z.enum(['release', 'dismiss', 'restore']),
   reason: z.enum(HOLDS),
   /** Without them, every scan that the terminal has held for this reason. */
-  ids: z.array(Id).min(1).max(500).optional(),
+  ids: z.array(z.int()).min(1).max(500).optional(),
 });
 export type HeldScanDecision = z.output<typeof HeldScanDecision>;

@@ -99,7 +99,7 @@ export const TERMINAL_LOG_CODES = [
 export type TerminalLogCode = (typeof TERMINAL_LOG_CODES)[number];
 
 export const TerminalLogEntry = z.object({
-  id: Id,
+  id: z.number(),
   code: z.enum(TERMINAL_LOG_CODES),
   /** The start of a rejected line, or the terminal's own time of an event. */
   text: z.string(),

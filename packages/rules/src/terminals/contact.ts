@@ -18,7 +18,7 @@ const SILENT_AFTER: Record<TerminalKind, number> = {
 
 export interface TerminalContact {
   kind: TerminalKind;
-  active: boolean;
+  active: boolean | 0 | 1;
   createdAt: Instant;
   lastContactAt: Instant | null;
   lastImportAt: Instant | null;

@@ -27,7 +27,8 @@ export interface ScanStanding {
   ahead: boolean;
   /** Its work date where its owner is known, else its calendar date. */
   date: LocalDate;
-  owner: { lastDay: LocalDate | null } | 'nobody' | 'unknown';
+  /** Whose its PIN is on that date. `nobody` is HR's choice. */
+  owner: 'employee' | 'leaver' | 'nobody' | 'unknown';
   startsOn: LocalDate;
   monthLocked: boolean;
 }
@@ -40,6 +41,6 @@ export function holdFor(scan: ScanStanding): Hold | null {
   if (scan.ahead) return 'future';
   if (date < scan.startsOn) return 'before_start';
   if (owner === 'unknown') return 'unknown_pin';
-  if (owner.lastDay !== null && date > owner.lastDay) return 'left';
+  if (owner === 'leaver') return 'left';
   return scan.monthLocked ? 'month_locked' : null;
 }

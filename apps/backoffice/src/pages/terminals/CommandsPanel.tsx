@@ -1,10 +1,11 @@
-import { usePages, useSchemaForm } from '@attendance/client';
 import {
   COMMAND_TONES,
   commandStatusText,
+  usePages,
+  useSchemaForm,
   useTerminalCommands,
   type CommandOffer,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import {
   ResendRange,
   terminalCalls,

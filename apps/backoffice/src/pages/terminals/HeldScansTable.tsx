@@ -1,5 +1,4 @@
-import { usePages } from '@attendance/client';
-import { heldScanTime, holdRemedies } from '@attendance/client/src/terminals';
+import { heldScanTime, holdRemedies, usePages } from '@attendance/client';
 import { terminalCalls, type HeldScan } from '@attendance/contract';
 import { HOLDS, OPEN_HOLDS } from '@attendance/rules';
 import { Group } from '@mantine/core';

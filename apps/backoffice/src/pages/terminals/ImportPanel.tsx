@@ -1,5 +1,4 @@
-import { useWrite } from '@attendance/client';
-import { useTerminals } from '@attendance/client/src/terminals';
+import { useTerminals, useWrite } from '@attendance/client';
 import { terminalCalls, type DateOrder } from '@attendance/contract';
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';

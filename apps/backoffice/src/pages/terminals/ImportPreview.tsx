@@ -1,4 +1,4 @@
-import { scanDates } from '@attendance/client/src/terminals';
+import { scanDates } from '@attendance/client';
 import { DateOrder, type ScanImport } from '@attendance/contract';
 import { List, SegmentedControl, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';

@@ -5,7 +5,7 @@ import {
   usePinReview,
   type PinChoice,
   type PinUnderReview,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import {
   Button,
   Group,

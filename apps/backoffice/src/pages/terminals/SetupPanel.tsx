@@ -1,5 +1,4 @@
-import { useWrite } from '@attendance/client';
-import { terminalSetup } from '@attendance/client/src/terminals';
+import { terminalSetup, useWrite } from '@attendance/client';
 import { terminalCalls, type TerminalDetail } from '@attendance/contract';
 import { Button, Code, Group } from '@mantine/core';
 import { X } from 'lucide-react';

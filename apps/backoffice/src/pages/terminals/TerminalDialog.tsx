@@ -1,5 +1,4 @@
-import { useSchemaForm, useWrite } from '@attendance/client';
-import { terminalDraft } from '@attendance/client/src/terminals';
+import { terminalDraft, useSchemaForm, useWrite } from '@attendance/client';
 import { TerminalFields, terminalCalls } from '@attendance/contract';
 import { TERMINAL_KINDS } from '@attendance/rules';
 import type { ReactNode } from 'react';

@@ -2,7 +2,7 @@ import {
   terminalIssues,
   useTerminalRemedy,
   type TerminalRemedy,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import type { Terminal } from '@attendance/contract';
 import { Button, Group, SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';

@@ -1,8 +1,4 @@
-import { useRead } from '@attendance/client';
-import {
-  RECHECK_TERMINALS,
-  terminalFacts,
-} from '@attendance/client/src/terminals';
+import { RECHECK_TERMINALS, terminalFacts, useRead } from '@attendance/client';
 import { terminalCalls, type TerminalDetail } from '@attendance/contract';
 import { Button, Group, Paper } from '@mantine/core';
 import { useState, type ReactNode } from 'react';

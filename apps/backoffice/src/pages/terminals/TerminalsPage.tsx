@@ -1,7 +1,4 @@
-import {
-  describeCaller,
-  useUnregisteredTerminals,
-} from '@attendance/client/src/terminals';
+import { describeCaller, useUnregisteredTerminals } from '@attendance/client';
 import type { TerminalFields } from '@attendance/contract';
 import { Button, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';

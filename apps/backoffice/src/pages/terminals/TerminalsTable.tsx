@@ -3,7 +3,7 @@ import {
   terminalIssues,
   terminalTime,
   useTerminals,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import type { Terminal } from '@attendance/contract';
 import { Group } from '@mantine/core';
 import { Fingerprint } from 'lucide-react';

@@ -1,4 +1,4 @@
-import { useTerminalIssueCount } from '@attendance/client/src/terminals';
+import { useTerminalIssueCount } from '@attendance/client';
 import { Fingerprint } from 'lucide-react';
 import { lazy } from 'react';
 import type { Area } from '../area';

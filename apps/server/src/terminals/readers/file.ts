@@ -4,11 +4,8 @@ import {
   type ScanImport,
 } from '@attendance/contract';
 import { addDays, type Zone } from '@attendance/rules';
-import {
-  UnreadableFile,
-  lostDigits,
-  type Sheet,
-} from '../../spreadsheets/sheet';
+import { Refusal } from '../../http/refusal';
+import { lostDigits, type Sheet } from '../../spreadsheets/sheet';
 import { writtenScans, type WrittenScan } from './layouts';
 import { addScan, emptyReading, plainText, type Reading } from './reading';
 import { orderShownBy, readWallTime } from './wall-time';
@@ -36,7 +33,7 @@ function dateOrderOf(
   }
   const [day, month] = [examples.get('day_first'), examples.get('month_first')];
   if (day && month) {
-    throw new UnreadableFile(scanFileRefusals.mixed_dates, {
+    throw new Refusal(scanFileRefusals.mixed_dates, {
       dayRow: day.row,
       dayText: plainText(day.time, 30),
       monthRow: month.row,
@@ -84,7 +81,7 @@ export function readScanFile(
   for (const scan of own) {
     if (lostDigits(scan.pin)) {
       const values = { row: scan.row, text: plainText(scan.pin.text, 40) };
-      throw new UnreadableFile(scanFileRefusals.ruined_pin, values);
+      throw new Refusal(scanFileRefusals.ruined_pin, values);
     }
     let wallTime = readWallTime(scan.time, context.zone, order);
     const earlier =
@@ -101,7 +98,7 @@ export function readScanFile(
       row: top?.number ?? 1,
       text: plainText(line, 80),
     };
-    throw new UnreadableFile(scanFileRefusals.no_scans, { row, text });
+    throw new Refusal(scanFileRefusals.no_scans, { row, text });
   }
   return {
     ...reading,

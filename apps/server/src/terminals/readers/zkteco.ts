@@ -1,5 +1,6 @@
 import type { TerminalLogCode } from '@attendance/contract';
 import type { Zone } from '@attendance/rules';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { addScan, addUser, emptyReading, type Reading } from './reading';
 import { readWallTime } from './wall-time';
 
@@ -20,8 +21,7 @@ const OPERATIONS = new Map<string, TerminalLogCode>([
 
 /** The lines that `OK: n` counts. A byte that is not UTF-8 spoils only its own character. */
 export function linesOf(body: Buffer): string[] {
-  return body
-    .toString()
+  return legacyHookDecode(body, 'utf-8')
     .split(/[\r\n]+/)
     .filter(line => /[^\s\0]/.test(line));
 }

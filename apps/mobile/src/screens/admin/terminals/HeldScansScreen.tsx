@@ -1,5 +1,4 @@
-import { usePages } from '@attendance/client';
-import { heldScanTime, holdRemedies } from '@attendance/client/src/terminals';
+import { heldScanTime, holdRemedies, usePages } from '@attendance/client';
 import { terminalCalls, type HeldScan } from '@attendance/contract';
 import { HOLDS, type Hold } from '@attendance/rules';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -44,6 +43,7 @@ export function HeldScansScreen({
     <Page title={t('terminals.held.title')} scroll={false}>
       <PagedList
         query={scans}
+        keyOf={scan => String(scan.id)}
         gap={0}
         header={
           <FilterChips<Hold | 'waiting'>

@@ -1,7 +1,4 @@
-import {
-  useTerminalRemedy,
-  type TerminalRemedy,
-} from '@attendance/client/src/terminals';
+import { useTerminalRemedy, type TerminalRemedy } from '@attendance/client';
 import type { ReactElement } from 'react';
 import { Button, ErrorBanner, toast } from '../../../components';
 

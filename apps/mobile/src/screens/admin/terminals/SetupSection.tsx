@@ -1,5 +1,4 @@
-import { useWrite } from '@attendance/client';
-import { terminalSetup } from '@attendance/client/src/terminals';
+import { terminalSetup, useWrite } from '@attendance/client';
 import { terminalCalls, type TerminalDetail } from '@attendance/contract';
 import Share from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';

@@ -2,7 +2,7 @@ import {
   TERMINAL_TONES,
   terminalFacts,
   terminalIssues,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import type { Terminal } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

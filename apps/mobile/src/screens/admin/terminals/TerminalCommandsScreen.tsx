@@ -1,11 +1,13 @@
-import { usePages, useSchemaForm, type CallError } from '@attendance/client';
 import {
   COMMAND_TONES,
   commandStatusText,
   terminalTime,
+  usePages,
+  useSchemaForm,
   useTerminalCommands,
+  type CallError,
   type CommandOffer,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import {
   ResendRange,
   terminalCalls,

@@ -1,10 +1,10 @@
-import { useRead } from '@attendance/client';
 import {
   RECHECK_TERMINALS,
   heldScanCount,
   terminalDraft,
   terminalIssues,
-} from '@attendance/client/src/terminals';
+  useRead,
+} from '@attendance/client';
 import { terminalCalls } from '@attendance/contract';
 import Hash from 'lucide-react-native/icons/hash';
 import Hourglass from 'lucide-react-native/icons/hourglass';

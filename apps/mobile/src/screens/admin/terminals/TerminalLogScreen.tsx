@@ -1,5 +1,4 @@
-import { usePages } from '@attendance/client';
-import { terminalTime } from '@attendance/client/src/terminals';
+import { terminalTime, usePages } from '@attendance/client';
 import { terminalCalls } from '@attendance/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ export function TerminalLogScreen({
     <Page title={t('terminals.log.title')} scroll={false}>
       <PagedList
         query={usePages(terminalCalls.log, { params: { id } })}
+        keyOf={entry => String(entry.id)}
         gap={0}
         empty={{
           icon: ScrollText,

@@ -5,7 +5,7 @@ import {
   usePinReview,
   type PinChoice,
   type PinUnderReview,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import Hash from 'lucide-react-native/icons/hash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -3,7 +3,7 @@ import {
   heldScanCount,
   useTerminals,
   useUnregisteredTerminals,
-} from '@attendance/client/src/terminals';
+} from '@attendance/client';
 import type { Terminal } from '@attendance/contract';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import Hash from 'lucide-react-native/icons/hash';
