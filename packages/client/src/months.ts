@@ -17,8 +17,8 @@ import {
 import { useWrite } from './hooks';
 import { currentLanguage, i18n } from './i18n';
 
-/** A close reads the whole company, which can take longer than an ordinary call. */
-const CLOSE_TIMEOUT_MS = 120_000;
+/** Closing or reopening reads the whole company, which can take longer than an ordinary call. */
+export const CLOSE_TIMEOUT_MS = 120_000;
 
 export const EXPORT_FILES = {
   xlsx: { format: 'xlsx' },

@@ -1,4 +1,4 @@
-import type { TableSpecs } from '../database/columns';
+import type { Bit, TableSpecs } from '../database/columns';
 
 export interface MonthTables {
   monthLocks: {
@@ -7,7 +7,22 @@ export interface MonthTables {
     fromDate: string;
     toDate: string;
     closedAt: number;
+    closedBy: string;
+    override: Bit;
+    /** JSON: the kinds of leave as they stood at the close. */
+    leaveKinds: string;
+    /** Whether `monthFigures` holds everyone. */
+    frozen: Bit;
     exportedAt: number | null;
+    selfiesPurged: Bit;
+  };
+  /** Who was on a closed month's payroll, and with what. */
+  monthFigures: {
+    companyId: string;
+    employeeId: string;
+    month: string;
+    /** JSON. */
+    figures: string;
   };
   apiKeys: {
     id: string;
@@ -15,6 +30,7 @@ export interface MonthTables {
     name: string;
     tokenHash: string;
     createdAt: number;
+    lastUsedAt: number | null;
     revokedAt: number | null;
   };
 }
@@ -22,24 +38,17 @@ export interface MonthTables {
 export const monthTables: TableSpecs = {
   monthLocks: {
     columns: {
-      companyId: 'text',
-      month: 'text',
-      fromDate: 'text',
-      toDate: 'text',
-      closedAt: 'instant',
-      exportedAt: 'instant?',
-    },
+      companyId: 'text', month: 'text', fromDate: 'text', toDate: 'text', closedAt: 'instant', closedBy: 'text',
+      override: 'int', leaveKinds: 'text', frozen: 'int', exportedAt: 'instant?', selfiesPurged: 'int' },
     primaryKey: ['companyId', 'month'],
+  },
+  monthFigures: {
+    columns: { companyId: 'text', employeeId: 'text', month: 'text', figures: 'text' },
+    primaryKey: ['companyId', 'month', 'employeeId'],
   },
   apiKeys: {
     columns: {
-      id: 'text',
-      companyId: 'text',
-      name: 'text',
-      tokenHash: 'text',
-      createdAt: 'instant',
-      revokedAt: 'instant?',
-    },
+      id: 'text', companyId: 'text', name: 'text', tokenHash: 'text', createdAt: 'instant', lastUsedAt: 'instant?', revokedAt: 'instant?' },
     primaryKey: ['id'],
     unique: [['tokenHash']],
   },

@@ -7,7 +7,7 @@ import type { Row, Tables } from '../database/tables';
 
 export type EmployeeRow = Row<'employees'>;
 
-const PERSON_COLUMNS = [
+export const PERSON_COLUMNS = [
   'companyId',
   'fullName',
   'employeeNumber',

@@ -1,3 +1,4 @@
+import type { HolidayAdvice } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import type { Row } from '../database/tables';
 
@@ -21,14 +22,30 @@ const NATIONAL_HOLIDAYS: Record<string, string[]> = {
   Natal: ['2026-12-25', '2027-12-25'],
 };
 
+/** From the same decrees. A private company chooses whether to close on them. */
+const CUTI_BERSAMA: Record<string, string[]> = {
+  'Cuti bersama Imlek': ['2026-02-16', '2027-02-05'],
+  'Cuti bersama Nyepi': ['2026-03-18'],
+  'Cuti bersama Idulfitri': ['2026-03-20', '2026-03-23', '2026-03-24', '2027-03-09', '2027-03-12', '2027-03-15'],
+  'Cuti bersama Wafat Yesus Kristus': ['2027-03-25'],
+  'Cuti bersama Kenaikan Yesus Kristus': ['2026-05-15'],
+  'Cuti bersama Iduladha': ['2026-05-28', '2027-05-18'],
+  'Cuti bersama Waisak': ['2027-05-19'],
+  'Cuti bersama Natal': ['2026-12-24', '2027-12-24'],
+};
+
+type Decreed = HolidayAdvice['offers'][number];
+
+const listed = (table: Record<string, string[]>, kind: Decreed['kind']): Decreed[] =>
+  Object.entries(table).flatMap(([name, dates]) => dates.map(date => ({ date, name, kind })));
+
+export const DECREED_DATES: readonly Decreed[] = [
+  ...listed(NATIONAL_HOLIDAYS, 'national'),
+  ...listed(CUTI_BERSAMA, 'cuti_bersama'),
+].sort((a, b) => a.date.localeCompare(b.date));
+
 export function nationalHolidayRows(companyId: string): Row<'holidays'>[] {
-  return Object.entries(NATIONAL_HOLIDAYS).flatMap(([name, dates]) =>
-    dates.map(date => ({
-      id: randomUUID(),
-      companyId,
-      date,
-      name,
-      branchId: null,
-    })),
+  return DECREED_DATES.filter(({ kind }) => kind === 'national').map(
+    ({ date, name }) => ({ id: randomUUID(), companyId, date, name, branchId: null }),
   );
 }

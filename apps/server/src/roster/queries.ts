@@ -1,5 +1,6 @@
+import type { LocalDate } from '@attendance/rules';
 import type { Db } from '../database/database';
-import { inserter } from '../database/prepared';
+import { inserter, ofCompany, prepared } from '../database/prepared';
 
 export const insertHolidays = inserter('holidays');
 
@@ -33,3 +34,14 @@ export async function deleteHoliday(
     .where('id', '=', id)
     .execute();
 }
+
+/** Gives the rows that were there. */
+export const deleteAssignments = prepared(
+  (db, { companyId, ids, date }: { companyId: string; ids: string[]; date: LocalDate }) =>
+    db
+      .deleteFrom('shiftAssignments')
+      .where('employeeId', 'in', ids)
+      .where('date', '=', date)
+      .where(ofCompany('shiftAssignments', companyId))
+      .returning('employeeId'),
+);

@@ -41,7 +41,7 @@ export const recapCalls = endpoints({
   branches: {
     method: 'GET',
     path: '/team/months/:month/branches',
-    summary: "The month's totals by the branch where each day was worked",
+    summary: "The month's totals by each person's branch at its end",
     access: 'approver',
     params: ByMonth,
     response: pageOf(BranchTotals),

@@ -53,7 +53,7 @@ const wholeMinutes = (span: number): number =>
 export function dayOn(timeline: Timeline, date: LocalDate): Day {
   const { facts, now } = timeline;
   const plan = planFor(facts.schedule, date);
-  const marks = afterCorrections(timeline.marksOn(date), facts, date);
+  const marks = countedMarks(timeline, date);
   const leave = plan.working
     ? facts.leave.filter(fact => inRange(date, fact))
     : [];
@@ -82,7 +82,7 @@ export function dayOn(timeline: Timeline, date: LocalDate): Day {
         : 0,
     earlyLeaveMinutes:
       expected && lastOut ? wholeMinutes(expected.end - lastOut.at) : 0,
-    workedMinutes: wholeMinutes(timeBetweenPairs(marks)),
+    workedMinutes: wholeMinutes(pairsOf(marks).reduce((sum, { start, end }) => sum + end - start, 0)),
     overtimeMinutes: facts.overtime
       .filter(span => span.date === date)
       .reduce((sum, span) => sum + wholeMinutes(span.end - span.start), 0),
@@ -151,12 +151,10 @@ function expectedHours({ shift }: DayPlan, leave?: LeaveFact): Span | null {
   };
 }
 
-/** A corrected in overrules what came before it, and a corrected out what came after. */
-function afterCorrections(
-  marks: readonly Mark[],
-  { corrections }: Facts,
-  date: LocalDate,
-): readonly Mark[] {
+/** A date's marks. A corrected in overrules what came before it, and a corrected out what came after. */
+export function countedMarks(timeline: Timeline, date: LocalDate): readonly Mark[] {
+  const marks = timeline.marksOn(date);
+  const { corrections } = timeline.facts;
   const corrected = marks.filter(mark => mark.punchId === null);
   if (corrected.length === 0) return marks;
   const askedAt = Math.max(
@@ -171,17 +169,17 @@ function afterCorrections(
   return marks.filter(mark => !overruled(mark));
 }
 
-/** Of two ins in a row the first counts, and of two outs the last. */
-function timeBetweenPairs(marks: readonly Mark[]): number {
-  let total = 0;
-  let since: Instant | undefined;
+/** The stretches from an in to an out. Of two ins in a row the first counts, and of two outs the last. */
+export function pairsOf(marks: readonly Mark[]): Span[] {
+  const pairs: Span[] = [];
+  let start: Instant | undefined;
   marks.forEach((mark, index) => {
     if (mark.type === 'in') {
-      since ??= mark.at;
-    } else if (since !== undefined && marks[index + 1]?.type !== 'out') {
-      total += mark.at - since;
-      since = undefined;
+      start ??= mark.at;
+    } else if (start !== undefined && marks[index + 1]?.type !== 'out') {
+      pairs.push({ start, end: mark.at });
+      start = undefined;
     }
   });
-  return total;
+  return pairs;
 }

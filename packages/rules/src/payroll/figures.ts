@@ -1,7 +1,9 @@
 import type { Day } from '../days/day';
-import type { Schedule } from '../days/schedule';
+import type { Employment } from '../days/schedule';
 import { totalsOf, type Totals } from '../days/totals';
-import { overtimeDayType, type OvertimeDay } from './overtime';
+import { inRange, type DateRange, type LocalDate } from '../time/calendar';
+import { valueOn } from '../time/history';
+import type { OvertimeDay, OvertimeDayType } from './overtime';
 
 /** Everything that payroll needs from one person's month. */
 export interface PayrollFigures extends Totals {
@@ -16,7 +18,7 @@ export interface PayrollFigures extends Totals {
 
 export function payrollFigures(
   days: readonly Day[],
-  schedule: Schedule,
+  dayTypeOn: (date: LocalDate) => OvertimeDayType,
 ): PayrollFigures {
   const leaveByKind: Record<string, number> = {};
   for (const { kind, days: taken } of days.flatMap(day => day.leave)) {
@@ -36,8 +38,26 @@ export function payrollFigures(
       .filter(day => day.overtimeMinutes > 0)
       .map(({ date, overtimeMinutes }) => ({
         date,
-        dayType: overtimeDayType(schedule, date),
+        dayType: dayTypeOn(date),
         minutes: overtimeMinutes,
       })),
   };
+}
+
+/** Whether a person is on the staff on any date of a range. */
+export function employedIn({ joinDate, leaveDate, terms }: Employment, range: DateRange): boolean {
+  const from = joinDate > range.from ? joinDate : range.from;
+  const to = leaveDate !== null && leaveDate < range.to ? leaveDate : range.to;
+  return (
+    from <= to &&
+    (valueOn(terms, from).active || terms.some(term => term.active && inRange(term.from, { from, to })))
+  );
+}
+
+/** A leaver's or newcomer's month still goes to payroll if anything is counted in it. */
+export function onPayroll(employment: Employment, days: readonly Day[], month: DateRange): boolean {
+  return (
+    employedIn(employment, month) ||
+    days.some(day => day.firstIn !== null || day.lastOut !== null || day.overtimeMinutes > 0)
+  );
 }

@@ -1,6 +1,6 @@
-import { planFor, type DayPlan, type Schedule } from '../days/schedule';
+import { planFor, type Schedule } from '../days/schedule';
 import { toHours } from '../days/totals';
-import { addDays, isoWeekday, type LocalDate } from '../time/calendar';
+import { addDays, inRange, type DateRange, type LocalDate } from '../time/calendar';
 
 export const OVERTIME_DAY_TYPES = [
   'workday',
@@ -46,9 +46,6 @@ const LEGAL_HOURS: Record<OvertimeDayType, number> = {
   holiday_on_short_day: 9,
 };
 
-/** How far around a date `overtimeDayType` reads the roster. */
-export const DAY_TYPE_REACH_DAYS = 7;
-
 /** All of one date's overtime. The tiers restart on each date. */
 export interface OvertimeDay {
   date: LocalDate;
@@ -90,28 +87,29 @@ export function overLegalLimit({ dayType, minutes }: Worked): boolean {
 export function overtimeDayType(
   schedule: Schedule,
   date: LocalDate,
+  month: DateRange,
 ): OvertimeDayType {
   const plan = planFor(schedule, date);
   if (plan.working && plan.holiday === null) return 'workday';
   if (plan.workWeek.length < 6) return 'rest_day_5';
-  return plan.holiday !== null && isShortestWorkday(schedule, plan)
+  return plan.holiday !== null && isShortestWorkday(schedule, date, month)
     ? 'holiday_on_short_day'
     : 'rest_day_6';
 }
 
-/** Whether this weekday's shift is shorter than every other shift of its week. */
-function isShortestWorkday(schedule: Schedule, plan: DayPlan): boolean {
-  const { date } = plan;
-  if (schedule.assignments.get(date) === null) return false;
-  const lengthOn = (offset: number): number | undefined => {
-    const { shift } = planFor(schedule, addDays(date, offset));
-    return shift ? shift.end - shift.start : undefined;
-  };
+/**
+ * Whether this weekday's shift is shorter than every other within six days of
+ * it. It reads only the month's own roster, which a close holds still.
+ */
+function isShortestWorkday(schedule: Schedule, date: LocalDate, month: DateRange): boolean {
+  const lengthsAt = (offsets: number[]): number[] =>
+    offsets
+      .map(offset => addDays(date, offset))
+      .filter(each => inRange(each, month))
+      .flatMap(each => planFor(schedule, each).shift ?? [])
+      .map(shift => shift.end - shift.start);
   // The holiday itself usually has no shift, so the weeks beside it speak for it.
-  const own = lengthOn(0) ?? lengthOn(-7) ?? lengthOn(7);
-  const others = [1, 2, 3, 4, 5, 6, 7]
-    .map(weekday => weekday - isoWeekday(date))
-    .filter(offset => offset !== 0)
-    .flatMap(offset => lengthOn(offset) ?? []);
+  const [own] = lengthsAt([0, -7, 7]);
+  const others = lengthsAt([1, 2, 3, 4, 5, 6].flatMap(days => [-days, days]));
   return own !== undefined && others.length > 0 && own < Math.min(...others);
 }

@@ -12,6 +12,8 @@ import {
 } from '../../src';
 import { at, dayOf, scheduleOf } from '../schedules';
 
+const MARCH = { from: '2027-03-01', to: '2027-03-31' };
+
 describe('weighted hours under PP 35/2021', () => {
   test.each([
     ['workday', 0.5, 0.75],
@@ -43,7 +45,7 @@ describe('weighted hours under PP 35/2021', () => {
     }));
     const dates = [...new Set(spans.map(([date]) => date))];
     const days = dates.map(date => dayOf(date, { overtime }));
-    return weightedHours(payrollFigures(days, scheduleOf()).overtime);
+    return weightedHours(payrollFigures(days, () => 'workday').overtime);
   };
 
   test('the tiers restart on each date', () => {
@@ -95,7 +97,7 @@ describe('weighted hours under PP 35/2021', () => {
 
 describe('the day type', () => {
   const sixDays = [1, 2, 3, 4, 5, 6];
-  const shortSaturdays = { '2027-02-27': 'short', '2027-03-13': 'short' };
+  const shortSaturdays = { '2027-03-20': 'short', '2027-03-13': 'short' };
 
   test.each([
     ['a Monday', '03-01', {}, 'workday'],
@@ -152,7 +154,7 @@ describe('the day type', () => {
       'rest_day_6',
     ],
   ])('of %s', (_, date, setup, dayType) => {
-    expect(overtimeDayType(scheduleOf(setup), `2027-${date}`)).toBe(dayType);
+    expect(overtimeDayType(scheduleOf(setup), `2027-${date}`, MARCH)).toBe(dayType);
   });
 });
 

@@ -14,6 +14,7 @@ import {
   type UnsettledKind,
 } from '@attendance/contract';
 import { formatDate, type Month } from '@attendance/rules';
+import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -104,7 +105,7 @@ function UnsettledCard({ kind, count, items }: UnsettledGroup): ReactElement {
         <Button
           variant="link"
           label={t('months.close.settle')}
-          onPress={() => stack.navigate(route)}
+          onPress={() => stack.dispatch(CommonActions.navigate(route))}
         />
       )}
     </Card>

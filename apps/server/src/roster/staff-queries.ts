@@ -1,0 +1,31 @@
+import type { Page, PeopleFilter } from '@attendance/contract';
+import type { Db } from '../database/database';
+import { contains, mapPage, readPage } from '../database/paging';
+import { toPerson, type Person } from '../people/person';
+import { PERSON_COLUMNS } from '../people/queries';
+
+export interface StaffFilter extends PeopleFilter {
+  /** Only this manager's reports. */
+  managerId?: string;
+}
+
+export interface StaffMember extends Person {
+  nationalId: string | null;
+  department: string | null;
+}
+
+/** People by name, leavers included. */
+export async function staffPage(db: Db, companyId: string, filter: StaffFilter): Promise<Page<StaffMember>> {
+  const { search, branchId, managerId } = filter;
+  let query = db
+    .selectFrom('employees')
+    .select(['id', 'nameKey', 'nationalId', 'department', ...PERSON_COLUMNS])
+    .where('companyId', '=', companyId);
+  if (branchId) query = query.where('branchId', '=', branchId);
+  if (managerId) query = query.where('managerId', '=', managerId);
+  if (search) {
+    query = query.where(eb => eb.or([contains('nameKey', search), contains('employeeNumber', search)]));
+  }
+  const page = await readPage(query, ['nameKey', 'id'], 'asc', filter);
+  return mapPage(page, row => Object.assign(toPerson(row), { nationalId: row.nationalId, department: row.department }));
+}
