@@ -63,6 +63,7 @@ export const peopleArea: Area = {
       order: 30,
       icon: MessageCircle,
       title: 'support.inbox.title',
+      hint: 'support.inbox.hint',
       route: 'HelpInbox',
       useCount: () => useRead(supportCalls.unread).data?.threads,
     },
@@ -71,6 +72,7 @@ export const peopleArea: Area = {
       order: 40,
       icon: ShieldCheck,
       title: 'people.deletions.title',
+      hint: 'people.deletions.hint',
       route: 'DeletionRequests',
       useCount: () =>
         useRead(privacyCalls.deletions, { query: { status: 'open' } }).data
@@ -81,6 +83,7 @@ export const peopleArea: Area = {
       order: 10,
       icon: Users,
       title: 'people.employees.title',
+      hint: 'people.employees.hint',
       route: 'Employees',
     },
     {
@@ -88,6 +91,7 @@ export const peopleArea: Area = {
       order: 20,
       icon: Store,
       title: 'people.branches.title',
+      hint: 'people.branches.hint',
       route: 'Branches',
     },
     {
@@ -95,6 +99,7 @@ export const peopleArea: Area = {
       order: 50,
       icon: Building,
       title: 'people.settings.title',
+      hint: 'people.settings.hint',
       route: 'CompanySettings',
     },
   ],

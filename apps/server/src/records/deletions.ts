@@ -100,7 +100,7 @@ export async function completeDeletion(
   const { companyId } = actor;
   const row = await openDeletion(tx, companyId, id);
   const owner = { id: row.employeeId, companyId };
-  await erasePersonalData(tx, owner, now);
+  await erasePersonalData(tx, owner);
   await markDeletionDone(tx, row, now);
   await audit(tx, actor, 'deletion.complete', owner.id, {
     name: row.employeeName,

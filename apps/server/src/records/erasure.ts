@@ -1,8 +1,9 @@
-import type { Instant } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { HR, publish } from '../events/publish';
+import { eraseFaceData } from '../faces/erasure';
 import { discardFiles } from '../files/queries';
 import { updateEmployee } from '../people/queries';
+import { eraseAttachments } from '../requests/attachments';
 import { deleteRowsOf, fileIdsOf, type Owner } from './queries';
 
 const ERASED_TABLES = [
@@ -13,11 +14,7 @@ const ERASED_TABLES = [
 ] as const;
 
 /** Erases what payroll does not need. Punches, days, requests and totals stay. */
-export async function erasePersonalData(
-  tx: Db,
-  owner: Owner,
-  _now: Instant,
-): Promise<void> {
+export async function erasePersonalData(tx: Db, owner: Owner): Promise<void> {
   await updateEmployee(tx, owner, {
     phoneNumber: null,
     birthDate: null,
@@ -25,6 +22,8 @@ export async function erasePersonalData(
     address: null,
   });
   for (const table of ERASED_TABLES) await deleteRowsOf(tx, table, owner);
+  await eraseFaceData(tx, owner);
+  await eraseAttachments(tx, owner.companyId, owner.id);
   // By owner, so that an upload which no record has claimed goes too.
   await discardFiles(tx, owner.companyId, await fileIdsOf(tx, owner));
   await publish(tx, owner.companyId, 'support', [owner.id, HR]);

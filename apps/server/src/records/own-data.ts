@@ -3,6 +3,7 @@ import type { Db } from '../database/database';
 import { tableSpecs } from '../database/tables';
 import { readEmployee } from '../people/views';
 import {
+  approvalsFor,
   auditEntriesAbout,
   rowsOf,
   type OwnedTable,
@@ -15,17 +16,31 @@ const DISCLOSED_TABLES: OwnedTable[] = [
   'documents',
   'shiftAssignments',
   'punches',
+  'attempts',
   'days',
+  'requests',
+  'leaveAdjustments',
+  'faces',
+  'phones',
+  'notices',
   'supportMessages',
   'deletionRequests',
 ];
+
+/** The template would open a face check, and the hints would teach how to avoid them. */
+const WITHHELD_COLUMNS = new Set([
+  'companyId',
+  'template',
+  'hints',
+  'acceptedHints',
+]);
 
 /** A row with its instants as ISO 8601 text. */
 function readable(table: string, row: object): object {
   const columns = tableSpecs[table]?.columns ?? {};
   return Object.fromEntries(
     Object.entries(row)
-      .filter(([name]) => name !== 'companyId')
+      .filter(([name]) => !WITHHELD_COLUMNS.has(name))
       .map(([name, value]: [string, unknown]) => [
         name,
         typeof value === 'number' && columns[name]?.startsWith('instant')
@@ -50,6 +65,9 @@ export async function ownData(
       readable(table, row),
     );
   }
+  data.approvals = (await approvalsFor(db, owner)).map(row =>
+    readable('approvals', row),
+  );
   data.history = (await auditEntriesAbout(db, owner)).map(entry =>
     readable('auditLog', entry),
   );

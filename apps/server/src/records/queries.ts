@@ -163,3 +163,16 @@ export function auditEntriesAbout(
     .orderBy('id')
     .execute();
 }
+
+export function approvalsFor(
+  db: Db,
+  owner: Owner,
+): Promise<Row<'approvals'>[]> {
+  return db
+    .selectFrom('requests')
+    .innerJoin('approvals', 'approvals.requestId', 'requests.id')
+    .selectAll('approvals')
+    .where('employeeId', '=', owner.id)
+    .where(ofCompany('requests', owner.companyId))
+    .execute();
+}

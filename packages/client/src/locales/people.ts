@@ -111,8 +111,6 @@ export const people = {
       'A photo or PDF of up to 5 MB, such as your KTP or a diploma. Only you and HR can open it.',
       'Foto atau PDF maksimal 5 MB, misalnya KTP atau ijazah. Hanya Anda dan HRD yang dapat membukanya.',
     ],
-    photo: ['Choose a photo', 'Pilih foto'],
-    pdf: ['Choose a PDF', 'Pilih PDF'],
     name: ['Document name', 'Nama dokumen'],
     upload: ['Upload', 'Unggah'],
     uploading: ['Uploading, {{percent}}%', 'Mengunggah, {{percent}}%'],
@@ -185,6 +183,10 @@ export const people = {
     withdraw: ['Withdraw my request', 'Batalkan permintaan'],
   },
   deletions: {
+    hint: [
+      'Erase personal data on request',
+      'Hapus data pribadi atas permintaan',
+    ],
     title: ['Deletion requests', 'Permintaan hapus data'],
     empty: ['No deletion requests', 'Tidak ada permintaan hapus data'],
     emptyText: [
@@ -202,6 +204,7 @@ export const people = {
     ],
   },
   employees: {
+    hint: ['Add, edit, reset access', 'Tambah, ubah, atur ulang akses'],
     title: ['Employees', 'Karyawan'],
     search: ['Search name, email or number', 'Cari nama, email, atau nomor'],
     empty: ['Nobody matches', 'Tidak ada yang cocok'],
@@ -215,10 +218,6 @@ export const people = {
     inactive: ['Inactive', 'Nonaktif'],
     notActivated: ['Not activated', 'Belum aktivasi'],
     account: ['Account', 'Akun'],
-    needsBranch: [
-      'Add a branch before the first employee',
-      'Tambahkan cabang sebelum karyawan pertama',
-    ],
     workWeekHint: [
       "With none chosen, the company's applies",
       'Jika kosong, mengikuti hari kerja perusahaan',
@@ -255,6 +254,7 @@ export const people = {
     ],
   },
   branches: {
+    hint: ['Location, radius and time zone', 'Lokasi, radius, dan zona waktu'],
     title: ['Branches', 'Cabang'],
     add: ['Add branch', 'Tambah cabang'],
     edit: ['Edit branch', 'Ubah cabang'],
@@ -281,6 +281,10 @@ export const people = {
     active: ['Open for clocking', 'Dapat dipakai untuk absen'],
   },
   settings: {
+    hint: [
+      'Approval levels and work week',
+      'Tingkat persetujuan dan hari kerja',
+    ],
     title: ['Company settings', 'Pengaturan perusahaan'],
     name: ['Company name', 'Nama perusahaan'],
     approvalLevels: ['Requests are approved by', 'Pengajuan disetujui oleh'],

@@ -12,6 +12,7 @@ export const support = {
   notSent: ['Not sent', 'Tidak terkirim'],
   older: ['Show earlier messages', 'Tampilkan pesan sebelumnya'],
   inbox: {
+    hint: ["Answer employees' questions", 'Jawab pertanyaan karyawan'],
     title: ['Help inbox', 'Kotak bantuan'],
     empty: ['No questions yet', 'Belum ada pertanyaan'],
     emptyText: [
