@@ -31,7 +31,7 @@ export { BranchMap } from './maps/BranchMap';
 export { Dialog } from './modals/Dialog';
 export { confirm, confirmDiscard, prompt, toast } from './modals/overlays';
 export { Sheet } from './modals/Sheet';
-export { Banner, ErrorBanner, type BannerProps } from './states/Banner';
+export { Banner, ErrorBanner } from './states/Banner';
 export { EmptyState } from './states/EmptyState';
 export { Loading } from './states/Loading';
 export { QueryState, StaleWarning } from './states/QueryState';

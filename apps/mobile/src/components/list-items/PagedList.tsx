@@ -37,10 +37,12 @@ export function PagedList<Item>({
 }: Props<Item>): ReactElement {
   const paddingBottom = useBottomSpace();
   const refreshControl = usePullToRefresh();
+  // As in QueryState, older rows outlive a lost connection, but not a refusal.
+  const items = query.error && !query.error.passing ? [] : query.items;
   return (
     <FlatList
       tabIndex={0}
-      data={query.items}
+      data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
@@ -52,7 +54,7 @@ export function PagedList<Item>({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {query.items.length > 0 && <StaleWarning query={query} />}
+          {items.length > 0 && <StaleWarning query={query} />}
         </View>
       }
       ListEmptyComponent={

@@ -17,7 +17,7 @@ const ICONS = {
   neutral: Info,
 };
 
-export interface BannerProps {
+interface Props {
   tone?: Tone;
   icon?: Glyph;
   title?: string;
@@ -31,7 +31,7 @@ export function Banner({
   title,
   message,
   action,
-}: BannerProps): ReactElement {
+}: Props): ReactElement {
   const { tints } = useTheme();
   return (
     <View style={[styles.banner, { backgroundColor: tints[tone] }]}>
