@@ -1,5 +1,5 @@
 import { faceCheckRefusals, faceRefusals } from '@attendance/contract';
-import { SECOND, type FaceFault, type PunchFlag } from '@attendance/rules';
+import type { FaceFault, PunchFlag } from '@attendance/rules';
 import { setTimeout as after } from 'node:timers/promises';
 import { ownScope } from '../accounts/callers';
 import type { Db } from '../database/database';
@@ -33,8 +33,6 @@ import {
   type SavedPhoto,
 } from './uploads';
 import { judge, takesSelfies, type Selfie, type Verdict } from './verdict';
-
-const VERDICT_WITHIN = 3 * SECOND;
 
 function failed(
   fault: FaceFault,
@@ -80,7 +78,7 @@ async function verdictInTime(
   });
   return Promise.race([
     verdict,
-    after(VERDICT_WITHIN, undefined, { ref: false }),
+    after(pool.verdictWithin, undefined, { ref: false }),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { MINUTE } from '@attendance/rules';
+import { MINUTE, SECOND } from '@attendance/rules';
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import { workerFile } from '../../workers';
@@ -10,18 +10,20 @@ const QUEUE_PER_WORKER = 10;
 const GIVE_UP_AFTER = MINUTE;
 
 /** Half the cores, so that a rush of selfies leaves room for other punches. Each worker holds about 300 MB. */
-function defaultSize(): number {
+export function workerCount(): number {
   const half = Math.min(4, Math.floor(availableParallelism() / 2));
   return Math.max(1, Number(process.env.FACE_WORKERS) || half);
 }
 
 /** The face workers. None starts until a face needs reading, and one then stays. */
 export class FacePool {
+  /** How long a phone is kept waiting, before its punch is saved without a verdict. */
+  verdictWithin = 3 * SECOND;
   private pool: Piscina<PhotoTask[], (ReadFace | null)[]> | undefined;
 
   constructor(
     private readonly onError: (error: unknown) => void,
-    readonly size = defaultSize(),
+    readonly size = workerCount(),
   ) {}
 
   /** Whether a new photo would wait longer than a person should. */
