@@ -1,0 +1,297 @@
+import { faceCalls, fileCalls, punchCalls } from '@attendance/contract';
+import sharp from 'sharp';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { eraseFaceData, purgeSelfies } from '../../src/faces/erasure';
+import { newCompany, serverForFile, setTime } from '../support';
+import {
+  COLLEAGUE,
+  casesOf,
+  enrol,
+  onAnotherPhone,
+  outcome,
+  patient,
+  portrait,
+  selfieOf,
+  trySelfie,
+} from './support';
+
+const server = serverForFile();
+beforeAll(() => patient(server));
+
+async function atWork() {
+  const company = await newCompany(server, { now: '2027-03-01 08:00' });
+  return { ...company, sari: await company.hire() };
+}
+
+const blank = (width = 480, height = 640) =>
+  sharp({ create: { width, height, channels: 3, background: 'grey' } });
+const download = (actor, fileRef) =>
+  actor.try(fileCalls.download, { params: { fileRef } });
+const tryEnrol = (actor, photo, body = { consent: true }) =>
+  actor.try(faceCalls.enrol, { body, files: { photo } });
+
+describe('enrolment', () => {
+  it('needs consent and one to three photos of one face', async () => {
+    const { sari } = await atWork();
+    const photo = await portrait();
+    const pair = await blank(960, 640)
+      .composite([
+        { input: photo, left: 0, top: 0 },
+        { input: await portrait(COLLEAGUE), left: 480, top: 0 },
+      ])
+      .jpeg()
+      .toBuffer();
+    expect(outcome(await trySelfie(sari, 'in'))).toBe('422 face_not_enrolled');
+    expect(outcome(await tryEnrol(sari, photo, {}))).toBe('400 invalid');
+    expect(outcome(await tryEnrol(sari, photo, { consent: false }))).toBe(
+      '400 invalid',
+    );
+    expect(outcome(await tryEnrol(sari, []))).toBe('400 invalid');
+    expect(outcome(await tryEnrol(sari, Array(4).fill(photo)))).toBe(
+      '400 invalid',
+    );
+    expect(outcome(await tryEnrol(sari, await blank().jpeg().toBuffer()))).toBe(
+      '422 face_check no_face',
+    );
+    expect(outcome(await tryEnrol(sari, pair))).toBe(
+      '422 face_check many_faces',
+    );
+    expect(await tryEnrol(sari, [photo, await portrait()])).toMatchObject({
+      status: 201,
+      body: {
+        state: 'enrolled',
+        consentAt: expect.stringContaining('2027-03-01'),
+      },
+    });
+    expect(outcome(await trySelfie(sari, 'in', { front: photo }))).toBe(
+      '422 face_check reused',
+    );
+    expect(outcome(await trySelfie(sari, 'in'))).toBe('valid');
+  });
+
+  it('is erased with consent, and needs HR to begin again', async () => {
+    const { sari, hr } = await atWork();
+    const { photoRef } = await enrol(sari);
+    const again = async () => (await tryEnrol(sari, await portrait())).status;
+    expect(await again()).toBe(409);
+    expect(await sari.call(faceCalls.withdraw)).toMatchObject({
+      state: 'withdrawn',
+      photoRef: null,
+    });
+    expect((await download(hr, photoRef)).status).toBe(404);
+    expect(outcome(await trySelfie(sari, 'in'))).toBe(
+      '422 face_not_enrolled consent_withdrawn',
+    );
+    expect(await again()).toBe(409);
+    await hr.call(faceCalls.reset, { params: { id: sari.id } });
+    expect(await again()).toBe(201);
+  });
+
+  it('can be waived by HR, and those selfies make no template and vouch for no phone', async () => {
+    const { sari, hr } = await atWork();
+    await hr.call(faceCalls.reset, {
+      params: { id: sari.id },
+      body: { photoOnly: true },
+    });
+    expect(
+      outcome(await trySelfie(sari, 'in', { turned: await portrait() })),
+    ).toBe('422 face_check no_turn');
+    expect(outcome(await trySelfie(sari, 'in'))).toBe('valid');
+    expect(outcome(await trySelfie(await onAnotherPhone(sari), 'out'))).toBe(
+      'flagged new_device',
+    );
+    const face = await server.db.read
+      .selectFrom('faces')
+      .selectAll()
+      .where('employeeId', '=', sari.id)
+      .executeTakeFirst();
+    expect(face.template).toBeNull();
+  });
+});
+
+describe('a selfie punch', () => {
+  it('is saved at the third failure only within ten minutes, and the count then starts again', async () => {
+    const { sari } = await atWork();
+    await enrol(sari);
+    let size = 100;
+    const fail = async type => {
+      const frame = () => blank(size++, 100).jpeg().toBuffer();
+      return outcome(
+        await trySelfie(sari, type, { front: frame, turned: frame }),
+      );
+    };
+    const refused = '422 face_check no_face';
+    expect([await fail('in'), await fail('in')]).toEqual([refused, refused]);
+    setTime('2027-03-01 08:11');
+    expect([await fail('in'), await fail('in'), await fail('in')]).toEqual([
+      refused,
+      refused,
+      'flagged face_check',
+    ]);
+    expect(await fail('out')).toBe(refused);
+  });
+
+  it('keeps the rules first, and is stored once when sent twice', async () => {
+    const { sari, hr } = await atWork();
+    await enrol(sari);
+    expect(
+      outcome(await trySelfie(sari, 'in', { metres: 500, person: COLLEAGUE })),
+    ).toBe('422 outside_radius');
+    expect(outcome(await trySelfie(sari, 'in', { challenge: '1.a' }))).toBe(
+      '422 bad_proof',
+    );
+    const selfie = await selfieOf(sari, 'in');
+    const { body } = await sari.try(punchCalls.create, {
+      ...selfie,
+      files: { front: selfie.files.front },
+    });
+    expect(body).toMatchObject({ code: 'invalid', field: 'turned' });
+    const answers = await Promise.all(
+      [1, 2].map(() => sari.try(punchCalls.create, selfie)),
+    );
+    expect(answers.map(answer => answer.status).sort()).toEqual([200, 201]);
+    expect(await casesOf(hr)).toHaveLength(1);
+  });
+
+  it('vouches for a new finger and for a new phone', async () => {
+    const { sari } = await atWork();
+    await sari.registerKey();
+    await enrol(sari);
+    await sari.registerKey();
+    expect(outcome(await sari.tryClock('in'))).toBe('flagged new_device');
+    expect(outcome(await trySelfie(sari, 'out'))).toBe('valid');
+    expect(outcome(await sari.tryClock('in'))).toBe('valid');
+    const next = await onAnotherPhone(sari);
+    expect((await next.call(punchCalls.today)).proof).toEqual({
+      publicKey: null,
+      trusted: false,
+      face: 'enrolled',
+    });
+    expect(outcome(await trySelfie(next, 'out'))).toBe('valid');
+    expect(outcome(await next.tryClock('in'))).toBe('valid');
+  });
+
+  it('does not vouch with a face that was enrolled on the new phone itself', async () => {
+    const { sari } = await atWork();
+    await sari.registerKey();
+    const next = await onAnotherPhone(sari);
+    await enrol(next);
+    expect(outcome(await trySelfie(next, 'in'))).toBe('flagged new_device');
+  });
+
+  it('refuses hostile images and goes on working', async () => {
+    const { sari } = await atWork();
+    await enrol(sari);
+    const hostile = [
+      Buffer.from('not a photo'),
+      Buffer.alloc(0),
+      (await portrait()).subarray(0, 600),
+      Buffer.from(
+        '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+      ),
+      await blank(6000, 6000).png().toBuffer(),
+    ];
+    for (const front of hostile) {
+      expect(outcome(await trySelfie(sari, 'in', { front }))).toBe(
+        '422 face_check unreadable',
+      );
+    }
+    const [dot, thread] = [
+      await blank(1, 1).png().toBuffer(),
+      await blank(1, 9000).toColourspace('cmyk').jpeg().toBuffer(),
+    ];
+    expect(
+      outcome(await trySelfie(sari, 'in', { front: dot, turned: thread })),
+    ).toBe('422 face_check no_face');
+    const grey = await sharp(await portrait())
+      .toColourspace('b-w')
+      .jpeg()
+      .toBuffer();
+    expect((await tryEnrol(await (await atWork()).hire(), grey)).status).toBe(
+      201,
+    );
+    expect(outcome(await trySelfie(sari, 'in'))).toBe('valid');
+  });
+});
+
+describe('a stored selfie', () => {
+  it('is upright, has no EXIF, and is served to its owner and HR alone', async () => {
+    const { hr, hire, sari: colleague } = await atWork();
+    const manager = await hire({ role: 'approver' });
+    const sari = await hire({ managerId: manager.id });
+    const { photoRef } = await enrol(sari);
+    const sideways = await sharp(await portrait())
+      .rotate(-90)
+      .toBuffer();
+    const front = await sharp(sideways)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Model: 'Phone' } })
+      .jpeg()
+      .toBuffer();
+    const { body: punch } = await trySelfie(sari, 'in', { front });
+    expect(punch.status).toBe('valid');
+    const { exif, width, height } = await sharp(
+      (await download(sari, punch.selfieRef)).body,
+    ).metadata();
+    expect([exif, width, height]).toEqual([undefined, 480, 640]);
+    const { hr: stranger } = await newCompany(server);
+    for (const fileRef of [punch.selfieRef, photoRef]) {
+      const answers = await Promise.all(
+        [hr, manager, colleague, stranger].map(actor =>
+          download(actor, fileRef),
+        ),
+      );
+      expect(answers.map(answer => answer.status)).toEqual([
+        200, 403, 403, 404,
+      ]);
+    }
+  });
+
+  it('is purged with its dates, or erased with its owner, while the punch stays', async () => {
+    const { sari, hr, companyId } = await atWork();
+    const { photoRef } = await enrol(sari);
+    await trySelfie(sari, 'in', { person: COLLEAGUE });
+    await trySelfie(sari, 'in');
+    setTime('2027-03-02 08:00');
+    await trySelfie(sari, 'in');
+    const kept = async () => {
+      const files = await server.db.read
+        .selectFrom('files')
+        .select('id')
+        .where('ownerId', '=', sari.id)
+        .where('discardAt', 'is', null)
+        .execute();
+      return files.map(file => file.id).sort();
+    };
+    expect(await kept()).toHaveLength(6);
+
+    await purgeSelfies(server.app.services, companyId, {
+      from: '2027-02-01',
+      to: '2027-03-01',
+    });
+    const [second, first] = await casesOf(hr);
+    expect(first).toMatchObject({
+      status: 'valid',
+      selfieRef: null,
+      turnedRef: null,
+    });
+    expect(await kept()).toEqual(
+      [photoRef, second.selfieRef, second.turnedRef].sort(),
+    );
+
+    await server.db.write({ companyId }, tx =>
+      eraseFaceData(tx, { id: sari.id, companyId }),
+    );
+    expect(await kept()).toEqual([]);
+    const prints = await server.db.read
+      .selectFrom('usedPhotos')
+      .select('detail')
+      .where('employeeId', '=', sari.id)
+      .execute();
+    expect(prints.filter(print => print.detail)).toEqual([]);
+    expect(await casesOf(hr)).toMatchObject([
+      { selfieRef: null, enrolledRef: null },
+      { selfieRef: null },
+    ]);
+  });
+});
