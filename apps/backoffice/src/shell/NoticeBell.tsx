@@ -19,7 +19,7 @@ function pathOf({ to, id = '' }: NoticeLink): string | undefined {
     request: `/approvals?request=${id}`,
     approvals: '/approvals',
     flagged: '/flagged',
-    terminals: '/terminals',
+    terminals: `/terminals/${id}`,
     employee: `/employees/${id}`,
     'help-inbox': `/help?employee=${id}`,
     deletions: '/deletions',

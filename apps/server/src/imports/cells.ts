@@ -30,7 +30,7 @@ export function lookupsOf(company: Company, now: Instant): Lookups {
 }
 
 export type Reading =
-  | { value: string | number; order?: WrittenDate['order'] }
+  | { value: string | number; written?: WrittenDate }
   | { fault: Wording; values?: WordingValues };
 
 const ROLE_WORDS: Record<Role, string> = {
@@ -57,7 +57,7 @@ const YEARS_AHEAD = 10;
 export function tidy({ text }: Cell): string {
   const plain = text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\u200D)\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   return NOTHING.test(plain) ? '' : plain;
@@ -95,7 +95,7 @@ export function cellReader({
         thisYear + (field === 'birthDate' ? 0 : YEARS_AHEAD),
       );
       return read
-        ? { value: read.date, order: read.order }
+        ? { value: read.date, written: read }
         : { fault: faults.bad_date };
     }
     if (cell.kind === 'date') return { fault: faults.made_a_date };
@@ -121,8 +121,8 @@ export function cellReader({
       }
       case 'employeeNumber':
       case 'managerId':
-        // The apostrophe is how people tell Excel that digits are text.
-        return { value: text.replace(/^['’]/, '') };
+        // An apostrophe tells Excel that digits are text, and some exports write 7 as 7.0.
+        return { value: text.replace(/^['’]/, '').replace(/^(\d+)\.0$/, '$1') };
       default:
         return { value: text };
     }

@@ -40,8 +40,8 @@ export const faults = {
     'Excel mengubah isi sel ini menjadi tanggal. Ubah format kolom menjadi teks, lalu ketik ulang.',
   ],
   bad_date: [
-    '"{{value}}" is not a real date. Write the day first, as in 17/08/2026 or 17 August 2026.',
-    '"{{value}}" bukan tanggal yang sah. Tulis tanggal lebih dulu, misalnya 17/08/2026 atau 17 Agustus 2026.',
+    '"{{value}}" is not a real date. Write the day, then the month, then the year, as in 17/08/2026 or 17 August 2026.',
+    '"{{value}}" bukan tanggal yang sah. Tulis tanggal, lalu bulan, lalu tahun, misalnya 17/08/2026 atau 17 Agustus 2026.',
   ],
   bad_days: [
     '"{{value}}" is not a whole number of days.',
@@ -90,6 +90,10 @@ export const faults = {
   day_first: [
     'Dates in this column were read day first, so "{{value}}" is {{date}}.',
     'Tanggal di kolom ini dibaca dengan urutan hari lalu bulan, jadi "{{value}}" berarti {{date}}.',
+  ],
+  swapped_by_excel: [
+    'Excel may have swapped day and month in this column: only days up to 12 became dates. This cell reads as {{date}}.',
+    'Excel mungkin menukar hari dan bulan di kolom ini: hanya tanggal 1 sampai 12 yang berformat tanggal. Sel ini terbaca {{date}}.',
   ],
   nik_as_number: [
     'These are too short for a NIK KTP, so they were read as employee numbers.',

@@ -6,6 +6,7 @@ import { cellAt } from '../spreadsheets/header';
 import type { SheetRow } from '../spreadsheets/sheet';
 import { cellReader, tidy, type Lookups } from './cells';
 import { FIELDS, REQUIRED_FIELDS, type Field } from './columns';
+import { warnOfDateOrder, type DateSeen } from './date-order';
 import { faults } from './faults';
 import type { Remarks } from './remarks';
 import type { EmployeeTable } from './table';
@@ -33,11 +34,7 @@ export async function readRows(
   const lastField = fields.reduce((a, b) =>
     (table.columns[b] ?? 0) > (table.columns[a] ?? 0) ? b : a,
   );
-  const provenDayFirst = new Set<Field>();
-  const assumedDayFirst = new Map<
-    Field,
-    { row: number; value: string; date: string | number }
-  >();
+  const dates: DateSeen[] = [];
 
   function readRow(row: SheetRow): FileRow | undefined {
     const { number, cells } = row;
@@ -68,7 +65,8 @@ export async function readRows(
           remarks.error(number, field, faults.required);
         continue;
       }
-      const reading = readCell(field, cellAt(row, table.columns[field]), text);
+      const cell = cellAt(row, table.columns[field]);
+      const reading = readCell(field, cell, text);
       if ('fault' in reading) {
         remarks.error(number, field, reading.fault, {
           value: text.slice(0, 60),
@@ -77,14 +75,8 @@ export async function readRows(
         continue;
       }
       given[field] = reading.value;
-      if (reading.order === 'proven') provenDayFirst.add(field);
-      if (reading.order === 'assumed' && !assumedDayFirst.has(field)) {
-        assumedDayFirst.set(field, {
-          row: number,
-          value: text,
-          date: reading.value,
-        });
-      }
+      if (reading.written)
+        dates.push({ row: number, field, cell, ...reading.written });
     }
     const { managerId: manager, ...own } = given;
     return {
@@ -129,9 +121,6 @@ export async function readRows(
   }
   if (rows.length === 0)
     remarks.error(table.header.number, 'fullName', faults.no_rows);
-  for (const [field, { row, ...values }] of assumedDayFirst) {
-    if (!provenDayFirst.has(field))
-      remarks.warn(row, field, faults.day_first, values);
-  }
+  warnOfDateOrder(dates, remarks);
   return rows;
 }

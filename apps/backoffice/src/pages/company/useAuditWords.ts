@@ -12,6 +12,8 @@ const PHRASED = [
   'ownPunch',
   'employeeName',
   'branch',
+  'draft',
+  'apiKey',
   'reason',
 ] as const;
 
@@ -34,7 +36,7 @@ export function useAuditWords(): (entry: AuditEntry) => {
 
   return ({ action, subjectId, subjectName, detail }) => {
     const { fields, names, name: given, ...rest } = detail;
-    const month = MonthText.safeParse(detail.month ?? subjectId).data;
+    const month = MonthText.safeParse(detail.month).data;
     const branch = branches.find(({ id }) => id === subjectId);
     const name = Array.isArray(names)
       ? names.join(', ')
@@ -48,9 +50,10 @@ export function useAuditWords(): (entry: AuditEntry) => {
         replace: { ...detail, name, month: month && format.month(month) },
       }),
       details: [
-        action.endsWith('.change')
+        /^(company|branch|employee|shift)\.change$/.test(action)
           ? fieldNames(changed.filter(field => field !== 'from'))
           : undefined,
+        action.startsWith('roster.') ? (subjectName ?? undefined) : undefined,
         dates(detail),
         ...PHRASED.filter(key => detail[key]).map(key =>
           t(`office.audit.detail.${key}`, { value: detail[key] }),

@@ -116,12 +116,25 @@ export const action = {
     change: ['Changed the shift {{name}}', 'Mengubah shift {{name}}'],
   },
   roster: {
+    clear: [
+      'Put the roster back to the usual schedule. People affected: {{people}}',
+      'Mengembalikan {{people}} karyawan ke jadwal biasa',
+    ],
+    copy_week: [
+      'Copied a week of the roster. People affected: {{people}}',
+      'Menyalin jadwal sepekan untuk {{people}} karyawan',
+    ],
+    rotate: [
+      'Applied a rotation. People affected: {{people}}',
+      'Menerapkan rotasi untuk {{people}} karyawan',
+    ],
     assign: [
       'Changed the roster. People affected: {{people}}',
       'Mengubah jadwal {{people}} karyawan',
     ],
   },
   holiday: {
+    change: ['Changed the holiday {{name}}', 'Mengubah hari libur {{name}}'],
     create: ['Added the holiday {{name}}', 'Menambahkan hari libur {{name}}'],
     delete: ['Removed the holiday {{name}}', 'Menghapus hari libur {{name}}'],
   },
@@ -172,6 +185,10 @@ export const action = {
     ],
   },
   month: {
+    purge_selfies: [
+      'Erased the selfies of {{month}}',
+      'Menghapus selfie periode {{month}}',
+    ],
     close: ['Closed {{month}}', 'Menutup periode {{month}}'],
     reopen: ['Reopened {{month}}', 'Membuka kembali periode {{month}}'],
     export: [

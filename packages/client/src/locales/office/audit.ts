@@ -29,6 +29,8 @@ export const audit = {
     ],
     employeeName: ['Employee: {{value}}', 'Karyawan: {{value}}'],
     branch: ['Branch: {{value}}', 'Cabang: {{value}}'],
+    draft: ['A draft of an open month', 'Draf dari periode yang masih terbuka'],
+    apiKey: ['API key: {{value}}', 'Kunci API: {{value}}'],
     reason: ['Reason: {{value}}', 'Alasan: {{value}}'],
   },
   field: {
