@@ -24,7 +24,7 @@ export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
     <AppShell
       header={{ height: 56 }}
       navbar={{
-        width: 236,
+        width: 256,
         breakpoint: 'md',
         collapsed: { mobile: !menuOpen },
       }}

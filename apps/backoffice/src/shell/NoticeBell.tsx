@@ -5,7 +5,14 @@ import {
   type Notice,
   type NoticeLink,
 } from '@attendance/contract';
-import { Button, Drawer, Indicator, NavLink, Stack } from '@mantine/core';
+import {
+  Button,
+  ColorSwatch,
+  Drawer,
+  Indicator,
+  NavLink,
+  Stack,
+} from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Bell, BellOff } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -59,6 +66,7 @@ export function NoticeBell(): ReactNode {
         opened={opened}
         onClose={drawer.close}
         position="right"
+        styles={{ title: { fontWeight: 700 } }}
         title={t('office.notices.title')}
         closeButtonProps={{ 'aria-label': t('common.close') }}
       >
@@ -81,9 +89,25 @@ export function NoticeBell(): ReactNode {
                 <NavLink
                   key={notice.id}
                   component="button"
-                  active={!notice.read}
+                  leftSection={
+                    <ColorSwatch
+                      size={8}
+                      withShadow={false}
+                      color={
+                        notice.read
+                          ? 'transparent'
+                          : 'var(--mantine-color-orange-filled)'
+                      }
+                    />
+                  }
+                  fw={notice.read ? 400 : 500}
                   label={noticeText(notice, language)}
-                  description={format.instant(notice.at)}
+                  description={[
+                    format.instant(notice.at),
+                    !notice.read && t('office.notices.unread'),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   onClick={() => open(notice)}
                   bdrs={10}
                 />

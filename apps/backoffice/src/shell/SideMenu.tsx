@@ -34,7 +34,11 @@ function Item({
           </Badge>
         )
       }
-      py={6}
+      py={5}
+      styles={{
+        section: { marginInline: 0 },
+        root: { gap: 8, paddingInline: 10 },
+      }}
       bdrs={10}
     />
   );
@@ -44,7 +48,7 @@ export function SideMenu({ onNavigate }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   return (
-    <Stack gap="sm" p="sm">
+    <Stack gap="xs" p={8}>
       {MENU_GROUPS.map(group => {
         const items = pages.flatMap(({ path, access, menu }) =>
           menu?.group === group && mayOpen(me, access)
@@ -61,7 +65,7 @@ export function SideMenu({ onNavigate }: Props): ReactNode {
         return (
           items.length > 0 && (
             <Box key={group}>
-              <Text size="xs" c="dimmed" fw={500} px="sm" py={4}>
+              <Text size="xs" c="dimmed" fw={500} px={10} py={4}>
                 {t(`office.menu.${group}`)}
               </Text>
               {items}

@@ -23,3 +23,9 @@ body {
     display: block;
   }
 }
+
+/* An empty box must stand out from the page by 3:1. */
+.mantine-Checkbox-input:not(:checked, :disabled, [data-error]),
+.mantine-Radio-radio:not(:checked, :disabled) {
+  border-color: var(--mantine-color-placeholder);
+}

@@ -53,6 +53,7 @@ export const theme = createTheme({
     Button: { defaultProps: { radius: 'xl', fw: 500 } },
     Paper: { defaultProps: { withBorder: true } },
     Card: { defaultProps: { withBorder: true, bg: 'var(--surface)' } },
+    Checkbox: { defaultProps: { radius: 4 } },
     Anchor: { defaultProps: { inherit: true } },
     Input: filled,
     InputBase: filled,

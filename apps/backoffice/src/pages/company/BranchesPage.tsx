@@ -2,7 +2,7 @@ import { usePages } from '@attendance/client';
 import { MAX_PAGE, companyCalls, type Branch } from '@attendance/contract';
 import { zoneLabel } from '@attendance/rules';
 import { Anchor, Button } from '@mantine/core';
-import { Building2, Plus } from 'lucide-react';
+import { Building2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -20,7 +20,7 @@ export default function BranchesPage(): ReactNode {
       title={t('people.branches.title')}
       subtitle={t('office.branches.intro')}
       actions={
-        <Button leftSection={<Plus size={16} />} onClick={() => setEditing({})}>
+        <Button onClick={() => setEditing({})}>
           {t('people.branches.add')}
         </Button>
       }

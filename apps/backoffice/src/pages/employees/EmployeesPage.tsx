@@ -6,7 +6,7 @@ import {
   type ActivationSlip,
 } from '@attendance/contract';
 import { Button } from '@mantine/core';
-import { FileUp, Plus, Printer, Users } from 'lucide-react';
+import { FileUp, Printer, Users } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
@@ -66,10 +66,7 @@ export default function EmployeesPage(): ReactNode {
           >
             {t('office.import.open')}
           </Button>
-          <Button
-            leftSection={<Plus size={16} />}
-            onClick={() => setDialog('add')}
-          >
+          <Button onClick={() => setDialog('add')}>
             {t('people.employees.add')}
           </Button>
         </>

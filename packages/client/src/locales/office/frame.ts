@@ -57,6 +57,7 @@ export const frame = {
       'Notices, {{unread}} unread',
       'Pemberitahuan, {{unread}} belum dibaca',
     ],
+    unread: ['Unread', 'Belum dibaca'],
     markAll: ['Mark all as read', 'Tandai semua sudah dibaca'],
     empty: ['No notices yet', 'Belum ada pemberitahuan'],
   },
