@@ -11,22 +11,52 @@ import { found } from '../http/refusal';
 import { isoOrNull } from './period';
 import { insertApiKeys, updateApiKey } from './queries';
 
-export function toApiKey({ id, name, createdAt, lastUsedAt }: Row<'apiKeys'>): ApiKey {
-  return { id, name, createdAt: toIso(createdAt), lastUsedAt: isoOrNull(lastUsedAt) };
+export function toApiKey({
+  id,
+  name,
+  createdAt,
+  lastUsedAt,
+}: Row<'apiKeys'>): ApiKey {
+  return {
+    id,
+    name,
+    createdAt: toIso(createdAt),
+    lastUsedAt: isoOrNull(lastUsedAt),
+  };
 }
 
-export async function issueApiKey(tx: Db, actor: Actor, name: string, now: Instant): Promise<ApiKey & { token: string }> {
+export async function issueApiKey(
+  tx: Db,
+  actor: Actor,
+  name: string,
+  now: Instant,
+): Promise<ApiKey & { token: string }> {
   const { companyId } = actor;
   const token = API_KEY_PREFIX + newSecret();
-  const row = { id: randomUUID(), companyId, name, tokenHash: digest(token), createdAt: now, lastUsedAt: null, revokedAt: null };
+  const row = {
+    id: randomUUID(),
+    companyId,
+    name,
+    tokenHash: digest(token),
+    createdAt: now,
+    lastUsedAt: null,
+    revokedAt: null,
+  };
   await insertApiKeys(tx, [row]);
   await audit(tx, actor, 'api_key.create', row.id, { name });
   await publish(tx, companyId, 'month', [HR]);
   return { ...toApiKey(row), token };
 }
 
-export async function revokeApiKey(tx: Db, actor: Actor, id: string, now: Instant): Promise<void> {
-  const key = found(await updateApiKey(tx, actor.companyId, id, { revokedAt: now }));
+export async function revokeApiKey(
+  tx: Db,
+  actor: Actor,
+  id: string,
+  now: Instant,
+): Promise<void> {
+  const key = found(
+    await updateApiKey(tx, actor.companyId, id, { revokedAt: now }),
+  );
   await audit(tx, actor, 'api_key.revoke', id, key);
   await publish(tx, actor.companyId, 'month', [HR]);
 }

@@ -9,7 +9,11 @@ export interface Loose {
   date: LocalDate;
 }
 
-export function flaggedPunchesIn(db: Db, companyId: string, { from, to }: DateRange): Promise<Loose[]> {
+export function flaggedPunchesIn(
+  db: Db,
+  companyId: string,
+  { from, to }: DateRange,
+): Promise<Loose[]> {
   return db
     .selectFrom('punches')
     .select(['id', 'employeeId', 'workDate as date'])
@@ -25,7 +29,11 @@ export interface ApprovedOvertime extends Loose {
   endAt: Instant | null;
 }
 
-export function approvedOvertimeIn(db: Db, companyId: string, { from, to }: DateRange): Promise<ApprovedOvertime[]> {
+export function approvedOvertimeIn(
+  db: Db,
+  companyId: string,
+  { from, to }: DateRange,
+): Promise<ApprovedOvertime[]> {
   return db
     .selectFrom('requests')
     .select(['id', 'employeeId', 'fromDate as date', 'startAt', 'endAt'])
@@ -38,23 +46,42 @@ export function approvedOvertimeIn(db: Db, companyId: string, { from, to }: Date
 }
 
 /** A date's days that are unfinished or have overtime, and with `all` as 1 every stored one. */
-export const notableDaysOn = prepared((db, { companyId, date, all }: { companyId: string; date: LocalDate; all: number }) =>
-  db
-    .selectFrom('days')
-    .select(['employeeId', 'status', 'branchId', 'firstIn', 'lastOut', 'overtimeMinutes'])
-    .where('companyId', '=', companyId)
-    .where('date', '=', date)
-    .where(eb =>
-      eb.or([
-        eb('status', 'in', ['incomplete', 'working']),
-        eb('overtimeMinutes', '>', 0),
-        eb(eb.val(all), '=', eb.lit(1)),
-      ]),
-    ),
+export const notableDaysOn = prepared(
+  (
+    db,
+    {
+      companyId,
+      date,
+      all,
+    }: { companyId: string; date: LocalDate; all: number },
+  ) =>
+    db
+      .selectFrom('days')
+      .select([
+        'employeeId',
+        'status',
+        'branchId',
+        'firstIn',
+        'lastOut',
+        'overtimeMinutes',
+      ])
+      .where('companyId', '=', companyId)
+      .where('date', '=', date)
+      .where(eb =>
+        eb.or([
+          eb('status', 'in', ['incomplete', 'working']),
+          eb('overtimeMinutes', '>', 0),
+          eb(eb.val(all), '=', eb.lit(1)),
+        ]),
+      ),
 );
 
 /** The stored days that time has changed since they were counted. */
-export function outdatedDays(db: Db, companyId: string, now: Instant): Promise<Omit<Loose, 'id'>[]> {
+export function outdatedDays(
+  db: Db,
+  companyId: string,
+  now: Instant,
+): Promise<Omit<Loose, 'id'>[]> {
   return db
     .selectFrom('days')
     .select(['employeeId', 'date'])

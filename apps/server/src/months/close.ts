@@ -1,5 +1,15 @@
-import { monthRefusals, type CloseChoices, type UnsettledGroup } from '@attendance/contract';
-import { MINUTE, inRange, spanOf, type Instant, type Month } from '@attendance/rules';
+import {
+  monthRefusals,
+  type CloseChoices,
+  type UnsettledGroup,
+} from '@attendance/contract';
+import {
+  MINUTE,
+  inRange,
+  spanOf,
+  type Instant,
+  type Month,
+} from '@attendance/rules';
 import { companyScope, ownScope, type Caller } from '../accounts/callers';
 import { audit } from '../company/audit';
 import { loadCompany, reviseCompany } from '../company/company';
@@ -17,7 +27,12 @@ import { readChecklist, undecidedIn } from './checklist';
 import { outdatedDays } from './checklist-queries';
 import { figuresInTurns, staffInTurns } from './figures';
 import { loadPeriod, periodOf, stillStands, type Period } from './period';
-import { deleteLockAndFigures, insertLocks, saveFigures, updateLock } from './queries';
+import {
+  deleteLockAndFigures,
+  insertLocks,
+  saveFigures,
+  updateLock,
+} from './queries';
 
 export const FREEZE_JOB = 'freeze-month';
 
@@ -27,27 +42,48 @@ function unsettledRefusal(unsettled: UnsettledGroup[]): Refusal {
 }
 
 /** Recounts the days whose window closed while the checklist was being read. */
-async function settleLastDays(tx: Db, { company, range }: Period, now: Instant): Promise<void> {
-  const days = (await outdatedDays(tx, company.id, now)).filter(day => inRange(day.date, range));
+async function settleLastDays(
+  tx: Db,
+  { company, range }: Period,
+  now: Instant,
+): Promise<void> {
+  const days = (await outdatedDays(tx, company.id, now)).filter(day =>
+    inRange(day.date, range),
+  );
   if (days.length === 0) return;
-  const people = await loadPeople(tx, company.id, days.map(day => day.employeeId));
+  const people = await loadPeople(
+    tx,
+    company.id,
+    days.map(day => day.employeeId),
+  );
   await recount(tx, company, people, spanOf(days.map(day => day.date)), now);
 }
 
 /** Punches wait for this transaction, so each is either before the lock and counted, or refused. */
-async function lockMonth(tx: Db, caller: Caller, seen: Period, choices: CloseChoices, unsettled: UnsettledGroup[]): Promise<void> {
+async function lockMonth(
+  tx: Db,
+  caller: Caller,
+  seen: Period,
+  choices: CloseChoices,
+  unsettled: UnsettledGroup[],
+): Promise<void> {
   const now = Date.now();
   const period = await loadPeriod(tx, caller.companyId, seen.month);
   const { company, month, range } = period;
   const companyId = company.id;
   if (period.lock) throw new Refusal(monthRefusals.already_closed);
-  if (!stillStands(seen, period)) throw new Refusal(monthRefusals.month_changed);
+  if (!stillStands(seen, period))
+    throw new Refusal(monthRefusals.month_changed);
   const undecided = await undecidedIn(tx, period, now);
-  if (undecided.length > 0 && !choices.override) throw unsettledRefusal(undecided);
+  if (undecided.length > 0 && !choices.override)
+    throw unsettledRefusal(undecided);
 
   await acceptFlagsIn(tx, company, caller, range, now);
   await settleLastDays(tx, period, now);
-  const overridden = [...unsettled, ...undecided].map(({ kind, count }) => [kind, count]);
+  const overridden = [...unsettled, ...undecided].map(({ kind, count }) => [
+    kind,
+    count,
+  ]);
   const override = overridden.length > 0;
   await insertLocks(tx, [
     {
@@ -66,7 +102,12 @@ async function lockMonth(tx: Db, caller: Caller, seen: Period, choices: CloseCho
   ]);
   await reviseCompany(tx, companyId);
   // The close freezes the figures itself. The job finishes that if the server dies first.
-  await enqueue(tx, { id: `${FREEZE_JOB}:${companyId}:${month}:${now}`, kind: FREEZE_JOB, payload: { companyId, month }, runAt: now + MINUTE });
+  await enqueue(tx, {
+    id: `${FREEZE_JOB}:${companyId}:${month}:${now}`,
+    kind: FREEZE_JOB,
+    payload: { companyId, month },
+    runAt: now + MINUTE,
+  });
   await audit(tx, caller, 'month.close', month, {
     month,
     ...range,
@@ -78,18 +119,33 @@ async function lockMonth(tx: Db, caller: Caller, seen: Period, choices: CloseCho
 }
 
 /** Stores each person's figures. The lock holds their facts still, so this needs no long transaction. */
-export async function freezeMonth(db: Database, companyId: string, month: Month): Promise<void> {
+export async function freezeMonth(
+  db: Database,
+  companyId: string,
+  month: Month,
+): Promise<void> {
   const period = await loadPeriod(db.read, companyId, month);
   const { lock } = period;
   if (!lock || lock.frozen) return;
-  const unlessReopened = (scope: WriteScope, work: (tx: Db) => Promise<unknown>): Promise<void> =>
+  const unlessReopened = (
+    scope: WriteScope,
+    work: (tx: Db) => Promise<unknown>,
+  ): Promise<void> =>
     db.write(scope, async tx => {
-      if (stillStands(period, await loadPeriod(tx, companyId, month))) await work(tx);
+      if (stillStands(period, await loadPeriod(tx, companyId, month)))
+        await work(tx);
     });
   for await (const batch of figuresInTurns(db, period, lock.closedAt)) {
-    const rows = batch.map(({ person, figures }) => ({ companyId, month, employeeId: person.id, figures: JSON.stringify(figures) }));
+    const rows = batch.map(({ person, figures }) => ({
+      companyId,
+      month,
+      employeeId: person.id,
+      figures: JSON.stringify(figures),
+    }));
     // One person's scope keeps a reopening out, and lets punches by.
-    await unlessReopened(ownScope({ companyId, id: lock.closedBy }), tx => saveFigures(tx, rows));
+    await unlessReopened(ownScope({ companyId, id: lock.closedBy }), tx =>
+      saveFigures(tx, rows),
+    );
   }
   await unlessReopened(companyScope(lock), async tx => {
     await updateLock(tx, lock, { frozen: 1 });
@@ -97,19 +153,38 @@ export async function freezeMonth(db: Database, companyId: string, month: Month)
   });
 }
 
-export async function closeMonth(db: Database, caller: Caller, month: Month, choices: CloseChoices, now: Instant): Promise<void> {
+export async function closeMonth(
+  db: Database,
+  caller: Caller,
+  month: Month,
+  choices: CloseChoices,
+  now: Instant,
+): Promise<void> {
   const period = await loadPeriod(db.read, caller.companyId, month);
   if (period.lock) throw new Refusal(monthRefusals.already_closed);
   const { running, unsettled } = await readChecklist(db, period, now);
   if (running && !choices.stopClocking) {
-    throw new Refusal(monthRefusals.month_running, { to: period.range.to }, { unsettled });
+    throw new Refusal(
+      monthRefusals.month_running,
+      { to: period.range.to },
+      { unsettled },
+    );
   }
-  if (unsettled.length > 0 && !choices.override) throw unsettledRefusal(unsettled);
-  await db.write(companyScope(caller), tx => lockMonth(tx, caller, period, choices, unsettled));
+  if (unsettled.length > 0 && !choices.override)
+    throw unsettledRefusal(unsettled);
+  await db.write(companyScope(caller), tx =>
+    lockMonth(tx, caller, period, choices, unsettled),
+  );
   await freezeMonth(db, caller.companyId, month);
 }
 
-export async function reopenMonth(db: Database, caller: Caller, month: Month, reason: string, now: Instant): Promise<void> {
+export async function reopenMonth(
+  db: Database,
+  caller: Caller,
+  month: Month,
+  reason: string,
+  now: Instant,
+): Promise<void> {
   const { companyId } = caller;
   const scope = companyScope(caller);
   const range = await db.write(scope, async tx => {
@@ -130,8 +205,18 @@ export async function reopenMonth(db: Database, caller: Caller, month: Month, re
   // The lock kept out changes from beside the month, such as the next shift or a branch's zone.
   for await (const batch of staffInTurns(db.read, companyId)) {
     await db.write(scope, async tx => {
-      const people = await loadPeople(tx, companyId, batch.map(person => person.id));
-      await recountStored(tx, await loadCompany(tx, companyId), range, Date.now(), people);
+      const people = await loadPeople(
+        tx,
+        companyId,
+        batch.map(person => person.id),
+      );
+      await recountStored(
+        tx,
+        await loadCompany(tx, companyId),
+        range,
+        Date.now(),
+        people,
+      );
     });
   }
 }

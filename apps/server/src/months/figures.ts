@@ -1,5 +1,13 @@
 import type { MonthSummary } from '@attendance/contract';
-import { onPayroll, overtimeDayType, payrollFigures, type Day, type Instant, type PayrollFigures, type Totals } from '@attendance/rules';
+import {
+  onPayroll,
+  overtimeDayType,
+  payrollFigures,
+  type Day,
+  type Instant,
+  type PayrollFigures,
+  type Totals,
+} from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Db } from '../database/database';
 import { loadSchedules } from '../days/ledger';
@@ -14,19 +22,34 @@ import { figuresOf } from './queries';
 const PEOPLE_PER_TURN = 128;
 
 /** The company by name, or a manager's reports, with a turn for other work between batches. */
-export async function* staffInTurns(db: Db, companyId: string, managerId?: string): AsyncGenerator<StaffMember[]> {
+export async function* staffInTurns(
+  db: Db,
+  companyId: string,
+  managerId?: string,
+): AsyncGenerator<StaffMember[]> {
   let cursor: string | undefined;
   do {
-    const page = await staffPage(db, companyId, { managerId, cursor, limit: PEOPLE_PER_TURN });
+    const page = await staffPage(db, companyId, {
+      managerId,
+      cursor,
+      limit: PEOPLE_PER_TURN,
+    });
     yield page.items;
     cursor = page.next ?? undefined;
     await nextTurn();
   } while (cursor);
 }
 
-async function frozenFigures(db: Db, { company, month }: Period, people: readonly Person[]): Promise<Map<string, string>> {
+async function frozenFigures(
+  db: Db,
+  { company, month }: Period,
+  people: readonly Person[],
+): Promise<Map<string, string>> {
   const ids = people.map(person => person.id);
-  const rows = ids.length > 0 ? await figuresOf(db, { companyId: company.id, month, ids }) : [];
+  const rows =
+    ids.length > 0
+      ? await figuresOf(db, { companyId: company.id, month, ids })
+      : [];
   return new Map(rows.map(row => [row.employeeId, row.figures]));
 }
 
@@ -41,11 +64,16 @@ export async function payrollDays<Someone extends Person>(
   now: Instant,
 ): Promise<{ person: Someone; days: Day[] }[]> {
   const { company, range, lock } = period;
-  const frozen = lock?.frozen ? await frozenFigures(db.read, period, people) : undefined;
+  const frozen = lock?.frozen
+    ? await frozenFigures(db.read, period, people)
+    : undefined;
   const days = await readDays(db, company, people, range, now);
   return people
     .map((person, index) => ({ person, days: found(days[index]) }))
-    .filter(each => frozen?.has(each.person.id) ?? onPayroll(each.person, each.days, range));
+    .filter(
+      each =>
+        frozen?.has(each.person.id) ?? onPayroll(each.person, each.days, range),
+    );
 }
 
 export interface Counted {
@@ -65,26 +93,49 @@ async function countFigures(
     const frozen = await frozenFigures(db.read, period, people);
     return people.flatMap(person => {
       const stored = frozen.get(person.id);
-      return stored ? [{ person, figures: JSON.parse(stored) as PayrollFigures }] : [];
+      return stored
+        ? [{ person, figures: JSON.parse(stored) as PayrollFigures }]
+        : [];
     });
   }
   const counted = await payrollDays(db, period, people, now);
   // Only overtime needs the roster again, for its day type.
-  const withOvertime = counted.filter(({ days }) => days.some(day => day.overtimeMinutes > 0)).map(each => each.person);
+  const withOvertime = counted
+    .filter(({ days }) => days.some(day => day.overtimeMinutes > 0))
+    .map(each => each.person);
   const schedules = await loadSchedules(db.read, company, withOvertime, range);
   return counted.map(({ person, days }) => ({
     person,
-    figures: payrollFigures(days, date => overtimeDayType(found(schedules[withOvertime.indexOf(person)]), date, range)),
+    figures: payrollFigures(days, date =>
+      overtimeDayType(
+        found(schedules[withOvertime.indexOf(person)]),
+        date,
+        range,
+      ),
+    ),
   }));
 }
 
-export async function* figuresInTurns(db: Database, period: Period, now: Instant, managerId?: string): AsyncGenerator<Counted[]> {
-  for await (const people of staffInTurns(db.read, period.company.id, managerId)) {
+export async function* figuresInTurns(
+  db: Database,
+  period: Period,
+  now: Instant,
+  managerId?: string,
+): AsyncGenerator<Counted[]> {
+  for await (const people of staffInTurns(
+    db.read,
+    period.company.id,
+    managerId,
+  )) {
     yield await countFigures(db, period, people, now);
   }
 }
 
-export function toMonthSummary({ month, range, lock }: Period, employeeId: string, totals: Totals): MonthSummary {
+export function toMonthSummary(
+  { month, range, lock }: Period,
+  employeeId: string,
+  totals: Totals,
+): MonthSummary {
   return {
     id: `${employeeId}_${month}`,
     employeeId,

@@ -8,13 +8,29 @@ type MonthKey = Pick<MonthLock, 'companyId' | 'month'>;
 
 export const insertLocks = inserter('monthLocks');
 
-export async function updateLock(db: Db, { companyId, month }: MonthKey, change: Partial<MonthLock>): Promise<void> {
-  await db.updateTable('monthLocks').set(change).where('companyId', '=', companyId).where('month', '=', month).execute();
+export async function updateLock(
+  db: Db,
+  { companyId, month }: MonthKey,
+  change: Partial<MonthLock>,
+): Promise<void> {
+  await db
+    .updateTable('monthLocks')
+    .set(change)
+    .where('companyId', '=', companyId)
+    .where('month', '=', month)
+    .execute();
 }
 
-export async function deleteLockAndFigures(db: Db, { companyId, month }: MonthKey): Promise<void> {
+export async function deleteLockAndFigures(
+  db: Db,
+  { companyId, month }: MonthKey,
+): Promise<void> {
   for (const table of ['monthLocks', 'monthFigures'] as const) {
-    await db.deleteFrom(table).where('companyId', '=', companyId).where('month', '=', month).execute();
+    await db
+      .deleteFrom(table)
+      .where('companyId', '=', companyId)
+      .where('month', '=', month)
+      .execute();
   }
 }
 
@@ -22,18 +38,29 @@ export const saveFigures = inserter('monthFigures', insert =>
   insert.onConflict(conflict => conflict.doNothing()),
 );
 
-export const figuresOf = prepared((db, { companyId, month, ids }: { companyId: string; month: Month; ids: string[] }) =>
-  db
-    .selectFrom('monthFigures')
-    .select(['employeeId', 'figures'])
-    .where('companyId', '=', companyId)
-    .where('month', '=', month)
-    .where('employeeId', 'in', ids),
+export const figuresOf = prepared(
+  (
+    db,
+    {
+      companyId,
+      month,
+      ids,
+    }: { companyId: string; month: Month; ids: string[] },
+  ) =>
+    db
+      .selectFrom('monthFigures')
+      .select(['employeeId', 'figures'])
+      .where('companyId', '=', companyId)
+      .where('month', '=', month)
+      .where('employeeId', 'in', ids),
 );
 
 export const insertApiKeys = inserter('apiKeys');
 
-export function liveApiKeys(db: Db, companyId: string): Promise<Row<'apiKeys'>[]> {
+export function liveApiKeys(
+  db: Db,
+  companyId: string,
+): Promise<Row<'apiKeys'>[]> {
   return db
     .selectFrom('apiKeys')
     .selectAll()

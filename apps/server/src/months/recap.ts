@@ -1,5 +1,13 @@
 import type { BranchTotals, Page, RecapRow } from '@attendance/contract';
-import { leaveDaysOf, recapLetter, toHours, totalsOf, valueOn, type Instant, type PayrollFigures } from '@attendance/rules';
+import {
+  leaveDaysOf,
+  recapLetter,
+  toHours,
+  totalsOf,
+  valueOn,
+  type Instant,
+  type PayrollFigures,
+} from '@attendance/rules';
 import type { Database } from '../database/database';
 import { groupBy } from '../database/prepared';
 import { firstFilledPage, toPersonRow } from '../roster/grid';
@@ -7,29 +15,48 @@ import { staffPage, type StaffFilter } from '../roster/staff-queries';
 import { figuresInTurns, payrollDays, type Counted } from './figures';
 import type { Period } from './period';
 
-export function recapGrid(db: Database, period: Period, filter: StaffFilter, now: Instant): Promise<Page<RecapRow>> {
+export function recapGrid(
+  db: Database,
+  period: Period,
+  filter: StaffFilter,
+  now: Instant,
+): Promise<Page<RecapRow>> {
   const { company, range } = period;
   return firstFilledPage(filter.cursor, async cursor => {
-    const { items, next } = await staffPage(db.read, company.id, { ...filter, cursor });
-    const rows = (await payrollDays(db, period, items, now)).map(({ person, days }) => ({
-      ...toPersonRow(company, person, range.to),
-      ...totalsOf(days),
-      days: days.map(day => ({
-        date: day.date,
-        status: day.status,
-        letter: recapLetter(day),
-        lateMinutes: day.lateMinutes,
-        halfDayLeave: leaveDaysOf(day) === 0.5,
-      })),
-    }));
+    const { items, next } = await staffPage(db.read, company.id, {
+      ...filter,
+      cursor,
+    });
+    const rows = (await payrollDays(db, period, items, now)).map(
+      ({ person, days }) => ({
+        ...toPersonRow(company, person, range.to),
+        ...totalsOf(days),
+        days: days.map(day => ({
+          date: day.date,
+          status: day.status,
+          letter: recapLetter(day),
+          lateMinutes: day.lateMinutes,
+          halfDayLeave: leaveDaysOf(day) === 0.5,
+        })),
+      }),
+    );
     return { items: rows, next };
   });
 }
 
-export async function branchTotals(db: Database, period: Period, managerId: string | undefined, now: Instant): Promise<BranchTotals[]> {
+export async function branchTotals(
+  db: Database,
+  period: Period,
+  managerId: string | undefined,
+  now: Instant,
+): Promise<BranchTotals[]> {
   const everyone: Counted[] = [];
-  for await (const batch of figuresInTurns(db, period, now, managerId)) everyone.push(...batch);
-  const byBranch = groupBy(everyone, ({ person }) => valueOn(person.terms, period.range.to).branchId);
+  for await (const batch of figuresInTurns(db, period, now, managerId))
+    everyone.push(...batch);
+  const byBranch = groupBy(
+    everyone,
+    ({ person }) => valueOn(person.terms, period.range.to).branchId,
+  );
   return [...period.company.branches.values()].flatMap(({ id, name }) => {
     const staff = byBranch.get(id);
     if (!staff) return [];

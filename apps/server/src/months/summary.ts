@@ -9,11 +9,18 @@ import { toPunch } from '../punches/views';
 import { payrollDays, toMonthSummary } from './figures';
 import type { Period } from './period';
 
-export async function readSummary(db: Database, period: Period, person: Person, now: Instant): Promise<Summary> {
+export async function readSummary(
+  db: Database,
+  period: Period,
+  person: Person,
+  now: Instant,
+): Promise<Summary> {
   const { company, range } = period;
   const [counted] = await payrollDays(db, period, [person], now);
   const notYetJoined = { ...person, joinDate: addDays(range.to, 1) };
-  const days = counted?.days ?? found((await readDays(db, company, [notYetJoined], range, now))[0]);
+  const days =
+    counted?.days ??
+    found((await readDays(db, company, [notYetJoined], range, now))[0]);
   const punches = await punchesOf(db.read, person, range);
   return {
     ...toMonthSummary(period, person.id, totalsOf(days)),

@@ -38,17 +38,39 @@ export interface MonthTables {
 export const monthTables: TableSpecs = {
   monthLocks: {
     columns: {
-      companyId: 'text', month: 'text', fromDate: 'text', toDate: 'text', closedAt: 'instant', closedBy: 'text',
-      override: 'int', leaveKinds: 'text', frozen: 'int', exportedAt: 'instant?', selfiesPurged: 'int' },
+      companyId: 'text',
+      month: 'text',
+      fromDate: 'text',
+      toDate: 'text',
+      closedAt: 'instant',
+      closedBy: 'text',
+      override: 'int',
+      leaveKinds: 'text',
+      frozen: 'int',
+      exportedAt: 'instant?',
+      selfiesPurged: 'int',
+    },
     primaryKey: ['companyId', 'month'],
   },
   monthFigures: {
-    columns: { companyId: 'text', employeeId: 'text', month: 'text', figures: 'text' },
+    columns: {
+      companyId: 'text',
+      employeeId: 'text',
+      month: 'text',
+      figures: 'text',
+    },
     primaryKey: ['companyId', 'month', 'employeeId'],
   },
   apiKeys: {
     columns: {
-      id: 'text', companyId: 'text', name: 'text', tokenHash: 'text', createdAt: 'instant', lastUsedAt: 'instant?', revokedAt: 'instant?' },
+      id: 'text',
+      companyId: 'text',
+      name: 'text',
+      tokenHash: 'text',
+      createdAt: 'instant',
+      lastUsedAt: 'instant?',
+      revokedAt: 'instant?',
+    },
     primaryKey: ['id'],
     unique: [['tokenHash']],
   },

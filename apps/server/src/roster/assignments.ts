@@ -1,4 +1,9 @@
-import { MAX_ASSIGNMENTS, type Assignment, type RotationFields, type WeekCopy } from '@attendance/contract';
+import {
+  MAX_ASSIGNMENTS,
+  type Assignment,
+  type RotationFields,
+  type WeekCopy,
+} from '@attendance/contract';
 import {
   addDays,
   datesIn,
@@ -22,7 +27,10 @@ import { loadPeople, type Person } from '../people/person';
 import { deleteAssignments, saveAssignments } from './queries';
 
 /** A shift's id, null for a day off, or undefined for no assignment. */
-type Choice = (employeeId: string, date: LocalDate) => string | null | undefined;
+type Choice = (
+  employeeId: string,
+  date: LocalDate,
+) => string | null | undefined;
 
 interface Fill {
   employeeIds: readonly string[];
@@ -40,13 +48,20 @@ export interface Filled {
   cleared: number;
 }
 
-async function checkedTarget(tx: Db, { companyId }: Actor, fill: Fill): Promise<Target> {
+async function checkedTarget(
+  tx: Db,
+  { companyId }: Actor,
+  fill: Fill,
+): Promise<Target> {
   const dates = [...new Set(fill.dates)];
   const ids = [...new Set(fill.employeeIds)];
   const company = await loadCompany(tx, companyId);
   company.assertOpen(...dates);
   if (ids.length * dates.length > MAX_ASSIGNMENTS) {
-    throw tooLarge([`${MAX_ASSIGNMENTS} people times dates at once`, `${MAX_ASSIGNMENTS} karyawan kali tanggal sekaligus`]);
+    throw tooLarge([
+      `${MAX_ASSIGNMENTS} people times dates at once`,
+      `${MAX_ASSIGNMENTS} karyawan kali tanggal sekaligus`,
+    ]);
   }
   const people = await loadPeople(tx, companyId, ids);
   found(people[ids.length - 1]);
@@ -58,7 +73,11 @@ async function fillRoster(
   tx: Db,
   actor: Actor,
   { company, people, dates, keepHolidays }: Target,
-  { action, choose, detail }: { action: string; choose: Choice; detail?: object },
+  {
+    action,
+    choose,
+    detail,
+  }: { action: string; choose: Choice; detail?: object },
   now: Instant,
 ): Promise<Filled> {
   const companyId = company.id;
@@ -69,43 +88,91 @@ async function fillRoster(
     for (const date of dates) {
       const ids: string[] = [];
       for (const { id, terms } of batch) {
-        const keptFree = keepHolidays && company.holidayOn(date, valueOn(terms, date).branchId);
+        const keptFree =
+          keepHolidays &&
+          company.holidayOn(date, valueOn(terms, date).branchId);
         const shiftId = keptFree ? undefined : choose(id, date);
         if (shiftId === undefined) ids.push(id);
         else rows.push({ companyId, employeeId: id, date, shiftId });
       }
-      if (ids.length > 0) filled.cleared += (await deleteAssignments(tx, { companyId, ids, date })).length;
+      if (ids.length > 0)
+        filled.cleared += (
+          await deleteAssignments(tx, { companyId, ids, date })
+        ).length;
     }
     await saveAssignments(tx, rows);
     await recountStored(tx, company, range, now, batch);
     filled.assigned = filled.assigned.concat(rows);
   }
   const only = people.length === 1 ? people[0] : undefined;
-  await audit(tx, actor, action, only?.id ?? null, { people: people.length, name: only?.fullName, ...range, ...detail });
+  await audit(tx, actor, action, only?.id ?? null, {
+    people: people.length,
+    name: only?.fullName,
+    ...range,
+    ...detail,
+  });
   await publish(tx, companyId, 'roster', [EVERYONE]);
   return filled;
 }
 
-export async function assignShift(tx: Db, actor: Actor, fields: Assignment, now: Instant): Promise<Filled> {
+export async function assignShift(
+  tx: Db,
+  actor: Actor,
+  fields: Assignment,
+  now: Instant,
+): Promise<Filled> {
   const { shiftId } = fields;
   const target = await checkedTarget(tx, actor, fields);
   const detail = { shift: shiftId && target.company.shift(shiftId).name };
-  return fillRoster(tx, actor, target, { action: 'roster.assign', choose: () => shiftId, detail }, now);
+  return fillRoster(
+    tx,
+    actor,
+    target,
+    { action: 'roster.assign', choose: () => shiftId, detail },
+    now,
+  );
 }
 
-export async function clearAssignments(tx: Db, actor: Actor, fields: Fill, now: Instant): Promise<Filled> {
+export async function clearAssignments(
+  tx: Db,
+  actor: Actor,
+  fields: Fill,
+  now: Instant,
+): Promise<Filled> {
   const target = await checkedTarget(tx, actor, fields);
-  return fillRoster(tx, actor, target, { action: 'roster.clear', choose: () => undefined }, now);
+  return fillRoster(
+    tx,
+    actor,
+    target,
+    { action: 'roster.clear', choose: () => undefined },
+    now,
+  );
 }
 
-export async function copyWeek(tx: Db, actor: Actor, fields: WeekCopy, now: Instant): Promise<Filled> {
+export async function copyWeek(
+  tx: Db,
+  actor: Actor,
+  fields: WeekCopy,
+  now: Instant,
+): Promise<Filled> {
   const { weekStart } = fields;
-  const target = await checkedTarget(tx, actor, { ...fields, dates: datesIn(fields) });
-  const week = { companyId: actor.companyId, from: weekStart, to: addDays(weekStart, 6) };
-  const source = new Map<string, { date: LocalDate; shiftId: string | null }[]>();
+  const target = await checkedTarget(tx, actor, {
+    ...fields,
+    dates: datesIn(fields),
+  });
+  const week = {
+    companyId: actor.companyId,
+    from: weekStart,
+    to: addDays(weekStart, 6),
+  };
+  const source = new Map<
+    string,
+    { date: LocalDate; shiftId: string | null }[]
+  >();
   for (const ids of chunksOf(target.people.map(person => person.id))) {
     const rows = await assignmentsIn(tx, { ...week, ids });
-    for (const [id, own] of groupBy(rows, row => row.employeeId)) source.set(id, own);
+    for (const [id, own] of groupBy(rows, row => row.employeeId))
+      source.set(id, own);
   }
   if (source.size === 0) {
     throw invalid('weekStart', [
@@ -117,19 +184,47 @@ export async function copyWeek(tx: Db, actor: Actor, fields: WeekCopy, now: Inst
     const copied = sameWeekdayIn(weekStart, date);
     return source.get(id)?.find(row => row.date === copied)?.shiftId;
   };
-  return fillRoster(tx, actor, target, { action: 'roster.copy_week', choose, detail: { weekStart } }, now);
+  return fillRoster(
+    tx,
+    actor,
+    target,
+    { action: 'roster.copy_week', choose, detail: { weekStart } },
+    now,
+  );
 }
 
-export async function rotateCrews(tx: Db, actor: Actor, fields: RotationFields, now: Instant): Promise<Filled> {
+export async function rotateCrews(
+  tx: Db,
+  actor: Actor,
+  fields: RotationFields,
+  now: Instant,
+): Promise<Filled> {
   const { crews, steps } = fields;
   const employeeIds = crews.flat();
-  const target = await checkedTarget(tx, actor, { ...fields, employeeIds, dates: datesIn(fields) });
+  const target = await checkedTarget(tx, actor, {
+    ...fields,
+    employeeIds,
+    dates: datesIn(fields),
+  });
   if (target.people.length < employeeIds.length) {
-    throw invalid('crews', ['Someone is listed twice', 'Ada karyawan yang tercantum dua kali']);
+    throw invalid('crews', [
+      'Someone is listed twice',
+      'Ada karyawan yang tercantum dua kali',
+    ]);
   }
-  for (const { shiftId } of steps) if (shiftId) found(target.company.shifts.get(shiftId));
+  for (const { shiftId } of steps)
+    if (shiftId) found(target.company.shifts.get(shiftId));
   const rotation = { ...fields, crewCount: crews.length };
-  const crewOf = new Map(crews.flatMap((ids, crew) => ids.map(id => [id, crew])));
-  const choose: Choice = (id, date) => rotationShift(rotation, found(crewOf.get(id)), date);
-  return fillRoster(tx, actor, target, { action: 'roster.rotate', choose, detail: { crews: crews.length } }, now);
+  const crewOf = new Map(
+    crews.flatMap((ids, crew) => ids.map(id => [id, crew])),
+  );
+  const choose: Choice = (id, date) =>
+    rotationShift(rotation, found(crewOf.get(id)), date);
+  return fillRoster(
+    tx,
+    actor,
+    target,
+    { action: 'roster.rotate', choose, detail: { crews: crews.length } },
+    now,
+  );
 }

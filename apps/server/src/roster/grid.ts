@@ -1,5 +1,17 @@
-import type { Page, PeopleFilter, PersonRow, RosterRow } from '@attendance/contract';
-import { datesIn, employedIn, planFor, valueOn, type DateRange, type LocalDate } from '@attendance/rules';
+import type {
+  Page,
+  PeopleFilter,
+  PersonRow,
+  RosterRow,
+} from '@attendance/contract';
+import {
+  datesIn,
+  employedIn,
+  planFor,
+  valueOn,
+  type DateRange,
+  type LocalDate,
+} from '@attendance/rules';
 import type { Company } from '../company/company';
 import type { Db } from '../database/database';
 import { loadSchedules } from '../days/ledger';
@@ -7,9 +19,14 @@ import { found } from '../http/refusal';
 import type { Person } from '../people/person';
 import { staffPage } from './staff-queries';
 
-export function toPersonRow(company: Company, person: Person, date: LocalDate): PersonRow {
+export function toPersonRow(
+  company: Company,
+  person: Person,
+  date: LocalDate,
+): PersonRow {
   const { id: employeeId, fullName, employeeNumber, terms } = person;
-  const branchName = company.branches.get(valueOn(terms, date).branchId)?.name ?? null;
+  const branchName =
+    company.branches.get(valueOn(terms, date).branchId)?.name ?? null;
   return { employeeId, fullName, employeeNumber, branchName };
 }
 
@@ -23,18 +40,31 @@ export async function firstFilledPage<Item>(
   return page;
 }
 
-export function rosterGrid(db: Db, company: Company, query: PeopleFilter & DateRange): Promise<Page<RosterRow>> {
+export function rosterGrid(
+  db: Db,
+  company: Company,
+  query: PeopleFilter & DateRange,
+): Promise<Page<RosterRow>> {
   const range = { from: query.from, to: query.to };
   const dates = datesIn(range);
   return firstFilledPage(query.cursor, async cursor => {
-    const { items, next } = await staffPage(db, company.id, { ...query, cursor });
+    const { items, next } = await staffPage(db, company.id, {
+      ...query,
+      cursor,
+    });
     const people = items.filter(person => employedIn(person, range));
     const schedules = await loadSchedules(db, company, people, range);
     const rows = people.map((person, index) => {
       const schedule = found(schedules[index]);
       const days = dates.map(date => {
         const { shift, working, holiday } = planFor(schedule, date);
-        return { date, shiftId: shift?.id ?? null, working, assigned: schedule.assignments.has(date), holiday };
+        return {
+          date,
+          shiftId: shift?.id ?? null,
+          working,
+          assigned: schedule.assignments.has(date),
+          holiday,
+        };
       });
       return { ...toPersonRow(company, person, range.to), days };
     });

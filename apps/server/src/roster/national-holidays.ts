@@ -26,7 +26,14 @@ const NATIONAL_HOLIDAYS: Record<string, string[]> = {
 const CUTI_BERSAMA: Record<string, string[]> = {
   'Cuti bersama Imlek': ['2026-02-16', '2027-02-05'],
   'Cuti bersama Nyepi': ['2026-03-18'],
-  'Cuti bersama Idulfitri': ['2026-03-20', '2026-03-23', '2026-03-24', '2027-03-09', '2027-03-12', '2027-03-15'],
+  'Cuti bersama Idulfitri': [
+    '2026-03-20',
+    '2026-03-23',
+    '2026-03-24',
+    '2027-03-09',
+    '2027-03-12',
+    '2027-03-15',
+  ],
   'Cuti bersama Wafat Yesus Kristus': ['2027-03-25'],
   'Cuti bersama Kenaikan Yesus Kristus': ['2026-05-15'],
   'Cuti bersama Iduladha': ['2026-05-28', '2027-05-18'],
@@ -36,8 +43,13 @@ const CUTI_BERSAMA: Record<string, string[]> = {
 
 type Decreed = HolidayAdvice['offers'][number];
 
-const listed = (table: Record<string, string[]>, kind: Decreed['kind']): Decreed[] =>
-  Object.entries(table).flatMap(([name, dates]) => dates.map(date => ({ date, name, kind })));
+const listed = (
+  table: Record<string, string[]>,
+  kind: Decreed['kind'],
+): Decreed[] =>
+  Object.entries(table).flatMap(([name, dates]) =>
+    dates.map(date => ({ date, name, kind })),
+  );
 
 export const DECREED_DATES: readonly Decreed[] = [
   ...listed(NATIONAL_HOLIDAYS, 'national'),
@@ -46,6 +58,12 @@ export const DECREED_DATES: readonly Decreed[] = [
 
 export function nationalHolidayRows(companyId: string): Row<'holidays'>[] {
   return DECREED_DATES.filter(({ kind }) => kind === 'national').map(
-    ({ date, name }) => ({ id: randomUUID(), companyId, date, name, branchId: null }),
+    ({ date, name }) => ({
+      id: randomUUID(),
+      companyId,
+      date,
+      name,
+      branchId: null,
+    }),
   );
 }

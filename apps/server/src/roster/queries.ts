@@ -6,12 +6,10 @@ export const insertHolidays = inserter('holidays');
 
 export const saveShifts = inserter('shifts', insert =>
   insert.onConflict(conflict =>
-    conflict
-      .column('id')
-      .doUpdateSet(eb => ({
-        name: eb.ref('excluded.name'),
-        times: eb.ref('excluded.times'),
-      })),
+    conflict.column('id').doUpdateSet(eb => ({
+      name: eb.ref('excluded.name'),
+      times: eb.ref('excluded.times'),
+    })),
   ),
 );
 
@@ -37,7 +35,14 @@ export async function deleteHoliday(
 
 /** Gives the rows that were there. */
 export const deleteAssignments = prepared(
-  (db, { companyId, ids, date }: { companyId: string; ids: string[]; date: LocalDate }) =>
+  (
+    db,
+    {
+      companyId,
+      ids,
+      date,
+    }: { companyId: string; ids: string[]; date: LocalDate },
+  ) =>
     db
       .deleteFrom('shiftAssignments')
       .where('employeeId', 'in', ids)

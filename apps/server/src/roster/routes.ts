@@ -4,19 +4,36 @@ import { companyScope } from '../accounts/callers';
 import { loadCompany } from '../company/company';
 import { mapPage, slicePage } from '../database/paging';
 import { route } from '../http/route';
-import { assignShift, clearAssignments, copyWeek, rotateCrews, type Filled } from './assignments';
+import {
+  assignShift,
+  clearAssignments,
+  copyWeek,
+  rotateCrews,
+  type Filled,
+} from './assignments';
 import { rosterGrid } from './grid';
-import { addHoliday, changeHoliday, holidayAdvice, holidaysOf, removeHoliday } from './holidays';
+import {
+  addHoliday,
+  changeHoliday,
+  holidayAdvice,
+  holidaysOf,
+  removeHoliday,
+} from './holidays';
 import { addShift, changeShift } from './shifts';
 
-const counted = ({ assigned, cleared }: Filled): RosterChange => ({ assigned: assigned.length, cleared });
+const counted = ({ assigned, cleared }: Filled): RosterChange => ({
+  assigned: assigned.length,
+  cleared,
+});
 
 export function rosterRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
   route(app, rosterCalls.shifts, async ({ caller, query }) => {
     const company = await loadCompany(db.read, caller.companyId);
-    return mapPage(slicePage([...company.shifts.keys()], query), id => company.shift(id));
+    return mapPage(slicePage([...company.shifts.keys()], query), id =>
+      company.shift(id),
+    );
   });
 
   route(app, rosterCalls.createShift, ({ caller, body }) =>
@@ -24,25 +41,42 @@ export function rosterRoutes(app: FastifyInstance): void {
   );
 
   route(app, rosterCalls.updateShift, ({ caller, params, body, now }) =>
-    db.write(companyScope(caller), tx => changeShift(tx, caller, params.id, body, now)),
+    db.write(companyScope(caller), tx =>
+      changeShift(tx, caller, params.id, body, now),
+    ),
   );
 
   route(app, rosterCalls.assign, async ({ caller, body, now }) => {
-    const { assigned } = await db.write(companyScope(caller), tx => assignShift(tx, caller, body, now));
-    const items = assigned.map(({ employeeId, date, shiftId }) => ({ id: `${employeeId}_${date}`, employeeId, date, shiftId }));
+    const { assigned } = await db.write(companyScope(caller), tx =>
+      assignShift(tx, caller, body, now),
+    );
+    const items = assigned.map(({ employeeId, date, shiftId }) => ({
+      id: `${employeeId}_${date}`,
+      employeeId,
+      date,
+      shiftId,
+    }));
     return { items, next: null };
   });
 
   route(app, rosterCalls.clear, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => clearAssignments(tx, caller, body, now)).then(counted),
+    db
+      .write(companyScope(caller), tx =>
+        clearAssignments(tx, caller, body, now),
+      )
+      .then(counted),
   );
 
   route(app, rosterCalls.copyWeek, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => copyWeek(tx, caller, body, now)).then(counted),
+    db
+      .write(companyScope(caller), tx => copyWeek(tx, caller, body, now))
+      .then(counted),
   );
 
   route(app, rosterCalls.rotate, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => rotateCrews(tx, caller, body, now)).then(counted),
+    db
+      .write(companyScope(caller), tx => rotateCrews(tx, caller, body, now))
+      .then(counted),
   );
 
   route(app, rosterCalls.grid, async ({ caller, query }) =>
@@ -54,18 +88,27 @@ export function rosterRoutes(app: FastifyInstance): void {
   );
 
   route(app, rosterCalls.holidays, async ({ caller, query }) =>
-    slicePage(holidaysOf(await loadCompany(db.read, caller.companyId), query.year), query),
+    slicePage(
+      holidaysOf(await loadCompany(db.read, caller.companyId), query.year),
+      query,
+    ),
   );
 
   route(app, rosterCalls.createHoliday, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => addHoliday(tx, caller, { branchId: null, ...body }, now)),
+    db.write(companyScope(caller), tx =>
+      addHoliday(tx, caller, { branchId: null, ...body }, now),
+    ),
   );
 
   route(app, rosterCalls.updateHoliday, ({ caller, params, body, now }) =>
-    db.write(companyScope(caller), tx => changeHoliday(tx, caller, params.id, body, now)),
+    db.write(companyScope(caller), tx =>
+      changeHoliday(tx, caller, params.id, body, now),
+    ),
   );
 
   route(app, rosterCalls.deleteHoliday, ({ caller, params, now }) =>
-    db.write(companyScope(caller), tx => removeHoliday(tx, caller, params.id, now)),
+    db.write(companyScope(caller), tx =>
+      removeHoliday(tx, caller, params.id, now),
+    ),
   );
 }

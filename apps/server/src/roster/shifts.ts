@@ -1,5 +1,11 @@
 import type { Shift, ShiftChange } from '@attendance/contract';
-import { changedFrom, startHistory, type History, type Instant, type ShiftTimes } from '@attendance/rules';
+import {
+  changedFrom,
+  startHistory,
+  type History,
+  type Instant,
+  type ShiftTimes,
+} from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { audit, type Actor } from '../company/audit';
 import { loadCompany, reviseCompany, type Company } from '../company/company';
@@ -15,22 +21,41 @@ async function storeShift(
   shift: { id: string; name: string; times: History<ShiftTimes> },
 ): Promise<Company> {
   if (shift.times.some(({ start, end }) => start === end)) {
-    throw invalid('end', ['Must differ from the start', 'Harus berbeda dari jam mulai']);
+    throw invalid('end', [
+      'Must differ from the start',
+      'Harus berbeda dari jam mulai',
+    ]);
   }
-  await saveShifts(tx, [{ ...shift, companyId, times: JSON.stringify(shift.times) }]);
+  await saveShifts(tx, [
+    { ...shift, companyId, times: JSON.stringify(shift.times) },
+  ]);
   await publish(tx, companyId, 'roster', [EVERYONE]);
   return reviseCompany(tx, companyId);
 }
 
-export async function addShift(tx: Db, actor: Actor, fields: ShiftTimes & { name: string }): Promise<Shift> {
+export async function addShift(
+  tx: Db,
+  actor: Actor,
+  fields: ShiftTimes & { name: string },
+): Promise<Shift> {
   const { name, ...times } = fields;
   const id = randomUUID();
-  const company = await storeShift(tx, actor, { id, name, times: startHistory(times) });
+  const company = await storeShift(tx, actor, {
+    id,
+    name,
+    times: startHistory(times),
+  });
   await audit(tx, actor, 'shift.create', id, fields);
   return company.shift(id);
 }
 
-export async function changeShift(tx: Db, actor: Actor, id: string, change: ShiftChange, now: Instant): Promise<Shift> {
+export async function changeShift(
+  tx: Db,
+  actor: Actor,
+  id: string,
+  change: ShiftChange,
+  now: Instant,
+): Promise<Shift> {
   const before = await loadCompany(tx, actor.companyId);
   const shift = found(before.shifts.get(id));
   const { name = shift.name, from: given, ...changed } = change;

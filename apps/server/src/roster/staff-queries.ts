@@ -15,7 +15,11 @@ export interface StaffMember extends Person {
 }
 
 /** People by name, leavers included. */
-export async function staffPage(db: Db, companyId: string, filter: StaffFilter): Promise<Page<StaffMember>> {
+export async function staffPage(
+  db: Db,
+  companyId: string,
+  filter: StaffFilter,
+): Promise<Page<StaffMember>> {
   const { search, branchId, managerId } = filter;
   let query = db
     .selectFrom('employees')
@@ -24,8 +28,15 @@ export async function staffPage(db: Db, companyId: string, filter: StaffFilter):
   if (branchId) query = query.where('branchId', '=', branchId);
   if (managerId) query = query.where('managerId', '=', managerId);
   if (search) {
-    query = query.where(eb => eb.or([contains('nameKey', search), contains('employeeNumber', search)]));
+    query = query.where(eb =>
+      eb.or([contains('nameKey', search), contains('employeeNumber', search)]),
+    );
   }
   const page = await readPage(query, ['nameKey', 'id'], 'asc', filter);
-  return mapPage(page, row => Object.assign(toPerson(row), { nationalId: row.nationalId, department: row.department }));
+  return mapPage(page, row =>
+    Object.assign(toPerson(row), {
+      nationalId: row.nationalId,
+      department: row.department,
+    }),
+  );
 }

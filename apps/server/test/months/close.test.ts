@@ -1,21 +1,41 @@
 import {
-  companyCalls, monthCalls, peopleCalls, punchCalls, recapCalls, requestCalls, reviewCalls, rosterCalls,
+  companyCalls,
+  monthCalls,
+  peopleCalls,
+  punchCalls,
+  recapCalls,
+  requestCalls,
+  reviewCalls,
+  rosterCalls,
 } from '@attendance/contract';
 import { describe, expect, test } from 'vitest';
 import { ask, leave, newTeam, outcome, overtime } from '../requests/team';
 import { newCompany, serverForFile, setTime } from '../support';
-import { FIELD_DUTY, close, itemOf, newScanner, reopen, tryClose, work } from './payroll';
+import {
+  FIELD_DUTY,
+  close,
+  itemOf,
+  newScanner,
+  reopen,
+  tryClose,
+  work,
+} from './payroll';
 
 const server = serverForFile();
 const params = { month: '2027-03' };
-const counts = groups => Object.fromEntries(groups.map(({ kind, count }) => [kind, count]));
+const counts = groups =>
+  Object.fromEntries(groups.map(({ kind, count }) => [kind, count]));
 
 test('only HR closes, reopens or reads the checklist', async () => {
   const { manager } = await newTeam(server);
   for (const call of [monthCalls.close, monthCalls.reopen]) {
-    expect((await manager.try(call, { params, body: { reason: 'Why not' } })).status).toBe(403);
+    expect(
+      (await manager.try(call, { params, body: { reason: 'Why not' } })).status,
+    ).toBe(403);
   }
-  expect((await manager.try(monthCalls.checklist, { params })).status).toBe(403);
+  expect((await manager.try(monthCalls.checklist, { params })).status).toBe(
+    403,
+  );
 });
 
 describe('a month that is still running', () => {
@@ -23,16 +43,21 @@ describe('a month that is still running', () => {
     const company = await newCompany(server);
     const sari = await company.hire();
     setTime('2027-03-15 07:00');
-    expect(outcome(await tryClose(company.hr, { override: true }))).toBe('month_running');
+    expect(outcome(await tryClose(company.hr, { override: true }))).toBe(
+      'month_running',
+    );
     const { absentDays } = await company.summary(sari);
     await close(company.hr, { stopClocking: true });
     expect(outcome(await sari.tryClock('in'))).toBe('month_locked');
     setTime('2027-04-02 09:00');
-    expect(await company.summary(sari)).toMatchObject({ locked: true, absentDays });
+    expect(await company.summary(sari)).toMatchObject({
+      locked: true,
+      absentDays,
+    });
     expect((await itemOf(company.hr, sari)).absentDays).toBe(absentDays);
   });
 
-  test("runs until the window of its last night has closed", async () => {
+  test('runs until the window of its last night has closed', async () => {
     const company = await newCompany(server);
     await company.add({ defaultShiftId: company.night.id });
     setTime('2027-04-01 11:59');
@@ -45,7 +70,9 @@ describe('a month that is still running', () => {
     const company = await newCompany(server);
     await work(await company.hire({ defaultShiftId: null }), '03-31 20:00');
     setTime('2027-04-01 03:00');
-    expect(outcome(await tryClose(company.hr, { override: true }))).toBe('month_running');
+    expect(outcome(await tryClose(company.hr, { override: true }))).toBe(
+      'month_running',
+    );
   });
 });
 
@@ -54,7 +81,9 @@ test('unsettled things are listed, and the override is recorded and accepts the 
   const { hr, employee: eka } = team;
   const scan = await newScanner(team);
   await team.add({ employeeNumber: '7' });
-  await hr.call(rosterCalls.createHoliday, { body: { date: '2027-03-04', name: 'Pilkada' } });
+  await hr.call(rosterCalls.createHoliday, {
+    body: { date: '2027-03-04', name: 'Pilkada' },
+  });
   await work(eka, '03-01 08:00');
   await work(eka, '03-02 08:00');
   setTime('2027-03-02 17:00');
@@ -69,20 +98,49 @@ test('unsettled things are listed, and the override is recorded and accepts the 
   setTime('2027-04-02 09:00');
   const { body } = await tryClose(hr, { stopClocking: true });
   const expected = {
-    pending_requests: 1, flagged_punches: 1, incomplete_days: 1, uncovered_overtime: 1,
-    holiday_work: 1, held_scans: 1, unconfirmed_pins: 1, silent_terminals: 1,
+    pending_requests: 1,
+    flagged_punches: 1,
+    incomplete_days: 1,
+    uncovered_overtime: 1,
+    holiday_work: 1,
+    held_scans: 1,
+    unconfirmed_pins: 1,
+    silent_terminals: 1,
   };
   expect([body.code, counts(body.unsettled)]).toEqual(['unsettled', expected]);
-  expect(body.unsettled[0].items).toEqual([{ id: pending.id, employeeId: eka.id, name: 'Eka', date: '2027-03-31' }]);
-  expect(await hr.call(monthCalls.checklist, { params })).toEqual({ running: false, unsettled: body.unsettled });
-  expect(await team.summary(eka)).toMatchObject({ locked: false, presentDays: 2, reviewDays: 1 });
+  expect(body.unsettled[0].items).toEqual([
+    { id: pending.id, employeeId: eka.id, name: 'Eka', date: '2027-03-31' },
+  ]);
+  expect(await hr.call(monthCalls.checklist, { params })).toEqual({
+    running: false,
+    unsettled: body.unsettled,
+  });
+  expect(await team.summary(eka)).toMatchObject({
+    locked: false,
+    presentDays: 2,
+    reviewDays: 1,
+  });
 
-  expect(await close(hr, { override: true })).toMatchObject({ locked: true, override: true, closedByName: 'Hana HR' });
-  const settled = { locked: true, presentDays: 3, reviewDays: 0, incompleteDays: 1 };
+  expect(await close(hr, { override: true })).toMatchObject({
+    locked: true,
+    override: true,
+    closedByName: 'Hana HR',
+  });
+  const settled = {
+    locked: true,
+    presentDays: 3,
+    reviewDays: 0,
+    incompleteDays: 1,
+  };
   expect(await team.summary(eka)).toMatchObject(settled);
   expect(await itemOf(hr, eka)).toMatchObject(settled);
-  const { items } = await hr.call(companyCalls.audit, { query: { subjectId: '2027-03' } });
-  expect(items.at(-1)).toMatchObject({ action: 'month.close', detail: { override: true, unsettled: expected } });
+  const { items } = await hr.call(companyCalls.audit, {
+    query: { subjectId: '2027-03' },
+  });
+  expect(items.at(-1)).toMatchObject({
+    action: 'month.close',
+    detail: { override: true, unsettled: expected },
+  });
 });
 
 describe('a closed month', () => {
@@ -91,30 +149,68 @@ describe('a closed month', () => {
     const { hr, employee } = team;
     await work(employee, '03-01 08:25', '03-01 17:00');
     const request = await ask(employee, leave('2027-03-09'));
-    const holiday = await hr.call(rosterCalls.createHoliday, { body: { date: '2027-03-08', name: 'Nyepi' } });
+    const holiday = await hr.call(rosterCalls.createHoliday, {
+      body: { date: '2027-03-08', name: 'Nyepi' },
+    });
     setTime('2027-04-02 09:00');
     await close(hr, { override: true });
     return { ...team, request, holiday };
   }
 
   test('refuses every change dated in it, by old and by new dates', async () => {
-    const { hr, employee, day, request, holiday, summary } = await closedMarch();
+    const { hr, employee, day, request, holiday, summary } =
+      await closedMarch();
     const employeeIds = [employee.id];
     const span = { from: '2027-03-29', to: '2027-04-04' };
-    const april = await hr.call(rosterCalls.createHoliday, { body: { date: '2027-04-09', name: 'Local' } });
+    const april = await hr.call(rosterCalls.createHoliday, {
+      body: { date: '2027-04-09', name: 'Local' },
+    });
     const [punch] = (await summary(employee)).punches;
     const answers = await Promise.all([
-      employee.try(requestCalls.update, { params: request, body: leave('2027-04-06') }),
-      hr.try(reviewCalls.review, { params: punch, body: { decision: 'void', reason: 'Not there' } }),
-      hr.try(rosterCalls.assign, { body: { employeeIds, dates: ['2027-04-01', '2027-03-31'], shiftId: 'unknown' } }),
-      hr.try(rosterCalls.clear, { body: { employeeIds, dates: ['2027-03-31'] } }),
-      hr.try(rosterCalls.copyWeek, { body: { ...span, employeeIds, weekStart: '2027-04-05' } }),
-      hr.try(rosterCalls.rotate, { body: { ...span, crews: [employeeIds], steps: [{ shiftId: null, days: 1 }] } }),
-      hr.try(rosterCalls.createHoliday, { body: { date: '2027-03-10', name: 'Late' } }),
+      employee.try(requestCalls.update, {
+        params: request,
+        body: leave('2027-04-06'),
+      }),
+      hr.try(reviewCalls.review, {
+        params: punch,
+        body: { decision: 'void', reason: 'Not there' },
+      }),
+      hr.try(rosterCalls.assign, {
+        body: {
+          employeeIds,
+          dates: ['2027-04-01', '2027-03-31'],
+          shiftId: 'unknown',
+        },
+      }),
+      hr.try(rosterCalls.clear, {
+        body: { employeeIds, dates: ['2027-03-31'] },
+      }),
+      hr.try(rosterCalls.copyWeek, {
+        body: { ...span, employeeIds, weekStart: '2027-04-05' },
+      }),
+      hr.try(rosterCalls.rotate, {
+        body: {
+          ...span,
+          crews: [employeeIds],
+          steps: [{ shiftId: null, days: 1 }],
+        },
+      }),
+      hr.try(rosterCalls.createHoliday, {
+        body: { date: '2027-03-10', name: 'Late' },
+      }),
       hr.try(rosterCalls.deleteHoliday, { params: holiday }),
-      hr.try(rosterCalls.updateHoliday, { params: holiday, body: { date: '2027-04-08' } }),
-      hr.try(rosterCalls.updateHoliday, { params: april, body: { date: '2027-03-09' } }),
-      hr.try(rosterCalls.updateShift, { params: day, body: { start: '09:00', from: '2027-03-01' } }),
+      hr.try(rosterCalls.updateHoliday, {
+        params: holiday,
+        body: { date: '2027-04-08' },
+      }),
+      hr.try(rosterCalls.updateHoliday, {
+        params: april,
+        body: { date: '2027-03-09' },
+      }),
+      hr.try(rosterCalls.updateShift, {
+        params: day,
+        body: { start: '09:00', from: '2027-03-01' },
+      }),
       tryClose(hr, { override: true }),
     ]);
     expect(answers.map(outcome)).toEqual(answers.map(() => 'month_locked'));
@@ -124,13 +220,24 @@ describe('a closed month', () => {
     const team = await closedMarch();
     const { hr, employee } = team;
     const { exportedAt: _, ...before } = await itemOf(hr, employee);
-    await hr.call(rosterCalls.updateShift, { params: team.day, body: { start: '09:00' } });
-    await hr.call(companyCalls.update, { body: { workWeek: [1, 2, 3, 4, 5, 6] } });
-    await hr.call(peopleCalls.update, { params: employee, body: { status: 'inactive' } });
+    await hr.call(rosterCalls.updateShift, {
+      params: team.day,
+      body: { start: '09:00' },
+    });
+    await hr.call(companyCalls.update, {
+      body: { workWeek: [1, 2, 3, 4, 5, 6] },
+    });
+    await hr.call(peopleCalls.update, {
+      params: employee,
+      body: { status: 'inactive' },
+    });
     const veteran = await team.add({ joinDate: '2020-01-06' });
 
     expect(await itemOf(hr, employee)).toMatchObject(before);
-    expect(await team.summary(employee)).toMatchObject({ lateMinutes: 15, absentDays: before.absentDays });
+    expect(await team.summary(employee)).toMatchObject({
+      lateMinutes: 15,
+      absentDays: before.absentDays,
+    });
     expect(await itemOf(hr, veteran)).toBeUndefined();
     expect((await team.summary(veteran)).absentDays).toBe(0);
     const { items } = await hr.call(recapCalls.grid, { params });
@@ -141,13 +248,24 @@ describe('a closed month', () => {
     const team = await closedMarch();
     const { hr, employee } = team;
     await team.change(employee, { employeeNumber: '7' });
-    await (await newScanner(team))('7', '03-02 08:00', '03-02 17:00');
+    await (
+      await newScanner(team)
+    )('7', '03-02 08:00', '03-02 17:00');
     expect((await itemOf(hr, employee)).presentDays).toBe(1);
-    expect((await hr.try(monthCalls.reopen, { params, body: { reason: ' ' } })).status).toBe(400);
+    expect(
+      (await hr.try(monthCalls.reopen, { params, body: { reason: ' ' } }))
+        .status,
+    ).toBe(400);
 
     expect(await reopen(hr)).toMatchObject({ locked: false, exportedAt: null });
-    expect(await team.summary(employee)).toMatchObject({ locked: false, presentDays: 2 });
-    expect((await hr.try(monthCalls.reopen, { params, body: { reason: 'Again' } })).status).toBe(409);
+    expect(await team.summary(employee)).toMatchObject({
+      locked: false,
+      presentDays: 2,
+    });
+    expect(
+      (await hr.try(monthCalls.reopen, { params, body: { reason: 'Again' } }))
+        .status,
+    ).toBe(409);
     await close(hr, { override: true });
     expect((await itemOf(hr, employee)).presentDays).toBe(2);
   });
@@ -156,15 +274,26 @@ describe('a closed month', () => {
     const { hr, employee, companyId } = await closedMarch();
     const before = await itemOf(hr, employee);
     await server.db.write({ companyId }, async tx => {
-      await tx.deleteFrom('monthFigures').where('companyId', '=', companyId).execute();
-      await tx.updateTable('monthLocks').set({ frozen: 0 }).where('companyId', '=', companyId).execute();
+      await tx
+        .deleteFrom('monthFigures')
+        .where('companyId', '=', companyId)
+        .execute();
+      await tx
+        .updateTable('monthLocks')
+        .set({ frozen: 0 })
+        .where('companyId', '=', companyId)
+        .execute();
     });
     await hr.call(companyCalls.update, { body: { name: 'Toko Baru' } });
     const same = { ...before, exportedAt: expect.any(String) };
     expect(await itemOf(hr, employee)).toEqual(same);
     setTime('2027-04-02 09:05');
     await server.app.jobs.runDue();
-    const stored = await server.db.read.selectFrom('monthFigures').selectAll().where('companyId', '=', companyId).execute();
+    const stored = await server.db.read
+      .selectFrom('monthFigures')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .execute();
     expect(stored).toHaveLength(3);
     expect(await itemOf(hr, employee)).toEqual(same);
   });
@@ -181,17 +310,26 @@ test('a cut-off day moves the summary, the lock and the export', async () => {
   expect(await close(hr)).toMatchObject(march);
   await work(sari, '03-22 08:00', '03-22 17:00');
   expect(await itemOf(hr, sari)).toMatchObject({ ...march, presentDays: 1 });
-  expect(await company.summary(sari, '2027-04')).toMatchObject({ from: '2027-03-21', presentDays: 1, locked: false });
+  expect(await company.summary(sari, '2027-04')).toMatchObject({
+    from: '2027-03-21',
+    presentDays: 1,
+    locked: false,
+  });
 });
 
 test('a punch that races a close is in the frozen totals or refused', async () => {
   const company = await newCompany(server);
-  const people = await Promise.all(Array.from({ length: 8 }, () => company.hire()));
+  const people = await Promise.all(
+    Array.from({ length: 8 }, () => company.hire()),
+  );
   setTime('2027-03-01 08:00');
   for (const person of people) await person.clock('in');
   setTime('2027-03-01 17:00');
-  const bodies = await Promise.all(people.map(person => person.punchBody('out')));
-  const send = (index: number) => people[index].try(punchCalls.create, { body: bodies[index] });
+  const bodies = await Promise.all(
+    people.map(person => person.punchBody('out')),
+  );
+  const send = (index: number) =>
+    people[index].try(punchCalls.create, { body: bodies[index] });
 
   const answers = [await send(0)];
   const closing = close(company.hr, { override: true, stopClocking: true });
@@ -203,7 +341,9 @@ test('a punch that races a close is in the frozen totals or refused', async () =
   for (const [index, person] of people.entries()) {
     const presentDays = answers[index].status === 201 ? 1 : 0;
     expect(await itemOf(company.hr, person)).toMatchObject({ presentDays });
-    expect((await company.summary(person)).punches).toHaveLength(1 + presentDays);
+    expect((await company.summary(person)).punches).toHaveLength(
+      1 + presentDays,
+    );
   }
 });
 

@@ -19,7 +19,10 @@ export const close = (hr: Actor, body = {}, month = '2027-03') =>
   hr.call(monthCalls.close, { params: { month }, body });
 
 export const reopen = (hr: Actor, month = '2027-03') =>
-  hr.call(monthCalls.reopen, { params: { month }, body: { reason: 'A late sick note' } });
+  hr.call(monthCalls.reopen, {
+    params: { month },
+    body: { reason: 'A late sick note' },
+  });
 
 export const exported = (who: Actor, query, month = '2027-03') =>
   who.call(exportCalls.download, { params: { month }, query });
@@ -32,13 +35,20 @@ export async function itemOf(hr: Actor, { id }, month = '2027-03') {
 /** Registers a terminal, and gives the way to send it a PIN's scans. */
 export async function newScanner({ hr, branch }) {
   const { pushPath } = await hr.call(terminalCalls.create, {
-    body: { name: 'Door', branchId: branch.id, serial: randomUUID().slice(0, 8), kind: 'generic' },
+    body: {
+      name: 'Door',
+      branchId: branch.id,
+      serial: randomUUID().slice(0, 8),
+      kind: 'generic',
+    },
   });
   return async (pin: string, ...times: string[]) => {
     const response = await fetch(hr.url + pushPath, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ scans: times.map(time => ({ pin, time: `2027-${time}:00` })) }),
+      body: JSON.stringify({
+        scans: times.map(time => ({ pin, time: `2027-${time}:00` })),
+      }),
     });
     if (!response.ok) throw new Error(await response.text());
   };

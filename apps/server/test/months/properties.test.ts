@@ -13,15 +13,41 @@ const server = serverForFile();
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 
 /** Around the month's end, where a night crosses into April. */
-const dates = fc.constantFrom('03-27', '03-28', '03-29', '03-30', '03-31', '04-01');
-const times = fc.constantFrom('01:00', '05:58', '06:05', '07:55', '07:56', '08:40', '12:00', '13:00', '17:05', '21:50', '22:30');
+const dates = fc.constantFrom(
+  '03-27',
+  '03-28',
+  '03-29',
+  '03-30',
+  '03-31',
+  '04-01',
+);
+const times = fc.constantFrom(
+  '01:00',
+  '05:58',
+  '06:05',
+  '07:55',
+  '07:56',
+  '08:40',
+  '12:00',
+  '13:00',
+  '17:05',
+  '21:50',
+  '22:30',
+);
 const few = <Value>(value: fc.Arbitrary<Value>, maxLength: number, selector?) =>
   fc.uniqueArray(value, { maxLength, selector, size: 'max' });
 
 const facts = fc
   .record({
-    scans: few(fc.tuple(dates, times).map(parts => parts.join(' ')), 14),
-    shifts: few(fc.tuple(dates, fc.constantFrom('day', 'night', null)), 4, ([date]) => date),
+    scans: few(
+      fc.tuple(dates, times).map(parts => parts.join(' ')),
+      14,
+    ),
+    shifts: few(
+      fc.tuple(dates, fc.constantFrom('day', 'night', null)),
+      4,
+      ([date]) => date,
+    ),
     holidays: few(dates, 1),
   })
   .map(({ scans, shifts, holidays }) => [
@@ -33,7 +59,9 @@ const facts = fc
     { request: overtime('2027-03-31 18:00', '2027-03-31 19:20') },
   ]);
 const twoOrders = facts.chain(list =>
-  fc.tuple(...[0, 1].map(() => fc.shuffledSubarray(list, { minLength: list.length }))),
+  fc.tuple(
+    ...[0, 1].map(() => fc.shuffledSubarray(list, { minLength: list.length })),
+  ),
 );
 
 /** A new company to which the facts happen, in the order given. */
@@ -45,8 +73,16 @@ async function live(order) {
   setTime('2027-04-05 09:00');
   for (const fact of order) {
     if (fact.scan) await scan('7', fact.scan);
-    if (fact.date) await company.assign(sari, [`2027-${fact.date}`], fact.shift && company[fact.shift].id);
-    if (fact.holiday) await hr.call(rosterCalls.createHoliday, { body: { date: `2027-${fact.holiday}`, name: 'Local' } });
+    if (fact.date)
+      await company.assign(
+        sari,
+        [`2027-${fact.date}`],
+        fact.shift && company[fact.shift].id,
+      );
+    if (fact.holiday)
+      await hr.call(rosterCalls.createHoliday, {
+        body: { date: `2027-${fact.holiday}`, name: 'Local' },
+      });
     if (fact.request) await approve(hr, await ask(sari, fact.request));
   }
   return { ...company, sari, march: await company.summary(sari) };
@@ -64,11 +100,21 @@ test('in any order of facts, stored days equal days from scratch, and the month 
       const { hr, sari, march, companyId, summary } = await live(one);
       expect(comparable(march)).toEqual(comparable(other.march));
 
-      const { company, person } = await loadPerson(server.db.read, companyId, sari.id);
-      const timeline = timelineOf(await loadLedger(server.db.read, company, person, MARCH), Date.now());
-      expect(march.days).toEqual(datesIn(MARCH).map(date => toDayView(company, dayOn(timeline, date))));
+      const { company, person } = await loadPerson(
+        server.db.read,
+        companyId,
+        sari.id,
+      );
+      const timeline = timelineOf(
+        await loadLedger(server.db.read, company, person, MARCH),
+        Date.now(),
+      );
+      expect(march.days).toEqual(
+        datesIn(MARCH).map(date => toDayView(company, dayOn(timeline, date))),
+      );
 
-      const sum = of => march.days.reduce((total, day) => total + Number(of(day)), 0);
+      const sum = of =>
+        march.days.reduce((total, day) => total + Number(of(day)), 0);
       const totals = {
         presentDays: sum(day => day.status === 'present'),
         absentDays: sum(day => day.status === 'absent'),
@@ -79,7 +125,10 @@ test('in any order of facts, stored days equal days from scratch, and the month 
       };
       expect(march).toMatchObject(totals);
       await close(hr, { override: true });
-      expect(await summary(sari)).toMatchObject({ ...totals, days: march.days });
+      expect(await summary(sari)).toMatchObject({
+        ...totals,
+        days: march.days,
+      });
       expect(await itemOf(hr, sari)).toMatchObject(totals);
     }),
     { seed: 2027, numRuns: 10, endOnFailure: true },

@@ -82,7 +82,9 @@ export function dayOn(timeline: Timeline, date: LocalDate): Day {
         : 0,
     earlyLeaveMinutes:
       expected && lastOut ? wholeMinutes(expected.end - lastOut.at) : 0,
-    workedMinutes: wholeMinutes(pairsOf(marks).reduce((sum, { start, end }) => sum + end - start, 0)),
+    workedMinutes: wholeMinutes(
+      pairsOf(marks).reduce((sum, { start, end }) => sum + end - start, 0),
+    ),
     overtimeMinutes: facts.overtime
       .filter(span => span.date === date)
       .reduce((sum, span) => sum + wholeMinutes(span.end - span.start), 0),
@@ -152,7 +154,10 @@ function expectedHours({ shift }: DayPlan, leave?: LeaveFact): Span | null {
 }
 
 /** A date's marks. A corrected in overrules what came before it, and a corrected out what came after. */
-export function countedMarks(timeline: Timeline, date: LocalDate): readonly Mark[] {
+export function countedMarks(
+  timeline: Timeline,
+  date: LocalDate,
+): readonly Mark[] {
   const marks = timeline.marksOn(date);
   const { corrections } = timeline.facts;
   const corrected = marks.filter(mark => mark.punchId === null);

@@ -45,19 +45,30 @@ export function payrollFigures(
 }
 
 /** Whether a person is on the staff on any date of a range. */
-export function employedIn({ joinDate, leaveDate, terms }: Employment, range: DateRange): boolean {
+export function employedIn(
+  { joinDate, leaveDate, terms }: Employment,
+  range: DateRange,
+): boolean {
   const from = joinDate > range.from ? joinDate : range.from;
   const to = leaveDate !== null && leaveDate < range.to ? leaveDate : range.to;
   return (
     from <= to &&
-    (valueOn(terms, from).active || terms.some(term => term.active && inRange(term.from, { from, to })))
+    (valueOn(terms, from).active ||
+      terms.some(term => term.active && inRange(term.from, { from, to })))
   );
 }
 
 /** A leaver's or newcomer's month still goes to payroll if anything is counted in it. */
-export function onPayroll(employment: Employment, days: readonly Day[], month: DateRange): boolean {
+export function onPayroll(
+  employment: Employment,
+  days: readonly Day[],
+  month: DateRange,
+): boolean {
   return (
     employedIn(employment, month) ||
-    days.some(day => day.firstIn !== null || day.lastOut !== null || day.overtimeMinutes > 0)
+    days.some(
+      day =>
+        day.firstIn !== null || day.lastOut !== null || day.overtimeMinutes > 0,
+    )
   );
 }

@@ -1,6 +1,11 @@
 import { planFor, type Schedule } from '../days/schedule';
 import { toHours } from '../days/totals';
-import { addDays, inRange, type DateRange, type LocalDate } from '../time/calendar';
+import {
+  addDays,
+  inRange,
+  type DateRange,
+  type LocalDate,
+} from '../time/calendar';
 
 export const OVERTIME_DAY_TYPES = [
   'workday',
@@ -101,7 +106,11 @@ export function overtimeDayType(
  * Whether this weekday's shift is shorter than every other within six days of
  * it. It reads only the month's own roster, which a close holds still.
  */
-function isShortestWorkday(schedule: Schedule, date: LocalDate, month: DateRange): boolean {
+function isShortestWorkday(
+  schedule: Schedule,
+  date: LocalDate,
+  month: DateRange,
+): boolean {
   const lengthsAt = (offsets: number[]): number[] =>
     offsets
       .map(offset => addDays(date, offset))

@@ -154,7 +154,9 @@ describe('the day type', () => {
       'rest_day_6',
     ],
   ])('of %s', (_, date, setup, dayType) => {
-    expect(overtimeDayType(scheduleOf(setup), `2027-${date}`, MARCH)).toBe(dayType);
+    expect(overtimeDayType(scheduleOf(setup), `2027-${date}`, MARCH)).toBe(
+      dayType,
+    );
   });
 });
 

@@ -1,4 +1,9 @@
-import { CLOSE_TIMEOUT_MS, closingText, useRead, useWrite } from '@attendance/client';
+import {
+  CLOSE_TIMEOUT_MS,
+  closingText,
+  useRead,
+  useWrite,
+} from '@attendance/client';
 import { monthCalls, type MonthState } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
 import { Button } from '@mantine/core';
@@ -32,7 +37,8 @@ function ClosedSection({ state }: { state: MonthState }): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const [asking, setAsking] = useState(false);
-  const reopen = useWrite(monthCalls.reopen, { timeoutMs: CLOSE_TIMEOUT_MS,
+  const reopen = useWrite(monthCalls.reopen, {
+    timeoutMs: CLOSE_TIMEOUT_MS,
     onSuccess: () => showDone(t('months.close.reopened')),
   });
   const action = t('months.close.reopen');

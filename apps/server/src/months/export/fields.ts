@@ -17,10 +17,18 @@ export function worded(reader: Reader, code: string, wording: Wording): string {
   return reader === 'program' ? code : say(wording, reader);
 }
 
-type KeysOf<Line, Value> = { [Key in keyof Line]: Line[Key] extends Value ? Key : never }[keyof Line] & string;
+type KeysOf<Line, Value> = {
+  [Key in keyof Line]: Line[Key] extends Value ? Key : never;
+}[keyof Line] &
+  string;
 
 /** A field that is one of the line's own properties. */
-export function own<Line>(key: KeysOf<Line, Cell>, kind: Column['kind'], title: Wording, width?: number): Field<Line> {
+export function own<Line>(
+  key: KeysOf<Line, Cell>,
+  kind: Column['kind'],
+  title: Wording,
+  width?: number,
+): Field<Line> {
   return { key, kind, title, width, value: line => line[key] as Cell };
 }
 
@@ -31,11 +39,16 @@ export function sheetOf<Line>(
   lines: Iterable<Line> | AsyncIterable<Line>,
 ): Sheet {
   async function* rows(): AsyncGenerator<Cell[]> {
-    for await (const line of lines) yield fields.map(field => field.value(line));
+    for await (const line of lines)
+      yield fields.map(field => field.value(line));
   }
   return {
     name: worded(reader, name[0], name),
-    columns: fields.map(({ key, title, kind, width }) => ({ title: worded(reader, key, title), kind, width })),
+    columns: fields.map(({ key, title, kind, width }) => ({
+      title: worded(reader, key, title),
+      kind,
+      width,
+    })),
     rows: rows(),
   };
 }

@@ -1,4 +1,10 @@
-import { countedMarks, datesIn, pairsOf, type Mark, type Zone } from '@attendance/rules';
+import {
+  countedMarks,
+  datesIn,
+  pairsOf,
+  type Mark,
+  type Zone,
+} from '@attendance/rules';
 import { loadLedgers, timelineOf } from '../../days/ledger';
 import type { Person } from '../../people/person';
 import type { Cell, Sheet } from '../../spreadsheets/write';
@@ -16,26 +22,43 @@ const LAYOUTS: Record<'odoo' | 'frappe', Layout> = {
   odoo: {
     titles: ['Employee', 'Check In', 'Check Out'],
     rows: ({ fullName }, marks, zone) =>
-      pairsOf(marks).map(({ start, end }) => [fullName, wallTime(start, zone), wallTime(end, zone)]),
+      pairsOf(marks).map(({ start, end }) => [
+        fullName,
+        wallTime(start, zone),
+        wallTime(end, zone),
+      ]),
   },
   frappe: {
     titles: ['Employee', 'Time', 'Log Type'],
     rows: ({ employeeNumber, fullName }, marks, zone) =>
-      marks.map(({ at, type }) => [employeeNumber ?? fullName, wallTime(at, zone), type.toUpperCase()]),
+      marks.map(({ at, type }) => [
+        employeeNumber ?? fullName,
+        wallTime(at, zone),
+        type.toUpperCase(),
+      ]),
   },
 };
 
 /** The punches that count, with corrections applied, as another HR system imports them. */
-export function punchSheet({ db, period, now }: Source, layout: keyof typeof LAYOUTS, zone: Zone): Omit<Sheet, 'name'> {
+export function punchSheet(
+  { db, period, now }: Source,
+  layout: keyof typeof LAYOUTS,
+  zone: Zone,
+): Omit<Sheet, 'name'> {
   const { company, range, lock } = period;
   const { titles, rows } = LAYOUTS[layout];
   async function* allRows(): AsyncGenerator<Cell[]> {
     for await (const people of staffInTurns(db.read, company.id)) {
       for (const ledger of await loadLedgers(db.read, company, people, range)) {
         const timeline = timelineOf(ledger, lock?.closedAt ?? now);
-        yield* datesIn(range).flatMap(date => rows(ledger.person, countedMarks(timeline, date), zone));
+        yield* datesIn(range).flatMap(date =>
+          rows(ledger.person, countedMarks(timeline, date), zone),
+        );
       }
     }
   }
-  return { columns: titles.map(title => ({ title, kind: 'text' })), rows: allRows() };
+  return {
+    columns: titles.map(title => ({ title, kind: 'text' })),
+    rows: allRows(),
+  };
 }

@@ -5,7 +5,13 @@ import { audit } from '../../company/audit';
 import { reviseCompany } from '../../company/company';
 import type { Database } from '../../database/database';
 import { HR, publish } from '../../events/publish';
-import { CSV_MIME, XLSX_MIME, writeCsv, writeXlsx, type Sheet } from '../../spreadsheets/write';
+import {
+  CSV_MIME,
+  XLSX_MIME,
+  writeCsv,
+  writeXlsx,
+  type Sheet,
+} from '../../spreadsheets/write';
 import { reloadUnchanged, type Period } from '../period';
 import { updateApiKey, updateLock } from '../queries';
 import { punchSheet } from './punch-layouts';
@@ -19,17 +25,37 @@ interface Content {
   content: Buffer | string;
 }
 
-const csv = async (sheet: Omit<Sheet, 'name'>): Promise<Content> => ({ mime: CSV_MIME, content: await writeCsv(sheet) });
+const csv = async (sheet: Omit<Sheet, 'name'>): Promise<Content> => ({
+  mime: CSV_MIME,
+  content: await writeCsv(sheet),
+});
 
-async function render(source: Source, { format, sheet, timeZone, language }: Wanted): Promise<Content> {
-  if (format === 'odoo' || format === 'frappe') return csv(punchSheet(source, format, timeZone));
-  if (format === 'csv' && sheet === 'days') return csv(daysSheet(source, 'program'));
+async function render(
+  source: Source,
+  { format, sheet, timeZone, language }: Wanted,
+): Promise<Content> {
+  if (format === 'odoo' || format === 'frappe')
+    return csv(punchSheet(source, format, timeZone));
+  if (format === 'csv' && sheet === 'days')
+    return csv(daysSheet(source, 'program'));
   const items = await payrollItems(source);
   if (format === 'csv') {
-    return csv(sheet === 'overtime' ? overtimeSheet('program', items) : summarySheet(source, 'program', items));
+    return csv(
+      sheet === 'overtime'
+        ? overtimeSheet('program', items)
+        : summarySheet(source, 'program', items),
+    );
   }
-  if (format === 'json') return { mime: 'application/json; charset=utf-8', content: JSON.stringify({ items, next: null }) };
-  const sheets = [summarySheet(source, language, items), daysSheet(source, language), overtimeSheet(language, items)];
+  if (format === 'json')
+    return {
+      mime: 'application/json; charset=utf-8',
+      content: JSON.stringify({ items, next: null }),
+    };
+  const sheets = [
+    summarySheet(source, language, items),
+    daysSheet(source, language),
+    overtimeSheet(language, items),
+  ];
   return { mime: XLSX_MIME, content: await writeXlsx(sheets) };
 }
 
@@ -44,7 +70,10 @@ export async function exportMonth(
   const { companyId, apiKeyId } = caller;
   const { month } = period;
   const lock = period.lock && { ...period.lock, exportedAt: now };
-  const file = await render(await loadSource(db, { ...period, lock }, now), wanted);
+  const file = await render(
+    await loadSource(db, { ...period, lock }, now),
+    wanted,
+  );
   await db.write(companyScope(caller), async tx => {
     await reloadUnchanged(tx, period);
     if (lock) {
@@ -52,8 +81,15 @@ export async function exportMonth(
       await reviseCompany(tx, companyId);
       await publish(tx, companyId, 'month', [HR], { month, locked: true });
     }
-    const key = apiKeyId && (await updateApiKey(tx, companyId, apiKeyId, { lastUsedAt: now }));
-    await audit(tx, caller, 'month.export', month, { month, format: wanted.format, draft: !lock, apiKey: key && key.name });
+    const key =
+      apiKeyId &&
+      (await updateApiKey(tx, companyId, apiKeyId, { lastUsedAt: now }));
+    await audit(tx, caller, 'month.export', month, {
+      month,
+      format: wanted.format,
+      draft: !lock,
+      apiKey: key && key.name,
+    });
   });
   return { ...file, name: exportFileName(month, lock !== undefined, wanted) };
 }

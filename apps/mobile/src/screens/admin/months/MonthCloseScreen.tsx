@@ -1,4 +1,10 @@
-import { CLOSE_TIMEOUT_MS, closingText, periodText, useRead, useWrite } from '@attendance/client';
+import {
+  CLOSE_TIMEOUT_MS,
+  closingText,
+  periodText,
+  useRead,
+  useWrite,
+} from '@attendance/client';
 import { monthCalls, type MonthState } from '@attendance/contract';
 import { addMonths } from '@attendance/rules';
 import Lock from 'lucide-react-native/icons/lock';
@@ -48,7 +54,8 @@ export function MonthCloseScreen(): ReactElement {
 function ClosedBanner({ state }: { state: MonthState }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMe();
-  const reopen = useWrite(monthCalls.reopen, { timeoutMs: CLOSE_TIMEOUT_MS,
+  const reopen = useWrite(monthCalls.reopen, {
+    timeoutMs: CLOSE_TIMEOUT_MS,
     onSuccess: () => toast(t('months.close.reopened')),
   });
   const label = t('months.close.reopen');
