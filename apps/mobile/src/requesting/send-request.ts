@@ -33,6 +33,13 @@ export async function sendRequest(
   fields: RequestFields,
 ): Promise<LeaveRequest> {
   const stored = await call(requestCalls.create, { body: { ...fields, id } });
+  // A gateway's own page is a 200 too, and must not cost anyone their draft.
+  if (stored.id !== id) {
+    throw new CallError(502, {
+      code: 'unavailable',
+      message: i18n.t('common.unavailable'),
+    });
+  }
   const kept: Record<string, unknown> = fieldsOf(stored);
   const edited = Object.entries(fields).some(
     ([name, value]) => (value ?? null) !== (kept[name] ?? null),

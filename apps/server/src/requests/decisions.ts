@@ -146,7 +146,10 @@ async function advance(
     level: next.level,
   });
   await askDeciders(tx, chains, row, next);
-  return changeRequest(tx, row, { ...waitingAt(next), waitingSince: now });
+  return changeRequest(tx, row, {
+    ...waitingAt(row.companyId, next),
+    waitingSince: now,
+  });
 }
 
 async function approveFinally(
@@ -197,7 +200,7 @@ export function reassign(
     }
     const [step] = chains.stepsAhead({ ...row, reassigned });
     const changed = await changeRequest(tx, row, {
-      ...waitingAt(step),
+      ...waitingAt(row.companyId, step),
       reassigned,
       waitingSince: now,
     });

@@ -14,7 +14,7 @@ import { deputiesAround, standsInNow } from './chains';
 import type { Acting } from './claims';
 import { deleteDeputy, insertDeputies } from './deputy-queries';
 import type { Inbox } from './list-queries';
-import { ANY_HR } from './tables';
+import { anyHrOf } from './tables';
 
 const isApprover = ({ role, status }: Person): boolean =>
   role === 'approver' && status === 'active';
@@ -98,7 +98,12 @@ export async function inboxOf(
   now: Instant,
 ): Promise<Inbox> {
   if (role === 'hr')
-    return { companyId, deciderId: id, own: [id, ANY_HR], standsInFor: [] };
+    return {
+      companyId,
+      deciderId: id,
+      own: [id, anyHrOf(companyId)],
+      standsInFor: [],
+    };
   const { company, person } = await loadPerson(db, companyId, id);
   const deputies = await deputiesAround(db, company, now);
   const standsInFor = deputies

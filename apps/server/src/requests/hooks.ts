@@ -102,7 +102,7 @@ export async function onOrganisationChanged(
   const chains = await Chains.load(tx, company, pending, now);
   for (const row of pending) {
     const [step] = chains.stepsAhead(row);
-    const waiting = waitingAt(step);
+    const waiting = waitingAt(company.id, step);
     if (
       waiting.waitingOn === row.waitingOn &&
       waiting.waitingSeat === row.waitingSeat

@@ -59,7 +59,7 @@ export function inboxPage(
   const query = db
     .selectFrom('requests')
     .where('waitingOn', 'in', [...own, ...standsInFor])
-    .where('companyId', '=', companyId)
+    .where(ofCompany('requests', companyId))
     .where(eb => eb('waitingOn', 'in', own).or('waitingSeat', '!=', 'hr'))
     .where('employeeId', '!=', deciderId)
     .where(eb =>

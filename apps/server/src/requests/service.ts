@@ -68,7 +68,7 @@ async function startRow(
   const { chains, steps } = await newChain(tx, owner, now);
   const row: RequestRow = {
     ...asked,
-    ...waitingAt(steps[0]),
+    ...waitingAt(owner.company.id, steps[0]),
     companyId: owner.company.id,
     employeeId: owner.person.id,
     status: 'pending',

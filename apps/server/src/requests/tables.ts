@@ -8,8 +8,8 @@ import type {
 import type { Generated } from 'kysely';
 import type { Bit, TableSpecs } from '../database/columns';
 
-/** In `waitingOn`: a level that is open to any HR user. */
-export const ANY_HR = 'hr';
+/** In `waitingOn`: a level that is open to any of a company's HR users. */
+export const anyHrOf = (companyId: string): string => `hr.${companyId}`;
 /** In `waitingOn`: a level that nobody may decide. */
 export const NOBODY = 'nobody';
 
@@ -38,7 +38,7 @@ export interface RequestTables {
     createdAt: number;
     /** When it was last sent or edited. */
     askedAt: number;
-    /** The waiting level's approver, `ANY_HR` or `NOBODY`, while pending. It only indexes the inboxes: the rules say who may decide. */
+    /** The waiting level's approver, `anyHrOf` or `NOBODY`, while pending. It only indexes the inboxes: the rules say who may decide. */
     waitingOn: string | null;
     waitingSeat: Seat | null;
     waitingSince: number | null;
@@ -133,10 +133,7 @@ export const requestTables: TableSpecs = {
       ['companyId', 'status', 'createdAt', 'id'],
       ['companyId', 'toDate'],
     ],
-    sparseIndexes: [
-      ['waitingOn', 'companyId', 'createdAt', 'id'],
-      ['attachmentRef'],
-    ],
+    sparseIndexes: [['waitingOn', 'createdAt', 'id'], ['attachmentRef']],
   },
   approvals: {
     columns: {

@@ -16,18 +16,18 @@ import type { Chains } from './chains';
 import { periodOfRow, zoneOn } from './claims';
 import { leaveKinds, titleOf } from './kinds';
 import type { RequestRow } from './queries';
-import { ANY_HR, NOBODY } from './tables';
+import { NOBODY, anyHrOf } from './tables';
 
 type WaitingColumns = Pick<RequestRow, 'waitingOn' | 'waitingSeat'>;
 
-export function waitingAt({
-  seat,
-  approverId,
-  deciderIds,
-}: ChainStep): WaitingColumns {
+export function waitingAt(
+  companyId: string,
+  { seat, approverId, deciderIds }: ChainStep,
+): WaitingColumns {
   return {
     waitingSeat: seat,
-    waitingOn: approverId ?? (deciderIds.length > 0 ? ANY_HR : NOBODY),
+    waitingOn:
+      approverId ?? (deciderIds.length > 0 ? anyHrOf(companyId) : NOBODY),
   };
 }
 

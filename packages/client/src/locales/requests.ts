@@ -15,7 +15,6 @@ export const requests = {
   allStatuses: ['All statuses', 'Semua status'],
   filter: ['Filter', 'Saring'],
   when: ['When', 'Waktu'],
-  amount: ['Length', 'Lama'],
   submitted: ['Submitted', 'Diajukan'],
   status: {
     pending: ['Pending', 'Menunggu'],
@@ -33,7 +32,7 @@ export const requests = {
     startDate: ['Start date', 'Tanggal mulai'],
     endDate: ['End date', 'Tanggal selesai'],
     partOfDay: ['Part of the day', 'Bagian hari'],
-    wholeDay: ['Whole day', 'Sehari penuh'],
+    wholeDay: ['Whole day', 'Sehari'],
     startTime: ['Start time', 'Jam mulai'],
     endTime: ['End time', 'Jam selesai'],
     workDate: ['Work date', 'Tanggal kerja'],
@@ -128,7 +127,7 @@ export const requests = {
     revokedBy: ['Revoked by {{name}}', 'Dicabut oleh {{name}}'],
   },
   cancel: {
-    action: ['Cancel request', 'Batalkan pengajuan'],
+    action: ['Cancel request', 'Batalkan'],
     question: ['Cancel this request?', 'Batalkan pengajuan ini?'],
     message: [
       'Nobody will be asked to decide it.',
@@ -138,7 +137,7 @@ export const requests = {
     done: ['Request cancelled', 'Pengajuan dibatalkan'],
   },
   facts: {
-    title: ['What it changes', 'Dampaknya'],
+    title: ['To consider', 'Pertimbangan'],
     balance: [
       'Balance {{year}}: {{remaining}} now, {{after}} after this',
       'Sisa cuti {{year}}: kini {{remaining}}, menjadi {{after}}',
@@ -225,7 +224,6 @@ export const requests = {
       'Tingkat {{level}} dari {{levels}}',
     ],
     waitedFor: ['{{days}} at this level', 'sudah {{days}} di tingkat ini'],
-    open: ['Details', 'Rincian'],
   },
   deputies: {
     title: ['Deputies', 'Pengganti'],
@@ -332,7 +330,6 @@ export const requests = {
       'Nobody has leave in this month',
       'Tidak ada yang cuti pada bulan ini',
     ],
-    allBranches: ['All branches', 'Semua cabang'],
   },
   forgotten: {
     noOut: ['No clock-out on {{date}}', 'Belum absen pulang pada {{date}}'],

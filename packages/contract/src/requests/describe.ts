@@ -22,8 +22,8 @@ export const REQUEST_TITLES: Record<RequestType, Wording> = {
 };
 
 export const HALF_DAY_TITLES = {
-  first: ['First half', 'Paruh pertama'],
-  second: ['Second half', 'Paruh kedua'],
+  first: ['First half', 'Paruh awal'],
+  second: ['Second half', 'Paruh akhir'],
 } satisfies Record<string, Wording>;
 
 export function periodOf(request: LeaveRequest): RequestPeriod {

@@ -9,6 +9,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Banner,
@@ -20,6 +21,7 @@ import {
   Touchable,
 } from '../../components';
 import { useStack } from '../../navigation/routes';
+import { sizes } from '../../themes/theme';
 import { AttachmentRow } from '../requests/AttachmentRow';
 import { Briefing } from '../requests/FactList';
 import { DecisionButtons } from './DecisionButtons';
@@ -54,7 +56,7 @@ export function ApprovalCard({
         onPress: () => navigation.navigate('RequestDetail', { id: request.id }),
       };
   return (
-    <Card tone={ticked ? 'good' : 'warn'}>
+    <Card tone={ticked ? 'good' : 'warn'} style={styles.card}>
       <Touchable {...opener}>
         <Stack row>
           <Avatar name={request.employeeName} size={48} />
@@ -87,3 +89,5 @@ export function ApprovalCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: sizes.gap } });

@@ -1,0 +1,152 @@
+import { connect } from '@attendance/client';
+import axios, { AxiosError } from 'axios';
+import { draftRemoved, draftSaved } from '../src/redux/drafts-slice';
+import { store } from '../src/redux/store';
+import { sendDrafts } from '../src/requesting/drafts';
+import {
+  blankValues,
+  formSchema,
+  periodFrom,
+  valuesOf,
+} from '../src/requesting/form-values';
+
+// Its restore timer would outlive the tests. The browser tests cover a restart.
+jest.mock('redux-persist', () => ({
+  persistReducer: (_, reducer) => reducer,
+  persistStore() {},
+}));
+
+const zone = 'Asia/Jakarta';
+const utc = (wib: string) => new Date(`2027-03-${wib}+07:00`).toISOString();
+const reason = 'A family matter at home';
+
+describe("the form's times", () => {
+  const nightShift = {
+    day: { firstIn: null },
+    shift: { start: utc('01T22:00'), end: utc('02T06:00') },
+  };
+  const correction = (startTime, endTime, workDay?) =>
+    periodFrom(
+      { ...blankValues('correction', '2027-03-01'), startTime, endTime },
+      { zone, workDay },
+    );
+
+  it("put a night shift's out, and an arrival after midnight, on the next day", () => {
+    expect(correction(null, '06:05', nightShift)).toMatchObject({
+      inAt: null,
+      outAt: utc('02T06:05'),
+    });
+    expect(correction('21:50', '23:30', nightShift)).toMatchObject({
+      inAt: utc('01T21:50'),
+      outAt: utc('01T23:30'),
+    });
+    expect(correction('00:20', '06:00', nightShift)).toMatchObject({
+      inAt: utc('02T00:20'),
+      outAt: utc('02T06:00'),
+    });
+  });
+
+  it('stay on the work date when the shift is unknown, unless the out precedes the in', () => {
+    expect(correction(null, '17:00').outAt).toBe(utc('01T17:00'));
+    expect(correction('22:00', '06:00').outAt).toBe(utc('02T06:00'));
+  });
+
+  it('come back unchanged when a request is opened for editing', () => {
+    const fields = {
+      type: 'overtime',
+      start: utc('01T20:00'),
+      end: utc('02T00:30'),
+      reason,
+    };
+    expect(formSchema(() => ({ zone })).parse(valuesOf(fields, zone))).toEqual(
+      fields,
+    );
+  });
+
+  it('get their errors beside their own inputs', () => {
+    const { error } = formSchema(() => ({ zone })).safeParse({
+      ...blankValues('overtime', '2027-03-01'),
+      startTime: '17:00',
+    });
+    expect(error.issues.map(issue => issue.path[0])).toEqual([
+      'endTime',
+      'reason',
+    ]);
+  });
+});
+
+describe('sending drafts', () => {
+  const fields = {
+    type: 'annual',
+    start: '2027-03-08',
+    end: '2027-03-09',
+    reason,
+  };
+  const drafts = () => store.getState().drafts.items;
+  let request;
+
+  beforeEach(() => {
+    connect({
+      baseUrl: () => 'https://hr.test.example',
+      token: () => 'token',
+      onSessionEnd() {},
+    });
+    request = jest.spyOn(axios, 'request');
+    const read = store.getState;
+    jest.spyOn(store, 'getState').mockImplementation(() => ({
+      ...read(),
+      session: { me: { id: 'eka' } },
+    }));
+    store.dispatch(
+      draftSaved({
+        id: 'draft',
+        ownerId: 'eka',
+        title: ['Leave', 'Cuti'],
+        fields,
+        file: null,
+        refusal: null,
+      }),
+    );
+  });
+
+  afterEach(() => {
+    store.dispatch(draftRemoved('draft'));
+    jest.restoreAllMocks();
+  });
+
+  it("keeps a draft through no answer, a server fault and a gateway's own page", async () => {
+    request
+      .mockRejectedValueOnce(new AxiosError('Network Error'))
+      .mockRejectedValueOnce(
+        Object.assign(new AxiosError('Fault'), {
+          response: { status: 503, data: '' },
+        }),
+      )
+      .mockResolvedValueOnce({ data: '<html>Log in to the Wi-Fi</html>' });
+    for (let attempt = 0; attempt < 3; attempt++) await sendDrafts();
+    expect(request).toHaveBeenCalledTimes(3);
+    expect(drafts()).toMatchObject([{ id: 'draft', refusal: null }]);
+  });
+
+  it('sends one copy when asked twice at once', async () => {
+    request.mockResolvedValue({
+      data: { ...fields, id: 'draft', revision: 1 },
+    });
+    await Promise.all([sendDrafts(), sendDrafts()]);
+    expect(request).toHaveBeenCalledTimes(1);
+    expect(drafts()).toEqual([]);
+  });
+
+  it('follows up with the edit when an earlier version had arrived unanswered', async () => {
+    request.mockResolvedValue({
+      data: { ...fields, end: '2027-03-08', id: 'draft', revision: 1 },
+    });
+    await sendDrafts();
+    expect(
+      request.mock.calls.map(([{ method, data }]) => [method, data.end]),
+    ).toEqual([
+      ['POST', '2027-03-09'],
+      ['PUT', '2027-03-09'],
+    ]);
+  });
+});
