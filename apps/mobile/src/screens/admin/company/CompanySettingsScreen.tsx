@@ -25,7 +25,8 @@ const LEVELS = ['one', 'two', 'three'] as const;
 export function CompanySettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const company = useRead(companyCalls.read);
-  if (company.data) return <SettingsForm company={company.data} />;
+  if (company.data && company.error?.status !== 403)
+    return <SettingsForm company={company.data} />;
   return (
     <Page title={t('people.settings.title')}>
       <QueryState query={company}>{() => null}</QueryState>

@@ -16,7 +16,8 @@ export function EmployeeFormScreen({
     { params: { id } },
     { enabled: id !== '' },
   );
-  if (!id || employee.data) return <EmployeeForm employee={employee.data} />;
+  if (!id || (employee.data && employee.error?.status !== 403))
+    return <EmployeeForm employee={employee.data} />;
   return (
     <Page title={t('people.employees.edit')}>
       <QueryState query={employee}>{() => null}</QueryState>
