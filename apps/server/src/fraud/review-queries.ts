@@ -1,5 +1,5 @@
 import { PunchStatus, type Page, type PunchFilter } from '@attendance/contract';
-import type { DateRange } from '@attendance/rules';
+import { DAY, type DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { chunksOf, inserter, ofCompany } from '../database/prepared';
@@ -41,32 +41,42 @@ export async function updateEvidence(
   }
 }
 
-export function punchPage(
+export async function punchPage(
   db: Db,
   companyId: string,
   filter: PunchFilter,
 ): Promise<Page<PunchRow>> {
   const { status, employeeId, branchId, from, to } = filter;
-  let query = db
-    .selectFrom('punches')
-    .selectAll()
-    // Naming every status lets the index on company, status and time serve the whole list too.
-    .where('status', 'in', status ? [status] : PunchStatus.options)
-    .where('merged', '=', 0);
+  let query = db.selectFrom('punches').selectAll().where('merged', '=', 0);
+  if (status) query = query.where('status', '=', status);
   if (branchId) query = query.where('branchId', '=', branchId);
-  if (from) query = query.where('workDate', '>=', from);
-  if (to) query = query.where('workDate', '<=', to);
-  if (!employeeId)
-    return readPage(
-      query.where('companyId', '=', companyId),
-      ['at', 'id'],
-      'desc',
-      filter,
-    );
-  const own = query
-    .where('employeeId', '=', employeeId)
-    .where(ofCompany('punches', companyId));
-  return readPage(own, ['workDate', 'at', 'id'], 'desc', filter);
+  // The bounds on time say nothing new, but the index can use them.
+  if (from)
+    query = query
+      .where('workDate', '>=', from)
+      .where('at', '>', Date.parse(from) - 2 * DAY);
+  if (to)
+    query = query
+      .where('workDate', '<=', to)
+      .where('at', '<', Date.parse(to) + 3 * DAY);
+  if (employeeId) {
+    const own = query
+      .where('employeeId', '=', employeeId)
+      .where(ofCompany('punches', companyId));
+    return readPage(own, ['workDate', 'at', 'id'], 'desc', filter);
+  }
+
+  const newest = (punches: typeof query, limit = filter.limit) =>
+    readPage(punches, ['at', 'id'], 'desc', { ...filter, limit });
+  const all = query.where('companyId', '=', companyId);
+  if (status) return newest(all);
+  // The index is in time order within each status, so the page is picked from the head of each.
+  const ids = [''];
+  for (const each of PunchStatus.options) {
+    const head = await newest(all.where('status', '=', each), filter.limit + 1);
+    ids.push(...head.items.map(punch => punch.id));
+  }
+  return newest(query.where('id', 'in', ids));
 }
 
 export function punchesByIds(
