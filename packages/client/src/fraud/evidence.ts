@@ -24,7 +24,7 @@ export interface Place {
 }
 
 const metres = (value: number): string =>
-  `${Math.round(value).toLocaleString(currentLanguage())} m`;
+  `${Math.round(value).toLocaleString(currentLanguage())}\u00a0m`;
 
 const present = (
   photos: { fileRef: string | null; label: string }[],

@@ -9,10 +9,10 @@ export const fraud = {
     'Absen ini sudah tersimpan. Hari yang bergantung padanya berstatus ditinjau sampai Anda memutuskan.',
   ],
   tabs: {
-    flagged: ['To review', 'Ditinjau'],
+    flagged: ['To review', 'Antrean'],
     blocked: ['Blocked', 'Diblokir'],
     signals: ['Signals', 'Sinyal'],
-    pairs: ['Shared', 'Bersama'],
+    pairs: ['Shared', 'Berbagi'],
   },
   empty: ['Nothing to review', 'Tidak ada yang perlu ditinjau'],
   emptyHint: [
@@ -53,6 +53,7 @@ export const fraud = {
     accept: ['accept', 'terima'],
     void: ['void', 'batalkan'],
   },
+  everyone: ['All employees', 'Semua karyawan'],
   when: ['When', 'Waktu'],
   why: ['Why it is flagged', 'Mengapa ditandai'],
   hints: [

@@ -27,7 +27,11 @@ export function AttemptsTab(): ReactNode {
   return (
     <>
       <Toolbar>
-        <EmployeePicker value={employeeId} onChange={setEmployeeId} />
+        <EmployeePicker
+          placeholder={t('fraud.everyone')}
+          value={employeeId}
+          onChange={setEmployeeId}
+        />
       </Toolbar>
       <PagedTable
         label={t('fraud.attempts.title')}

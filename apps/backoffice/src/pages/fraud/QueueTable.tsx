@@ -48,6 +48,8 @@ export function QueueTable({ queue, current, onOpen }: Props): ReactNode {
           width: 52,
           cell: punch => (
             <Checkbox
+              radius={4}
+              styles={{ input: { borderColor: 'var(--mantine-color-dimmed)' } }}
               aria-label={t('fraud.select', {
                 name: punch.employeeName,
                 when: momentOf(punch),

@@ -69,7 +69,11 @@ export function ReviewTab(): ReactNode {
     <>
       <Toolbar>
         <BranchPicker value={branchId} onChange={setBranchId} />
-        <EmployeePicker value={employeeId} onChange={setEmployeeId} />
+        <EmployeePicker
+          placeholder={t('fraud.everyone')}
+          value={employeeId}
+          onChange={setEmployeeId}
+        />
         {flagged.items.length > 1 && (
           <Button variant="default" onClick={queue.toggleAll}>
             {t(n > 0 ? 'fraud.selectNone' : 'fraud.selectAll')}
