@@ -72,17 +72,20 @@ export async function unseenScans(
   for (const scan of scans) {
     const known = stored.get(keyOf(scan));
     const at = instantAt(dateOf(scan), scan.wallTime.slice(11), zone);
-    const standing = { address, ahead: bit(datedAhead(at, now)) };
-    if (known?.address && !address) vouched.push({ ...known, ...standing });
+    const ahead = bit(datedAhead(at, now));
+    if (known?.address && !address) vouched.push({ ...known, address, ahead });
     if (known) continue;
     fresh.push({
-      ...scan,
-      ...standing,
       companyId: company.id,
       terminalId: terminal.id,
       branchId: terminal.branchId,
       pin: pinKey(scan.pin),
+      wallTime: scan.wallTime,
       at,
+      status: scan.status,
+      verify: scan.verify,
+      address,
+      ahead,
       receivedAt: now,
       hold: null,
       employeeId: null,
@@ -98,15 +101,13 @@ async function log(
   events: TerminalEvent[],
 ): Promise<void> {
   const { companyId, id: terminalId } = terminal;
-  const entries = events
-    .slice(-LOG_ENTRIES_KEPT)
-    .map(({ code, text }) => ({
-      companyId,
-      terminalId,
-      code,
-      text,
-      receivedAt: now,
-    }));
+  const entries = events.slice(-LOG_ENTRIES_KEPT).map(({ code, text }) => ({
+    companyId,
+    terminalId,
+    code,
+    text,
+    receivedAt: now,
+  }));
   const added = await insertLogEntries(tx, entries);
   if (added.length === 0) return;
   await trimLog(tx, terminal);

@@ -64,9 +64,15 @@ function holdOf(
   });
 }
 
+/** A version 7 UUID. A batch of random ids would rewrite a page of the punches' index for each scan. */
+function timeOrderedId(at: Instant): string {
+  const time = at.toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 function toPunch(company: Company, { scan, person }: Candidate): UnplacedPunch {
   return {
-    id: randomUUID(),
+    id: timeOrderedId(scan.receivedAt),
     companyId: company.id,
     employeeId: person.id,
     branchId: scan.branchId,
@@ -118,10 +124,10 @@ function judgeOwn(
   verdicts: Verdicts,
 ): void {
   const trials = candidates.map(candidate => ({
-    ...candidate,
+    candidate,
     punch: toPunch(ledger.company, candidate),
   }));
-  const workDates = trials.some(trial => trial.borderline)
+  const workDates = candidates.some(candidate => candidate.borderline)
     ? workDatesOf(
         ledger,
         trials.map(trial => trial.punch),
@@ -129,7 +135,8 @@ function judgeOwn(
       )
     : undefined;
   const punches: UnplacedPunch[] = [];
-  for (const { scan, person, punch, holdOn } of trials) {
+  for (const { candidate, punch } of trials) {
+    const { scan, person, holdOn } = candidate;
     const workDate = workDates?.get(punch.id);
     const hold = workDate === undefined ? null : holdOn(workDate);
     if (!hold) punches.push(punch);
