@@ -1,8 +1,9 @@
-import { rosterCalls } from '@attendance/contract';
+import { companyCalls, rosterCalls } from '@attendance/contract';
 import { datesIn, isoWeekday } from '@attendance/rules';
 import { readFile } from 'node:fs/promises';
 import { work } from '../apps/server/test/months/payroll';
 import { ask, leave } from '../apps/server/test/requests/team';
+import { setTime } from '../apps/server/test/support/world';
 import { expect, expectAccessible, test } from './support';
 
 const figure = (phone, caption: string, value: number) =>
@@ -11,8 +12,7 @@ const figure = (phone, caption: string, value: number) =>
 test.describe('on the phone', () => {
   test('20 valid days with two late arrivals show 20 present days and 45 late minutes', async ({
     company,
-    phone,
-    travelTo,
+    newPhone,
   }) => {
     const sari = await company.hire();
     const dates = datesIn({ from: '2027-03-01', to: '2027-03-26' }).filter(
@@ -26,7 +26,8 @@ test.describe('on the phone', () => {
         `${day} 17:00`,
       );
     }
-    await travelTo('2027-03-26 18:00');
+    setTime('2027-03-26 18:00');
+    const phone = await newPhone();
     await phone.signIn(sari);
     await phone.tap('Summary');
     await expect(figure(phone, 'Days present', 20)).toBeVisible();
@@ -39,8 +40,7 @@ test.describe('on the phone', () => {
 
   test("only the last picked month's figures show when replies come out of order", async ({
     company,
-    phone,
-    travelTo,
+    newPhone,
   }) => {
     const sari = await company.hire();
     await work(
@@ -50,7 +50,8 @@ test.describe('on the phone', () => {
       '04-01 08:50',
       '04-01 17:00',
     );
-    await travelTo('2027-05-03 07:00');
+    setTime('2027-05-03 07:00');
+    const phone = await newPhone();
     await phone.signIn(sari, { theme: 'light' });
     await phone.tap('Summary');
     const held = [];
@@ -79,13 +80,12 @@ test.describe('on the phone', () => {
 
   test('once HR closes a month, an edit of a request dated in it is refused', async ({
     company,
-    phone,
     newPhone,
-    travelTo,
   }) => {
     const sari = await company.hire({ fullName: 'Sari' });
     await ask(sari, leave('2027-03-09'));
-    await travelTo('2027-04-02 09:00');
+    setTime('2027-04-02 09:00');
+    const phone = await newPhone();
     await phone.signIn(sari);
     await phone.tap('Requests');
     await phone.tap(/Annual leave/);
@@ -132,7 +132,7 @@ test.describe('on the phone', () => {
 
     await phone.tap('Assign shift');
     await phone.tap(/^Employees:/);
-    await phone.page.getByRole('checkbox', { name: /Sari/ }).click();
+    await phone.tap(/^Sari/);
     await phone.tap(/^Done/);
     await phone.page
       .getByLabel('Shift', { exact: true })
@@ -216,64 +216,70 @@ test.describe('in the back office', () => {
     await expectAccessible(page);
   });
 
-  test('HR reads the recap, closes, exports and reopens', async ({
-    company,
-    page,
-    openOffice,
-    travelTo,
-  }) => {
-    const name = '<img src=x onerror=alert(1)>';
-    await work(
-      await company.hire({ fullName: name }),
-      '03-01 08:25',
-      '03-01 17:00',
-      '03-02 08:00',
-    );
-    await travelTo('2027-04-02 09:00');
-    await openOffice(company.hr, 'months?month=2027-03');
-    await expectAccessible(page);
-    await press(page, `${name}, 1 Mar 2027: Present, 15 min late`);
-    await expect(
-      page.getByRole('row', { name: /Clock In 08:25 WIB/ }),
-    ).toBeVisible();
-    await page.keyboard.press('Escape');
-    await page.getByRole('tab', { name: 'By branch' }).click();
-    await expect(
-      page.getByRole('row', { name: /^Jakarta 1 1 15 21/ }),
-    ).toBeVisible();
-    await expectAccessible(page);
+  test.describe('in April', () => {
+    test.use({ now: '2027-04-02 09:00' });
 
-    await page.getByRole('tab', { name: 'Close and export' }).click();
-    await press(page, /^Incomplete days/);
-    await expectAccessible(page);
-    await press(page, 'Close month');
-    const dialog = page.getByRole('dialog');
-    await press(dialog, 'Close month');
-    await expect(dialog).toContainText('still unsettled in this month: 1');
-    await dialog.getByRole('checkbox').check();
-    await press(dialog, 'Close month');
-    await expect(page.getByText(/Closed by Hana HR/)).toBeVisible();
+    test('HR reads the recap, closes, exports and reopens', async ({
+      company,
+      page,
+      openOffice,
+    }) => {
+      await company.hr.call(companyCalls.update, {
+        body: { startsOn: '2027-03-01' },
+      });
+      const name = '<img src=x onerror=alert(1)>';
+      await work(
+        await company.hire({ fullName: name }),
+        '03-01 08:25',
+        '03-01 17:00',
+        '03-02 08:00',
+      );
+      setTime('2027-04-02 09:00');
+      await openOffice(company.hr, 'months?month=2027-03');
+      await press(page, `${name}, 1 Mar 2027: Present, 15 min late`);
+      await expect(
+        page.getByRole('row', { name: /Clock In 08:25 WIB/ }),
+      ).toBeVisible();
+      await page.keyboard.press('Escape');
+      await expectAccessible(page);
+      await page.getByRole('tab', { name: 'By branch' }).click();
+      await expect(
+        page.getByRole('row', { name: /^Jakarta 1 1 15 21/ }),
+      ).toBeVisible();
+      await expectAccessible(page);
 
-    await page.getByRole('textbox', { name: 'Format' }).click();
-    await page.getByRole('option', { name: 'JSON' }).click();
-    const download = page.waitForEvent('download');
-    await press(page, 'Download');
-    const { items } = JSON.parse(
-      await readFile(await (await download).path(), 'utf8'),
-    );
-    expect(items[0]).toMatchObject({
-      fullName: name,
-      presentDays: 1,
-      lateMinutes: 15,
-      locked: true,
+      await page.getByRole('tab', { name: 'Close and export' }).click();
+      await press(page, /^Incomplete days/);
+      await expectAccessible(page);
+      await press(page, 'Close month');
+      const dialog = page.getByRole('dialog');
+      await press(dialog, 'Close month');
+      await expect(dialog).toContainText('still unsettled in this month: 1');
+      await dialog.getByRole('checkbox').check();
+      await press(dialog, 'Close month');
+      await expect(page.getByText(/Closed by Hana HR/)).toBeVisible();
+
+      await page.getByRole('textbox', { name: 'Format' }).click();
+      await page.getByRole('option', { name: 'JSON' }).click();
+      const download = page.waitForEvent('download');
+      await press(page, 'Download');
+      const { items } = JSON.parse(
+        await readFile(await (await download).path(), 'utf8'),
+      );
+      expect(items[0]).toMatchObject({
+        fullName: name,
+        presentDays: 1,
+        lateMinutes: 15,
+        locked: true,
+      });
+
+      await press(page, 'Reopen month');
+      await dialog.getByLabel('Reason').fill('A late sick note');
+      await press(dialog, 'Reopen month');
+      await expect(
+        page.getByRole('heading', { name: 'Before you close' }),
+      ).toBeVisible();
     });
-
-    await press(page, 'Reopen month');
-    await dialog.getByLabel('Reason').fill('A late sick note');
-    await press(dialog, 'Reopen month');
-    await expect(
-      page.getByRole('heading', { name: 'Before you close' }),
-    ).toBeVisible();
   });
 
   test('HR issues an API key and revokes it', async ({

@@ -35,6 +35,8 @@ import {
 } from './queries';
 
 export const FREEZE_JOB = 'freeze-month';
+/** Punches wait for each of these transactions, and a whole month is slow to recount. */
+const RECOUNTED_PER_TURN = 16;
 
 function unsettledRefusal(unsettled: UnsettledGroup[]): Refusal {
   const count = unsettled.reduce((sum, group) => sum + group.count, 0);
@@ -203,7 +205,9 @@ export async function reopenMonth(
     return dates;
   });
   // The lock kept out changes from beside the month, such as the next shift or a branch's zone.
-  for await (const batch of staffInTurns(db.read, companyId)) {
+  for await (const batch of staffInTurns(db.read, companyId, {
+    limit: RECOUNTED_PER_TURN,
+  })) {
     await db.write(scope, async tx => {
       const people = await loadPeople(
         tx,

@@ -14,7 +14,11 @@ import { loadSchedules } from '../days/ledger';
 import { readDays } from '../days/read';
 import { found } from '../http/refusal';
 import type { Person } from '../people/person';
-import { staffPage, type StaffMember } from '../roster/staff-queries';
+import {
+  staffPage,
+  type StaffFilter,
+  type StaffMember,
+} from '../roster/staff-queries';
 import { isoOrNull, type Period } from './period';
 import { figuresOf } from './queries';
 
@@ -25,14 +29,14 @@ const PEOPLE_PER_TURN = 128;
 export async function* staffInTurns(
   db: Db,
   companyId: string,
-  managerId?: string,
+  filter: Partial<StaffFilter> = {},
 ): AsyncGenerator<StaffMember[]> {
   let cursor: string | undefined;
   do {
     const page = await staffPage(db, companyId, {
-      managerId,
-      cursor,
       limit: PEOPLE_PER_TURN,
+      ...filter,
+      cursor,
     });
     yield page.items;
     cursor = page.next ?? undefined;
@@ -122,11 +126,9 @@ export async function* figuresInTurns(
   now: Instant,
   managerId?: string,
 ): AsyncGenerator<Counted[]> {
-  for await (const people of staffInTurns(
-    db.read,
-    period.company.id,
+  for await (const people of staffInTurns(db.read, period.company.id, {
     managerId,
-  )) {
+  })) {
     yield await countFigures(db, period, people, now);
   }
 }

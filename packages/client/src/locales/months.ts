@@ -10,6 +10,13 @@ export const months = {
     incompleteDays: ['Incomplete days', 'Hari tidak lengkap'],
     reviewDays: ['Days under review', 'Hari ditinjau'],
   },
+  shortTotals: {
+    presentDays: ['H', 'H'],
+    lateMinutes: ['Late\nmin', 'Telat\nmnt'],
+    absentDays: ['A', 'A'],
+    leaveDays: ['C, S\nand I', 'C, S\ndan I'],
+    overtimeHours: ['OT\nhours', 'Lbr\njam'],
+  },
   lateDays: ['Late arrivals', 'Datang terlambat'],
   frozen: [
     'This month is closed, and its figures are final.',

@@ -40,7 +40,7 @@ export const roster = {
   saved: ['Roster saved', 'Jadwal tersimpan'],
   gridHint: [
     'Click a day to change it, or tick people to fill many days. Grey days follow the work week and the default shift.',
-    'Klik satu hari untuk mengubahnya, atau centang karyawan untuk mengisi banyak hari. Hari abu-abu mengikuti hari kerja dan shift bawaan.',
+    'Klik satu hari untuk mengubahnya, atau centang karyawan untuk mengisi banyak hari. Hari abu-abu mengikuti hari kerja dan shift tetap.',
   ],
   previousWeek: ['Previous week', 'Minggu sebelumnya'],
   nextWeek: ['Next week', 'Minggu berikutnya'],

@@ -113,9 +113,13 @@ export function RecapTab({ month }: { month: Month }): ReactNode {
             },
             ...dayColumns,
             ...TOTALS.map((total): Column<RecapRow> => ({
-              header: t(`months.totals.${total}`).replace(' ', '\n'),
+              header: t(`months.shortTotals.${total}`),
               align: 'center',
-              cell: row => figureText(row[total]),
+              cell: row => (
+                <Text size="xs" miw={32} title={t(`months.totals.${total}`)}>
+                  {figureText(row[total])}
+                </Text>
+              ),
             })),
           ]}
         />

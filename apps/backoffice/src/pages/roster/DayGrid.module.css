@@ -1,5 +1,5 @@
 .grid table :is(th, td) {
-  padding: 4px 1px;
+  padding: 4px 0;
 }
 
 .grid table thead th {
@@ -11,13 +11,23 @@
 .grid table :is(th, td):first-child {
   position: sticky;
   left: 0;
-  min-width: 160px;
-  max-width: 240px;
-  padding-inline: 12px;
+  min-width: 150px;
+  max-width: 150px;
+  padding-inline: 12px 4px;
 }
 
 .grid table td:first-child {
   background: var(--surface);
+}
+
+.grid td:first-child :is(div, span) {
+  min-width: 0;
+}
+
+.grid td:first-child span {
+  overflow: hidden;
+  white-space: nowrap;
+  text-overflow: ellipsis;
 }
 
 .day {
@@ -27,9 +37,10 @@
   max-width: 120px;
   height: 30px;
   margin-inline: auto;
-  padding: 0 2px;
+  padding: 0;
   overflow: hidden;
-  border: 0;
+  border: 1px solid transparent;
+  background-clip: padding-box;
   border-radius: 4px;
   font: inherit;
   font-size: 12px;

@@ -18,8 +18,8 @@ interface DayProps {
 function toneStyle(tone: Tone): CSSProperties {
   const shade = `--mantine-color-${TONE_COLOURS[tone]}-light`;
   return tone === 'muted'
-    ? { background: 'none', color: 'var(--mantine-color-dimmed)' }
-    : { background: `var(${shade})`, color: `var(${shade}-color)` };
+    ? { backgroundColor: 'transparent', color: 'var(--mantine-color-dimmed)' }
+    : { backgroundColor: `var(${shade})`, color: `var(${shade}-color)` };
 }
 
 /** A bare button, since a grid draws some two thousand of them. */

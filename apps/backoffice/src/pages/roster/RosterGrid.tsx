@@ -27,7 +27,7 @@ interface Props {
 }
 
 function toneOf({ assigned, working, holiday }: RosterCell): Tone {
-  if (holiday) return working ? 'warn' : 'bad';
+  if (holiday) return working ? 'warn' : 'info';
   if (!assigned) return 'muted';
   return working ? 'good' : 'info';
 }
