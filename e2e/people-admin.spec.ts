@@ -130,4 +130,5 @@ test('an Admin list says when it is offline, and when access is taken away', asy
     body: { role: 'employee' },
   });
   await expect(phone.text('You do not have access to this')).toBeVisible();
+  await expect(phone.text('Hana HR')).toBeHidden();
 });

@@ -48,8 +48,8 @@ export const people = {
     signOut: ['Sign out', 'Keluar'],
     signOutTitle: ['Sign out of this phone?', 'Keluar dari ponsel ini?'],
     signOutText: [
-      'Your data and files are removed from this phone, with anything that has not been sent yet.',
-      'Data dan berkas Anda dihapus dari ponsel ini, termasuk yang belum terkirim.',
+      'Your data and downloaded files are removed from this phone. Request drafts wait until you sign in again.',
+      'Data dan berkas unduhan Anda dihapus dari ponsel ini. Draf pengajuan disimpan sampai Anda masuk lagi.',
     ],
   },
   face: {

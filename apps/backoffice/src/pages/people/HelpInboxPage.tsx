@@ -2,7 +2,7 @@ import { usePages } from '@attendance/client';
 import { supportCalls, type SupportThread } from '@attendance/contract';
 import { Checkbox, Paper, SimpleGrid, Text } from '@mantine/core';
 import { MessageCircle } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -21,6 +21,8 @@ export default function HelpInboxPage(): ReactNode {
   const format = useFormat();
   const [employeeId, open] = useUrlState('employee');
   const [unread, setUnread] = useUrlState('unread');
+  // A half-written answer survives a look at another thread.
+  const [drafts, setDrafts] = useState<Record<string, string>>({});
   const threads = usePages(supportCalls.inbox, {
     query: { unread: Boolean(unread) },
   });
@@ -87,7 +89,12 @@ export default function HelpInboxPage(): ReactNode {
           />
         </div>
         {employeeId ? (
-          <HelpThread key={employeeId} employeeId={employeeId} />
+          <HelpThread
+            key={employeeId}
+            employeeId={employeeId}
+            typed={drafts[employeeId] ?? ''}
+            onType={text => setDrafts({ ...drafts, [employeeId]: text })}
+          />
         ) : (
           <Paper>
             <EmptyState icon={MessageCircle} title={t('support.inbox.pick')} />

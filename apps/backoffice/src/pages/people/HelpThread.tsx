@@ -1,14 +1,19 @@
 import { useConversation, useRead } from '@attendance/client';
 import { MAX_MESSAGE_LENGTH, peopleCalls } from '@attendance/contract';
 import { Button, Flex, Group, Textarea } from '@mantine/core';
-import { useState, type FormEvent, type ReactNode } from 'react';
+import { type FormEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Section } from '../../kit';
 import { StoredBubble, UnsentBubble } from './bubbles';
 
-export function HelpThread({ employeeId }: { employeeId: string }): ReactNode {
+interface Props {
+  employeeId: string;
+  typed: string;
+  onType(text: string): void;
+}
+
+export function HelpThread({ employeeId, typed, onType }: Props): ReactNode {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
   const { data: employee } = useRead(peopleCalls.read, {
     params: { id: employeeId },
   });
@@ -17,7 +22,7 @@ export function HelpThread({ employeeId }: { employeeId: string }): ReactNode {
   function submit(event: FormEvent): void {
     event.preventDefault();
     send(typed.trim());
-    setTyped('');
+    onType('');
   }
 
   return (
@@ -72,7 +77,7 @@ export function HelpThread({ employeeId }: { employeeId: string }): ReactNode {
             placeholder={t('support.message')}
             maxLength={MAX_MESSAGE_LENGTH}
             value={typed}
-            onChange={event => setTyped(event.target.value)}
+            onChange={event => onType(event.target.value)}
           />
           <Button type="submit" disabled={!typed.trim()}>
             {t('support.send')}

@@ -4,10 +4,11 @@ import {
   peopleCalls,
   type Employee,
 } from '@attendance/contract';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, confirmDiscard, toast } from '../../components';
+import { IconButton, Page, confirmDiscard, toast } from '../../components';
 import { SaveButton } from '../../components/buttons/SaveButton';
 import {
   PersonalInputs,
@@ -35,12 +36,18 @@ export function PersonalForm({ employee, onDone }: Props): ReactElement {
   }
 
   return (
-    <Section title={t('people.profile.editPersonal')}>
+    <Page
+      title={t('people.profile.editPersonal')}
+      actions={
+        <IconButton icon={X} label={t('common.cancel')} onPress={cancel} />
+      }
+      footer={
+        <SaveButton form={form} onSave={body => update.mutateAsync({ body })} />
+      }
+    >
       <FormProvider {...form}>
         <PersonalInputs />
       </FormProvider>
-      <SaveButton form={form} onSave={body => update.mutateAsync({ body })} />
-      <Button variant="link" label={t('common.cancel')} onPress={cancel} />
-    </Section>
+    </Page>
   );
 }

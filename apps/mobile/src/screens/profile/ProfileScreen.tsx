@@ -20,9 +20,15 @@ export function ProfileScreen(): ReactElement {
   const [editing, setEditing] = useState(false);
   const profile = useRead(peopleCalls.profile);
 
+  if (editing && profile.data) {
+    return (
+      <PersonalForm employee={profile.data} onDone={() => setEditing(false)} />
+    );
+  }
+
   const actions = (
     <>
-      {tab === 'personal' && profile.data && !editing && (
+      {tab === 'personal' && profile.data && (
         <IconButton
           icon={Pencil}
           label={t('people.profile.editPersonal')}
@@ -34,37 +40,28 @@ export function ProfileScreen(): ReactElement {
   );
   return (
     <Page title={t('people.profile.title')} actions={actions} refreshable>
-      {editing && profile.data ? (
-        <PersonalForm
-          employee={profile.data}
-          onDone={() => setEditing(false)}
-        />
-      ) : (
-        <>
-          <ProfileHeading />
-          <SegmentedTabs
-            options={TABS.map(value => ({
-              value,
-              label: t(`people.profile.${value}`),
-            }))}
-            value={tab}
-            onChange={setTab}
-          />
-          {tab === 'personal' && (
-            <QueryState query={profile}>
-              {employee => <PersonalDetails employee={employee} />}
-            </QueryState>
-          )}
-          {tab === 'job' && (
-            <QueryState query={profile}>
-              {employee => <JobDetails employee={employee} />}
-            </QueryState>
-          )}
-          {tab === 'education' && <EducationTab />}
-          {tab === 'documents' && <DocumentsTab />}
-          <SettingsRows />
-        </>
+      <ProfileHeading />
+      <SegmentedTabs
+        options={TABS.map(value => ({
+          value,
+          label: t(`people.profile.${value}`),
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'personal' && (
+        <QueryState query={profile}>
+          {employee => <PersonalDetails employee={employee} />}
+        </QueryState>
       )}
+      {tab === 'job' && (
+        <QueryState query={profile}>
+          {employee => <JobDetails employee={employee} />}
+        </QueryState>
+      )}
+      {tab === 'education' && <EducationTab />}
+      {tab === 'documents' && <DocumentsTab />}
+      <SettingsRows />
     </Page>
   );
 }

@@ -10,7 +10,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
-  Chip,
   FilterChips,
   IconButton,
   Page,
@@ -89,14 +88,13 @@ function EmployeeRow({ employee }: { employee: Employee }): ReactElement {
     <Row
       leading={<Avatar name={fullName} />}
       title={fullName}
-      subtitle={[jobTitle ?? t(`common.role.${role}`), branchName]
+      subtitle={[
+        jobTitle ?? t(`common.role.${role}`),
+        branchName,
+        waits && t('people.employees.notActivated'),
+      ]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
-        waits ? (
-          <Chip tone="warn" label={t('people.employees.notActivated')} />
-        ) : undefined
-      }
       onPress={() => stack.navigate('EmployeeForm', { id })}
     />
   );
