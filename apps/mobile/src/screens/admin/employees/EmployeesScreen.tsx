@@ -6,7 +6,7 @@ import {
 } from '@attendance/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -78,7 +78,12 @@ export function EmployeesScreen(): ReactElement {
   );
 }
 
-function EmployeeRow({ employee }: { employee: Employee }): ReactElement {
+/** Memoised, so that a new page or a typed letter does not draw every row again. */
+const EmployeeRow = memo(function EmployeeRow({
+  employee,
+}: {
+  employee: Employee;
+}): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   const { id, fullName, jobTitle, role, branchName, status, activated } =
@@ -98,4 +103,4 @@ function EmployeeRow({ employee }: { employee: Employee }): ReactElement {
       onPress={() => stack.navigate('EmployeeForm', { id })}
     />
   );
-}
+});
