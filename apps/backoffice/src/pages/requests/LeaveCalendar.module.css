@@ -29,6 +29,7 @@
   padding: 0 4px;
   overflow: hidden;
   font-size: 12px;
+  text-align: center;
   text-overflow: ellipsis;
   white-space: nowrap;
   border: 1px solid;

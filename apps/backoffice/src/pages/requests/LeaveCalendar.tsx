@@ -13,7 +13,14 @@ import {
   monthRange,
   type LocalDate,
 } from '@attendance/rules';
-import { Button, Paper, Table, Tooltip, UnstyledButton } from '@mantine/core';
+import {
+  Button,
+  Group,
+  Paper,
+  Table,
+  Tooltip,
+  UnstyledButton,
+} from '@mantine/core';
 import { CalendarCheck } from 'lucide-react';
 import type { CSSProperties, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,13 +53,15 @@ export function LeaveCalendar(): ReactNode {
         {useMe().role === 'hr' && (
           <BranchPicker value={branchId} onChange={setBranchId} />
         )}
-        {(['approved', 'pending'] as const).map(status => (
-          <MarkBadge
-            key={status}
-            tone={REQUEST_TONES[status]}
-            label={t(`requests.status.${status}`)}
-          />
-        ))}
+        <Group gap="xs" h={36} ml="auto">
+          {(['approved', 'pending'] as const).map(status => (
+            <MarkBadge
+              key={status}
+              tone={REQUEST_TONES[status]}
+              label={t(`requests.status.${status}`)}
+            />
+          ))}
+        </Group>
       </Toolbar>
       <QueryState query={leave}>
         {() => (
@@ -180,7 +189,7 @@ function Bar({
         style={{ gridColumn: `${column(start)} / ${column(end) + 1}` }}
         onClick={() => open(leave.id)}
       >
-        {halfDay ? '½' : start === end ? title[0] : title}
+        {halfDay ? '½' : column(end) - column(start) < 2 ? title[0] : title}
       </UnstyledButton>
     </Tooltip>
   );

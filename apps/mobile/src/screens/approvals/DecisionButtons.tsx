@@ -13,7 +13,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, prompt, toast } from '../../components';
-import { Pair } from '../requests/Pair';
+import { Pair } from '../../components/layout/Pair';
 
 interface Props {
   request: LeaveRequest;

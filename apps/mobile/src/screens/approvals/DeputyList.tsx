@@ -26,8 +26,8 @@ import {
 } from '../../components';
 import { useMe } from '../../hooks/useMe';
 import { deviceNow } from '../../services/device';
-import { FormSheet } from '../requests/FormSheet';
-import { Pair } from '../requests/Pair';
+import { FormSheet } from '../../components/modals/FormSheet';
+import { Pair } from '../../components/layout/Pair';
 import { useApproverOptions } from './approver-options';
 
 export function DeputyList({ header }: { header: ReactNode }): ReactElement {

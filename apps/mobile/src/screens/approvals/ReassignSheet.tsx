@@ -3,7 +3,7 @@ import { ReassignFields, approvalCalls } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField, TextField } from '../../components';
-import { FormSheet } from '../requests/FormSheet';
+import { FormSheet } from '../../components/modals/FormSheet';
 import { useDeciderOptions } from './approver-options';
 
 export function ReassignSheet({

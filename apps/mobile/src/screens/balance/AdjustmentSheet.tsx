@@ -3,7 +3,7 @@ import { AdjustmentFields, balanceCalls } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField, TextField } from '../../components';
-import { FormSheet } from '../requests/FormSheet';
+import { FormSheet } from '../../components/modals/FormSheet';
 
 interface Props {
   employeeId: string;

@@ -7,7 +7,7 @@ import { Button, FieldFrame, IconButton, Stack } from '../../components';
 import type { AttachmentChoice } from '../../requesting/useAttachment';
 import { pickPdf, pickPhoto } from '../../services/files';
 import { AttachmentRow } from './AttachmentRow';
-import { Pair } from './Pair';
+import { Pair } from '../../components/layout/Pair';
 
 interface Props {
   choice: AttachmentChoice;

@@ -9,7 +9,7 @@ import {
   SelectField,
 } from '../../components';
 import type { RequestForm } from '../../requesting/useRequestForm';
-import { Pair } from './Pair';
+import { Pair } from '../../components/layout/Pair';
 
 export function LeaveFields({
   form,

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, confirm, prompt, toast } from '../../components';
 import { useStack } from '../../navigation/routes';
 import { ReassignSheet } from '../approvals/ReassignSheet';
-import { Pair } from './Pair';
+import { Pair } from '../../components/layout/Pair';
 
 interface Props {
   request: LeaveRequest;

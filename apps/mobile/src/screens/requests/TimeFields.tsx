@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField, Text, TimeField } from '../../components';
 import { instantsOf } from '../../requesting/form-values';
 import type { RequestForm } from '../../requesting/useRequestForm';
-import { Pair } from './Pair';
+import { Pair } from '../../components/layout/Pair';
 
 /** The date and two times of overtime or a correction. */
 export function TimeFields({

@@ -6,7 +6,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner, Sheet, toast } from '../../components';
+import { Button } from '../buttons/Button';
+import { ErrorBanner } from '../states/Banner';
+import { toast } from './overlays';
+import { Sheet } from './Sheet';
 
 interface Props<Values extends FieldValues, Result> {
   title: string;
