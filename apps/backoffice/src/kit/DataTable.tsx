@@ -1,4 +1,4 @@
-import { Paper, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { Paper, Table, VisuallyHidden } from '@mantine/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { useEffect, useRef, type MouseEvent, type ReactNode } from 'react';
 import classes from './DataTable.module.css';
@@ -27,7 +27,7 @@ interface TableProps<Row> {
 }
 
 const ROW_HEIGHT = 48;
-const OVERSCAN = 30;
+const OVERSCAN = 20;
 
 /** A table that draws only the rows in and near view. */
 export function DataTable<Row>({
@@ -112,7 +112,7 @@ export function DataTable<Row>({
           {drawn.map(({ index }) => {
             const row = rows[index] as Row;
             return (
-              <Table.Tr
+              <tr
                 key={rowKey(row)}
                 ref={virtualiser.measureElement}
                 data-index={index}
@@ -121,17 +121,21 @@ export function DataTable<Row>({
                 onClick={event => openUnlessControl(event, row)}
               >
                 {columns.map(({ cell, align }, column) => (
-                  <Table.Td key={column} ta={align}>
+                  <td key={column} style={{ textAlign: align }}>
                     {column === 0 && onOpen ? (
-                      <UnstyledButton fz="inherit" onClick={() => onOpen(row)}>
+                      <button
+                        type="button"
+                        className={classes.opener}
+                        onClick={() => onOpen(row)}
+                      >
                         {cell(row)}
-                      </UnstyledButton>
+                      </button>
                     ) : (
                       cell(row)
                     )}
-                  </Table.Td>
+                  </td>
                 ))}
-              </Table.Tr>
+              </tr>
             );
           })}
           {below > 0 && <tr aria-hidden style={{ height: below }} />}

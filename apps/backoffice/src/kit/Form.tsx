@@ -1,6 +1,6 @@
 import { CallError } from '@attendance/client';
 import { Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   get,
   useFormState,
@@ -24,6 +24,7 @@ export function Form<Values extends FieldValues, Result>({
   children,
 }: FormProps<Values, Result> & { footer: ReactNode }): ReactNode {
   const { errors } = useFormState({ control: form.control });
+  const element = useRef<HTMLFormElement>(null);
 
   async function submit(values: Result): Promise<void> {
     try {
@@ -31,7 +32,7 @@ export function Form<Values extends FieldValues, Result>({
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
       const { field = '' } = error.refusal;
-      const shown = field !== '' && get(form.getValues(), field) !== undefined;
+      const shown = element.current?.elements.namedItem(field);
       form.setError(
         shown ? (field as Path<Values>) : 'root',
         { type: error.code, message: error.message },
@@ -42,6 +43,7 @@ export function Form<Values extends FieldValues, Result>({
 
   return (
     <form
+      ref={element}
       noValidate
       onSubmit={event => {
         // A dialog's form may be a React child of the page's.

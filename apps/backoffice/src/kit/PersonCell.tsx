@@ -1,5 +1,5 @@
-import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './DataTable.module.css';
 
 interface Props {
   name: string;
@@ -10,12 +10,10 @@ interface Props {
 export function PersonCell({ name, details = [] }: Props): ReactNode {
   return (
     <>
-      <Text component="span" display="block" size="sm" fw={500}>
-        {name}
-      </Text>
-      <Text component="span" display="block" size="xs" c="dimmed">
+      <span className={classes.name}>{name}</span>
+      <span className={classes.details}>
         {details.filter(Boolean).join(' · ')}
-      </Text>
+      </span>
     </>
   );
 }

@@ -37,6 +37,7 @@ export type FieldProps<Values extends FieldValues, Result, Own = object> = Omit<
 };
 
 interface Binding<Value> {
+  name: string;
   value: Value;
   onChange(value: unknown): void;
   onBlur(): void;
@@ -53,6 +54,7 @@ export function useBinding<Values extends FieldValues, Result, Value>(
   const { field, fieldState } = useController({ control: form.control, name });
   const { onChange, onBlur, ref } = field;
   return {
+    name,
     value: field.value ?? blank,
     onChange,
     onBlur,

@@ -11,6 +11,11 @@ import {
 } from '@attendance/rules';
 import { useMe } from './me';
 
+const NUMBERS = {
+  en: new Intl.NumberFormat('en', { maximumFractionDigits: 2 }),
+  id: new Intl.NumberFormat('id', { maximumFractionDigits: 2 }),
+};
+
 export interface Formats {
   /** Today and this payroll month, at the viewer's branch. */
   today: LocalDate;
@@ -37,7 +42,6 @@ export function useFormat(): Formats {
     time: (instant, zone = timeZone) => formatInstant(instant, zone, 'HH:mm z'),
     instant: (instant, zone = timeZone) =>
       formatInstant(instant, zone, 'D MMM YYYY, HH:mm z', language),
-    number: value =>
-      value.toLocaleString(language, { maximumFractionDigits: 2 }),
+    number: NUMBERS[language].format,
   };
 }

@@ -1,15 +1,12 @@
-import { AppShell, Burger, Group, Text } from '@mantine/core';
+import { AppShell, Box, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Route, Routes, useLocation } from 'react-router';
-import { Loading, StatusBadge, useMe } from '../kit';
-import { mayOpen } from '../pages/area';
-import { pages } from '../pages/routes';
+import { StatusBadge, useMe } from '../kit';
 import { AccountMenu } from './AccountMenu';
+import { CurrentPage } from './CurrentPage';
 import { Logo } from './Logo';
 import { NoticeBell } from './NoticeBell';
-import { DeadEnd, PageBoundary } from './PageBoundary';
 import { Preferences } from './Preferences';
 import { SideMenu } from './SideMenu';
 import { useLiveUpdates } from './useLiveUpdates';
@@ -17,7 +14,6 @@ import { useLiveUpdates } from './useLiveUpdates';
 export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const { pathname } = useLocation();
   const connected = useLiveUpdates();
   const [menuOpen, menu] = useDisclosure();
   return (
@@ -40,16 +36,16 @@ export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
             aria-label={t('office.shell.menu')}
           />
           <Logo size={28} />
-          <Text fw={700} size="lg" truncate flex={1}>
+          <Text fw={700} size="lg" truncate visibleFrom="xs">
             {me.companyName}
           </Text>
-          <div role="status">
+          <Box role="status" ml="auto">
             {!connected && (
               <StatusBadge tone="warn">
                 {t('office.shell.reconnecting')}
               </StatusBadge>
             )}
-          </div>
+          </Box>
           <Preferences />
           <NoticeBell />
           <AccountMenu onSignedOut={onSignedOut} />
@@ -62,22 +58,7 @@ export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
         <SideMenu onNavigate={menu.close} />
       </AppShell.Navbar>
       <AppShell.Main>
-        <PageBoundary key={pathname.split('/')[1]}>
-          <Suspense fallback={<Loading />}>
-            <Routes>
-              {pages.map(({ path, access, Page }) => (
-                <Route
-                  key={path}
-                  path={path}
-                  element={
-                    mayOpen(me, access) ? <Page /> : <DeadEnd why="forbidden" />
-                  }
-                />
-              ))}
-              <Route path="*" element={<DeadEnd why="missing" />} />
-            </Routes>
-          </Suspense>
-        </PageBoundary>
+        <CurrentPage />
       </AppShell.Main>
     </AppShell>
   );

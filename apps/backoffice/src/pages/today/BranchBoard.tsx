@@ -1,5 +1,5 @@
 import type { Board, BoardCounts, BranchToday } from '@attendance/contract';
-import { Progress, Text, UnstyledButton } from '@mantine/core';
+import { Progress, Text } from '@mantine/core';
 import { Building2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,15 +51,22 @@ export function BranchBoard({ board, onSelect }: Props): ReactNode {
       header,
       align: 'center',
       cell: ({ branchId, name, counts: { [state]: people } }) => (
-        <UnstyledButton
+        <button
+          type="button"
           className={classes.count}
-          c={people > 0 ? TONE_COLOURS[STATE_TONES[state]] : 'dimmed'}
-          fw={people > 0 ? 700 : 400}
+          style={
+            people > 0
+              ? {
+                  color: `var(--mantine-color-${TONE_COLOURS[STATE_TONES[state]]}-text)`,
+                  fontWeight: 700,
+                }
+              : undefined
+          }
           aria-label={`${name}, ${header}: ${format.number(people)}`}
           onClick={() => onSelect({ branchId, state })}
         >
           {format.number(people)}
-        </UnstyledButton>
+        </button>
       ),
     };
   });

@@ -12,7 +12,11 @@
 .count {
   min-width: 44px;
   padding: 6px 8px;
-  text-align: center;
+  border: 0;
+  background: none;
+  color: var(--mantine-color-dimmed);
+  font: inherit;
+  cursor: pointer;
 }
 
 .tile:hover,
