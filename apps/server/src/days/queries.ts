@@ -81,7 +81,7 @@ export const daysIn = prepared((db, { companyId, ids, from, to }: Slice) =>
 );
 export type StoredDay = Omit<Row<'days'>, 'companyId'>;
 
-const DERIVED = [
+export const DERIVED = [
   'status',
   'branchId',
   'shiftId',

@@ -23,7 +23,12 @@ import { loadSchedules } from './ledger';
 import { daysChangedByTime, daysIn, type StoredDay } from './queries';
 import { recount } from './recount';
 
-function toDay({ employeeId, leave, corrected, ...day }: StoredDay): Day {
+export function toDay({
+  employeeId,
+  leave,
+  corrected,
+  ...day
+}: StoredDay): Day {
   return Object.assign(day, {
     leave: leave ? (JSON.parse(leave) as LeaveTaken[]) : [],
     corrected: corrected === 1,

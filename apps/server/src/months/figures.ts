@@ -1,8 +1,6 @@
 import type { MonthSummary } from '@attendance/contract';
 import {
   onPayroll,
-  overtimeDayType,
-  payrollFigures,
   type Day,
   type Instant,
   type PayrollFigures,
@@ -10,8 +8,7 @@ import {
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Db } from '../database/database';
-import { loadSchedules } from '../days/ledger';
-import { readDays } from '../days/read';
+import { readDays, settleDays } from '../days/read';
 import { found } from '../http/refusal';
 import type { Person } from '../people/person';
 import {
@@ -21,9 +18,10 @@ import {
 } from '../roster/staff-queries';
 import { isoOrNull, type Period } from './period';
 import { figuresOf } from './queries';
+import { tallyFigures } from './tally';
 
-/** Small enough that a punch waits only some milliseconds for its turn. */
-const PEOPLE_PER_TURN = 128;
+/** Few enough that a punch never waits long for its turn. */
+const PEOPLE_PER_TURN = 256;
 
 /** The company by name, or a manager's reports, with a turn for other work between batches. */
 export async function* staffInTurns(
@@ -85,51 +83,36 @@ export interface Counted {
   figures: PayrollFigures;
 }
 
-/** The figures of those who are on the month's payroll: the frozen ones, else the sum of their days. */
-async function countFigures(
-  db: Database,
+async function figuresFor(
+  db: Db,
   period: Period,
-  people: readonly StaffMember[],
+  people: readonly Person[],
   now: Instant,
-): Promise<Counted[]> {
-  const { company, range, lock } = period;
-  if (lock?.frozen) {
-    const frozen = await frozenFigures(db.read, period, people);
-    return people.flatMap(person => {
-      const stored = frozen.get(person.id);
-      return stored
-        ? [{ person, figures: JSON.parse(stored) as PayrollFigures }]
-        : [];
-    });
-  }
-  const counted = await payrollDays(db, period, people, now);
-  // Only overtime needs the roster again, for its day type.
-  const withOvertime = counted
-    .filter(({ days }) => days.some(day => day.overtimeMinutes > 0))
-    .map(each => each.person);
-  const schedules = await loadSchedules(db.read, company, withOvertime, range);
-  return counted.map(({ person, days }) => ({
-    person,
-    figures: payrollFigures(days, date =>
-      overtimeDayType(
-        found(schedules[withOvertime.indexOf(person)]),
-        date,
-        range,
-      ),
-    ),
-  }));
+): Promise<(PayrollFigures | undefined)[]> {
+  if (!period.lock?.frozen) return tallyFigures(db, period, people, now);
+  const frozen = await frozenFigures(db, period, people);
+  return people.map(({ id }) => {
+    const stored = frozen.get(id);
+    return stored ? (JSON.parse(stored) as PayrollFigures) : undefined;
+  });
 }
 
+/** The figures of those who are on the month's payroll: the frozen ones, else the sum of their days. */
 export async function* figuresInTurns(
   db: Database,
   period: Period,
   now: Instant,
   managerId?: string,
 ): AsyncGenerator<Counted[]> {
+  if (!period.lock) await settleDays(db, now);
   for await (const people of staffInTurns(db.read, period.company.id, {
     managerId,
   })) {
-    yield await countFigures(db, period, people, now);
+    const all = await figuresFor(db.read, period, people, now);
+    yield people.flatMap((person, index) => {
+      const figures = all[index];
+      return figures ? { person, figures } : [];
+    });
   }
 }
 

@@ -353,3 +353,23 @@ test('of two racing closes exactly one wins', async () => {
   const answers = await Promise.all([tryClose(hr), tryClose(hr)]);
   expect(answers.map(outcome).sort()).toEqual([200, 'month_locked']);
 });
+
+test("a month's selfies are purged once, when the retention time after its close has run out", async () => {
+  const { hr } = await newCompany(server);
+  await hr.call(companyCalls.update, { body: { selfieRetentionDays: 10 } });
+  setTime('2027-04-12 09:00');
+  await close(hr);
+  async function purgesBy(time: string) {
+    setTime(time);
+    await server.app.jobs.start();
+    await server.app.jobs.runDue();
+    await server.app.jobs.stop();
+    const { items } = await hr.call(companyCalls.audit);
+    return items
+      .filter(({ action }) => action === 'month.purge_selfies')
+      .map(entry => entry.subjectId);
+  }
+  expect(await purgesBy('2027-04-22 07:00')).toEqual([]);
+  expect(await purgesBy('2027-04-22 11:00')).toEqual(['2027-03']);
+  expect(await purgesBy('2027-04-23 11:00')).toEqual(['2027-03']);
+});

@@ -124,12 +124,20 @@ test('in any order of facts, stored days equal days from scratch, and the month 
         overtimeHours: sum(day => day.overtimeHours),
       };
       expect(march).toMatchObject(totals);
+      const item = {
+        ...totals,
+        scheduledDays: sum(day => day.shiftId !== null),
+        lateDays: sum(day => day.lateMinutes > 0),
+        earlyLeaveMinutes: sum(day => day.earlyLeaveMinutes),
+        workedHours: expect.closeTo(sum(day => day.workedMinutes) / 60, 3),
+      };
+      expect(await itemOf(hr, sari)).toMatchObject(item);
       await close(hr, { override: true });
       expect(await summary(sari)).toMatchObject({
         ...totals,
         days: march.days,
       });
-      expect(await itemOf(hr, sari)).toMatchObject(totals);
+      expect(await itemOf(hr, sari)).toMatchObject(item);
     }),
     { seed: 2027, numRuns: 10, endOnFailure: true },
   );

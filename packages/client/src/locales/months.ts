@@ -14,8 +14,8 @@ export const months = {
     presentDays: ['H', 'H'],
     lateMinutes: ['Late\nmin', 'Telat\nmnt'],
     absentDays: ['A', 'A'],
-    leaveDays: ['C, S\nand I', 'C, S\ndan I'],
-    overtimeHours: ['OT\nhours', 'Lbr\njam'],
+    leaveDays: ['C+S\n+I', 'C+S\n+I'],
+    overtimeHours: ['OT\nh', 'Lbr\njam'],
   },
   lateDays: ['Late arrivals', 'Datang terlambat'],
   frozen: [

@@ -44,6 +44,25 @@ export function payrollFigures(
   };
 }
 
+const PLAIN_FIGURES = [
+  'presentDays',
+  'scheduledDays',
+  'lateDays',
+  'lateMinutes',
+  'earlyLeaveMinutes',
+  'workedMinutes',
+] as const;
+
+/** Adds the sums of present days that had no leave and no overtime. */
+export function withPlainDays(
+  figures: PayrollFigures,
+  plain: Record<(typeof PLAIN_FIGURES)[number], number>,
+): PayrollFigures {
+  const sum = { ...figures };
+  for (const name of PLAIN_FIGURES) sum[name] += plain[name];
+  return sum;
+}
+
 /** Whether a person is on the staff on any date of a range. */
 export function employedIn(
   { joinDate, leaveDate, terms }: Employment,

@@ -37,7 +37,7 @@ export function RosterGrid({ range, selection, onOpen }: Props): ReactNode {
   const format = useFormat();
   const shiftNames = new Map(useShifts().map(({ id, name }) => [id, name]));
   const rows = usePages(rosterCalls.grid, {
-    query: { ...usePeopleFilter(), ...range },
+    query: { ...usePeopleFilter(), ...range, limit: 50 },
   });
 
   function textOf({

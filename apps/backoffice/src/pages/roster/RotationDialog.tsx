@@ -3,6 +3,7 @@ import {
   RotationFields,
   rosterCalls,
   type PersonRow,
+  type Shift,
 } from '@attendance/contract';
 import { addDays } from '@attendance/rules';
 import {
@@ -32,16 +33,23 @@ function split(people: PersonRow[], count: number): string[][] {
   );
 }
 
+/** The commonest cycle is a week on each of three shifts that hand over to each other. */
+function likelyShifts(all: Shift[]): Shift[] {
+  const relay = all.filter(({ start, end }) =>
+    all.some(other => other.start === end || other.end === start),
+  );
+  return [...(relay.length > 0 ? relay : all)]
+    .sort((a, b) => a.start.localeCompare(b.start))
+    .slice(0, 3);
+}
+
 export function RotationDialog({
   people,
   range,
   onClose,
 }: FillProps): ReactNode {
   const { t } = useTranslation();
-  // The commonest cycle: a week on each of three shifts, earliest first.
-  const shifts = [...useShifts()]
-    .sort((a, b) => a.start.localeCompare(b.start))
-    .slice(0, 3);
+  const shifts = likelyShifts(useShifts());
   const form = useSchemaForm(RotationFields, {
     from: range.from,
     to: addDays(range.from, 41),

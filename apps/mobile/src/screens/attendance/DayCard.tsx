@@ -32,10 +32,11 @@ export function hoursText({
   timeZone,
 }: Pick<DayView, 'firstIn' | 'lastOut' | 'timeZone'>): string | null {
   if (!firstIn && !lastOut) return null;
-  const times = [firstIn, lastOut].map(at =>
+  const [from, to] = [firstIn, lastOut].map(at =>
     at ? formatInstant(at, timeZone, 'HH:mm') : '…',
   );
-  return `${times.join(' – ')} ${zoneLabel(timeZone)}`;
+  const zone = zoneLabel(timeZone);
+  return lastOut ? `${from} – ${to} ${zone}` : `${from} ${zone} – ${to}`;
 }
 
 export function DayCard({ day, ...details }: Props): ReactElement {
