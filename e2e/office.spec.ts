@@ -216,3 +216,42 @@ test('an import shows its faults by row and column, and hostile names stay text'
   await expectBothNames();
   expect(violations).toEqual([]);
 });
+
+test("HR keeps a person's documents, and resets their access", async ({
+  company,
+  page,
+  openOffice,
+}) => {
+  const sari = await company.hire({ fullName: 'Sari' });
+  const pdf = {
+    name: 'kontrak.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4\n%%EOF\n'),
+  };
+  await openOffice(company.hr, `employees/${sari.id}?tab=documents`);
+  await page
+    .locator('input[type=file]')
+    .setInputFiles(csvFile(['not,a,photo']));
+  await expect(page.getByRole('main').getByRole('alert')).toContainText(
+    'not a photo',
+  );
+  await page.locator('input[type=file]').setInputFiles(pdf);
+  const address = await page
+    .getByRole('link', { name: pdf.name })
+    .getAttribute('href');
+  expect(await (await page.request.get(address)).body()).toEqual(pdf.buffer);
+  await page.getByRole('button', { name: 'Delete kontrak.pdf' }).click();
+  await dialog(page).getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No documents yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Account', exact: true }).click();
+  await page.getByRole('menuitem', { name: 'Reset access' }).click();
+  await dialog(page).getByRole('button', { name: 'Reset access' }).click();
+  const code = await dialog(page)
+    .getByText(/^\d{4} \d{4}$/)
+    .innerText();
+  expect((await sari.try(peopleCalls.profile)).status).toBe(401);
+  expect(
+    (await sari.activate(sari.employee.email, code)).employee.activated,
+  ).toBe(true);
+});
