@@ -73,7 +73,7 @@ test('HR maps PINs in bulk, trusts a new address and releases a scan dated ahead
   await expect(phone.text('No PINs here')).toBeVisible();
   await phone.tap('Back');
 
-  await phone.tap('Trust 198.51.100.0/24');
+  await phone.tap('Trust its range (198.51.100.0/24)');
   await expect(phone.text(/^New address/)).toBeHidden();
   await phone.tap(/^Held scans/);
   await phone.tap(/^PIN 22.*Dated ahead/);

@@ -1,7 +1,6 @@
 import { terminalRefusals, type TerminalFields } from '@attendance/contract';
 import type { Instant } from '@attendance/rules';
-import { randomUUID } from 'node:crypto';
-import { newSecret } from '../accounts/secrets';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { audit, type Actor } from '../company/audit';
 import { loadCompany } from '../company/company';
 import { bit } from '../database/columns';
@@ -17,6 +16,9 @@ import {
   updateTerminal,
   type TerminalRow,
 } from './queries';
+
+/** In hexadecimal, since an installer may have to type it. */
+const newSecret = (): string => randomBytes(16).toString('hex');
 
 /** The terminal with the key that its calls go by, once its branch and serial have been checked. */
 async function checked(tx: Db, terminal: TerminalRow): Promise<TerminalRow> {

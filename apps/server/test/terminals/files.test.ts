@@ -73,9 +73,10 @@ it('a workbook is read from its date cells, on every sheet', async () => {
     dateFormat: 'dd/mm/yyyy hh:mm',
     data: [header, [302, new Date(date), new Date(`1899-12-30T${time}Z`)]],
   });
-  const file = await writeXlsxFile(
-    [day('2027-03-01', '07:28'), day('2027-03-13', '17:05')] as never,
-  ).toBuffer();
+  const file = await writeXlsxFile([
+    day('2027-03-01', '07:28'),
+    day('2027-03-13', '17:05'),
+  ] as never).toBuffer();
   expect(keys(await read(file))).toEqual(TWO_SCANS);
 });
 
@@ -136,6 +137,14 @@ it('a bad row is set aside with its number, and the rest are kept', async () => 
     { row: 1, code: 'bad_time', text: '1 2027-02-31 07:00:00' },
     { row: 4, code: 'bad_pin', text: '2027-03-01 07:00:00' },
   ]);
+});
+
+it('a first scan with a damaged PIN is reported, not taken for a title', async () => {
+  const reading = await read(
+    '#N/A\t2027-03-01 07:00:00\t1\t0\n302.0\t2027-03-01 07:28:00\t1\t0',
+  );
+  expect(reading.rejected).toMatchObject([{ row: 1, code: 'bad_pin' }]);
+  expect(keys(reading)).toEqual([TWO_SCANS[0]]);
 });
 
 it('row numbers are never taken for PINs', async () => {

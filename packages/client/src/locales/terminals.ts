@@ -21,8 +21,8 @@ export const terminals = {
   },
   serial: ['Serial number', 'Nomor seri'],
   serialHint: [
-    'On its label or under Device Info. For Fingerspot Revo, use the Cloud ID.',
-    'Ada di label atau di Info Mesin. Untuk Fingerspot Revo, gunakan Cloud ID.',
+    'On its label or under Device Info. A ZKTeco or Fingerspot that already calls this server is listed with it.',
+    'Ada di label atau di Info Mesin. ZKTeco atau Fingerspot yang sudah menghubungi server ini muncul di daftar beserta nomornya.',
   ],
   startsOn: ['Count scans from', 'Hitung scan mulai'],
   startsOnHint: [
@@ -85,7 +85,10 @@ export const terminals = {
       'Scan dari alamat ini ditahan. Alamat cabang sering berubah, tetapi siapa pun yang tahu nomor serinya juga bisa mengirim data.',
     ],
     trust: ['Trust this address', 'Percayai alamat ini'],
-    trustRange: ['Trust {{range}}', 'Percayai {{range}}'],
+    trustRange: [
+      'Trust its range ({{range}})',
+      'Percayai rentangnya ({{range}})',
+    ],
     forget: ['Not ours', 'Bukan milik kami'],
     held: ['{{reason}}: {{count}} scans', '{{reason}}: {{count}} scan'],
     held_one: ['{{reason}}: 1 scan', '{{reason}}: 1 scan'],

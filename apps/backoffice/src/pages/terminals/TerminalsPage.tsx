@@ -3,7 +3,7 @@ import type { TerminalFields } from '@attendance/contract';
 import { Button, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Note, Page, PageTabs, useMe } from '../../kit';
+import { Note, Page, PageTabs, useMe, useUrlState } from '../../kit';
 import { HeldScansTable } from './HeldScansTable';
 import { ImportAnywhere } from './ImportPanel';
 import { PinsTable } from './PinsTable';
@@ -16,13 +16,19 @@ export default function TerminalsPage(): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const [adding, setAdding] = useState<Partial<TerminalFields>>();
+  const [tab = 'terminals'] = useUrlState('tab');
   const callers = useUnregisteredTerminals().slice(0, CALLERS_SHOWN);
   return (
     <Page
       title={t('terminals.title')}
       subtitle={t('terminals.hint')}
       actions={
-        <Button onClick={() => setAdding({})}>{t('terminals.add')}</Button>
+        <Button
+          variant={tab === 'terminals' ? 'filled' : 'default'}
+          onClick={() => setAdding({})}
+        >
+          {t('terminals.add')}
+        </Button>
       }
     >
       {callers.map((caller, index) => {

@@ -89,7 +89,10 @@ export function readScanFile(
     if (wallTime && earlier && wallTime < earlier) {
       wallTime = addDays(wallTime.slice(0, 10), 1) + wallTime.slice(10);
     }
-    addScan(reading, { ...scan, pin: scan.pin.text, wallTime });
+    // Some tools write every number with a fraction.
+    const pin = scan.pin.text.replace(/^(\d+)[.,]0$/, '$1');
+    const { row, time, status, verify, name } = scan;
+    addScan(reading, { row, pin, time, wallTime, status, verify, name });
   }
   if (reading.scans.length === 0 && otherTerminals.length === 0) {
     const top = sheets[0]?.[0];

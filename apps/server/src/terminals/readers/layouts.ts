@@ -70,9 +70,13 @@ function attlogScans(sheet: Sheet): WrittenScan[] {
       verify: cellAt(row, 4 + split).text,
     };
   });
-  // Rows above the first scan are a title, unless they begin like a scan.
+  // A sheet with no time in it is someone's notes.
+  if (!scans.some(scan => HAS_CLOCK.test(scan.time))) return [];
+  // Rows at the top are a title until one has a PIN, or a time with codes after it.
   const first = scans.findIndex(
-    ({ pin, time }) => /^\S*\d\S*$/.test(pin.text) && time !== '',
+    ({ pin, time, status }) =>
+      (/^\S*\d\S*$/.test(pin.text) && time !== '') ||
+      (HAS_CLOCK.test(time) && status !== ''),
   );
   return scans.slice(Math.max(0, first));
 }
