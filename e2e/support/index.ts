@@ -14,6 +14,7 @@ import {
   startServer,
   type Actor,
 } from '../../apps/server/test/support/world';
+import { shareClock } from './browser-clock';
 import { Phone } from './phone';
 
 export { expect, PASSWORD };
@@ -40,7 +41,7 @@ const PHONE_SCREEN = { width: 390, height: 844 };
 
 /** Gives a browser the server's time, and collects the errors that its pages do not catch. */
 async function adopt(context: BrowserContext, crashes: string[]) {
-  await context.clock.setSystemTime(Date.now());
+  await shareClock(context);
   context.on('weberror', error => crashes.push(error.error().stack));
 }
 
@@ -74,8 +75,7 @@ export const test = base.extend<Fixtures>({
   travelTo: ({ browser }, use) =>
     use(async time => {
       setTime(time);
-      for (const context of browser.contexts())
-        await context.clock.setSystemTime(Date.now());
+      for (const context of browser.contexts()) await shareClock(context);
     }),
 
   async newPhone({ browser, server }, use) {
