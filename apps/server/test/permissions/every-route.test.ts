@@ -42,8 +42,8 @@ const refused = status => status === 403 || status === 404;
 
 /** Every stored row whose `column` has a value. */
 async function rowsWith(column, value) {
-  const tables = Object.keys(tableSpecs).filter(
-    table => column in tableSpecs[table].columns,
+  const tables = Object.keys(tableSpecs).filter(table =>
+    tableSpecs[table].columns[column]?.startsWith('text'),
   );
   return Promise.all(
     tables.map(async table => [

@@ -43,14 +43,16 @@ export function SegmentedTabs<Value>({
 const useStyles = makeStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: radii.pill,
+    // With large text the tabs take a second line, and no word is cut.
+    flexWrap: 'wrap',
+    borderRadius: sizes.target / 2,
     backgroundColor: colors.field,
   },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.target,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     justifyContent: 'center',
   },
   selected: { backgroundColor: colors.accent },
