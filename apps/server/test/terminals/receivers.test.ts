@@ -89,7 +89,7 @@ describe('ZKTeco', () => {
     const { terminal, punches } = await siteInTheEvening();
     const batch =
       '7\t2027-03-01 07:50:00\n7\t2027-13-45 99:00:00\n\u0000<b>\n7\t2027-03-01 17:01:00\n';
-    for (const _ of [1, 2])
+    for (let send = 0; send < 2; send++)
       expect(await terminal.iclock('cdata?table=ATTLOG', batch)).toBe('OK: 4');
     expect(await punches()).toHaveLength(2);
     expect(await terminal.log()).toMatchObject([
@@ -306,6 +306,18 @@ it('a body past the limit is refused on its declared length', async () => {
   ]);
 });
 
+it('a push with more lines than the limit is refused, and not acknowledged', async () => {
+  const { terminal } = await siteInTheEvening();
+  const reply = await terminal.iclock(
+    'cdata?table=ATTLOG',
+    '1\n'.repeat(100_001),
+  );
+  expect(JSON.parse(reply)).toMatchObject({
+    code: 'too_large',
+    message: 'Too large. The limit is 100000 scans.',
+  });
+});
+
 describe('problems from the field', () => {
   it("a clock never jumps on connecting: the handshake has the branch's zone, under a true date", async () => {
     const site = await siteInTheEvening();
@@ -384,7 +396,7 @@ describe('problems from the field', () => {
 
   it('a double tap is no clock-out, and a repeated batch is a success', async () => {
     const { terminal, punches } = await siteInTheEvening();
-    for (const _ of [1, 2, 3])
+    for (let send = 0; send < 3; send++)
       expect(
         await terminal.push([IN, '7 03-01 07:50:04', '7 03-01 17:00']),
       ).toBe('OK: 3');

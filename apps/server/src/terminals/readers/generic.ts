@@ -1,6 +1,6 @@
 import type { Zone } from '@attendance/rules';
 import { asFields, asText, parseJson } from './json';
-import { addScan, emptyReading, type Reading } from './reading';
+import { addScan, checkPushSize, emptyReading, type Reading } from './reading';
 import { readWallTime } from './wall-time';
 
 /** `{scans: [{pin, time, name?}]}`, the list alone, or one scan. Anything else gives undefined. */
@@ -9,6 +9,7 @@ export function readGeneric(body: Buffer, zone: Zone): Reading | undefined {
   const fields = asFields(sent);
   const items = fields && 'pin' in fields ? [fields] : (fields?.scans ?? sent);
   if (!Array.isArray(items)) return undefined;
+  checkPushSize(items.length);
   const reading = emptyReading();
   items.forEach((item: unknown, index) => {
     const scan = asFields(item) ?? {};

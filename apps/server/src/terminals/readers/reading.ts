@@ -1,5 +1,8 @@
 import type { TerminalLogCode } from '@attendance/contract';
 import { isPin } from '@attendance/rules';
+import { tooLarge } from '../../http/refusal';
+
+const MAX_PUSHED_SCANS = 100_000;
 
 /** What every protocol and file layout yields. */
 export interface Scan {
@@ -39,6 +42,13 @@ export interface Reading {
 
 export function emptyReading(): Reading {
   return { scans: [], rejected: [], users: [], events: [] };
+}
+
+/** A small body can still hold millions of tiny lines. */
+export function checkPushSize(scans: number): void {
+  if (scans > MAX_PUSHED_SCANS) {
+    throw tooLarge([`${MAX_PUSHED_SCANS} scans`, `${MAX_PUSHED_SCANS} scan`]);
+  }
 }
 
 /** Text from a terminal, made fit to store, to show and to send back in a command. */
