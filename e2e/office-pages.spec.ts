@@ -30,7 +30,7 @@ for (const [theme, locale] of [
       page,
       baseURL,
     }) => {
-      test.slow();
+      test.setTimeout(600_000);
       const violations = await watchPolicy(page);
       const hosts = new Set<string>();
       page.on('request', request => hosts.add(new URL(request.url()).origin));

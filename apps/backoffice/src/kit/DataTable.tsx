@@ -27,7 +27,9 @@ interface TableProps<Row> {
 }
 
 const ROW_HEIGHT = 48;
-const OVERSCAN = 20;
+/** How much is drawn beyond the view. A wide grid gets fewer rows. */
+const SPARE_ROWS = 20;
+const SPARE_CELLS = 180;
 
 /** A table that draws only the rows in and near view. */
 export function DataTable<Row>({
@@ -46,7 +48,7 @@ export function DataTable<Row>({
     count: rows.length,
     getScrollElement: () => frame.current,
     estimateSize: () => ROW_HEIGHT,
-    overscan: OVERSCAN,
+    overscan: Math.min(SPARE_ROWS, Math.ceil(SPARE_CELLS / columns.length)),
     useFlushSync: false,
   });
   const drawn = virtualiser.getVirtualItems();

@@ -7,6 +7,7 @@ import {
 } from '@attendance/contract';
 import { Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { useFormState, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Form, PasswordField, TextField } from '../kit';
 
@@ -14,51 +15,64 @@ export interface EntryProps {
   onSignedIn(employee: Employee): void;
 }
 
-function footer(
-  action: string,
-  hint: string,
-  {
-    isSubmitting,
-    errors,
-  }: { isSubmitting: boolean; errors: { root?: { type?: unknown } } },
-): ReactNode {
-  return (
+interface Props<Values extends { email: string }> extends EntryProps {
+  mode: 'signIn' | 'activation';
+  form: UseFormReturn<Values, unknown, Values>;
+  send(values: Values): Promise<{ employee: Employee }>;
+  /** The fields after the email. */
+  children: ReactNode;
+}
+
+function EntryForm<Values extends { email: string }>({
+  mode,
+  form,
+  send,
+  onSignedIn,
+  children,
+}: Props<Values>): ReactNode {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const footer = (
     <>
       {errors.root?.type === 'no_account' && (
         <Text size="sm" c="dimmed">
-          {hint}
+          {t(`office.${mode}.hint`)}
         </Text>
       )}
       <Button type="submit" size="md" loading={isSubmitting}>
-        {action}
+        {t(`office.${mode}.action`)}
       </Button>
     </>
   );
-}
-
-export function SignInForm({ onSignedIn }: EntryProps): ReactNode {
-  const { t } = useTranslation();
-  const form = useSchemaForm(SignInFields, { email: '', password: '' });
   return (
     <Form
       form={form}
-      onSubmit={async body =>
-        onSignedIn((await call(accountCalls.signInOffice, { body })).employee)
-      }
-      footer={footer(
-        t('office.signIn.action'),
-        t('office.signIn.hint'),
-        form.formState,
-      )}
+      onSubmit={async values => onSignedIn((await send(values)).employee)}
+      footer={footer}
     >
       <TextField
         form={form}
-        name="email"
+        name={'email' as Path<Values>}
         label={t('office.field.email')}
         type="email"
         autoComplete="username"
         size="md"
       />
+      {children}
+    </Form>
+  );
+}
+
+export function SignInForm(props: EntryProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(SignInFields, { email: '', password: '' });
+  return (
+    <EntryForm
+      {...props}
+      mode="signIn"
+      form={form}
+      send={body => call(accountCalls.signInOffice, { body })}
+    >
       <PasswordField
         form={form}
         name="password"
@@ -66,11 +80,11 @@ export function SignInForm({ onSignedIn }: EntryProps): ReactNode {
         autoComplete="current-password"
         size="md"
       />
-    </Form>
+    </EntryForm>
   );
 }
 
-export function ActivationForm({ onSignedIn }: EntryProps): ReactNode {
+export function ActivationForm(props: EntryProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(ActivationFields, {
     email: '',
@@ -78,25 +92,12 @@ export function ActivationForm({ onSignedIn }: EntryProps): ReactNode {
     password: '',
   });
   return (
-    <Form
+    <EntryForm
+      {...props}
+      mode="activation"
       form={form}
-      onSubmit={async body =>
-        onSignedIn((await call(accountCalls.activateOffice, { body })).employee)
-      }
-      footer={footer(
-        t('office.activation.action'),
-        t('office.activation.hint'),
-        form.formState,
-      )}
+      send={body => call(accountCalls.activateOffice, { body })}
     >
-      <TextField
-        form={form}
-        name="email"
-        label={t('office.field.email')}
-        type="email"
-        autoComplete="username"
-        size="md"
-      />
       <TextField
         form={form}
         name="code"
@@ -113,6 +114,6 @@ export function ActivationForm({ onSignedIn }: EntryProps): ReactNode {
         autoComplete="new-password"
         size="md"
       />
-    </Form>
+    </EntryForm>
   );
 }
