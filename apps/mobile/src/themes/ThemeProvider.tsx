@@ -14,7 +14,13 @@ export function ThemeProvider({
       <StatusBar
         barStyle={theme.name === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <View style={{ flex: 1, backgroundColor: theme.colors.page }}>
+      <View
+        style={{
+          flex: 1,
+          overflow: 'hidden',
+          backgroundColor: theme.colors.page,
+        }}
+      >
         {children}
       </View>
     </ThemeContext>
