@@ -24,16 +24,16 @@ export const selfie = {
     left: {
       title: ['Turn your head to your left', 'Menoleh ke kiri Anda'],
       hint: [
-        'Follow the arrow halfway, and keep the phone still.',
-        'Ikuti panah setengah jalan, dan jangan gerakkan ponsel.',
+        'Turn halfway, and hold the phone still.',
+        'Cukup setengah menoleh, dan jangan gerakkan ponsel.',
       ],
       shot: ['Turned left', 'Menoleh ke kiri'],
     },
     right: {
       title: ['Turn your head to your right', 'Menoleh ke kanan Anda'],
       hint: [
-        'Follow the arrow halfway, and keep the phone still.',
-        'Ikuti panah setengah jalan, dan jangan gerakkan ponsel.',
+        'Turn halfway, and hold the phone still.',
+        'Cukup setengah menoleh, dan jangan gerakkan ponsel.',
       ],
       shot: ['Turned right', 'Menoleh ke kanan'],
     },

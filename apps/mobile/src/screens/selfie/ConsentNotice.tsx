@@ -7,6 +7,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   IconDisc,
@@ -33,25 +34,10 @@ export function ConsentNotice({ onAgree }: { onAgree(): void }): ReactElement {
   const { companyName } = useMe();
   const privacy = useRead(privacyCalls.read);
   return (
-    <Page
-      title={t('selfie.enrolment.title')}
-      footer={
-        // Nobody can agree to a notice that has not been shown.
-        privacy.data && (
-          <>
-            <Button label={t('selfie.consent.agree')} onPress={onAgree} />
-            <Button
-              variant="link"
-              label={t('selfie.consent.decline')}
-              onPress={navigation.goBack}
-            />
-          </>
-        )
-      }
-    >
+    <Page title={t('selfie.enrolment.title')}>
       <QueryState query={privacy}>
         {({ selfieRetentionDays: days }) => (
-          <Stack gap={4}>
+          <Stack gap={4} style={styles.fill}>
             <Text variant="headline">{t('selfie.consent.title')}</Text>
             <Text color="muted">
               {t('selfie.consent.intro', { company: companyName })}
@@ -64,9 +50,23 @@ export function ConsentNotice({ onAgree }: { onAgree(): void }): ReactElement {
                 subtitle={t(`selfie.consent.${point}.text`, { days })}
               />
             ))}
+            {/* These scroll with the notice, so that nobody agrees without passing its last point. */}
+            <Stack gap={8} style={[styles.fill, styles.answers]}>
+              <Button label={t('selfie.consent.agree')} onPress={onAgree} />
+              <Button
+                variant="link"
+                label={t('selfie.consent.decline')}
+                onPress={navigation.goBack}
+              />
+            </Stack>
           </Stack>
         )}
       </QueryState>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  answers: { justifyContent: 'flex-end', paddingTop: 12 },
+});

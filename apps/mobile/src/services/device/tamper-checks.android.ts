@@ -2,6 +2,9 @@ import type { DeviceHint } from '@attendance/contract';
 import JailMonkey from 'jail-monkey';
 
 export const tamperChecks: [DeviceHint, () => Promise<boolean>][] = [
-  ['rooted', async () => JailMonkey.isJailBroken()],
-  ['developer_options', async () => JailMonkey.isDevelopmentSettingsMode()],
+  ['rooted', async (): Promise<boolean> => JailMonkey.isJailBroken()],
+  [
+    'developer_options',
+    async (): Promise<boolean> => JailMonkey.isDevelopmentSettingsMode(),
+  ],
 ];

@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import { drawPortrait } from '../../apps/server/src/demo/portrait';
+
+/** A drawn person in front of the browser's camera. Chromium's own fake camera shows no face. */
+export async function seatBeforeCamera(page: Page) {
+  await page.addInitScript(() => {
+    const scene = document.createElement('canvas');
+    Object.assign(scene, { width: 480, height: 640 });
+    const pen = scene.getContext('2d');
+    // A canvas sends a frame only when it is drawn on.
+    setInterval(() => pen.drawImage(scene, 0, 0), 50);
+    navigator.mediaDevices.getUserMedia = async () => scene.captureStream();
+    window.showToCamera = async bytes => {
+      const jpeg = new Blob([new Uint8Array(bytes)]);
+      pen.drawImage(await createImageBitmap(jpeg), 0, 0);
+      const video = document.querySelector('video');
+      for (let frames = 0; frames < 3; frames++) {
+        await new Promise(shown => video.requestVideoFrameCallback(shown));
+      }
+    };
+  });
+  let take = 100;
+  /** `turn` is the person's own side, which a camera facing them sees on the other. */
+  return async ({ person = 1, turn = undefined } = {}) => {
+    const seen = turn && (turn === 'left' ? 'right' : 'left');
+    const jpeg = await drawPortrait({ person, take: ++take, turn: seen });
+    await page.locator('video').waitFor();
+    await page.evaluate(bytes => window.showToCamera(bytes), [...jpeg]);
+  };
+}
