@@ -1,8 +1,8 @@
 import type { Settled } from '@attendance/contract';
-import { OPEN_HOLDS, type Hold, type Instant } from '@attendance/rules';
+import { OPEN_HOLDS, pinKey, type Hold, type Instant } from '@attendance/rules';
 import type { Company } from '../company/company';
 import type { Db } from '../database/database';
-import { chunksOf } from '../database/prepared';
+import { chunksOf, groupBy } from '../database/prepared';
 import { addPunches } from '../days/recount';
 import { HR, publish, watchersOf } from '../events/publish';
 import { dateOf, judge } from './judge';
@@ -11,15 +11,21 @@ import type { TerminalRef, TerminalRow } from './queries';
 import { saveScans, type NewScan } from './scan-queries';
 
 /** Enough to spread a transaction's cost, and few enough that app punches barely wait behind it. */
-export const SCANS_PER_STEP = 1024;
+const SCANS_PER_STEP = 1024;
 
 /** A scan held for one of these says nothing about who uses a PIN now. */
 const DOUBTFUL: (Hold | null)[] = ['address', 'future', 'before_start'];
 
-export const byTime = (
-  a: { wallTime: string },
-  b: { wallTime: string },
-): number => (a.wallTime < b.wallTime ? -1 : Number(a.wallTime > b.wallTime));
+/** Cuts scans into steps that each hold few people, so that a person's days are loaded and recounted once. */
+export function inSteps<Item extends { pin: string; wallTime: string }>(
+  scans: Iterable<Item>,
+): Item[][] {
+  const byPin = groupBy(scans, scan => pinKey(scan.pin));
+  const ordered = [...byPin.values()].flatMap(own =>
+    own.sort((a, b) => (a.wallTime < b.wallTime ? -1 : 1)),
+  );
+  return chunksOf(ordered, SCANS_PER_STEP);
+}
 
 export function terminalChanged(
   tx: Db,
@@ -78,7 +84,7 @@ export async function reapplyScans(
   now: Instant,
 ): Promise<NewScan[]> {
   const results: NewScan[] = [];
-  for (const step of chunksOf(stored.toSorted(byTime), SCANS_PER_STEP)) {
+  for (const step of inSteps(stored)) {
     const book = await PinBook.load(
       tx,
       terminal,

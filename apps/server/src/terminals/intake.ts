@@ -3,10 +3,9 @@ import { datedAhead, instantAt, pinKey, type Instant } from '@attendance/rules';
 import { loadCompany, type Company } from '../company/company';
 import { bit } from '../database/columns';
 import type { Database, Db } from '../database/database';
-import { chunksOf } from '../database/prepared';
 import { HR, notify } from '../events/publish';
 import { found } from '../http/refusal';
-import { SCANS_PER_STEP, applyScans, byTime, terminalChanged } from './apply';
+import { applyScans, inSteps, terminalChanged } from './apply';
 import { dateOf } from './judge';
 import { LOG_ENTRIES_KEPT, insertLogEntries, trimLog } from './log-queries';
 import { PinBook } from './pin-book';
@@ -48,10 +47,10 @@ export interface Source {
 
 const keyOf = ({ wallTime, pin }: Scan): string => `${wallTime} ${pinKey(pin)}`;
 
-/** In time order and without repeats, cut into the steps that are each stored in one transaction. */
+/** Without repeats, and cut into the steps that are each stored in one transaction. */
 export function stepsOf(scans: readonly Scan[]): Scan[][] {
   const unique = new Map(scans.map(scan => [keyOf(scan), scan]));
-  return chunksOf([...unique.values()].sort(byTime), SCANS_PER_STEP);
+  return inSteps(unique.values());
 }
 
 /** The scans that are new, and those that so far only an untrusted address had vouched for. */

@@ -3,6 +3,7 @@ import {
   companyCalls,
   terminalCalls,
 } from '@attendance/contract';
+import { datesIn } from '@attendance/rules';
 import { expect, it } from 'vitest';
 import { serverForFile, setTime } from '../support';
 import { EXPECTED, NEEDS_SAMPLES, sample, samplesMissing } from './samples';
@@ -77,6 +78,33 @@ it("a file that cannot be read is refused in HR's language, and one past the lim
   expect(
     (await attempt(Buffer.alloc(MAX_SCAN_FILE_BYTES + 1, 'a'))).status,
   ).toBe(413);
+});
+
+it('a file too long for one transaction gives every day', async () => {
+  const { terminal, add, summary } = await newSite(server);
+  const people = await Promise.all(
+    Array.from({ length: 20 }, (_, n) =>
+      add({ employeeNumber: String(100 + n) }),
+    ),
+  );
+  setTime('2027-04-02 09:00');
+  const lines = datesIn({ from: '2027-03-01', to: '2027-03-31' }).flatMap(
+    date =>
+      people.flatMap(person =>
+        ['17:05', '07:55'].map(
+          time => `${person.employeeNumber}\t${date} ${time}`,
+        ),
+      ),
+  );
+  expect(await terminal.upload(lines.join('\n'))).toMatchObject({
+    added: 1240,
+    held: 0,
+  });
+  for (const person of people)
+    expect(await summary(person)).toMatchObject({
+      presentDays: 31,
+      incompleteDays: 0,
+    });
 });
 
 it.skipIf(samplesMissing)(
