@@ -13,6 +13,12 @@ const Cursor = z.array(z.union([z.string().regex(/^[^\0]*$/), z.int()]));
 const encode = (values: unknown[]): string =>
   Buffer.from(JSON.stringify(values)).toString('base64url');
 
+const foreignCursor = (): Error =>
+  invalid('cursor', [
+    'Not a cursor from this list',
+    'Bukan kursor dari daftar ini',
+  ]);
+
 function decode(cursor: string, length: number): z.output<typeof Cursor> {
   try {
     const values: unknown = JSON.parse(
@@ -20,10 +26,7 @@ function decode(cursor: string, length: number): z.output<typeof Cursor> {
     );
     return Cursor.length(length).parse(values);
   } catch {
-    throw invalid('cursor', [
-      'Not a cursor from this list',
-      'Bukan kursor dari daftar ini',
-    ]);
+    throw foreignCursor();
   }
 }
 
@@ -46,7 +49,13 @@ export async function readPage<Tables, From extends keyof Tables, Row>(
       sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${sql.join(values)})`,
     );
   }
-  const rows = (await page.limit(limit + 1).execute()) as Row[];
+  const rows = (await page
+    .limit(limit + 1)
+    .execute()
+    .catch((error: { code?: string }) => {
+      // PostgreSQL's class 22: the cursor's values do not fit the columns.
+      throw cursor && error.code?.startsWith('22') ? foreignCursor() : error;
+    })) as Row[];
   const last = rows[limit - 1] as Record<string, unknown>;
   return {
     items: rows.slice(0, limit),

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { SYSTEM } from '../../src/database/database';
+import { enqueue } from '../../src/jobs/jobs';
+import { openStorage } from '../../src/storage';
+import { temporaryFolder } from '../support/command';
+import { newPostgresDatabase } from '../support/databases';
+
+const add = (tx, id) => enqueue(tx, { id, kind: 'test', payload: {} });
+const ids = async db =>
+  (await db.selectFrom('jobs').select('id').orderBy('id').execute()).map(
+    row => row.id,
+  );
+
+async function open() {
+  const { db } = await openStorage({
+    data: await temporaryFolder(),
+    databaseUrl: (await newPostgresDatabase())?.url,
+  });
+  onTestFinished(() => db.close());
+  return db;
+}
+
+test('a SQLite file syncs fully, also after it is reopened', async () => {
+  const data = await temporaryFolder();
+  await (await openStorage({ data })).db.close();
+  const { db } = await openStorage({ data });
+  const { rows } = await db.write(SYSTEM, tx =>
+    sql`select * from pragma_synchronous, pragma_journal_mode`.execute(tx),
+  );
+  expect(rows).toEqual([{ synchronous: 2, journal_mode: 'wal' }]);
+  await db.close();
+});
+
+test('a transaction that fails takes none of its neighbours with it', async () => {
+  const db = await open();
+  const outcomes = await Promise.allSettled(
+    ['a', 'b', 'c'].map(id =>
+      db.write(SYSTEM, async tx => {
+        await add(tx, id);
+        if (id === 'b') throw new Error('refused');
+      }),
+    ),
+  );
+  expect(outcomes.map(outcome => outcome.status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  expect(await ids(db.read)).toEqual(['a', 'c']);
+});
+
+test('a reader never sees what is not yet committed', async () => {
+  const db = await open();
+  const seen = await db.write(SYSTEM, async tx => {
+    await add(tx, 'a');
+    return ids(db.read);
+  });
+  expect([seen, await ids(db.read)]).toEqual([[], ['a']]);
+});
