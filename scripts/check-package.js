@@ -25,9 +25,7 @@ async function whileRunning(args, use) {
   });
   const exited = once(child, 'exit');
   try {
-    const { value: line } = await createInterface(child.stdout)
-      [Symbol.asyncIterator]()
-      .next();
+    const [line] = await once(createInterface(child.stdout), 'line');
     await use(/http:\/\/[^/\s]+/.exec(line)[0]);
   } finally {
     child.kill();

@@ -10,7 +10,7 @@ import {
 /** Where the environment says that a data folder's database and files are. */
 export function storageSettings(
   data: string,
-  { create = false },
+  { create }: { create?: boolean },
 ): StorageSettings {
   const databaseUrl = process.env.DATABASE_URL || undefined;
   // A mistyped folder must not start an empty company.

@@ -6,7 +6,7 @@ export type Step = (tx: Db) => Promise<void>;
 
 /** Step n takes format n to n + 1. A released step never changes: a new column or table is a new step. */
 export const STEPS: Step[] = [
-  tx => createTables(tx, dialectOf(tx), tableSpecs),
+  (tx: Db): Promise<void> => createTables(tx, dialectOf(tx), tableSpecs),
 ];
 
 /** 0 for an empty database. A format past `steps` is refused. */

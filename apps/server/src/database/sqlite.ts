@@ -39,6 +39,8 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
   if (!readonly) writer.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose the last commits.
   writer.pragma('synchronous = FULL');
+  // A group dirties hundreds of pages, so the default would checkpoint after nearly every one.
+  writer.pragma('wal_autocheckpoint = 8000');
   writer.pragma('temp_store = MEMORY');
   const reader =
     file === IN_MEMORY ? writer : new Sqlite(file, { readonly: true });

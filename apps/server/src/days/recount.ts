@@ -81,11 +81,7 @@ interface Counted {
   days: Day[];
 }
 
-async function storeDays(
-  tx: Db,
-  counted: Counted[],
-  now: Instant,
-): Promise<void> {
+async function storeDays(tx: Db, counted: Counted[]): Promise<void> {
   const rows = counted.flatMap(({ ledger: { person }, days }) =>
     days.map(day => ({
       companyId: person.companyId,
@@ -103,7 +99,7 @@ async function storeDays(
         type !== 'correction' &&
         days.some(day => inRange(day.date, { from, to })),
     );
-    if (leave.length > 0) await onLeaveRecounted(tx, ledger, leave, days, now);
+    if (leave.length > 0) await onLeaveRecounted(tx, ledger, leave, days);
   }
 }
 
@@ -146,7 +142,7 @@ export async function recount(
     const ids = batch.map(person => person.id);
     for (const part of open)
       await deleteDays(tx, { companyId: company.id, ids, ...part });
-    await storeDays(tx, counted, now);
+    await storeDays(tx, counted);
   }
 }
 
@@ -207,7 +203,7 @@ export async function addPunches(
     const fresh = new Map(
       punches.map(punch => [
         punch.id,
-        { ...punch, workDate: '', merged: bit(false) },
+        { workDate: '', merged: bit(false), ...punch },
       ]),
     );
     const timeline = timelineOf(
@@ -241,6 +237,6 @@ export async function addPunches(
     counted.push({ ledger, days });
   }
   await insertPunches(tx, rows);
-  await storeDays(tx, counted, now);
+  await storeDays(tx, counted);
   return rows;
 }

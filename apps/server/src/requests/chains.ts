@@ -160,6 +160,8 @@ export class Chains {
   }
 
   decidedLevel({
+    id,
+    requestId,
     level,
     seat,
     approverId,
@@ -169,6 +171,8 @@ export class Chains {
     at,
   }: ApprovalRow): ChainLevel {
     return {
+      id: String(id),
+      requestId,
       level,
       seat,
       approverId,

@@ -33,7 +33,6 @@ export async function onLeaveRecounted(
   ledger: Ledger,
   leave: ApprovedRequest[],
   days: Day[],
-  _now: Instant,
 ): Promise<void> {
   const { company, person } = ledger;
   const dearerYears = new Set<number>();

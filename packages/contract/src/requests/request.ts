@@ -20,6 +20,9 @@ export const Decision = z.enum(['approved', 'rejected']);
 export type Decision = z.output<typeof Decision>;
 
 export const ChainLevel = z.object({
+  /** These two are set once the level is decided. */
+  id: Id.optional(),
+  requestId: Id.optional(),
   level: z.number(),
   seat: z.enum(SEATS),
   /** Who decided, or who is to. Null for a level that is open to any HR user. */

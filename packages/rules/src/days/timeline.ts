@@ -120,13 +120,20 @@ export class Timeline {
   }
 
   private place(entry: Entry): void {
-    const { at } = entry;
+    const { id: punchId, at, flagged } = entry;
     const scanned = entry.type === null;
     const previous = this.last;
-    const own = { punchId: entry.id, at, scanned, flagged: entry.flagged };
     if (scanned && previous && at - previous.at <= MERGE_WITHIN) {
       const date = entry.lockedOn ?? previous.date;
-      this.marks.push({ ...own, date, type: previous.type, merged: true });
+      this.marks.push({
+        punchId,
+        at,
+        scanned,
+        flagged,
+        date,
+        type: previous.type,
+        merged: true,
+      });
       return;
     }
     const date =
@@ -136,7 +143,7 @@ export class Timeline {
         : this.workDateAt(at));
     const day = this.byDate.get(date) ?? [];
     const type = entry.type ?? (day.at(-1)?.type === 'in' ? 'out' : 'in');
-    this.last = { ...own, date, type, merged: false };
+    this.last = { punchId, at, scanned, flagged, date, type, merged: false };
     this.marks.push(this.last);
     this.byDate.set(date, [...day, this.last]);
   }
