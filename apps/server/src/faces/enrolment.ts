@@ -43,8 +43,7 @@ export async function readEnrolment(
 /** Otherwise anyone with the password could swap in their own face. */
 async function assertMayEnrol(db: Db, owner: Owner): Promise<void> {
   const { state } = await readEnrolment(db, owner);
-  if (state === 'enrolled' || state === 'withdrawn')
-    throw new Refusal(faceRefusals.enrolment_needs_hr);
+  if (state !== 'none') throw new Refusal(faceRefusals.enrolment_needs_hr);
 }
 
 export async function enrol(

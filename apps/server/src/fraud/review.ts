@@ -228,13 +228,8 @@ export async function acceptFlagsIn(
 ): Promise<number> {
   const punches = await flaggedIn(tx, company.id, range);
   if (punches.length === 0) return 0;
-  await changePunches(
-    tx,
-    company,
-    punches,
-    { status: 'valid', reviewedAt: now },
-    now,
-  );
+  // Nobody has looked at these, so they stay open to review if the month is reopened.
+  await changePunches(tx, company, punches, { status: 'valid' }, now);
   await audit(tx, actor, 'punch.accept_remaining', null, {
     ...range,
     count: punches.length,

@@ -77,15 +77,15 @@ export async function admit(
     throw conflict(['That id is already in use', 'Id itu sudah dipakai'], 'id');
 
   const today = todayOf(company, person, now);
-  const [own, ...others] = branchesOf(company, person, today);
-  if (!own) throw new Refusal(punchRefusals.no_branch);
-  const attempt = toAttempt(sent);
-  const branch = branchFor(attempt.fix, own, others);
   const ledger = await loadLedger(tx, company, person, {
     from: today,
     to: today,
   });
   const { allowed, date } = timelineOf(ledger, now).clockState();
+  const [own, ...others] = branchesOf(company, person, date);
+  if (!own) throw new Refusal(punchRefusals.no_branch);
+  const attempt = toAttempt(sent);
+  const branch = branchFor(attempt.fix, own, others);
   const context = {
     serverTime: now,
     branch,

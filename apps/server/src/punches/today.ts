@@ -34,7 +34,7 @@ export async function readToday(
   const timeline = timelineOf(ledger, now);
   const { next, allowed, date } = timeline.clockState();
   const { shift, holiday } = planFor(ledger.schedule, date);
-  const [branch, ...extraBranches] = branchesOf(company, person, today);
+  const [branch, ...extraBranches] = branchesOf(company, person, date);
   const [last] = await lastPunchOf(db, {
     id: person.id,
     companyId: company.id,

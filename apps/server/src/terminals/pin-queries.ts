@@ -61,7 +61,7 @@ export const holdersOfNumbers = prepared(
       .where('numberKey', 'in', pins),
 );
 
-/** The unknown PINs that some employee's number now equals. */
+/** The unconfirmed PINs that some employee's number now equals. */
 export function matchablePins(
   db: Db,
   companyId: string,
@@ -70,7 +70,7 @@ export function matchablePins(
     .selectFrom('terminalPins')
     .select(['terminalId', 'pin'])
     .where('companyId', '=', companyId)
-    .where('state', '=', 'unknown')
+    .where('state', 'in', ['unknown', 'matched'])
     .where(eb =>
       eb.exists(
         eb

@@ -29,7 +29,7 @@ import {
   type NewScan,
 } from './scan-queries';
 
-/** Takes back the punches of scans that have turned out to be someone else's. A closed month keeps its own. */
+/** Takes back the punches of scans that have turned out to be someone else's. A closed month keeps its own, and nobody takes one from before they joined. */
 async function withdrawMisattributed(
   tx: Db,
   company: Company,
@@ -42,7 +42,7 @@ async function withdrawMisattributed(
       const owner = book.ownerOn(scan.pin, dateOf(scan), scan.branchId);
       const moved =
         typeof owner === 'object'
-          ? owner.id !== scan.employeeId
+          ? owner.id !== scan.employeeId && owner.joinDate <= scan.workDate
           : owner === 'nobody';
       return moved && !company.lockOn(scan.workDate);
     },

@@ -38,7 +38,12 @@ export async function unsettledIn(
 ): Promise<UnsettledGroup[]> {
   const terminals = await allTerminals(db, company.id);
   // Scans from before the start date are history that nobody means to count.
-  const holds = OPEN_HOLDS.filter(hold => hold !== 'before_start');
+  // One held for a lock belongs to that closed month, whatever its calendar date.
+  const holds = OPEN_HOLDS.filter(
+    hold =>
+      hold !== 'before_start' &&
+      (hold !== 'month_locked' || company.lockOn(range.from)),
+  );
   const held = await heldGroups(db, company.id, holds, range);
   const heldBy = groupBy(held, each => each.terminalId);
   const holding = terminals.flatMap(({ id, name }) => {
