@@ -41,7 +41,9 @@ export function Header({ title, actions }: Props): ReactElement {
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, actions ? styles.actions : styles.spacer]}>
+        {actions}
+      </View>
     </View>
   );
 }
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, minWidth: sizes.target, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
+  spacer: { flexBasis: sizes.target },
   title: { flexShrink: 1, textAlign: 'center' },
   tabTitle: { flexShrink: 1, marginLeft: sizes.gutter - 8 },
 });
