@@ -59,13 +59,11 @@ test('HR previews a file, corrects its date order, imports it and maps its PINs'
   await page.getByLabel('The terminal that the file is from').first().click();
   await page.getByRole('option', { name: /Front door/ }).click();
   const choose = (name: string, text: string) =>
-    page
-      .locator('input[type=file]')
-      .setInputFiles({
-        name,
-        mimeType: 'text/plain',
-        buffer: Buffer.from(text),
-      });
+    page.locator('input[type=file]').setInputFiles({
+      name,
+      mimeType: 'text/plain',
+      buffer: Buffer.from(text),
+    });
 
   await choose('report.xls', '<html><table>');
   await expect(page.getByText(/This is a web page/)).toBeVisible();
