@@ -72,10 +72,10 @@ test('a long employee list is paged and searched on the server', async ({
       .text(/^Staf \d/)
       .last()
       .scrollIntoViewIfNeeded();
-    await expect(phone.text('Staf 219')).toBeVisible({ timeout: 300 });
+    await expect(phone.text('Staf 160')).toBeVisible({ timeout: 300 });
   }).toPass();
-  await phone.page.getByLabel(/^Search name/).fill('staf 160');
-  await expect(phone.text(/^Staf \d/)).toHaveText(['Staf 160']);
+  await phone.page.getByLabel(/^Search name/).fill('staf 219');
+  await expect(phone.text(/^Staf \d/)).toHaveText(['Staf 219']);
 });
 
 test('HR adds a branch where the phone stands, and changes a setting', async ({

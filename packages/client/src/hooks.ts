@@ -11,7 +11,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   call,
   type CallError,
@@ -103,8 +103,25 @@ export function usePages<E extends Endpoint>(
     () => result.data?.pages.flatMap(page => page.items) ?? [],
     [result.data],
   );
+  // A list asks only once, so the wish is kept: a refetch must not swallow it.
+  const list = JSON.stringify(input);
+  const loaded = result.data?.pages.length ?? 0;
+  const [wish, setWish] = useState({ list, pages: 0 });
+  const { hasNextPage, isFetching, isError, fetchNextPage } = result;
+  const due =
+    wish.list === list &&
+    wish.pages > loaded &&
+    hasNextPage &&
+    !isFetching &&
+    !isError;
+  useEffect(() => {
+    if (due) void fetchNextPage({ cancelRefetch: false });
+  }, [due, loaded, fetchNextPage]);
   const loadMore = (): void => {
-    if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
+    if (!hasNextPage) return;
+    if (isError && !isFetching) void fetchNextPage();
+    if (wish.list !== list || wish.pages <= loaded)
+      setWish({ list, pages: loaded + 1 });
   };
   return { ...result, items, loadMore } as PagesResult<E>;
 }

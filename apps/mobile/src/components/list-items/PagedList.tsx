@@ -48,6 +48,8 @@ export function PagedList<Item>({
         <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
       )}
       onEndReached={query.loadMore}
+      // The default waits for the last two pixels.
+      onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
