@@ -56,20 +56,19 @@ export function templatesAfter(
 
 export const insertUsedPhotos = inserter('usedPhotos');
 
-/** Whether anyone in the company has used one of these uploads, other than for this punch. */
-export async function digestUsed(
+/** The punches for which anyone in the company has sent one of these uploads. An enrolment gives null. */
+export async function usesOf(
   db: Db,
   companyId: string,
   digests: string[],
-  punchId: string,
-): Promise<boolean> {
+): Promise<(string | null)[]> {
   const rows = await db
     .selectFrom('usedPhotos')
     .select('punchId')
     .where('digest', 'in', digests)
     .where(ofCompany('usedPhotos', companyId))
     .execute();
-  return rows.some(row => row.punchId !== punchId);
+  return rows.map(row => row.punchId);
 }
 
 export function hashesOf(

@@ -3,7 +3,7 @@ import type { FaceFault, PunchFlag } from '@attendance/rules';
 import { setTimeout as after } from 'node:timers/promises';
 import { ownScope } from '../accounts/callers';
 import type { Db } from '../database/database';
-import { discardFiles, keepFiles } from '../files/queries';
+import { discardFiles } from '../files/queries';
 import { keepAttempt, outOfTries } from '../fraud/attempts';
 import { savePhones } from '../fraud/phone-queries';
 import { phoneOf, vouchedFor } from '../fraud/phones';
@@ -24,7 +24,7 @@ import { storePunch } from '../punches/service';
 import type { Services } from '../services';
 import type { FacePool } from './engine/pool';
 import { settleLater } from './pending';
-import { digestUsed, faceOf, type Face } from './queries';
+import { faceOf, usesOf, type Face } from './queries';
 import {
   keepAsUsed,
   savePhoto,
@@ -54,15 +54,16 @@ async function faceFor(
   );
 }
 
+/** Refuses photos that have served anything else. It tells whether this very punch has brought one before. */
 async function assertUnused(
   db: Db,
   punch: Admitted,
   photos: Photo[],
-): Promise<void> {
+): Promise<boolean> {
   const digests = photos.map(photo => photo.digest);
-  if (await digestUsed(db, punch.caller.companyId, digests, punch.sent.id)) {
-    throw failed('reused', punch);
-  }
+  const uses = await usesOf(db, punch.caller.companyId, digests);
+  if (uses.some(id => id !== punch.sent.id)) throw failed('reused', punch);
+  return uses.length > 0;
 }
 
 /** No verdict when the queue is full, the time is up or the worker has died. None of that is the employee's doing. */
@@ -88,19 +89,28 @@ async function conclude(
   arrival: Arrival,
   [front, turned]: [SavedPhoto, SavedPhoto],
   verdict: Verdict | undefined,
-): Promise<Clocked | Blocked> {
-  const { caller } = arrival;
+): Promise<Clocked | Refusal> {
+  const { caller, sent } = arrival;
+  const fileRefs = [front.fileRef, turned.fileRef];
   const admitted = await admit(tx, arrival);
   if ('repeated' in admitted) {
-    await discardFiles(tx, caller.companyId, [front.fileRef, turned.fileRef]);
+    await discardFiles(tx, caller.companyId, fileRefs);
     return admitted;
   }
   const face = await faceFor(tx, arrival);
-  await assertUnused(tx, admitted, [front, turned]);
+  const refusedBefore = await assertUnused(tx, admitted, [front, turned]);
+  if (refusedBefore) {
+    // The phone may have missed that answer. It gets the advice again, and spends no try.
+    await discardFiles(tx, caller.companyId, fileRefs);
+    return new Refusal(faceCheckRefusals[verdict?.fault ?? 'reused']);
+  }
   if (verdict?.fault && !(await outOfTries(tx, admitted))) {
     const refusal = failed(verdict.fault, admitted, front.fileRef);
     await keepAttempt(tx, refusal);
-    await keepFiles(tx, caller.companyId, [front.fileRef]);
+    await keepAsUsed(tx, caller, [front, turned], {
+      id: sent.id,
+      workDate: admitted.workDate,
+    });
     await discardFiles(tx, caller.companyId, [turned.fileRef]);
     return refusal;
   }
@@ -170,6 +180,6 @@ export async function clockWithSelfie(
   const outcome = await db.write(scope, tx =>
     conclude(tx, arrival, saved, verdict),
   );
-  if (outcome instanceof Blocked) throw outcome;
+  if (outcome instanceof Refusal) throw outcome;
   return outcome;
 }

@@ -14,17 +14,17 @@ export interface FaceTables {
     consentAt: number | null;
     withdrawnAt: number | null;
   };
-  /** Each photo of an enrolment or a stored punch, so that it cannot serve again. */
+  /** Each photo of an enrolment, a stored punch or a failed face check, so that it cannot serve again. */
   usedPhotos: {
     fileRef: string;
     companyId: string;
     employeeId: string;
-    /** Both are null for an enrolment's photo. */
+    /** Both are null for an enrolment's photo. A refused punch has an id too, though it is not stored. */
     punchId: string | null;
     workDate: string | null;
     /** SHA-256 of the upload. It says nothing about the face, and outlives the photo. */
     digest: string;
-    /** The print of a frontal photo. */
+    /** The print of a frontal photo that was not refused. */
     hash: string | null;
     detail: string | null;
   };

@@ -1,4 +1,5 @@
 import { faceCalls, fileCalls, punchCalls } from '@attendance/contract';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { eraseFaceData, purgeSelfies } from '../../src/faces/erasure';
@@ -11,6 +12,7 @@ import {
   outcome,
   patient,
   portrait,
+  reasonsSeenBy,
   selfieOf,
   trySelfie,
 } from './support';
@@ -87,6 +89,18 @@ describe('enrolment', () => {
     expect(await again()).toBe(201);
   });
 
+  it('needs HR also after photo-only selfies, so that a password cannot add a face', async () => {
+    const { sari, hr } = await atWork();
+    const params = { id: sari.id };
+    await hr.call(faceCalls.reset, { params, body: { photoOnly: true } });
+    const again = async () => (await tryEnrol(sari, await portrait())).status;
+    expect(await again()).toBe(409);
+    expect((await sari.call(faceCalls.withdraw)).state).toBe('photo_only');
+    expect(await again()).toBe(409);
+    await hr.call(faceCalls.reset, { params });
+    expect(await again()).toBe(201);
+  });
+
   it('can be waived by HR, and those selfies make no template and vouch for no phone', async () => {
     const { sari, hr } = await atWork();
     await hr.call(faceCalls.reset, {
@@ -129,6 +143,52 @@ describe('a selfie punch', () => {
       'flagged face_check',
     ]);
     expect(await fail('out')).toBe(refused);
+  });
+
+  it('is never saved from the bytes of a refused try, under any id or by anyone', async () => {
+    const { sari, hr, hire } = await atWork();
+    const budi = await hire();
+    await enrol(sari);
+    await enrol(budi, COLLEAGUE);
+    const { files } = await selfieOf(sari, 'in', { person: COLLEAGUE });
+    const reused = '422 face_check reused';
+    expect(outcome(await trySelfie(sari, 'in', files))).toBe(
+      '422 face_check no_match',
+    );
+    for (const again of [files, files, { turned: files.turned }])
+      expect(outcome(await trySelfie(sari, 'in', again))).toBe(reused);
+    expect(outcome(await trySelfie(budi, 'in', files))).toBe(reused);
+    expect(await casesOf(hr)).toEqual([]);
+  });
+
+  it('repeats its refusal to a phone that missed it, which spends no try', async () => {
+    const { sari, hr } = await atWork();
+    await enrol(sari);
+    const selfie = await selfieOf(sari, 'in', { person: COLLEAGUE });
+    const { id } = selfie.body;
+    const refused = '422 face_check no_match';
+    const send = async () => outcome(await sari.try(punchCalls.create, selfie));
+    const retake = async () =>
+      outcome(await trySelfie(sari, 'in', { id, person: COLLEAGUE }));
+    expect(await Promise.all([send(), send()])).toEqual([refused, refused]);
+    expect([await send(), await retake(), await send()]).toEqual(
+      Array(3).fill(refused),
+    );
+    expect(await reasonsSeenBy(hr)).toEqual(['no_match', 'no_match']);
+    expect(await retake()).toBe('flagged face_check');
+  });
+
+  it('needs both photos anew after a refusal', async () => {
+    const { sari } = await atWork();
+    await enrol(sari);
+    const [id, front] = [randomUUID(), await portrait()];
+    expect(
+      outcome(await trySelfie(sari, 'in', { id, front, turned: front })),
+    ).toBe('422 face_check no_turn');
+    expect(outcome(await trySelfie(sari, 'in', { id, front }))).toBe(
+      '422 face_check reused',
+    );
+    expect(outcome(await trySelfie(sari, 'in', { id }))).toBe('valid');
   });
 
   it('keeps the rules first, and is stored once when sent twice', async () => {

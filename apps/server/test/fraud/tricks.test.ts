@@ -194,8 +194,8 @@ it('one face enrolled for two people is shown to HR', async () => {
 
 it('a flat photo shows no turn, however it is swung', async () => {
   const { sari } = await atWork({ enrolled: true });
-  const front = await portrait();
   for (const shear of [0.15, -0.15]) {
+    const front = await portrait();
     const turned = await sharp(front)
       .affine([0.75, shear, 0, 1])
       .jpeg()
