@@ -8,8 +8,16 @@ import {
   signalCalls,
 } from '@attendance/contract';
 import { expect, it } from 'vitest';
+import { reopen } from '../months/payroll';
 import { newCompany, serverForFile, setTime } from '../support';
-import { FIELD_DUTY, casesOf, closeMarch, outcome, review } from './support';
+import {
+  FIELD_DUTY,
+  casesOf,
+  closeMarch,
+  onAnotherPhone,
+  outcome,
+  review,
+} from './support';
 
 const server = serverForFile();
 
@@ -176,6 +184,42 @@ it('accepts the remaining flags when a month is closed, and then changes nothing
     expect(outcome(await review(hr, one, 'void', 'Late'))).toBe(
       '422 month_locked',
     );
+});
+
+it('lets a flag that only the close accepted be voided after a reopening, unlike a reviewed one', async () => {
+  const { hr, hire, sari, punch, summary } = await flaggedDay();
+  const [accepted, voided] = [
+    await (await hire()).clock('in', FIELD_DUTY),
+    await (await hire()).clock('in', FIELD_DUTY),
+  ];
+  await review(hr, accepted);
+  await review(hr, voided, 'void', 'Not on a delivery');
+  await closeMarch(hr);
+  await reopen(hr);
+  expect((await casesOf(hr, { status: 'voided' })).map(({ id }) => id)).toEqual(
+    [voided.id],
+  );
+  expect((await review(hr, accepted, 'void', 'Late')).status).toBe(409);
+  expect(outcome(await review(hr, punch, 'void', 'Late'))).toBe(
+    'voided outside_radius',
+  );
+  expect((await summary(sari)).presentDays).toBe(0);
+});
+
+it('trusts no phone, and touches no other month, by closing with the override', async () => {
+  const { hr, sari } = await flaggedDay();
+  const other = await onAnotherPhone(sari);
+  setTime('2027-03-02 08:00');
+  const march = await other.clock('in');
+  setTime('2027-04-01 08:00');
+  const april = await other.clock('in');
+  await closeMarch(hr);
+  const flagged = await casesOf(hr, { status: 'flagged' });
+  expect([march.status, flagged.map(({ id }) => id)]).toEqual([
+    'flagged',
+    [april.id],
+  ]);
+  expect(outcome(await other.tryClock('out'))).toBe('flagged new_device');
 });
 
 it('ranks people and branches by their signals, leaving out field duty', async () => {
