@@ -20,7 +20,7 @@ import {
   type LocalDate,
   type RequestStatus,
 } from '@attendance/rules';
-import type { Caller } from '../accounts/callers';
+import { maySee, type Caller } from '../accounts/callers';
 import type { Database, Db } from '../database/database';
 import { readDays, toDayView } from '../days/read';
 import { found } from '../http/refusal';
@@ -107,7 +107,11 @@ export async function briefingOn(
   const { row, owner } = await openRequest(db, caller, id, now);
   const impact = await impactOf(db, owner, row, row.status);
   if (isLeave(row.type)) {
-    const wanted = row.status === 'pending' && caller.id !== row.employeeId;
+    // A deputy or a higher manager may read this request, but not the rest of its team's.
+    const wanted =
+      row.status === 'pending' &&
+      caller.id !== row.employeeId &&
+      maySee(caller, owner.person);
     return {
       ...impact,
       punches: [],

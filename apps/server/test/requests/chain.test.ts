@@ -302,4 +302,29 @@ describe('an approver', () => {
       ['Eka', 'Putu', 'Zul'],
     ]);
   });
+
+  it("does not see another manager's team as a deputy or from a higher level", async () => {
+    const { employee, manager, hr, hire, change, setLevels } =
+      await newTeam(server);
+    const senior = await hire({ role: 'approver' });
+    const deputy = await hire({ role: 'approver' });
+    await setLevels(3);
+    await change(manager, { managerId: senior.id });
+    await manager.call(approvalCalls.nameDeputy, {
+      body: { deputyId: deputy.id, from: '2027-01-01', to: '2027-03-31' },
+    });
+    await ask(await hire({ managerId: manager.id }), TWO_DAYS);
+    const params = await ask(employee, TWO_DAYS);
+    const seen = await Promise.all(
+      [manager, hr, senior, deputy].map(who =>
+        who.call(requestCalls.briefing, { params }),
+      ),
+    );
+    expect(seen.map(({ othersOff }) => othersOff?.length ?? null)).toEqual([
+      1,
+      1,
+      null,
+      null,
+    ]);
+  });
 });

@@ -127,7 +127,7 @@ export const RequestPreview = RequestImpact.extend({
 export type RequestPreview = z.output<typeof RequestPreview>;
 
 export const RequestBriefing = RequestImpact.extend({
-  /** Colleagues under the same manager who are off on the same dates. Null for the owner, and once it is decided. */
+  /** Colleagues under the same manager who are off on the same dates. Only that manager and HR get it, while it is pending. */
   othersOff: z
     .array(
       TeamLeave.pick({
