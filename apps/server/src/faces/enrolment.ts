@@ -67,9 +67,6 @@ export async function enrol(
   );
   const fault = enrolmentFault(faces);
   if (fault) throw new Refusal(faceCheckRefusals[fault]);
-  const template = templateOf(
-    faces.flatMap(face => (face?.descriptor ? [face.descriptor] : [])),
-  );
   const saved = await Promise.all(
     photos.map(async (photo, index) => ({
       ...(await savePhoto(services, caller, 'face', photo)),
@@ -85,7 +82,7 @@ export async function enrol(
       employeeId,
       companyId,
       state: 'enrolled',
-      template: packTemplate(template),
+      template: packTemplate(templateOf(faces)),
       photoRef: saved[0]?.fileRef ?? null,
       deviceId,
       consentAt: now,

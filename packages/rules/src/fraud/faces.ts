@@ -57,12 +57,24 @@ export function sameFace(a: Descriptor, b: Descriptor): boolean {
   );
 }
 
-/** The mean of the enrolled photos' descriptors. */
-export function templateOf(descriptors: readonly Descriptor[]): Descriptor {
+export function meanFace(descriptors: readonly Descriptor[]): Descriptor {
   return (descriptors[0] ?? []).map(
     (_, i) =>
       descriptors.reduce((sum, one) => sum + (one[i] ?? 0), 0) /
       descriptors.length,
+  );
+}
+
+function isFrontal(face: SeenFace): boolean {
+  return Math.abs(face.noseOffset) <= MAX_FRONTAL_OFFSET;
+}
+
+/** The mean of an enrolment's frontal photos. Turned heads look alike, so they would pull it toward other people. */
+export function templateOf(photos: readonly (SeenFace | null)[]): Descriptor {
+  return meanFace(
+    photos.flatMap(face =>
+      face?.descriptor && isFrontal(face) ? [face.descriptor] : [],
+    ),
   );
 }
 
@@ -89,7 +101,7 @@ export function selfieFault(selfie: SelfieEvidence): FaceFault | undefined {
   const { front, turned } = selfie;
   if (!front || !turned) return 'no_face';
   if (front.accompanied || turned.accompanied) return 'many_faces';
-  if (Math.abs(front.noseOffset) > MAX_FRONTAL_OFFSET) return 'not_frontal';
+  if (!isFrontal(front)) return 'not_frontal';
   const unlike =
     front.descriptor && selfie.template
       ? unlikeness(front.descriptor, selfie.template)
@@ -113,9 +125,7 @@ export function enrolmentFault(
   const faces = photos.filter(face => face !== null);
   if (faces.length < photos.length) return 'no_face';
   if (faces.some(face => face.accompanied)) return 'many_faces';
-  if (faces.every(face => Math.abs(face.noseOffset) > MAX_FRONTAL_OFFSET)) {
-    return 'not_frontal';
-  }
+  if (!faces.some(isFrontal)) return 'not_frontal';
   const mixed = faces.some(a =>
     faces.some(b => apart(a.descriptor, b.descriptor, ENROLMENT_DISTANCE)),
   );

@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  enrolmentFault,
-  faceDistance,
-  selfieFault,
-  templateOf,
-} from '../../src';
+import { enrolmentFault, selfieFault, templateOf } from '../../src';
 
 const face = (at: number, noseOffset = 0, accompanied = false) => ({
   descriptor: [at, 0],
@@ -77,12 +72,7 @@ describe('an enrolment', () => {
     expect(enrolmentFault(photos)).toBe(fault);
   });
 
-  it('gives a template that lies between its photos', () => {
-    const template = templateOf([
-      [0, 0],
-      [0.6, 0.8],
-    ]);
-    expect(template).toEqual([0.3, 0.4]);
-    expect(faceDistance(template, [0, 0])).toBeCloseTo(0.5);
+  it('gives a template that lies between its frontal photos', () => {
+    expect(templateOf([face(0), face(0.5, 0.4), face(0.2)])).toEqual([0.1, 0]);
   });
 });
