@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { checkpointsFor } from './checkpoints';
 import { SNAPSHOT_BATCH, kyselyOver, type Database, type Db } from './database';
 
 export const IN_MEMORY = ':memory:';
@@ -39,8 +40,6 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
   if (!readonly) writer.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose the last commits.
   writer.pragma('synchronous = FULL');
-  // A group dirties hundreds of pages, so the default would checkpoint after nearly every one.
-  writer.pragma('wal_autocheckpoint = 8000');
   writer.pragma('temp_store = MEMORY');
   const reader =
     file === IN_MEMORY ? writer : new Sqlite(file, { readonly: true });
@@ -50,7 +49,8 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
   const tx = kyselyOver('sqlite', runWrite);
 
   const queue: Waiting[] = [];
-  const listeners: (() => void)[] = [];
+  const checkpoints = checkpointsFor(writer);
+  const listeners = [checkpoints.afterCommit];
   let draining: Promise<void> | undefined;
   let committing: Promise<void> | undefined;
 
@@ -97,7 +97,8 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
     read: kyselyOver('sqlite', async query => {
       // A database in memory has one connection, which would show uncommitted rows.
       while (reader === writer && committing) await committing;
-      return runRead(query);
+      // The writer keeps its cache across commits, while each commit empties the reader's.
+      return (writer.inTransaction ? runRead : runWrite)(query);
     }),
     write: (_scope, work) =>
       new Promise((resolve, reject) => {
@@ -121,6 +122,7 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
     onCommit: listener => void listeners.push(listener),
     async close() {
       await draining;
+      await checkpoints.close();
       reader.close();
       writer.close();
     },

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { SYSTEM } from '../../src/database/database';
 import { enqueue } from '../../src/jobs/jobs';
-import { openStorage } from '../../src/storage';
+import { DATABASE_FILE, openStorage } from '../../src/storage';
 import { temporaryFolder } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
 
@@ -30,6 +32,17 @@ test('a SQLite file syncs fully, also after it is reopened', async () => {
   );
   expect(rows).toEqual([{ synchronous: 2, journal_mode: 'wal' }]);
   await db.close();
+});
+
+test('a long log is copied into the database file while the writer is free', async () => {
+  const data = await temporaryFolder();
+  const { db } = await openStorage({ data });
+  onTestFinished(() => db.close());
+  const megabytes = async () =>
+    (await stat(join(data, DATABASE_FILE))).size / 1e6;
+  const payload = 'x'.repeat(28e6);
+  await db.write(SYSTEM, tx => enqueue(tx, { id: 'a', kind: 'test', payload }));
+  await expect.poll(megabytes, { timeout: 30_000 }).toBeGreaterThan(28);
 });
 
 test('a transaction that fails takes none of its neighbours with it', async () => {

@@ -1,0 +1,47 @@
+import type Sqlite from 'better-sqlite3';
+import { Piscina } from 'piscina';
+import { workerFile } from '../workers';
+
+/** The log's length in pages at which a worker starts to copy it into the database file. */
+const COPY_FROM = 6000;
+/** The length at which the writer copies what is left, so that the log can start again under constant load. */
+const FINISH_AT = 9000;
+
+export interface Checkpoints {
+  afterCommit(): void;
+  close(): Promise<void>;
+}
+
+/** Copying a long log takes over 100 ms, for which every call would wait if the writer did it alone. */
+export function checkpointsFor(writer: Sqlite.Database): Checkpoints {
+  writer.pragma(`wal_autocheckpoint = ${FINISH_AT}`);
+  const pool = new Piscina<string, void>({
+    filename: workerFile(import.meta.url, 'checkpoint'),
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 10_000,
+    atomics: 'disabled',
+  });
+  // A failed copy loses nothing: the log stays, and the writer copies it.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore);
+  let copying: Promise<void> | undefined;
+
+  return {
+    afterCommit() {
+      if (copying) return;
+      const [{ log }] = writer.pragma('wal_checkpoint(NOOP)') as [
+        { log: number },
+      ];
+      if (log < COPY_FROM || log >= FINISH_AT) return;
+      copying = pool
+        .run(writer.name)
+        .catch(ignore)
+        .finally(() => (copying = undefined));
+    },
+    async close() {
+      await copying;
+      await pool.destroy();
+    },
+  };
+}
