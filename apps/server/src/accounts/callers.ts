@@ -40,7 +40,7 @@ export function ownScope(person: {
   id: string;
   companyId: string;
 }): WriteScope {
-  return { companyId: person.companyId, employeeId: person.id };
+  return { companyId: person.companyId, employeeIds: [person.id] };
 }
 
 /** For a change that touches several people, or the company's own settings. */

@@ -75,7 +75,7 @@ async function guarded<Checked, Result>(
 
   const scope = {
     companyId: seen?.companyId ?? 'strangers',
-    employeeId: seen?.employeeId ?? digest(email),
+    employeeIds: [seen?.employeeId ?? digest(email)],
   };
   const outcome = await db.write(scope, async tx => {
     await assertNotThrottled(tx, attempt);

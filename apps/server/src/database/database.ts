@@ -17,12 +17,12 @@ import type { Tables } from './tables';
 export type Db = Kysely<Tables>;
 
 /**
- * What a transaction keeps to itself. With `employeeId` it runs beside other
+ * What a transaction keeps to itself. With `employeeIds` it runs beside other
  * people's transactions; without, it has the whole company alone.
  */
 export interface WriteScope {
   companyId: string;
-  employeeId?: string;
+  employeeIds?: readonly string[];
 }
 
 /** The scope of changes that belong to no company. */

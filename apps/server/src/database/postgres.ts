@@ -33,11 +33,12 @@ function over(client: pg.Pool | pg.PoolClient): Db {
 }
 
 /** Every lock is taken at the start and in one order, so transactions cannot deadlock. */
-function locksFor({ companyId, employeeId }: WriteScope): string {
+function locksFor({ companyId, employeeIds }: WriteScope): string {
   const key = (id: string) => parseInt(hash('md5', id).slice(0, 13), 16);
-  return employeeId
-    ? `pg_advisory_xact_lock_shared(${key(companyId)}), pg_advisory_xact_lock(${key(employeeId)})`
-    : `pg_advisory_xact_lock(${key(companyId)})`;
+  const alone = (id: string) => `pg_advisory_xact_lock(${key(id)})`;
+  if (!employeeIds) return alone(companyId);
+  const shared = `pg_advisory_xact_lock_shared(${key(companyId)})`;
+  return [shared, ...employeeIds.toSorted().map(alone)].join(', ');
 }
 
 function poolFor(connectionString: string, max: number): pg.Pool {

@@ -83,7 +83,7 @@ function settle(
 ): Promise<void> {
   const ids = [...new Set(days.map(day => day.employeeId))];
   return db.write(
-    { companyId, employeeId: ids.length === 1 ? ids[0] : undefined },
+    { companyId, employeeIds: ids.length === 1 ? ids : undefined },
     async tx => {
       const people = await loadPeople(tx, companyId, ids);
       await recount(

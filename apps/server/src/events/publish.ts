@@ -25,18 +25,33 @@ export function watchersOf(person: {
   return [person.id, person.managerId, HR];
 }
 
+export async function publishAll(
+  tx: Db,
+  companyId: string,
+  topic: Topic,
+  events: readonly { to: Audience; data: object }[],
+): Promise<void> {
+  await insertEvents(
+    tx,
+    events.map(({ to, data }) => ({
+      companyId,
+      topic,
+      audience: [...new Set(to.filter(Boolean))].join(' '),
+      data: JSON.stringify(data),
+      at: Date.now(),
+    })),
+  );
+}
+
 /** Tells open streams, once the transaction commits, that something on a topic has changed. */
-export async function publish(
+export function publish(
   tx: Db,
   companyId: string,
   topic: Topic,
   to: Audience,
   data: object = {},
 ): Promise<void> {
-  const audience = [...new Set(to.filter(Boolean))].join(' ');
-  await insertEvents(tx, [
-    { companyId, topic, audience, data: JSON.stringify(data), at: Date.now() },
-  ]);
+  return publishAll(tx, companyId, topic, [{ to, data }]);
 }
 
 export function toNotice(row: Row<'notices'>): Notice {
@@ -72,7 +87,9 @@ export async function notify(
     }),
   );
   await insertNotices(tx, rows);
-  for (const row of rows) {
-    await publish(tx, companyId, 'notice', [row.employeeId], toNotice(row));
-  }
+  const events = rows.map(row => ({
+    to: [row.employeeId],
+    data: toNotice(row),
+  }));
+  await publishAll(tx, companyId, 'notice', events);
 }

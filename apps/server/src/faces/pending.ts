@@ -10,7 +10,7 @@ import { evidenceOf, updateEvidence } from '../fraud/review-queries';
 import { enqueue } from '../jobs/jobs';
 import type { Arrival } from '../punches/admission';
 import { turnFor } from '../punches/challenge';
-import { punchById } from '../punches/queries';
+import { punchesWithIds } from '../punches/queries';
 import { joinCodes, splitCodes } from '../punches/views';
 import type { Services } from '../services';
 import type { FacePool } from './engine/pool';
@@ -43,7 +43,7 @@ export function settleLater(
 
 /** Undefined once HR, a month close or an earlier run has settled the punch. */
 async function stillPending(db: Db, { owner, punchId }: PendingSelfie) {
-  const [punch] = await punchById(db, { id: punchId });
+  const [punch] = await punchesWithIds(db, { ids: [punchId] });
   const flags = splitCodes(punch?.flags);
   if (punch?.status !== 'flagged' || !flags.includes('face_pending'))
     return undefined;

@@ -8,10 +8,9 @@ import { keepAttempt, outOfTries } from '../fraud/attempts';
 import { savePhones } from '../fraud/phone-queries';
 import { phoneOf, vouchedFor } from '../fraud/phones';
 import { closeAttempts } from '../fraud/signal-queries';
-import { weigh } from '../fraud/weighing';
 import { loggable } from '../http/errors';
 import { requiredFile, type UploadedFile } from '../http/input';
-import { Refusal } from '../http/refusal';
+import { Refusal, found } from '../http/refusal';
 import {
   Blocked,
   admit,
@@ -20,7 +19,7 @@ import {
   type Clocked,
 } from '../punches/admission';
 import { turnFor } from '../punches/challenge';
-import { storePunch } from '../punches/service';
+import { storePunches } from '../punches/service';
 import type { Services } from '../services';
 import type { FacePool } from './engine/pool';
 import { settleLater } from './pending';
@@ -125,16 +124,15 @@ async function conclude(
     : verdict.fault
       ? ['face_check']
       : [];
-  const clocked = await storePunch(
-    tx,
-    admitted,
-    await weigh(tx, admitted, phone, faceFlags),
-    {
-      selfieRef: front.fileRef,
-      turnedRef: turned.fileRef,
-      faceFault: verdict?.fault ?? null,
-    },
-  );
+  const selfie = {
+    selfieRef: front.fileRef,
+    turnedRef: turned.fileRef,
+    faceFault: verdict?.fault ?? null,
+  };
+  const [stored] = await storePunches(tx, [
+    { admitted, phone, faceFlags, selfie },
+  ]);
+  const clocked = found(stored);
   await keepAsUsed(
     tx,
     caller,

@@ -49,7 +49,7 @@ export async function saveFile(
     discardAt: now + UNCLAIMED_FOR,
   };
   await files.put(file.id, bytes);
-  await db.write({ companyId, employeeId: owner.id }, tx =>
+  await db.write({ companyId, employeeIds: [owner.id] }, tx =>
     insertFiles(tx, [file]),
   );
   return file;

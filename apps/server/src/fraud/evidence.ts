@@ -26,9 +26,10 @@ export async function saveEvidence(
     branchId,
     at,
   }: Pick<PunchRow, 'id' | 'companyId' | 'employeeId' | 'branchId' | 'at'>,
-  found: Weighed & { turnedRef?: string; faceFault?: FaceFault | null },
+  found: Weighed,
+  selfie?: { turnedRef: string; faceFault: FaceFault | null },
 ): Promise<void> {
-  if (found.flags.length + found.hints.length === 0 && !found.turnedRef) return;
+  if (found.flags.length + found.hints.length === 0 && !selfie) return;
   await insertEvidence(tx, [
     {
       punchId: id,
@@ -40,8 +41,8 @@ export async function saveEvidence(
       hints: joinCodes(found.hints),
       sharedWith: joinCodes(found.sharedWith),
       keyHash: found.keyHash,
-      turnedRef: found.turnedRef ?? null,
-      faceFault: found.faceFault ?? null,
+      turnedRef: selfie?.turnedRef ?? null,
+      faceFault: selfie?.faceFault ?? null,
     },
   ]);
 }

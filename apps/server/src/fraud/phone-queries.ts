@@ -5,13 +5,17 @@ import type { Row } from '../database/tables';
 
 export type Phone = Row<'phones'>;
 
-export const phonesOf = prepared(
-  (db, { id, companyId }: { id: string; companyId: string }) =>
-    db
-      .selectFrom('phones')
-      .selectAll()
-      .where('employeeId', '=', id)
-      .where(ofCompany('phones', companyId)),
+interface People {
+  companyId: string;
+  ids: string[];
+}
+
+export const storedPhones = prepared((db, { companyId, ids }: People) =>
+  db
+    .selectFrom('phones')
+    .selectAll()
+    .where('employeeId', 'in', ids)
+    .where(ofCompany('phones', companyId)),
 );
 
 const CHANGING = [
@@ -35,6 +39,37 @@ export const savePhones = inserter('phones', insert =>
         ),
       ),
   ),
+);
+
+/** Stores phones that are new, and of the others only `clockedAt`, which no index holds. */
+export const savePhoneUse = inserter('phones', insert =>
+  insert.onConflict(conflict =>
+    conflict
+      .columns(['employeeId', 'deviceId'])
+      .doUpdateSet(eb => ({ clockedAt: eb.ref('excluded.clockedAt') })),
+  ),
+);
+
+/** The few of these people for whom `othersOnPhone` can find anyone. */
+export const possibleSharers = prepared((db, { companyId, ids }: People) =>
+  db
+    .selectFrom('phones')
+    .select('employeeId')
+    .where('employeeId', 'in', ids)
+    .where(ofCompany('phones', companyId))
+    .where(eb =>
+      eb.or(
+        (['deviceId', 'keyHash'] as const).map(column =>
+          eb.exists(
+            eb
+              .selectFrom('phones as other')
+              .select('other.employeeId')
+              .whereRef(`other.${column}`, '=', `phones.${column}`)
+              .whereRef('other.employeeId', '!=', 'phones.employeeId'),
+          ),
+        ),
+      ),
+    ),
 );
 
 /** Who else has clocked lately with this phone or key. */

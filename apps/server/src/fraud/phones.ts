@@ -1,8 +1,10 @@
 import type { Instant } from '@attendance/rules';
 import { bit } from '../database/columns';
 import type { Db } from '../database/database';
+import { groupBy } from '../database/prepared';
+import { found } from '../http/refusal';
 import type { PhoneKey } from '../punches/signature';
-import { phonesOf, savePhones, type Phone } from './phone-queries';
+import { savePhones, storedPhones, type Phone } from './phone-queries';
 
 export interface PhoneUser {
   id: string;
@@ -10,26 +12,43 @@ export interface PhoneUser {
   deviceId: string;
 }
 
-/** A person's phone, which is stored only once `savePhones` gets it, and all that are stored. Their first is trusted. */
-export async function phoneOf(
+/** A person's phone, which is stored only once `savePhones` gets it, and all of theirs that are stored. */
+export interface Phones {
+  phone: Phone;
+  known: Phone[];
+}
+
+/** In the order given. A person's first phone is trusted. */
+export async function phonesOf(
   db: Db,
-  { id, companyId, deviceId }: PhoneUser,
-): Promise<{ phone: Phone; known: Phone[] }> {
-  const known = await phonesOf(db, { id, companyId });
-  const phone = known.find(one => one.deviceId === deviceId) ?? {
-    companyId,
-    employeeId: id,
-    deviceId,
-    trusted: bit(known.length === 0),
-    publicKey: null,
-    bareKey: null,
-    keyHash: null,
-    keyTrusted: bit(false),
-    keyAt: null,
-    clockedAt: null,
-    acceptedHints: null,
-  };
-  return { phone, known };
+  companyId: string,
+  users: readonly PhoneUser[],
+): Promise<Phones[]> {
+  const stored = groupBy(
+    await storedPhones(db, { companyId, ids: users.map(user => user.id) }),
+    phone => phone.employeeId,
+  );
+  return users.map(({ id, deviceId }) => {
+    const known = stored.get(id) ?? [];
+    const phone = known.find(one => one.deviceId === deviceId) ?? {
+      companyId,
+      employeeId: id,
+      deviceId,
+      trusted: bit(known.length === 0),
+      publicKey: null,
+      bareKey: null,
+      keyHash: null,
+      keyTrusted: bit(false),
+      keyAt: null,
+      clockedAt: null,
+      acceptedHints: null,
+    };
+    return { phone, known };
+  });
+}
+
+export async function phoneOf(db: Db, user: PhoneUser): Promise<Phones> {
+  return found((await phonesOf(db, user.companyId, [user]))[0]);
 }
 
 /** `signing` also asks about the key, which a selfie does not use. */
@@ -63,7 +82,7 @@ export async function registerKey(
 
 /** What a matching selfie proves, given the phone and time at which the face was enrolled. */
 export function vouchedFor(
-  { phone, known }: { phone: Phone; known: Phone[] },
+  { phone, known }: Phones,
   enrolment: { deviceId: string | null; consentAt: Instant | null },
   keyHash: string | null,
 ): Phone {

@@ -13,8 +13,9 @@ import { splitCodes } from '../punches/views';
 import { notePairs } from './pairs';
 import {
   othersOnPhone,
+  possibleSharers,
   punchesAtSpot,
-  savePhones,
+  savePhoneUse,
   type Phone,
 } from './phone-queries';
 import { isTrusted } from './phones';
@@ -24,6 +25,13 @@ const SHARED_WITHIN = 45 * DAY;
 const SAME_SPOT_WITHIN = 30 * DAY;
 /** A phone's use is written at most this often, to keep a write off every punch. */
 const NOTE_USE_EVERY = 7 * DAY;
+
+/** A punch with sound proof, and the phone that it came from. */
+export interface Proven {
+  admitted: Admitted;
+  phone: Phone;
+  faceFlags?: PunchFlag[];
+}
 
 export interface Weighed {
   flags: PunchFlag[];
@@ -35,13 +43,9 @@ export interface Weighed {
 /** The colleagues who clock with this phone or key without HR's leave. */
 async function unallowedSharers(
   tx: Db,
-  phone: Phone,
-  now: number,
+  { phone, admitted: { now } }: Proven,
 ): Promise<string[]> {
   const { companyId, employeeId, deviceId } = phone;
-  if (now - (phone.clockedAt ?? 0) > NOTE_USE_EVERY) {
-    await savePhones(tx, [{ ...phone, clockedAt: now }]);
-  }
   const others = await othersOnPhone(tx, {
     companyId,
     employeeId,
@@ -53,21 +57,18 @@ async function unallowedSharers(
   return notePairs(tx, 'device', { id: employeeId, companyId }, ids, now);
 }
 
-/** Why a punch with sound proof should still wait for HR, if it should. */
-export async function weigh(
+async function weighOne(
   tx: Db,
-  punch: Admitted,
-  phone: Phone,
-  faceFlags: PunchFlag[] = [],
+  { admitted, phone, faceFlags = [] }: Proven,
+  sharedWith: string[],
 ): Promise<Weighed> {
-  const { sent, attempt, branch, workDate, now } = punch;
+  const { sent, attempt, branch, workDate, now } = admitted;
   const { companyId, employeeId } = phone;
   const flags: PunchFlag[] = [
     ...locationFaults(attempt.fix, branch),
     ...faceFlags,
   ];
   if (!isTrusted(phone, sent.method !== 'selfie')) flags.push('new_device');
-  const sharedWith = await unallowedSharers(tx, phone, now);
   if (sharedWith.length > 0) flags.push('shared_device');
 
   const hints = deviceHints(sent.hints);
@@ -86,4 +87,31 @@ export async function weigh(
   }
   if (hintsFlag(hints, splitCodes(phone.acceptedHints))) flags.push('hints');
   return { flags, hints, sharedWith, keyHash: phone.keyHash };
+}
+
+/** Why each punch should still wait for HR, if it should. */
+export async function weigh(
+  tx: Db,
+  companyId: string,
+  punches: readonly Proven[],
+): Promise<Weighed[]> {
+  await savePhoneUse(
+    tx,
+    punches.flatMap(({ phone, admitted: { now } }) =>
+      now - (phone.clockedAt ?? 0) > NOTE_USE_EVERY
+        ? { ...phone, clockedAt: now }
+        : [],
+    ),
+  );
+  const ids = punches.map(({ phone }) => phone.employeeId);
+  const sharers = await possibleSharers(tx, { companyId, ids });
+  const weighed: Weighed[] = [];
+  for (const punch of punches) {
+    const { employeeId } = punch.phone;
+    const sharedWith = sharers.some(one => one.employeeId === employeeId)
+      ? await unallowedSharers(tx, punch)
+      : [];
+    weighed.push(await weighOne(tx, punch, sharedWith));
+  }
+  return weighed;
 }

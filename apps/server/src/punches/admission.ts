@@ -10,6 +10,7 @@ import {
 import {
   branchFor,
   refusalFor,
+  spanOf,
   spoofingSign,
   type AttemptReason,
   type Instant,
@@ -17,13 +18,14 @@ import {
   type PunchAttempt,
 } from '@attendance/rules';
 import type { Caller } from '../accounts/callers';
+import { loadCompany } from '../company/company';
 import type { Db } from '../database/database';
-import { loadLedger, timelineOf, type Ledger } from '../days/ledger';
-import { Refusal, conflict } from '../http/refusal';
-import { loadPerson } from '../people/person';
+import { loadLedgers, timelineOf, type Ledger } from '../days/ledger';
+import { Refusal, conflict, found } from '../http/refusal';
+import { loadPeople } from '../people/person';
 import { challengeHolds } from './challenge';
 import { branchesOf, lastFixIn, todayOf } from './context';
-import { punchById } from './queries';
+import { punchesWithIds, type PunchRow } from './queries';
 import { toPunch } from './views';
 
 /** A punch as it came in. `now` is its time, however long the checks take. */
@@ -62,28 +64,55 @@ export function badProof(punch: Admitted): Blocked {
   return new Blocked(punchRefusals.bad_proof, 'bad_proof', punch);
 }
 
-/** Refuses a punch that breaks a rule or whose challenge has lapsed. A repeat of a stored one gives that one back. */
-export async function admit(
+/** What is stored that bears on a punch. `stored` is the punch that has its id already. */
+interface Standing {
+  arrival: Arrival;
+  ledger: Ledger;
+  stored: PunchRow | undefined;
+}
+
+export async function loadStandings(
   tx: Db,
-  arrival: Arrival,
-): Promise<Admitted | Clocked> {
-  const { caller, sent, now } = arrival;
-  const { person, company } = await loadPerson(tx, caller.companyId, caller.id);
-  const [stored] = await punchById(tx, { id: sent.id });
+  companyId: string,
+  arrivals: readonly Arrival[],
+): Promise<Standing[]> {
+  const company = await loadCompany(tx, companyId);
+  const callerIds = arrivals.map(({ caller }) => caller.id);
+  const people = await loadPeople(tx, companyId, callerIds);
+  const ids = arrivals.map(({ sent }) => sent.id);
+  const stored = await punchesWithIds(tx, { ids });
+  const byId = new Map(people.map(person => [person.id, person]));
+  const own = callerIds.map(id => found(byId.get(id)));
+  const todays = arrivals.map(({ now }, index) =>
+    todayOf(company, found(own[index]), now),
+  );
+  const ledgers = await loadLedgers(tx, company, own, spanOf(todays));
+  return arrivals.map((arrival, index) => ({
+    arrival,
+    ledger: found(ledgers[index]),
+    stored: stored.find(punch => punch.id === arrival.sent.id),
+  }));
+}
+
+/** Gives the refusal of a punch that breaks a rule or whose challenge has lapsed. A repeat of a stored one gives that one back. */
+export function passRules({
+  arrival: { caller, sent, now },
+  ledger,
+  stored,
+}: Standing): Admitted | Clocked | Refusal {
+  const { company, person } = ledger;
   if (stored?.employeeId === person.id) {
     return { punch: toPunch(company, stored), repeated: true };
   }
   if (stored)
-    throw conflict(['That id is already in use', 'Id itu sudah dipakai'], 'id');
+    return conflict(
+      ['That id is already in use', 'Id itu sudah dipakai'],
+      'id',
+    );
 
-  const today = todayOf(company, person, now);
-  const ledger = await loadLedger(tx, company, person, {
-    from: today,
-    to: today,
-  });
   const { allowed, date } = timelineOf(ledger, now).clockState();
   const [own, ...others] = branchesOf(company, person, date);
-  if (!own) throw new Refusal(punchRefusals.no_branch);
+  if (!own) return new Refusal(punchRefusals.no_branch);
   const attempt = toAttempt(sent);
   const branch = branchFor(attempt.fix, own, others);
   const context = {
@@ -97,13 +126,25 @@ export async function admit(
 
   const refusal = refusalFor(attempt, context);
   const spoofing = refusal === 'mock' && spoofingSign(attempt, context);
-  if (spoofing) throw new Blocked(punchRefusals.mock, spoofing, punch);
+  if (spoofing) return new Blocked(punchRefusals.mock, spoofing, punch);
   if (refusal) {
-    throw new Refusal(
+    return new Refusal(
       punchRefusals[refusal],
       punchRefusalValues(attempt, branch),
     );
   }
-  if (!challengeHolds(caller, sent.challenge, now)) throw badProof(punch);
-  return punch;
+  return challengeHolds(caller, sent.challenge, now) ? punch : badProof(punch);
+}
+
+/** `passRules` for one punch, whose refusal it throws. */
+export async function admit(
+  tx: Db,
+  arrival: Arrival,
+): Promise<Admitted | Clocked> {
+  const [standing] = await loadStandings(tx, arrival.caller.companyId, [
+    arrival,
+  ]);
+  const outcome = passRules(found(standing));
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

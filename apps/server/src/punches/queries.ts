@@ -5,9 +5,9 @@ import type { Row } from '../database/tables';
 
 export type PunchRow = Row<'punches'>;
 
-/** Ids are made by phones, so this looks across companies. Check whose it is. */
-export const punchById = prepared((db, { id }: { id: string }) =>
-  db.selectFrom('punches').selectAll().where('id', '=', id),
+/** Ids are made by phones, so this looks across companies. Check whose each is. */
+export const punchesWithIds = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('punches').selectAll().where('id', 'in', ids),
 );
 
 export const lastPunchOf = prepared(

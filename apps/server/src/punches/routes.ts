@@ -8,14 +8,15 @@ import { forbidden, found } from '../http/refusal';
 import { route } from '../http/route';
 import { loadPerson } from '../people/person';
 import { Blocked } from './admission';
-import { punchById } from './queries';
-import { clockSigned } from './service';
+import { punchesWithIds } from './queries';
+import { PunchQueue } from './queue';
 import { parseKey } from './signature';
 import { readToday } from './today';
 import { toPunch } from './views';
 
 export function punchRoutes(app: FastifyInstance): void {
   const { db } = app.services;
+  const queue = new PunchQueue(db);
 
   route(app, punchCalls.today, async ({ caller, now }) => {
     const today = await readToday(db.read, caller, now);
@@ -36,7 +37,7 @@ export function punchRoutes(app: FastifyInstance): void {
     try {
       const { punch, repeated } = await (body.method === 'selfie'
         ? clockWithSelfie(app.services, app.faces, arrival, files)
-        : db.write(ownScope(caller), tx => clockSigned(tx, arrival)));
+        : queue.clock(arrival));
       if (repeated) void reply.code(200);
       return punch;
     } catch (error) {
@@ -49,7 +50,7 @@ export function punchRoutes(app: FastifyInstance): void {
   });
 
   route(app, punchCalls.read, async ({ caller, params }) => {
-    const row = found((await punchById(db.read, params))[0]);
+    const row = found((await punchesWithIds(db.read, { ids: [params.id] }))[0]);
     const { person, company } = await loadPerson(
       db.read,
       caller.companyId,

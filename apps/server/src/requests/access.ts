@@ -48,7 +48,7 @@ export async function withRequest<Result>(
   const { companyId, employeeId } = found(
     await findRequest(db.read, caller.companyId, id),
   );
-  return db.write({ companyId, employeeId }, async tx => {
+  return db.write({ companyId, employeeIds: [employeeId] }, async tx => {
     const opened = await openRequest(tx, caller, id, now);
     opened.owner.company.assertOpen(claimOf(opened.row));
     return work(tx, opened);

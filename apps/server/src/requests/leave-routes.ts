@@ -35,8 +35,9 @@ export function leaveRoutes(app: FastifyInstance): void {
   });
 
   route(app, balanceCalls.adjust, ({ caller, body, now }) =>
-    db.write({ companyId: caller.companyId, employeeId: body.employeeId }, tx =>
-      adjustBalance(tx, caller, body, now),
+    db.write(
+      { companyId: caller.companyId, employeeIds: [body.employeeId] },
+      tx => adjustBalance(tx, caller, body, now),
     ),
   );
 

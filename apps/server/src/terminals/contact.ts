@@ -146,7 +146,7 @@ export async function heartbeat(
     : known.some(row => row.address === address);
   if (noted) return trusted;
   // The terminal stands in for a person, so that its heartbeat keeps nobody's punch waiting.
-  const untrusted = await db.write({ companyId, employeeId: id }, async tx =>
+  const untrusted = await db.write({ companyId, employeeIds: [id] }, async tx =>
     admit(tx, found(await findTerminal(tx, terminal)), contact),
   );
   return untrusted === null;

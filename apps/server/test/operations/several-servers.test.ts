@@ -104,7 +104,7 @@ if (process.env.TEST_POSTGRES_URL) {
     const { hr, companyId } = await newCompany(server);
     const stream = await hr.listen();
     const write = (name, then = async () => {}) =>
-      server.db.write({ companyId, employeeId: name }, async tx => {
+      server.db.write({ companyId, employeeIds: [name] }, async tx => {
         await publish(tx, companyId, 'support', [hr.id], { name });
         await then();
       });
