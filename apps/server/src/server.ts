@@ -14,6 +14,12 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** Closing ends only the connections that are idle already. A busy one must not then wait for another call. */
+function drain(app: FastifyInstance): Promise<undefined> {
+  app.server.keepAliveTimeout = 1;
+  return app.close();
+}
+
 /** Starts the server and its jobs. `extend` may add routes first. */
 export async function listen(
   storage: Storage,
@@ -39,7 +45,7 @@ export async function listen(
     url,
     terminalUrl,
     async stop() {
-      await Promise.all([app.close(), terminals?.close()]);
+      await Promise.all([drain(app), terminals && drain(terminals)]);
       await storage.db.close();
     },
   };

@@ -1,5 +1,7 @@
-import { fileCalls, punchCalls } from '@attendance/contract';
+import { fileCalls, peopleCalls, punchCalls } from '@attendance/contract';
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import { onTestFinished, beforeEach, expect, test } from 'vitest';
 import { startPostgres } from '../../../../scripts/postgres.js';
 import { findProgram } from '../../../../scripts/programs.js';
@@ -35,6 +37,35 @@ test('a stop signal lets the calls under way finish, with a stream open', async 
   expect(await server.kill('SIGTERM')).toBe(0);
   await restart();
   await load.finish();
+});
+
+test('a call that is half sent at the stop signal is still stored and answered', async () => {
+  const { company, restart, server } = await installation();
+  const sari = await company.hire();
+  const punch = await sari.punchBody('in');
+  const sending = request(`${server.url}/punches`, {
+    method: 'POST',
+    // Like a phone, it keeps its connection open afterwards.
+    agent: new Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${sari.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(sending, 'continue');
+
+  const stopped = server.kill('SIGTERM');
+  const takesCalls = () =>
+    fetch(`${server.url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  await expect.poll(takesCalls, { timeout: 15_000 }).toBe(false);
+  const [response] = await once(sending.end(JSON.stringify(punch)), 'response');
+  expect([response.resume().statusCode, await stopped]).toEqual([201, 0]);
+  await restart();
+  expect((await sari.call(punchCalls.today)).lastPunch.id).toBe(punch.id);
 });
 
 if (onPostgres) {
@@ -81,6 +112,11 @@ if (onPostgres) {
     expect(
       (await sari.try(fileCalls.upload, { files: { file: pdf() } })).status,
     ).toBe(500);
+    const nationalId = '3201014403950001';
+    expect(
+      (await sari.try(peopleCalls.updateProfile, { body: { nationalId } }))
+        .status,
+    ).toBe(500);
     expect((await sari.call(punchCalls.today)).next).toBe('out');
 
     limitFiles('unlimited');
@@ -90,7 +126,8 @@ if (onPostgres) {
     expect(
       (await company.summary(sari)).punches.map(punch => punch.id),
     ).toEqual([first.id, body.id]);
-    for (const secret of [sari.token, String(body.lat), String(body.lng)])
-      expect(server.output()).not.toContain(secret);
+    expect(server.output()).toContain('A call failed');
+    for (const secret of [sari.token, body.lat, body.lng, nationalId])
+      expect(server.output()).not.toContain(String(secret));
   });
 }
