@@ -93,6 +93,15 @@ test('a file of exactly 5 MB is stored, and one byte more is refused', async () 
   expect((await upload(MAX_FILE_BYTES * 4)).body.code).toBe('too_large');
 });
 
+test('a JSON body over 1 MB is refused', async () => {
+  const { hr } = await newCompany(server);
+  const body = { address: 'x'.repeat(1024 * 1024) };
+  expect(await hr.try(peopleCalls.updateProfile, { body })).toMatchObject({
+    status: 413,
+    body: { code: 'too_large' },
+  });
+});
+
 test('uploads past the rate are refused until the minute is over', async () => {
   const sari = await company.hire();
   const upload = async () =>

@@ -14,6 +14,7 @@ import {
   temporaryFolder,
 } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
+import { startSeaweed, weed } from './seaweed';
 import { pdf, startMixedLoad } from './workload';
 
 beforeEach(() => setTime('2027-03-01 06:00'));
@@ -98,6 +99,26 @@ if (process.env.TEST_POSTGRES_URL) {
     expect(await holdings(await spawnServer(data, { env }))).toEqual(before);
     await expect(spawnServer(data)).rejects.toThrow('holds no database');
   });
+
+  test(
+    'the move also uploads the files, so that a server elsewhere has them',
+    { timeout: 240_000 },
+    async ({ skip }) => {
+      skip(!weed, 'SeaweedFS is not installed');
+      const { data, server, holdings } = await companyInUse({
+        env: { DATABASE_URL: '' },
+      });
+      const before = await holdings(server);
+      await server.kill('SIGTERM');
+      const env = {
+        DATABASE_URL: (await newPostgresDatabase()).url,
+        ...(await startSeaweed()),
+      };
+      await command(['move-to-postgres', '--data', data], env);
+      const elsewhere = await spawnServer(await temporaryFolder(), { env });
+      expect(await holdings(elsewhere)).toEqual(before);
+    },
+  );
 }
 
 test('an upgrade keeps a copy of the old format, and the older program then refuses the database', async () => {
