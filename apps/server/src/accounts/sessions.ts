@@ -3,6 +3,7 @@ import { DAY, toIso } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { publish } from '../events/publish';
 import { found } from '../http/refusal';
+import type { PersonRef } from '../people/queries';
 import {
   forgetFailures,
   insertSessions,
@@ -17,15 +18,10 @@ import type { SessionEnd, SessionKind } from './tables';
 
 const CODE_LIFE = 14 * DAY;
 
-interface Holder {
-  id: string;
-  companyId: string;
-}
-
 /** Ends a person's sessions and their streams: all of them, or those that `which` picks. */
 export async function endSessions(
   tx: Db,
-  { id, companyId }: Holder,
+  { id, companyId }: PersonRef,
   code: SessionEnd = 'signed_out',
   which: (session: { tokenHash: string; kind: SessionKind }) => boolean = () =>
     true,
@@ -42,7 +38,7 @@ export async function endSessions(
 /** Starts a session in place of the person's other one of that kind, and gives its token. */
 export async function startSession(
   tx: Db,
-  holder: Holder,
+  holder: PersonRef,
   kind: SessionKind,
   deviceId: string,
 ): Promise<string> {
@@ -81,7 +77,7 @@ export function codeDigest(employeeId: string, code: string): string {
 /** Gives each person a new activation code, in place of any password or earlier code. */
 export async function issueCodes(
   tx: Db,
-  holders: readonly Holder[],
+  holders: readonly PersonRef[],
 ): Promise<Activation[]> {
   const codeExpiresAt = Date.now() + CODE_LIFE;
   const issued = holders.map(holder => ({
@@ -104,7 +100,10 @@ export async function issueCodes(
   }));
 }
 
-export async function resetAccess(tx: Db, holder: Holder): Promise<Activation> {
+export async function resetAccess(
+  tx: Db,
+  holder: PersonRef,
+): Promise<Activation> {
   await endSessions(tx, holder);
   await forgetFailures(tx, holder.id);
   return found((await issueCodes(tx, [holder]))[0]);

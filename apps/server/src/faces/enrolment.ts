@@ -18,17 +18,18 @@ import { phoneOf } from '../fraud/phones';
 import { requiredFile, type UploadedFile } from '../http/input';
 import { Refusal } from '../http/refusal';
 import { loadPerson } from '../people/person';
+import type { PersonRef } from '../people/queries';
 import type { Services } from '../services';
 import type { FacePool } from './engine/pool';
 import { eraseTemplate } from './erasure';
-import { faceOf, saveFace, type Owner } from './queries';
+import { faceOf, saveFace } from './queries';
 import { searchLater } from './same-face';
 import { packTemplate } from './template';
 import { keepAsUsed, savePhoto, toPhoto } from './uploads';
 
 export async function readEnrolment(
   db: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
 ): Promise<Enrolment> {
   const [face] = await faceOf(db, { id, companyId });
   return {
@@ -41,7 +42,7 @@ export async function readEnrolment(
 }
 
 /** Otherwise anyone with the password could swap in their own face. */
-async function assertMayEnrol(db: Db, owner: Owner): Promise<void> {
+async function assertMayEnrol(db: Db, owner: PersonRef): Promise<void> {
   const { state } = await readEnrolment(db, owner);
   if (state !== 'none') throw new Refusal(faceRefusals.enrolment_needs_hr);
 }

@@ -4,19 +4,18 @@ import { companyScope } from '../accounts/callers';
 import type { Db } from '../database/database';
 import { chunksOf } from '../database/prepared';
 import { HR, publish } from '../events/publish';
-import { discardFiles } from '../files/queries';
+import { discardFiles, fileIdsOf } from '../files/queries';
 import { updateEvidence } from '../fraud/review-queries';
 import { deleteFacePairs } from '../fraud/signal-queries';
+import type { PersonRef } from '../people/queries';
 import { updatePunches } from '../punches/queries';
 import type { Services } from '../services';
 import {
-  fileRefsOf,
   saveFace,
   setPrints,
   takeAttemptPhotos,
   usedPhotosOf,
   usedPhotosOn,
-  type Owner,
   type UsedPhoto,
 } from './queries';
 
@@ -36,7 +35,7 @@ async function dropSelfies(
 /** Erases the template, the enrolment's photos and all that was measured from the face. Past selfies stay with their punches. */
 export async function eraseTemplate(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   state: Exclude<FaceState, 'enrolled'>,
 ): Promise<void> {
   const { id: employeeId, companyId } = owner;
@@ -47,7 +46,7 @@ export async function eraseTemplate(
     photos.map(photo => photo.fileRef),
     null,
   );
-  await discardFiles(tx, companyId, await fileRefsOf(tx, owner, 'face'));
+  await discardFiles(tx, companyId, await fileIdsOf(tx, owner, 'face'));
   await deleteFacePairs(tx, owner);
   await saveFace(tx, {
     employeeId,
@@ -63,15 +62,11 @@ export async function eraseTemplate(
 }
 
 /** For a deletion request: the template and every selfie. The punches stay. */
-export async function eraseFaceData(tx: Db, owner: Owner): Promise<void> {
+export async function eraseFaceData(tx: Db, owner: PersonRef): Promise<void> {
   await eraseTemplate(tx, owner, 'withdrawn');
   await dropSelfies(tx, owner.companyId, await usedPhotosOf(tx, owner));
   await takeAttemptPhotos(tx, owner.companyId, { id: owner.id });
-  await discardFiles(
-    tx,
-    owner.companyId,
-    await fileRefsOf(tx, owner, 'selfie'),
-  );
+  await discardFiles(tx, owner.companyId, await fileIdsOf(tx, owner, 'selfie'));
 }
 
 /** Erases the selfies of some work dates, a few hundred to a transaction. It is safe to repeat. */

@@ -8,19 +8,20 @@ import { isTrusted, phoneOf, vouchedFor } from '../fraud/phones';
 import { changePunches, tellOwner } from '../fraud/review';
 import { evidenceOf, updateEvidence } from '../fraud/review-queries';
 import { enqueue } from '../jobs/jobs';
+import type { PersonRef } from '../people/queries';
 import type { Arrival } from '../punches/admission';
 import { turnFor } from '../punches/challenge';
 import { punchesWithIds } from '../punches/queries';
 import { joinCodes, splitCodes } from '../punches/views';
 import type { Services } from '../services';
 import type { FacePool } from './engine/pool';
-import { faceOf, setPrints, type Owner } from './queries';
+import { faceOf, setPrints } from './queries';
 import { judge, takesSelfies, type Verdict } from './verdict';
 
 export const SETTLE_SELFIE = 'settle-selfie';
 
 export interface PendingSelfie {
-  owner: Owner;
+  owner: PersonRef;
   punchId: string;
   turn: Turn;
 }

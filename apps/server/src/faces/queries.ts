@@ -2,13 +2,12 @@ import type { DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { chunksOf, inserter, ofCompany, prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
-import type { FilePurpose } from '../files/tables';
+import type { PersonRef } from '../people/queries';
 import type { Print } from './engine/reuse';
 
 export type Face = Row<'faces'>;
-export type Owner = { id: string; companyId: string };
 
-export const faceOf = prepared((db, { id, companyId }: Owner) =>
+export const faceOf = prepared((db, { id, companyId }: PersonRef) =>
   db
     .selectFrom('faces')
     .selectAll()
@@ -73,7 +72,7 @@ export async function usesOf(
 
 export function hashesOf(
   db: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
 ): Promise<{ fileRef: string; hash: string }[]> {
   return db
     .selectFrom('usedPhotos')
@@ -120,7 +119,7 @@ export type UsedPhoto = Pick<Row<'usedPhotos'>, 'fileRef' | 'punchId'>;
 
 export function usedPhotosOf(
   db: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
 ): Promise<UsedPhoto[]> {
   return db
     .selectFrom('usedPhotos')
@@ -141,22 +140,6 @@ export function usedPhotosOn(
     .where('companyId', '=', companyId)
     .where('workDate', '=', date)
     .execute();
-}
-
-/** Also those that no record has claimed. */
-export async function fileRefsOf(
-  db: Db,
-  { id, companyId }: Owner,
-  purpose: FilePurpose,
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('files')
-    .select('id')
-    .where('ownerId', '=', id)
-    .where('purpose', '=', purpose)
-    .where(ofCompany('files', companyId))
-    .execute();
-  return rows.map(row => row.id);
 }
 
 /** Takes the photos off one person's attempts, or off those of some dates, and gives their files. */

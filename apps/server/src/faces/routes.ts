@@ -4,10 +4,10 @@ import { ownScope } from '../accounts/callers';
 import { loggable } from '../http/errors';
 import { route } from '../http/route';
 import { loadPerson } from '../people/person';
+import type { PersonRef } from '../people/queries';
 import { FacePool } from './engine/pool';
 import { enrol, readEnrolment, resetFace, withdrawConsent } from './enrolment';
 import { SETTLE_SELFIE, settleSelfie, type PendingSelfie } from './pending';
-import type { Owner } from './queries';
 import { FIND_SAME_FACE, findSameFace } from './same-face';
 
 declare module 'fastify' {
@@ -53,5 +53,5 @@ export function faceRoutes(app: FastifyInstance): void {
   jobs.handle(SETTLE_SELFIE, (pending: PendingSelfie) =>
     settleSelfie(services, faces, pending),
   );
-  jobs.handle(FIND_SAME_FACE, (owner: Owner) => findSameFace(db, owner));
+  jobs.handle(FIND_SAME_FACE, (owner: PersonRef) => findSameFace(db, owner));
 }

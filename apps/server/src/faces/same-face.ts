@@ -5,7 +5,8 @@ import { HR, notify, publish } from '../events/publish';
 import { namesOf } from '../fraud/names';
 import { notePairs } from '../fraud/pairs';
 import { enqueue } from '../jobs/jobs';
-import { faceOf, templatesAfter, type Owner } from './queries';
+import type { PersonRef } from '../people/queries';
+import { faceOf, templatesAfter } from './queries';
 import { unpackTemplate } from './template';
 
 export const FIND_SAME_FACE = 'find-same-face';
@@ -14,7 +15,7 @@ const MOST_PAIRS = 10;
 
 export function searchLater(
   tx: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
   now: Instant,
 ): Promise<void> {
   return enqueue(tx, {
@@ -26,7 +27,7 @@ export function searchLater(
 
 async function lookalikes(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   own: Descriptor,
 ): Promise<string[]> {
   const ids: string[] = [];
@@ -48,7 +49,10 @@ async function lookalikes(
 }
 
 /** Shows HR who else has enrolled this person's face. It blocks nobody, since twins do work together. */
-export async function findSameFace(db: Database, owner: Owner): Promise<void> {
+export async function findSameFace(
+  db: Database,
+  owner: PersonRef,
+): Promise<void> {
   const { id, companyId } = owner;
   const [face] = await faceOf(db.read, owner);
   if (!face?.template) return;

@@ -3,10 +3,11 @@ import type { Db } from '../database/database';
 import { keepFiles } from '../files/queries';
 import { saveFile } from '../files/service';
 import type { UploadedFile } from '../http/input';
+import type { PersonRef } from '../people/queries';
 import type { Services } from '../services';
 import { cleanPhoto } from './engine/photos';
 import type { Print } from './engine/reuse';
-import { insertUsedPhotos, type Owner } from './queries';
+import { insertUsedPhotos } from './queries';
 
 export interface Photo {
   /** Of the upload as it came. */
@@ -26,7 +27,7 @@ export async function toPhoto(upload: UploadedFile): Promise<Photo | null> {
 
 export async function savePhoto(
   services: Services,
-  owner: Owner,
+  owner: PersonRef,
   purpose: 'selfie' | 'face',
   photo: Photo,
 ): Promise<SavedPhoto> {
@@ -40,7 +41,7 @@ export async function savePhoto(
 /** Keeps saved photos for good, and remembers them so that none can serve again. */
 export async function keepAsUsed(
   tx: Db,
-  { id: employeeId, companyId }: Owner,
+  { id: employeeId, companyId }: PersonRef,
   photos: (SavedPhoto & { print?: Print | null })[],
   punch?: { id: string; workDate: string },
 ): Promise<void> {

@@ -1,6 +1,8 @@
 import type { Db } from '../database/database';
-import { chunksOf, inserter } from '../database/prepared';
+import { chunksOf, inserter, ofCompany } from '../database/prepared';
 import type { Row } from '../database/tables';
+import type { PersonRef } from '../people/queries';
+import type { FilePurpose } from './tables';
 
 export type FileRow = Row<'files'>;
 
@@ -19,6 +21,21 @@ export async function findFile(
     .where('id', '=', id)
     .executeTakeFirst();
   return file && (file.discardAt ?? Infinity) > Date.now() ? file : undefined;
+}
+
+/** A person's files, or those of one purpose, also the ones that no record has claimed. */
+export async function fileIdsOf(
+  db: Db,
+  { id, companyId }: PersonRef,
+  purpose?: FilePurpose,
+): Promise<string[]> {
+  let query = db
+    .selectFrom('files')
+    .select('id')
+    .where('ownerId', '=', id)
+    .where(ofCompany('files', companyId));
+  if (purpose) query = query.where('purpose', '=', purpose);
+  return (await query.execute()).map(row => row.id);
 }
 
 async function setDiscardAt(

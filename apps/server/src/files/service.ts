@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { SYSTEM } from '../database/database';
 import type { UploadedFile } from '../http/input';
 import { Refusal } from '../http/refusal';
+import type { PersonRef } from '../people/queries';
 import type { Services } from '../services';
 import {
   deleteFileRows,
@@ -23,7 +24,7 @@ const UNCLAIMED_FOR = 30 * DAY;
  */
 export async function saveFile(
   { db, files }: Services,
-  owner: { id: string; companyId: string },
+  owner: PersonRef,
   purpose: FilePurpose,
   { name, bytes }: UploadedFile,
 ): Promise<FileRow> {

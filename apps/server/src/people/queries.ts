@@ -6,6 +6,7 @@ import { inserter, ofCompany, prepared } from '../database/prepared';
 import type { Row, Tables } from '../database/tables';
 
 export type EmployeeRow = Row<'employees'>;
+export type PersonRef = Pick<EmployeeRow, 'id' | 'companyId'>;
 
 export const PERSON_COLUMNS = [
   'companyId',
@@ -103,7 +104,7 @@ export function employeePage(
 
 export async function updateEmployee(
   db: Db,
-  { id, companyId }: { id: string; companyId: string },
+  { id, companyId }: PersonRef,
   change: Updateable<Tables['employees']>,
 ): Promise<void> {
   await db
@@ -158,7 +159,7 @@ export async function holderOfNumber(
 
 export async function countActiveReports(
   db: Db,
-  manager: { id: string; companyId: string },
+  manager: PersonRef,
 ): Promise<number> {
   const { count } = await db
     .selectFrom('employees')

@@ -5,6 +5,7 @@ import { audit, type Actor } from '../company/audit';
 import type { Db } from '../database/database';
 import { HR, notify } from '../events/publish';
 import { conflict, forbidden, found } from '../http/refusal';
+import type { PersonRef } from '../people/queries';
 import { erasePersonalData } from './erasure';
 import { announceRecordChange } from './owner';
 import {
@@ -14,7 +15,6 @@ import {
   latestDeletion,
   markDeletionDone,
   type DeletionRow,
-  type Owner,
 } from './queries';
 
 export function toDeletion({
@@ -33,7 +33,7 @@ export function toDeletion({
 /** A person has one open request at most, so asking twice gives the same one. */
 export async function requestDeletion(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   now: Instant,
 ): Promise<{ request: DeletionRequest; created: boolean }> {
   const { companyId } = owner;
@@ -80,7 +80,7 @@ async function openDeletion(
 
 export async function withdrawDeletion(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   id: string,
 ): Promise<void> {
   await deleteRecord(

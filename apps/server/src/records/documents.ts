@@ -15,15 +15,10 @@ import { saveFile } from '../files/service';
 import type { UploadedFile } from '../http/input';
 import { Refusal, found } from '../http/refusal';
 import type { Person } from '../people/person';
+import type { PersonRef } from '../people/queries';
 import type { Services } from '../services';
 import { announceRecordChange, recordOwner } from './owner';
-import {
-  deleteRecord,
-  findRecord,
-  insertDocuments,
-  rowsOf,
-  type Owner,
-} from './queries';
+import { deleteRecord, findRecord, insertDocuments, rowsOf } from './queries';
 
 function toDocument({ companyId, ...row }: Row<'documents'>): EmployeeDocument {
   return { ...row, uploadedAt: toIso(row.uploadedAt) };
@@ -32,7 +27,7 @@ function toDocument({ companyId, ...row }: Row<'documents'>): EmployeeDocument {
 /** Newest first. */
 export async function documentsOf(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
 ): Promise<EmployeeDocument[]> {
   const rows = await rowsOf(db, 'documents', owner);
   return rows
@@ -40,7 +35,7 @@ export async function documentsOf(
     .map(toDocument);
 }
 
-async function assertRoomForOne(db: Db, owner: Owner): Promise<void> {
+async function assertRoomForOne(db: Db, owner: PersonRef): Promise<void> {
   if ((await rowsOf(db, 'documents', owner)).length >= MAX_DOCUMENTS) {
     throw new Refusal(documentRefusals.document_limit, {
       limit: MAX_DOCUMENTS,

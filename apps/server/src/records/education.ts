@@ -7,11 +7,15 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
 import { Refusal, found } from '../http/refusal';
+import type { PersonRef } from '../people/queries';
 import { announceRecordChange } from './owner';
-import { deleteRecord, insertEducation, rowsOf, type Owner } from './queries';
+import { deleteRecord, insertEducation, rowsOf } from './queries';
 
 /** Latest first. */
-export async function educationOf(db: Db, owner: Owner): Promise<Education[]> {
+export async function educationOf(
+  db: Db,
+  owner: PersonRef,
+): Promise<Education[]> {
   const rows = await rowsOf(db, 'education', owner);
   return rows
     .map(({ companyId, ...entry }) => entry)
@@ -20,7 +24,7 @@ export async function educationOf(db: Db, owner: Owner): Promise<Education[]> {
 
 export async function addEducation(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   fields: EducationFields,
   id: string = randomUUID(),
 ): Promise<Education> {
@@ -38,7 +42,7 @@ export async function addEducation(
 
 export async function removeEducation(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   id: string,
 ): Promise<void> {
   const own = await rowsOf(tx, 'education', owner);
@@ -52,7 +56,7 @@ export async function removeEducation(
 
 export async function replaceEducation(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   id: string,
   fields: EducationFields,
 ): Promise<Education> {

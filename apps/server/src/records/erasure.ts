@@ -1,10 +1,10 @@
 import type { Db } from '../database/database';
 import { HR, publish } from '../events/publish';
 import { eraseFaceData } from '../faces/erasure';
-import { discardFiles } from '../files/queries';
-import { updateEmployee } from '../people/queries';
-import { eraseAttachments } from '../requests/attachments';
-import { deleteRowsOf, fileIdsOf, type Owner } from './queries';
+import { discardFiles, fileIdsOf } from '../files/queries';
+import { updateEmployee, type PersonRef } from '../people/queries';
+import { detachAll } from '../requests/queries';
+import { deleteRowsOf } from './queries';
 
 const ERASED_TABLES = [
   'documents',
@@ -14,7 +14,10 @@ const ERASED_TABLES = [
 ] as const;
 
 /** Erases what payroll does not need. Punches, days, requests and totals stay. */
-export async function erasePersonalData(tx: Db, owner: Owner): Promise<void> {
+export async function erasePersonalData(
+  tx: Db,
+  owner: PersonRef,
+): Promise<void> {
   await updateEmployee(tx, owner, {
     phoneNumber: null,
     birthDate: null,
@@ -23,7 +26,7 @@ export async function erasePersonalData(tx: Db, owner: Owner): Promise<void> {
   });
   for (const table of ERASED_TABLES) await deleteRowsOf(tx, table, owner);
   await eraseFaceData(tx, owner);
-  await eraseAttachments(tx, owner.companyId, owner.id);
+  await detachAll(tx, owner.companyId, owner.id);
   // By owner, so that an upload which no record has claimed goes too.
   await discardFiles(tx, owner.companyId, await fileIdsOf(tx, owner));
   await publish(tx, owner.companyId, 'support', [owner.id, HR]);

@@ -1,13 +1,13 @@
 import { toIso, type Instant } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { tableSpecs } from '../database/tables';
+import type { PersonRef } from '../people/queries';
 import { readEmployee } from '../people/views';
 import {
   approvalsFor,
   auditEntriesAbout,
   rowsOf,
   type OwnedTable,
-  type Owner,
 } from './queries';
 
 /** Named one by one, so that a table of secrets can never slip in. */
@@ -53,7 +53,7 @@ function readable(table: string, row: object): object {
 /** What is stored about one person, and what HR has done to their record. */
 export async function ownData(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   now: Instant,
 ): Promise<object> {
   const data: Record<string, unknown> = {

@@ -3,7 +3,7 @@ import type { Db } from '../database/database';
 import { HR, publish } from '../events/publish';
 import { forbidden } from '../http/refusal';
 import { loadPerson, type Person } from '../people/person';
-import type { Owner } from './queries';
+import type { PersonRef } from '../people/queries';
 
 /** Whose record a call concerns: the caller's own or, for HR, anyone's. A manager sees none. */
 export async function recordOwner(
@@ -15,6 +15,6 @@ export async function recordOwner(
   return (await loadPerson(db, caller.companyId, employeeId)).person;
 }
 
-export function announceRecordChange(tx: Db, owner: Owner): Promise<void> {
+export function announceRecordChange(tx: Db, owner: PersonRef): Promise<void> {
   return publish(tx, owner.companyId, 'people', [owner.id, HR]);
 }

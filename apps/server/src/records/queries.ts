@@ -3,12 +3,8 @@ import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { inserter, ofCompany } from '../database/prepared';
 import type { Row, Tables } from '../database/tables';
+import type { PersonRef } from '../people/queries';
 import type { RecordTables } from './tables';
-
-export interface Owner {
-  id: string;
-  companyId: string;
-}
 
 /** The tables whose rows each belong to one employee. */
 export type OwnedTable = {
@@ -27,7 +23,7 @@ export const insertDeletionRequests = inserter('deletionRequests');
 export async function rowsOf<Table extends OwnedTable>(
   db: Db,
   table: Table,
-  owner: Owner,
+  owner: PersonRef,
 ): Promise<Row<Table>[]> {
   const rows = await db
     .selectFrom<OwnedTable>(table)
@@ -41,7 +37,7 @@ export async function rowsOf<Table extends OwnedTable>(
 export async function deleteRowsOf(
   db: Db,
   table: OwnedTable,
-  owner: Owner,
+  owner: PersonRef,
 ): Promise<void> {
   await db
     .deleteFrom(table)
@@ -101,7 +97,7 @@ export function findDeletion(
 /** The open request if there is one, else the last that was done. */
 export function latestDeletion(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
 ): Promise<DeletionRow | undefined> {
   return deletionViews(db, owner.companyId)
     .where('employeeId', '=', owner.id)
@@ -141,19 +137,9 @@ export async function markDeletionDone(
     .execute();
 }
 
-export async function fileIdsOf(db: Db, owner: Owner): Promise<string[]> {
-  const rows = await db
-    .selectFrom('files')
-    .select('id')
-    .where('ownerId', '=', owner.id)
-    .where(ofCompany('files', owner.companyId))
-    .execute();
-  return rows.map(row => row.id);
-}
-
 export function auditEntriesAbout(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
 ): Promise<{ at: number; action: string }[]> {
   return db
     .selectFrom('auditLog')
@@ -166,7 +152,7 @@ export function auditEntriesAbout(
 
 export function approvalsFor(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
 ): Promise<Row<'approvals'>[]> {
   return db
     .selectFrom('requests')

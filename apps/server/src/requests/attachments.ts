@@ -3,7 +3,7 @@ import type { Db } from '../database/database';
 import { discardFiles, findFile, keepFiles } from '../files/queries';
 import { Refusal } from '../http/refusal';
 import type { Person } from '../people/person';
-import { detachAll, requestsWithAttachment } from './queries';
+import { requestsWithAttachment } from './queries';
 
 /** Keeps an upload for a request. Only the person's own will do, since the chain then gets to read it. */
 export async function claimAttachment(
@@ -30,13 +30,4 @@ export async function releaseAttachment(
 ): Promise<void> {
   const holders = await requestsWithAttachment(tx, { id, companyId });
   if (holders.length === 0) await discardFiles(tx, companyId, [id]);
-}
-
-/** Erases a person's attachments. Their requests stay. */
-export async function eraseAttachments(
-  tx: Db,
-  companyId: string,
-  employeeId: string,
-): Promise<void> {
-  await discardFiles(tx, companyId, await detachAll(tx, companyId, employeeId));
 }

@@ -5,6 +5,7 @@ import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { ofCompany } from '../database/prepared';
 import type { Tables } from '../database/tables';
+import type { PersonRef } from '../people/queries';
 import type { RequestRow } from './queries';
 import { NOBODY } from './tables';
 
@@ -93,7 +94,7 @@ export function overduePage(
 
 export function decidedPage(
   db: Db,
-  approver: { id: string; companyId: string },
+  approver: PersonRef,
   paging: Paging,
 ): Promise<Page<RequestRow>> {
   const decided = db

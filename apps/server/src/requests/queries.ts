@@ -117,24 +117,16 @@ export function requestsWithAttachment(
     .execute();
 }
 
-/** Takes every attachment off a person's requests, and gives all the attachments that they have uploaded. */
+/** Takes every attachment off a person's requests. */
 export async function detachAll(
   tx: Db,
   companyId: string,
   employeeId: string,
-): Promise<string[]> {
+): Promise<void> {
   await tx
     .updateTable('requests')
     .set({ attachmentRef: null })
     .where('employeeId', '=', employeeId)
     .where(ofCompany('requests', companyId))
     .execute();
-  const files = await tx
-    .selectFrom('files')
-    .select('id')
-    .where('ownerId', '=', employeeId)
-    .where('purpose', '=', 'attachment')
-    .where(ofCompany('files', companyId))
-    .execute();
-  return files.map(file => file.id);
 }

@@ -3,7 +3,7 @@ import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { inserter, ofCompany } from '../database/prepared';
 import type { Row } from '../database/tables';
-import type { Owner } from '../records/queries';
+import type { PersonRef } from '../people/queries';
 
 export type Side = SupportMessage['from'];
 export type MessageRow = Row<'supportMessages'> & { authorName: string };
@@ -21,7 +21,7 @@ export const saveThreads = inserter('supportThreads', insert =>
   ),
 );
 
-function messagesOf(db: Db, owner: Owner) {
+function messagesOf(db: Db, owner: PersonRef) {
   return db
     .selectFrom('supportMessages')
     .innerJoin('employees as author', 'author.id', 'supportMessages.authorId')
@@ -33,7 +33,7 @@ function messagesOf(db: Db, owner: Owner) {
 
 export function messagePage(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   paging: Paging,
 ): Promise<Page<MessageRow>> {
   return readPage(messagesOf(db, owner), ['position'], 'desc', paging);
@@ -41,7 +41,7 @@ export function messagePage(
 
 export function findMessage(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   id: string,
 ): Promise<MessageRow | undefined> {
   return messagesOf(db, owner)
@@ -52,7 +52,7 @@ export function findMessage(
 /** Counting back from the newest message, which is the first. */
 export function nthLatestMessage(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   nth: number,
 ): Promise<MessageRow | undefined> {
   return messagesOf(db, owner)
@@ -64,7 +64,7 @@ export function nthLatestMessage(
 
 export async function countUnread(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   from: Side,
 ): Promise<number> {
   const { count } = await messagesOf(db, owner)
@@ -78,7 +78,7 @@ export async function countUnread(
 
 export async function markMessagesRead(
   db: Db,
-  owner: Owner,
+  owner: PersonRef,
   from: Side,
   upToPosition: number,
 ): Promise<void> {

@@ -7,8 +7,8 @@ import type { FastifyInstance } from 'fastify';
 import { ownScope } from '../accounts/callers';
 import { mapPage } from '../database/paging';
 import { route, type Call } from '../http/route';
+import type { PersonRef } from '../people/queries';
 import { recordOwner } from '../records/owner';
-import type { Owner } from '../records/queries';
 import {
   countUnread,
   countUnreadThreads,
@@ -27,7 +27,7 @@ export function supportRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
   async function send(
-    owner: Owner,
+    owner: PersonRef,
     side: Side,
     { caller, body, now, reply }: Sending,
   ): Promise<SupportMessage> {

@@ -9,7 +9,7 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
 import { HR, notify, publish } from '../events/publish';
 import { Refusal, found } from '../http/refusal';
-import type { Owner } from '../records/queries';
+import type { PersonRef } from '../people/queries';
 import {
   countUnread,
   findMessage,
@@ -59,7 +59,7 @@ export function toThread(row: ThreadRow): SupportThread {
 /** Brings the inbox's row up to date with the messages, and tells both sides. */
 async function refreshThread(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   event: object = {},
 ): Promise<void> {
   const { id: employeeId, companyId } = owner;
@@ -82,7 +82,7 @@ async function refreshThread(
 
 async function assertNoFlood(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   now: Instant,
 ): Promise<void> {
   const wait =
@@ -97,7 +97,7 @@ async function assertNoFlood(
 
 function tellOtherSide(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   { from, authorName }: MessageRow,
 ): Promise<void> {
   return from === 'user'
@@ -115,7 +115,7 @@ function tellOtherSide(
 /** Adds to `owner`'s thread. An id that the thread already holds gives the stored message. */
 export async function sendMessage(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   author: Author,
   { id = randomUUID(), text }: NewMessage,
   now: Instant,
@@ -150,7 +150,7 @@ export async function sendMessage(
 
 export async function markRead(
   tx: Db,
-  owner: Owner,
+  owner: PersonRef,
   reader: Side,
   upTo: string,
 ): Promise<void> {

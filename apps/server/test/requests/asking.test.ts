@@ -7,7 +7,7 @@ import {
   requestCalls,
 } from '@attendance/contract';
 import { describe, expect, it } from 'vitest';
-import { eraseAttachments } from '../../src/requests/attachments';
+import { erasePersonalData } from '../../src/records/erasure';
 import { newCompany, serverForFile, setTime } from '../support';
 import {
   PDF,
@@ -281,7 +281,7 @@ describe('an attachment', () => {
     });
     expect([await status(first), await status(second)]).toEqual([404, 200]);
     await server.db.write({ companyId }, tx =>
-      eraseAttachments(tx, companyId, employee.id),
+      erasePersonalData(tx, { id: employee.id, companyId }),
     );
     expect(await status(second)).toBe(404);
     expect(await read(employee, request)).toMatchObject({

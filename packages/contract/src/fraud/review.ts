@@ -11,7 +11,6 @@ import {
   optionalText,
   pageOf,
   saying,
-  text,
 } from '../core/fields';
 import { refusals } from '../core/refusals';
 import { Punch, PunchStatus } from '../punches';
@@ -47,8 +46,6 @@ export const PunchFilter = Paging.extend({
   to: DateText.optional(),
 });
 export type PunchFilter = z.output<typeof PunchFilter>;
-
-export const VoidReason = z.object({ reason: text(500) });
 
 export const Review = z
   .object({

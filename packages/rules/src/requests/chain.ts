@@ -37,10 +37,6 @@ export interface ChainStep {
 
 export type StepsAhead = [waiting: ChainStep, ...later: ChainStep[]];
 
-export function freshChain(ownerId: string): ChainProgress {
-  return { ownerId, decided: [], reassigned: {} };
-}
-
 /**
  * The levels still to be decided, from today's organisation. Approval of the
  * only one left approves the request.

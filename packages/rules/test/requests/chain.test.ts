@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  freshChain,
   mayTakeSeat,
   stepsAhead,
   type ChainProgress,
   type Organisation,
   type OrgMember,
 } from '../../src';
+
+const freshChain = (ownerId: string) => ({
+  ownerId,
+  decided: [],
+  reassigned: {},
+});
 
 type Staff = Record<string, Partial<OrgMember>>;
 
