@@ -115,3 +115,30 @@ test('HR sees a silent terminal and its changed clock, and asks it again for dat
   await expect(phone.text(/^Sent$/)).toBeVisible();
   await expectAccessible(phone.page);
 });
+
+test('every unregistered terminal can be reached, on the phone and in the back office', async ({
+  server,
+  company,
+  phone,
+  page,
+  openOffice,
+}) => {
+  for (const number of [1, 2, 3, 4, 5]) {
+    await server.app.inject(zktecoRequest(`NEW${number}`, 'cdata?options=all'));
+  }
+  await openTerminals(phone, company.hr);
+  await openOffice(company.hr, 'terminals');
+  for (const screen of [phone.page, page]) {
+    const register = screen.getByRole('button', {
+      name: 'Register',
+      exact: true,
+    });
+    await expect(register).toHaveCount(3);
+    await screen
+      .getByRole('button', { name: 'Show all 5 unregistered' })
+      .click();
+    await expect(register).toHaveCount(5);
+    await register.last().click();
+    await expect(screen.getByLabel('Serial number')).toHaveValue(/^NEW\d$/);
+  }
+});

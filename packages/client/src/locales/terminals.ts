@@ -63,6 +63,11 @@ export const terminals = {
     ],
     from: ['Address: {{address}}.', 'Alamat: {{address}}.'],
     register: ['Register', 'Daftarkan'],
+    all: [
+      'Show all {{number}} unregistered',
+      'Lihat {{number}} mesin belum terdaftar',
+    ],
+    fewer: ['Show only the newest', 'Lihat yang terbaru saja'],
   },
   issue: {
     silent: ['No contact since {{when}}', 'Tidak ada kontak sejak {{when}}'],

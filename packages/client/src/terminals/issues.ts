@@ -160,6 +160,6 @@ export function useTerminalRemedy(
 export function useTerminalIssueCount(): number {
   const { items } = useTerminals();
   return (
-    useUnregisteredTerminals().length + items.flatMap(terminalIssues).length
+    useUnregisteredTerminals().count + items.flatMap(terminalIssues).length
   );
 }

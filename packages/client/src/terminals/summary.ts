@@ -14,6 +14,7 @@ import {
   type DateRange,
   type Zone,
 } from '@attendance/rules';
+import { useState } from 'react';
 import { usePages, useRead, type PagesResult } from '../hooks';
 import { currentLanguage, i18n } from '../i18n';
 
@@ -33,9 +34,27 @@ export function useTerminals(): PagesResult<typeof terminalCalls.list> {
   return usePages(terminalCalls.list, { query }, RECHECK_TERMINALS);
 }
 
-export function useUnregisteredTerminals(): UnregisteredTerminal[] {
-  const callers = useRead(terminalCalls.unregistered, {}, RECHECK_TERMINALS);
-  return callers.data?.items ?? [];
+const CALLERS_AT_FIRST = 3;
+
+/** The newest unregistered terminals, and with more of them a switch that lists all. */
+export function useUnregisteredTerminals(): {
+  count: number;
+  callers: UnregisteredTerminal[];
+  toggle?: { label: string; flip(): void };
+} {
+  const [whole, setWhole] = useState(false);
+  const { data } = useRead(terminalCalls.unregistered, {}, RECHECK_TERMINALS);
+  const all = data?.items ?? [];
+  const count = all.length;
+  if (count <= CALLERS_AT_FIRST) return { count, callers: all };
+  const label = whole
+    ? i18n.t('terminals.unregistered.fewer')
+    : i18n.t('terminals.unregistered.all', { number: count });
+  return {
+    count,
+    callers: whole ? all : all.slice(0, CALLERS_AT_FIRST),
+    toggle: { label, flip: () => setWhole(!whole) },
+  };
 }
 
 export function heldScanCount({ held }: Terminal): number {

@@ -1,23 +1,21 @@
 import { describeCaller, useUnregisteredTerminals } from '@attendance/client';
 import type { TerminalFields } from '@attendance/contract';
-import { Button, Stack } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Note, Page, PageTabs, useMe, useUrlState } from '../../kit';
+import { Note, Page, PageTabs, Toolbar, useMe, useUrlState } from '../../kit';
 import { HeldScansTable } from './HeldScansTable';
 import { ImportAnywhere } from './ImportPanel';
 import { PinsTable } from './PinsTable';
 import { TerminalDialog } from './TerminalDialog';
 import { TerminalsTable } from './TerminalsTable';
 
-const CALLERS_SHOWN = 3;
-
 export default function TerminalsPage(): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const [adding, setAdding] = useState<Partial<TerminalFields>>();
   const [tab = 'terminals'] = useUrlState('tab');
-  const callers = useUnregisteredTerminals().slice(0, CALLERS_SHOWN);
+  const { callers, toggle } = useUnregisteredTerminals();
   return (
     <Page
       title={t('terminals.title')}
@@ -35,7 +33,7 @@ export default function TerminalsPage(): ReactNode {
         const { title, message, draft } = describeCaller(caller, timeZone);
         return (
           <Note key={index} tone="info" title={title}>
-            <Stack gap="xs" align="flex-start">
+            <Group gap="xs" justify="space-between">
               {message}
               <Button
                 size="xs"
@@ -44,10 +42,17 @@ export default function TerminalsPage(): ReactNode {
               >
                 {t('terminals.unregistered.register')}
               </Button>
-            </Stack>
+            </Group>
           </Note>
         );
       })}
+      {toggle && (
+        <Toolbar>
+          <Button size="xs" variant="default" onClick={toggle.flip}>
+            {toggle.label}
+          </Button>
+        </Toolbar>
+      )}
       <PageTabs
         tabs={[
           {

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
+  Button,
   IconButton,
   Page,
   PagedList,
@@ -23,15 +24,13 @@ import { useMe } from '../../../hooks/useMe';
 import type { ScreenProps } from '../../../navigation/routes';
 import { TerminalCard } from './TerminalCard';
 
-const CALLERS_SHOWN = 3;
-
 export function TerminalsScreen({
   navigation,
 }: ScreenProps<'Terminals'>): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const terminals = useTerminals();
-  const callers = useUnregisteredTerminals().slice(0, CALLERS_SHOWN);
+  const { callers, toggle } = useUnregisteredTerminals();
   const add = (): void => navigation.navigate('TerminalForm', { draft: {} });
   const total = (count: (terminal: Terminal) => number): number =>
     terminals.items.reduce((sum, terminal) => sum + count(terminal), 0);
@@ -49,6 +48,9 @@ export function TerminalsScreen({
           />
         );
       })}
+      {toggle && (
+        <Button variant="link" label={toggle.label} onPress={toggle.flip} />
+      )}
       {terminals.items.length > 0 && (
         <Stack gap={0}>
           <Row
@@ -72,7 +74,12 @@ export function TerminalsScreen({
       title={t('terminals.title')}
       scroll={false}
       actions={
-        <IconButton icon={Plus} label={t('terminals.add')} onPress={add} />
+        <IconButton
+          filled
+          icon={Plus}
+          label={t('terminals.add')}
+          onPress={add}
+        />
       }
     >
       <PagedList
