@@ -43,6 +43,46 @@ test('a message that fails is kept for a retry, and the answer from the back off
   expect((await sari.call(supportCalls.messages)).items).toHaveLength(2);
 });
 
+test('unsent messages outlive a restart, but not a sign-out', async ({
+  company,
+  phone,
+}) => {
+  const sari = await company.hire();
+  const write = async (text: string) => {
+    await phone.page.getByLabel('Message', { exact: true }).fill(text);
+    await phone.tap('Send');
+  };
+  await phone.signIn(sari);
+  await phone.tap('Help chat');
+  await expect(phone.text('How can we help?')).toBeVisible();
+  await phone.page.route('**/support/messages', () => undefined);
+  await write('Halo');
+  await write('Ada orang?');
+  await expect(phone.text(/^Sending$/)).toHaveCount(2);
+
+  await phone.page.reload();
+  await phone.page.unrouteAll();
+  await phone.tap('Help chat');
+  await expect(phone.text(/^Not sent. The app closed/)).toHaveCount(2);
+  await phone.button('Try again').last().click();
+  await expect(phone.text(/^1 Mar, \d\d:\d\d WIB$/)).toBeVisible();
+  expect((await sari.call(supportCalls.messages)).items).toMatchObject([
+    { text: 'Halo' },
+  ]);
+
+  await phone.tap('Back');
+  await phone.tap('Profile');
+  await phone.tap('Sign out');
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await phone.submitSignIn(sari.employee.email);
+  await phone.tap('Help chat');
+  await expect(phone.text('Halo')).toBeVisible();
+  await expect(phone.text('Ada orang?')).toHaveCount(0);
+});
+
 test('HR answers from the inbox on the phone', async ({ company, phone }) => {
   const sari = await company.hire({ fullName: 'Sari' });
   await phone.signIn(company.hr);

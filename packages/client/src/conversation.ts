@@ -1,14 +1,20 @@
 import { supportCalls, type SupportMessage } from '@attendance/contract';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePages, type PagesResult } from './hooks';
 import { call, type CallError } from './http';
+import { i18n } from './i18n';
 
 /** A message that the thread does not hold yet. With an error, it waits for a retry. */
 export interface UnsentMessage {
   id: string;
   text: string;
   error?: string;
+}
+
+/** Where one thread's unsent messages are kept. They outlive the screen, but not the session. */
+export interface Outbox {
+  messages: UnsentMessage[];
+  change(edit: (all: UnsentMessage[]) => UnsentMessage[]): void;
 }
 
 export interface Conversation {
@@ -23,12 +29,16 @@ export interface Conversation {
   discard(message: UnsentMessage): void;
 }
 
+const beingSent = new Set<string>();
+
 const newMessageId = (): string =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 
 /** The caller's own help chat or, for HR, an employee's. What it shows is marked as read. */
-export function useConversation(employeeId?: string): Conversation {
-  const queries = useQueryClient();
+export function useConversation(
+  employeeId: string | undefined,
+  { messages, change }: Outbox,
+): Conversation {
   const side = employeeId ? 'agent' : 'user';
   const input = { params: { id: employeeId ?? '' }, query: { limit: 50 } };
   const thread = usePages(
@@ -36,22 +46,12 @@ export function useConversation(employeeId?: string): Conversation {
     input,
   ) as Conversation['thread'];
 
-  // In the cache, unsent text outlives the screen, but not the session.
-  const queryKey = ['unsent-messages', employeeId];
-  const { data: kept = [] } = useQuery<UnsentMessage[]>({
-    queryKey,
-    queryFn: skipToken,
-    gcTime: Infinity,
-  });
-  const change = (edit: (all: UnsentMessage[]) => UnsentMessage[]): void =>
-    void queries.setQueryData<UnsentMessage[]>(queryKey, (all = []) =>
-      edit(all),
-    );
   const discard = ({ id }: UnsentMessage): void =>
     change(all => all.filter(message => message.id !== id));
 
   async function deliver({ id, text }: UnsentMessage): Promise<void> {
     const body = { id, text };
+    beingSent.add(id);
     change(all => [body, ...all.filter(message => message.id !== id)]);
     try {
       await (employeeId
@@ -64,8 +64,15 @@ export function useConversation(employeeId?: string): Conversation {
       change(all =>
         all.map(message => (message.id === id ? { ...body, error } : message)),
       );
+    } finally {
+      beingSent.delete(id);
     }
   }
+
+  // A send that timed out may have arrived all the same.
+  const isStored = ({ id }: UnsentMessage): boolean =>
+    thread.items.some(stored => stored.id === id);
+  useEffect(() => messages.filter(isStored).forEach(discard));
 
   const upTo = thread.items.find(
     ({ from, read }) => from !== side && !read,
@@ -82,10 +89,13 @@ export function useConversation(employeeId?: string): Conversation {
 
   return {
     thread,
-    // A send that timed out may have arrived all the same.
-    unsent: kept.filter(
-      ({ id }) => !thread.items.some(stored => stored.id === id),
-    ),
+    unsent: messages
+      .filter(message => !isStored(message))
+      .map(message =>
+        message.error || beingSent.has(message.id)
+          ? message
+          : { ...message, error: i18n.t('support.interrupted') },
+      ),
     side,
     send: text => void deliver({ id: newMessageId(), text }),
     retry: message => void deliver(message),

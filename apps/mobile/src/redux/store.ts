@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 import { persistStorage } from '../services/storage';
 import { draftsSlice } from './drafts-slice';
+import { outboxSlice } from './outbox-slice';
 import { preferencesSlice } from './preferences-slice';
 import { sessionSlice } from './session-slice';
 
@@ -10,6 +11,7 @@ const reducer = combineReducers({
   session: sessionSlice.reducer,
   preferences: preferencesSlice.reducer,
   drafts: draftsSlice.reducer,
+  outbox: outboxSlice.reducer,
 });
 export type RootState = ReturnType<typeof reducer>;
 

@@ -10,6 +10,10 @@ export const support = {
   sending: ['Sending', 'Mengirim'],
   seen: ['Seen', 'Dibaca'],
   notSent: ['Not sent', 'Tidak terkirim'],
+  interrupted: [
+    'The app closed while sending it.',
+    'Aplikasi tertutup saat mengirimnya.',
+  ],
   older: ['Show earlier messages', 'Tampilkan pesan sebelumnya'],
   inbox: {
     hint: ["Answer employees' questions", 'Jawab pertanyaan karyawan'],

@@ -5,6 +5,7 @@ import { type FormEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Section } from '../../kit';
 import { StoredBubble, UnsentBubble } from './bubbles';
+import { useOutbox } from './useOutbox';
 
 interface Props {
   employeeId: string;
@@ -17,7 +18,10 @@ export function HelpThread({ employeeId, typed, onType }: Props): ReactNode {
   const { data: employee } = useRead(peopleCalls.read, {
     params: { id: employeeId },
   });
-  const { thread, unsent, send, retry, discard } = useConversation(employeeId);
+  const { thread, unsent, send, retry, discard } = useConversation(
+    employeeId,
+    useOutbox(employeeId),
+  );
 
   function submit(event: FormEvent): void {
     event.preventDefault();

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { sizes } from '../../themes/theme';
 import { StoredBubble, UnsentBubble } from './bubbles';
 import { Composer } from './Composer';
+import { useOutbox } from './useOutbox';
 
 /** One's own chat with HR or, opened from the inbox, an employee's. */
 export function HelpChatScreen({
@@ -21,8 +22,10 @@ export function HelpChatScreen({
 }: ScreenProps<'HelpChat'>): ReactElement {
   const { t } = useTranslation();
   const { employeeId, name } = route.params ?? {};
-  const { thread, unsent, side, send, retry, discard } =
-    useConversation(employeeId);
+  const { thread, unsent, side, send, retry, discard } = useConversation(
+    employeeId,
+    useOutbox(employeeId),
+  );
   const messages = [...unsent, ...thread.items];
 
   const footer = (
