@@ -1,3 +1,4 @@
+import { enrol, patient } from '../apps/server/test/fraud/support';
 import { expect, test } from './support';
 import { lastPunch, method, openClock } from './support/clocking';
 
@@ -67,17 +68,14 @@ test('a key that a new finger killed is replaced within the same tap', async ({
 });
 
 test('after a new finger, someone with an enrolled face is asked for one selfie', async ({
+  server,
   company,
   phone,
 }) => {
-  // Enrolling takes a photo of a real face, which the project does not hold.
-  await phone.page.route('**/today', async route => {
-    const today = await (await route.fetch()).json();
-    await route.fulfill({
-      json: { ...today, proof: { ...today.proof, face: 'enrolled' } },
-    });
-  });
-  await phone.signIn(await company.hire());
+  await patient(server);
+  const employee = await company.hire();
+  await enrol(employee);
+  await phone.signIn(employee);
   await openClock(phone);
   await phone.tap('Clock In');
   await expect(lastPunch(phone)).toContainText('Valid');
@@ -87,5 +85,4 @@ test('after a new finger, someone with an enrolled face is asked for one selfie'
   await phone.tap('Clock Out');
   await expect(phone.text('One selfie confirms that it is you')).toBeVisible();
   await expect(method(phone, 'Selfie')).toBeChecked();
-  await phone.page.unrouteAll({ behavior: 'wait' });
 });
