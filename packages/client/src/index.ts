@@ -10,4 +10,3 @@ export * from './months';
 export * from './requests';
 export * from './roster';
 export * from './terminals';
-export * from './terminals';

@@ -1,17 +1,15 @@
 import {
-  confirmationsFor,
-  unsettledText,
-  useCloseMonth,
-  useRead,
+  unsettledWords,
+  useChecklist,
+  useClosing,
   useSchemaForm,
-  type Confirmation,
+  type Desk,
 } from '@attendance/client';
 import {
   CloseChoices,
-  monthCalls,
+  type Checklist,
   type MonthState,
   type UnsettledGroup,
-  type UnsettledKind,
 } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
 import { Accordion, Anchor, Button, Group, List, Text } from '@mantine/core';
@@ -26,26 +24,19 @@ import {
   Section,
   StatusBadge,
   showDone,
-  useFormat,
 } from '../../kit';
 
-const SETTLED_AT: Partial<Record<UnsettledKind, string>> = {
-  pending_requests: '/approvals',
-  flagged_punches: '/flagged',
-  held_scans: '/terminals',
-  unconfirmed_pins: '/terminals',
-  silent_terminals: '/terminals',
+const PAGES: Record<Desk, string> = {
+  requests: '/approvals',
+  flagged: '/flagged',
+  terminals: '/terminals',
 };
 
 export function ChecklistSection({ state }: { state: MonthState }): ReactNode {
   const { t } = useTranslation();
   const { month } = state;
   const [closing, setClosing] = useState(false);
-  const checklist = useRead(
-    monthCalls.checklist,
-    { params: { month } },
-    { staleTime: 0 },
-  );
+  const checklist = useChecklist(month);
   return (
     <Section
       title={t('months.close.checklist')}
@@ -72,8 +63,8 @@ export function ChecklistSection({ state }: { state: MonthState }): ReactNode {
             )}
             {closing && (
               <CloseDialog
-                month={month}
-                needed={confirmationsFor(state, data)}
+                state={state}
+                checklist={data}
                 onClose={() => setClosing(false)}
               />
             )}
@@ -86,48 +77,41 @@ export function ChecklistSection({ state }: { state: MonthState }): ReactNode {
 
 function UnsettledPanel({
   month,
-  kind,
-  count,
-  items,
+  ...group
 }: UnsettledGroup & { month: Month }): ReactNode {
   const { t } = useTranslation();
-  const page = SETTLED_AT[kind];
+  const { title, ifClosed, lines, desk } = unsettledWords(group);
   return (
-    <Accordion.Item value={kind}>
+    <Accordion.Item value={group.kind}>
       <Accordion.Control>
         <Group component="span" gap="xs" fw={500}>
-          {t(`months.unsettled.${kind}`)}
-          <StatusBadge tone="warn">{count}</StatusBadge>
+          {title}
+          <StatusBadge tone="warn">{group.count}</StatusBadge>
         </Group>
         <Text component="span" size="sm" c="dimmed">
-          {t(`months.ifClosed.${kind}`)}
+          {ifClosed}
         </Text>
       </Accordion.Control>
       <Accordion.Panel>
         <List size="sm" spacing={4} mb="xs" style={{ columnWidth: 280 }}>
-          {items.map((item, index) => (
+          {lines.map(({ text, employeeId }, index) => (
             <List.Item key={index}>
-              {item.employeeId && !page ? (
+              {employeeId && !desk ? (
                 <Anchor
                   component={Link}
                   size="sm"
-                  to={`/employees/${item.employeeId}?tab=attendance&month=${month}`}
+                  to={`/employees/${employeeId}?tab=attendance&month=${month}`}
                 >
-                  {unsettledText(item)}
+                  {text}
                 </Anchor>
               ) : (
-                unsettledText(item)
+                text
               )}
             </List.Item>
           ))}
-          {count > items.length && (
-            <List.Item>
-              {t('months.close.more', { number: count - items.length })}
-            </List.Item>
-          )}
         </List>
-        {page && (
-          <Button component={Link} to={page} size="xs" variant="default">
+        {desk && (
+          <Button component={Link} to={PAGES[desk]} size="xs" variant="default">
             {t('months.close.settle')}
           </Button>
         )}
@@ -137,25 +121,24 @@ function UnsettledPanel({
 }
 
 interface CloseProps {
-  month: Month;
-  needed: Confirmation[];
+  state: MonthState;
+  checklist: Checklist;
   onClose(): void;
 }
 
-function CloseDialog({ month, needed, onClose }: CloseProps): ReactNode {
+function CloseDialog({ state, checklist, onClose }: CloseProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const form = useSchemaForm(CloseChoices, {
     override: false,
     stopClocking: false,
   });
-  const close = useCloseMonth(() => showDone(t('months.close.done')));
+  const { question, needed, close } = useClosing(state, checklist, showDone);
   return (
     <FormDialog
-      title={t('months.close.question', { month: format.month(month) })}
+      title={question}
       action={t('months.close.action')}
       form={form}
-      onSubmit={body => close.mutateAsync({ params: { month }, body })}
+      onSubmit={close}
       onClose={onClose}
     >
       <Text>{t('months.close.consequence')}</Text>

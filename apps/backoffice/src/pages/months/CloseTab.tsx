@@ -1,9 +1,4 @@
-import {
-  CLOSE_TIMEOUT_MS,
-  closingText,
-  useRead,
-  useWrite,
-} from '@attendance/client';
+import { closingText, useRead, useReopening } from '@attendance/client';
 import { monthCalls, type MonthState } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
 import { Button } from '@mantine/core';
@@ -37,10 +32,7 @@ function ClosedSection({ state }: { state: MonthState }): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const [asking, setAsking] = useState(false);
-  const reopen = useWrite(monthCalls.reopen, {
-    timeoutMs: CLOSE_TIMEOUT_MS,
-    onSuccess: () => showDone(t('months.close.reopened')),
-  });
+  const reopen = useReopening(state.month, showDone);
   const action = t('months.close.reopen');
   return (
     <Section
@@ -56,12 +48,7 @@ function ClosedSection({ state }: { state: MonthState }): ReactNode {
         <ReasonDialog
           title={action}
           action={action}
-          onConfirm={reason =>
-            reopen.mutateAsync({
-              params: { month: state.month },
-              body: { reason },
-            })
-          }
+          onConfirm={reopen}
           onClose={() => setAsking(false)}
         >
           {t('months.close.reopenWarning')}

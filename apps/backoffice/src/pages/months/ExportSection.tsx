@@ -1,58 +1,45 @@
-import {
-  EXPORT_FILES,
-  call,
-  exportChoices,
-  type ExportFile,
-} from '@attendance/client';
-import {
-  exportCalls,
-  exportFileName,
-  isPunchLayout,
-  type MonthState,
-} from '@attendance/contract';
-import { ZONES, zoneLabel, type Zone } from '@attendance/rules';
-import { useState, type ReactNode } from 'react';
+import { call, useExportForm, type ExportChoice } from '@attendance/client';
+import { exportCalls, type MonthState } from '@attendance/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice, DownloadButton, Section, Toolbar, useMe } from '../../kit';
 
-export function ExportSection({
-  state: { month, locked },
-}: {
-  state: MonthState;
-}): ReactNode {
+export function ExportSection({ state }: { state: MonthState }): ReactNode {
   const { t } = useTranslation();
-  const [file, setFile] = useState<ExportFile>('xlsx');
-  const [timeZone, setTimeZone] = useState(useMe().timeZone);
-  const query = { ...EXPORT_FILES[file], timeZone };
+  const { file, zone, input, fileName } = useExportForm(
+    state,
+    useMe().timeZone,
+  );
   return (
     <Section
       title={t('months.export.title')}
-      subtitle={!locked && t('months.export.draft')}
+      subtitle={!state.locked && t('months.export.draft')}
     >
       <Toolbar>
-        <Choice
-          w={320}
-          label={t('months.export.format')}
-          data={exportChoices()}
-          value={file}
-          onChange={value => setFile(value as ExportFile)}
-        />
-        {isPunchLayout(query.format) && (
-          <Choice
-            label={t('months.export.zone')}
-            data={ZONES.map(zone => ({ value: zone, label: zoneLabel(zone) }))}
-            value={timeZone}
-            onChange={value => setTimeZone(value as Zone)}
-          />
-        )}
+        <ExportSelect w={320} {...file} />
+        {zone && <ExportSelect {...zone} />}
         <DownloadButton
-          variant={locked ? 'filled' : 'default'}
-          fileName={exportFileName(month, locked, query)}
-          load={() => call(exportCalls.download, { params: { month }, query })}
+          variant={state.locked ? 'filled' : 'default'}
+          fileName={fileName}
+          load={() => call(exportCalls.download, input)}
         >
           {t('months.export.download')}
         </DownloadButton>
       </Toolbar>
     </Section>
+  );
+}
+
+function ExportSelect<Value extends string>({
+  options,
+  onChange,
+  ...props
+}: ExportChoice<Value> & { w?: number }): ReactNode {
+  return (
+    <Choice
+      {...props}
+      data={options}
+      onChange={value => onChange(value as Value)}
+    />
   );
 }

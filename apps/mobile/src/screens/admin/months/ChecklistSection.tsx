@@ -1,20 +1,17 @@
 import {
-  confirmationsFor,
-  unsettledText,
-  useCloseMonth,
-  useLanguage,
-  useRead,
-  type Confirmation,
+  unsettledWords,
+  useChecklist,
+  useClosing,
+  type Desk,
 } from '@attendance/client';
-import {
-  monthCalls,
-  type CloseChoices,
-  type MonthState,
-  type UnsettledGroup,
-  type UnsettledKind,
+import type {
+  Checklist,
+  CloseChoices,
+  MonthState,
+  UnsettledGroup,
 } from '@attendance/contract';
-import { formatDate, type Month } from '@attendance/rules';
 import { CommonActions } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,12 +30,10 @@ import {
 } from '../../../components';
 import { useStack, type PlainRoute } from '../../../navigation/routes';
 
-const SETTLED_AT: Partial<Record<UnsettledKind, PlainRoute>> = {
-  pending_requests: 'RequestsAdmin',
-  flagged_punches: 'FlaggedPunches',
-  held_scans: 'Terminals',
-  unconfirmed_pins: 'Terminals',
-  silent_terminals: 'Terminals',
+const ROUTES: Record<Desk, PlainRoute> = {
+  requests: 'RequestsAdmin',
+  flagged: 'FlaggedPunches',
+  terminals: 'Terminals',
 };
 
 export function ChecklistSection({
@@ -47,13 +42,8 @@ export function ChecklistSection({
   state: MonthState;
 }): ReactElement {
   const { t } = useTranslation();
-  const { month } = state;
   const [closing, setClosing] = useState(false);
-  const checklist = useRead(
-    monthCalls.checklist,
-    { params: { month } },
-    { staleTime: 0 },
-  );
+  const checklist = useChecklist(state.month);
   return (
     <Section title={t('months.close.checklist')}>
       <QueryState query={checklist}>
@@ -72,8 +62,8 @@ export function ChecklistSection({
             />
             {closing && (
               <CloseSheet
-                month={month}
-                needed={confirmationsFor(state, data)}
+                state={state}
+                checklist={data}
                 onClose={() => setClosing(false)}
               />
             )}
@@ -84,28 +74,29 @@ export function ChecklistSection({
   );
 }
 
-function UnsettledCard({ kind, count, items }: UnsettledGroup): ReactElement {
+function UnsettledCard(group: UnsettledGroup): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   const [open, setOpen] = useState(false);
-  const route = SETTLED_AT[kind];
-  const lines = items.map(unsettledText);
-  if (count > items.length)
-    lines.push(t('months.close.more', { number: count - items.length }));
+  const { title, ifClosed, lines, desk } = unsettledWords(group);
   return (
     <Card tone="warn" style={styles.card}>
       <Row
-        title={t(`months.unsettled.${kind}`)}
-        subtitle={t(`months.ifClosed.${kind}`)}
-        value={String(count)}
+        title={title}
+        subtitle={ifClosed}
+        count={group.count}
         onPress={() => setOpen(!open)}
       />
-      {open && <Text style={styles.names}>{lines.join('\n')}</Text>}
-      {open && route && (
+      {open && (
+        <Text style={styles.names}>
+          {lines.map(line => line.text).join('\n')}
+        </Text>
+      )}
+      {open && desk && (
         <Button
           variant="link"
           label={t('months.close.settle')}
-          onPress={() => stack.dispatch(CommonActions.navigate(route))}
+          onPress={() => stack.dispatch(CommonActions.navigate(ROUTES[desk]))}
         />
       )}
     </Card>
@@ -113,33 +104,28 @@ function UnsettledCard({ kind, count, items }: UnsettledGroup): ReactElement {
 }
 
 interface CloseProps {
-  month: Month;
-  needed: Confirmation[];
+  state: MonthState;
+  checklist: Checklist;
   onClose(): void;
 }
 
-function CloseSheet({ month, needed, onClose }: CloseProps): ReactElement {
+function CloseSheet({ state, checklist, onClose }: CloseProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const [body, setBody] = useState<CloseChoices>({});
-  const close = useCloseMonth(() => {
-    onClose();
-    toast(t('months.close.done'));
-  });
+  const { question, needed, close } = useClosing(state, checklist, toast);
+  const closing = useMutation({ mutationFn: close, onSuccess: onClose });
   return (
     <Sheet
-      title={t('months.close.question', {
-        month: formatDate(month, 'MMMM YYYY', language),
-      })}
+      title={question}
       onClose={onClose}
       footer={
         <>
-          <ErrorBanner error={close.error} />
+          <ErrorBanner error={closing.error} />
           <Button
             label={t('months.close.action')}
             disabled={needed.some(({ name }) => !body[name])}
-            busy={close.isPending}
-            onPress={() => close.mutate({ params: { month }, body })}
+            busy={closing.isPending}
+            onPress={() => closing.mutate(body)}
           />
         </>
       }

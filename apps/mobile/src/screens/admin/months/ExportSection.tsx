@@ -1,18 +1,8 @@
-import {
-  EXPORT_FILES,
-  exportChoices,
-  type ExportFile,
-} from '@attendance/client';
-import {
-  exportCalls,
-  exportFileName,
-  isPunchLayout,
-  type MonthState,
-} from '@attendance/contract';
-import { ZONES, zoneLabel } from '@attendance/rules';
+import { useExportForm } from '@attendance/client';
+import { exportCalls, type MonthState } from '@attendance/contract';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -26,47 +16,24 @@ import { useMe } from '../../../hooks/useMe';
 import { downloadFile } from '../../../services/downloads';
 import { shareFile } from '../../../services/share';
 
-export function ExportSection({
-  state: { month, locked },
-}: {
-  state: MonthState;
-}): ReactElement {
+export function ExportSection({ state }: { state: MonthState }): ReactElement {
   const { t } = useTranslation();
-  const [file, setFile] = useState<ExportFile>('xlsx');
-  const [timeZone, setTimeZone] = useState(useMe().timeZone);
-  const query = { ...EXPORT_FILES[file], timeZone };
+  const { file, zone, input, fileName } = useExportForm(
+    state,
+    useMe().timeZone,
+  );
   const share = useMutation({
-    async mutationFn() {
-      const name = exportFileName(month, locked, query);
-      await shareFile(
-        await downloadFile(
-          exportCalls.download,
-          { params: { month }, query },
-          name,
-        ),
-      );
-    },
+    mutationFn: async () =>
+      shareFile(await downloadFile(exportCalls.download, input, fileName)),
   });
   return (
     <Section title={t('months.export.title')}>
-      {!locked && <Text color="muted">{t('months.export.draft')}</Text>}
-      <SelectInput
-        label={t('months.export.format')}
-        options={exportChoices()}
-        value={file}
-        onChange={setFile}
-      />
-      {isPunchLayout(query.format) && (
-        <ChoiceInput
-          label={t('months.export.zone')}
-          options={ZONES.map(zone => ({ value: zone, label: zoneLabel(zone) }))}
-          value={timeZone}
-          onChange={setTimeZone}
-        />
-      )}
+      {!state.locked && <Text color="muted">{t('months.export.draft')}</Text>}
+      <SelectInput {...file} />
+      {zone && <ChoiceInput {...zone} />}
       <ErrorBanner error={share.error} />
       <Button
-        variant={locked ? 'primary' : 'secondary'}
+        variant={state.locked ? 'primary' : 'secondary'}
         icon={Share}
         label={t('months.export.share')}
         busy={share.isPending}

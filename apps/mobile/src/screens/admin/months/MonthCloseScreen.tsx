@@ -1,9 +1,8 @@
 import {
-  CLOSE_TIMEOUT_MS,
   closingText,
   periodText,
   useRead,
-  useWrite,
+  useReopening,
 } from '@attendance/client';
 import { monthCalls, type MonthState } from '@attendance/contract';
 import { addMonths } from '@attendance/rules';
@@ -54,10 +53,7 @@ export function MonthCloseScreen(): ReactElement {
 function ClosedBanner({ state }: { state: MonthState }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMe();
-  const reopen = useWrite(monthCalls.reopen, {
-    timeoutMs: CLOSE_TIMEOUT_MS,
-    onSuccess: () => toast(t('months.close.reopened')),
-  });
+  const reopen = useReopening(state.month, toast);
   const label = t('months.close.reopen');
   const onPress = (): Promise<unknown> =>
     prompt({
@@ -65,11 +61,7 @@ function ClosedBanner({ state }: { state: MonthState }): ReactElement {
       message: t('months.close.reopenWarning'),
       label: t('common.reason'),
       confirmLabel: label,
-      action: reason =>
-        reopen.mutateAsync({
-          params: { month: state.month },
-          body: { reason },
-        }),
+      action: reopen,
     });
   return (
     <Banner

@@ -1,0 +1,3 @@
+export * from './closing';
+export * from './export';
+export * from './words';

@@ -1,0 +1,34 @@
+import type { DayView, Punch } from '@attendance/contract';
+import { formatDate, formatInstant, type DateRange } from '@attendance/rules';
+import { currentLanguage, i18n } from '../i18n';
+
+export function figureText(value: number): string {
+  return value.toLocaleString(currentLanguage(), { maximumFractionDigits: 2 });
+}
+
+export function periodText({ from, to }: DateRange): string {
+  return [from, to]
+    .map(date => formatDate(date, 'D MMM YYYY', currentLanguage()))
+    .join(' – ');
+}
+
+/** What sets a day apart, in a few words each. */
+export function dayRemarks(day: DayView): string[] {
+  const { t } = i18n;
+  return [
+    day.lateMinutes > 0 && t('months.day.lateBy', { minutes: day.lateMinutes }),
+    day.earlyLeaveMinutes > 0 &&
+      t('months.day.leftEarly', { minutes: day.earlyLeaveMinutes }),
+    day.overtimeHours > 0 &&
+      t('months.day.overtime', { hours: figureText(day.overtimeHours) }),
+    day.leaveDays === 0.5 && t('months.day.halfDay'),
+    day.corrected && t('months.day.corrected'),
+  ].filter(remark => remark !== false);
+}
+
+/** The time, with its date too when a night shift has run past midnight. */
+export function punchTimeText({ at, timeZone, workDate }: Punch): string {
+  const sameDate = formatInstant(at, timeZone, 'YYYY-MM-DD') === workDate;
+  const pattern = sameDate ? 'HH:mm z' : 'D MMM, HH:mm z';
+  return formatInstant(at, timeZone, pattern, currentLanguage());
+}
