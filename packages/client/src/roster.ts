@@ -21,7 +21,6 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useSchemaForm } from './forms';
 import { useRead, useWrite } from './hooks';
-import type { CallError } from './http';
 import { i18n } from './i18n';
 
 /** What a form offers beside the company's shifts. */
@@ -31,7 +30,6 @@ export const USUAL_SCHEDULE = 'usual';
 export interface Editor<Values extends FieldValues, Result> {
   form: UseFormReturn<Values, unknown, Result>;
   save(values: Result): Promise<unknown>;
-  error: CallError | null;
 }
 
 export function shiftHours({ start, end }: Shift): string {
@@ -63,7 +61,7 @@ type ShiftForm = z.output<typeof ShiftForm>;
 export function useShiftEditor(
   shift: Shift | undefined,
   today: LocalDate,
-  onSuccess: () => void,
+  onSuccess?: () => void,
 ): Editor<ShiftForm, ShiftForm> {
   const blank = { name: '', start: '08:00', end: '17:00', graceMin: 10 };
   const form = useSchemaForm(ShiftForm, { ...(shift ?? blank), from: today });
@@ -71,7 +69,6 @@ export function useShiftEditor(
   const update = useWrite(rosterCalls.updateShift, { onSuccess });
   return {
     form,
-    error: create.error ?? update.error,
     save: body =>
       shift
         ? update.mutateAsync({ params: { id: shift.id }, body })
@@ -101,7 +98,7 @@ type AssignmentDraft = z.input<typeof AssignmentForm>;
 /** Gives people a shift, a day off or their usual schedule, on some weekdays of a range. */
 export function useAssignmentEditor(
   draft: AssignmentDraft,
-  onSuccess: () => void,
+  onSuccess?: () => void,
 ): Editor<AssignmentDraft, z.output<typeof AssignmentForm>> & {
   choices: ReturnType<typeof useShiftChoices>;
 } {
@@ -115,7 +112,6 @@ export function useAssignmentEditor(
       ...useShiftChoices(),
       { value: USUAL_SCHEDULE, label: t('roster.usual') },
     ],
-    error: (assign.submittedAt > clear.submittedAt ? assign : clear).error,
     save(values) {
       const { employeeIds, shift, keepHolidays } = values;
       const body = { employeeIds, dates: chosenDates(values) };

@@ -1,11 +1,10 @@
-import { CallError } from '@attendance/client';
+import { showRefusal } from '@attendance/client';
 import { Stack } from '@mantine/core';
 import { useRef, type ReactNode } from 'react';
 import {
   get,
   useFormState,
   type FieldValues,
-  type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import { ErrorNote } from './states';
@@ -30,13 +29,8 @@ export function Form<Values extends FieldValues, Result>({
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!(error instanceof CallError)) throw error;
-      const { field = '' } = error.refusal;
-      const shown = element.current?.elements.namedItem(field);
-      form.setError(
-        shown ? (field as Path<Values>) : 'root',
-        { type: error.code, message: error.message },
-        { shouldFocus: true },
+      showRefusal(form, error, field =>
+        Boolean(element.current?.elements.namedItem(field)),
       );
     }
   }

@@ -1,9 +1,8 @@
-import { CallError } from '@attendance/client';
+import { showRefusal } from '@attendance/client';
 import type { ReactElement } from 'react';
 import {
   useFormState,
   type FieldValues,
-  type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,14 +26,7 @@ export function SaveButton<Values extends FieldValues, Result>({
     try {
       await onSave(values);
     } catch (error) {
-      if (!(error instanceof CallError)) throw error;
-      const { field = 'root', message } = error.refusal;
-      form.setError(
-        field in form.getValues() ? (field as Path<Values>) : 'root',
-        // The server's prefix is for integrations: here the label names the field.
-        { message: message.replace(`${field}: `, '') },
-        { shouldFocus: true },
-      );
+      showRefusal(form, error, field => field in form.getValues());
     }
   }
 

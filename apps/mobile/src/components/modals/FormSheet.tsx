@@ -15,6 +15,7 @@ interface Props<Values extends FieldValues, Result> {
   title: string;
   form: UseFormReturn<Values, unknown, Result>;
   onSubmit(result: Result): Promise<unknown>;
+  savedMessage?: string;
   onClose(): void;
   children: ReactNode;
 }
@@ -24,6 +25,7 @@ export function FormSheet<Values extends FieldValues, Result>({
   title,
   form,
   onSubmit,
+  savedMessage,
   onClose,
   children,
 }: Props<Values, Result>): ReactElement {
@@ -33,7 +35,7 @@ export function FormSheet<Values extends FieldValues, Result>({
     mutationFn: (result: Result) => onSubmit(result),
     onSuccess() {
       onClose();
-      toast(t('common.saved'));
+      toast(savedMessage ?? t('common.saved'));
     },
   });
   const footer = (

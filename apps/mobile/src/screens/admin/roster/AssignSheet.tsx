@@ -8,11 +8,10 @@ import {
   MultiPickerField,
   SelectField,
   SwitchField,
-  toast,
 } from '../../../components';
+import { FormSheet } from '../../../components/modals/FormSheet';
 import { useEmployeeOptions } from '../../../hooks/option-sources';
 import { useCalendar } from '../../../hooks/useCalendar';
-import { EditorSheet } from './EditorSheet';
 
 export function AssignSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -25,19 +24,22 @@ export function AssignSheet({ onClose }: { onClose(): void }): ReactElement {
       label: formatDate(date, 'ddd', language),
     }))
     .sort((a, b) => a.value - b.value);
-  const editor = useAssignmentEditor(
-    {
-      ...week,
-      employeeIds: [],
-      shift: '',
-      weekdays: [1, 2, 3, 4, 5],
-      keepHolidays: true,
-    },
-    () => toast(t('roster.saved')),
-  );
-  const { control } = editor.form;
+  const { form, save, choices } = useAssignmentEditor({
+    ...week,
+    employeeIds: [],
+    shift: '',
+    weekdays: [1, 2, 3, 4, 5],
+    keepHolidays: true,
+  });
+  const { control } = form;
   return (
-    <EditorSheet title={t('roster.assign')} editor={editor} onClose={onClose}>
+    <FormSheet
+      title={t('roster.assign')}
+      form={form}
+      onSubmit={save}
+      savedMessage={t('roster.saved')}
+      onClose={onClose}
+    >
       <MultiPickerField
         control={control}
         name="employeeIds"
@@ -48,7 +50,7 @@ export function AssignSheet({ onClose }: { onClose(): void }): ReactElement {
         control={control}
         name="shift"
         label={t('roster.shift')}
-        options={editor.choices}
+        options={choices}
       />
       <DateField control={control} name="from" label={t('roster.from')} />
       <DateField control={control} name="to" label={t('roster.to')} />
@@ -63,6 +65,6 @@ export function AssignSheet({ onClose }: { onClose(): void }): ReactElement {
         name="keepHolidays"
         label={t('roster.keepHolidays')}
       />
-    </EditorSheet>
+    </FormSheet>
   );
 }

@@ -7,10 +7,9 @@ import {
   NumberField,
   TextField,
   TimeField,
-  toast,
 } from '../../../components';
+import { FormSheet } from '../../../components/modals/FormSheet';
 import { useCalendar } from '../../../hooks/useCalendar';
-import { EditorSheet } from './EditorSheet';
 
 export function ShiftSheet({
   shift,
@@ -20,14 +19,13 @@ export function ShiftSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const editor = useShiftEditor(shift, useCalendar().today, () =>
-    toast(t('common.saved')),
-  );
-  const { control } = editor.form;
+  const { form, save } = useShiftEditor(shift, useCalendar().today);
+  const { control } = form;
   return (
-    <EditorSheet
+    <FormSheet
       title={t(shift ? 'roster.editShift' : 'roster.newShift')}
-      editor={editor}
+      form={form}
+      onSubmit={save}
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('common.name')} />
@@ -51,6 +49,6 @@ export function ShiftSheet({
           hint={t('roster.appliesFromHint')}
         />
       )}
-    </EditorSheet>
+    </FormSheet>
   );
 }
