@@ -56,7 +56,8 @@ export function TabNavigator({
         bgColor={colors.bar}
         borderColor={colors.barEdge}
         borderWidth={1}
-        style={{ bottom }}
+        // Filled, so that scraps of the page do not show in the dip around the disc.
+        style={{ bottom, backgroundColor: colors.page }}
         initialRouteName="Home"
         screenOptions={{ headerShown: false }}
         renderCircle={() => (

@@ -137,12 +137,12 @@ export const months = {
       'Holiday work with no overtime request',
       'Kerja di hari libur tanpa pengajuan lembur',
     ],
-    held_scans: ['Held scans', 'Pindaian yang ditahan'],
+    held_scans: ['Held scans', 'Scan tertahan'],
     unconfirmed_pins: [
       'Unconfirmed PIN matches',
       'PIN yang belum dikonfirmasi',
     ],
-    silent_terminals: ['Silent terminals', 'Mesin absensi yang tidak aktif'],
+    silent_terminals: ['Silent terminals', 'Mesin absensi yang terputus'],
   },
   ifClosed: {
     pending_requests: [
@@ -171,11 +171,11 @@ export const months = {
     ],
     unconfirmed_pins: [
       'Their scans count for the person with the same number.',
-      'Pindaiannya dihitung untuk karyawan bernomor sama.',
+      'Scan-nya dihitung untuk karyawan bernomor sama.',
     ],
     silent_terminals: [
       'They may hold scans that have not arrived.',
-      'Mungkin menyimpan pindaian yang belum terkirim.',
+      'Mungkin menyimpan scan yang belum terkirim.',
     ],
   },
   export: {

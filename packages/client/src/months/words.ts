@@ -12,6 +12,19 @@ export function periodText({ from, to }: DateRange): string {
     .join(' – ');
 }
 
+/** The first in and the last out, or the one of them that there is. */
+export function hoursText({
+  firstIn,
+  lastOut,
+  timeZone,
+}: Pick<DayView, 'firstIn' | 'lastOut' | 'timeZone'>): string | null {
+  const time = (at: string): string => formatInstant(at, timeZone, 'HH:mm z');
+  if (firstIn && lastOut)
+    return `${formatInstant(firstIn, timeZone, 'HH:mm')} – ${time(lastOut)}`;
+  if (firstIn) return `${i18n.t('months.day.in')} ${time(firstIn)}`;
+  return lastOut && `${i18n.t('months.day.out')} ${time(lastOut)}`;
+}
+
 /** What sets a day apart, in a few words each. */
 export function dayRemarks(day: DayView): string[] {
   const { t } = i18n;

@@ -69,5 +69,5 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: sizes.gutter },
-  header: { gap: sizes.gap, paddingTop: 4, paddingBottom: 8 },
+  header: { gap: sizes.gap, paddingTop: 4, paddingBottom: sizes.gap },
 });

@@ -1,6 +1,10 @@
-import { dayRemarks, punchTimeText, useLanguage } from '@attendance/client';
+import {
+  dayRemarks,
+  hoursText,
+  punchTimeText,
+  useLanguage,
+} from '@attendance/client';
 import type { DayView, Punch } from '@attendance/contract';
-import { formatInstant, zoneLabel } from '@attendance/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,20 +27,6 @@ interface Props {
   day: DayView;
   punches: Punch[];
   correctable: boolean;
-}
-
-/** The first in and the last out, with a gap where one is missing. */
-export function hoursText({
-  firstIn,
-  lastOut,
-  timeZone,
-}: Pick<DayView, 'firstIn' | 'lastOut' | 'timeZone'>): string | null {
-  if (!firstIn && !lastOut) return null;
-  const [from, to] = [firstIn, lastOut].map(at =>
-    at ? formatInstant(at, timeZone, 'HH:mm') : '…',
-  );
-  const zone = zoneLabel(timeZone);
-  return lastOut ? `${from} – ${to} ${zone}` : `${from} ${zone} – ${to}`;
 }
 
 export function DayCard({ day, ...details }: Props): ReactElement {

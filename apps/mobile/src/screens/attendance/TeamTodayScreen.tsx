@@ -1,4 +1,4 @@
-import { usePages, useRead } from '@attendance/client';
+import { hoursText, usePages, useRead } from '@attendance/client';
 import {
   boardCalls,
   type BoardState,
@@ -20,7 +20,6 @@ import {
 import { useDebounced } from '../../hooks/useDebounced';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Tone } from '../../themes/theme';
-import { hoursText } from './DayCard';
 
 const STATE_TONES: Record<BoardState, Tone> = {
   in: 'good',

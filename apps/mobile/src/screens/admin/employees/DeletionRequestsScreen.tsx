@@ -3,6 +3,7 @@ import { privacyCalls, type DeletionRequest } from '@attendance/contract';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -14,6 +15,7 @@ import {
   confirm,
 } from '../../../components';
 import { useDates } from '../../../hooks/useDates';
+import { sizes } from '../../../themes/theme';
 
 export function DeletionRequestsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +52,7 @@ function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
     });
 
   return (
-    <Card tone={tone}>
+    <Card tone={tone} style={styles.card}>
       <Stack row>
         <Stack grow gap={2}>
           <Text variant="title">{name}</Text>
@@ -72,3 +74,5 @@ function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: sizes.gap } });
