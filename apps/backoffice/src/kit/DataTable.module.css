@@ -7,7 +7,6 @@
   color: var(--mantine-color-dimmed);
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;
-  white-space: nowrap;
 }
 
 .frame tr[data-opens] {

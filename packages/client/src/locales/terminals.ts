@@ -339,6 +339,10 @@ export const terminals = {
   import: {
     title: ['Import a file', 'Impor berkas'],
     pick: ['The terminal that the file is from', 'Mesin asal berkas'],
+    pickFirst: [
+      'Choose the terminal, then its file',
+      'Pilih mesinnya, lalu berkasnya',
+    ],
     hint: [
       'attlog.dat, a GLog file, or a Fingerspot or Solution export as text, CSV or xlsx. Up to 20 MB. You see a preview first.',
       'attlog.dat, berkas GLog, atau ekspor Fingerspot atau Solution berupa teks, CSV, atau xlsx. Maksimal 20 MB. Pratinjau ditampilkan lebih dulu.',

@@ -117,7 +117,6 @@ export default function EmployeesPage(): ReactNode {
         columns={[
           {
             header: t('common.name'),
-            width: '26%',
             cell: person => (
               <PersonCell name={person.fullName} details={[person.email]} />
             ),

@@ -72,7 +72,11 @@ export default function BranchesTab({ month }: { month: Month }): ReactNode {
             rowKey={branch => branch.branchId}
             empty={{ title: t('months.noDays') }}
             columns={[
-              { header: t('common.branch'), cell: branch => branch.branchName },
+              {
+                header: t('common.branch'),
+                width: '20%',
+                cell: branch => branch.branchName,
+              },
               figure('lateDays'),
               ...TOTAL_NAMES.map(figure),
             ]}

@@ -59,7 +59,7 @@ export default function LeavePanel({
       >
         {t('requests.admin.all')}
       </Button>
-      <Button onClick={() => setAdjusting(true)}>
+      <Button variant="default" onClick={() => setAdjusting(true)}>
         {t('requests.balance.adjust')}
       </Button>
     </>

@@ -59,11 +59,11 @@ export default function RosterPage(): ReactNode {
           >
             {t(number ? 'roster.selectNone' : 'roster.selectAll')}
           </Button>
-        </Toolbar>
-        <Group gap="xs">
           <Text size="sm" c="dimmed" aria-live="polite">
             {number > 0 && t('roster.selected', { number })}
           </Text>
+        </Toolbar>
+        <Group gap="xs">
           {(Object.keys(FILLS) as Fill[]).map(name => (
             <Button
               key={name}

@@ -1,6 +1,7 @@
 import { useTerminals, useWrite } from '@attendance/client';
 import { terminalCalls, type DateOrder } from '@attendance/contract';
 import { Button } from '@mantine/core';
+import { FileUp } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -42,7 +43,15 @@ export function ImportAnywhere(): ReactNode {
                 label: `${terminal.name} (${terminal.branchName})`,
               }))}
             />
-            {id && <ImportPanel key={id} terminalId={id} />}
+            {id ? (
+              <ImportPanel key={id} terminalId={id} />
+            ) : (
+              <EmptyState
+                icon={FileUp}
+                title={t('terminals.import.pickFirst')}
+                hint={t('terminals.import.hint')}
+              />
+            )}
           </>
         )
       }

@@ -95,6 +95,7 @@ export function BranchBoard({ board, onSelect }: Props): ReactNode {
         columns={[
           {
             header: t('common.branch'),
+            width: '18%',
             cell: ({ name, timeZone }) => (
               <PersonCell
                 name={name}
