@@ -8,6 +8,7 @@ export const common = {
   edit: ['Edit', 'Ubah'],
   delete: ['Delete', 'Hapus'],
   search: ['Search', 'Cari'],
+  example: ['e.g. {{value}}', 'mis. {{value}}'],
   retry: ['Try again', 'Coba lagi'],
   loading: ['Loading', 'Memuat'],
   loadMore: ['Show more', 'Tampilkan lagi'],

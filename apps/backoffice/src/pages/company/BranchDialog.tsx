@@ -71,14 +71,14 @@ export function BranchDialog({
           form={form}
           name="lat"
           label={t('people.branches.lat')}
-          placeholder="-6.17540"
+          placeholder={t('common.example', { value: '-6.1754' })}
           onPaste={pasteBoth}
         />
         <NumberField
           form={form}
           name="lng"
           label={t('people.branches.lng')}
-          placeholder="106.82720"
+          placeholder={t('common.example', { value: '106.8272' })}
           onPaste={pasteBoth}
         />
       </SimpleGrid>

@@ -26,6 +26,7 @@ export default function HelpInboxPage(): ReactNode {
   const threads = usePages(supportCalls.inbox, {
     query: { unread: Boolean(unread) },
   });
+  const twoPanes = Boolean(employeeId) || threads.items.length > 0;
   const title = t('support.inbox.title');
 
   const columns: Column<SupportThread>[] = [
@@ -71,7 +72,10 @@ export default function HelpInboxPage(): ReactNode {
         />
       }
     >
-      <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
+      <SimpleGrid
+        cols={{ base: 1, md: twoPanes ? 2 : 1 }}
+        style={{ alignItems: 'start' }}
+      >
         <div>
           <PagedTable
             label={title}
@@ -88,14 +92,15 @@ export default function HelpInboxPage(): ReactNode {
             }}
           />
         </div>
-        {employeeId ? (
+        {employeeId && (
           <HelpThread
             key={employeeId}
             employeeId={employeeId}
             typed={drafts[employeeId] ?? ''}
             onType={text => setDrafts({ ...drafts, [employeeId]: text })}
           />
-        ) : (
+        )}
+        {twoPanes && !employeeId && (
           <Paper>
             <EmptyState icon={MessageCircle} title={t('support.inbox.pick')} />
           </Paper>

@@ -45,7 +45,7 @@
   font: inherit;
   font-size: 12px;
   font-weight: 500;
-  white-space: nowrap;
+  line-height: 14px;
   text-overflow: ellipsis;
   cursor: pointer;
 }
