@@ -116,6 +116,23 @@ test('HR sees a silent terminal and its changed clock, and asks it again for dat
   await expectAccessible(phone.page);
 });
 
+test('a lone scan at the end of a shift shows as an out, and not as being at work', async ({
+  server,
+  company,
+  phone,
+  travelTo,
+}) => {
+  const sari = await company.hire({ employeeNumber: '7' });
+  const terminal = await addTerminal(server, company);
+  await travelTo('2027-03-01 17:10');
+  await terminal.push(['7 03-01 17:05']);
+  await phone.signIn(sari);
+  await expect(lastPunch(phone)).toContainText(/Out · .*17:05/);
+  await expect(phone.text(/^Working$/)).toHaveCount(0);
+  await phone.tap('Summary');
+  await expect(phone.text('Out 17:05 WIB')).toBeVisible();
+});
+
 test('every unregistered terminal can be reached, on the phone and in the back office', async ({
   server,
   company,

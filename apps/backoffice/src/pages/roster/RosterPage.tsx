@@ -59,7 +59,7 @@ export default function RosterPage(): ReactNode {
           >
             {t(number ? 'roster.selectNone' : 'roster.selectAll')}
           </Button>
-          <Text size="sm" c="dimmed" aria-live="polite">
+          <Text size="sm" c="dimmed" my="auto" aria-live="polite">
             {number > 0 && t('roster.selected', { number })}
           </Text>
         </Toolbar>

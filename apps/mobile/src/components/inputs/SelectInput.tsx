@@ -38,7 +38,7 @@ export function SelectInput<Value>({
         if (option) onChange(option.value);
       }}
       dropdownIconColor={colors.muted}
-      style={wheel ? undefined : styles.dropdown}
+      style={wheel ? undefined : [styles.dropdown, !chosen && styles.unchosen]}
       itemStyle={styles.item}
     >
       {listed.map(option => (
@@ -79,6 +79,7 @@ const useStyles = makeStyles(({ colors }) => {
   };
   return {
     item,
+    unchosen: { color: colors.muted },
     dropdown: {
       ...item,
       flex: 1,

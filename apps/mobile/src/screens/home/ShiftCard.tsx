@@ -25,12 +25,15 @@ export function ShiftCard({ today }: { today: Today }): ReactElement {
       : t('home.shift.of', {
           date: formatDate(workDate, 'ddd D MMM', language),
         });
+  // A day with only an out stays open, yet its owner is not at work.
+  const showsStatus =
+    day.status === 'working' ? today.next === 'out' : day.status !== 'upcoming';
   return (
     <Card>
       <Stack gap={0}>
         <ChipLine
           chip={
-            day.status !== 'upcoming' && (
+            showsStatus && (
               <Chip
                 label={t(`common.dayStatus.${day.status}`)}
                 tone={DAY_TONES[day.status]}
@@ -94,12 +97,18 @@ function DayTimes({ day }: Pick<Today, 'day'>): ReactElement {
   const time = (at: string | null): string =>
     at ? formatInstant(at, day.timeZone, 'HH:mm') : '–';
   return (
-    <Stack row wrap style={styles.times}>
+    <Stack row gap={8} style={styles.times}>
       <Text variant="caption" weight="medium">
         {t('home.shift.firstIn', { time: time(day.firstIn) })}
       </Text>
       {day.lateMinutes > 0 && (
-        <Text variant="caption" weight="medium" color="warn">
+        <Text
+          variant="caption"
+          weight="medium"
+          color="warn"
+          center
+          style={styles.late}
+        >
           {t('home.shift.late', {
             duration: formatMinutes(day.lateMinutes, language),
           })}
@@ -127,4 +136,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   active: { backgroundColor: colors.accent },
   times: { justifyContent: 'space-between' },
+  late: { flex: 1 },
 }));
