@@ -1,12 +1,27 @@
+import { sql } from 'kysely';
 import { createTables } from './columns';
 import { SYSTEM, dialectOf, type Database, type Db } from './database';
 import { tableSpecs } from './tables';
 
 export type Step = (tx: Db) => Promise<void>;
 
+/** For a month's totals, which otherwise visit a page of `days` for each day of each person, and for HR's inbox. */
+async function addTallyIndexes(tx: Db): Promise<void> {
+  const plain = `("status" = 'present' and "leave" is null and "overtimeMinutes" = 0)`;
+  const scheduled = 'case when "shiftId" is null then 0 else 1 end';
+  const dayBit = '1 << (cast(substr("date", 9) as integer) - 1)';
+  for (const index of [
+    `"days_plain" on "days" ("employeeId", "date", "lateMinutes", "earlyLeaveMinutes", "workedMinutes", (${scheduled}), (${dayBit})) where ${plain}`,
+    `"days_other" on "days" ("employeeId", "date") where not ${plain}`,
+    `"approvals_approverId_seat" on "approvals" ("approverId", "seat")`,
+  ])
+    await sql.raw(`create index ${index}`).execute(tx);
+}
+
 /** Step n takes format n to n + 1. A released step never changes: a new column or table is a new step. */
 export const STEPS: Step[] = [
   (tx: Db): Promise<void> => createTables(tx, dialectOf(tx), tableSpecs),
+  addTallyIndexes,
 ];
 
 /** 0 for an empty database. A format past `steps` is refused. */

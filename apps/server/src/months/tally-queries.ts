@@ -8,11 +8,14 @@ interface Slice extends DateRange {
   ids: string[];
 }
 
-/** Present, with no leave and no overtime: nearly every stored day, and one that needs only adding up. */
+/**
+ * Present, with no leave and no overtime: nearly every stored day, and one that needs only adding up.
+ * The indexes `days_plain` and `days_other` serve only this very wording, and that of the sums below.
+ */
 const PLAIN = sql<SqlBool>`("status" = 'present' and "leave" is null and "overtimeMinutes" = 0)`;
 
-const overPlain = (value: string): RawBuilder<number> =>
-  sql<number>`coalesce(sum(${sql.raw(value)}) filter (where ${PLAIN}), 0)`;
+const sum = (value: string): RawBuilder<number> =>
+  sql<number>`sum(${sql.raw(value)})`;
 
 /** Each person's plain days as one row, since handing rows to JavaScript costs far more than summing them. */
 export const plainDayTallies = prepared(
@@ -21,26 +24,28 @@ export const plainDayTallies = prepared(
       .selectFrom('days')
       .select(eb => [
         'employeeId',
-        eb.fn.countAll<number>().as('storedDays'),
-        overPlain('1').as('presentDays'),
-        overPlain('case when "shiftId" is null then 0 else 1 end').as(
+        eb.fn.countAll<number>().as('presentDays'),
+        sum('case when "shiftId" is null then 0 else 1 end').as(
           'scheduledDays',
         ),
-        overPlain('case when "lateMinutes" > 0 then 1 else 0 end').as(
-          'lateDays',
-        ),
-        overPlain('"lateMinutes"').as('lateMinutes'),
-        overPlain('"earlyLeaveMinutes"').as('earlyLeaveMinutes'),
-        overPlain('"workedMinutes"').as('workedMinutes'),
+        sum('case when "lateMinutes" > 0 then 1 else 0 end').as('lateDays'),
+        sum('"lateMinutes"').as('lateMinutes'),
+        sum('"earlyLeaveMinutes"').as('earlyLeaveMinutes'),
+        sum('"workedMinutes"').as('workedMinutes'),
         // Bit 0 is the 1st. No payroll month holds a day number twice.
-        overPlain('1 << (cast(substr("date", 9) as integer) - 1)').as(
-          'dayBits',
-        ),
+        sum('1 << (cast(substr("date", 9) as integer) - 1)').as('dayBits'),
       ])
-      .where('employeeId', 'in', ids)
+      // Scoped through the people, since the index does not hold a day's company.
+      .where('employeeId', 'in', eb =>
+        eb
+          .selectFrom('employees')
+          .select('id')
+          .where('id', 'in', ids)
+          .where(ofCompany('employees', companyId)),
+      )
       .where('date', '>=', from)
       .where('date', '<=', to)
-      .where(ofCompany('days', companyId))
+      .where(PLAIN)
       .groupBy('employeeId'),
 );
 

@@ -5,8 +5,10 @@ import {
   onPayroll,
   overtimeDayType,
   payrollFigures,
+  planFor,
   withPlainDays,
   withoutActivity,
+  type Day,
   type Instant,
   type PayrollFigures,
 } from '@attendance/rules';
@@ -30,18 +32,10 @@ export async function tallyFigures(
   now: Instant,
 ): Promise<(PayrollFigures | undefined)[]> {
   if (people.length === 0) return [];
-  const slice = { companyId: company.id, ...range };
-  const tallies = await plainDayTallies(db, {
-    ...slice,
-    ids: people.map(person => person.id),
-  });
-  const ids = tallies
-    .filter(tally => tally.storedDays > tally.presentDays)
-    .map(tally => tally.employeeId);
-  const others = groupBy(
-    ids.length > 0 ? await otherDaysIn(db, { ...slice, ids }) : [],
-    row => row.employeeId,
-  );
+  const ids = people.map(person => person.id);
+  const slice = { companyId: company.id, ids, ...range };
+  const tallies = await plainDayTallies(db, slice);
+  const others = groupBy(await otherDaysIn(db, slice), row => row.employeeId);
   const tallyOf = new Map(tallies.map(tally => [tally.employeeId, tally]));
   const schedules = await loadSchedules(db, company, people, range);
   const dates = datesIn(range).map(date => ({
@@ -56,14 +50,17 @@ export async function tallyFigures(
       withoutActivity(schedule),
       lock?.closedAt ?? now,
     );
-    const days = dates
-      .filter(({ bit }) => ((tally?.dayBits ?? 0) & bit) === 0)
-      .map(({ date }) => {
-        const row = others.get(person.id)?.find(each => each.date === date);
-        return row ? toDay(row) : dayOn(rosterAlone, date);
-      });
-    if (!tally?.presentDays && !onPayroll(person, days, range))
-      return undefined;
+    const stored = others.get(person.id);
+    const days: Day[] = [];
+    for (const { date, bit } of dates) {
+      if (tally && tally.dayBits & bit) continue;
+      const row = stored?.find(each => each.date === date);
+      if (row) days.push(toDay(row));
+      // A day off on which nothing happened adds nothing.
+      else if (planFor(schedule, date).working)
+        days.push(dayOn(rosterAlone, date));
+    }
+    if (!tally && !onPayroll(person, days, range)) return undefined;
     const figures = payrollFigures(days, date =>
       overtimeDayType(schedule, date, range),
     );

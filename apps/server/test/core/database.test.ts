@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { SYSTEM } from '../../src/database/database';
+import { SYSTEM, kyselyOver } from '../../src/database/database';
 import { enqueue } from '../../src/jobs/jobs';
+import { otherDaysIn, plainDayTallies } from '../../src/months/tally-queries';
 import { DATABASE_FILE, openStorage } from '../../src/storage';
 import { temporaryFolder } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
@@ -40,27 +41,28 @@ test('a long log is copied into the database file while the writer is free', asy
   onTestFinished(() => db.close());
   const megabytes = async () =>
     (await stat(join(data, DATABASE_FILE))).size / 1e6;
-  const payload = 'x'.repeat(28e6);
+  const payload = 'x'.repeat(52e6);
   await db.write(SYSTEM, tx => enqueue(tx, { id: 'a', kind: 'test', payload }));
-  await expect.poll(megabytes, { timeout: 30_000 }).toBeGreaterThan(28);
+  await expect.poll(megabytes, { timeout: 30_000 }).toBeGreaterThan(52);
 });
 
 test('a transaction that fails takes none of its neighbours with it', async () => {
   const db = await open();
   const outcomes = await Promise.allSettled(
-    ['a', 'b', 'c'].map(id =>
+    ['a', 'b', 'c', 'd'].map(id =>
       db.write(SYSTEM, async tx => {
         await add(tx, id);
-        if (id === 'b') throw new Error('refused');
+        if (id === 'a' || id === 'c') throw new Error('refused');
       }),
     ),
   );
   expect(outcomes.map(outcome => outcome.status)).toEqual([
+    'rejected',
     'fulfilled',
     'rejected',
     'fulfilled',
   ]);
-  expect(await ids(db.read)).toEqual(['a', 'c']);
+  expect(await ids(db.read)).toEqual(['b', 'd']);
 });
 
 test('a reader never sees what is not yet committed', async () => {
@@ -70,4 +72,29 @@ test('a reader never sees what is not yet committed', async () => {
     return ids(db.read);
   });
   expect([seen, await ids(db.read)]).toEqual([[], ['a']]);
+});
+
+test("a month's totals are read through the indexes made for them", async () => {
+  const { db } = await openStorage({});
+  onTestFinished(() => db.close());
+  const plans = [];
+  const explaining = kyselyOver('sqlite', async ({ sql: text, parameters }) => {
+    const query = CompiledQuery.raw(`explain query plan ${text}`, [
+      ...parameters,
+    ]);
+    plans.push(JSON.stringify((await db.read.executeQuery(query)).rows));
+    return { rows: [] };
+  });
+  const slice = {
+    companyId: 'c',
+    ids: ['a', 'b'],
+    from: '2027-03-01',
+    to: '2027-03-31',
+  };
+  await plainDayTallies(explaining, slice);
+  await otherDaysIn(explaining, slice);
+  expect(plans).toEqual([
+    expect.stringContaining('INDEX days_plain'),
+    expect.stringContaining('INDEX days_other'),
+  ]);
 });

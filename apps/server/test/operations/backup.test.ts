@@ -1,9 +1,11 @@
 import { companyCalls, exportCalls, fileCalls } from '@attendance/contract';
 import Sqlite from 'better-sqlite3';
-import { readdirSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, expect, test } from 'vitest';
+import { copyRows } from '../../src/backup/queries';
 import { foundCompany } from '../../src/company/founding';
+import { SYSTEM } from '../../src/database/database';
 import { STEPS } from '../../src/database/migrations';
 import { openStorage } from '../../src/storage';
 import { setTime } from '../support';
@@ -148,5 +150,33 @@ test('an upgrade keeps a copy of the old format, and the older program then refu
   kept.close();
   await expect(openStorage(settings)).rejects.toThrow(
     'Install the newer release',
+  );
+});
+
+test('a company stored in format 1 is served whole after the upgrade', async () => {
+  const { data, env, server, holdings } = await companyInUse();
+  const before = await holdings(server);
+  await server.kill();
+  const databaseUrl = env.DATABASE_URL || undefined;
+  const current = await openStorage({ data, databaseUrl });
+  const settings = {
+    data: await temporaryFolder(),
+    databaseUrl: (await newPostgresDatabase())?.url,
+  };
+  const old = await openStorage(settings, STEPS.slice(0, 1));
+  await current.db.snapshot(batchesOf =>
+    old.db.write(SYSTEM, tx => copyRows(batchesOf, tx)),
+  );
+  await Promise.all([current.db.close(), old.db.close()]);
+  cpSync(join(data, 'files'), join(settings.data, 'files'), {
+    recursive: true,
+  });
+
+  const upgraded = await spawnServer(settings.data, {
+    env: { DATABASE_URL: settings.databaseUrl ?? '' },
+  });
+  expect(await holdings(upgraded)).toEqual(before);
+  expect(readdirSync(settings.data)).toContainEqual(
+    expect.stringMatching(/^format-1-/),
   );
 });

@@ -21,11 +21,11 @@ export function payrollFigures(
   dayTypeOn: (date: LocalDate) => OvertimeDayType,
 ): PayrollFigures {
   const leaveByKind: Record<string, number> = {};
-  for (const { kind, days: taken } of days.flatMap(day => day.leave)) {
-    leaveByKind[kind] = (leaveByKind[kind] ?? 0) + taken;
+  for (const day of days) {
+    for (const { kind, days: taken } of day.leave)
+      leaveByKind[kind] = (leaveByKind[kind] ?? 0) + taken;
   }
-  return {
-    ...totalsOf(days),
+  return Object.assign(totalsOf(days), {
     scheduledDays: days.filter(day => day.shiftId !== null).length,
     lateDays: days.filter(day => day.lateMinutes > 0).length,
     earlyLeaveMinutes: days.reduce(
@@ -41,7 +41,7 @@ export function payrollFigures(
         dayType: dayTypeOn(date),
         minutes: overtimeMinutes,
       })),
-  };
+  });
 }
 
 const PLAIN_FIGURES = [
