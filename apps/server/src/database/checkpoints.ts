@@ -3,9 +3,9 @@ import { Piscina } from 'piscina';
 import { workerFile } from '../workers';
 
 /** The log's length in pages at which a worker starts to copy it into the database file. */
-const COPY_FROM = 6000;
+const COPY_FROM = 12_000;
 /** The length at which the writer copies what is left, so that the log can start again under constant load. */
-const FINISH_AT = 9000;
+const FINISH_AT = 16_000;
 
 export interface Checkpoints {
   afterCommit(): void;

@@ -111,8 +111,10 @@ export function inserter<Table extends keyof Tables, Row = InsertResult>(
             Object.keys(row).map(name => [name, new Slot(name, index)]),
           ),
         );
+        const insert = db.insertInto(table).values(slots as never);
+        // An error undoes the whole transaction anyway, so SQLite need not journal the statement.
         query = compileNamed(
-          finish(db.insertInto(table).values(slots as never)),
+          finish(dialectOf(db) === 'sqlite' ? insert.orFail() : insert),
         );
         variants.set(variant, query);
       }

@@ -18,17 +18,35 @@ type Runner = (
   query: Pick<CompiledQuery, 'sql' | 'parameters'>,
 ) => Promise<QueryResult<unknown>>;
 
-function runnerFor(connection: Sqlite.Database): Runner {
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: sql => connection.prepare(sql),
-  });
-  return async ({ sql, parameters }) => {
-    const statement = statements.memo(sql);
-    if (statement.reader) return { rows: statement.all(parameters) };
-    const { changes } = statement.run(parameters);
-    return { rows: [], numAffectedRows: BigInt(changes) };
+type Execute = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+function executorFor(statement: Sqlite.Statement): Execute {
+  if (!statement.reader) {
+    return parameters => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(parameters).changes),
+    });
+  }
+  // The driver takes over twice as long to make an object as to make an array that is named here.
+  const names = statement.columns().map(column => column.name);
+  const blank = Object.fromEntries<unknown>(names.map(name => [name, null]));
+  const toRow = (values: unknown[]): object => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
   };
+  statement.raw();
+  return parameters => ({
+    rows: (statement.all(parameters) as unknown[][]).map(toRow),
+  });
+}
+
+function runnerFor(connection: Sqlite.Database): Runner {
+  const executors = new LRUCache<string, Execute>({
+    max: 500,
+    memoMethod: sql => executorFor(connection.prepare(sql)),
+  });
+  return async ({ sql, parameters }) => executors.memo(sql)(parameters);
 }
 
 /**
@@ -61,17 +79,19 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
     try {
       await exec('begin immediate');
       for (const { work, resolve, reject } of group) {
-        await exec('savepoint work');
+        // A savepoint copies each page that is changed, and the first has nobody else's work to protect.
+        const first = answers.length === 0;
+        if (!first) await exec('savepoint work');
         try {
           const result = await work(tx);
           answers.push(() => resolve(result));
         } catch (error) {
           // A full disk ends the whole transaction, and with it the group.
-          if (!writer.inTransaction) throw error;
+          if (first || !writer.inTransaction) throw error;
           await exec('rollback to work');
           answers.push(() => reject(error));
         }
-        await exec('release work');
+        if (!first) await exec('release work');
         if (performance.now() < deadline) group.push(...queue.splice(0, 1));
       }
       await exec('commit');

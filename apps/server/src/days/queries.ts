@@ -31,10 +31,6 @@ export const punchesIn = prepared((db, { companyId, ids, from, to }: Slice) =>
       'merged',
       'status',
       'source',
-      'branchId',
-      'lat',
-      'lng',
-      'accuracyM',
     ])
     .where('employeeId', 'in', ids)
     .where('workDate', '>=', from)

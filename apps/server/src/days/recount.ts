@@ -34,6 +34,8 @@ type Placement = Pick<Row<'punches'>, 'type' | 'workDate' | 'merged'>;
 /** A punch before the recount has given it its work date. A scan's type is ignored. */
 export type UnplacedPunch = Omit<Row<'punches'>, 'workDate' | 'merged'>;
 
+const UNPLACED = { workDate: '', merged: bit(false) };
+
 const placementOf = ({ type, date, merged }: Mark): Placement => ({
   type,
   workDate: date,
@@ -86,9 +88,19 @@ async function storeDays(tx: Db, counted: Counted[]): Promise<void> {
     days.map(day => ({
       companyId: person.companyId,
       employeeId: person.id,
-      ...day,
+      date: day.date,
+      status: day.status,
+      branchId: day.branchId,
+      shiftId: day.shiftId,
+      firstIn: day.firstIn,
+      lastOut: day.lastOut,
+      lateMinutes: day.lateMinutes,
+      earlyLeaveMinutes: day.earlyLeaveMinutes,
+      workedMinutes: day.workedMinutes,
+      overtimeMinutes: day.overtimeMinutes,
       leave: day.leave.length > 0 ? JSON.stringify(day.leave) : null,
       corrected: bit(day.corrected),
+      changesAt: day.changesAt,
     })),
   );
   await saveDays(tx, rows);
@@ -186,7 +198,7 @@ export function recountFrom(
 }
 
 /**
- * Stores new punches with their work dates, and recounts only the days that they
+ * Gives new punches their work dates and stores them, and recounts only the days that they
  * change. Each ledger must be good for the dates of its punches.
  */
 export async function addPunches(
@@ -201,10 +213,7 @@ export async function addPunches(
   )) {
     const { company, person } = ledger;
     const fresh = new Map(
-      punches.map(punch => [
-        punch.id,
-        { workDate: '', merged: bit(false), ...punch },
-      ]),
+      punches.map(punch => [punch.id, Object.assign(punch, UNPLACED)]),
     );
     const timeline = timelineOf(
       { ...ledger, punches: [...ledger.punches, ...fresh.values()] },

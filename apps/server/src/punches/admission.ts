@@ -24,7 +24,7 @@ import { loadLedgers, timelineOf, type Ledger } from '../days/ledger';
 import { Refusal, conflict, found } from '../http/refusal';
 import { loadPeople } from '../people/person';
 import { challengeHolds } from './challenge';
-import { branchesOf, lastFixIn, todayOf } from './context';
+import { branchesOf, fixOf, todayOf } from './context';
 import { punchesWithIds, type PunchRow } from './queries';
 import { toPunch } from './views';
 
@@ -68,6 +68,7 @@ export function badProof(punch: Admitted): Blocked {
 interface Standing {
   arrival: Arrival;
   ledger: Ledger;
+  last: PunchRow | undefined;
   stored: PunchRow | undefined;
 }
 
@@ -79,18 +80,27 @@ export async function loadStandings(
   const company = await loadCompany(tx, companyId);
   const callerIds = arrivals.map(({ caller }) => caller.id);
   const people = await loadPeople(tx, companyId, callerIds);
-  const ids = arrivals.map(({ sent }) => sent.id);
-  const stored = await punchesWithIds(tx, { ids });
   const byId = new Map(people.map(person => [person.id, person]));
   const own = callerIds.map(id => found(byId.get(id)));
   const todays = arrivals.map(({ now }, index) =>
     todayOf(company, found(own[index]), now),
   );
   const ledgers = await loadLedgers(tx, company, own, spanOf(todays));
+  const lastIds = ledgers.map(
+    ({ punches }) => punches.toSorted((a, b) => a.at - b.at).at(-1)?.id,
+  );
+  const ids = [
+    ...arrivals.map(({ sent }) => sent.id),
+    ...lastIds.filter(id => id !== undefined),
+  ];
+  const punches = new Map(
+    (await punchesWithIds(tx, { ids })).map(punch => [punch.id, punch]),
+  );
   return arrivals.map((arrival, index) => ({
     arrival,
     ledger: found(ledgers[index]),
-    stored: stored.find(punch => punch.id === arrival.sent.id),
+    last: punches.get(lastIds[index] ?? ''),
+    stored: punches.get(arrival.sent.id),
   }));
 }
 
@@ -98,6 +108,7 @@ export async function loadStandings(
 export function passRules({
   arrival: { caller, sent, now },
   ledger,
+  last,
   stored,
 }: Standing): Admitted | Clocked | Refusal {
   const { company, person } = ledger;
@@ -120,7 +131,7 @@ export function passRules({
     branch,
     allowed,
     monthLocked: company.lockOn(date) !== undefined,
-    lastFix: lastFixIn(ledger),
+    lastFix: last && fixOf(company, last),
   };
   const punch = { caller, sent, now, ledger, branch, attempt, workDate: date };
 

@@ -7,8 +7,8 @@ import {
   type LocalDate,
 } from '@attendance/rules';
 import type { Company } from '../company/company';
-import type { Ledger } from '../days/ledger';
 import type { Person } from '../people/person';
+import type { PunchRow } from './queries';
 
 export function todayOf(
   company: Company,
@@ -33,14 +33,12 @@ export function branchesOf(
     .filter(branch => branch.active);
 }
 
-/** Where the last stored punch was made. A terminal scan stands at its branch. */
-export function lastFixIn({ company, punches }: Ledger): Fix | undefined {
-  const last = punches.toSorted((a, b) => a.at - b.at).at(-1);
-  if (!last) return undefined;
-  const { at, lat, lng, accuracyM } = last;
+/** Where a punch was made. A terminal scan stands at its branch. */
+export function fixOf(company: Company, punch: PunchRow): Fix | undefined {
+  const { at, lat, lng, accuracyM } = punch;
   if (lat !== null && lng !== null)
     return { at, lat, lng, accuracyM: accuracyM ?? 0 };
-  const branch = company.branches.get(last.branchId ?? '');
+  const branch = company.branches.get(punch.branchId ?? '');
   return (
     branch && {
       at,

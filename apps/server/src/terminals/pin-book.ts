@@ -26,9 +26,6 @@ const BY_NUMBER = 'by_number';
 /** An employee's id, or one of the two words above. */
 type Choices = History<{ owner: string }>;
 
-const choicesIn = (row?: PinRow): Choices | undefined =>
-  row?.owners ? (JSON.parse(row.owners) as Choices) : undefined;
-
 /** Some of one terminal's PINs: whose each is, and what has been learnt of them since they were loaded. */
 export class PinBook {
   private readonly changed = new Set<PinRow>();
@@ -37,6 +34,7 @@ export class PinBook {
   private constructor(
     readonly terminal: TerminalRow,
     private readonly rows: Map<string, PinRow>,
+    private readonly choices: Map<string, Choices>,
     private readonly people: Map<string, Person>,
   ) {
     this.holders = groupBy(people.values(), person =>
@@ -50,20 +48,27 @@ export class PinBook {
     keys: Iterable<string>,
   ): Promise<PinBook> {
     const { companyId, id } = terminal;
+    const pins = [...new Set(keys)];
     const rows: PinRow[] = [];
-    const ids: string[] = [];
-    for (const pins of chunksOf([...new Set(keys)])) {
-      rows.push(...(await findPins(db, { companyId, id, pins })));
-      const holders = await holdersOfNumbers(db, { companyId, pins });
+    for (const some of chunksOf(pins))
+      rows.push(...(await findPins(db, { companyId, id, pins: some })));
+    const choices = new Map<string, Choices>();
+    for (const { pin, owners } of rows) {
+      if (owners) choices.set(pin, JSON.parse(owners) as Choices);
+    }
+    const ids = [...choices.values()].flat().map(choice => choice.owner);
+    const byNumber = pins.filter(
+      pin => choices.get(pin)?.some(({ owner }) => owner === BY_NUMBER) ?? true,
+    );
+    for (const some of chunksOf(byNumber)) {
+      const holders = await holdersOfNumbers(db, { companyId, pins: some });
       ids.push(...holders.map(holder => holder.id));
     }
-    const chosen = rows
-      .flatMap(row => choicesIn(row) ?? [])
-      .map(choice => choice.owner);
-    const people = await loadPeople(db, companyId, [...ids, ...chosen]);
+    const people = await loadPeople(db, companyId, ids);
     return new PinBook(
       terminal,
       new Map(rows.map(row => [row.pin, row])),
+      choices,
       new Map(people.map(person => [person.id, person])),
     );
   }
@@ -77,7 +82,7 @@ export class PinBook {
     date: LocalDate,
     branchId = this.terminal.branchId,
   ): Owner {
-    const choices = choicesIn(this.rows.get(pin));
+    const choices = this.choices.get(pin);
     const owner = choices ? valueOn(choices, date).owner : BY_NUMBER;
     if (owner === NOBODY) return 'nobody';
     const person =
@@ -141,7 +146,8 @@ export class PinBook {
     const row = this.rows.get(pin);
     const owner = person?.id ?? NOBODY;
     const earlier =
-      choicesIn(row) ?? startHistory({ owner: row?.employeeId ?? BY_NUMBER });
+      this.choices.get(pin) ??
+      startHistory({ owner: row?.employeeId ?? BY_NUMBER });
     const unchanged = latestValue(earlier).owner === owner;
     const choices = from
       ? changedFrom(earlier, from, { owner })
@@ -149,6 +155,7 @@ export class PinBook {
         ? earlier
         : startHistory({ owner });
     if (person) this.people.set(person.id, person);
+    this.choices.set(pin, choices);
     this.note(pin, {
       owners: JSON.stringify(choices),
       state: person ? 'mapped' : 'ignored',
