@@ -4,6 +4,7 @@ import { parse as parseCookies } from 'cookie';
 import type { FastifyRequest } from 'fastify';
 import type { Database, WriteScope } from '../database/database';
 import { Refusal, forbidden } from '../http/refusal';
+import type { PersonRef } from '../people/queries';
 import { liveApiKey, sessionByToken, touchSession } from './queries';
 import { digest } from './secrets';
 import type { SessionKind } from './tables';
@@ -36,10 +37,7 @@ export interface PayrollCaller {
 }
 
 /** For a change that concerns the caller alone. */
-export function ownScope(person: {
-  id: string;
-  companyId: string;
-}): WriteScope {
+export function ownScope(person: PersonRef): WriteScope {
   return { companyId: person.companyId, employeeIds: [person.id] };
 }
 

@@ -96,12 +96,7 @@ export async function loadLedger(
   return found((await loadLedgers(db, company, [person], range))[0]);
 }
 
-export function factsOf({
-  company,
-  schedule,
-  punches,
-  requests,
-}: Ledger): Facts {
+function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
   return {
     schedule,
     punches: punches.map(({ id, at, type, status, source, workDate }) => ({

@@ -104,13 +104,13 @@ export const saveDays = inserter('days', insert =>
   ),
 );
 
-export const deleteDays = prepared((db, { companyId, ids, from, to }: Slice) =>
-  db
-    .deleteFrom('days')
-    .where('employeeId', 'in', ids)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .where(ofCompany('days', companyId)),
+export const deleteDay = prepared(
+  (db, day: { companyId: string; id: string; date: string }) =>
+    db
+      .deleteFrom('days')
+      .where('employeeId', '=', day.id)
+      .where('date', '=', day.date)
+      .where(ofCompany('days', day.companyId)),
 );
 
 export const insertPunches = inserter('punches');

@@ -39,7 +39,7 @@ export function toDay({
  * Every day of `range` for up to a few hundred people, in the order given: the
  * stored ones, and the rest from the roster. A closed month stands as it was at its close.
  */
-export async function storedDays(
+async function storedDays(
   db: Db,
   company: Company,
   people: readonly Person[],

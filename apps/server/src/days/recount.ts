@@ -1,12 +1,10 @@
 import {
-  addDays,
   datesIn,
   dayOn,
   inRange,
   spanOf,
   widen,
   type DateRange,
-  type Day,
   type Instant,
   type LocalDate,
   type Mark,
@@ -15,18 +13,12 @@ import {
 import type { Company } from '../company/company';
 import { bit } from '../database/columns';
 import type { Db } from '../database/database';
-import { chunksOf } from '../database/prepared';
+import { chunksOf, groupBy } from '../database/prepared';
 import type { Row } from '../database/tables';
 import { loadPeople, type Person } from '../people/person';
-import { onLeaveRecounted } from '../requests/hooks';
 import { loadLedgers, timelineOf, type Ledger } from './ledger';
-import {
-  deleteDays,
-  insertPunches,
-  lastStoredDates,
-  movePunch,
-  saveDays,
-} from './queries';
+import { daysIn, insertPunches, lastStoredDates, movePunch } from './queries';
+import { storeDays, type Counted } from './store';
 
 export const PEOPLE_PER_BATCH = 256;
 
@@ -78,56 +70,6 @@ async function movePunches(
   return touched;
 }
 
-interface Counted {
-  ledger: Ledger;
-  days: Day[];
-}
-
-async function storeDays(tx: Db, counted: Counted[]): Promise<void> {
-  const rows = counted.flatMap(({ ledger: { person }, days }) =>
-    days.map(day => ({
-      companyId: person.companyId,
-      employeeId: person.id,
-      date: day.date,
-      status: day.status,
-      branchId: day.branchId,
-      shiftId: day.shiftId,
-      firstIn: day.firstIn,
-      lastOut: day.lastOut,
-      lateMinutes: day.lateMinutes,
-      earlyLeaveMinutes: day.earlyLeaveMinutes,
-      workedMinutes: day.workedMinutes,
-      overtimeMinutes: day.overtimeMinutes,
-      leave: day.leave.length > 0 ? JSON.stringify(day.leave) : null,
-      corrected: bit(day.corrected),
-      changesAt: day.changesAt,
-    })),
-  );
-  await saveDays(tx, rows);
-  for (const { ledger, days } of counted) {
-    const leave = ledger.requests.filter(
-      ({ type, fromDate: from, toDate: to }) =>
-        type !== 'overtime' &&
-        type !== 'correction' &&
-        days.some(day => inRange(day.date, { from, to })),
-    );
-    if (leave.length > 0) await onLeaveRecounted(tx, ledger, leave, days);
-  }
-}
-
-/** The parts of a range that no closed month covers. */
-function openParts(company: Company, { from, to }: DateRange): DateRange[] {
-  const parts: DateRange[] = [];
-  let start = from;
-  for (const lock of company.locks.filter(
-    each => each.toDate >= from && each.fromDate <= to,
-  )) {
-    parts.push({ from: start, to: addDays(lock.fromDate, -1) });
-    start = addDays(lock.toDate, 1);
-  }
-  return [...parts, { from: start, to }].filter(part => part.from <= part.to);
-}
-
 /**
  * Derives people's days again after a fact dated in `range` has changed. Call it
  * in the transaction that changed the fact. Closed months stay as they are.
@@ -140,20 +82,29 @@ export async function recount(
   now: Instant,
 ): Promise<void> {
   const reach = widen(range, 1);
-  const open = openParts(company, reach);
+  const isOpen = (date: LocalDate): boolean =>
+    inRange(date, reach) && !company.lockOn(date);
   for (const batch of chunksOf(people, PEOPLE_PER_BATCH)) {
+    const ids = batch.map(person => person.id);
+    const storedOf = groupBy(
+      await daysIn(tx, { companyId: company.id, ids, ...reach }),
+      day => day.employeeId,
+    );
     const counted: Counted[] = [];
     for (const ledger of await loadLedgers(tx, company, batch, range)) {
       const timeline = timelineOf(ledger, now);
       await movePunches(tx, ledger, timeline, reach);
-      const dates = [...datesWithFacts(timeline)].filter(date =>
-        open.some(part => inRange(date, part)),
-      );
-      counted.push({ ledger, days: dates.map(date => dayOn(timeline, date)) });
+      const dates = datesWithFacts(timeline);
+      const stored = storedOf.get(ledger.person.id) ?? [];
+      counted.push({
+        ledger,
+        days: [...dates].filter(isOpen).map(date => dayOn(timeline, date)),
+        emptied: stored
+          .map(day => day.date)
+          .filter(date => isOpen(date) && !dates.has(date)),
+        stored,
+      });
     }
-    const ids = batch.map(person => person.id);
-    for (const part of open)
-      await deleteDays(tx, { companyId: company.id, ids, ...part });
     await storeDays(tx, counted);
   }
 }
@@ -211,7 +162,6 @@ export async function addPunches(
   for (const { ledger, punches } of additions.filter(
     each => each.punches.length > 0,
   )) {
-    const { company, person } = ledger;
     const fresh = new Map(
       punches.map(punch => [punch.id, Object.assign(punch, UNPLACED)]),
     );
@@ -231,19 +181,14 @@ export async function addPunches(
       dates.add(date);
 
     const withFacts = datesWithFacts(timeline);
-    const days: Day[] = [];
-    for (const date of dates) {
-      if (company.lockOn(date)) continue;
-      if (withFacts.has(date)) days.push(dayOn(timeline, date));
-      else
-        await deleteDays(tx, {
-          companyId: company.id,
-          ids: [person.id],
-          from: date,
-          to: date,
-        });
-    }
-    counted.push({ ledger, days });
+    const open = [...dates].filter(date => !ledger.company.lockOn(date));
+    counted.push({
+      ledger,
+      days: open
+        .filter(date => withFacts.has(date))
+        .map(date => dayOn(timeline, date)),
+      emptied: open.filter(date => !withFacts.has(date)),
+    });
   }
   await insertPunches(tx, rows);
   await storeDays(tx, counted);

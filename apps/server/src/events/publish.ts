@@ -9,7 +9,8 @@ import { toIso } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
 import type { Row } from '../database/tables';
-import { activeHrIds, insertEvents, insertNotices } from './queries';
+import { activeHrIds } from '../people/queries';
+import { insertEvents, insertNotices } from './queries';
 
 export const HR = 'hr';
 export const EVERYONE = 'everyone';

@@ -67,20 +67,6 @@ export async function deleteOldEvents(
   return numDeletedRows > 0;
 }
 
-export async function activeHrIds(
-  db: Db,
-  companyId: string,
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('employees')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('role', '=', 'hr')
-    .where('status', '=', 'active')
-    .execute();
-  return rows.map(row => row.id);
-}
-
 export function noticesOf(
   db: Db,
   employeeId: string,

@@ -21,7 +21,7 @@ import type { Db } from '../database/database';
 import { groupBy } from '../database/prepared';
 import { recount } from '../days/recount';
 import { notify, publish, watchersOf } from '../events/publish';
-import { activeHrIds } from '../events/queries';
+import { activeHrIds } from '../people/queries';
 import { Refusal, found } from '../http/refusal';
 import { loadPeople } from '../people/person';
 import { updatePunches, type PunchRow } from '../punches/queries';

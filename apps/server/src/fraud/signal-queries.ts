@@ -4,14 +4,13 @@ import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { inserter, ofCompany } from '../database/prepared';
 import type { Row } from '../database/tables';
-
-type Owner = { id: string; companyId: string };
+import type { PersonRef } from '../people/queries';
 
 export const insertAttempts = inserter('attempts');
 
 export function attemptsSince(
   db: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
   since: number,
 ): Promise<{ open: Bit }[]> {
   return db
@@ -25,7 +24,7 @@ export function attemptsSince(
 
 export async function closeAttempts(
   tx: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
 ): Promise<void> {
   await tx
     .updateTable('attempts')
@@ -122,7 +121,7 @@ export async function setPairAllowed(
 
 export async function deleteFacePairs(
   tx: Db,
-  { id, companyId }: Owner,
+  { id, companyId }: PersonRef,
 ): Promise<void> {
   await tx
     .deleteFrom('pairs')

@@ -14,13 +14,12 @@ import type { Db } from '../database/database';
 import { groupBy } from '../database/prepared';
 import { recountFrom } from '../days/recount';
 import { publish } from '../events/publish';
-import { activeHrIds } from '../events/queries';
 import { Refusal } from '../http/refusal';
 import { onOrganisationChanged } from '../requests/hooks';
 import { onHoldsMayLift } from '../terminals/hooks';
 import { assertJoinsBeforeLeaving, assertManagesNobody } from './checks';
 import type { Person } from './person';
-import { updateEmployee } from './queries';
+import { activeHrIds, updateEmployee } from './queries';
 
 const FAR_FUTURE = '9999-12-31';
 

@@ -170,3 +170,17 @@ export async function countActiveReports(
     .executeTakeFirstOrThrow();
   return count;
 }
+
+export async function activeHrIds(
+  db: Db,
+  companyId: string,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('role', '=', 'hr')
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map(row => row.id);
+}

@@ -2,6 +2,7 @@ import type { DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { chunksOf, ofCompany, prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
+import type { PersonRef } from '../people/queries';
 
 export type PunchRow = Row<'punches'>;
 
@@ -10,24 +11,23 @@ export const punchesWithIds = prepared((db, { ids }: { ids: string[] }) =>
   db.selectFrom('punches').selectAll().where('id', 'in', ids),
 );
 
-export const lastPunchOf = prepared(
-  (db, { id, companyId }: { id: string; companyId: string }) =>
-    db
-      .selectFrom('punches')
-      .selectAll()
-      .where('employeeId', '=', id)
-      .where('merged', '=', 0)
-      .where('status', '!=', 'voided')
-      .where(ofCompany('punches', companyId))
-      .orderBy('workDate', 'desc')
-      .orderBy('at', 'desc')
-      .limit(1),
+export const lastPunchOf = prepared((db, { id, companyId }: PersonRef) =>
+  db
+    .selectFrom('punches')
+    .selectAll()
+    .where('employeeId', '=', id)
+    .where('merged', '=', 0)
+    .where('status', '!=', 'voided')
+    .where(ofCompany('punches', companyId))
+    .orderBy('workDate', 'desc')
+    .orderBy('at', 'desc')
+    .limit(1),
 );
 
 /** The punches that people see: voided ones too, but no scan that merged into another. */
 export function punchesOf(
   db: Db,
-  person: { id: string; companyId: string },
+  person: PersonRef,
   { from, to }: DateRange,
 ): Promise<PunchRow[]> {
   return db

@@ -2,7 +2,7 @@ import { requestRefusals } from '@attendance/contract';
 import type { Instant } from '@attendance/rules';
 import { loadCompany } from '../company/company';
 import type { Database, Db } from '../database/database';
-import { activeHrIds } from '../events/queries';
+import { activeHrIds } from '../people/queries';
 import { Refusal, forbidden, found } from '../http/refusal';
 import { Chains } from './chains';
 import { claimOf, type Owner, type Acting } from './claims';

@@ -14,7 +14,7 @@ import {
 import type { Company } from '../company/company';
 import type { Db } from '../database/database';
 import { chunksOf, groupBy } from '../database/prepared';
-import { activeHrIds } from '../events/queries';
+import { activeHrIds } from '../people/queries';
 import { found } from '../http/refusal';
 import { loadPeople, type Person } from '../people/person';
 import type { Acting } from './claims';

@@ -15,7 +15,7 @@ export interface Rotation {
   offsetDays?: number | null;
 }
 
-export function cycleDays(steps: readonly RotationStep[]): number {
+function cycleDays(steps: readonly RotationStep[]): number {
   return steps.reduce((sum, step) => sum + step.days, 0);
 }
 
