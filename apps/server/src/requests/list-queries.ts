@@ -63,18 +63,18 @@ export function inboxPage(
     .where(ofCompany('requests', companyId))
     .where(eb => eb('waitingOn', 'in', own).or('waitingSeat', '!=', 'hr'))
     .where('employeeId', '!=', deciderId)
-    .where(eb =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('approvals')
-            .select('requestId')
-            .whereRef('requestId', '=', 'requests.id')
-            .whereRef('approvals.revision', '=', 'requests.revision')
-            .where('approverId', '=', deciderId),
-        ),
-      ),
-    );
+    .where(eb => {
+      const decided = eb
+        .selectFrom('approvals')
+        .select('requestId')
+        .where('approverId', '=', deciderId);
+      const decidedThis = decided
+        .whereRef('requestId', '=', 'requests.id')
+        .whereRef('approvals.revision', '=', 'requests.revision');
+      // HR's seat ends a request, so someone who has held no other is spared a look-up for each row.
+      const asManager = decided.where('seat', 'in', ['manager', 'senior']);
+      return eb.not(eb.exists(asManager).and(eb.exists(decidedThis)));
+    });
   return oldestFirst(query, paging);
 }
 
