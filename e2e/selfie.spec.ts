@@ -90,10 +90,11 @@ test('photos with no face are refused twice, and the third try is saved for revi
   phone,
 }) => {
   const sari = await hireEnrolled(company);
+  const pose = await seatBeforeCamera(phone.page);
   await phone.signIn(sari);
   await openSelfie(phone);
   for (const tries of [1, 2, 3]) {
-    await takeSelfie(phone);
+    await takeSelfie(phone, () => pose({ away: true }));
     await phone.tap('Clock In');
     if (tries === 3) break;
     await expect(phone.text(/No face was found/)).toBeVisible();

@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { drawPortrait } from '../../apps/server/src/demo/portrait';
+
+/** Each take has its own shade, since the server refuses bytes that it has seen. */
+function emptyRoom(take: number) {
+  const background = { r: take, g: take, b: take };
+  return sharp({ create: { width: 480, height: 640, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+}
 
 /** A drawn person in front of the browser's camera. Chromium's own fake camera shows no face. */
 export async function seatBeforeCamera(page: Page) {
@@ -21,9 +30,11 @@ export async function seatBeforeCamera(page: Page) {
   });
   let take = 100;
   /** `turn` is the person's own side, which a camera facing them sees on the other. */
-  return async ({ person = 1, turn = undefined } = {}) => {
+  return async ({ person = 1, turn = undefined, away = false } = {}) => {
     const seen = turn && (turn === 'left' ? 'right' : 'left');
-    const jpeg = await drawPortrait({ person, take: ++take, turn: seen });
+    const jpeg = await (away
+      ? emptyRoom(++take)
+      : drawPortrait({ person, take: ++take, turn: seen }));
     await page.locator('video').waitFor();
     await page.evaluate(bytes => window.showToCamera(bytes), [...jpeg]);
   };
