@@ -21,6 +21,7 @@ export function checkpointsFor(writer: Sqlite.Database): Checkpoints {
     maxThreads: 1,
     idleTimeout: 10_000,
     atomics: 'disabled',
+    resourceLimits: { maxYoungGenerationSizeMb: 1 },
   });
   // A failed copy loses nothing: the log stays, and the writer copies it.
   const ignore = (): void => undefined;

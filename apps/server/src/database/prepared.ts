@@ -98,7 +98,7 @@ export function inserter<Table extends keyof Tables, Row = InsertResult>(
   return async (db, rows) => {
     const returned: Row[] = [];
     for (let done = 0; done < rows.length;) {
-      const size = [64, 8].find(each => each <= rows.length - done) ?? 1;
+      const size = Math.min(64, 2 ** Math.floor(Math.log2(rows.length - done)));
       const chunk = rows.slice(done, (done += size)) as Record<
         string,
         Scalar

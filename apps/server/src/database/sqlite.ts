@@ -59,6 +59,8 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
   // A reopened WAL file falls back to NORMAL, which can lose the last commits.
   writer.pragma('synchronous = FULL');
   writer.pragma('temp_store = MEMORY');
+  // The system caches the file as well, so more than these 10 MB buys little.
+  writer.pragma('cache_size = -10000');
   const reader =
     file === IN_MEMORY ? writer : new Sqlite(file, { readonly: true });
   const runWrite = runnerFor(writer);

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 /** A small file can claim a huge canvas. */
 const MAX_PIXELS = 25_000_000;
 const LONG_SIDE = 640;
@@ -7,6 +5,8 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 
 /** An upload as it is stored and checked: upright, small, sRGB and with no EXIF. Null if it is not a photo. */
 export async function cleanPhoto(upload: Uint8Array): Promise<Buffer | null> {
+  // Loaded on first use, which keeps a server without selfies small.
+  const { default: sharp } = await import('sharp');
   try {
     const image = sharp(upload, {
       limitInputPixels: MAX_PIXELS,
