@@ -56,18 +56,17 @@ export function templatesAfter(
 export const insertUsedPhotos = inserter('usedPhotos');
 
 /** The punches for which anyone in the company has sent one of these uploads. An enrolment gives null. */
-export async function usesOf(
+export function usesOf(
   db: Db,
   companyId: string,
   digests: string[],
-): Promise<(string | null)[]> {
-  const rows = await db
+): Promise<{ digest: string; punchId: string | null }[]> {
+  return db
     .selectFrom('usedPhotos')
-    .select('punchId')
+    .select(['digest', 'punchId'])
     .where('digest', 'in', digests)
     .where(ofCompany('usedPhotos', companyId))
     .execute();
-  return rows.map(row => row.punchId);
 }
 
 export function hashesOf(

@@ -53,7 +53,7 @@ async function faceFor(
   );
 }
 
-/** Refuses photos that have served anything else. It tells whether this very punch has brought one before. */
+/** Refuses a photo that has come before, unless this very punch brings all of its photos again, which it tells. */
 async function assertUnused(
   db: Db,
   punch: Admitted,
@@ -61,8 +61,12 @@ async function assertUnused(
 ): Promise<boolean> {
   const digests = photos.map(photo => photo.digest);
   const uses = await usesOf(db, punch.caller.companyId, digests);
-  if (uses.some(id => id !== punch.sent.id)) throw failed('reused', punch);
-  return uses.length > 0;
+  if (uses.length === 0) return false;
+  const repeat =
+    uses.every(use => use.punchId === punch.sent.id) &&
+    digests.every(digest => uses.some(use => use.digest === digest));
+  if (!repeat) throw failed('reused', punch);
+  return true;
 }
 
 /** No verdict when the queue is full, the time is up or the worker has died. None of that is the employee's doing. */

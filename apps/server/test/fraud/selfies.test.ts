@@ -188,6 +188,12 @@ describe('a selfie punch', () => {
     expect(outcome(await trySelfie(sari, 'in', { id, front }))).toBe(
       '422 face_check reused',
     );
+    // Or a colleague could try one face after another, unseen and for free.
+    expect(
+      outcome(
+        await trySelfie(sari, 'in', { id, person: COLLEAGUE, turned: front }),
+      ),
+    ).toBe('422 face_check reused');
     expect(outcome(await trySelfie(sari, 'in', { id }))).toBe('valid');
   });
 
