@@ -57,10 +57,12 @@ async function unallowedSharers(
   return notePairs(tx, 'device', { id: employeeId, companyId }, ids, now);
 }
 
+/** `ahead` are the punches before it in its batch, which are not stored yet. */
 async function weighOne(
   tx: Db,
   { admitted, phone, faceFlags = [] }: Proven,
   sharedWith: string[],
+  ahead: readonly Proven[],
 ): Promise<Weighed> {
   const { sent, attempt, branch, workDate, now } = admitted;
   const { companyId, employeeId } = phone;
@@ -81,6 +83,13 @@ async function weighOne(
       lng,
       since: now - SAME_SPOT_WITHIN,
     });
+    for (const { admitted: other } of ahead) {
+      if (other.sent.lat === lat && other.sent.lng === lng)
+        sameSpot.push({
+          employeeId: other.caller.id,
+          workDate: other.workDate,
+        });
+    }
     hints.push(
       ...locationHints({ lat, lng, employeeId, workDate }, branch, sameSpot),
     );
@@ -111,7 +120,8 @@ export async function weigh(
     const sharedWith = sharers.some(one => one.employeeId === employeeId)
       ? await unallowedSharers(tx, punch)
       : [];
-    weighed.push(await weighOne(tx, punch, sharedWith));
+    const ahead = punches.slice(0, weighed.length);
+    weighed.push(await weighOne(tx, punch, sharedWith, ahead));
   }
   return weighed;
 }

@@ -1,4 +1,5 @@
 import { punchCalls } from '@attendance/contract';
+import { pointNorthOf } from '@attendance/rules';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { digest } from '../../src/accounts/secrets';
@@ -82,6 +83,16 @@ it('notices two people who clock from one phone at the same moment', async () =>
     'flagged shared_device',
     'flagged shared_device',
     'valid',
+  ]);
+});
+
+it('notices two emulators that clock at the very same spot and moment', async () => {
+  const { people, branch } = await crew(2);
+  const faked = { ...pointNorthOf(branch, 30), hints: ['emulator'] };
+  const arrivals = people.map(one => arrivalOf(one, 'in', faked));
+  expect(await together(await Promise.all(arrivals))).toEqual([
+    'valid',
+    'flagged hints',
   ]);
 });
 
