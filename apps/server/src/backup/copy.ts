@@ -1,4 +1,5 @@
-import { open } from 'node:fs/promises';
+import { mkdtemp, open, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { SYSTEM, type Database } from '../database/database';
 import { formatOf, migrate, type Step } from '../database/migrations';
 import { chunksOf } from '../database/prepared';
@@ -31,6 +32,26 @@ export async function copyToSqlite(
   }
   const to = openSqlite(file);
   await copyDatabase(from, to, steps).finally(() => to.close());
+}
+
+/** `copyDatabase` in the last format. The source stays as it is: a copy in `folder` is migrated. */
+export async function copyUpgraded(
+  from: Database,
+  to: Database,
+  steps: Step[],
+  folder: string,
+): Promise<void> {
+  const scratch = await mkdtemp(join(folder, 'upgrading-'));
+  try {
+    const file = join(scratch, 'copy.sqlite');
+    await copyToSqlite(from, file, steps);
+    const copy = openSqlite(file);
+    await migrate(copy, steps)
+      .then(() => copyDatabase(copy, to, steps))
+      .finally(() => copy.close());
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
 }
 
 /** Gives the ids that could not be read. */

@@ -12,7 +12,7 @@ import {
   type Storage,
   type StorageSettings,
 } from '../storage';
-import { copyDatabase, copyFiles, copyToSqlite } from './copy';
+import { copyDatabase, copyFiles, copyToSqlite, copyUpgraded } from './copy';
 import { liveFileIds } from './queries';
 
 export interface Copied {
@@ -92,7 +92,7 @@ export async function restoreFrom(
         'The target already holds a company. Restore into a new folder or an empty database.',
       );
     }
-    await formatOf(source.read, STEPS);
+    const format = await formatOf(source.read, STEPS);
     const inPlace =
       !settings.s3 && resolve(from) === resolve(settings.data ?? '');
     const ids = inPlace ? [] : await liveFileIds(source.read, Date.now());
@@ -101,7 +101,10 @@ export async function restoreFrom(
       folderStore(join(from, 'files')),
       target.files,
     );
-    await copyDatabase(source, target.db, STEPS);
+    const targetIsNewer = (await formatOf(target.db.read, STEPS)) > format;
+    await (targetIsNewer
+      ? copyUpgraded(source, target.db, STEPS, settings.data ?? '')
+      : copyDatabase(source, target.db, STEPS));
     return { files: ids.length - missing.length, missing };
   }).finally(() => source.close());
 }

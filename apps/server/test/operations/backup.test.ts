@@ -153,30 +153,45 @@ test('an upgrade keeps a copy of the old format, and the older program then refu
   );
 });
 
-test('a company stored in format 1 is served whole after the upgrade', async () => {
+/** Puts a company that is in use into format 1, as the first release stored it. */
+async function storedInFormat1(databaseUrl?: string) {
   const { data, env, server, holdings } = await companyInUse();
   const before = await holdings(server);
   await server.kill();
-  const databaseUrl = env.DATABASE_URL || undefined;
-  const current = await openStorage({ data, databaseUrl });
-  const settings = {
-    data: await temporaryFolder(),
-    databaseUrl: (await newPostgresDatabase())?.url,
-  };
-  const old = await openStorage(settings, STEPS.slice(0, 1));
+  const current = await openStorage({ data, databaseUrl: env.DATABASE_URL });
+  const folder = await temporaryFolder();
+  const old = await openStorage(
+    { data: folder, databaseUrl },
+    STEPS.slice(0, 1),
+  );
   await current.db.snapshot(batchesOf =>
     old.db.write(SYSTEM, tx => copyRows(batchesOf, tx)),
   );
   await Promise.all([current.db.close(), old.db.close()]);
-  cpSync(join(data, 'files'), join(settings.data, 'files'), {
-    recursive: true,
-  });
+  cpSync(join(data, 'files'), join(folder, 'files'), { recursive: true });
+  return { folder, before, holdings };
+}
 
-  const upgraded = await spawnServer(settings.data, {
-    env: { DATABASE_URL: settings.databaseUrl ?? '' },
-  });
-  expect(await holdings(upgraded)).toEqual(before);
-  expect(readdirSync(settings.data)).toContainEqual(
+test('a company stored in format 1 is served whole after the upgrade', async () => {
+  const env = { DATABASE_URL: (await newPostgresDatabase())?.url ?? '' };
+  const { folder, before, holdings } = await storedInFormat1(env.DATABASE_URL);
+  expect(await holdings(await spawnServer(folder, { env }))).toEqual(before);
+  expect(readdirSync(folder)).toContainEqual(
     expect.stringMatching(/^format-1-/),
   );
 });
+
+test.each(['never used', 'already in the last format'])(
+  'a backup in format 1 is restored into a target that is %s',
+  async state => {
+    const { folder, before, holdings } = await storedInFormat1();
+    const data = await temporaryFolder();
+    const env = { DATABASE_URL: (await newPostgresDatabase())?.url ?? '' };
+    if (state !== 'never used')
+      await (
+        await openStorage({ data, databaseUrl: env.DATABASE_URL })
+      ).db.close();
+    await command(['restore', '--from', folder, '--data', data], env);
+    expect(await holdings(await spawnServer(data, { env }))).toEqual(before);
+  },
+);
