@@ -28,15 +28,16 @@ export function checkpointsFor(writer: Sqlite.Database): Checkpoints {
   pool.on('error', ignore);
   let copying: Promise<void> | undefined;
 
+  async function copyIfLong(): Promise<void> {
+    const [{ log }] = writer.pragma('wal_checkpoint(NOOP)') as [
+      { log: number },
+    ];
+    if (log >= COPY_FROM && log < FINISH_AT) await pool.run(writer.name);
+  }
+
   return {
     afterCommit() {
-      if (copying) return;
-      const [{ log }] = writer.pragma('wal_checkpoint(NOOP)') as [
-        { log: number },
-      ];
-      if (log < COPY_FROM || log >= FINISH_AT) return;
-      copying = pool
-        .run(writer.name)
+      copying ??= copyIfLong()
         .catch(ignore)
         .finally(() => (copying = undefined));
     },

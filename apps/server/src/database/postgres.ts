@@ -13,6 +13,9 @@ import { statementName } from './prepared';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** A server that freezes or vanishes inside a transaction would otherwise keep its locks, and others waiting, for hours. */
+const LET_GO = `set local idle_in_transaction_session_timeout = '15s'`;
+
 const ignore = (): void => undefined;
 
 function over(client: pg.Pool | pg.PoolClient): Db {
@@ -68,7 +71,7 @@ export function openPostgres(url: string): Database {
       handles.set(client, tx);
       let broken = false;
       try {
-        await client.query(`begin; select ${locksFor(scope)}`);
+        await client.query(`begin; ${LET_GO}; select ${locksFor(scope)}`);
         const result = await work(tx);
         const { command } = await client.query('commit');
         if (command !== 'COMMIT')

@@ -98,6 +98,23 @@ if (process.env.TEST_POSTGRES_URL) {
     },
   );
 
+  test('the locks of a server that freezes in a transaction are given up', async () => {
+    const server = await startServer();
+    onTestFinished(() => server.close());
+    const scope = { companyId: 'company', employeeIds: ['sari'] };
+    let thaw;
+    let frozen;
+    await new Promise(locked => {
+      frozen = server.db.write(scope, () => {
+        locked();
+        return new Promise(resolve => (thaw = resolve));
+      });
+    });
+    expect(await server.db.write(scope, async () => 'stored')).toBe('stored');
+    thaw();
+    await expect(frozen).rejects.toThrow();
+  });
+
   test('an event that commits after a later one is still delivered', async () => {
     const server = await startServer();
     onTestFinished(() => server.close());
