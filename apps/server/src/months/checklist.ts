@@ -162,13 +162,14 @@ async function lastDateIsOpen(
     });
     const open = people.some(({ id }, index) => {
       const schedule = found(schedules[index]);
+      const plan = planFor(schedule, last);
       const window = windowFor(
-        schedule,
-        last,
+        plan,
+        planFor(schedule, addDays(last, 1)),
         approved.get(id)?.map(toSpan) ?? [],
       );
       return (
-        dateAt(now, planFor(schedule, last).zone) <= last ||
+        dateAt(now, plan.zone) <= last ||
         (window !== null && now <= window.closes)
       );
     });

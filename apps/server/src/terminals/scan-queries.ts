@@ -32,9 +32,11 @@ export async function saveScans(
   tx: Db,
   scans: readonly (NewScan & { id?: number })[],
 ): Promise<void> {
+  const withoutId = ({ id, ...scan }: NewScan & { id?: number }): NewScan =>
+    scan;
   await upsertScans(
     tx,
-    scans.map(({ id, ...scan }) => scan),
+    scans.map(scan => (scan.id === undefined ? scan : withoutId(scan))),
   );
 }
 

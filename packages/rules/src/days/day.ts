@@ -7,7 +7,7 @@ import {
   type LocalDate,
 } from '../time/calendar';
 import type { Facts, LeaveFact } from './facts';
-import { midpoint, planFor, type DayPlan, type Span } from './schedule';
+import { midpoint, type DayPlan, type Span } from './schedule';
 import type { Mark, Timeline } from './timeline';
 
 export const DAY_STATUSES = [
@@ -52,7 +52,7 @@ const wholeMinutes = (span: number): number =>
 /** The one place where punches, the roster and approved requests become a day. */
 export function dayOn(timeline: Timeline, date: LocalDate): Day {
   const { facts, now } = timeline;
-  const plan = planFor(facts.schedule, date);
+  const plan = timeline.planOn(date);
   const marks = countedMarks(timeline, date);
   const leave = plan.working
     ? facts.leave.filter(fact => inRange(date, fact))

@@ -1,7 +1,6 @@
 import {
   DAY,
   HOUR,
-  addDays,
   instantAt,
   isoWeekday,
   type Instant,
@@ -118,22 +117,21 @@ function plannedShift(
 
 /** A date's window. With no shift, its approved overtime serves as one; with neither, it has none. */
 export function windowFor(
-  schedule: Schedule,
-  date: LocalDate,
+  { shift }: DayPlan,
+  next: DayPlan,
   overtime: readonly Span[],
   nextOvertime: readonly Span[] = [],
 ): WorkWindow | null {
-  const { shift } = planFor(schedule, date);
-  const spans = shift ? [shift, ...overtime] : overtime;
-  if (spans.length === 0) return null;
-  const whole = {
-    start: Math.min(...spans.map(span => span.start)),
-    end: Math.max(...spans.map(span => span.end)),
-  };
+  const first = shift ?? overtime[0];
+  if (!first) return null;
+  const whole = { start: first.start, end: first.end };
+  for (const { start, end } of overtime) {
+    whole.start = Math.min(whole.start, start);
+    whole.end = Math.max(whole.end, end);
+  }
   const main = shift ?? whole;
   const nextStart =
-    planFor(schedule, addDays(date, 1)).shift?.start ??
-    Math.min(...nextOvertime.map(span => span.start));
+    next.shift?.start ?? Math.min(...nextOvertime.map(span => span.start));
   return {
     start: main.start,
     opens: Math.min(main.start - OPENS_BEFORE, whole.start - OVERTIME_MARGIN),

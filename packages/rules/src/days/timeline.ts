@@ -9,7 +9,13 @@ import {
   type LocalDate,
 } from '../time/calendar';
 import type { CorrectionFact, Facts, PunchFact } from './facts';
-import { midpoint, planFor, windowFor, type WorkWindow } from './schedule';
+import {
+  midpoint,
+  planFor,
+  windowFor,
+  type DayPlan,
+  type WorkWindow,
+} from './schedule';
 
 const MERGE_WITHIN = 2 * MINUTE;
 const OPEN_WITHOUT_SHIFT = 16 * HOUR;
@@ -31,6 +37,7 @@ export interface Mark {
 export class Timeline {
   readonly marks: Mark[] = [];
   private readonly byDate = new Map<LocalDate, Mark[]>();
+  private readonly plans = new Map<LocalDate, DayPlan>();
   private readonly windows = new Map<LocalDate, WorkWindow | null>();
   private last: Mark | undefined;
 
@@ -56,14 +63,21 @@ export class Timeline {
     return this.byDate.get(date) ?? [];
   }
 
+  planOn(date: LocalDate): DayPlan {
+    let plan = this.plans.get(date);
+    if (!plan)
+      this.plans.set(date, (plan = planFor(this.facts.schedule, date)));
+    return plan;
+  }
+
   windowOn(date: LocalDate): WorkWindow | null {
     let window = this.windows.get(date);
     if (window === undefined) {
-      const { schedule, overtime } = this.facts;
+      const { overtime } = this.facts;
       const next = addDays(date, 1);
       window = windowFor(
-        schedule,
-        date,
+        this.planOn(date),
+        this.planOn(next),
         overtime.filter(span => span.date === date),
         overtime.filter(span => span.date === next),
       );
@@ -81,7 +95,7 @@ export class Timeline {
       const next = window && this.windowOn(addDays(mark.date, 1));
       return Math.min(mark.at + OPEN_WITHOUT_SHIFT, next?.opens ?? Infinity);
     }
-    const { zone } = planFor(this.facts.schedule, mark.date);
+    const { zone } = this.planOn(mark.date);
     return instantAt(addDays(mark.date, 1), '00:00', zone) - 1;
   }
 
@@ -107,7 +121,7 @@ export class Timeline {
       if (last.type === 'in') return { next: 'out', allowed: ['out'], date };
       // A lone late scan reads as an out, yet it may be a late arrival.
       if (last.scanned && this.marksOn(date).length === 1) {
-        const end = planFor(this.facts.schedule, date).shift?.end ?? 0;
+        const end = this.planOn(date).shift?.end ?? 0;
         if (last.at < end) return { next: 'out', allowed: ['out', 'in'], date };
       }
     }
@@ -116,7 +130,7 @@ export class Timeline {
 
   private calendarDateAt(at: Instant): LocalDate {
     const nearby = dateAt(at, 'Asia/Makassar');
-    return dateAt(at, planFor(this.facts.schedule, nearby).zone);
+    return dateAt(at, this.planOn(nearby).zone);
   }
 
   private place(entry: Entry): void {
@@ -159,7 +173,7 @@ export class Timeline {
   private settleScans(marks: Mark[]): void {
     const last = marks.at(-1);
     if (!last?.scanned || last.type === 'out') return;
-    const { shift } = planFor(this.facts.schedule, last.date);
+    const { shift } = this.planOn(last.date);
     const isOut =
       marks.length === 1
         ? shift !== null && last.at > midpoint(shift)
