@@ -5,17 +5,14 @@ import {
   type BranchTotals,
 } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
-import { BarChart } from '@mantine/charts';
-import '@mantine/charts/styles.css';
-import type { ReactNode } from 'react';
+import { Suspense, lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, QueryState, Section, type Column } from '../../kit';
+import { DataTable, QueryState, type Column } from '../../kit';
 
-const MOST_CHARTED = 12;
-const trouble = (branch: BranchTotals): number =>
-  branch.lateDays + branch.absentDays;
+// The chart library is large, and only this tab needs it.
+const BranchChart = lazy(() => import('./BranchChart'));
 
-export default function BranchesTab({ month }: { month: Month }): ReactNode {
+export function BranchesTab({ month }: { month: Month }): ReactNode {
   const { t } = useTranslation();
   const branches = useRead(recapCalls.branches, { params: { month } });
   const figure = (
@@ -28,44 +25,13 @@ export default function BranchesTab({ month }: { month: Month }): ReactNode {
     cell: branch => figureText(branch[name]),
   });
   return (
-    <QueryState query={branches}>
-      {({ items }) => (
-        <>
-          {items.some(trouble) && (
-            <Section
-              title={t('months.branchChart')}
-              subtitle={
-                items.length > MOST_CHARTED &&
-                t('months.branchChartHint', { number: MOST_CHARTED })
-              }
-            >
-              {/* The table below gives a screen reader the same figures. */}
-              <BarChart
-                aria-hidden
-                h={280}
-                data={[...items]
-                  .sort((a, b) => trouble(b) - trouble(a))
-                  .slice(0, MOST_CHARTED)}
-                dataKey="branchName"
-                withLegend
-                maxBarWidth={40}
-                barChartProps={{ accessibilityLayer: false }}
-                yAxisProps={{ allowDecimals: false }}
-                series={[
-                  {
-                    name: 'lateDays',
-                    label: t('months.lateDays'),
-                    color: 'orange.6',
-                  },
-                  {
-                    name: 'absentDays',
-                    label: t('months.totals.absentDays'),
-                    color: 'red.6',
-                  },
-                ]}
-              />
-            </Section>
-          )}
+    <>
+      {/* Outside QueryState, so that the chart's code loads while the figures do. */}
+      <Suspense>
+        <BranchChart items={branches.data?.items ?? []} />
+      </Suspense>
+      <QueryState query={branches}>
+        {({ items }) => (
           <DataTable
             label={t('months.byBranch')}
             rows={items}
@@ -81,8 +47,8 @@ export default function BranchesTab({ month }: { month: Month }): ReactNode {
               ...TOTAL_NAMES.map(figure),
             ]}
           />
-        </>
-      )}
-    </QueryState>
+        )}
+      </QueryState>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { periodText } from '@attendance/client';
 import { monthRange } from '@attendance/rules';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MonthSwitcher,
@@ -10,11 +10,9 @@ import {
   useMonth,
   type PageTab,
 } from '../../kit';
+import { BranchesTab } from './BranchesTab';
 import { CloseTab } from './CloseTab';
 import { RecapTab } from './RecapTab';
-
-// The chart library is large, and only this tab needs it.
-const BranchesTab = lazy(() => import('./BranchesTab'));
 
 export default function MonthsPage(): ReactNode {
   const { t } = useTranslation();
