@@ -1,6 +1,5 @@
 import { fileRefusals, type StoredFile } from '@attendance/contract';
 import { DAY } from '@attendance/rules';
-import { fileTypeFromBuffer } from 'file-type';
 import { randomUUID } from 'node:crypto';
 import { SYSTEM } from '../database/database';
 import type { UploadedFile } from '../http/input';
@@ -28,6 +27,7 @@ export async function saveFile(
   purpose: FilePurpose,
   { name, bytes }: UploadedFile,
 ): Promise<FileRow> {
+  const { fileTypeFromBuffer } = await import('file-type');
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (!type || !ACCEPTED.includes(type.mime))
     throw new Refusal(fileRefusals.file_type);

@@ -1,6 +1,5 @@
 import { sheetRefusals } from '@attendance/contract';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 import { Refusal } from '../http/refusal';
 import {
   EMPTY_CELL,
@@ -95,6 +94,7 @@ export async function readWorkbook(
   bytes: Uint8Array,
   maxRows: number,
 ): Promise<Sheet[]> {
+  const { default: readXlsxFile } = await import('read-excel-file/node');
   try {
     const parts = unpack(bytes);
     checkExtents(Object.values(parts), maxRows);
