@@ -1,7 +1,7 @@
 import type { BranchTotals } from '@attendance/contract';
 import { BarChart } from '@mantine/charts';
 import '@mantine/charts/styles.css';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../kit';
 
@@ -9,13 +9,16 @@ const MOST_CHARTED = 12;
 const trouble = (branch: BranchTotals): number =>
   branch.lateDays + branch.absentDays;
 
-export default function BranchChart({
-  items,
+/** Its frame stands while the figures load, so that the table below does not jump. */
+function BranchChart({
+  items = [],
+  loading,
 }: {
-  items: BranchTotals[];
+  items?: BranchTotals[];
+  loading: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  if (!items.some(trouble)) return null;
+  if (!loading && !items.some(trouble)) return null;
   return (
     <Section
       title={t('months.branchChart')}
@@ -52,3 +55,5 @@ export default function BranchChart({
     </Section>
   );
 }
+
+export default memo(BranchChart);

@@ -5,7 +5,7 @@ import {
   type BranchTotals,
 } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
-import { Suspense, lazy, type ReactNode } from 'react';
+import { Suspense, lazy, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, QueryState, type Column } from '../../kit';
 
@@ -15,6 +15,8 @@ const BranchChart = lazy(() => import('./BranchChart'));
 export function BranchesTab({ month }: { month: Month }): ReactNode {
   const { t } = useTranslation();
   const branches = useRead(recapCalls.branches, { params: { month } });
+  // The bars take far longer to draw than the table, which therefore goes first.
+  const charted = useDeferredValue(branches.data?.items);
   const figure = (
     name: (typeof TOTAL_NAMES)[number] | 'lateDays',
   ): Column<BranchTotals> => ({
@@ -28,7 +30,7 @@ export function BranchesTab({ month }: { month: Month }): ReactNode {
     <>
       {/* Outside QueryState, so that the chart's code loads while the figures do. */}
       <Suspense>
-        <BranchChart items={branches.data?.items ?? []} />
+        <BranchChart items={charted} loading={!charted && !branches.isError} />
       </Suspense>
       <QueryState query={branches}>
         {({ items }) => (
