@@ -55,15 +55,23 @@ export function templatesAfter(
 
 export const insertUsedPhotos = inserter('usedPhotos');
 
-/** The punches for which anyone in the company has sent one of these uploads. An enrolment gives null. */
+/** An enrolment has no `punchId`, and a try that was refused has no `status`. */
+interface PhotoUse {
+  digest: string;
+  employeeId: string;
+  punchId: string | null;
+  status: string | null;
+}
+
 export function usesOf(
   db: Db,
   companyId: string,
   digests: string[],
-): Promise<{ digest: string; punchId: string | null }[]> {
+): Promise<PhotoUse[]> {
   return db
     .selectFrom('usedPhotos')
-    .select(['digest', 'punchId'])
+    .leftJoin('punches', 'punches.id', 'usedPhotos.punchId')
+    .select(['digest', 'usedPhotos.employeeId', 'punchId', 'punches.status'])
     .where('digest', 'in', digests)
     .where(ofCompany('usedPhotos', companyId))
     .execute();

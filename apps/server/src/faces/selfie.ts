@@ -53,7 +53,10 @@ async function faceFor(
   );
 }
 
-/** Refuses a photo that has come before, unless this very punch brings all of its photos again, which it tells. */
+/**
+ * Refuses a photo that has served as proof or came from someone else, and a refused selfie with no new photo.
+ * It tells whether this is that very try again, as a phone sends it after a timeout.
+ */
 async function assertUnused(
   db: Db,
   punch: Admitted,
@@ -61,12 +64,14 @@ async function assertUnused(
 ): Promise<boolean> {
   const digests = photos.map(photo => photo.digest);
   const uses = await usesOf(db, punch.caller.companyId, digests);
-  if (uses.length === 0) return false;
-  const repeat =
-    uses.every(use => use.punchId === punch.sent.id) &&
-    digests.every(digest => uses.some(use => use.digest === digest));
-  if (!repeat) throw failed('reused', punch);
-  return true;
+  const ownRefused = uses.every(
+    use => use.employeeId === punch.caller.id && use.punchId && !use.status,
+  );
+  const allAmong = (known: typeof uses): boolean =>
+    digests.every(digest => known.some(use => use.digest === digest));
+  const repeat = allAmong(uses.filter(use => use.punchId === punch.sent.id));
+  if (!ownRefused || (allAmong(uses) && !repeat)) throw failed('reused', punch);
+  return repeat;
 }
 
 /** No verdict when the queue is full, the time is up or the worker has died. None of that is the employee's doing. */
