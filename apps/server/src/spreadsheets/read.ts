@@ -2,11 +2,13 @@ import { sheetRefusals } from '@attendance/contract';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Refusal } from '../http/refusal';
 import { readDelimited } from './delimited';
+import { readOldWorkbook } from './old-workbook';
 import { type Sheet } from './sheet';
 import { readWorkbook } from './workbook';
 
 const ZIP = '504b0304';
-const OLD_OFFICE = 'd0cf11e0';
+/** Excel 95 to 2003, or the bare records that desktop attendance programs write. */
+const XLS = /^(d0cf11e0|090[0248](0[468]|10)00)$/;
 
 function readText(bytes: Buffer, maxRows: number): Sheet {
   const decoded = legacyHookDecode(bytes, 'utf-8');
@@ -23,17 +25,15 @@ function readText(bytes: Buffer, maxRows: number): Sheet {
   return readDelimited(decoded.replaceAll('\0', ''), maxRows);
 }
 
-/** Reads an xlsx workbook or delimited text, told apart by content. Gives each sheet that holds anything. */
+/** Reads an xlsx or xls workbook, or delimited text, told apart by content. Gives each sheet that holds anything. */
 export async function readSheets(
   bytes: Buffer,
   maxRows: number,
 ): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === OLD_OFFICE) {
-    throw new Refusal(sheetRefusals.old_excel);
-  }
-  const all =
-    signature === ZIP
+  const all = XLS.test(signature)
+    ? await readOldWorkbook(bytes)
+    : signature === ZIP
       ? await readWorkbook(bytes, maxRows)
       : [readText(bytes, maxRows)];
   const sheets = all.filter(sheet => sheet.length > 0);

@@ -3,7 +3,7 @@ export const MAX_COLUMNS = 200;
 export interface Cell {
   /** Trimmed. A workbook's number has the digits that it stores, and its date reads `YYYY-MM-DD HH:mm:ss`. */
   text: string;
-  /** Only a workbook has numbers and dates. A time with no date is dated 1899-12-30. */
+  /** Only a workbook has numbers and dates. A time with no date is dated in 1899. */
   kind: 'text' | 'number' | 'date';
 }
 
@@ -17,6 +17,19 @@ export interface SheetRow {
 export type Sheet = SheetRow[];
 
 export const EMPTY_CELL: Cell = { text: '', kind: 'text' };
+
+/** What a workbook's reader gave. Its numbers are cells already. */
+export function toCell(value: unknown): Cell {
+  if (value === null) return EMPTY_CELL;
+  if (value instanceof Date) {
+    // A date is stored as a fraction of a day, which can fall just short of its second.
+    const rounded = new Date(Math.round(value.getTime() / 1000) * 1000);
+    const iso = rounded.toJSON() as string | null;
+    return { text: iso?.slice(0, 19).replace('T', ' ') ?? '?', kind: 'date' };
+  }
+  if (typeof value === 'object') return value as Cell;
+  return { text: String(value).trim(), kind: 'text' };
+}
 
 export function hasContent(row: SheetRow): boolean {
   return row.cells.some(cell => cell.text !== '');

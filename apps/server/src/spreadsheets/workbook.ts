@@ -2,9 +2,9 @@ import { sheetRefusals } from '@attendance/contract';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { Refusal } from '../http/refusal';
 import {
-  EMPTY_CELL,
   MAX_COLUMNS,
   hasContent,
+  toCell,
   type Cell,
   type Sheet,
 } from './sheet';
@@ -76,18 +76,6 @@ function numberCell(stored: string): Cell {
   const value = Number(stored);
   const plain = /^-?\d+$/.test(stored) || !Number.isFinite(value);
   return { text: plain ? stored : String(value), kind: 'number' };
-}
-
-function toCell(value: unknown): Cell {
-  if (value === null) return EMPTY_CELL;
-  if (value instanceof Date) {
-    // A date is stored as a fraction of a day, which can fall just short of its second.
-    const rounded = new Date(Math.round(value.getTime() / 1000) * 1000);
-    const iso = rounded.toJSON() as string | null;
-    return { text: iso?.slice(0, 19).replace('T', ' ') ?? '?', kind: 'date' };
-  }
-  if (typeof value === 'object') return value as Cell;
-  return { text: String(value).trim(), kind: 'text' };
 }
 
 export async function readWorkbook(

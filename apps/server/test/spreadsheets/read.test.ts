@@ -118,7 +118,7 @@ describe('a workbook', () => {
 
 it.each([
   ['empty_file', ' \r\n;;\r\n'],
-  ['old_excel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+  ['damaged_workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['web_page', '<html><table><tr><td>1'],
   ['not_a_table', Buffer.from('89504e470d0a1a0a0000', 'hex')],
   ['damaged_workbook', 'PK\x03\x04 cut short'],

@@ -344,8 +344,8 @@ export const terminals = {
       'Pilih mesinnya, lalu berkasnya',
     ],
     hint: [
-      'attlog.dat, a GLog file, or a Fingerspot or Solution export as text, CSV or xlsx. Up to 20 MB. You see a preview first.',
-      'attlog.dat, berkas GLog, atau ekspor Fingerspot atau Solution berupa teks, CSV, atau xlsx. Maksimal 20 MB. Pratinjau ditampilkan lebih dulu.',
+      'attlog.dat, a GLog file, or a Fingerspot or Solution export as text, CSV or Excel. Up to 20 MB. You see a preview first.',
+      'attlog.dat, berkas GLog, atau ekspor Fingerspot atau Solution berupa teks, CSV, atau Excel. Maksimal 20 MB. Pratinjau ditampilkan lebih dulu.',
     ],
     preview: ['Nothing is saved yet.', 'Belum ada yang disimpan.'],
     dates: ['Dates', 'Rentang tanggal'],

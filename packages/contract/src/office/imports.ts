@@ -69,7 +69,7 @@ export const importCalls = endpoints({
     method: 'POST',
     path: '/admin/employees/import',
     summary:
-      'Add and update employees from xlsx or CSV, all or nothing. A 422 lists `errors` by row and column.',
+      'Add and update employees from xlsx, xls or CSV, all or nothing. A 422 lists `errors` by row and column.',
     access: 'hr',
     query: z.object({ preview: Flag.optional() }),
     upload: { files: { file: 1 }, maxBytes: 2 * MAX_FILE_BYTES },

@@ -9,11 +9,11 @@ export const sheetRefusals = refusals({
     ...invalid,
     wording: ['The file is empty', 'Berkas ini kosong'],
   },
-  old_excel: {
+  locked_workbook: {
     ...invalid,
     wording: [
-      'This is an old Excel file (.xls), or it has a password. Open it and save it as .xlsx or CSV with no password.',
-      'Ini berkas Excel lama (.xls) atau berkas berkata sandi. Buka, lalu simpan sebagai .xlsx atau CSV tanpa kata sandi.',
+      'This workbook has a password. Open it and save it with no password.',
+      'Buku kerja ini berkata sandi. Buka, lalu simpan tanpa kata sandi.',
     ],
   },
   web_page: {
@@ -33,8 +33,8 @@ export const sheetRefusals = refusals({
   damaged_workbook: {
     ...invalid,
     wording: [
-      'This workbook is damaged or is not .xlsx. Open it and save it again as .xlsx.',
-      'Buku kerja ini rusak atau bukan .xlsx. Buka, lalu simpan ulang sebagai .xlsx.',
+      'This workbook is damaged, or is not an Excel file. Open it and save it again as .xlsx.',
+      'Buku kerja ini rusak atau bukan berkas Excel. Buka, lalu simpan ulang sebagai .xlsx.',
     ],
   },
   open_quote: {

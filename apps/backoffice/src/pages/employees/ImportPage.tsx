@@ -46,7 +46,7 @@ export default function ImportPage(): ReactNode {
       {!outcome && (
         <FileDrop
           hint={t('office.import.drop')}
-          accept=".xlsx,.csv,.tsv,.txt"
+          accept=".xlsx,.xls,.csv,.tsv,.txt"
           busy={send.isPending}
           progress={progress}
           onFile={chosen => start(chosen, true)}

@@ -1,24 +1,27 @@
+import { figureText } from '@attendance/client';
 import type { BranchTotals } from '@attendance/contract';
-import { BarChart } from '@mantine/charts';
-import '@mantine/charts/styles.css';
-import { memo, type ReactNode } from 'react';
+import { ColorSwatch, Group, Progress, Text } from '@mantine/core';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../kit';
+import classes from './BranchChart.module.css';
 
-const MOST_CHARTED = 12;
+const MOST_CHARTED = 10;
+const SERIES = [
+  { name: 'lateDays', label: 'months.lateDays', colour: 'orange' },
+  { name: 'absentDays', label: 'months.totals.absentDays', colour: 'red' },
+] as const;
+
 const trouble = (branch: BranchTotals): number =>
   branch.lateDays + branch.absentDays;
 
-/** Its frame stands while the figures load, so that the table below does not jump. */
-function BranchChart({
-  items = [],
-  loading,
-}: {
-  items?: BranchTotals[];
-  loading: boolean;
-}): ReactNode {
+export function BranchChart({ items }: { items: BranchTotals[] }): ReactNode {
   const { t } = useTranslation();
-  if (!loading && !items.some(trouble)) return null;
+  const charted = items
+    .toSorted((a, b) => trouble(b) - trouble(a))
+    .slice(0, MOST_CHARTED);
+  const longest = Math.max(0, ...charted.map(trouble));
+  if (longest === 0) return null;
   return (
     <Section
       title={t('months.branchChart')}
@@ -26,34 +29,36 @@ function BranchChart({
         items.length > MOST_CHARTED &&
         t('months.branchChartHint', { number: MOST_CHARTED })
       }
+      actions={SERIES.map(({ name, label, colour }) => (
+        <Group key={name} gap={6} fz="sm">
+          <ColorSwatch size={12} color={`var(--mantine-color-${colour}-6)`} />
+          {t(label)}
+        </Group>
+      ))}
     >
       {/* The table below gives a screen reader the same figures. */}
-      <BarChart
-        aria-hidden
-        h={280}
-        data={[...items]
-          .sort((a, b) => trouble(b) - trouble(a))
-          .slice(0, MOST_CHARTED)}
-        dataKey="branchName"
-        withLegend
-        maxBarWidth={40}
-        barChartProps={{ accessibilityLayer: false }}
-        yAxisProps={{ allowDecimals: false }}
-        series={[
-          {
-            name: 'lateDays',
-            label: t('months.lateDays'),
-            color: 'orange.6',
-          },
-          {
-            name: 'absentDays',
-            label: t('months.totals.absentDays'),
-            color: 'red.6',
-          },
-        ]}
-      />
+      <div aria-hidden className={classes.chart}>
+        {charted.map(branch => (
+          <Fragment key={branch.branchId}>
+            <Text size="sm" truncate>
+              {branch.branchName}
+            </Text>
+            <Progress.Root size={14} bg="none">
+              {SERIES.map(({ name, colour }) => (
+                <Progress.Section
+                  key={name}
+                  withAria={false}
+                  color={`${colour}.6`}
+                  value={(100 * branch[name]) / longest}
+                />
+              ))}
+            </Progress.Root>
+            <Text size="sm" c="dimmed" ta="right">
+              {SERIES.map(({ name }) => figureText(branch[name])).join(' + ')}
+            </Text>
+          </Fragment>
+        ))}
+      </div>
     </Section>
   );
 }
-
-export default memo(BranchChart);

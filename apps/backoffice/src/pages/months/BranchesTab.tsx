@@ -5,18 +5,14 @@ import {
   type BranchTotals,
 } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
-import { Suspense, lazy, useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, QueryState, type Column } from '../../kit';
-
-// The chart library is large, and only this tab needs it.
-const BranchChart = lazy(() => import('./BranchChart'));
+import { BranchChart } from './BranchChart';
 
 export function BranchesTab({ month }: { month: Month }): ReactNode {
   const { t } = useTranslation();
   const branches = useRead(recapCalls.branches, { params: { month } });
-  // The bars take far longer to draw than the table, which therefore goes first.
-  const charted = useDeferredValue(branches.data?.items);
   const figure = (
     name: (typeof TOTAL_NAMES)[number] | 'lateDays',
   ): Column<BranchTotals> => ({
@@ -27,13 +23,10 @@ export function BranchesTab({ month }: { month: Month }): ReactNode {
     cell: branch => figureText(branch[name]),
   });
   return (
-    <>
-      {/* Outside QueryState, so that the chart's code loads while the figures do. */}
-      <Suspense>
-        <BranchChart items={charted} loading={!charted && !branches.isError} />
-      </Suspense>
-      <QueryState query={branches}>
-        {({ items }) => (
+    <QueryState query={branches}>
+      {({ items }) => (
+        <>
+          <BranchChart items={items} />
           <DataTable
             label={t('months.byBranch')}
             rows={items}
@@ -49,8 +42,8 @@ export function BranchesTab({ month }: { month: Month }): ReactNode {
               ...TOTAL_NAMES.map(figure),
             ]}
           />
-        )}
-      </QueryState>
-    </>
+        </>
+      )}
+    </QueryState>
   );
 }

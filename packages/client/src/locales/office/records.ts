@@ -84,8 +84,8 @@ export const records = {
     template: ['Download the template', 'Unduh templat'],
     templateName: ['employees.xlsx', 'karyawan.xlsx'],
     drop: [
-      'Drop an Excel (.xlsx) or CSV file here. You see a preview before anything is saved.',
-      'Letakkan berkas Excel (.xlsx) atau CSV di sini. Pratinjau ditampilkan sebelum disimpan.',
+      'Drop an Excel or CSV file here. You see a preview before anything is saved.',
+      'Letakkan berkas Excel atau CSV di sini. Pratinjau ditampilkan sebelum disimpan.',
     ],
     problems: ['Problem', 'Masalah'],
     warnings: ['Worth a check', 'Perlu dicek'],

@@ -1,0 +1,57 @@
+import { read, set_cptable, type CellObject, type WorkBook } from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel';
+import {
+  EMPTY_CELL,
+  MAX_COLUMNS,
+  hasContent,
+  toCell,
+  type Cell,
+  type Sheet,
+} from './sheet';
+
+export type XlsReading =
+  | { sheets: Sheet[] }
+  | {
+      refused: 'damaged_workbook' | 'locked_workbook' | 'too_many_columns';
+      values?: { limit: number };
+    };
+
+set_cptable(codePages);
+
+function cellOf(stored: CellObject | undefined): Cell {
+  if (stored?.v === undefined || stored.t === 'e') return EMPTY_CELL;
+  const { v: value } = stored;
+  if (typeof value !== 'number') return toCell(value);
+  // The format holds no more digits than this, so a longer number is marked as shortened.
+  const exact = Math.abs(value) <= Number.MAX_SAFE_INTEGER;
+  return {
+    text: exact ? String(value) : value.toExponential(),
+    kind: 'number',
+  };
+}
+
+export default function readXls(bytes: Uint8Array): XlsReading {
+  let book: WorkBook;
+  try {
+    book = read(Buffer.from(bytes), {
+      dense: true,
+      cellDates: true,
+      cellFormula: false,
+      UTC: true,
+    });
+  } catch (error) {
+    if (!/password|encrypt/i.test(String(error))) throw error;
+    return { refused: 'locked_workbook' };
+  }
+  const sheets = Object.values(book.Sheets).map(sheet =>
+    (sheet['!data'] ?? [])
+      .map((row, index) => ({
+        number: index + 1,
+        cells: Array.from(row, cellOf),
+      }))
+      .filter(hasContent),
+  );
+  return sheets.flat().some(row => row.cells.length > MAX_COLUMNS)
+    ? { refused: 'too_many_columns', values: { limit: MAX_COLUMNS } }
+    : { sheets };
+}
