@@ -126,6 +126,9 @@ test.describe('on the phone', () => {
     await expect(phone.text('2027 has no holidays')).toBeVisible();
     await phone.tap('New shift');
     await phone.page.getByLabel('Name').fill('Morning');
+    await phone.page.getByLabel('Start').fill('17:00');
+    await phone.tap('Save');
+    await expect(phone.text(/^Must differ from the start/)).toBeVisible();
     await phone.page.getByLabel('Start').fill('06:00');
     await phone.tap('Save');
     await expect(phone.text(/06:00–17:00/)).toBeVisible();

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import {
   useFormState,
@@ -6,8 +5,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../buttons/Button';
-import { ErrorBanner } from '../states/Banner';
+import { SaveButton } from '../buttons/SaveButton';
 import { toast } from './overlays';
 import { Sheet } from './Sheet';
 
@@ -31,23 +29,14 @@ export function FormSheet<Values extends FieldValues, Result>({
 }: Props<Values, Result>): ReactElement {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const save = useMutation({
-    mutationFn: (result: Result) => onSubmit(result),
-    onSuccess() {
-      onClose();
-      toast(savedMessage ?? t('common.saved'));
-    },
-  });
-  const footer = (
-    <>
-      <ErrorBanner error={save.error} />
-      <Button
-        label={t('common.save')}
-        busy={save.isPending}
-        onPress={form.handleSubmit(result => save.mutate(result))}
-      />
-    </>
-  );
+
+  async function save(result: Result): Promise<void> {
+    await onSubmit(result);
+    onClose();
+    toast(savedMessage ?? t('common.saved'));
+  }
+
+  const footer = <SaveButton form={form} onSave={save} />;
   return (
     <Sheet title={title} dirty={isDirty} onClose={onClose} footer={footer}>
       {children}
