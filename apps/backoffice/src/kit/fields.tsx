@@ -87,22 +87,33 @@ export function PasswordField<V extends FieldValues, R>({
   return <PasswordInput {...props} {...useBinding(form, name, '')} />;
 }
 
-/** Holds `YYYY-MM-DD`, or null when blank. The date is also spelled out, since many browsers put the month first. */
-export function DateField<V extends FieldValues, R>({
-  form,
-  name,
-  ...props
-}: FieldProps<V, R, TextInputProps>): ReactNode {
+/** The date is also spelled out, since many browsers put the month first. */
+export function DateInput(
+  props: TextInputProps & { value: string },
+): ReactNode {
   const format = useFormat();
-  const bound = useBinding(form, name, '');
-  const spelled = bound.value && format.date(bound.value, 'dddd, D MMMM YYYY');
+  const spelled = props.value && format.date(props.value, 'dddd, D MMMM YYYY');
   return (
     <TextInput
       type="date"
       max="2199-12-31"
       {...props}
-      {...bound}
       description={[spelled, props.description].filter(Boolean).join('. ')}
+    />
+  );
+}
+
+/** Holds `YYYY-MM-DD`, or null when blank. */
+export function DateField<V extends FieldValues, R>({
+  form,
+  name,
+  ...props
+}: FieldProps<V, R, TextInputProps>): ReactNode {
+  const bound = useBinding(form, name, '');
+  return (
+    <DateInput
+      {...props}
+      {...bound}
       onChange={event => bound.onChange(event.target.value || null)}
     />
   );

@@ -30,8 +30,10 @@ import {
 
 export type MonthLock = Row<'monthLocks'>;
 
+/** "Cabang 2" comes before "Cabang 10". */
+const NAME_ORDER = new Intl.Collator('id', { numeric: true });
 const byName = (a: { name: string }, b: { name: string }): number =>
-  a.name.localeCompare(b.name);
+  NAME_ORDER.compare(a.name, b.name);
 
 /** A company's settings, branches, shifts, holidays and month locks, as one unchanging snapshot. */
 export class Company implements CompanyCalendar {

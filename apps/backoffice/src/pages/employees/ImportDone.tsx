@@ -20,7 +20,9 @@ export function ImportDone({
     () =>
       outcome.rows
         .filter(row => row.activationCode)
-        .toSorted((a, b) => a.branchName.localeCompare(b.branchName))
+        .toSorted((a, b) =>
+          a.branchName.localeCompare(b.branchName, 'id', { numeric: true }),
+        )
         .map(row => ActivationSlip.parse(row)),
     [outcome],
   );

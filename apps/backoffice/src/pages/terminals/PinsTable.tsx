@@ -6,17 +6,12 @@ import {
   type PinChoice,
   type PinUnderReview,
 } from '@attendance/client';
-import {
-  Button,
-  Group,
-  SegmentedControl,
-  Stack,
-  TextInput,
-} from '@mantine/core';
+import { Button, Group, SegmentedControl, Stack } from '@mantine/core';
 import { Hash } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  DateInput,
   EmployeePicker,
   ErrorNote,
   PagedTable,
@@ -138,8 +133,7 @@ function OwnerChoice({ pin, onChoose }: OwnerProps): ReactNode {
         </Button>
       </Group>
       {choice && changesOwner(pin) && (
-        <TextInput
-          type="date"
+        <DateInput
           label={t('terminals.pins.from')}
           description={t('terminals.pins.fromHint')}
           value={choice.from ?? ''}
