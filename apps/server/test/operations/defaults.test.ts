@@ -37,6 +37,23 @@ test('the terminal port serves terminals and nothing else', async () => {
     expect((await fetch(url + path)).status).toBe(404);
 });
 
+test('both ports listen on the address that is asked for', async ({ skip }) => {
+  skip(
+    process.platform !== 'linux',
+    'only Linux has a second loopback address',
+  );
+  const { server } = await installation({
+    args: ['--host', '127.0.0.2', '--terminal-port', '0'],
+  });
+  await expect.poll(server.output).toMatch('Terminals alone');
+  const [, url] = /Terminals alone: (\S+)/.exec(server.output());
+  for (const each of [server.url, url]) {
+    expect(new URL(each).hostname).toBe('127.0.0.2');
+    const response = await fetch(`${each}/iclock/getrequest?SN=NEW1`);
+    expect(response.headers.get('content-type')).toMatch('text/plain');
+  }
+});
+
 test('a forwarded address counts only when it comes from a named proxy', async () => {
   async function sixthGuess(args) {
     const stranger = new Actor((await installation({ args })).server.url);
