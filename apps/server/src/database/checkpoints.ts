@@ -2,8 +2,8 @@ import type Sqlite from 'better-sqlite3';
 import { Piscina } from 'piscina';
 import { workerFile } from '../workers';
 
-/** The log's length in pages at which a worker starts to copy it into the database file. */
-const COPY_FROM = 12_000;
+/** How many pages of the log a worker copies into the database file at a time. */
+const COPY_EVERY = 1000;
 /** The length at which the writer copies what is left, so that the log can start again under constant load. */
 const FINISH_AT = 16_000;
 
@@ -29,10 +29,11 @@ export function checkpointsFor(writer: Sqlite.Database): Checkpoints {
   let copying: Promise<void> | undefined;
 
   async function copyIfLong(): Promise<void> {
-    const [{ log }] = writer.pragma('wal_checkpoint(NOOP)') as [
-      { log: number },
+    const [{ log, checkpointed }] = writer.pragma('wal_checkpoint(NOOP)') as [
+      { log: number; checkpointed: number },
     ];
-    if (log >= COPY_FROM && log < FINISH_AT) await pool.run(writer.name);
+    if (log - checkpointed >= COPY_EVERY && log < FINISH_AT)
+      await pool.run(writer.name);
   }
 
   return {
