@@ -1,24 +1,36 @@
 import { sheetRefusals } from '@attendance/contract';
-import { Piscina } from 'piscina';
+import { fork } from 'node:child_process';
 import { Refusal } from '../http/refusal';
 import { workerFile } from '../workers';
 import type { Sheet } from './sheet';
 import type { XlsReading } from './xls.worker';
 
 const PATIENCE_MS = 30_000;
+const HEAP_MB = 512;
 
-/** The reader trusts the sizes that a file states, so it runs where its time and memory can be cut off. */
-export async function readOldWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  const pool = new Piscina<Uint8Array, XlsReading>({
-    filename: workerFile(import.meta.url, 'xls'),
-    minThreads: 0,
-    maxThreads: 1,
-    resourceLimits: { maxOldGenerationSizeMb: 512 },
+/** One damaged byte can make the reader allocate without end, and in a thread that would end the whole server. */
+function readInOwnProcess(bytes: Uint8Array): Promise<XlsReading> {
+  const reader = fork(workerFile(import.meta.url, 'xls'), {
+    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_MB}`],
+    serialization: 'advanced',
+    stdio: 'ignore',
+    timeout: PATIENCE_MS,
+    killSignal: 'SIGKILL',
   });
-  const reading = await pool
-    .run(bytes, { signal: AbortSignal.timeout(PATIENCE_MS) })
-    .catch((): XlsReading => ({ refused: 'damaged_workbook' }))
-    .finally(() => pool.destroy());
+  return new Promise<XlsReading>((resolve, reject) => {
+    reader.on('message', resolve).on('error', reject);
+    reader.on('exit', () => resolve({ refused: 'damaged_workbook' }));
+    reader.send(bytes);
+  }).finally(() => reader.kill('SIGKILL'));
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Reads one xls at a time. */
+export async function readOldWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  const turn = lastTurn.then(() => readInOwnProcess(bytes));
+  lastTurn = turn.catch(() => undefined);
+  const reading = await turn;
   if ('sheets' in reading) return reading.sheets;
   throw new Refusal(sheetRefusals[reading.refused], reading.values);
 }

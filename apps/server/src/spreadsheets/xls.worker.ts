@@ -30,7 +30,7 @@ function cellOf(stored: CellObject | undefined): Cell {
   };
 }
 
-export default function readXls(bytes: Uint8Array): XlsReading {
+function readXls(bytes: Uint8Array): XlsReading {
   let book: WorkBook;
   try {
     book = read(Buffer.from(bytes), {
@@ -40,8 +40,8 @@ export default function readXls(bytes: Uint8Array): XlsReading {
       UTC: true,
     });
   } catch (error) {
-    if (!/password|encrypt/i.test(String(error))) throw error;
-    return { refused: 'locked_workbook' };
+    const locked = /password|encrypt/i.test(String(error));
+    return { refused: locked ? 'locked_workbook' : 'damaged_workbook' };
   }
   const sheets = Object.values(book.Sheets).map(sheet =>
     (sheet['!data'] ?? [])
@@ -55,3 +55,5 @@ export default function readXls(bytes: Uint8Array): XlsReading {
     ? { refused: 'too_many_columns', values: { limit: MAX_COLUMNS } }
     : { sheets };
 }
+
+process.on('message', (bytes: Uint8Array) => process.send?.(readXls(bytes)));

@@ -7,6 +7,7 @@ import { readScanFile } from '../../src/terminals/readers/file';
 
 function xls(rows: unknown[][], bookType = 'biff8'): Buffer {
   const book = XLSX.utils.book_new(XLSX.utils.aoa_to_sheet(rows));
+  book.Props = { Title: 'Absensi' };
   return XLSX.write(book, { type: 'buffer', bookType: bookType as never });
 }
 const outcomeOf = (file: Buffer) =>
@@ -86,4 +87,15 @@ it('is read or refused, never a crash, whichever byte is damaged', async () => {
     }),
     { seed: 5, numRuns: 12 },
   );
+});
+
+it('a file that exhausts its reader is refused, and the next one is read', async () => {
+  const good = xls([['a']]);
+  const greedy = Buffer.from(good);
+  // The count of the summary's properties stands 24 bytes after the start of its id.
+  greedy.writeInt32LE(0x7f_00_00_00, good.indexOf('e0859ff2', 0, 'hex') + 24);
+  expect(await Promise.all([greedy, good].map(outcomeOf))).toEqual([
+    'damaged_workbook',
+    'read',
+  ]);
 });
