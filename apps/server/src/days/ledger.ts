@@ -10,7 +10,7 @@ import type { Company } from '../company/company';
 import type { Db } from '../database/database';
 import { groupBy } from '../database/prepared';
 import { found } from '../http/refusal';
-import type { Person } from '../people/person';
+import type { Employed, Person } from '../people/person';
 import {
   approvedRequestsIn,
   assignmentsIn,
@@ -40,7 +40,7 @@ const byEmployee = <Row extends { employeeId: string }>(
 export async function loadSchedules(
   db: Db,
   company: Company,
-  people: readonly Person[],
+  people: readonly Employed[],
   range: DateRange,
 ): Promise<Schedule[]> {
   if (people.length === 0) return [];

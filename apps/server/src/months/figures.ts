@@ -1,4 +1,4 @@
-import type { MonthSummary } from '@attendance/contract';
+import type { MonthSummary, Page, Paging } from '@attendance/contract';
 import {
   onPayroll,
   type Day,
@@ -8,10 +8,12 @@ import {
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Db } from '../database/database';
+import { chunksOf } from '../database/prepared';
 import { readDays, settleDays } from '../days/read';
 import { found } from '../http/refusal';
-import type { Person } from '../people/person';
+import type { Employed, Person } from '../people/person';
 import {
+  employedPage,
   staffPage,
   type StaffFilter,
   type StaffMember,
@@ -23,29 +25,31 @@ import { tallyFigures } from './tally';
 /** Few enough that a punch never waits long for its turn. */
 const PEOPLE_PER_TURN = 256;
 
-/** The company by name, or a manager's reports, with a turn for other work between batches. */
-export async function* staffInTurns(
-  db: Db,
-  companyId: string,
-  filter: Partial<StaffFilter> = {},
-): AsyncGenerator<StaffMember[]> {
+async function* inTurns<Item>(
+  pageAt: (paging: Paging) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
   let cursor: string | undefined;
   do {
-    const page = await staffPage(db, companyId, {
-      limit: PEOPLE_PER_TURN,
-      ...filter,
-      cursor,
-    });
+    const page = await pageAt({ limit: PEOPLE_PER_TURN, cursor });
     yield page.items;
     cursor = page.next ?? undefined;
     await nextTurn();
   } while (cursor);
 }
 
+/** The company by name, or a manager's reports, with a turn for other work between batches. */
+export function staffInTurns(
+  db: Db,
+  companyId: string,
+  filter: Partial<Omit<StaffFilter, 'cursor'>> = {},
+): AsyncGenerator<StaffMember[]> {
+  return inTurns(paging => staffPage(db, companyId, { ...paging, ...filter }));
+}
+
 async function frozenFigures(
   db: Db,
   { company, month }: Period,
-  people: readonly Person[],
+  people: readonly Employed[],
 ): Promise<Map<string, string>> {
   const ids = people.map(person => person.id);
   const rows =
@@ -78,15 +82,15 @@ export async function payrollDays<Someone extends Person>(
     );
 }
 
-export interface Counted {
-  person: StaffMember;
+export interface Counted<Someone = StaffMember> {
+  person: Someone;
   figures: PayrollFigures;
 }
 
 async function figuresFor(
   db: Db,
   period: Period,
-  people: readonly Person[],
+  people: readonly Employed[],
   now: Instant,
 ): Promise<(PayrollFigures | undefined)[]> {
   if (!period.lock?.frozen) return tallyFigures(db, period, people, now);
@@ -94,6 +98,19 @@ async function figuresFor(
   return people.map(({ id }) => {
     const stored = frozen.get(id);
     return stored ? (JSON.parse(stored) as PayrollFigures) : undefined;
+  });
+}
+
+async function counted<Someone extends Employed>(
+  db: Db,
+  period: Period,
+  people: readonly Someone[],
+  now: Instant,
+): Promise<Counted<Someone>[]> {
+  const all = await figuresFor(db, period, people, now);
+  return people.flatMap((person, index) => {
+    const figures = all[index];
+    return figures ? { person, figures } : [];
   });
 }
 
@@ -107,13 +124,30 @@ export async function* figuresInTurns(
   if (!period.lock) await settleDays(db, now);
   for await (const people of staffInTurns(db.read, period.company.id, {
     managerId,
-  })) {
-    const all = await figuresFor(db.read, period, people, now);
-    yield people.flatMap((person, index) => {
-      const figures = all[index];
-      return figures ? { person, figures } : [];
-    });
+  }))
+    yield counted(db.read, period, people, now);
+}
+
+/** The same figures without names, read by id, as the days are stored. */
+export async function namelessFigures(
+  db: Database,
+  period: Period,
+  now: Instant,
+  managerId?: string,
+): Promise<Counted<Employed>[]> {
+  if (!period.lock) await settleDays(db, now);
+  const staff: Employed[] = [];
+  for await (const people of inTurns(paging =>
+    employedPage(db.read, period.company.id, { ...paging, managerId }),
+  ))
+    staff.push(...people);
+  staff.sort((a, b) => (a.id < b.id ? -1 : 1));
+  const all: Counted<Employed>[] = [];
+  for (const people of chunksOf(staff, PEOPLE_PER_TURN)) {
+    all.push(...(await counted(db.read, period, people, now)));
+    await nextTurn();
   }
+  return all;
 }
 
 export function toMonthSummary(

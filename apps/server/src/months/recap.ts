@@ -12,7 +12,7 @@ import type { Database } from '../database/database';
 import { groupBy } from '../database/prepared';
 import { firstFilledPage, toPersonRow } from '../roster/grid';
 import { staffPage, type StaffFilter } from '../roster/staff-queries';
-import { figuresInTurns, payrollDays, type Counted } from './figures';
+import { namelessFigures, payrollDays } from './figures';
 import type { Period } from './period';
 
 export function recapGrid(
@@ -50,11 +50,8 @@ export async function branchTotals(
   managerId: string | undefined,
   now: Instant,
 ): Promise<BranchTotals[]> {
-  const everyone: Counted[] = [];
-  for await (const batch of figuresInTurns(db, period, now, managerId))
-    everyone.push(...batch);
   const byBranch = groupBy(
-    everyone,
+    await namelessFigures(db, period, now, managerId),
     ({ person }) => valueOn(person.terms, period.range.to).branchId,
   );
   return [...period.company.branches.values()].flatMap(({ id, name }) => {

@@ -17,7 +17,7 @@ import { groupBy } from '../database/prepared';
 import { loadSchedules } from '../days/ledger';
 import { toDay } from '../days/read';
 import { found } from '../http/refusal';
-import type { Person } from '../people/person';
+import type { Employed } from '../people/person';
 import type { Period } from './period';
 import { otherDaysIn, plainDayTallies } from './tally-queries';
 
@@ -28,7 +28,7 @@ import { otherDaysIn, plainDayTallies } from './tally-queries';
 export async function tallyFigures(
   db: Db,
   { company, range, lock }: Period,
-  people: readonly Person[],
+  people: readonly Employed[],
   now: Instant,
 ): Promise<(PayrollFigures | undefined)[]> {
   if (people.length === 0) return [];

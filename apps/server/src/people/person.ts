@@ -6,9 +6,13 @@ import { chunksOf } from '../database/prepared';
 import { found } from '../http/refusal';
 import { personRows, personRowsAfter, type PersonRow } from './queries';
 
-/** An employee as attendance needs them, without their personal data. */
-export interface Person extends Employment {
+/** As much of an employee as a schedule needs. */
+export interface Employed extends Employment {
   id: string;
+}
+
+/** An employee as attendance needs them, without their personal data. */
+export interface Person extends Employed {
   companyId: string;
   fullName: string;
   employeeNumber: string | null;

@@ -1,7 +1,7 @@
 import type { Page, PeopleFilter } from '@attendance/contract';
 import type { Db } from '../database/database';
 import { contains, mapPage, readPage } from '../database/paging';
-import { toPerson, type Person } from '../people/person';
+import { toPerson, type Employed, type Person } from '../people/person';
 import { PERSON_COLUMNS } from '../people/queries';
 
 export interface StaffFilter extends PeopleFilter {
@@ -14,16 +14,14 @@ export interface StaffMember extends Person {
   department: string | null;
 }
 
-/** People by name, leavers included. */
-export async function staffPage(
+function staffOf(
   db: Db,
   companyId: string,
-  filter: StaffFilter,
-): Promise<Page<StaffMember>> {
-  const { search, branchId, managerId } = filter;
+  { search, branchId, managerId }: StaffFilter,
+) {
   let query = db
     .selectFrom('employees')
-    .select(['id', 'nameKey', 'nationalId', 'department', ...PERSON_COLUMNS])
+    .select(['id', 'nameKey'])
     .where('companyId', '=', companyId);
   if (branchId) query = query.where('branchId', '=', branchId);
   if (managerId) query = query.where('managerId', '=', managerId);
@@ -32,6 +30,20 @@ export async function staffPage(
       eb.or([contains('nameKey', search), contains('employeeNumber', search)]),
     );
   }
+  return query;
+}
+
+/** People by name, leavers included. */
+export async function staffPage(
+  db: Db,
+  companyId: string,
+  filter: StaffFilter,
+): Promise<Page<StaffMember>> {
+  const query = staffOf(db, companyId, filter).select([
+    'nationalId',
+    'department',
+    ...PERSON_COLUMNS,
+  ]);
   const page = await readPage(query, ['nameKey', 'id'], 'asc', filter);
   return mapPage(page, row =>
     Object.assign(toPerson(row), {
@@ -39,4 +51,22 @@ export async function staffPage(
       department: row.department,
     }),
   );
+}
+
+/** The same people, for sums that name nobody. */
+export async function employedPage(
+  db: Db,
+  companyId: string,
+  filter: StaffFilter,
+): Promise<Page<Employed>> {
+  const query = staffOf(db, companyId, filter).select([
+    'joinDate',
+    'leaveDate',
+    'terms',
+  ]);
+  const page = await readPage(query, ['nameKey', 'id'], 'asc', filter);
+  return mapPage(page, row => ({
+    ...row,
+    terms: JSON.parse(row.terms) as Employed['terms'],
+  }));
 }
