@@ -24,7 +24,7 @@ function executorFor(statement: Sqlite.Statement): Execute {
   if (!statement.reader) {
     return parameters => ({
       rows: [],
-      numAffectedRows: BigInt(statement.run(parameters).changes),
+      numAffectedRows: BigInt(statement.run(...parameters).changes),
     });
   }
   // The driver takes over twice as long to make an object as to make an array that is named here.
@@ -37,7 +37,7 @@ function executorFor(statement: Sqlite.Statement): Execute {
   };
   statement.raw();
   return parameters => ({
-    rows: (statement.all(parameters) as unknown[][]).map(toRow),
+    rows: (statement.all(...parameters) as unknown[][]).map(toRow),
   });
 }
 

@@ -2,6 +2,7 @@ import type { DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { inserter, ofCompany, prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
+import { daysByPerson, workDateIn } from './indexes';
 
 interface Slice extends DateRange {
   companyId: string;
@@ -33,8 +34,7 @@ export const punchesIn = prepared((db, { companyId, ids, from, to }: Slice) =>
       'source',
     ])
     .where('employeeId', 'in', ids)
-    .where('workDate', '>=', from)
-    .where('workDate', '<=', to)
+    .where(workDateIn(db, { from, to }))
     .where('status', '!=', 'voided')
     .where(ofCompany('punches', companyId)),
 );
@@ -67,8 +67,7 @@ export type ApprovedRequest = Awaited<
 >[number];
 
 export const daysIn = prepared((db, { companyId, ids, from, to }: Slice) =>
-  db
-    .selectFrom('days')
+  daysByPerson(db)
     .select(['employeeId', 'date', ...DERIVED])
     .where('employeeId', 'in', ids)
     .where('date', '>=', from)
@@ -95,7 +94,7 @@ export const DERIVED = [
 export const saveDays = inserter('days', insert =>
   insert.onConflict(conflict =>
     conflict
-      .columns(['employeeId', 'date'])
+      .columns(['companyId', 'date', 'employeeId'])
       .doUpdateSet(eb =>
         Object.fromEntries(
           DERIVED.map(column => [column, eb.ref(`excluded.${column}`)]),
@@ -108,9 +107,9 @@ export const deleteDay = prepared(
   (db, day: { companyId: string; id: string; date: string }) =>
     db
       .deleteFrom('days')
-      .where('employeeId', '=', day.id)
+      .where('companyId', '=', day.companyId)
       .where('date', '=', day.date)
-      .where(ofCompany('days', day.companyId)),
+      .where('employeeId', '=', day.id),
 );
 
 export const insertPunches = inserter('punches');
@@ -130,14 +129,13 @@ export function lastStoredDates(
   { from, to }: DateRange,
   ids?: string[],
 ): Promise<{ employeeId: string; last: string }[]> {
-  return db
-    .selectFrom('days')
+  const days = ids
+    ? daysByPerson(db)
+        .where('employeeId', 'in', ids)
+        .where(ofCompany('days', companyId))
+    : db.selectFrom('days').where('companyId', '=', companyId);
+  return days
     .select(eb => ['employeeId', eb.fn.max('date').as('last')])
-    .where(eb =>
-      ids
-        ? eb.and([eb('employeeId', 'in', ids), ofCompany('days', companyId)])
-        : eb('companyId', '=', companyId),
-    )
     .where('date', '>=', from)
     .where('date', '<=', to)
     .groupBy('employeeId')

@@ -12,7 +12,7 @@ export interface DayTables {
   };
 }
 
-export const dayTables: TableSpecs = {
+export const dayTables = {
   days: {
     columns: {
       companyId: 'text',
@@ -35,4 +35,4 @@ export const dayTables: TableSpecs = {
     indexes: [['companyId', 'date']],
     sparseIndexes: [['changesAt']],
   },
-};
+} satisfies TableSpecs;

@@ -4,6 +4,7 @@ import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { chunksOf, inserter, ofCompany } from '../database/prepared';
 import type { Row } from '../database/tables';
+import { workDateIn } from '../days/indexes';
 import type { PunchRow } from '../punches/queries';
 
 export type Evidence = Row<'evidence'>;
@@ -61,6 +62,9 @@ export async function punchPage(
       .where('at', '<', Date.parse(to) + 3 * DAY);
   if (employeeId) {
     const own = query
+      .where(
+        workDateIn(db, { from: from ?? '0000-01-01', to: to ?? '9999-12-31' }),
+      )
       .where('employeeId', '=', employeeId)
       .where(ofCompany('punches', companyId));
     return readPage(own, ['workDate', 'at', 'id'], 'desc', filter);

@@ -1,6 +1,7 @@
 import type { DateRange } from '@attendance/rules';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { ofCompany, prepared } from '../database/prepared';
+import { NOT_PLAIN, PLAIN } from '../days/indexes';
 import { DERIVED } from '../days/queries';
 
 interface Slice extends DateRange {
@@ -8,12 +9,7 @@ interface Slice extends DateRange {
   ids: string[];
 }
 
-/**
- * Present, with no leave and no overtime: nearly every stored day, and one that needs only adding up.
- * The indexes `days_plain` and `days_other` serve only this very wording, and that of the sums below.
- */
-const PLAIN = sql<SqlBool>`("status" = 'present' and "leave" is null and "overtimeMinutes" = 0)`;
-
+/** The index `days_plain` holds what is summed, in this very wording. */
 const sum = (value: string): RawBuilder<number> =>
   sql<number>`sum(${sql.raw(value)})`;
 
@@ -56,6 +52,6 @@ export const otherDaysIn = prepared((db, { companyId, ids, from, to }: Slice) =>
     .where('employeeId', 'in', ids)
     .where('date', '>=', from)
     .where('date', '<=', to)
-    .where(sql<SqlBool>`not ${PLAIN}`)
+    .where(NOT_PLAIN)
     .where(ofCompany('days', companyId)),
 );

@@ -2,6 +2,7 @@ import type { DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { chunksOf, ofCompany, prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
+import { daysByPerson, workDateIn } from '../days/indexes';
 import type { PersonRef } from '../people/queries';
 
 export type PunchRow = Row<'punches'>;
@@ -16,6 +17,11 @@ export const lastPunchOf = prepared((db, { id, companyId }: PersonRef) =>
     .selectFrom('punches')
     .selectAll()
     .where('employeeId', '=', id)
+    .where(
+      'workDate',
+      'in',
+      daysByPerson(db).select('date').where('employeeId', '=', id),
+    )
     .where('merged', '=', 0)
     .where('status', '!=', 'voided')
     .where(ofCompany('punches', companyId))
@@ -28,14 +34,13 @@ export const lastPunchOf = prepared((db, { id, companyId }: PersonRef) =>
 export function punchesOf(
   db: Db,
   person: PersonRef,
-  { from, to }: DateRange,
+  range: DateRange,
 ): Promise<PunchRow[]> {
   return db
     .selectFrom('punches')
     .selectAll()
     .where('employeeId', '=', person.id)
-    .where('workDate', '>=', from)
-    .where('workDate', '<=', to)
+    .where(workDateIn(db, range))
     .where('merged', '=', 0)
     .where(ofCompany('punches', person.companyId))
     .orderBy('workDate')

@@ -2,6 +2,7 @@ import type { DateRange } from '@attendance/rules';
 import type { Db } from '../database/database';
 import { inserter, ofCompany, prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
+import { NOT_PLAIN } from '../days/indexes';
 
 interface Whose {
   companyId: string;
@@ -36,6 +37,7 @@ export const daysWithLeave = prepared(
       .where('employeeId', '=', employeeId)
       .where('date', '>=', from)
       .where('date', '<=', to)
+      .where(NOT_PLAIN)
       .where('leave', 'is not', null)
       .where(ofCompany('days', companyId)),
 );

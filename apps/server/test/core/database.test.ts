@@ -3,8 +3,12 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { SYSTEM, kyselyOver } from '../../src/database/database';
+import { daysIn, lastStoredDates, punchesIn } from '../../src/days/queries';
+import { punchPage } from '../../src/fraud/review-queries';
 import { enqueue } from '../../src/jobs/jobs';
 import { otherDaysIn, plainDayTallies } from '../../src/months/tally-queries';
+import { lastPunchOf, punchesOf } from '../../src/punches/queries';
+import { daysWithLeave } from '../../src/requests/leave-queries';
 import { DATABASE_FILE, openStorage } from '../../src/storage';
 import { temporaryFolder } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
@@ -74,27 +78,52 @@ test('a reader never sees what is not yet committed', async () => {
   expect([seen, await ids(db.read)]).toEqual([[], ['a']]);
 });
 
-test("a month's totals are read through the indexes made for them", async () => {
-  const { db } = await openStorage({});
-  onTestFinished(() => db.close());
-  const plans = [];
-  const explaining = kyselyOver('sqlite', async ({ sql: text, parameters }) => {
-    const query = CompiledQuery.raw(`explain query plan ${text}`, [
-      ...parameters,
-    ]);
-    plans.push(JSON.stringify((await db.read.executeQuery(query)).rows));
-    return { rows: [] };
-  });
-  const slice = {
-    companyId: 'c',
-    ids: ['a', 'b'],
-    from: '2027-03-01',
-    to: '2027-03-31',
-  };
-  await plainDayTallies(explaining, slice);
-  await otherDaysIn(explaining, slice);
-  expect(plans).toEqual([
-    expect.stringContaining('INDEX days_plain'),
-    expect.stringContaining('INDEX days_other'),
-  ]);
-});
+const range = { from: '2027-03-01', to: '2027-03-31' };
+const one = { companyId: 'c', id: 'a' };
+const many = Array.from({ length: 256 }, (_, n) => `person ${n}`);
+const slice = { companyId: 'c', ids: many, ...range };
+const PUNCHES = 'punches_workDate_employeeId_at (workDate=? AND employeeId=?';
+const [PLAIN, OTHER] = ['days_plain (employeeId=?', 'days_other (employeeId=?'];
+
+test.each([
+  ['plain totals', db => plainDayTallies(db, slice), [PLAIN]],
+  ['other totals', db => otherDaysIn(db, slice), [OTHER]],
+  ['days', db => daysIn(db, slice), [PLAIN, OTHER]],
+  ['last days', db => lastStoredDates(db, 'c', range, many), [PLAIN, OTHER]],
+  [
+    'leave',
+    db => daysWithLeave(db, { companyId: 'c', employeeId: 'a', ...range }),
+    [OTHER],
+  ],
+  ['ledgers', db => punchesIn(db, slice), [PUNCHES]],
+  ['punches', db => punchesOf(db, one, range), [PUNCHES]],
+  ['last punch', db => lastPunchOf(db, one), [PUNCHES, PLAIN, OTHER]],
+  [
+    'punch list',
+    db => punchPage(db, 'c', { employeeId: 'a', limit: 50 }),
+    [PUNCHES],
+  ],
+  [
+    'dated punch list',
+    db => punchPage(db, 'c', { employeeId: 'a', limit: 50, ...range }),
+    [PUNCHES],
+  ],
+])(
+  "SQLite reads people's %s without visiting anyone else's",
+  async (_, read, seeks) => {
+    const { db } = await openStorage({});
+    onTestFinished(() => db.close());
+    let plan = '';
+    await read(
+      kyselyOver('sqlite', async ({ sql: text, parameters }) => {
+        const query = CompiledQuery.raw(`explain query plan ${text}`, [
+          ...parameters,
+        ]);
+        plan = JSON.stringify((await db.read.executeQuery(query)).rows);
+        return { rows: [] };
+      }),
+    );
+    for (const seek of seeks) expect(plan).toContain(`INDEX ${seek}`);
+    expect(plan).not.toContain('SCAN punches');
+  },
+);

@@ -153,8 +153,8 @@ test('an upgrade keeps a copy of the old format, and the older program then refu
   );
 });
 
-/** Puts a company that is in use into format 1, as the first release stored it. */
-async function storedInFormat1(databaseUrl?: string) {
+/** Puts a company that is in use into the format of an earlier release. */
+async function storedInFormat(format: number, databaseUrl?: string) {
   const { data, env, server, holdings } = await companyInUse();
   const before = await holdings(server);
   await server.kill();
@@ -162,7 +162,7 @@ async function storedInFormat1(databaseUrl?: string) {
   const folder = await temporaryFolder();
   const old = await openStorage(
     { data: folder, databaseUrl },
-    STEPS.slice(0, 1),
+    STEPS.slice(0, format),
   );
   await current.db.snapshot(batchesOf =>
     old.db.write(SYSTEM, tx => copyRows(batchesOf, tx)),
@@ -172,19 +172,25 @@ async function storedInFormat1(databaseUrl?: string) {
   return { folder, before, holdings };
 }
 
-test('a company stored in format 1 is served whole after the upgrade', async () => {
-  const env = { DATABASE_URL: (await newPostgresDatabase())?.url ?? '' };
-  const { folder, before, holdings } = await storedInFormat1(env.DATABASE_URL);
-  expect(await holdings(await spawnServer(folder, { env }))).toEqual(before);
-  expect(readdirSync(folder)).toContainEqual(
-    expect.stringMatching(/^format-1-/),
-  );
-});
+test.each([1, 2])(
+  'a company stored in format %i is served whole after the upgrade',
+  async format => {
+    const env = { DATABASE_URL: (await newPostgresDatabase())?.url ?? '' };
+    const { folder, before, holdings } = await storedInFormat(
+      format,
+      env.DATABASE_URL,
+    );
+    expect(await holdings(await spawnServer(folder, { env }))).toEqual(before);
+    expect(readdirSync(folder)).toContainEqual(
+      expect.stringMatching(`^format-${format}-`),
+    );
+  },
+);
 
 test.each(['never used', 'already in the last format'])(
   'a backup in format 1 is restored into a target that is %s',
   async state => {
-    const { folder, before, holdings } = await storedInFormat1();
+    const { folder, before, holdings } = await storedInFormat(1);
     const data = await temporaryFolder();
     const env = { DATABASE_URL: (await newPostgresDatabase())?.url ?? '' };
     if (state !== 'never used')
