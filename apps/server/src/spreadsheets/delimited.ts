@@ -32,15 +32,11 @@ function toCell(value: string): Cell {
   return text === '' ? EMPTY_CELL : { text, kind: 'text' };
 }
 
-export function readDelimited(source: string, maxRows: number): Sheet {
-  const whole = source.replace(/\r\n?/g, '\n');
-  const declared = SEPARATOR_LINE.exec(whole);
-  // Excel hides that line, so it takes no row number.
-  const text = whole.slice(declared?.[0].length ?? 0).trimEnd();
+function parseRows(text: string, delimiter: string, maxRows: number): Sheet {
   const rows: Sheet = [];
   let number = 0;
   Papa.parse<string[]>(text, {
-    delimiter: declared?.[1] ?? likeliestSeparator(text),
+    delimiter,
     newline: '\n',
     step: ({ data, errors }) => {
       number += 1;
@@ -62,4 +58,50 @@ export function readDelimited(source: string, maxRows: number): Sheet {
     },
   });
   return rows;
+}
+
+export interface TextOptions {
+  /** For text from a machine, which writes a name's quotation marks as they were typed. */
+  dropStrayQuotes?: boolean;
+}
+
+function withoutStrayQuotes(
+  text: string,
+  delimiter: string,
+  maxRows: number,
+): string {
+  const lines = text.split('\n', MAX_ROW_NUMBER + 1);
+  if (lines.filter(line => line.includes('"')).length > maxRows)
+    throw new Refusal(sheetRefusals.too_many_rows, { limit: maxRows });
+  const isBroken = (line: string): boolean =>
+    line.includes('"') &&
+    Papa.parse(line, { delimiter, newline: '\n' }).errors.length > 0;
+  return lines
+    .map(line => (isBroken(line) ? line.replaceAll('"', '') : line))
+    .join('\n');
+}
+
+export function readDelimited(
+  source: string,
+  maxRows: number,
+  { dropStrayQuotes }: TextOptions,
+): Sheet {
+  const whole = source.replace(/\r\n?/g, '\n');
+  const declared = SEPARATOR_LINE.exec(whole);
+  // Excel hides that line, so it takes no row number.
+  const text = whole.slice(declared?.[0].length ?? 0).trimEnd();
+  try {
+    return parseRows(text, declared?.[1] ?? likeliestSeparator(text), maxRows);
+  } catch (error) {
+    const stray =
+      error instanceof Refusal && error.kind === sheetRefusals.open_quote;
+    if (!stray || !dropStrayQuotes) throw error;
+    const delimiter =
+      declared?.[1] ?? likeliestSeparator(text.replaceAll('"', ''));
+    return parseRows(
+      withoutStrayQuotes(text, delimiter, maxRows),
+      delimiter,
+      maxRows,
+    );
+  }
 }

@@ -19,7 +19,7 @@ function readInOwnProcess(bytes: Uint8Array): Promise<XlsReading> {
   });
   return new Promise<XlsReading>((resolve, reject) => {
     reader.on('message', resolve).on('error', reject);
-    reader.on('exit', () => resolve({ refused: 'damaged_workbook' }));
+    reader.on('exit', () => reject(new Refusal(sheetRefusals.heavy_workbook)));
     reader.send(bytes);
   }).finally(() => reader.kill('SIGKILL'));
 }

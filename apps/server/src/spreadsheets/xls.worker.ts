@@ -37,6 +37,7 @@ function readXls(bytes: Uint8Array): XlsReading {
       dense: true,
       cellDates: true,
       cellFormula: false,
+      cellText: false,
       UTC: true,
     });
   } catch (error) {

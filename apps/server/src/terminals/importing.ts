@@ -1,14 +1,9 @@
-import {
-  MAX_SCAN_FILE_ROWS,
-  type ScanImport,
-  type ScanImportOptions,
-} from '@attendance/contract';
+import type { ScanImport, ScanImportOptions } from '@attendance/contract';
 import { pinKey, spanOf, type Instant } from '@attendance/rules';
 import { audit, type Actor } from '../company/audit';
 import { loadCompany } from '../company/company';
 import type { Database, Db } from '../database/database';
 import { groupBy } from '../database/prepared';
-import { readSheets } from '../spreadsheets/read';
 import { terminalChanged } from './apply';
 import {
   countsOf,
@@ -73,7 +68,7 @@ export async function importScans(
   const others = (await allTerminals(db.read, company.id)).filter(
     ({ id }) => id !== terminal.id,
   );
-  const reading = readScanFile(await readSheets(bytes, MAX_SCAN_FILE_ROWS), {
+  const reading = await readScanFile(bytes, {
     zone: company.zoneOf(terminal.branchId),
     dateOrder,
     serial: terminal.serial,

@@ -30,7 +30,7 @@ it.each(['biff2', 'biff5', 'biff8'])(
       ],
       bookType,
     );
-    const { scans, rejected } = readScanFile(await readSheets(file, 100), {
+    const { scans, rejected } = await readScanFile(file, {
       zone: 'Asia/Jakarta',
       serial: 'OURS',
       otherSerials: [],
@@ -95,7 +95,7 @@ it('a file that exhausts its reader is refused, and the next one is read', async
   // The count of the summary's properties stands 24 bytes after the start of its id.
   greedy.writeInt32LE(0x7f_00_00_00, good.indexOf('e0859ff2', 0, 'hex') + 24);
   expect(await Promise.all([greedy, good].map(outcomeOf))).toEqual([
-    'damaged_workbook',
+    'heavy_workbook',
     'read',
   ]);
 });

@@ -2,7 +2,6 @@ import { pinKey } from '@attendance/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { readSheets } from '../../src/spreadsheets/read';
 import { readScanFile } from '../../src/terminals/readers/file';
 import { readWallTime } from '../../src/terminals/readers/wall-time';
 import {
@@ -14,7 +13,7 @@ import {
 } from './samples';
 
 const read = async (file: string | Buffer, context = {}) =>
-  readScanFile(await readSheets(Buffer.from(file), 10_000), {
+  readScanFile(Buffer.from(file), {
     zone: 'Asia/Jakarta',
     serial: 'OURS',
     otherSerials: [],
@@ -39,6 +38,8 @@ const LAYOUTS = {
     '"Tanggal scan",Tanggal,Jam,PIN,NIP,Nama,Perusahaan,Jabatan,Penempatan,Verifikasi,I/O,Workcode,SN,Mesin\n01-03-2027 07:28:00,01-03-2027,07:28:00,302,77,"Sari",,,,1,2,0,X1,Mesin 1\n13-03-2027 17:05:00,13-03-2027,17:05:00,302,,Sari,,,,1,1,0,X1,Mesin 1\n',
   'a desktop export with dots and an untitled column':
     'Departemen\tNama\t\tNo.ID\tTgl/Waktu\tStatus\nDapur\tSari\t9\t302\t01/03/2027 07.28.00\tC/Masuk\nDapur\tSari\t9\t302\t13/03/2027 17.05\tC/Keluar\n',
+  'a desktop export in English':
+    'Department\tName\tNo.\tDate/Time\tStatus\tLocation ID\tID Number\tVerifyCode\tCardNo\nDapur\tSari\t302\t01/03/2027 07:28:00\tC/In\t1\t\tFP\t\nDapur\tSari\t302\t13/03/2027 17:05:00\tC/Out\t1\t\tFP\t\n',
   'a report with a row for each day':
     'No. ID\tNama\tTanggal\tScan Masuk\tScan Pulang\n302\tSari\t01/03/2027\t07.28\t\n302\tSari\t02/03/2027\t\t-\n302\tSari\t13/03/2027\t\t17:05\n',
 };
@@ -126,6 +127,83 @@ it('a file that mixes the two orders is refused, naming both rows', async () => 
     kind: { detail: 'mixed_dates' },
     values: { dayRow: 1, monthRow: 2 },
   });
+});
+
+describe('dates that went through Excel', () => {
+  const outcomeOf = async (...dates: string[]) => {
+    const rows = dates.map(date => [
+      '7',
+      date.includes('/') ? `${date} 07:00` : new Date(`${date}T07:00Z`),
+    ]);
+    return read(await workbook([['PIN', 'Tgl/Waktu'], ...rows])).then(
+      reading => reading.scans.length,
+      error => [error.kind.detail, error.values],
+    );
+  };
+
+  it('are refused when day and month were swapped', async () => {
+    const refusal = ['swapped_dates', { row: 2, text: '2026-11-12' }];
+    expect(await outcomeOf('2026-11-12', '13/12/2026')).toEqual(refusal);
+    expect(await outcomeOf('2026-11-12', '2026-12-12')).toEqual(refusal);
+  });
+
+  it('are read when no swap can have happened, or none shows', async () => {
+    expect(await outcomeOf('2026-12-01', '2026-12-14', '15/12/2026')).toBe(3);
+    expect(await outcomeOf('2026-12-12', '13/12/2026')).toBe(2);
+    expect(await outcomeOf('2026-12-01', '2026-12-02')).toBe(2);
+  });
+
+  it.each([
+    [
+      [7.28, 17.05, 7.3, 17],
+      ['07:28', '17:05', '07:30', '17:00'],
+    ],
+    [
+      [0.3125, 0.5, 0.25, 0.75],
+      ['07:30', '12:00', '06:00', '18:00'],
+    ],
+    [
+      [7.28, 0.5, 0, 17.05],
+      ['07:28', '17:05'],
+    ],
+  ])('times held as the numbers %j are %j', async (numbers, times) => {
+    const { scans, rejected } = await read(
+      await workbook([
+        ['No. ID', 'Tanggal', 'Scan Masuk', 'Scan Pulang'],
+        ['7', '13/03/2027', ...numbers.slice(0, 2)],
+        ['7', '14/03/2027', ...numbers.slice(2)],
+      ]),
+    );
+    expect(scans.map(scan => scan.wallTime.slice(11, 16))).toEqual(times);
+    expect(rejected).toHaveLength(numbers.length - times.length);
+  });
+});
+
+it.each([
+  [
+    'a quoted nickname',
+    'EnNo;Name;DateTime\n302;"Ucok" Siregar;2027/03/01 07:28\n302;"Sari; S.H.";2027/03/13 17:05',
+    [],
+  ],
+  [
+    'an open quotation mark',
+    '302;2027-03-01 07:28;1;0\n"x;junk\n302;2027-03-13 17:05;1;0',
+    [2],
+  ],
+  [
+    'one in its title',
+    '"Absensi\n302;2027-03-01 07:28;1;0\n302;2027-03-13 17:05;1;0',
+    [],
+  ],
+  [
+    'control bytes',
+    '302\t2027-03-01 07:28\t1\t0\n\x01\x02x\tjunk\n302\t2027-03-13 17:05\t1\t0',
+    [2],
+  ],
+])('a file with %s loses no scan', async (_, file, rows) => {
+  const reading = await read(file);
+  expect(keys(reading)).toEqual(TWO_SCANS);
+  expect(reading.rejected.map(line => line.row)).toEqual(rows);
 });
 
 it('a bad row is set aside with its number, and the rest are kept', async () => {

@@ -65,6 +65,13 @@ export const scanFileRefusals = refusals({
       'Baris {{dayRow}} diawali tanggal ({{dayText}}), sedangkan baris {{monthRow}} diawali bulan ({{monthText}}). Ekspor ulang berkasnya tanpa membukanya di Excel.',
     ],
   },
+  swapped_dates: {
+    ...invalid,
+    wording: [
+      'Excel seems to have swapped days and months: row {{row}} is now dated {{text}}. Export the file again, without opening it in Excel.',
+      'Excel tampaknya menukar tanggal dan bulan: baris {{row}} kini bertanggal {{text}}. Ekspor ulang berkasnya tanpa membukanya di Excel.',
+    ],
+  },
   ruined_pin: {
     ...invalid,
     wording: [

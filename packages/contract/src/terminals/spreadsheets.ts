@@ -37,11 +37,18 @@ export const sheetRefusals = refusals({
       'Buku kerja ini rusak atau bukan berkas Excel. Buka, lalu simpan ulang sebagai .xlsx.',
     ],
   },
+  heavy_workbook: {
+    ...invalid,
+    wording: [
+      'This .xls is too large to read, or is damaged. Open it and save it as .xlsx or CSV.',
+      'Berkas .xls ini terlalu besar untuk dibaca, atau rusak. Buka, lalu simpan sebagai .xlsx atau CSV.',
+    ],
+  },
   open_quote: {
     ...invalid,
     wording: [
-      'A quotation mark in row {{row}} is never closed. Remove or close it.',
-      'Tanda kutip di baris {{row}} tidak ditutup. Hapus atau tutup tanda itu.',
+      'A quotation mark in row {{row}} is out of place or never closed. Remove or close it.',
+      'Tanda kutip di baris {{row}} salah tempat atau tidak ditutup. Hapus atau tutup tanda itu.',
     ],
   },
   too_many_rows: {

@@ -1,14 +1,17 @@
 import {
+  MAX_SCAN_FILE_ROWS,
   scanFileRefusals,
   type DateOrder,
   type ScanImport,
 } from '@attendance/contract';
 import { addDays, type Zone } from '@attendance/rules';
 import { Refusal } from '../../http/refusal';
-import { lostDigits, type Sheet } from '../../spreadsheets/sheet';
+import { readSheets } from '../../spreadsheets/read';
+import { lostDigits } from '../../spreadsheets/sheet';
+import { dateOrderOf, refuseSwappedDates } from './date-order';
 import { writtenScans, type WrittenScan } from './layouts';
 import { addScan, emptyReading, plainText, type Reading } from './reading';
-import { orderShownBy, readWallTime } from './wall-time';
+import { readWallTime } from './wall-time';
 
 export interface FileContext {
   zone: Zone;
@@ -20,30 +23,6 @@ export interface FileContext {
 
 export type FileReading = Reading &
   Pick<ScanImport, 'assumedDateOrder' | 'otherTerminals'>;
-
-/** One date past the 12th settles the order for the whole file. */
-function dateOrderOf(
-  written: WrittenScan[],
-  asked: DateOrder = 'day_first',
-): { order: DateOrder; assumed: boolean } {
-  const examples = new Map<string | undefined, WrittenScan>();
-  for (const scan of written) {
-    const shown = orderShownBy(scan.time);
-    if (!examples.has(shown)) examples.set(shown, scan);
-  }
-  const [day, month] = [examples.get('day_first'), examples.get('month_first')];
-  if (day && month) {
-    throw new Refusal(scanFileRefusals.mixed_dates, {
-      dayRow: day.row,
-      dayText: plainText(day.time, 30),
-      monthRow: month.row,
-      monthText: plainText(month.time, 30),
-    });
-  }
-  if (day) return { order: 'day_first', assumed: false };
-  if (month) return { order: 'month_first', assumed: false };
-  return { order: asked, assumed: examples.has('either') };
-}
 
 /** Fingerspot's software exports all of its terminals in one file, and a PIN may be someone else on each. */
 function splitBySerial(
@@ -70,11 +49,16 @@ function splitBySerial(
   return { own, otherTerminals };
 }
 
-export function readScanFile(
-  sheets: Sheet[],
+export async function readScanFile(
+  bytes: Buffer,
   context: FileContext,
-): FileReading {
-  const written = sheets.flatMap(writtenScans);
+): Promise<FileReading> {
+  const sheets = await readSheets(bytes, MAX_SCAN_FILE_ROWS, {
+    dropStrayQuotes: true,
+  });
+  const bySheet = sheets.map(writtenScans);
+  bySheet.forEach(refuseSwappedDates);
+  const written = bySheet.flat();
   const { own, otherTerminals } = splitBySerial(written, context);
   const { order, assumed } = dateOrderOf(written, context.dateOrder);
   const reading = emptyReading();

@@ -1,12 +1,14 @@
-import { DAY } from '@attendance/rules';
 import { cellAt, findTable, type Table } from '../../spreadsheets/header';
 import type { Cell, Sheet, SheetRow } from '../../spreadsheets/sheet';
+import { asMoment, joined, zeroRestorer } from './excel-times';
 
 /** One scan as a file writes it, before its date is understood. */
 export interface WrittenScan {
   row: number;
   pin: Cell;
   time: string;
+  /** Its date is a spreadsheet's own value, not the text that the terminal wrote. */
+  converted: boolean;
   status?: string;
   verify?: string;
   name?: string;
@@ -35,25 +37,8 @@ const COLUMNS = {
 };
 type Column = keyof typeof COLUMNS;
 
-const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 const CLOCK = /^\d\d?[:.]\d\d([:.]\d\d)?( ?[ap]m)?$/i;
 const HAS_CLOCK = /[ T]\d\d?[:.]\d\d|^\d{14}$/;
-
-/** A date that has lost its format in Excel shows as a count of days. */
-function asMoment(cell: Cell): Cell {
-  const days = /^(0[.,]\d{3,}|[3-6]\d{4}([.,]\d+)?)$/.test(cell.text)
-    ? Number(cell.text.replace(',', '.'))
-    : undefined;
-  if (days === undefined) return cell;
-  const at = new Date(EXCEL_EPOCH + Math.round((days * DAY) / 1000) * 1000);
-  return { kind: 'date', text: at.toJSON().slice(0, 19).replace('T', ' ') };
-}
-
-function joined(dateCell: Cell, timeCell: Cell): string {
-  const [date, time] = [asMoment(dateCell), asMoment(timeCell)];
-  const day = date.text.replace(/[ T]0?0[:.]00([:.]00)?$/, '');
-  return `${day} ${time.kind === 'date' ? time.text.slice(11) : time.text}`;
-}
 
 /** `attlog.dat` has no header: PIN, time, machine number, status and verify method. */
 function attlogScans(sheet: Sheet): WrittenScan[] {
@@ -66,6 +51,7 @@ function attlogScans(sheet: Sheet): WrittenScan[] {
       row: row.number,
       pin: cellAt(row, 0),
       time: split ? joined(second, third) : second.text,
+      converted: second.kind === 'date',
       status: cellAt(row, 3 + split).text,
       verify: cellAt(row, 4 + split).text,
     };
@@ -82,17 +68,25 @@ function attlogScans(sheet: Sheet): WrittenScan[] {
 }
 
 function tableScans({ columns, rows }: Table<Column>): WrittenScan[] {
+  const restore = zeroRestorer(
+    [columns.time, columns.firstScan, columns.lastScan].flatMap(index =>
+      index === undefined ? [] : rows.map(row => cellAt(row, index)),
+    ),
+  );
+  const dated = columns.dateTime ?? columns.date ?? columns.time;
   return rows.flatMap((row): WrittenScan[] => {
     const cell = (column: Column): Cell => cellAt(row, columns[column]);
     const scan = {
       row: row.number,
       pin: cell('pin'),
+      converted: asMoment(cellAt(row, dated)).kind === 'date',
       name: cell('name').text,
       status: cell('status').text,
       verify: cell('verify').text,
       serial: cell('serial').text,
     };
-    const on = (column: Column): string => joined(cell('date'), cell(column));
+    const on = (column: Column): string =>
+      joined(cell('date'), restore(cell(column)));
     if (columns.dateTime !== undefined) {
       return [{ ...scan, time: asMoment(cell('dateTime')).text }];
     }
@@ -126,6 +120,15 @@ function withoutLeadingColumns(sheet: Sheet): Sheet {
   return sheet.map(row => ({ ...row, cells: row.cells.slice(start) }));
 }
 
+/** `No.` is a row number, except in the English export of ZKTeco's desktop software. */
+function scanTable(sheet: Sheet): Table<Column> | undefined {
+  const desktop = findTable(sheet, { mark: ['Location ID'] });
+  return findTable(
+    sheet,
+    desktop ? { ...COLUMNS, pin: [...COLUMNS.pin, 'No.'] } : COLUMNS,
+  );
+}
+
 /** GLog headers carry extra tabs that their rows lack, whereas an untitled column of a desktop export is real. */
 function aligned(table: Table<Column>): Table<Column> {
   const header: SheetRow = {
@@ -134,7 +137,7 @@ function aligned(table: Table<Column>): Table<Column> {
   };
   const closedUp = {
     ...table,
-    columns: findTable([header], COLUMNS)?.columns ?? {},
+    columns: scanTable([header])?.columns ?? {},
   };
   const timesIn = (candidate: Table<Column>): number =>
     tableScans({ ...candidate, rows: table.rows.slice(0, 20) }).filter(scan =>
@@ -146,7 +149,7 @@ function aligned(table: Table<Column>): Table<Column> {
 /** Finds the scans of a sheet by its header, or by position where it has none. */
 export function writtenScans(whole: Sheet): WrittenScan[] {
   const sheet = withoutLeadingColumns(whole);
-  const table = findTable(sheet, COLUMNS);
+  const table = scanTable(sheet);
   const { pin, dateTime, date, time } = table?.columns ?? {};
   const named = pin !== undefined && (dateTime ?? date ?? time) !== undefined;
   if (table && named) return tableScans(aligned(table));
