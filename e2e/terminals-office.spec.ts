@@ -95,6 +95,66 @@ test('HR previews a file, corrects its date order, imports it and maps its PINs'
   expect(await terminal.holds()).toEqual([]);
 });
 
+test('HR hands a PIN over from a date, and leaves a doubtful suggestion for later', async ({
+  server,
+  company,
+  page,
+  openOffice,
+  travelTo,
+}) => {
+  const sari = await company.add({ fullName: 'Sari', employeeNumber: '7' });
+  const joko = await company.add({ fullName: 'Joko' });
+  await company.add({ fullName: 'Wati' });
+  const terminal = await addTerminal(server, company);
+  await travelTo('2027-03-05 09:00');
+  await terminal.iclock('cdata?table=OPERLOG', 'USER PIN=21\tName=Wati');
+  await terminal.push(['7 03-01 07:50', '7 03-04 07:50', '21 03-04 07:55']);
+  await openOffice(company.hr, 'terminals?tab=pins');
+
+  await page.getByLabel('Owner of PIN 7').first().fill('Jok');
+  await page.getByRole('option', { name: /Joko/ }).click();
+  await page
+    .getByRole('row', { name: /Same name/ })
+    .getByLabel('Decide later')
+    .click();
+  await page.getByRole('tab', { name: 'Held scans' }).click();
+  await expect(page.getByRole('row', { name: /07:55/ })).toBeVisible();
+  await page.getByRole('tab', { name: 'PINs' }).click();
+  await expect(page.getByText('For later')).toBeVisible();
+
+  const from = page.getByLabel('New owner from');
+  const confirm = page.getByRole('button', { name: 'Confirm 1 PIN' });
+  await from.pressSequentially('0303');
+  await confirm.click();
+  await expect(page.getByText('This is not a whole date')).toBeVisible();
+  await expectAccessible(page);
+  await from.fill('2027-03-03');
+  await confirm.click();
+  await expect(confirm).toBeHidden();
+  const datesOf = async person =>
+    (await company.summary(person)).punches.map(punch => punch.workDate);
+  expect(await datesOf(sari)).toEqual(['2027-03-01']);
+  expect(await datesOf(joko)).toEqual(['2027-03-04']);
+  expect(await terminal.holds()).toEqual(['unknown_pin']);
+});
+
+test('a form does not save a half-typed date as a blank one', async ({
+  server,
+  company,
+  page,
+  openOffice,
+}) => {
+  const terminal = await addTerminal(server, company, {
+    startsOn: '2027-03-01',
+  });
+  await openOffice(company.hr, `terminals/${terminal.id}`);
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Count scans from').press('Backspace');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('This is not a whole date')).toBeVisible();
+  expect((await terminal.read()).startsOn).toBe('2027-03-01');
+});
+
 test('HR trusts a new address, and removes a leaver from the terminal after confirming', async ({
   server,
   company,

@@ -69,7 +69,13 @@ test('HR maps PINs in bulk, trusts a new address and releases a scan dated ahead
   await phone.tap(/^Choose an employee/);
   await phone.tap(/^Wati/);
   await expectAccessible(phone.page);
-  await phone.tap('Confirm 2 PINs');
+  await phone.tap(/^Joko Susilo/);
+  await phone.tap('Decide later');
+  await phone.tap('Confirm 1 PIN');
+  await expect(phone.button(/^Wati/)).toBeHidden();
+  await phone.tap(/^Choose an employee.*For later/);
+  await phone.tap(/^Joko Susilo/);
+  await phone.tap('Confirm 1 PIN');
   await expect(phone.text('No PINs here')).toBeVisible();
   await phone.tap('Back');
 

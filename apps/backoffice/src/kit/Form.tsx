@@ -7,6 +7,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { pointOutHalfTyped } from './fields';
 import { ErrorNote } from './states';
 
 export interface FormProps<Values extends FieldValues, Result> {
@@ -42,7 +43,8 @@ export function Form<Values extends FieldValues, Result>({
       onSubmit={event => {
         // A dialog's form may be a React child of the page's.
         event.stopPropagation();
-        void form.handleSubmit(submit)(event);
+        if (pointOutHalfTyped(event.currentTarget)) event.preventDefault();
+        else void form.handleSubmit(submit)(event);
       }}
     >
       <Stack>

@@ -17,7 +17,7 @@ import {
   type TextInputProps,
   type TextareaProps,
 } from '@mantine/core';
-import { useId, type ReactNode } from 'react';
+import { useId, useState, type ReactNode, type SyntheticEvent } from 'react';
 import {
   useController,
   type FieldValues,
@@ -91,7 +91,11 @@ export function PasswordField<V extends FieldValues, R>({
 export function DateInput(
   props: TextInputProps & { value: string },
 ): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
+  const [halfTyped, setHalfTyped] = useState(false);
+  const check = (event: SyntheticEvent<HTMLInputElement>): void =>
+    setHalfTyped(event.currentTarget.validity.badInput);
   const spelled = props.value && format.date(props.value, 'dddd, D MMMM YYYY');
   return (
     <TextInput
@@ -99,8 +103,22 @@ export function DateInput(
       max="2199-12-31"
       {...props}
       description={[spelled, props.description].filter(Boolean).join('. ')}
+      error={
+        halfTyped && !props.value ? t('office.kit.halfTypedDate') : props.error
+      }
+      onInvalid={check}
+      onKeyUp={halfTyped ? check : undefined}
     />
   );
+}
+
+/** A half-typed date reads as a blank one, so call this before saving. It tells whether it found one. */
+export function pointOutHalfTyped(within: ParentNode): boolean {
+  const input = [...within.querySelectorAll('input')].find(
+    each => each.validity.badInput,
+  );
+  input?.focus();
+  return input?.checkValidity() === false;
 }
 
 /** Holds `YYYY-MM-DD`, or null when blank. */

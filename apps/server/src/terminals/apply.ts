@@ -1,5 +1,11 @@
 import type { Settled } from '@attendance/contract';
-import { OPEN_HOLDS, pinKey, type Hold, type Instant } from '@attendance/rules';
+import {
+  OPEN_HOLDS,
+  datedAhead,
+  pinKey,
+  type Hold,
+  type Instant,
+} from '@attendance/rules';
 import type { Company } from '../company/company';
 import type { Db } from '../database/database';
 import { chunksOf, groupBy } from '../database/prepared';
@@ -7,7 +13,7 @@ import { addPunches } from '../days/recount';
 import { HR, publish, watchersOf } from '../events/publish';
 import { dateOf, judge } from './judge';
 import { PinBook } from './pin-book';
-import type { TerminalRef, TerminalRow } from './queries';
+import { advanceLastScan, type TerminalRef, type TerminalRow } from './queries';
 import { saveScans, type NewScan } from './scan-queries';
 
 /** Enough to spread a transaction's cost, and few enough that app punches barely wait behind it. */
@@ -65,6 +71,17 @@ export async function applyScans(
     const named =
       more.length === 0 ? { id: first.id, employeeId: first.employeeId } : {};
     await publish(tx, company.id, 'punch', watchers, named);
+  }
+  const believed = scans.filter(
+    scan => !scan.address && !scan.ahead && !datedAhead(scan.at, now),
+  );
+  if (believed.length > 0) {
+    const at = Math.max(...believed.map(scan => scan.at));
+    await advanceLastScan(tx, {
+      companyId: company.id,
+      id: book.terminal.id,
+      at,
+    });
   }
   const telling = scans.filter(scan => !DOUBTFUL.includes(scan.hold));
   for (const scan of telling) book.noteScan(scan.pin, dateOf(scan));

@@ -40,8 +40,10 @@ const MAX_RESULTS = 200;
 const NO_SUCH_USER = -10;
 const DELETE_USER = 'DATA DELETE USERINFO PIN=';
 
+type Draft = Pick<CommandRow, 'subject' | 'text'>;
+
 interface Drafts {
-  commands: Pick<CommandRow, 'subject' | 'text'>[];
+  commands: Draft[];
   skipped?: string[];
 }
 
@@ -95,6 +97,27 @@ async function sendPeople(
   return drafts;
 }
 
+/** The command that deletes a PIN, if that is a leaver's and has gone to nobody else. */
+function removalOf(
+  book: PinBook,
+  pin: string,
+  today: LocalDate,
+): Draft | undefined {
+  const owner = book.ownerOn(pin, today);
+  const row = book.find(pin);
+  const gone =
+    typeof owner === 'object' &&
+    (owner.status === 'inactive' || hasLeft(owner, today));
+  if (!gone || row?.employeeId !== owner.id) return undefined;
+  return {
+    subject: `${owner.fullName} (${row.spelling})`,
+    text: DELETE_USER + row.spelling,
+  };
+}
+
+const pinRemovedBy = ({ text }: CommandRow): string =>
+  pinKey(text.slice(DELETE_USER.length));
+
 async function removeLeavers(
   tx: Db,
   terminal: TerminalRow,
@@ -104,17 +127,9 @@ async function removeLeavers(
   const pins = [...new Set(asked.map(pinKey))];
   const book = await PinBook.load(tx, terminal, pins);
   const commands = pins.map(pin => {
-    const owner = book.ownerOn(pin, today);
-    const row = book.find(pin);
-    const gone =
-      typeof owner === 'object' &&
-      (owner.status === 'inactive' || hasLeft(owner, today));
-    if (!gone || row?.employeeId !== owner.id)
-      throw new Refusal(terminalRefusals.not_a_leaver, { pin });
-    return {
-      subject: `${owner.fullName} (${row.spelling})`,
-      text: DELETE_USER + row.spelling,
-    };
+    const removal = removalOf(book, pin, today);
+    if (!removal) throw new Refusal(terminalRefusals.not_a_leaver, { pin });
+    return removal;
   });
   return { commands };
 }
@@ -175,6 +190,21 @@ export async function queueCommand(
   return { queued: commands.length, skipped };
 }
 
+/** A removal can wait for days, and must not delete the fingers of someone who has been given the PIN since. */
+async function overtakenRemovals(
+  tx: Db,
+  terminal: TerminalRow,
+  due: CommandRow[],
+  now: Instant,
+): Promise<CommandRow[]> {
+  const removals = due.filter(command => command.kind === 'remove_leavers');
+  const book = await PinBook.load(tx, terminal, removals.map(pinRemovedBy));
+  const today = (await loadCompany(tx, terminal.companyId)).today(now);
+  return removals.filter(
+    command => !removalOf(book, pinRemovedBy(command), today),
+  );
+}
+
 /** The lines for a poll's reply. A reply can be lost, so a command with no result is handed over again. */
 export async function handOverCommands(
   db: Database,
@@ -186,7 +216,11 @@ export async function handOverCommands(
     return '';
   return db.write({ companyId }, async tx => {
     const due = await dueCommands(tx, { companyId, id, now });
-    for (const command of due) {
+    const overtaken = await overtakenRemovals(tx, terminal, due, now);
+    for (const command of overtaken)
+      await updateCommand(tx, terminal, command.id, { dueAt: null });
+    const sent = due.filter(command => !overtaken.includes(command));
+    for (const command of sent) {
       const tries = command.tries + 1;
       await updateCommand(tx, terminal, command.id, {
         tries,
@@ -194,7 +228,7 @@ export async function handOverCommands(
       });
     }
     await terminalChanged(tx, terminal);
-    return due.map(command => `C:${command.id}:${command.text}\n`).join('');
+    return sent.map(command => `C:${command.id}:${command.text}\n`).join('');
   });
 }
 
@@ -215,7 +249,7 @@ export async function recordResults(
         dueAt: null,
       });
       if (command?.kind === 'remove_leavers' && succeeded(command))
-        removed.push(pinKey(command.text.slice(DELETE_USER.length)));
+        removed.push(pinRemovedBy(command));
     }
     const book = await PinBook.load(tx, terminal, removed);
     for (const pin of removed) book.note(pin, { removed: 1 });
@@ -226,7 +260,8 @@ export async function recordResults(
 
 export function toCommand(row: CommandRow): TerminalCommand {
   const { id, kind, subject, result } = row;
-  const unanswered = row.tries === 0 ? 'waiting' : 'sent';
+  const unsent = row.dueAt === null ? 'cancelled' : 'waiting';
+  const unanswered = row.tries === 0 ? unsent : 'sent';
   const status =
     result === null ? unanswered : succeeded(row) ? 'done' : 'failed';
   return { id, kind, subject, result, status, createdAt: toIso(row.createdAt) };

@@ -143,6 +143,7 @@ export function toHeldScan(scan: NamedScan): HeldScan {
     name,
     wallTime,
     address,
+    employeeName: scan.employeeName,
     reason: scan.hold,
     receivedAt: toIso(scan.receivedAt),
   };

@@ -25,7 +25,7 @@ function worthAnotherLook(
   return [
     { holds: ['before_start'], outside: [beforeStart] },
     { holds: ['month_locked'], outside: closed },
-    { holds: ['left'] },
+    { holds: ['not_joined', 'left'] },
   ];
 }
 
@@ -42,6 +42,7 @@ export async function onHoldsMayLift(
   const holding = await heldGroups(tx, company.id, [
     'before_start',
     'month_locked',
+    'not_joined',
     'left',
   ]);
   const ids = new Set([

@@ -128,12 +128,17 @@ async function storeUsers(
   tx: Db,
   { company, terminal, now }: Source,
   users: TerminalUser[],
+  pushed: boolean,
 ): Promise<void> {
   const latest = new Map(users.map(user => [pinKey(user.pin), user]));
   const book = await PinBook.load(tx, terminal, latest.keys());
   const today = company.today(now);
-  for (const [pin, { name, privilege }] of latest) {
-    book.note(pin, { name: name || undefined, privilege });
+  for (const [pin, { pin: spelling, name, privilege }] of latest) {
+    book.note(pin, {
+      name: name || undefined,
+      privilege,
+      ...(pushed && { spelling }),
+    });
     book.rematch(pin, today);
   }
   await book.save(tx);
@@ -159,15 +164,7 @@ async function storeStep(
     scan => scan.hold && isFresh.has(keyOf(scan)),
   ).length;
   const outcome = { added: fresh.length, held, events: [] };
-  if (address) return outcome;
-
-  const latest = Math.max(
-    ...unapplied.map(scan => (scan.ahead ? 0 : scan.at)),
-    0,
-  );
-  if (latest > (terminal.lastScanAt ?? 0))
-    await updateTerminal(tx, terminal, { lastScanAt: latest });
-  if (!pushed) return outcome;
+  if (address || !pushed) return outcome;
   // A file may pad a PIN, so only the terminal's own spelling is fit for commands.
   for (const { pin } of scans) {
     if (book.find(pinKey(pin))) book.note(pinKey(pin), { spelling: pin });
@@ -230,7 +227,7 @@ export async function takeIn(
         now,
       };
       if (scans === first && !address)
-        await storeUsers(tx, source, reading.users);
+        await storeUsers(tx, source, reading.users, pushed);
       const stored = await storeStep(tx, source, scans, pushed);
       const told =
         scans === first

@@ -6,6 +6,7 @@ import {
   type Hold,
   type Instant,
   type LocalDate,
+  type ScanStanding,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import type { Company } from '../company/company';
@@ -42,6 +43,12 @@ export function firstDateFor(
   return startsOn && startsOn > company.startsOn ? startsOn : company.startsOn;
 }
 
+function standingOf(owner: Owner, date: LocalDate): ScanStanding['owner'] {
+  if (typeof owner === 'string') return owner;
+  if (date < owner.joinDate) return 'newcomer';
+  return hasLeft(owner, date) ? 'leaver' : 'employee';
+}
+
 function holdOf(
   company: Company,
   terminal: TerminalRow,
@@ -53,12 +60,7 @@ function holdOf(
     fromUntrustedAddress: scan.address !== null,
     ahead: scan.ahead === 1,
     date,
-    owner:
-      typeof owner === 'string'
-        ? owner
-        : hasLeft(owner, date)
-          ? 'leaver'
-          : 'employee',
+    owner: standingOf(owner, date),
     startsOn: firstDateFor(company, terminal),
     monthLocked: company.lockOn(date) !== undefined,
   });

@@ -137,3 +137,13 @@ export function unregisteredCallers(
     .orderBy('terminalCallers.lastContactAt', 'desc')
     .execute();
 }
+
+export const advanceLastScan = prepared(
+  (db, { companyId, id, at }: TerminalRef & { at: number }) =>
+    db
+      .updateTable('terminals')
+      .set({ lastScanAt: at })
+      .where('companyId', '=', companyId)
+      .where('id', '=', id)
+      .where(eb => eb('lastScanAt', 'is', null).or('lastScanAt', '<', at)),
+);

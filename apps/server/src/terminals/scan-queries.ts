@@ -187,6 +187,7 @@ export type NamedScan = ScanRow & {
   hold: Hold;
   terminalName: string;
   name: string | null;
+  employeeName: string | null;
 };
 
 export function pageOfHeldScans(
@@ -205,8 +206,13 @@ export function pageOfHeldScans(
         .onRef('terminalPins.terminalId', '=', 'scans.terminalId')
         .onRef('terminalPins.pin', '=', 'scans.pin'),
     )
+    .leftJoin('employees', 'employees.id', 'scans.employeeId')
     .selectAll('scans')
-    .select(['terminals.name as terminalName', 'terminalPins.name'])
+    .select([
+      'terminals.name as terminalName',
+      'terminalPins.name',
+      'employees.fullName as employeeName',
+    ])
     .$castTo<NamedScan>();
   return readPage(query, ['scans.wallTime', 'scans.id'], 'desc', filter);
 }

@@ -72,6 +72,30 @@ it('a leaver is removed only once HR confirms, and nobody else can be', async ()
   expect(await terminal.pins('leavers')).toEqual([]);
 });
 
+it('a removal is dropped if its PIN gets a new owner before the terminal asks', async () => {
+  const { terminal, hr, sari, add, order, poll, statuses } = await commanded();
+  await terminal.push(['7 03-01 05:00']);
+  await hr.call(peopleCalls.update, {
+    params: { id: sari.id },
+    body: { status: 'inactive' },
+  });
+  await order({ kind: 'remove_leavers', pins: ['7'] });
+  await order({ kind: 'ask_people' });
+  await terminal.map('7', await add({}));
+
+  expect(Object.values(await poll())).toEqual(['DATA QUERY USERINFO']);
+  expect(await statuses()).toEqual(['sent', 'cancelled']);
+});
+
+it('a PIN is sent as the terminal listed it, before it has scanned', async () => {
+  const { terminal, order, poll } = await commanded();
+  await terminal.iclock('cdata?table=OPERLOG', 'USER PIN=007\tName=S\tPri=14');
+  await order({ kind: 'send_people' });
+  expect(Object.values(await poll())).toEqual([
+    'DATA UPDATE USERINFO PIN=007\tName=Sari\tPri=14',
+  ]);
+});
+
 it('a command with no result is handed over again, and a refusal is shown', async () => {
   const { terminal, order, poll, statuses } = await commanded();
   expect(

@@ -399,3 +399,19 @@ describe('addresses', () => {
     expect(await punches()).toEqual(['03-01 in 08:00']);
   });
 });
+
+it("a terminal's last scan moves on once the scan's address is trusted, and never back", async () => {
+  const { terminal, hr } = await newSite(server);
+  const lastScan = async () => (await terminal.read()).lastScanAt;
+  setTime('2027-03-03 20:00');
+  await terminal.push(['7 03-02 08:00']);
+  await terminal.push(['7 03-03 08:00'], '198.51.100.7');
+  expect(await lastScan()).toBe('2027-03-02T01:00:00.000Z');
+
+  await hr.call(terminalCalls.decideAddress, {
+    params: terminal.params,
+    body: { address: '198.51.100.7', action: 'trust' },
+  });
+  await terminal.push(['7 03-01 08:00']);
+  expect(await lastScan()).toBe('2027-03-03T01:00:00.000Z');
+});

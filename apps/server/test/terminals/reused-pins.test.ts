@@ -1,4 +1,4 @@
-import { monthCalls, peopleCalls } from '@attendance/contract';
+import { monthCalls, peopleCalls, terminalCalls } from '@attendance/contract';
 import { expect, it } from 'vitest';
 import { serverForFile, setTime } from '../support';
 import { newSite } from './site';
@@ -23,6 +23,27 @@ it("a new hire who inherits a PIN does not take over the leaver's days", async (
 
   expect(await site.punches()).toEqual(['03-01 in 08:00', '03-01 out 17:00']);
   expect(await site.punches(budi)).toEqual(['03-08 in 08:00']);
+});
+
+it('scans from before their owner joined wait until the join date is corrected', async () => {
+  const site = await newSite(server);
+  setTime('2027-03-09 20:00');
+  await site.terminal.push(['51 03-05 08:00', '51 03-08 08:00']);
+  const budi = await site.add({ fullName: 'Budi', joinDate: '2027-03-08' });
+  expect(await site.terminal.map('51', budi)).toEqual({ applied: 1, held: 1 });
+  expect(await site.punches(budi)).toEqual(['03-08 in 08:00']);
+  expect((await site.hr.call(terminalCalls.heldScans)).items).toMatchObject([
+    { reason: 'not_joined', employeeName: 'Budi' },
+  ]);
+
+  await site.hr.call(peopleCalls.update, {
+    params: { id: budi.id },
+    body: { joinDate: '2027-03-05' },
+  });
+  expect(await site.punches(budi)).toEqual([
+    '03-05 in 08:00',
+    '03-08 in 08:00',
+  ]);
 });
 
 it('a corrected employee number changes the match that HR is asked to confirm', async () => {

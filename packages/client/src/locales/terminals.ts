@@ -116,6 +116,7 @@ export const terminals = {
     future: ['Dated ahead', 'Waktunya di masa depan'],
     before_start: ['Before the start date', 'Sebelum tanggal mulai'],
     unknown_pin: ['Unknown PIN', 'PIN tidak dikenal'],
+    not_joined: ['Before the join date', 'Sebelum tanggal masuk'],
     left: ['Employee has left', 'Karyawan sudah keluar'],
     month_locked: ['Closed month', 'Periode sudah ditutup'],
     ignored: ['Ignored PIN', 'PIN diabaikan'],
@@ -133,6 +134,10 @@ export const terminals = {
     unknown_pin: [
       'They apply once you say whose PIN it is.',
       'Scan diterapkan setelah Anda menentukan pemilik PIN.',
+    ],
+    not_joined: [
+      "The PIN's owner had not joined yet. Correct their join date, or set the scans aside if they were someone else's.",
+      'Pemilik PIN saat itu belum bekerja di sini. Perbaiki tanggal masuknya, atau sisihkan jika scan itu milik orang lain.',
     ],
     left: [
       'The PIN belongs to someone who had left by then. Give it to its new owner, if it has one.',
@@ -171,15 +176,26 @@ export const terminals = {
       ignored: ['Ignored', 'Diabaikan'],
       suggested: ['Same name', 'Nama cocok'],
       changed: ['Not saved', 'Belum disimpan'],
+      later: ['For later', 'Ditunda'],
     },
     nobody: ['Nobody: ignore its scans', 'Tidak ada: abaikan scan-nya'],
+    later: ['Decide later', 'Putuskan nanti'],
     ignore: ['Ignore', 'Abaikan'],
     choose: ['Choose an employee', 'Pilih karyawan'],
-    from: ['New owner from', 'Pemilik baru mulai'],
-    fromHint: [
-      'Leave it empty if the PIN was always theirs. Its scans in open months then move too.',
-      'Kosongkan jika PIN ini memang miliknya sejak awal. Scan di periode yang masih terbuka ikut dipindahkan.',
-    ],
+    from: {
+      owner: ['New owner from', 'Pemilik baru mulai'],
+      nobody: ['Ignore from', 'Abaikan mulai'],
+    },
+    fromHint: {
+      owner: [
+        'Leave it empty if the PIN was always theirs. Its scans in open months then move too.',
+        'Kosongkan jika PIN ini memang miliknya sejak awal. Scan di periode yang masih terbuka ikut dipindahkan.',
+      ],
+      nobody: [
+        'If you leave it empty, its scans in open months stop counting for {{name}}.',
+        'Jika dikosongkan, scan di periode yang masih terbuka tidak lagi dihitung untuk {{name}}.',
+      ],
+    },
     confirm: ['Confirm {{count}} PINs', 'Konfirmasi {{count}} PIN'],
     confirm_one: ['Confirm 1 PIN', 'Konfirmasi 1 PIN'],
     empty: ['No PINs here', 'Tidak ada PIN di sini'],
@@ -277,6 +293,10 @@ export const terminals = {
       sent: ['Sent', 'Terkirim'],
       done: ['Done', 'Selesai'],
       failed: ['Failed', 'Gagal'],
+      cancelled: [
+        'Not sent: the PIN is in use',
+        'Tidak dikirim: PIN dipakai lagi',
+      ],
     },
     from: ['From', 'Dari'],
     to: ['To', 'Sampai'],

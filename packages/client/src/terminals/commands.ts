@@ -12,6 +12,7 @@ export const COMMAND_TONES = {
   sent: 'warn',
   done: 'good',
   failed: 'bad',
+  cancelled: 'warn',
 } as const;
 
 const MOST_NAMED = 10;

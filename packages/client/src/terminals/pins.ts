@@ -5,9 +5,9 @@ import {
   type PinState,
   type TerminalPin,
 } from '@attendance/contract';
-import { useState } from 'react';
 import { usePages, useWrite, type PagesResult } from '../hooks';
 import type { CallError } from '../http';
+import { i18n } from '../i18n';
 import { settledText } from './summary';
 
 export const PIN_VIEWS = ['open', 'leavers', 'all'] as const;
@@ -17,6 +17,7 @@ export const PIN_TONES = {
   matched: 'warn',
   suggested: 'warn',
   changed: 'warn',
+  later: 'warn',
   mapped: 'good',
   ignored: 'good',
 } as const;
@@ -28,18 +29,21 @@ export interface PinChoice {
   from?: string;
 }
 
+/** HR's unsaved choices. Null leaves a PIN as it stands, and out of the next save. */
+export type PinChoices = Record<string, PinChoice | null>;
+
 export interface PinUnderReview extends TerminalPin {
   key: string;
   /** The owner as the list shows it: HR's choice, else the saved or likely one. */
   choice: PinChoice | undefined;
-  shownState: PinState | 'suggested' | 'changed';
+  shownState: PinState | 'suggested' | 'changed' | 'later';
 }
 
 export interface PinReview {
   query: Omit<PagesResult<typeof terminalCalls.pins>, 'items'> & {
     items: PinUnderReview[];
   };
-  choose(pin: PinUnderReview, choice: PinChoice): void;
+  choose(pin: PinUnderReview, choice: PinChoice | null): void;
   /** How many PINs `save` would confirm. */
   ready: number;
   edited: boolean;
@@ -48,11 +52,10 @@ export interface PinReview {
   error: CallError | null;
 }
 
-function reviewed(
-  pin: TerminalPin,
-  choices: Record<string, PinChoice>,
-): PinUnderReview {
+function reviewed(pin: TerminalPin, choices: PinChoices): PinUnderReview {
   const key = `${pin.terminalId} ${pin.pin}`;
+  if (choices[key] === null && ['unknown', 'matched'].includes(pin.state))
+    return { ...pin, key, choice: undefined, shownState: 'later' };
   const owner = pin.employee ?? pin.suggestion;
   const standing = owner
     ? { employeeId: owner.id, fullName: owner.fullName }
@@ -70,10 +73,11 @@ function reviewed(
 /** A list of PINs whose owners are chosen one by one and saved together. */
 export function usePinReview(
   filter: Pick<PinFilter, 'terminalId' | 'show'>,
+  choices: PinChoices,
+  setChoices: (change: (all: PinChoices) => PinChoices) => void,
   onSaved: (message: string) => void,
 ): PinReview {
   const pages = usePages(terminalCalls.pins, { query: filter });
-  const [choices, setChoices] = useState<Record<string, PinChoice>>({});
   const write = useWrite(terminalCalls.mapPins);
   const items = pages.items.map(pin => reviewed(pin, choices));
   const ready = items
@@ -92,7 +96,7 @@ export function usePinReview(
         : [],
     )
     .slice(0, MAX_PAGE);
-  const unsaved = (all: typeof choices): typeof choices =>
+  const unsaved = (all: PinChoices): PinChoices =>
     Object.fromEntries(
       Object.entries(all).filter(
         ([key]) => !ready.some(pin => pin.key === key),
@@ -102,7 +106,7 @@ export function usePinReview(
     query: { ...pages, items },
     choose: ({ key }, choice) => setChoices(all => ({ ...all, [key]: choice })),
     ready: ready.length,
-    edited: Object.keys(choices).length > 0,
+    edited: Object.values(choices).some(Boolean),
     save: () =>
       write.mutate(
         { body: { items: ready } },
@@ -118,7 +122,16 @@ export function usePinReview(
   };
 }
 
-/** Whether the choice takes the PIN from someone, so that a date can divide its scans. */
-export function changesOwner({ employee, choice }: PinUnderReview): boolean {
-  return employee !== null && choice?.employeeId !== employee.id;
+/** The wording of the date that can divide a PIN's scans, where the choice takes it from someone. */
+export function handoverField({
+  employee,
+  choice,
+}: PinUnderReview): { label: string; hint: string } | undefined {
+  if (!employee || !choice || choice.employeeId === employee.id)
+    return undefined;
+  const to = choice.employeeId ? 'owner' : 'nobody';
+  return {
+    label: i18n.t(`terminals.pins.from.${to}`),
+    hint: i18n.t(`terminals.pins.fromHint.${to}`, { name: employee.fullName }),
+  };
 }

@@ -57,6 +57,8 @@ export const HeldScan = z.object({
   terminalName: z.string(),
   pin: z.string(),
   name: z.string().nullable(),
+  /** Whom it would count for. */
+  employeeName: z.string().nullable(),
   /** `YYYY-MM-DD HH:mm:ss` on the branch's clock. */
   wallTime: z.string(),
   reason: z.enum(HOLDS),

@@ -133,7 +133,7 @@ export const TerminalCommand = z.object({
   kind: z.enum(['send_people', 'ask_people', 'remove_leavers', 'resend']),
   /** The person or the dates that it is about. */
   subject: z.string(),
-  status: z.enum(['waiting', 'sent', 'done', 'failed']),
+  status: z.enum(['waiting', 'sent', 'done', 'failed', 'cancelled']),
   /** The terminal's own return code. */
   result: z.number().nullable(),
   createdAt: InstantText,

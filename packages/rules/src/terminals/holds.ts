@@ -6,6 +6,7 @@ export const HOLDS = [
   'future',
   'before_start',
   'unknown_pin',
+  'not_joined',
   'left',
   'month_locked',
   'ignored',
@@ -27,8 +28,8 @@ export interface ScanStanding {
   ahead: boolean;
   /** Its work date where its owner is known, else its calendar date. */
   date: LocalDate;
-  /** Whose its PIN is on that date. `nobody` is HR's choice. */
-  owner: 'employee' | 'leaver' | 'nobody' | 'unknown';
+  /** Whose its PIN is on that date. A `newcomer` joins later, and `nobody` is HR's choice. */
+  owner: 'employee' | 'newcomer' | 'leaver' | 'nobody' | 'unknown';
   startsOn: LocalDate;
   monthLocked: boolean;
 }
@@ -41,6 +42,7 @@ export function holdFor(scan: ScanStanding): Hold | null {
   if (scan.ahead) return 'future';
   if (date < scan.startsOn) return 'before_start';
   if (owner === 'unknown') return 'unknown_pin';
+  if (owner === 'newcomer') return 'not_joined';
   if (owner === 'leaver') return 'left';
   return scan.monthLocked ? 'month_locked' : null;
 }

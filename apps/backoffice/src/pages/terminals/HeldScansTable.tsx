@@ -55,7 +55,12 @@ export function HeldScansTable({
           { header: t('terminals.held.time'), cell: heldScanTime },
           {
             header: t('terminals.pins.pin'),
-            cell: scan => <PersonCell name={scan.pin} details={[scan.name]} />,
+            cell: scan => (
+              <PersonCell
+                name={scan.pin}
+                details={[scan.employeeName ?? scan.name]}
+              />
+            ),
           },
           {
             header: t('terminals.terminal'),

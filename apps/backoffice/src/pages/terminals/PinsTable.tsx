@@ -1,12 +1,14 @@
 import {
   PIN_TONES,
   PIN_VIEWS,
-  changesOwner,
+  handoverField,
   usePinReview,
   type PinChoice,
+  type PinChoices,
   type PinUnderReview,
 } from '@attendance/client';
 import { Button, Group, SegmentedControl, Stack } from '@mantine/core';
+import { useSessionStorage } from '@mantine/hooks';
 import { Hash } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,17 +19,30 @@ import {
   PagedTable,
   PersonCell,
   StatusBadge,
+  pointOutHalfTyped,
   showDone,
   useFormat,
+  useMe,
   useUrlState,
 } from '../../kit';
+
+const NO_CHOICES = {};
 
 export function PinsTable({ terminalId }: { terminalId?: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [asked, setShow] = useUrlState('show');
   const show = PIN_VIEWS.find(view => view === asked) ?? 'open';
-  const review = usePinReview({ terminalId, show }, showDone);
+  const [choices, setChoices] = useSessionStorage<PinChoices>({
+    key: `pin-choices ${useMe().id}`,
+    defaultValue: NO_CHOICES,
+  });
+  const review = usePinReview(
+    { terminalId, show },
+    choices,
+    setChoices,
+    showDone,
+  );
   return (
     <>
       <Group justify="space-between">
@@ -41,7 +56,10 @@ export function PinsTable({ terminalId }: { terminalId?: string }): ReactNode {
           }))}
         />
         {review.ready > 0 && (
-          <Button loading={review.saving} onClick={review.save}>
+          <Button
+            loading={review.saving}
+            onClick={() => pointOutHalfTyped(document) || review.save()}
+          >
             {t('terminals.pins.confirm', { count: review.ready })}
           </Button>
         )}
@@ -101,12 +119,13 @@ export function PinsTable({ terminalId }: { terminalId?: string }): ReactNode {
 
 interface OwnerProps {
   pin: PinUnderReview;
-  onChoose(choice: PinChoice): void;
+  onChoose(choice: PinChoice | null): void;
 }
 
 function OwnerChoice({ pin, onChoose }: OwnerProps): ReactNode {
   const { t } = useTranslation();
   const { choice } = pin;
+  const handover = handoverField(pin);
   const ignored = choice?.employeeId === null;
   return (
     <Stack gap={4}>
@@ -118,24 +137,32 @@ function OwnerChoice({ pin, onChoose }: OwnerProps): ReactNode {
           placeholder={t(
             ignored ? 'terminals.pins.nobody' : 'terminals.pins.choose',
           )}
+          clearable={pin.shownState !== 'mapped'}
+          clearButtonProps={{ 'aria-label': t('terminals.pins.later') }}
           value={choice?.employeeId}
           onChange={employeeId =>
-            employeeId && onChoose({ employeeId, from: choice?.from })
+            onChoose(employeeId ? { employeeId, from: choice?.from } : null)
           }
         />
         <Button
           size="xs"
           variant="default"
-          disabled={ignored}
-          onClick={() => onChoose({ employeeId: null })}
+          disabled={pin.shownState === 'ignored'}
+          onClick={() =>
+            onChoose(ignored ? null : { employeeId: null, from: choice?.from })
+          }
         >
-          {t('terminals.pins.ignore')}
+          {t(
+            ignored && pin.shownState === 'changed'
+              ? 'common.cancel'
+              : 'terminals.pins.ignore',
+          )}
         </Button>
       </Group>
-      {choice && changesOwner(pin) && (
+      {choice && handover && (
         <DateInput
-          label={t('terminals.pins.from')}
-          description={t('terminals.pins.fromHint')}
+          label={handover.label}
+          description={handover.hint}
           value={choice.from ?? ''}
           onChange={event =>
             onChoose({ ...choice, from: event.target.value || undefined })

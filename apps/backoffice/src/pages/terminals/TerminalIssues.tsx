@@ -30,6 +30,10 @@ export function RemedyButtons({
   ));
 }
 
+/** Several warnings push the tabs below the fold. */
+const scrollToTabs = (): void =>
+  document.querySelector('[role=tablist]')?.scrollIntoView({ block: 'center' });
+
 export function TerminalIssues({
   terminal,
 }: {
@@ -49,6 +53,7 @@ export function TerminalIssues({
                 component={Link}
                 to={`?tab=pins&show=${inPins}`}
                 replace
+                onClick={scrollToTabs}
                 size="xs"
                 variant="default"
               >

@@ -87,6 +87,10 @@ export const frame = {
     ],
     keepEditing: ['Keep editing', 'Lanjut mengisi'],
     discard: ['Discard', 'Buang'],
+    halfTypedDate: [
+      'This is not a whole date. Finish it or clear it.',
+      'Tanggal ini belum benar. Lengkapi atau kosongkan.',
+    ],
     noMatch: ['Nothing matches', 'Tidak ada yang cocok'],
     clear: ['Clear', 'Kosongkan'],
     allBranches: ['All branches', 'Semua cabang'],

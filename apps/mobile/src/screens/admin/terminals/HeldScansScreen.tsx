@@ -28,8 +28,10 @@ export function HeldScansScreen({
     query: { ...route.params, reason },
   });
   const close = (): void => setOpen(undefined);
-  const who = ({ pin, name }: HeldScan): string =>
-    [t('terminals.pins.named', { pin }), name].filter(Boolean).join(' · ');
+  const who = ({ pin, name, employeeName }: HeldScan): string =>
+    [t('terminals.pins.named', { pin }), employeeName ?? name]
+      .filter(Boolean)
+      .join(' · ');
 
   function mend({ terminalId, reason: cause }: HeldScan): void {
     close();

@@ -1,9 +1,10 @@
 import {
   PIN_TONES,
   PIN_VIEWS,
-  changesOwner,
+  handoverField,
   usePinReview,
   type PinChoice,
+  type PinChoices,
   type PinUnderReview,
 } from '@attendance/client';
 import Hash from 'lucide-react-native/icons/hash';
@@ -11,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Card,
   Chip,
   DateInput,
   ErrorBanner,
@@ -29,12 +31,23 @@ import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import type { ScreenProps } from '../../../navigation/routes';
 
 const NOBODY = 'nobody';
+const LATER = 'later';
+
+function choiceOf({ value, label }: Option, from?: string): PinChoice | null {
+  if (value === LATER) return null;
+  return value === NOBODY
+    ? { employeeId: null, from }
+    : { employeeId: value, fullName: label, from };
+}
 
 function useOwnerOptions(search: string): ListQuery<Option> {
   const { t } = useTranslation();
   const people = useEmployeeOptions(search);
   const nobody = { value: NOBODY, label: t('terminals.pins.nobody') };
-  return search ? people : { ...people, items: [nobody, ...people.items] };
+  const later = { value: LATER, label: t('terminals.pins.later') };
+  return search
+    ? people
+    : { ...people, items: [later, nobody, ...people.items] };
 }
 
 export function TerminalPinsScreen({
@@ -44,7 +57,8 @@ export function TerminalPinsScreen({
   const { terminalId } = route.params;
   const [show, setShow] = useState(route.params.show ?? 'open');
   const [picking, setPicking] = useState<PinUnderReview>();
-  const review = usePinReview({ terminalId, show }, toast);
+  const [choices, setChoices] = useState<PinChoices>({});
+  const review = usePinReview({ terminalId, show }, choices, setChoices, toast);
   useUnsavedGuard(review.edited);
   const footer = review.ready > 0 && (
     <>
@@ -92,13 +106,8 @@ export function TerminalPinsScreen({
           title={t('terminals.pins.ownerOf', { pin: picking.pin })}
           source={useOwnerOptions}
           chosen={picking.choice && [picking.choice.employeeId ?? NOBODY]}
-          onPick={({ value, label }) =>
-            review.choose(
-              picking,
-              value === NOBODY
-                ? { employeeId: null }
-                : { employeeId: value, fullName: label },
-            )
+          onPick={option =>
+            review.choose(picking, choiceOf(option, picking.choice?.from))
           }
           onClose={() => setPicking(undefined)}
         />
@@ -118,6 +127,7 @@ interface RowProps {
 function PinRow({ pin, named, onPress, onChoose }: RowProps): ReactElement {
   const { t } = useTranslation();
   const { choice, shownState } = pin;
+  const handover = handoverField(pin);
   const about = [
     t('terminals.pins.named', { pin: pin.pin }),
     pin.name,
@@ -141,14 +151,15 @@ function PinRow({ pin, named, onPress, onChoose }: RowProps): ReactElement {
         }
         onPress={onPress}
       />
-      {choice && changesOwner(pin) && (
-        <DateInput
-          label={t('terminals.pins.from')}
-          hint={t('terminals.pins.fromHint')}
-          clearable
-          value={choice.from ?? null}
-          onChange={from => onChoose({ ...choice, from: from ?? undefined })}
-        />
+      {choice && handover && (
+        <Card>
+          <DateInput
+            {...handover}
+            clearable
+            value={choice.from ?? null}
+            onChange={from => onChoose({ ...choice, from: from ?? undefined })}
+          />
+        </Card>
       )}
     </Stack>
   );
