@@ -115,7 +115,7 @@ export function DateInput(
 /** A half-typed date reads as a blank one, so call this before saving. It tells whether it found one. */
 export function pointOutHalfTyped(within: ParentNode): boolean {
   const input = [...within.querySelectorAll('input')].find(
-    each => each.validity.badInput,
+    each => each.type === 'date' && each.validity.badInput,
   );
   input?.focus();
   return input?.checkValidity() === false;

@@ -30,7 +30,7 @@ export function daysByPerson(
 /** Bounds some people's punches. SQLite gets each date that has punches, so that it can seek the people within it. */
 export function workDateIn(
   db: Db,
-  { from, to }: DateRange,
+  { from = '0000-01-01', to = '9999-12-31' }: Partial<DateRange>,
 ): RawBuilder<SqlBool> {
   if (dialectOf(db) === 'postgres')
     return sql`"workDate" between ${from} and ${to}`;

@@ -62,9 +62,7 @@ export async function punchPage(
       .where('at', '<', Date.parse(to) + 3 * DAY);
   if (employeeId) {
     const own = query
-      .where(
-        workDateIn(db, { from: from ?? '0000-01-01', to: to ?? '9999-12-31' }),
-      )
+      .where(workDateIn(db, { from, to }))
       .where('employeeId', '=', employeeId)
       .where(ofCompany('punches', companyId));
     return readPage(own, ['workDate', 'at', 'id'], 'desc', filter);

@@ -3,6 +3,7 @@ import type { Db } from '../database/database';
 import { readPage } from '../database/paging';
 import { inserter, ofCompany } from '../database/prepared';
 import type { Row, Tables } from '../database/tables';
+import { daysByPerson, workDateIn } from '../days/indexes';
 import type { PersonRef } from '../people/queries';
 import type { RecordTables } from './tables';
 
@@ -25,8 +26,11 @@ export async function rowsOf<Table extends OwnedTable>(
   table: Table,
   owner: PersonRef,
 ): Promise<Row<Table>[]> {
-  const rows = await db
-    .selectFrom<OwnedTable>(table)
+  const all = db.selectFrom<OwnedTable>(table);
+  const rows = await (
+    table === 'days' ? (daysByPerson(db).orderBy('date') as typeof all) : all
+  )
+    .$if(table === 'punches', punches => punches.where(workDateIn(db, {})))
     .selectAll()
     .where('employeeId', '=', owner.id)
     .where(ofCompany(table, owner.companyId))

@@ -7,6 +7,7 @@ import {
   hasContent,
   type Cell,
   type Sheet,
+  type SheetRow,
 } from './sheet';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
@@ -73,13 +74,24 @@ function withoutStrayQuotes(
   const lines = text.split('\n', MAX_ROW_NUMBER + 1);
   if (lines.filter(line => line.includes('"')).length > maxRows)
     throw new Refusal(sheetRefusals.too_many_rows, { limit: maxRows });
-  const isBroken = (line: string): boolean =>
+  const quotesIn = (part: string): number => part.split('"').length - 1;
+  // Marks that may enclose a separator stay, since dropping them would shift the row's cells.
+  const isStray = (line: string): boolean =>
     line.includes('"') &&
-    Papa.parse(line, { delimiter, newline: '\n' }).errors.length > 0;
+    Papa.parse(line, { delimiter, newline: '\n' }).errors.length > 0 &&
+    (quotesIn(line) === 1 ||
+      line.split(delimiter).every(part => quotesIn(part) % 2 === 0));
   return lines
-    .map(line => (isBroken(line) ? line.replaceAll('"', '') : line))
+    .map(line => (isStray(line) ? line.replaceAll('"', '') : line))
     .join('\n');
 }
+
+/** Two stray marks on different lines pair up, and make one cell of all that lies between them. */
+const swallowsRows = ({ cells }: SheetRow, delimiter: string): boolean =>
+  cells.some(
+    ({ text }) =>
+      text.includes('\n') && text.split(delimiter).length >= cells.length,
+  );
 
 export function readDelimited(
   source: string,
@@ -91,17 +103,20 @@ export function readDelimited(
   // Excel hides that line, so it takes no row number.
   const text = whole.slice(declared?.[0].length ?? 0).trimEnd();
   try {
-    return parseRows(text, declared?.[1] ?? likeliestSeparator(text), maxRows);
+    const delimiter = declared?.[1] ?? likeliestSeparator(text);
+    const rows = parseRows(text, delimiter, maxRows);
+    if (!dropStrayQuotes || !rows.some(row => swallowsRows(row, delimiter)))
+      return rows;
   } catch (error) {
     const stray =
       error instanceof Refusal && error.kind === sheetRefusals.open_quote;
     if (!stray || !dropStrayQuotes) throw error;
-    const delimiter =
-      declared?.[1] ?? likeliestSeparator(text.replaceAll('"', ''));
-    return parseRows(
-      withoutStrayQuotes(text, delimiter, maxRows),
-      delimiter,
-      maxRows,
-    );
   }
+  const delimiter =
+    declared?.[1] ?? likeliestSeparator(text.replaceAll('"', ''));
+  return parseRows(
+    withoutStrayQuotes(text, delimiter, maxRows),
+    delimiter,
+    maxRows,
+  );
 }

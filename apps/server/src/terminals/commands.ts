@@ -32,6 +32,7 @@ import { allPins } from './pin-queries';
 import type { TerminalRow } from './queries';
 import { plainText } from './readers/reading';
 import type { CommandResult } from './readers/zkteco';
+import { heldScansOf } from './scan-queries';
 
 const MAX_NAME_LENGTH = 24;
 const MAX_TRIES = 3;
@@ -198,11 +199,18 @@ async function overtakenRemovals(
   now: Instant,
 ): Promise<CommandRow[]> {
   const removals = due.filter(command => command.kind === 'remove_leavers');
-  const book = await PinBook.load(tx, terminal, removals.map(pinRemovedBy));
+  if (removals.length === 0) return [];
+  const pins = removals.map(pinRemovedBy);
+  const book = await PinBook.load(tx, terminal, pins);
   const today = (await loadCompany(tx, terminal.companyId)).today(now);
-  return removals.filter(
-    command => !removalOf(book, pinRemovedBy(command), today),
-  );
+  const held = await heldScansOf(tx, terminal, { holds: ['left'], pins });
+  return removals.filter(command => {
+    const pin = pinRemovedBy(command);
+    const usedSince = held.some(
+      scan => scan.pin === pin && scan.receivedAt > command.createdAt,
+    );
+    return usedSince || !removalOf(book, pin, today);
+  });
 }
 
 /** The lines for a poll's reply. A reply can be lost, so a command with no result is handed over again. */

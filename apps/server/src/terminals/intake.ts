@@ -15,16 +15,15 @@ import {
   type TerminalRef,
   type TerminalRow,
 } from './queries';
-import type {
-  Reading,
-  Scan,
-  TerminalEvent,
-  TerminalUser,
+import {
+  EARLIEST_PLAUSIBLE,
+  type Reading,
+  type Scan,
+  type TerminalEvent,
+  type TerminalUser,
 } from './readers/reading';
 import { scansAt, type NewScan } from './scan-queries';
 
-/** A terminal that has lost its clock starts again from the year 2000. */
-const EARLIEST_PLAUSIBLE = '2010';
 const REJECTED_NAMED = 50;
 const CLOCK_TROUBLE: TerminalLogCode[] = [
   'clock_set',

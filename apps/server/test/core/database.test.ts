@@ -8,6 +8,7 @@ import { punchPage } from '../../src/fraud/review-queries';
 import { enqueue } from '../../src/jobs/jobs';
 import { otherDaysIn, plainDayTallies } from '../../src/months/tally-queries';
 import { lastPunchOf, punchesOf } from '../../src/punches/queries';
+import { rowsOf } from '../../src/records/queries';
 import { daysWithLeave } from '../../src/requests/leave-queries';
 import { DATABASE_FILE, openStorage } from '../../src/storage';
 import { temporaryFolder } from '../support/command';
@@ -95,6 +96,8 @@ test.each([
     db => daysWithLeave(db, { companyId: 'c', employeeId: 'a', ...range }),
     [OTHER],
   ],
+  ['download of days', db => rowsOf(db, 'days', one), [PLAIN, OTHER]],
+  ['download of punches', db => rowsOf(db, 'punches', one), [PUNCHES]],
   ['ledgers', db => punchesIn(db, slice), [PUNCHES]],
   ['punches', db => punchesOf(db, one, range), [PUNCHES]],
   ['last punch', db => lastPunchOf(db, one), [PUNCHES, PLAIN, OTHER]],

@@ -72,20 +72,31 @@ it('a leaver is removed only once HR confirms, and nobody else can be', async ()
   expect(await terminal.pins('leavers')).toEqual([]);
 });
 
-it('a removal is dropped if its PIN gets a new owner before the terminal asks', async () => {
-  const { terminal, hr, sari, add, order, poll, statuses } = await commanded();
-  await terminal.push(['7 03-01 05:00']);
-  await hr.call(peopleCalls.update, {
-    params: { id: sari.id },
-    body: { status: 'inactive' },
-  });
-  await order({ kind: 'remove_leavers', pins: ['7'] });
-  await order({ kind: 'ask_people' });
-  await terminal.map('7', await add({}));
+it.each([
+  [
+    'gets a new owner',
+    async site => site.terminal.map('7', await site.add({})),
+  ],
+  ['scans again', site => site.terminal.push(['7 03-02 08:00'])],
+])(
+  'a removal is dropped if its PIN %s before the terminal asks',
+  async (_, meanwhile) => {
+    const site = await commanded();
+    const { terminal, hr, sari, order, poll, statuses } = site;
+    await terminal.push(['7 03-01 05:00']);
+    await hr.call(peopleCalls.update, {
+      params: { id: sari.id },
+      body: { status: 'inactive' },
+    });
+    await order({ kind: 'remove_leavers', pins: ['7'] });
+    await order({ kind: 'ask_people' });
+    setTime('2027-03-02 09:00');
+    await meanwhile(site);
 
-  expect(Object.values(await poll())).toEqual(['DATA QUERY USERINFO']);
-  expect(await statuses()).toEqual(['sent', 'cancelled']);
-});
+    expect(Object.values(await poll())).toEqual(['DATA QUERY USERINFO']);
+    expect(await statuses()).toEqual(['sent', 'cancelled']);
+  },
+);
 
 it('a PIN is sent as the terminal listed it, before it has scanned', async () => {
   const { terminal, order, poll } = await commanded();

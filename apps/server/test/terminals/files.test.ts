@@ -151,6 +151,7 @@ describe('dates that went through Excel', () => {
     expect(await outcomeOf('2026-12-01', '2026-12-14', '15/12/2026')).toBe(3);
     expect(await outcomeOf('2026-12-12', '13/12/2026')).toBe(2);
     expect(await outcomeOf('2026-12-01', '2026-12-02')).toBe(2);
+    expect(await outcomeOf('2027-03-01', '2000-01-01')).toBe(2);
   });
 
   it.each([
@@ -164,7 +165,16 @@ describe('dates that went through Excel', () => {
     ],
     [
       [7.28, 0.5, 0, 17.05],
-      ['07:28', '17:05'],
+      ['07:28', '00:50', '17:05'],
+    ],
+    [
+      [0.6875, '0.15', 0.3125, 0],
+      ['16:30', '00:15', '07:30'],
+    ],
+    [[7.5, 16.5, 7.75, '17:00'], ['17:00']],
+    [
+      [7.28, 0.6875, 7.3, 0.5],
+      ['07:28', '16:30'],
     ],
   ])('times held as the numbers %j are %j', async (numbers, times) => {
     const { scans, rejected } = await read(
@@ -196,6 +206,11 @@ it.each([
     [],
   ],
   [
+    'two marks that pair up',
+    'EnNo\tName\tDateTime\n302\t"Ucok\t2027/03/01 07:28\n302\tBudi"\t2027/03/13 17:05',
+    [],
+  ],
+  [
     'control bytes',
     '302\t2027-03-01 07:28\t1\t0\n\x01\x02x\tjunk\n302\t2027-03-13 17:05\t1\t0',
     [2],
@@ -205,6 +220,22 @@ it.each([
   expect(keys(reading)).toEqual(TWO_SCANS);
   expect(reading.rejected.map(line => line.row)).toEqual(rows);
 });
+
+it.each([
+  [
+    'open_quote',
+    '"Tanggal scan","Nama","NIP","PIN"\n"13/03/2027 07:00","Sari "Ucok" Siregar, S.H.","77","302"',
+  ],
+  [
+    'no_scans',
+    'No.,Employee ID,Name,Date/Time,Location ID\n1,302,Sari,13/03/2027 07:00,1',
+  ],
+])(
+  'a file whose PIN could be the wrong cell is refused as %s',
+  async (detail, file) => {
+    await expect(read(file)).rejects.toMatchObject({ kind: { detail } });
+  },
+);
 
 it('a bad row is set aside with its number, and the rest are kept', async () => {
   const reading = await read(

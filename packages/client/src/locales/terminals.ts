@@ -180,6 +180,7 @@ export const terminals = {
     },
     nobody: ['Nobody: ignore its scans', 'Tidak ada: abaikan scan-nya'],
     later: ['Decide later', 'Putuskan nanti'],
+    stillCounts: ['Still counts for {{name}}', 'Masih dihitung untuk {{name}}'],
     ignore: ['Ignore', 'Abaikan'],
     choose: ['Choose an employee', 'Pilih karyawan'],
     from: {
@@ -294,8 +295,8 @@ export const terminals = {
       done: ['Done', 'Selesai'],
       failed: ['Failed', 'Gagal'],
       cancelled: [
-        'Not sent: the PIN is in use',
-        'Tidak dikirim: PIN dipakai lagi',
+        'Not sent: the PIN was used or changed since',
+        'Tidak dikirim: PIN dipakai lagi atau diubah',
       ],
     },
     from: ['From', 'Dari'],

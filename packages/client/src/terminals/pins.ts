@@ -30,7 +30,7 @@ export interface PinChoice {
 }
 
 /** HR's unsaved choices. Null leaves a PIN as it stands, and out of the next save. */
-export type PinChoices = Record<string, PinChoice | null>;
+export type PinChoices = Record<string, PinChoice | null | undefined>;
 
 export interface PinUnderReview extends TerminalPin {
   key: string;
@@ -43,7 +43,8 @@ export interface PinReview {
   query: Omit<PagesResult<typeof terminalCalls.pins>, 'items'> & {
     items: PinUnderReview[];
   };
-  choose(pin: PinUnderReview, choice: PinChoice | null): void;
+  /** With no `choice`, it takes back the last one. */
+  choose(pin: PinUnderReview, choice?: PinChoice | null): void;
   /** How many PINs `save` would confirm. */
   ready: number;
   edited: boolean;
@@ -82,19 +83,12 @@ export function usePinReview(
   const items = pages.items.map(pin => reviewed(pin, choices));
   const ready = items
     .filter(pin => filter.show === 'open' || pin.shownState === 'changed')
-    .flatMap(({ terminalId, pin, choice, key }) =>
-      choice
-        ? [
-            {
-              key,
-              terminalId,
-              pin,
-              employeeId: choice.employeeId,
-              from: choice.from,
-            },
-          ]
-        : [],
-    )
+    .flatMap(item => {
+      const { terminalId, pin, choice, key } = item;
+      if (!choice) return [];
+      const from = handoverField(item) && choice.from;
+      return [{ key, terminalId, pin, employeeId: choice.employeeId, from }];
+    })
     .slice(0, MAX_PAGE);
   const unsaved = (all: PinChoices): PinChoices =>
     Object.fromEntries(
@@ -134,4 +128,12 @@ export function handoverField({
     label: i18n.t(`terminals.pins.from.${to}`),
     hint: i18n.t(`terminals.pins.fromHint.${to}`, { name: employee.fullName }),
   };
+}
+
+/** What stands in place of an owner's name. */
+export function ownerlessText({ employee, choice }: PinUnderReview): string {
+  if (choice?.employeeId === null) return i18n.t('terminals.pins.nobody');
+  return employee && !choice
+    ? i18n.t('terminals.pins.stillCounts', { name: employee.fullName })
+    : i18n.t('terminals.pins.choose');
 }

@@ -68,8 +68,8 @@ export const scanFileRefusals = refusals({
   swapped_dates: {
     ...invalid,
     wording: [
-      'Excel seems to have swapped days and months: row {{row}} is now dated {{text}}. Export the file again, without opening it in Excel.',
-      'Excel tampaknya menukar tanggal dan bulan: baris {{row}} kini bertanggal {{text}}. Ekspor ulang berkasnya tanpa membukanya di Excel.',
+      'Excel seems to have swapped days and months: row {{row}} is now dated {{text}}. Export the file again, without opening it in Excel. If its dates are right, save it as CSV.',
+      'Excel tampaknya menukar tanggal dan bulan: baris {{row}} kini bertanggal {{text}}. Ekspor ulang berkasnya tanpa membukanya di Excel. Jika tanggalnya benar, simpan sebagai CSV.',
     ],
   },
   ruined_pin: {

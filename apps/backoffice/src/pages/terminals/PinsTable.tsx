@@ -2,6 +2,7 @@ import {
   PIN_TONES,
   PIN_VIEWS,
   handoverField,
+  ownerlessText,
   usePinReview,
   type PinChoice,
   type PinChoices,
@@ -119,7 +120,7 @@ export function PinsTable({ terminalId }: { terminalId?: string }): ReactNode {
 
 interface OwnerProps {
   pin: PinUnderReview;
-  onChoose(choice: PinChoice | null): void;
+  onChoose(choice?: PinChoice | null): void;
 }
 
 function OwnerChoice({ pin, onChoose }: OwnerProps): ReactNode {
@@ -134,9 +135,7 @@ function OwnerChoice({ pin, onChoose }: OwnerProps): ReactNode {
           flex={1}
           miw={200}
           aria-label={t('terminals.pins.ownerOf', { pin: pin.pin })}
-          placeholder={t(
-            ignored ? 'terminals.pins.nobody' : 'terminals.pins.choose',
-          )}
+          placeholder={ownerlessText(pin)}
           clearable={pin.shownState !== 'mapped'}
           clearButtonProps={{ 'aria-label': t('terminals.pins.later') }}
           value={choice?.employeeId}
@@ -149,7 +148,9 @@ function OwnerChoice({ pin, onChoose }: OwnerProps): ReactNode {
           variant="default"
           disabled={pin.shownState === 'ignored'}
           onClick={() =>
-            onChoose(ignored ? null : { employeeId: null, from: choice?.from })
+            onChoose(
+              ignored ? undefined : { employeeId: null, from: choice?.from },
+            )
           }
         >
           {t(

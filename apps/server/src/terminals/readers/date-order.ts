@@ -1,7 +1,7 @@
 import { scanFileRefusals, type DateOrder } from '@attendance/contract';
 import { Refusal } from '../../http/refusal';
 import type { WrittenScan } from './layouts';
-import { plainText } from './reading';
+import { EARLIEST_PLAUSIBLE, plainText } from './reading';
 import { orderShownBy } from './wall-time';
 
 /** One date past the 12th settles the order for the whole file. */
@@ -36,7 +36,9 @@ const dayOf = ({ time }: WrittenScan): string => time.slice(8, 10);
  * With no later dates, it shows as scans on the same day of several months.
  */
 export function refuseSwappedDates(sheet: WrittenScan[]): void {
-  const converted = sheet.filter(scan => scan.converted);
+  const converted = sheet.filter(
+    scan => scan.converted && scan.time > EARLIEST_PLAUSIBLE,
+  );
   const doubtful = converted.find(scan => dayOf(scan) !== monthOf(scan));
   if (!doubtful || converted.some(scan => dayOf(scan) > '12')) return;
   const inText = new Set(sheet.map(scan => orderShownBy(scan.time)));

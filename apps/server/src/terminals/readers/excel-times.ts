@@ -19,22 +19,28 @@ export function joined(dateCell: Cell, timeCell: Cell): string {
   return `${day} ${time.kind === 'date' ? time.text.slice(11) : time.text}`;
 }
 
+const isPositive = ({ kind, text }: Cell): boolean =>
+  kind === 'number' && Number(text) > 0;
+
 /**
  * Excel drops the last zeros of a time that it holds as a number: 07.30 is 7.3, and noon 0.5.
- * The other times of the sheet show which kind it has.
+ * They are put back only where all the numbers among `times` are of one of those kinds.
  */
 export function zeroRestorer(times: Cell[]): (cell: Cell) => Cell {
-  const shows = (form: RegExp): boolean =>
-    times.some(({ text }) => form.test(text));
-  const fractionDigits = shows(/^0[.,](\d{3,}|[6-9]\d)$/) ? 3 : 0;
-  const clockDigits = shows(/^[1-9]\d?\.[0-5]\d$/) ? 2 : 0;
-  return cell => {
-    const [, whole, part = ''] =
-      /^(\d\d?)(?:[.,](\d\d?))?$/.exec(cell.text) ?? [];
-    const digits = whole === '0' ? fractionDigits : clockDigits;
-    // A bare 0 more likely stands for no scan than for midnight.
-    return whole && digits && cell.text !== '0'
-      ? { ...cell, text: `${whole}.${part.padEnd(digits, '0')}` }
+  const numbers = times.filter(isPositive).map(({ text }) => text);
+  const minutes = /\.[0-5]\d$/;
+  const fractions =
+    numbers.every(text => +text < 1) &&
+    numbers.some(text => /\.\d\d/.test(text) && !minutes.test(text));
+  // Quarters alone could as well be decimal hours.
+  const clocks =
+    numbers.every(text => /^\d\d?(\.[0-5]\d?)?$/.test(text)) &&
+    numbers.some(
+      text => +text > 1 && minutes.test(text) && !text.endsWith('.25'),
+    );
+  if (!fractions && !clocks) return cell => cell;
+  return cell =>
+    isPositive(cell)
+      ? { ...cell, text: Number(cell.text).toFixed(fractions ? 10 : 2) }
       : cell;
-  };
 }

@@ -68,9 +68,10 @@ function attlogScans(sheet: Sheet): WrittenScan[] {
 }
 
 function tableScans({ columns, rows }: Table<Column>): WrittenScan[] {
+  const daily = (columns.firstScan ?? columns.lastScan) !== undefined;
   const restore = zeroRestorer(
-    [columns.time, columns.firstScan, columns.lastScan].flatMap(index =>
-      index === undefined ? [] : rows.map(row => cellAt(row, index)),
+    (daily ? [columns.firstScan, columns.lastScan] : [columns.time]).flatMap(
+      index => (index === undefined ? [] : rows.map(row => cellAt(row, index))),
     ),
   );
   const dated = columns.dateTime ?? columns.date ?? columns.time;
@@ -90,7 +91,7 @@ function tableScans({ columns, rows }: Table<Column>): WrittenScan[] {
     if (columns.dateTime !== undefined) {
       return [{ ...scan, time: asMoment(cell('dateTime')).text }];
     }
-    if (columns.firstScan === undefined && columns.lastScan === undefined) {
+    if (!daily) {
       const only = cell(columns.date === undefined ? 'time' : 'date');
       const both = columns.date !== undefined && columns.time !== undefined;
       return [{ ...scan, time: both ? on('time') : asMoment(only).text }];
@@ -120,9 +121,12 @@ function withoutLeadingColumns(sheet: Sheet): Sheet {
   return sheet.map(row => ({ ...row, cells: row.cells.slice(start) }));
 }
 
-/** `No.` is a row number, except in the English export of ZKTeco's desktop software. */
+/** `No.` is a row number, except in the English export of ZKTeco's desktop software, where it follows the name. */
 function scanTable(sheet: Sheet): Table<Column> | undefined {
-  const desktop = findTable(sheet, { mark: ['Location ID'] });
+  const { number = 0, place } =
+    findTable(sheet, { number: ['No.'], place: ['Location ID'] })?.columns ??
+    {};
+  const desktop = number > 0 && place !== undefined;
   return findTable(
     sheet,
     desktop ? { ...COLUMNS, pin: [...COLUMNS.pin, 'No.'] } : COLUMNS,

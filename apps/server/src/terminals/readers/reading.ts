@@ -3,6 +3,8 @@ import { isPin } from '@attendance/rules';
 import { tooLarge } from '../../http/refusal';
 
 const MAX_PUSHED_SCANS = 100_000;
+/** A terminal that has lost its clock starts again from the year 2000. */
+export const EARLIEST_PLAUSIBLE = '2010';
 
 /** What every protocol and file layout yields. */
 export interface Scan {

@@ -2,6 +2,7 @@ import {
   PIN_TONES,
   PIN_VIEWS,
   handoverField,
+  ownerlessText,
   usePinReview,
   type PinChoice,
   type PinChoices,
@@ -136,11 +137,7 @@ function PinRow({ pin, named, onPress, onChoose }: RowProps): ReactElement {
   return (
     <Stack gap={0}>
       <Row
-        title={
-          choice
-            ? (choice.fullName ?? t('terminals.pins.nobody'))
-            : t('terminals.pins.choose')
-        }
+        title={choice?.fullName ?? ownerlessText(pin)}
         color={choice ? undefined : 'good'}
         subtitle={about.filter(Boolean).join(' · ')}
         trailing={
