@@ -20,7 +20,11 @@ test('a message that fails is kept for a retry, and the answer from the back off
 
   await phone.tap('Back');
   await phone.setDevice({ online: true });
+  const greeting = phone.page.getByRole('heading', { name: /^Good morning/ });
+  await expect(greeting).toBeVisible();
   await phone.tap('Profile');
+  // Home has a Help chat button of its own.
+  await expect(greeting).toBeHidden();
   await phone.tap('Help chat');
   await phone.tap('Try again');
   await expect(phone.text(/^1 Mar, \d\d:\d\d WIB$/)).toBeVisible();
