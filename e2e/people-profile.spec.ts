@@ -18,8 +18,8 @@ const openTab = (phone: Phone, name: string) =>
   phone.page.getByRole('tab', { name }).click();
 const confirmWith = (phone: Phone, name: string) =>
   phone.page
-    .getByRole('dialog')
-    .last()
+    // The sheet behind the question can have a button of the same name.
+    .getByRole('dialog', { name: /\?$/ })
     .getByRole('button', { name, exact: true })
     .click();
 
