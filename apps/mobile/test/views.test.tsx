@@ -5,6 +5,7 @@ import { createRef } from 'react';
 import { Text } from 'react-native';
 import { useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 import '@attendance/client';
+import { Touchable } from '../src/components/buttons/Touchable';
 import { FrontCamera } from '../src/services/camera';
 import { DateTimeTrigger } from '../src/services/datetime';
 import { NativeMap } from '../src/services/maps';
@@ -13,6 +14,15 @@ import { disk } from './support/disk';
 import { isAndroid, on } from './support/platform';
 
 const propsOf = (type: string) => screen.UNSAFE_getByType(type).props;
+
+test('a tap acts at once, so that it cannot undo what is typed after it', () => {
+  const onPress = jest.fn();
+  render(<Touchable aria-label="Send" onPress={onPress} />);
+  fireEvent.press(screen.getByLabelText('Send'), {
+    nativeEvent: { locationX: 0, locationY: 0 },
+  });
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
 
 test('the PDF view checks certificates and keeps no cache', () => {
   const file = { uri: 'file:///a.pdf', type: 'application/pdf' };
