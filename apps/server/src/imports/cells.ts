@@ -4,7 +4,12 @@ import type { Company } from '../company/company';
 import { groupBy } from '../database/prepared';
 import { normalisePhone } from '../people/phone-numbers';
 import { headerKey } from '../spreadsheets/header';
-import { lostDigits, lostLetters, type Cell } from '../spreadsheets/sheet';
+import {
+  dayZeroOf,
+  lostDigits,
+  lostLetters,
+  type Cell,
+} from '../spreadsheets/sheet';
 import { DATE_FIELDS, type Field } from './columns';
 import { faults } from './faults';
 import { readWrittenDate, type WrittenDate } from './written-date';
@@ -93,6 +98,7 @@ export function cellReader({
       const read = readWrittenDate(
         text,
         thisYear + (field === 'birthDate' ? 0 : YEARS_AHEAD),
+        dayZeroOf(cell),
       );
       return read
         ? { value: read.date, written: read }

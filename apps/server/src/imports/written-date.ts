@@ -1,4 +1,5 @@
 import { addDays, type LocalDate } from '@attendance/rules';
+import { DAY_ZERO } from '../spreadsheets/sheet';
 
 /** Each month in Indonesian and English, with its older and shortened spellings. */
 const MONTHS = [
@@ -19,7 +20,6 @@ const TIME_OF_DAY =
   /(?:t|,? )\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?|(?<=\d{4} \d\d)\.\d\d(?:\.\d\d)?) ?(?:[ap]m|z|wi(?:b|ta?)|[+-]\d\d:?\d\d)?$/;
 /** A weekday, or the birthplace that shares a cell with the date. */
 const LEAD_IN = /^[^\d,]+, ?/;
-const EXCEL_DAY_ZERO = '1899-12-30';
 
 export interface WrittenDate {
   date: LocalDate;
@@ -41,12 +41,13 @@ function realDate(
 export function readWrittenDate(
   text: string,
   lastYear: number,
+  dayZero: LocalDate = DAY_ZERO,
 ): WrittenDate | undefined {
   if (text.length > 100) return undefined;
   const bare = text.toLowerCase().replace(TIME_OF_DAY, '').replace(LEAD_IN, '');
   // A date cell that lost its format shows its count of days.
   if (/^\d{5}(\.0+)?$/.test(bare))
-    return { date: addDays(EXCEL_DAY_ZERO, Number(bare)) };
+    return { date: addDays(dayZero, Number(bare)) };
 
   const parts =
     /^(\d{4})(\d\d)(\d\d)$/.exec(bare)?.slice(1) ??

@@ -3,8 +3,10 @@ export const MAX_COLUMNS = 200;
 export interface Cell {
   /** Trimmed. A workbook's number has the digits that it stores, and its date reads `YYYY-MM-DD HH:mm:ss`. */
   text: string;
-  /** Only a workbook has numbers and dates. A time with no date is dated in 1899. */
+  /** Only a workbook has numbers and dates. A time with no date is dated in 1899 or 1904. */
   kind: 'text' | 'number' | 'date';
+  /** On a number: its workbook counts days from 1904, as Excel for Mac once did. */
+  from1904?: true;
 }
 
 export interface SheetRow {
@@ -17,6 +19,13 @@ export interface SheetRow {
 export type Sheet = SheetRow[];
 
 export const EMPTY_CELL: Cell = { text: '', kind: 'text' };
+
+/** A workbook stores a date as a count of days from this one. */
+export const DAY_ZERO = '1899-12-30';
+
+export function dayZeroOf({ from1904 }: Cell): string {
+  return from1904 ? '1904-01-01' : DAY_ZERO;
+}
 
 /** What a workbook's reader gave. Its numbers are cells already. */
 export function toCell(value: unknown): Cell {

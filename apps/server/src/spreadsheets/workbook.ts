@@ -78,6 +78,9 @@ function numberCell(stored: string): Cell {
   return { text: plain ? stored : String(value), kind: 'number' };
 }
 
+const SETTINGS = 'xl/workbook.xml';
+const FROM_1904 = /\bdate1904=["'](1|true)["']/;
+
 export async function readWorkbook(
   bytes: Uint8Array,
   maxRows: number,
@@ -86,9 +89,19 @@ export async function readWorkbook(
   try {
     const parts = unpack(bytes);
     checkExtents(Object.values(parts), maxRows);
+    const settings = String(parts[SETTINGS]);
+    const from1904 = FROM_1904.test(settings);
+    // The reader knows only one of the flag's two spellings.
+    if (from1904)
+      parts[SETTINGS] = Buffer.from(
+        settings.replace(FROM_1904, 'date1904="1"'),
+      );
     const sheets = await readXlsxFile(
       Buffer.from(zipSync(parts, { level: 0 })),
-      { parseNumber: numberCell },
+      {
+        parseNumber: (stored): Cell =>
+          from1904 ? { ...numberCell(stored), from1904 } : numberCell(stored),
+      },
     );
     return sheets.map(({ data }) =>
       data

@@ -18,7 +18,7 @@ export type XlsReading =
 
 set_cptable(codePages);
 
-function cellOf(stored: CellObject | undefined): Cell {
+function cellOf(stored: CellObject | undefined, from1904?: boolean): Cell {
   if (stored?.v === undefined || stored.t === 'e') return EMPTY_CELL;
   const { v: value } = stored;
   if (typeof value !== 'number') return toCell(value);
@@ -27,6 +27,7 @@ function cellOf(stored: CellObject | undefined): Cell {
   return {
     text: exact ? String(value) : value.toExponential(),
     kind: 'number',
+    ...(from1904 && { from1904 }),
   };
 }
 
@@ -44,11 +45,12 @@ function readXls(bytes: Uint8Array): XlsReading {
     const locked = /password|encrypt/i.test(String(error));
     return { refused: locked ? 'locked_workbook' : 'damaged_workbook' };
   }
+  const from1904 = book.Workbook?.WBProps?.date1904;
   const sheets = Object.values(book.Sheets).map(sheet =>
     (sheet['!data'] ?? [])
       .map((row, index) => ({
         number: index + 1,
-        cells: Array.from(row, cellOf),
+        cells: Array.from(row, cell => cellOf(cell, from1904)),
       }))
       .filter(hasContent),
   );

@@ -1,4 +1,5 @@
 import { daysBetween } from '@attendance/rules';
+import { DAY_ZERO } from './sheet';
 
 export type Cell = string | number | null;
 
@@ -20,7 +21,6 @@ const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
-const SERIAL_DATE_ZERO = '1899-12-30';
 
 /** Positions in `cellXfs` below. */
 const STYLE = { number: 0, text: 1, date: 2, title: 3 };
@@ -71,7 +71,7 @@ function cellXml(
   const start = `<c r="${columnName(index)}${line}" s="${style}"`;
   if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
   return style === STYLE.date
-    ? `${start}><v>${daysBetween(SERIAL_DATE_ZERO, value)}</v></c>`
+    ? `${start}><v>${daysBetween(DAY_ZERO, value)}</v></c>`
     : `${start} t="inlineStr"><is><t xml:space="preserve">${escaped(value)}</t></is></c>`;
 }
 

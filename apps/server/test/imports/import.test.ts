@@ -6,6 +6,7 @@ import {
   setupCalls,
   monthCalls,
 } from '@attendance/contract';
+import * as XLSX from '@e965/xlsx';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
@@ -261,6 +262,19 @@ Hana,${hr.employee.email},Jakarta,${hr.employee.joinDate},Karyawan,`),
     expect(await faultsIn(`${HEAD}\nSiti,siti@x,Jakarta,2027-03-09`)).toEqual([
       '2 Tanggal Masuk',
     ]);
+  });
+
+  it('reads a count of days from 1904 in a workbook that counts so', async () => {
+    const { send, people, domain } = await importer();
+    const book = XLSX.utils.book_new(
+      XLSX.utils.aoa_to_sheet([
+        HEAD.split(','),
+        ['Siti', `siti${domain}`, 'Jakarta', 44985],
+      ]),
+    );
+    book.Workbook = { WBProps: { date1904: true } };
+    await send(XLSX.write(book, { type: 'buffer' }));
+    expect(await people()).toMatchObject([{ joinDate: '2027-03-01' }]);
   });
 
   it('says so when Excel has ruined a NIK, in a CSV or in a workbook', async () => {

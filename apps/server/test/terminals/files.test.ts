@@ -1,4 +1,5 @@
 import { pinKey } from '@attendance/rules';
+import * as XLSX from '@e965/xlsx';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -88,6 +89,27 @@ it('a date that lost its format in Excel is still read', async () => {
   ]);
   expect(keys(await read(file))).toEqual([TWO_SCANS[0]]);
 });
+
+it.each(['xlsx', 'biff8'] as const)(
+  'a workbook that counts days from 1904 gives its dates as %s, formatted or not',
+  async bookType => {
+    const book = XLSX.utils.book_new(
+      XLSX.utils.aoa_to_sheet([
+        ['PIN', 'Tanggal', 'Jam'],
+        [302, 44985, 0.3111111111],
+        [
+          302,
+          { t: 'n', v: 44997, z: 'dd/mm/yyyy' },
+          { t: 'n', v: 0.7118055556, z: 'hh:mm' },
+        ],
+      ]),
+    );
+    book.Props = { Title: 'Absensi' };
+    book.Workbook = { WBProps: { date1904: true } };
+    const file = XLSX.write(book, { type: 'buffer', bookType });
+    expect(keys(await read(file))).toEqual(TWO_SCANS);
+  },
+);
 
 it("a night shift's out in a daily report falls on the next date", async () => {
   const file = 'No.ID;Tanggal;Scan Masuk;Scan Pulang\n7;31/03/2027;22.00;06.02';

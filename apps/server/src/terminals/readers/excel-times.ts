@@ -1,7 +1,5 @@
 import { DAY } from '@attendance/rules';
-import type { Cell } from '../../spreadsheets/sheet';
-
-const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
+import { dayZeroOf, toCell, type Cell } from '../../spreadsheets/sheet';
 
 /** A date that has lost its format in Excel shows as a count of days. */
 export function asMoment(cell: Cell): Cell {
@@ -9,8 +7,7 @@ export function asMoment(cell: Cell): Cell {
     ? Number(cell.text.replace(',', '.'))
     : undefined;
   if (days === undefined) return cell;
-  const at = new Date(EXCEL_EPOCH + Math.round((days * DAY) / 1000) * 1000);
-  return { kind: 'date', text: at.toJSON().slice(0, 19).replace('T', ' ') };
+  return toCell(new Date(Date.parse(dayZeroOf(cell)) + days * DAY));
 }
 
 export function joined(dateCell: Cell, timeCell: Cell): string {
