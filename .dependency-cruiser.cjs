@@ -1,5 +1,23 @@
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
+const SERVER = '^apps/server/src';
+const LAYERS = [
+  'platform',
+  'organisation',
+  'days',
+  'features',
+  'workflows',
+  'entry',
+];
+
+const layerRules = LAYERS.slice(0, -1).map((layer, index) =>
+  forbid(
+    `${layer}-imports-only-layers-below`,
+    { path: `${SERVER}/${layer}/` },
+    { path: `${SERVER}/(${LAYERS.slice(index + 1).join('|')})/` },
+  ),
+);
+
 module.exports = {
   forbidden: [
     forbid('no-cycle', {}, { circular: true }),
@@ -27,6 +45,22 @@ module.exports = {
       'apps-stay-apart',
       { path: '^apps/([^/]+)/src' },
       { path: '^apps/', pathNot: '^apps/$1/' },
+    ),
+    ...layerRules,
+    forbid(
+      'server-files-lie-in-a-layer',
+      {},
+      { path: SERVER, pathNot: `${SERVER}/(${LAYERS.join('|')})/` },
+    ),
+    forbid(
+      'features-stay-apart',
+      { path: `${SERVER}/features/(?!requests/)([^/]+)/` },
+      { path: `${SERVER}/features/`, pathNot: `${SERVER}/features/$1/` },
+    ),
+    forbid(
+      'requests-import-only-clocking',
+      { path: `${SERVER}/features/requests/` },
+      { path: `${SERVER}/features/(?!requests/|clocking/)` },
     ),
   ],
   options: {

@@ -3,10 +3,7 @@ import { findChromium } from './e2e/support/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: [
-    './e2e/support/build-pages.ts',
-    './e2e/support/worker-threads.ts',
-  ],
+  globalSetup: './e2e/support/worker-threads.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -7,8 +7,8 @@ import {
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import readWorkbook from 'read-excel-file/node';
-import { buildApp } from '../apps/server/src/app';
-import { openStorage } from '../apps/server/src/storage';
+import { buildApp } from '../apps/server/src/entry/app';
+import { openStorage } from '../apps/server/src/platform/storage';
 import { Actor, iso, setTime } from '../apps/server/test/support/world';
 import { PASSWORD, expect, test as base } from './support';
 import { choose, csvFile, dialog, menuLink } from './support/office';
@@ -93,7 +93,7 @@ const test = base.extend({
         'tsx',
         '--import',
         './apps/server/test/support/clock.js',
-        'apps/server/src/cli/main.ts',
+        'apps/server/src/entry/cli/main.ts',
         ...init,
       ],
       {

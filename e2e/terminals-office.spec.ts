@@ -1,5 +1,5 @@
 import { terminalCalls } from '@attendance/contract';
-import { hikvisionEvent } from '../apps/server/src/terminals/simulator';
+import { hikvisionEvent } from '../apps/server/src/features/terminals/simulator';
 import { addTerminal } from '../apps/server/test/terminals/site';
 import { expect, expectAccessible, test } from './support';
 

@@ -1,4 +1,4 @@
-import { zktecoRequest } from '../apps/server/src/terminals/simulator';
+import { zktecoRequest } from '../apps/server/src/features/terminals/simulator';
 import { addTerminal } from '../apps/server/test/terminals/site';
 import { expect, expectAccessible, test, type Phone } from './support';
 import { lastPunch } from './support/clocking';

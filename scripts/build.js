@@ -14,7 +14,7 @@ const targets = {
     rmSync('dist/server', { recursive: true, force: true });
     await build({
       entryPoints: [
-        'apps/server/src/cli/main.ts',
+        'apps/server/src/entry/cli/main.ts',
         'apps/server/src/**/*.worker.ts',
       ],
       entryNames: '[name]',

@@ -6,7 +6,7 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 import { join } from 'node:path';
-import { prepareDemo } from '../../apps/server/src/demo/demo';
+import { prepareDemo } from '../../apps/server/src/entry/demo/demo';
 import {
   PASSWORD,
   newCompany,

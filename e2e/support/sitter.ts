@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { drawPortrait } from '../../apps/server/src/demo/portrait';
+import { drawPortrait } from '../../apps/server/src/entry/demo/portrait';
 
 /** Each take has its own shade, since the server refuses bytes that it has seen. */
 function emptyRoom(take: number) {

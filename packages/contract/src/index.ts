@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './audit';
 export * from './company';
 export * from './core/endpoint';
 export * from './core/fields';

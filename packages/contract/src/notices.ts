@@ -9,12 +9,16 @@ import { recordNotices } from './records/notices';
 import { requestNotices } from './requests/notices';
 import { supportNotices } from './support/notices';
 import { terminalNotices } from './terminals/notices';
+import { peopleNotices } from './people-notices';
+import { rosterNotices } from './roster-notices';
 
 const NOTICES = {
   ...fraudNotices,
   ...monthNotices,
   ...recordNotices,
   ...requestNotices,
+  ...peopleNotices,
+  ...rosterNotices,
   ...supportNotices,
   ...terminalNotices,
 };

@@ -117,13 +117,13 @@ export const PeopleFilter = Paging.extend({
 });
 export type PeopleFilter = z.output<typeof PeopleFilter>;
 
-export const PersonRow = z.object({
+export const ListedEmployee = z.object({
   employeeId: Id,
   fullName: z.string(),
   employeeNumber: z.string().nullable(),
   branchName: z.string().nullable(),
 });
-export type PersonRow = z.output<typeof PersonRow>;
+export type ListedEmployee = z.output<typeof ListedEmployee>;
 
 export const RosterCell = z.object({
   date: DateText,
@@ -135,7 +135,7 @@ export const RosterCell = z.object({
 });
 export type RosterCell = z.output<typeof RosterCell>;
 
-export const RosterRow = PersonRow.extend({ days: z.array(RosterCell) });
+export const RosterRow = ListedEmployee.extend({ days: z.array(RosterCell) });
 export type RosterRow = z.output<typeof RosterRow>;
 
 export const HolidayAdvice = z.object({

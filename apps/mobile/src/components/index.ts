@@ -30,7 +30,7 @@ export { Tile } from './list-items/Tile';
 export { BranchMap } from './maps/BranchMap';
 export { Dialog } from './modals/Dialog';
 export { confirm, confirmDiscard, prompt, toast } from './modals/overlays';
-export { Sheet } from './modals/Sheet';
+export { BottomSheet } from './modals/BottomSheet';
 export { Banner, ErrorBanner } from './states/Banner';
 export { EmptyState } from './states/EmptyState';
 export { Loading } from './states/Loading';

@@ -7,15 +7,13 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { dialectOf, type Db } from '../database/database';
-import type { Tables } from '../database/tables';
+import { dialectOf, type Db } from '../platform/database/database';
+import type { Tables } from '../platform/schema/tables';
+import { ORDINARY_DAY_SQL } from '../platform/schema/days';
 
-/**
- * Present, with no leave and no overtime: nearly every stored day, and one that needs only adding up.
- * The indexes `days_plain` and `days_other` serve only this very wording.
- */
-export const PLAIN = sql<SqlBool>`("status" = 'present' and "leave" is null and "overtimeMinutes" = 0)`;
-export const NOT_PLAIN = sql<SqlBool>`not ${PLAIN}`;
+/** The indexes that start with the person serve only this very wording. */
+export const ORDINARY_DAY = sql.raw<SqlBool>(ORDINARY_DAY_SQL);
+export const UNUSUAL_DAY = sql<SqlBool>`not ${ORDINARY_DAY}`;
 
 /** All of `days`, through the two indexes that start with the person. */
 export function daysByPerson(
@@ -23,7 +21,7 @@ export function daysByPerson(
 ): SelectQueryBuilder<Tables, 'days', object> {
   const days = db.selectFrom('days').selectAll();
   return db.selectFrom(
-    days.where(PLAIN).unionAll(days.where(NOT_PLAIN)).as('days'),
+    days.where(ORDINARY_DAY).unionAll(days.where(UNUSUAL_DAY)).as('days'),
   );
 }
 

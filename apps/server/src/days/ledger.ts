@@ -6,11 +6,11 @@ import {
   type Instant,
   type Schedule,
 } from '@attendance/rules';
-import type { Company } from '../company/company';
-import type { Db } from '../database/database';
-import { groupBy } from '../database/prepared';
-import { found } from '../http/refusal';
-import type { Employed, Person } from '../people/person';
+import type { Company } from '../organisation/company/company';
+import type { Db } from '../platform/database/database';
+import { groupBy } from '../platform/database/prepared';
+import { orNotFound } from '../platform/refusal';
+import type { Employed, Person } from '../organisation/people/person';
 import {
   approvedRequestsIn,
   assignmentsIn,
@@ -81,7 +81,7 @@ export async function loadLedgers(
   return people.map((person, index) => ({
     company,
     person,
-    schedule: found(schedules[index]),
+    schedule: orNotFound(schedules[index]),
     punches: punches.get(person.id) ?? [],
     requests: requests.get(person.id) ?? [],
   }));
@@ -93,7 +93,7 @@ export async function loadLedger(
   person: Person,
   range: DateRange,
 ): Promise<Ledger> {
-  return found((await loadLedgers(db, company, [person], range))[0]);
+  return orNotFound((await loadLedgers(db, company, [person], range))[0]);
 }
 
 function factsOf({ company, schedule, punches, requests }: Ledger): Facts {

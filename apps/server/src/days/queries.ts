@@ -1,7 +1,7 @@
 import type { DateRange } from '@attendance/rules';
-import type { Db } from '../database/database';
-import { inserter, ofCompany, prepared } from '../database/prepared';
-import type { Row } from '../database/tables';
+import type { Db } from '../platform/database/database';
+import { inserter, ofCompany, prepared } from '../platform/database/prepared';
+import type { Row } from '../platform/schema/tables';
 import { daysByPerson, workDateIn } from './indexes';
 
 interface Slice extends DateRange {

@@ -14,11 +14,11 @@ import {
   type LeaveTaken,
   type LocalDate,
 } from '@attendance/rules';
-import { loadCompany, type Company } from '../company/company';
-import type { Database, Db } from '../database/database';
-import { groupBy } from '../database/prepared';
-import { found } from '../http/refusal';
-import { loadPeople, type Person } from '../people/person';
+import { loadCompany, type Company } from '../organisation/company/company';
+import type { Database, Db } from '../platform/database/database';
+import { groupBy } from '../platform/database/prepared';
+import { orNotFound } from '../platform/refusal';
+import { loadPeople, type Person } from '../organisation/people/person';
 import { loadSchedules } from './ledger';
 import { daysChangedByTime, daysIn, type StoredDay } from './queries';
 import { recount } from './recount';
@@ -64,7 +64,10 @@ async function storedDays(
       const row = stored.get(date);
       if (row) return toDay(row);
       if (empty?.now !== asOf)
-        empty = new Timeline(withoutActivity(found(schedules[index])), asOf);
+        empty = new Timeline(
+          withoutActivity(orNotFound(schedules[index])),
+          asOf,
+        );
       return dayOn(empty, date);
     });
   });
@@ -75,7 +78,7 @@ interface Outdated {
   date: LocalDate;
 }
 
-function settle(
+function recountDays(
   db: Database,
   companyId: string,
   days: Outdated[],
@@ -107,7 +110,7 @@ export async function readDays(
 ): Promise<Day[][]> {
   const days = await storedDays(db.read, company, people, range, now);
   const outdated = people.flatMap(({ id: employeeId }, index) =>
-    found(days[index])
+    orNotFound(days[index])
       .filter(
         ({ changesAt, date }) =>
           changesAt !== null && changesAt < now && !company.lockOn(date),
@@ -115,17 +118,20 @@ export async function readDays(
       .map(({ date }) => ({ employeeId, date })),
   );
   if (outdated.length === 0) return days;
-  await settle(db, company.id, outdated, now);
+  await recountDays(db, company.id, outdated, now);
   return storedDays(db.read, company, people, range, now);
 }
 
 /** Recounts every stored day that time has changed, so that queries over the table are current. */
-export async function settleDays(db: Database, now: Instant): Promise<void> {
+export async function recountOutdatedDays(
+  db: Database,
+  now: Instant,
+): Promise<void> {
   for (;;) {
     const outdated = await daysChangedByTime(db.read, { now });
     if (outdated.length === 0) return;
     for (const [companyId, days] of groupBy(outdated, day => day.companyId)) {
-      await settle(db, companyId, days, now);
+      await recountDays(db, companyId, days, now);
     }
   }
 }

@@ -10,15 +10,15 @@ import {
   type Mark,
   type Timeline,
 } from '@attendance/rules';
-import type { Company } from '../company/company';
-import { bit } from '../database/columns';
-import type { Db } from '../database/database';
-import { chunksOf, groupBy } from '../database/prepared';
-import type { Row } from '../database/tables';
-import { loadPeople, type Person } from '../people/person';
+import type { Company } from '../organisation/company/company';
+import { bit } from '../platform/schema/columns';
+import type { Db } from '../platform/database/database';
+import { chunksOf, groupBy } from '../platform/database/prepared';
+import type { Row } from '../platform/schema/tables';
+import { loadPeople, type Person } from '../organisation/people/person';
 import { loadLedgers, timelineOf, type Ledger } from './ledger';
 import { daysIn, insertPunches, lastStoredDates, movePunch } from './queries';
-import { storeDays, type Counted } from './store';
+import { storeDays, type RecountedDays } from './store';
 
 export const PEOPLE_PER_BATCH = 256;
 
@@ -90,7 +90,7 @@ export async function recount(
       await daysIn(tx, { companyId: company.id, ids, ...reach }),
       day => day.employeeId,
     );
-    const counted: Counted[] = [];
+    const counted: RecountedDays[] = [];
     for (const ledger of await loadLedgers(tx, company, batch, range)) {
       const timeline = timelineOf(ledger, now);
       await movePunches(tx, ledger, timeline, reach);
@@ -158,7 +158,7 @@ export async function addPunches(
   now: Instant,
 ): Promise<Row<'punches'>[]> {
   const rows: Row<'punches'>[] = [];
-  const counted: Counted[] = [];
+  const counted: RecountedDays[] = [];
   for (const { ledger, punches } of additions.filter(
     each => each.punches.length > 0,
   )) {

@@ -1,11 +1,11 @@
 import { inRange, type Day, type LocalDate } from '@attendance/rules';
-import { bit } from '../database/columns';
-import type { Db } from '../database/database';
-import type { Row } from '../database/tables';
-import type { Person } from '../people/person';
-import { onLeaveRecounted } from '../requests/hooks';
+import { bit } from '../platform/schema/columns';
+import type { Db } from '../platform/database/database';
+import type { Row } from '../platform/schema/tables';
+import type { Person } from '../organisation/people/person';
 import type { Ledger } from './ledger';
 import { DERIVED, deleteDay, saveDays, type StoredDay } from './queries';
+import { updateLeaveCosts } from './leave/costs';
 
 function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
   return {
@@ -27,7 +27,7 @@ function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
   };
 }
 
-export interface Counted {
+export interface RecountedDays {
   ledger: Ledger;
   days: Day[];
   /** The dates that no longer have a punch or an approved request. */
@@ -36,7 +36,10 @@ export interface Counted {
   stored?: StoredDay[];
 }
 
-export async function storeDays(tx: Db, counted: Counted[]): Promise<void> {
+export async function storeDays(
+  tx: Db,
+  counted: RecountedDays[],
+): Promise<void> {
   const changed = counted.flatMap(({ ledger, days, stored }) =>
     days
       .map(day => toRow(ledger.person, day))
@@ -57,6 +60,6 @@ export async function storeDays(tx: Db, counted: Counted[]): Promise<void> {
         type !== 'correction' &&
         days.some(day => inRange(day.date, { from, to })),
     );
-    if (leave.length > 0) await onLeaveRecounted(tx, ledger, leave, days);
+    if (leave.length > 0) await updateLeaveCosts(tx, ledger, leave, days);
   }
 }

@@ -8,7 +8,7 @@ import {
 } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { foundCompany } from '../../src/company/founding';
+import { foundCompany } from '../../src/workflows/founding/founding';
 import { Actor, furnish, newCompany, serverForFile, setTime } from '../support';
 
 const server = serverForFile();

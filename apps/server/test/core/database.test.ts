@@ -2,15 +2,21 @@ import { CompiledQuery, sql } from 'kysely';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { SYSTEM, kyselyOver } from '../../src/database/database';
+import { SYSTEM, kyselyOver } from '../../src/platform/database/database';
 import { daysIn, lastStoredDates, punchesIn } from '../../src/days/queries';
-import { punchPage } from '../../src/fraud/review-queries';
-import { enqueue } from '../../src/jobs/jobs';
-import { otherDaysIn, plainDayTallies } from '../../src/months/tally-queries';
-import { lastPunchOf, punchesOf } from '../../src/punches/queries';
-import { rowsOf } from '../../src/records/queries';
-import { daysWithLeave } from '../../src/requests/leave-queries';
-import { DATABASE_FILE, openStorage } from '../../src/storage';
+import { punchPage } from '../../src/features/clocking/fraud/review-queries';
+import { enqueue } from '../../src/platform/jobs/jobs';
+import {
+  otherDaysIn,
+  plainDayTallies,
+} from '../../src/workflows/months/tally-queries';
+import {
+  lastPunchOf,
+  punchesOf,
+} from '../../src/features/clocking/punches/queries';
+import { rowsOf } from '../../src/workflows/records/queries';
+import { daysWithLeave } from '../../src/features/requests/leave-queries';
+import { DATABASE_FILE, openStorage } from '../../src/platform/storage';
 import { temporaryFolder } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
 
@@ -84,23 +90,30 @@ const one = { companyId: 'c', id: 'a' };
 const many = Array.from({ length: 256 }, (_, n) => `person ${n}`);
 const slice = { companyId: 'c', ids: many, ...range };
 const PUNCHES = 'punches_workDate_employeeId_at (workDate=? AND employeeId=?';
-const [PLAIN, OTHER] = ['days_plain (employeeId=?', 'days_other (employeeId=?'];
+const [ORDINARY_DAY, OTHER] = [
+  'days_plain (employeeId=?',
+  'days_other (employeeId=?',
+];
 
 test.each([
-  ['plain totals', db => plainDayTallies(db, slice), [PLAIN]],
+  ['plain totals', db => plainDayTallies(db, slice), [ORDINARY_DAY]],
   ['other totals', db => otherDaysIn(db, slice), [OTHER]],
-  ['days', db => daysIn(db, slice), [PLAIN, OTHER]],
-  ['last days', db => lastStoredDates(db, 'c', range, many), [PLAIN, OTHER]],
+  ['days', db => daysIn(db, slice), [ORDINARY_DAY, OTHER]],
+  [
+    'last days',
+    db => lastStoredDates(db, 'c', range, many),
+    [ORDINARY_DAY, OTHER],
+  ],
   [
     'leave',
     db => daysWithLeave(db, { companyId: 'c', employeeId: 'a', ...range }),
     [OTHER],
   ],
-  ['download of days', db => rowsOf(db, 'days', one), [PLAIN, OTHER]],
+  ['download of days', db => rowsOf(db, 'days', one), [ORDINARY_DAY, OTHER]],
   ['download of punches', db => rowsOf(db, 'punches', one), [PUNCHES]],
   ['ledgers', db => punchesIn(db, slice), [PUNCHES]],
   ['punches', db => punchesOf(db, one, range), [PUNCHES]],
-  ['last punch', db => lastPunchOf(db, one), [PUNCHES, PLAIN, OTHER]],
+  ['last punch', db => lastPunchOf(db, one), [PUNCHES, ORDINARY_DAY, OTHER]],
   [
     'punch list',
     db => punchPage(db, 'c', { employeeId: 'a', limit: 50 }),

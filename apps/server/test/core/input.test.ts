@@ -5,7 +5,7 @@ import {
   peopleCalls,
 } from '@attendance/contract';
 import { beforeAll, expect, test } from 'vitest';
-import { UPLOADS_PER_MINUTE } from '../../src/http/uploads';
+import { UPLOADS_PER_MINUTE } from '../../src/entry/http/uploads';
 import { JAKARTA, newCompany, serverForFile, setTime } from '../support';
 
 const server = serverForFile();

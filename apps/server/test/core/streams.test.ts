@@ -2,7 +2,7 @@ import { noticeCalls } from '@attendance/contract';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { expect, test } from 'vitest';
-import { EVERYONE, publish } from '../../src/events/publish';
+import { EVERYONE, publish } from '../../src/organisation/events/publish';
 import { newCompany, serverForFile } from '../support';
 
 const server = serverForFile();

@@ -2,9 +2,9 @@ import { punchCalls } from '@attendance/contract';
 import { pointNorthOf } from '@attendance/rules';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { digest } from '../../src/accounts/secrets';
-import { sessionByToken } from '../../src/accounts/queries';
-import { PunchQueue } from '../../src/punches/queue';
+import { digest } from '../../src/organisation/accounts/secrets';
+import { sessionByToken } from '../../src/organisation/accounts/queries';
+import { PunchQueue } from '../../src/features/clocking/punches/queue';
 import { newCompany, serverForFile } from '../support';
 import { FIELD_DUTY, onAnotherPhone } from './support';
 

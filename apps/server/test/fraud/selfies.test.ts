@@ -2,7 +2,10 @@ import { faceCalls, fileCalls, punchCalls } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { eraseFaceData, purgeSelfies } from '../../src/faces/erasure';
+import {
+  eraseFaceData,
+  purgeSelfies,
+} from '../../src/features/clocking/faces/erasure';
 import { newCompany, serverForFile, setTime } from '../support';
 import {
   COLLEAGUE,

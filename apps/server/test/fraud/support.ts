@@ -6,7 +6,7 @@ import {
   signalCalls,
 } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
-import { drawPortrait } from '../../src/demo/portrait';
+import { drawPortrait } from '../../src/entry/demo/portrait';
 import { Actor } from '../support/actor';
 
 /** Two drawn people whom the engine tells apart. */

@@ -11,11 +11,11 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { Remarks } from '../../src/imports/remarks';
-import { readRows } from '../../src/imports/rows';
-import { findEmployeeTable } from '../../src/imports/table';
-import { readSheets } from '../../src/spreadsheets/read';
-import { writeXlsx } from '../../src/spreadsheets/write';
+import { Remarks } from '../../src/workflows/imports/remarks';
+import { readRows } from '../../src/workflows/imports/rows';
+import { findEmployeeTable } from '../../src/workflows/imports/table';
+import { readSheets } from '../../src/platform/spreadsheets/read';
+import { writeXlsx } from '../../src/platform/spreadsheets/write';
 import {
   Actor,
   PASSWORD,
@@ -61,7 +61,7 @@ async function importer() {
 const workbook = (...sheets: (string | number | null)[][][]) =>
   writeXlsx(
     sheets.map(([titles, ...rows], index) => ({
-      name: `Sheet${index + 1}`,
+      name: `ExportSheet${index + 1}`,
       columns: titles.map((title, at) => ({
         title: String(title),
         kind:

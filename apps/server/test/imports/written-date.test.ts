@@ -1,7 +1,7 @@
 import { addDays, formatDate } from '@attendance/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readWrittenDate } from '../../src/imports/written-date';
+import { readWrittenDate } from '../../src/workflows/imports/written-date';
 
 const read = (text: string) => readWrittenDate(text, 2037)?.date;
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadLedger, timelineOf } from '../../src/days/ledger';
 import { toDayView } from '../../src/days/read';
-import { loadPerson } from '../../src/people/person';
+import { loadPerson } from '../../src/organisation/people/person';
 import { approve, ask, leave, overtime } from '../requests/team';
 import { newCompany, serverForFile, setTime } from '../support';
 import { close, itemOf, newScanner } from './payroll';

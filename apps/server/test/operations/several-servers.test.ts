@@ -7,11 +7,11 @@ import {
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { buildApp } from '../../src/app';
-import { SYSTEM } from '../../src/database/database';
-import { publish } from '../../src/events/publish';
-import { enqueue } from '../../src/jobs/jobs';
-import { openStorage } from '../../src/storage';
+import { buildApp } from '../../src/entry/app';
+import { SYSTEM } from '../../src/platform/database/database';
+import { publish } from '../../src/organisation/events/publish';
+import { enqueue } from '../../src/platform/jobs/jobs';
+import { openStorage } from '../../src/platform/storage';
 import { Actor, newCompany, setTime, startServer } from '../support';
 import {
   command,
@@ -149,8 +149,12 @@ test('each job runs once among several servers, and again only if it failed', as
   const runs = [];
   for (const app of apps) {
     onTestFinished(() => app.close());
-    app.jobs.handle('count', async ({ n }) => {
-      if (runs.push(n) === 1) throw new Error('The first run fails');
+    app.jobs.add({
+      stored: {
+        async count({ n }) {
+          if (runs.push(n) === 1) throw new Error('The first run fails');
+        },
+      },
     });
   }
   await storage.db.write(SYSTEM, async tx => {

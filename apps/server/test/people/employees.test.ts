@@ -1,6 +1,6 @@
 import { companyCalls, peopleCalls } from '@attendance/contract';
 import { describe, expect, test } from 'vitest';
-import { normalisePhone } from '../../src/people/phone-numbers';
+import { normalisePhone } from '../../src/organisation/people/phone-numbers';
 import { JAKARTA, newCompany, serverForFile, setTime } from '../support';
 
 const server = serverForFile();

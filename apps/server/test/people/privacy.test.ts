@@ -12,8 +12,8 @@ import {
 } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { saveFace } from '../../src/faces/queries';
-import { saveFile, sweepFiles } from '../../src/files/service';
+import { saveFace } from '../../src/features/clocking/faces/queries';
+import { saveFile, sweepFiles } from '../../src/organisation/files/service';
 import { newCompany, serverForFile, setTime } from '../support';
 import { PDF, SCHOOLING, pdf } from './samples';
 

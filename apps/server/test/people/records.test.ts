@@ -6,7 +6,7 @@ import {
   fileCalls,
 } from '@attendance/contract';
 import { describe, expect, test } from 'vitest';
-import { sweepFiles } from '../../src/files/service';
+import { sweepFiles } from '../../src/organisation/files/service';
 import { newCompany, serverForFile, setTime } from '../support';
 import { PDF, SCHOOLING, pdf } from './samples';
 

@@ -1,5 +1,6 @@
 import type { Actor } from '../support';
 import { pdf } from '../people/samples';
+import { AREAS } from './areas';
 
 const ORDER = ['get', 'patch', 'put', 'post', 'delete'];
 
@@ -28,6 +29,7 @@ const BY_NAME = {
   weekStart: '2027-02-22',
   days: 1,
   consent: 'true',
+  ...Object.assign({}, ...AREAS.map(area => area.samples)),
 };
 const BY_FORMAT = {
   date: '2027-03-08',

@@ -11,9 +11,10 @@ import {
   terminalCalls,
 } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
-import { notePairs } from '../../src/fraud/pairs';
+import { notePairs } from '../../src/features/clocking/fraud/pairs';
 import { SCHOOLING, pdf } from '../people/samples';
 import { newCompany, setTime } from '../support';
+import { AREAS } from './areas';
 
 /** Marks what only Sari and HR may see. */
 export const PRIVATE = /private|3201014508900001/i;
@@ -128,12 +129,15 @@ export async function companyWithRecords(server) {
     address: '127.0.0.1',
   };
 
+  const ours = { ...company, sari, colleague, manager, otherManager };
+  for (const area of AREAS) {
+    const more = await area.records?.({ ...ours, server, terminal });
+    Object.assign(byPath, more?.byPath);
+    Object.assign(byField, more?.byField);
+  }
+
   return {
-    ...company,
-    sari,
-    colleague,
-    manager,
-    otherManager,
+    ...ours,
     /** The id that a field of a call on `path` takes. */
     idsOn: (path: string) => (field: string) =>
       field === 'id'

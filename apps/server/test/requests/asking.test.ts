@@ -7,7 +7,7 @@ import {
   requestCalls,
 } from '@attendance/contract';
 import { describe, expect, it } from 'vitest';
-import { erasePersonalData } from '../../src/records/erasure';
+import { erasePersonalData } from '../../src/workflows/records/erasure';
 import { newCompany, serverForFile, setTime } from '../support';
 import {
   PDF,

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { cellAt, findTable } from '../../src/spreadsheets/header';
-import { readSheets } from '../../src/spreadsheets/read';
-import { lostDigits, lostLetters } from '../../src/spreadsheets/sheet';
+import { cellAt, findTable } from '../../src/platform/spreadsheets/header';
+import { readSheets } from '../../src/platform/spreadsheets/read';
+import { lostDigits, lostLetters } from '../../src/platform/spreadsheets/sheet';
 
 const read = async (file: string | Uint8Array, maxRows = 100) =>
   (await readSheets(Buffer.from(file), maxRows))[0];

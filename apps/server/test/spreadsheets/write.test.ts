@@ -3,7 +3,11 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { expect, test } from 'vitest';
-import { writeCsv, writeXlsx, type Column } from '../../src/spreadsheets/write';
+import {
+  writeCsv,
+  writeXlsx,
+  type Column,
+} from '../../src/platform/spreadsheets/write';
 
 const columns: Column[] = [
   { title: 'Id', kind: 'text' },

@@ -1,9 +1,9 @@
 import * as XLSX from '@e965/xlsx';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { readSheets } from '../../src/spreadsheets/read';
-import { lostDigits } from '../../src/spreadsheets/sheet';
-import { readScanFile } from '../../src/terminals/readers/file';
+import { readSheets } from '../../src/platform/spreadsheets/read';
+import { lostDigits } from '../../src/platform/spreadsheets/sheet';
+import { readScanFile } from '../../src/features/terminals/readers/file';
 
 function xls(rows: unknown[][], bookType = 'biff8'): Buffer {
   const book = XLSX.utils.book_new(XLSX.utils.aoa_to_sheet(rows));

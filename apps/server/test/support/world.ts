@@ -6,9 +6,9 @@ import {
 } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
-import { buildApp, type AppOptions } from '../../src/app';
-import { foundCompany } from '../../src/company/founding';
-import { openStorage } from '../../src/storage';
+import { buildApp, type AppOptions } from '../../src/entry/app';
+import { foundCompany } from '../../src/workflows/founding/founding';
+import { openStorage } from '../../src/platform/storage';
 import { Actor } from './actor';
 import { setTime } from './clock.js';
 import { newPostgresDatabase } from './databases';

@@ -1,7 +1,7 @@
 import { companyCalls, terminalCalls } from '@attendance/contract';
 import { datesIn } from '@attendance/rules';
 import { expect, it } from 'vitest';
-import { zktecoScans } from '../../src/terminals/simulator';
+import { zktecoScans } from '../../src/features/terminals/simulator';
 import { setTime } from '../support';
 import { installation } from '../support/command';
 

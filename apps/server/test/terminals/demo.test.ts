@@ -5,8 +5,8 @@ import {
   terminalCalls,
 } from '@attendance/contract';
 import { expect, it, onTestFinished } from 'vitest';
-import { DEMO_PASSWORD } from '../../src/demo/cast';
-import { prepareDemo } from '../../src/demo/demo';
+import { DEMO_PASSWORD } from '../../src/entry/demo/cast';
+import { prepareDemo } from '../../src/entry/demo/demo';
 import { Actor, setTime, startServer } from '../support';
 
 it("the demo's simulator scans through the real receiver, and leaves HR something to settle", async () => {

@@ -3,8 +3,8 @@ import * as XLSX from '@e965/xlsx';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { readScanFile } from '../../src/terminals/readers/file';
-import { readWallTime } from '../../src/terminals/readers/wall-time';
+import { readScanFile } from '../../src/features/terminals/readers/file';
+import { readWallTime } from '../../src/features/terminals/readers/wall-time';
 import {
   EXPECTED,
   NEEDS_SAMPLES,

@@ -1,21 +1,21 @@
 import { isPin } from '@attendance/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readFingerspot } from '../../src/terminals/readers/fingerspot';
-import { readGeneric } from '../../src/terminals/readers/generic';
-import { readHikvision } from '../../src/terminals/readers/hikvision';
+import { readFingerspot } from '../../src/features/terminals/readers/fingerspot';
+import { readGeneric } from '../../src/features/terminals/readers/generic';
+import { readHikvision } from '../../src/features/terminals/readers/hikvision';
 import {
   linesOf,
   readAttlog,
   readCommandResults,
   readOperlog,
-} from '../../src/terminals/readers/zkteco';
+} from '../../src/features/terminals/readers/zkteco';
 import {
   fingerspotRequest,
   fingerspotScan,
   hikvisionEvent,
   zktecoScans,
-} from '../../src/terminals/simulator';
+} from '../../src/features/terminals/simulator';
 import { EXPECTED, NEEDS_SAMPLES, sample, samplesMissing } from './samples';
 
 const WIB = 'Asia/Jakarta';

@@ -5,16 +5,16 @@ import {
   terminalCalls,
 } from '@attendance/contract';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { buildTerminalApp } from '../../src/app';
-import { zktecoSeconds } from '../../src/terminals/iclock';
-import { MAX_PUSH_BYTES } from '../../src/terminals/receivers';
+import { buildTerminalApp } from '../../src/entry/app';
+import { zktecoSeconds } from '../../src/entry/routes/iclock';
+import { MAX_PUSH_BYTES } from '../../src/entry/routes/receivers';
 import {
   fingerspotRequest,
   fingerspotScan,
   hikvisionEvent,
   zktecoRequest,
   zktecoScans,
-} from '../../src/terminals/simulator';
+} from '../../src/features/terminals/simulator';
 import { JAKARTA, serverForFile, setTime } from '../support';
 import { EXPECTED, NEEDS_SAMPLES, sample, samplesMissing } from './samples';
 import { addTerminal, newSite, scanOf } from './site';

@@ -4,7 +4,7 @@ import {
   zktecoRequest,
   zktecoScans,
   type TerminalRequest,
-} from '../../src/terminals/simulator';
+} from '../../src/features/terminals/simulator';
 import { newCompany } from '../support/world';
 
 export const BRANCH_ADDRESS = '192.0.2.10';

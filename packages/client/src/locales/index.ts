@@ -12,6 +12,7 @@ import { selfie } from './selfie';
 import { shell } from './shell';
 import { support } from './support';
 import { terminals } from './terminals';
+import { days } from './days';
 
 /** Each text is a pair, English then Indonesian, so that neither can be missing. */
 export const wordings = {
@@ -25,6 +26,7 @@ export const wordings = {
   requests,
   terminals,
   roster,
+  days,
   months,
   people,
   support,

@@ -56,6 +56,14 @@ export const commonRefusals = refusals({
       'Terlalu banyak percobaan. Coba lagi dalam {{minutes}} menit.',
     ],
   },
+  own_record: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'This concerns you, so another HR user must do it',
+      'Ini menyangkut diri Anda, jadi harus dilakukan pengguna HRD lain',
+    ],
+  },
   month_locked: {
     wording: [
       'This month is closed. Ask HR to reopen it.',

@@ -2,11 +2,11 @@ import { DAY_STATUSES, RECAP_LETTERS } from '@attendance/rules';
 import { z } from 'zod';
 import { endpoints } from '../core/endpoint';
 import { DateText, Id, pageOf } from '../core/fields';
-import { PeopleFilter, PersonRow } from '../roster';
+import { PeopleFilter, ListedEmployee } from '../roster';
 import { MonthTotals } from '../summary';
 import { ByMonth } from './close';
 
-export const RecapRow = PersonRow.extend({
+export const RecapRow = ListedEmployee.extend({
   ...MonthTotals.shape,
   days: z.array(
     z.object({

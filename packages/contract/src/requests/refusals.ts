@@ -152,14 +152,6 @@ export const requestRefusals = refusals({
       'Pengajuan ini tidak sedang menunggu keputusan Anda',
     ],
   },
-  own_record: {
-    status: 403,
-    code: 'forbidden',
-    wording: [
-      'This concerns you, so another HR user must do it',
-      'Ini menyangkut diri Anda, jadi harus dilakukan pengguna HRD lain',
-    ],
-  },
   cannot_take_level: {
     wording: [
       'Choose an active approver who neither made nor decided this request. The last level needs an HR user.',

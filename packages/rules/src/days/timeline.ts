@@ -55,7 +55,7 @@ export class Timeline {
         (a.id ?? '').localeCompare(b.id ?? ''),
     );
     for (const entry of entries) this.place(entry);
-    for (const marks of this.byDate.values()) this.settleScans(marks);
+    for (const marks of this.byDate.values()) this.markLastOut(marks);
   }
 
   /** The marks that count on a date, in time order. */
@@ -170,7 +170,7 @@ export class Timeline {
   }
 
   /** Alternation guesses wrong at the end of a day with an odd number of scans. */
-  private settleScans(marks: Mark[]): void {
+  private markLastOut(marks: Mark[]): void {
     const last = marks.at(-1);
     if (!last?.scanned || last.type === 'out') return;
     const { shift } = this.planOn(last.date);

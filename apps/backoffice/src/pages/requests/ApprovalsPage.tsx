@@ -16,7 +16,7 @@ export default function ApprovalsPage(): ReactNode {
           {
             id: 'overdue',
             label: (
-              <Counted
+              <LabelWithCount
                 label={t('requests.admin.overdue')}
                 useCount={useOverdueCount}
               />
@@ -43,7 +43,7 @@ export default function ApprovalsPage(): ReactNode {
           {
             id: 'waiting',
             label: (
-              <Counted
+              <LabelWithCount
                 label={t('requests.approvals.waiting')}
                 useCount={useInboxCount}
               />
@@ -68,7 +68,7 @@ export default function ApprovalsPage(): ReactNode {
   );
 }
 
-function Counted({
+function LabelWithCount({
   label,
   useCount,
 }: {

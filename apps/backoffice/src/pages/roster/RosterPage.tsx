@@ -1,7 +1,7 @@
 import { periodText } from '@attendance/client';
 import {
   DateText,
-  type PersonRow,
+  type ListedEmployee,
   type RosterCell,
 } from '@attendance/contract';
 import { addDays, isoWeekday } from '@attendance/rules';
@@ -36,7 +36,10 @@ export default function RosterPage(): ReactNode {
   const selection = useSelection(range);
   const number = selection.people.length;
   const [fill, setFill] = useState<Fill>();
-  const [opened, open] = useState<{ person: PersonRow; cell: RosterCell }>();
+  const [opened, open] = useState<{
+    person: ListedEmployee;
+    cell: RosterCell;
+  }>();
   const FillDialog = fill && FILLS[fill];
   return (
     <Page

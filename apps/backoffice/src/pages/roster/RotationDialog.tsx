@@ -2,7 +2,7 @@ import { useSchemaForm, useShifts, useWrite } from '@attendance/client';
 import {
   RotationFields,
   rosterCalls,
-  type PersonRow,
+  type ListedEmployee,
   type Shift,
 } from '@attendance/contract';
 import { addDays } from '@attendance/rules';
@@ -25,7 +25,7 @@ import { RotationSteps } from './RotationSteps';
 const MOST_CREWS = 12;
 
 /** Equal crews, in the order of the roster. */
-function split(people: PersonRow[], count: number): string[][] {
+function split(people: ListedEmployee[], count: number): string[][] {
   const edge = (crew: number): number =>
     Math.ceil((crew * people.length) / count);
   return Array.from({ length: count }, (_, crew) =>
@@ -63,7 +63,7 @@ export function RotationDialog({
   const crews = useWatch({ control: form.control, name: 'crews' });
   const rotate = useWrite(rosterCalls.rotate, { onSuccess: showSaved });
   const mostCrews = Math.min(MOST_CREWS, people.length);
-  const free = (crew: number): PersonRow[] => {
+  const free = (crew: number): ListedEmployee[] => {
     const taken = new Set(crews.filter((_, other) => other !== crew).flat());
     return people.filter(person => !taken.has(person.employeeId));
   };

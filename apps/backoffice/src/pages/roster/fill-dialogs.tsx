@@ -9,7 +9,7 @@ import {
 import {
   WeekCopy,
   rosterCalls,
-  type PersonRow,
+  type ListedEmployee,
   type RosterCell,
 } from '@attendance/contract';
 import { addDays, isoWeekday, type DateRange } from '@attendance/rules';
@@ -29,7 +29,7 @@ import {
 } from '../../kit';
 
 export interface FillProps {
-  people: PersonRow[];
+  people: ListedEmployee[];
   /** The dates in view. */
   range: DateRange;
   onClose(): void;
@@ -37,7 +37,7 @@ export interface FillProps {
 
 export const showSaved = (): void => showDone(i18n.t('roster.saved'));
 
-export const idsOf = (people: PersonRow[]): string[] =>
+export const idsOf = (people: ListedEmployee[]): string[] =>
   people.map(person => person.employeeId);
 
 export function SpanFields<Values extends DateRange, Result>({
@@ -103,7 +103,7 @@ export function AssignDialog({ people, range, onClose }: FillProps): ReactNode {
 }
 
 interface DayProps {
-  person: PersonRow;
+  person: ListedEmployee;
   cell: RosterCell;
   onClose(): void;
 }

@@ -1,5 +1,9 @@
 import { call } from '@attendance/client';
-import { MAX_PAGE, rosterCalls, type PersonRow } from '@attendance/contract';
+import {
+  MAX_PAGE,
+  rosterCalls,
+  type ListedEmployee,
+} from '@attendance/contract';
 import type { DateRange } from '@attendance/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -7,9 +11,9 @@ import { showFailure } from '../../kit';
 import { usePeopleFilter } from './PeopleFilters';
 
 export interface Selection {
-  people: PersonRow[];
-  has(person: PersonRow): boolean;
-  toggle(person: PersonRow): void;
+  people: ListedEmployee[];
+  has(person: ListedEmployee): boolean;
+  toggle(person: ListedEmployee): void;
   clear(): void;
   /** Everyone whom the filters match, also those not yet scrolled to. */
   selectAll(): void;
@@ -19,7 +23,7 @@ export interface Selection {
 /** The people ticked in the roster. They stay ticked while the filters change. */
 export function useSelection(range: DateRange): Selection {
   const filter = usePeopleFilter();
-  const [chosen, choose] = useState(new Map<string, PersonRow>());
+  const [chosen, choose] = useState(new Map<string, ListedEmployee>());
   const everyone = useMutation({
     async mutationFn() {
       const all = new Map(chosen);

@@ -7,7 +7,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { Button } from '../buttons/Button';
 import { PagedList, type ListQuery } from '../list-items/PagedList';
 import { Row } from '../list-items/Row';
-import { Sheet } from '../modals/Sheet';
+import { BottomSheet } from '../modals/BottomSheet';
 import { Icon } from '../texts/Icon';
 import type { Option } from './option';
 import { SearchInput } from './SearchInput';
@@ -37,7 +37,7 @@ export function PickerSheet({
   const [search, setSearch] = useState('');
   const query = useOptions(useDebounced(search.trim()));
   return (
-    <Sheet
+    <BottomSheet
       title={title}
       onClose={onClose}
       scroll={false}
@@ -69,6 +69,6 @@ export function PickerSheet({
           />
         )}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { fonts, makeStyles, sizes, useTheme } from '../../themes/theme';
 import { Button } from '../buttons/Button';
-import { Sheet } from '../modals/Sheet';
+import { BottomSheet } from '../modals/BottomSheet';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { ChoiceProps } from './option';
 import { TapField } from './TapField';
@@ -58,13 +58,13 @@ export function SelectInput<Value>({
     <>
       <TapField {...frame} text={chosen?.label} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet
+        <BottomSheet
           title={frame.label}
           onClose={close}
           footer={<Button label={t('shell.done')} onPress={close} />}
         >
           {picker}
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '../buttons/SaveButton';
 import { toast } from './overlays';
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Props<Values extends FieldValues, Result> {
   title: string;
@@ -38,8 +38,13 @@ export function FormSheet<Values extends FieldValues, Result>({
 
   const footer = <SaveButton form={form} onSave={save} />;
   return (
-    <Sheet title={title} dirty={isDirty} onClose={onClose} footer={footer}>
+    <BottomSheet
+      title={title}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       {children}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useSchemaForm } from '@attendance/client';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, TextField } from '../../components';
+import { Button, BottomSheet, TextField } from '../../components';
 import { usePreferences } from '../../hooks/usePreferences';
 import { defaultServerUrl } from '../../services/config';
 import { ServerFields } from '../../session/server-address';
@@ -22,7 +22,7 @@ export function ServerSheet({ onClose }: { onClose(): void }): ReactElement {
   const save = handleSubmit(({ address }) => keep(address));
 
   return (
-    <Sheet
+    <BottomSheet
       title={t('auth.server.title')}
       dirty={formState.isDirty}
       onClose={onClose}
@@ -46,6 +46,6 @@ export function ServerSheet({ onClose }: { onClose(): void }): ReactElement {
           onPress={() => keep(defaultServerUrl)}
         />
       )}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -11,7 +11,7 @@ import {
   Button,
   NumberField,
   SelectField,
-  Sheet,
+  BottomSheet,
   TextField,
   confirm,
 } from '../../components';
@@ -47,7 +47,7 @@ export function EducationSheet({ entry, onClose }: Props): ReactElement {
     });
 
   return (
-    <Sheet
+    <BottomSheet
       title={t(entry ? 'people.education.edit' : 'people.education.add')}
       dirty={form.formState.isDirty}
       onClose={onClose}
@@ -95,6 +95,6 @@ export function EducationSheet({ entry, onClose }: Props): ReactElement {
           onPress={() => askToDelete(entry)}
         />
       )}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import type { Language } from '@attendance/rules';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceInput, Row, Sheet, type Option } from '../../components';
+import { ChoiceInput, Row, BottomSheet, type Option } from '../../components';
 import { usePreferences } from '../../hooks/usePreferences';
 
 export function LanguageRow(): ReactElement {
@@ -31,14 +31,14 @@ export function LanguageRow(): ReactElement {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
+        <BottomSheet title={title} onClose={() => setOpen(false)}>
           <ChoiceInput
             label={t('shell.choose')}
             options={options}
             value={language}
             onChange={choose}
           />
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );

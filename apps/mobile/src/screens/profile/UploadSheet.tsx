@@ -2,7 +2,13 @@ import { useWrite } from '@attendance/client';
 import { documentCalls } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner, Input, Sheet, toast } from '../../components';
+import {
+  Button,
+  ErrorBanner,
+  Input,
+  BottomSheet,
+  toast,
+} from '../../components';
 import { discardFile, toUpload, type PickedFile } from '../../services/files';
 
 interface Props {
@@ -40,7 +46,7 @@ export function UploadSheet({ file, onClose }: Props): ReactElement {
     ? t('people.documents.uploading', { percent: Math.round(progress * 100) })
     : t('people.documents.upload');
   return (
-    <Sheet
+    <BottomSheet
       title={t('people.documents.add')}
       onClose={close}
       footer={
@@ -57,6 +63,6 @@ export function UploadSheet({ file, onClose }: Props): ReactElement {
         maxLength={200}
         selectTextOnFocus
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

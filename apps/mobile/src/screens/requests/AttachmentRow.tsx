@@ -5,7 +5,13 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Loading, QueryState, Row, Sheet } from '../../components';
+import {
+  Banner,
+  Loading,
+  QueryState,
+  Row,
+  BottomSheet,
+} from '../../components';
 import { isPicked, type Attachment } from '../../requesting/useAttachment';
 import { useStoredFile } from '../../services/downloads';
 import { uriOf, type PickedFile } from '../../services/files';
@@ -25,13 +31,17 @@ export function AttachmentRow({ file }: { file: Attachment }): ReactElement {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={file.name} scroll={false} onClose={() => setOpen(false)}>
+        <BottomSheet
+          title={file.name}
+          scroll={false}
+          onClose={() => setOpen(false)}
+        >
           {isPicked(file) ? (
             <PickedView file={file} />
           ) : (
             <StoredView file={file} />
           )}
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );

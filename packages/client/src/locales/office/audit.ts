@@ -1,4 +1,4 @@
-import { action } from './audit-actions';
+import { auditSentences } from '@attendance/contract';
 
 export const audit = {
   title: ['Audit log', 'Log audit'],
@@ -12,7 +12,7 @@ export const audit = {
   who: ['Who', 'Oleh'],
   what: ['What', 'Tindakan'],
   system: ['System', 'Sistem'],
-  action,
+  action: auditSentences,
   detail: {
     override: [
       'With unsettled things overridden',

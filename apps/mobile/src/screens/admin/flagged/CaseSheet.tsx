@@ -19,7 +19,7 @@ import {
   QueryState,
   Row,
   Section,
-  Sheet,
+  BottomSheet,
   Text,
 } from '../../../components';
 import { PUNCH_TONES } from '../../../constants/tones';
@@ -40,7 +40,7 @@ export function CaseSheet({ punch, queue, onClose }: Props): ReactElement {
   const recent = useRecentPunches(punch.employeeId);
   const place = placeOf(punch);
   return (
-    <Sheet
+    <BottomSheet
       title={punch.employeeName}
       onClose={onClose}
       footer={
@@ -103,7 +103,7 @@ export function CaseSheet({ punch, queue, onClose }: Props): ReactElement {
           }
         </QueryState>
       </Section>
-    </Sheet>
+    </BottomSheet>
   );
 }
 

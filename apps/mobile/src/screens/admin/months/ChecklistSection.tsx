@@ -23,7 +23,7 @@ import {
   QueryState,
   Row,
   Section,
-  Sheet,
+  BottomSheet,
   SwitchInput,
   Text,
   toast,
@@ -115,7 +115,7 @@ function CloseSheet({ state, checklist, onClose }: CloseProps): ReactElement {
   const { question, needed, close } = useClosing(state, checklist, toast);
   const closing = useMutation({ mutationFn: close, onSuccess: onClose });
   return (
-    <Sheet
+    <BottomSheet
       title={question}
       onClose={onClose}
       footer={
@@ -139,7 +139,7 @@ function CloseSheet({ state, checklist, onClose }: CloseProps): ReactElement {
           onChange={on => setBody({ ...body, [name]: on })}
         />
       ))}
-    </Sheet>
+    </BottomSheet>
   );
 }
 

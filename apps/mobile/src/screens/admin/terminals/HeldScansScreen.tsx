@@ -11,7 +11,7 @@ import {
   Page,
   PagedList,
   Row,
-  Sheet,
+  BottomSheet,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/routes';
 import { RemedyButtons } from './RemedyButtons';
@@ -75,7 +75,7 @@ export function HeldScansScreen({
         )}
       />
       {open && (
-        <Sheet title={who(open)} onClose={close}>
+        <BottomSheet title={who(open)} onClose={close}>
           <Detail label={t('terminals.held.time')} value={heldScanTime(open)} />
           <Detail
             label={t('terminals.terminal')}
@@ -100,7 +100,7 @@ export function HeldScansScreen({
             remedies={holdRemedies(open.terminalId, open.reason, [open.id])}
             onDone={close}
           />
-        </Sheet>
+        </BottomSheet>
       )}
     </Page>
   );

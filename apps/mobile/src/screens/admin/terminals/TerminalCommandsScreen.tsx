@@ -26,7 +26,7 @@ import {
   Page,
   PagedList,
   Row,
-  Sheet,
+  BottomSheet,
   Stack,
   Text,
   confirm,
@@ -107,14 +107,19 @@ export function TerminalCommandsScreen({
   );
 }
 
-interface SheetProps {
+interface BottomSheetProps {
   offer: CommandOffer;
   zone: Zone;
   send(command: NewCommand): Promise<unknown>;
   onClose(): void;
 }
 
-function ResendSheet({ offer, zone, send, onClose }: SheetProps): ReactElement {
+function ResendSheet({
+  offer,
+  zone,
+  send,
+  onClose,
+}: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = dateAt(Date.now(), zone);
   const [error, setError] = useState<CallError>();
@@ -126,7 +131,7 @@ function ResendSheet({ offer, zone, send, onClose }: SheetProps): ReactElement {
     send({ kind: 'resend', ...range }).then(onClose, setError),
   );
   return (
-    <Sheet
+    <BottomSheet
       title={offer.title}
       onClose={onClose}
       footer={
@@ -151,6 +156,6 @@ function ResendSheet({ offer, zone, send, onClose }: SheetProps): ReactElement {
         name="to"
         label={t('terminals.commands.to')}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -1,0 +1,92 @@
+import type { DateRange } from '@attendance/rules';
+import {
+  inserter,
+  ofCompany,
+  prepared,
+} from '../../platform/database/prepared';
+import { UNUSUAL_DAY } from '../indexes';
+import type { Db } from '../../platform/database/database';
+import type { Row } from '../../platform/schema/tables';
+
+interface Whose {
+  companyId: string;
+  employeeId: string;
+}
+
+export const insertAdjustments = inserter('leaveAdjustments');
+
+export const adjustmentsOf = prepared(
+  (db, { companyId, employeeId, year }: Whose & { year: number }) =>
+    db
+      .selectFrom('leaveAdjustments')
+      .innerJoin('employees', 'employees.id', 'byId')
+      .select([
+        'leaveAdjustments.id',
+        'days',
+        'reason',
+        'at',
+        'fullName as byName',
+      ])
+      .where('employeeId', '=', employeeId)
+      .where('year', '=', year)
+      .where(ofCompany('leaveAdjustments', companyId))
+      .orderBy('at'),
+);
+
+export const daysWithLeave = prepared(
+  (db, { companyId, employeeId, from, to }: Whose & DateRange) =>
+    db
+      .selectFrom('days')
+      .select(['date', 'leave'])
+      .where('employeeId', '=', employeeId)
+      .where('date', '>=', from)
+      .where('date', '<=', to)
+      .where(UNUSUAL_DAY)
+      .where('leave', 'is not', null)
+      .where(ofCompany('days', companyId)),
+);
+
+export const requestsWithIds = prepared(
+  (db, { companyId, ids }: { companyId: string; ids: string[] }) =>
+    db
+      .selectFrom('requests')
+      .selectAll()
+      .where('id', 'in', ids)
+      .where(ofCompany('requests', companyId)),
+);
+
+export async function changeRequest(
+  tx: Db,
+  row: Row<'requests'>,
+  change: Partial<Row<'requests'>>,
+): Promise<Row<'requests'>> {
+  await tx
+    .updateTable('requests')
+    .set(change)
+    .where('id', '=', row.id)
+    .where(ofCompany('requests', row.companyId))
+    .execute();
+  return { ...row, ...change };
+}
+
+/** One person's pending and approved requests that touch a range. */
+export const standingRequests = prepared(
+  (
+    db,
+    {
+      companyId,
+      employeeId,
+      from,
+      to,
+    }: DateRange & { companyId: string; employeeId: string },
+  ) =>
+    db
+      .selectFrom('requests')
+      .selectAll()
+      .where('employeeId', '=', employeeId)
+      .where('toDate', '>=', from)
+      .where('fromDate', '<=', to)
+      .where('status', 'in', ['pending', 'approved'])
+      .where(ofCompany('requests', companyId))
+      .orderBy('toDate'),
+);

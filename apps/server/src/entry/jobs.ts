@@ -1,0 +1,49 @@
+import { DAY, HOUR, MINUTE } from '@attendance/rules';
+import { recountOutdatedDays } from '../days/read';
+import type { FacePool } from '../features/clocking/faces/engine/pool';
+import { checkPendingSelfie } from '../features/clocking/faces/pending';
+import { findSameFace } from '../features/clocking/faces/same-face';
+import { tellOfSilence } from '../features/terminals/contact';
+import { SESSION_IDLE } from '../organisation/accounts/callers';
+import { sweepAccounts } from '../organisation/accounts/queries';
+import { deleteOldEvents } from '../organisation/events/queries';
+import { sweepFiles } from '../organisation/files/service';
+import { SYSTEM } from '../platform/database/database';
+import type { JobList, RecurringJob } from '../platform/jobs/kinds';
+import type { Services } from '../platform/services';
+import { freezeMonth } from '../workflows/months/close';
+import { purgeOldSelfies } from '../workflows/months/retention';
+
+const every = (
+  everyMs: number,
+  run: (now: number) => Promise<unknown>,
+): RecurringJob => ({ everyMs, run: () => run(Date.now()) });
+
+/** Everything that the server does outside a call. */
+export function jobsOf(services: Services, faces: FacePool): JobList {
+  const { db } = services;
+  return {
+    stored: {
+      'settle-selfie': pending => checkPendingSelfie(services, faces, pending),
+      'find-same-face': owner => findSameFace(db, owner),
+      'freeze-month': ({ companyId, month }) =>
+        freezeMonth(db, companyId, month),
+    },
+    recurring: {
+      'settle-days': every(MINUTE, now => recountOutdatedDays(db, now)),
+      'watch-terminals': every(10 * MINUTE, now => tellOfSilence(db, now)),
+      'purge-selfies': every(HOUR, now => purgeOldSelfies(services, now)),
+      'sweep-files': every(MINUTE, () => sweepFiles(services)),
+      'sweep-accounts': every(HOUR, now =>
+        db.write(SYSTEM, tx =>
+          sweepAccounts(tx, now - DAY, now - SESSION_IDLE.phone),
+        ),
+      ),
+      'sweep-events': every(HOUR, async now => {
+        while (
+          await db.write(SYSTEM, tx => deleteOldEvents(tx, now - 3 * DAY))
+        );
+      }),
+    },
+  };
+}

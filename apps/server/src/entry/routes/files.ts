@@ -1,0 +1,35 @@
+import { fileCalls } from '@attendance/contract';
+import type { FastifyInstance } from 'fastify';
+import { forbidden, orNotFound } from '../../platform/refusal';
+import { download, route } from '../http/route';
+import { standsInChainOf } from '../../features/requests/hooks';
+import { findFile } from '../../organisation/files/queries';
+import { saveFile, toStoredFile } from '../../organisation/files/service';
+import { requiredFile } from '../../platform/uploads';
+import { may } from '../../organisation/permissions/permissions';
+
+export function fileRoutes(app: FastifyInstance): void {
+  const { services } = app;
+
+  route(app, fileCalls.upload, async ({ caller, files }) =>
+    toStoredFile(
+      await saveFile(services, caller, 'attachment', requiredFile(files.file)),
+    ),
+  );
+
+  route(app, fileCalls.download, async ({ caller, params, reply }) => {
+    const { read } = services.db;
+    const file = orNotFound(
+      await findFile(read, caller.companyId, params.fileRef),
+    );
+    const allowed =
+      may(caller, 'record.handle', { id: file.ownerId }) ||
+      (file.purpose === 'attachment' &&
+        (await standsInChainOf(read, caller, file)));
+    if (!allowed) throw forbidden();
+    return download(reply, {
+      ...file,
+      content: await services.files.get(file.id),
+    });
+  });
+}

@@ -1,0 +1,125 @@
+import {
+  apiKeyCalls,
+  exportCalls,
+  monthCalls,
+  recapCalls,
+  summaryCalls,
+} from '@attendance/contract';
+import { monthOf, type Month } from '@attendance/rules';
+import type { FastifyInstance } from 'fastify';
+import { companyScope } from '../../organisation/accounts/callers';
+import { download, route } from '../http/route';
+import { loadPerson } from '../../organisation/people/person';
+import { todayOf } from '../../features/clocking/punches/context';
+import {
+  issueApiKey,
+  revokeApiKey,
+  toApiKey,
+} from '../../workflows/months/api-keys';
+import { readChecklist } from '../../workflows/months/checklist';
+import { closeMonth, reopenMonth } from '../../workflows/months/close';
+import { exportMonth } from '../../workflows/months/export/service';
+import {
+  loadPeriod,
+  periodOf,
+  toMonthState,
+  type Period,
+} from '../../workflows/months/period';
+import { liveApiKeys } from '../../workflows/months/queries';
+import { branchTotals, recapGrid } from '../../workflows/months/recap';
+import { readSummary } from '../../workflows/months/summary';
+import {
+  limitedTo,
+  assertMay,
+} from '../../organisation/permissions/permissions';
+
+export function monthRoutes(app: FastifyInstance): void {
+  const { db } = app.services;
+  const periodFor = (
+    caller: { companyId: string },
+    params: { month: Month },
+  ): Promise<Period> => loadPeriod(db.read, caller.companyId, params.month);
+
+  route(app, summaryCalls.read, async ({ caller, query, now }) => {
+    const { person, company } = await loadPerson(
+      db.read,
+      caller.companyId,
+      query.employeeId ?? caller.id,
+    );
+    await assertMay(db.read, caller, 'attendance.read', person);
+    const month =
+      query.month ??
+      monthOf(todayOf(company, person, now), company.settings.cutoffDay);
+    return readSummary(db, periodOf(company, month), person, now);
+  });
+
+  route(app, recapCalls.grid, async ({ caller, params, query, now }) =>
+    recapGrid(
+      db,
+      await periodFor(caller, params),
+      { ...query, managerId: limitedTo(caller, 'attendance.read') },
+      now,
+    ),
+  );
+
+  route(app, recapCalls.branches, async ({ caller, params, now }) => ({
+    items: await branchTotals(
+      db,
+      await periodFor(caller, params),
+      limitedTo(caller, 'attendance.read'),
+      now,
+    ),
+    next: null,
+  }));
+
+  route(app, monthCalls.read, async ({ caller, params }) =>
+    toMonthState(db.read, await periodFor(caller, params)),
+  );
+
+  route(app, monthCalls.checklist, async ({ caller, params, now }) =>
+    readChecklist(db, await periodFor(caller, params), now),
+  );
+
+  route(app, monthCalls.close, async ({ caller, params, body, now }) => {
+    await closeMonth(db, caller, params.month, body, now);
+    return toMonthState(db.read, await periodFor(caller, params));
+  });
+
+  route(app, monthCalls.reopen, async ({ caller, params, body, now }) => {
+    await reopenMonth(db, caller, params.month, body.reason, now);
+    return toMonthState(db.read, await periodFor(caller, params));
+  });
+
+  route(
+    app,
+    exportCalls.download,
+    async ({ caller, params, query, language, now, reply }) =>
+      download(
+        reply,
+        await exportMonth(
+          db,
+          caller,
+          await periodFor(caller, params),
+          { ...query, language },
+          now,
+        ),
+      ),
+  );
+
+  route(app, apiKeyCalls.list, async ({ caller }) => ({
+    items: (await liveApiKeys(db.read, caller.companyId)).map(toApiKey),
+    next: null,
+  }));
+
+  route(app, apiKeyCalls.create, ({ caller, body, now }) =>
+    db.write(companyScope(caller), tx =>
+      issueApiKey(tx, caller, body.name, now),
+    ),
+  );
+
+  route(app, apiKeyCalls.revoke, ({ caller, params, now }) =>
+    db.write(companyScope(caller), tx =>
+      revokeApiKey(tx, caller, params.id, now),
+    ),
+  );
+}

@@ -1,0 +1,75 @@
+import { peopleCalls } from '@attendance/contract';
+import type { FastifyInstance } from 'fastify';
+import { companyScope, ownScope } from '../../organisation/accounts/callers';
+import { resetAccess } from '../../organisation/accounts/sessions';
+import { audit } from '../../organisation/audit/audit';
+import { loadCompany } from '../../organisation/company/company';
+import { mapPage } from '../../platform/database/paging';
+import { HR, publish } from '../../organisation/events/publish';
+import { route } from '../http/route';
+import { loadPerson } from '../../organisation/people/person';
+import { withNormalPhone } from '../../organisation/people/phone-numbers';
+import {
+  employeePage,
+  updateEmployee,
+} from '../../organisation/people/queries';
+import { changeEmployee, hireEmployee } from '../../workflows/people/service';
+import { readEmployee, toEmployee } from '../../organisation/people/views';
+
+export function peopleRoutes(app: FastifyInstance): void {
+  const { db } = app.services;
+
+  route(app, peopleCalls.profile, ({ caller }) =>
+    readEmployee(db.read, caller.companyId, caller.id),
+  );
+
+  route(app, peopleCalls.updateProfile, ({ caller, body }) =>
+    db.write(ownScope(caller), async tx => {
+      await updateEmployee(tx, caller, withNormalPhone(body));
+      await publish(tx, caller.companyId, 'people', [caller.id, HR]);
+      return readEmployee(tx, caller.companyId, caller.id);
+    }),
+  );
+
+  route(app, peopleCalls.list, async ({ caller, query }) => {
+    const page = await employeePage(db.read, caller.companyId, query);
+    const company = await loadCompany(db.read, caller.companyId);
+    return mapPage(page, row => toEmployee(company, row));
+  });
+
+  route(app, peopleCalls.read, ({ caller, params }) =>
+    readEmployee(db.read, caller.companyId, params.id),
+  );
+
+  route(app, peopleCalls.create, ({ caller, body, now }) =>
+    db.write(companyScope(caller), async tx => {
+      const activation = await hireEmployee(
+        tx,
+        caller,
+        withNormalPhone(body),
+        now,
+      );
+      return {
+        ...(await readEmployee(tx, caller.companyId, activation.id)),
+        ...activation,
+      };
+    }),
+  );
+
+  route(app, peopleCalls.update, ({ caller, params, body, now }) =>
+    db.write(companyScope(caller), async tx => {
+      await changeEmployee(tx, caller, params.id, withNormalPhone(body), now);
+      return readEmployee(tx, caller.companyId, params.id);
+    }),
+  );
+
+  route(app, peopleCalls.resetAccess, ({ caller, params }) =>
+    db.write(companyScope(caller), async tx => {
+      const { person } = await loadPerson(tx, caller.companyId, params.id);
+      await audit(tx, caller, 'employee.reset_access', person.id, {
+        name: person.fullName,
+      });
+      return resetAccess(tx, person);
+    }),
+  );
+}

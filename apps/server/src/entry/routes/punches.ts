@@ -1,0 +1,65 @@
+import { punchCalls } from '@attendance/contract';
+import type { FastifyInstance } from 'fastify';
+import { ownScope } from '../../organisation/accounts/callers';
+import { clockWithSelfie } from '../../features/clocking/faces/selfie';
+import { keepAttempt } from '../../features/clocking/fraud/attempts';
+import { isTrusted, registerKey } from '../../features/clocking/fraud/phones';
+import { orNotFound } from '../../platform/refusal';
+import { route } from '../http/route';
+import { loadPerson } from '../../organisation/people/person';
+import { Blocked } from '../../features/clocking/punches/admission';
+import { punchesWithIds } from '../../features/clocking/punches/queries';
+import { PunchQueue } from '../../features/clocking/punches/queue';
+import { parseKey } from '../../features/clocking/punches/signature';
+import { readToday } from '../../features/clocking/punches/today';
+import { toPunch } from '../../features/clocking/punches/views';
+import { assertMay } from '../../organisation/permissions/permissions';
+
+export function punchRoutes(app: FastifyInstance): void {
+  const { db } = app.services;
+  const queue = new PunchQueue(db);
+
+  route(app, punchCalls.today, async ({ caller, now }) => {
+    const today = await readToday(db.read, caller, now);
+    if (['enrolled', 'photo_only'].includes(today.proof.face)) app.faces.warm();
+    return today;
+  });
+
+  route(app, punchCalls.registerKey, async ({ caller, body, now }) => {
+    const key = parseKey(body.publicKey);
+    const phone = await db.write(ownScope(caller), tx =>
+      registerKey(tx, caller, key, now),
+    );
+    return { trusted: isTrusted(phone, true) };
+  });
+
+  route(app, punchCalls.create, async ({ caller, body, files, now, reply }) => {
+    const arrival = { caller, sent: body, now };
+    try {
+      const { punch, repeated } = await (body.method === 'selfie'
+        ? clockWithSelfie(app.services, app.faces, arrival, files)
+        : queue.clock(arrival));
+      if (repeated) void reply.code(200);
+      return punch;
+    } catch (error) {
+      // A failed face check has been kept already, in the transaction that counted the tries.
+      if (error instanceof Blocked && !error.selfieRef) {
+        await db.write(ownScope(caller), tx => keepAttempt(tx, error));
+      }
+      throw error;
+    }
+  });
+
+  route(app, punchCalls.read, async ({ caller, params }) => {
+    const row = orNotFound(
+      (await punchesWithIds(db.read, { ids: [params.id] }))[0],
+    );
+    const { person, company } = await loadPerson(
+      db.read,
+      caller.companyId,
+      row.employeeId,
+    );
+    await assertMay(db.read, caller, 'attendance.read', person);
+    return toPunch(company, row);
+  });
+}

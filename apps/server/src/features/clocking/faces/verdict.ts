@@ -1,0 +1,65 @@
+import type { Turn } from '@attendance/contract';
+import { selfieFault, type FaceFault } from '@attendance/rules';
+import type { Db } from '../../../platform/database/database';
+import type { FacePool } from './engine/pool';
+import { isCopy, shortlist, type Print } from './engine/reuse';
+import { detailOf, hashesOf, type Face } from './queries';
+import { unpackTemplate } from './template';
+
+export interface Selfie {
+  face: Face;
+  front: Buffer;
+  turned: Buffer;
+  turn: Turn;
+  matchDistance: number;
+}
+
+export interface Verdict {
+  fault: FaceFault | null;
+  /** Every check passed against a template, so this selfie can vouch for a phone. */
+  matched: boolean;
+  print: Print | null;
+}
+
+export function takesSelfies(face: Face | undefined): face is Face {
+  return face?.state === 'enrolled' || face?.state === 'photo_only';
+}
+
+async function copiesEarlier(
+  db: Db,
+  { employeeId: id, companyId }: Face,
+  print: Print,
+): Promise<boolean> {
+  for (const { fileRef } of shortlist(
+    print,
+    await hashesOf(db, { id, companyId }),
+  )) {
+    const detail = await detailOf(db, companyId, fileRef);
+    if (detail && isCopy(print, { detail })) return true;
+    // Each comparison takes a few milliseconds, in which other punches would wait.
+    await new Promise(setImmediate);
+  }
+  return false;
+}
+
+/** Rejects if the worker dies. */
+export async function judge(
+  db: Db,
+  pool: FacePool,
+  selfie: Selfie,
+): Promise<Verdict> {
+  const { face, turn, matchDistance } = selfie;
+  const template =
+    face.template === null ? null : unpackTemplate(face.template);
+  const describe = template !== null;
+  const [front = null, turned = null] = await pool.read([
+    { photo: selfie.front, describe, print: true },
+    { photo: selfie.turned, describe, print: false },
+  ]);
+  const print = front?.print ?? null;
+  const reused = print !== null && (await copiesEarlier(db, face, print));
+  const fault =
+    selfieFault({ front, turned, turn, template, matchDistance, reused }) ??
+    null;
+  return { fault, matched: describe && !fault, print };
+}

@@ -1,0 +1,127 @@
+import {
+  DAY,
+  deviceHints,
+  hintsFlag,
+  locationFaults,
+  locationHints,
+  type Hint,
+  type PunchFlag,
+} from '@attendance/rules';
+import type { Db } from '../../../platform/database/database';
+import type { Admitted } from '../punches/admission';
+import { splitCodes } from '../punches/views';
+import { notePairs } from './pairs';
+import {
+  othersOnPhone,
+  possibleSharers,
+  punchesAtSpot,
+  savePhoneUse,
+  type Phone,
+} from './phone-queries';
+import { isTrusted } from './phones';
+
+/** A phone that its earlier owner gave up this long ago is no longer shared. */
+const SHARED_WITHIN = 45 * DAY;
+const SAME_SPOT_WITHIN = 30 * DAY;
+/** A phone's use is written at most this often, to keep a write off every punch. */
+const NOTE_USE_EVERY = 7 * DAY;
+
+/** A punch with sound proof, and the phone that it came from. */
+export interface Proven {
+  admitted: Admitted;
+  phone: Phone;
+  faceFlags?: PunchFlag[];
+}
+
+export interface Weighed {
+  flags: PunchFlag[];
+  hints: Hint[];
+  sharedWith: string[];
+  keyHash: string | null;
+}
+
+/** The colleagues who clock with this phone or key without HR's leave. */
+async function unallowedSharers(
+  tx: Db,
+  { phone, admitted: { now } }: Proven,
+): Promise<string[]> {
+  const { companyId, employeeId, deviceId } = phone;
+  const others = await othersOnPhone(tx, {
+    companyId,
+    employeeId,
+    deviceId,
+    keyHash: phone.keyHash ?? '',
+    since: now - SHARED_WITHIN,
+  });
+  const ids = others.map(other => other.employeeId);
+  return notePairs(tx, 'device', { id: employeeId, companyId }, ids, now);
+}
+
+/** `ahead` are the punches before it in its batch, which are not stored yet. */
+async function weighOne(
+  tx: Db,
+  { admitted, phone, faceFlags = [] }: Proven,
+  sharedWith: string[],
+  ahead: readonly Proven[],
+): Promise<Weighed> {
+  const { sent, attempt, branch, workDate, now } = admitted;
+  const { companyId, employeeId } = phone;
+  const flags: PunchFlag[] = [
+    ...locationFaults(attempt.fix, branch),
+    ...faceFlags,
+  ];
+  if (!isTrusted(phone, sent.method !== 'selfie')) flags.push('new_device');
+  if (sharedWith.length > 0) flags.push('shared_device');
+
+  const hints = deviceHints(sent.hints);
+  // Alone, a location hint changes nothing and nobody reads it, so most punches skip the search.
+  if (hints.length > 0 || flags.length > 0) {
+    const { lat, lng } = sent;
+    const sameSpot = await punchesAtSpot(tx, {
+      companyId,
+      lat,
+      lng,
+      since: now - SAME_SPOT_WITHIN,
+    });
+    for (const { admitted: other } of ahead) {
+      if (other.sent.lat === lat && other.sent.lng === lng)
+        sameSpot.push({
+          employeeId: other.caller.id,
+          workDate: other.workDate,
+        });
+    }
+    hints.push(
+      ...locationHints({ lat, lng, employeeId, workDate }, branch, sameSpot),
+    );
+  }
+  if (hintsFlag(hints, splitCodes(phone.acceptedHints))) flags.push('hints');
+  return { flags, hints, sharedWith, keyHash: phone.keyHash };
+}
+
+/** Why each punch should still wait for HR, if it should. */
+export async function weigh(
+  tx: Db,
+  companyId: string,
+  punches: readonly Proven[],
+): Promise<Weighed[]> {
+  await savePhoneUse(
+    tx,
+    punches.flatMap(({ phone, admitted: { now } }) =>
+      now - (phone.clockedAt ?? 0) > NOTE_USE_EVERY
+        ? { ...phone, clockedAt: now }
+        : [],
+    ),
+  );
+  const ids = punches.map(({ phone }) => phone.employeeId);
+  const sharers = await possibleSharers(tx, { companyId, ids });
+  const weighed: Weighed[] = [];
+  for (const punch of punches) {
+    const { employeeId } = punch.phone;
+    const sharedWith = sharers.some(one => one.employeeId === employeeId)
+      ? await unallowedSharers(tx, punch)
+      : [];
+    const ahead = punches.slice(0, weighed.length);
+    weighed.push(await weighOne(tx, punch, sharedWith, ahead));
+  }
+  return weighed;
+}

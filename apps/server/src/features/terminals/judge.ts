@@ -1,0 +1,201 @@
+import {
+  addDays,
+  hasLeft,
+  holdFor,
+  spanOf,
+  type Hold,
+  type Instant,
+  type LocalDate,
+  type ScanStanding,
+} from '@attendance/rules';
+import { randomUUID } from 'node:crypto';
+import type { Company } from '../../organisation/company/company';
+import type { Db } from '../../platform/database/database';
+import { chunksOf, groupBy } from '../../platform/database/prepared';
+import { loadLedgers, timelineOf, type Ledger } from '../../days/ledger';
+import { PEOPLE_PER_BATCH, type UnplacedPunch } from '../../days/recount';
+import type { Person } from '../../organisation/people/person';
+import type { PinHolder, PinBook } from './pin-book';
+import type { TerminalRow } from './queries';
+import type { NewScan } from './scan-queries';
+
+export interface Verdicts {
+  /** The scans, each now with a hold or the id of its punch. */
+  scans: NewScan[];
+  additions: { ledger: Ledger; punches: UnplacedPunch[] }[];
+}
+
+interface Candidate {
+  scan: NewScan;
+  person: Person;
+  holdOn(date: LocalDate): Hold | null;
+  /** It lies beside a closed month, the start date or a last day, so its work date decides. */
+  borderline: boolean;
+}
+
+export const dateOf = (scan: { wallTime: string }): LocalDate =>
+  scan.wallTime.slice(0, 10);
+
+export function firstDateFor(
+  company: Company,
+  { startsOn }: TerminalRow,
+): LocalDate {
+  return startsOn && startsOn > company.startsOn ? startsOn : company.startsOn;
+}
+
+function standingOf(owner: PinHolder, date: LocalDate): ScanStanding['owner'] {
+  if (typeof owner === 'string') return owner;
+  if (date < owner.joinDate) return 'newcomer';
+  return hasLeft(owner, date) ? 'leaver' : 'employee';
+}
+
+function holdOf(
+  company: Company,
+  terminal: TerminalRow,
+  scan: NewScan,
+  owner: PinHolder,
+  date: LocalDate,
+): Hold | null {
+  return holdFor({
+    fromUntrustedAddress: scan.address !== null,
+    ahead: scan.ahead === 1,
+    date,
+    owner: standingOf(owner, date),
+    startsOn: firstDateFor(company, terminal),
+    monthLocked: company.lockOn(date) !== undefined,
+  });
+}
+
+/** A version 7 UUID. A batch of random ids would rewrite a page of the punches' index for each scan. */
+function timeOrderedId(at: Instant): string {
+  const time = at.toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
+function toPunch(company: Company, { scan, person }: Candidate): UnplacedPunch {
+  return {
+    id: timeOrderedId(scan.receivedAt),
+    companyId: company.id,
+    employeeId: person.id,
+    branchId: scan.branchId,
+    type: 'in',
+    at: scan.at,
+    deviceTime: scan.at,
+    serverTime: scan.receivedAt,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    distanceM: null,
+    deviceTz: company.zoneOf(scan.branchId),
+    method: 'terminal',
+    selfieRef: null,
+    fieldDuty: 0,
+    note: null,
+    mockDetected: 0,
+    status: 'valid',
+    flags: null,
+    source: 'terminal',
+    deviceId: scan.terminalId,
+    reviewedAt: null,
+    reviewReason: null,
+  };
+}
+
+/** The work date that each punch would take among the person's others. */
+function workDatesOf(
+  ledger: Ledger,
+  punches: UnplacedPunch[],
+  now: Instant,
+): Map<string | null, LocalDate> {
+  const unplaced = punches.map(punch => ({
+    ...punch,
+    workDate: '',
+    merged: 0 as const,
+  }));
+  const { marks } = timelineOf(
+    { ...ledger, punches: [...ledger.punches, ...unplaced] },
+    now,
+  );
+  return new Map(marks.map(mark => [mark.punchId, mark.date]));
+}
+
+function judgeOwn(
+  ledger: Ledger,
+  candidates: Candidate[],
+  now: Instant,
+  verdicts: Verdicts,
+): void {
+  const trials = candidates.map(candidate => ({
+    candidate,
+    punch: toPunch(ledger.company, candidate),
+  }));
+  const workDates = candidates.some(candidate => candidate.borderline)
+    ? workDatesOf(
+        ledger,
+        trials.map(trial => trial.punch),
+        now,
+      )
+    : undefined;
+  const punches: UnplacedPunch[] = [];
+  for (const { candidate, punch } of trials) {
+    const { scan, person, holdOn } = candidate;
+    const workDate = workDates?.get(punch.id);
+    const hold = workDate === undefined ? null : holdOn(workDate);
+    if (!hold) punches.push(punch);
+    verdicts.scans.push({
+      ...scan,
+      hold,
+      employeeId: person.id,
+      punchId: hold ? null : punch.id,
+    });
+  }
+  if (punches.length > 0) verdicts.additions.push({ ledger, punches });
+}
+
+/** Decides which scans become punches and why the rest are held. It writes nothing. */
+export async function judge(
+  db: Db,
+  company: Company,
+  book: PinBook,
+  scans: readonly NewScan[],
+  now: Instant,
+): Promise<Verdicts> {
+  const verdicts: Verdicts = { scans: [], additions: [] };
+  const candidates: Candidate[] = [];
+  for (const scan of scans) {
+    const date = dateOf(scan);
+    const owner = book.ownerOn(scan.pin, date, scan.branchId);
+    const holdOn = (day: LocalDate): Hold | null =>
+      holdOf(company, book.terminal, scan, owner, day);
+    const hold = holdOn(date);
+    const person = typeof owner === 'object' ? owner : undefined;
+    const borderline = [-1, 1].some(
+      days => holdOn(addDays(date, days)) !== hold,
+    );
+    if (person && (borderline || !hold))
+      candidates.push({ scan, person, holdOn, borderline });
+    else
+      verdicts.scans.push({
+        ...scan,
+        hold,
+        employeeId: person?.id ?? null,
+        punchId: null,
+      });
+  }
+  const byPerson = groupBy(candidates, candidate => candidate.person);
+  for (const batch of chunksOf([...byPerson], PEOPLE_PER_BATCH)) {
+    const dates = batch.flatMap(([, own]) =>
+      own.map(({ scan }) => dateOf(scan)),
+    );
+    const people = batch.map(([person]) => person);
+    for (const ledger of await loadLedgers(
+      db,
+      company,
+      people,
+      spanOf(dates),
+    )) {
+      judgeOwn(ledger, byPerson.get(ledger.person) ?? [], now, verdicts);
+    }
+  }
+  return verdicts;
+}

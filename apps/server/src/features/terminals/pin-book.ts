@@ -1,0 +1,170 @@
+import {
+  changedFrom,
+  latestValue,
+  matchByNumber,
+  pinKey,
+  startHistory,
+  valueOn,
+  type History,
+  type LocalDate,
+} from '@attendance/rules';
+import type { Db } from '../../platform/database/database';
+import { chunksOf, groupBy } from '../../platform/database/prepared';
+import { loadPeople, type Person } from '../../organisation/people/person';
+import {
+  findPins,
+  holdersOfNumbers,
+  savePins,
+  type PinRow,
+} from './pin-queries';
+import type { TerminalRow } from './queries';
+
+export type PinHolder = Person | 'nobody' | 'unknown';
+
+const NOBODY = 'nobody';
+const BY_NUMBER = 'by_number';
+/** An employee's id, or one of the two words above. */
+type Choices = History<{ owner: string }>;
+
+/** Some of one terminal's PINs: whose each is, and what has been learnt of them since they were loaded. */
+export class PinBook {
+  private readonly changed = new Set<PinRow>();
+  private readonly holders: Map<string, Person[]>;
+
+  private constructor(
+    readonly terminal: TerminalRow,
+    private readonly rows: Map<string, PinRow>,
+    private readonly choices: Map<string, Choices>,
+    private readonly people: Map<string, Person>,
+  ) {
+    this.holders = groupBy(people.values(), person =>
+      pinKey(person.employeeNumber ?? ''),
+    );
+  }
+
+  static async load(
+    db: Db,
+    terminal: TerminalRow,
+    keys: Iterable<string>,
+  ): Promise<PinBook> {
+    const { companyId, id } = terminal;
+    const pins = [...new Set(keys)];
+    const rows: PinRow[] = [];
+    for (const some of chunksOf(pins))
+      rows.push(...(await findPins(db, { companyId, id, pins: some })));
+    const choices = new Map<string, Choices>();
+    for (const { pin, owners } of rows) {
+      if (owners) choices.set(pin, JSON.parse(owners) as Choices);
+    }
+    const ids = [...choices.values()].flat().map(choice => choice.owner);
+    const byNumber = pins.filter(
+      pin => choices.get(pin)?.some(({ owner }) => owner === BY_NUMBER) ?? true,
+    );
+    for (const some of chunksOf(byNumber)) {
+      const holders = await holdersOfNumbers(db, { companyId, pins: some });
+      ids.push(...holders.map(holder => holder.id));
+    }
+    const people = await loadPeople(db, companyId, ids);
+    return new PinBook(
+      terminal,
+      new Map(rows.map(row => [row.pin, row])),
+      choices,
+      new Map(people.map(person => [person.id, person])),
+    );
+  }
+
+  find(pin: string): PinRow | undefined {
+    return this.rows.get(pin);
+  }
+
+  ownerOn(
+    pin: string,
+    date: LocalDate,
+    branchId = this.terminal.branchId,
+  ): PinHolder {
+    const choices = this.choices.get(pin);
+    const owner = choices ? valueOn(choices, date).owner : BY_NUMBER;
+    if (owner === NOBODY) return 'nobody';
+    const person =
+      owner === BY_NUMBER
+        ? matchByNumber(this.holders.get(pin) ?? [], branchId, date)
+        : this.people.get(owner);
+    return person ?? 'unknown';
+  }
+
+  /** Records facts about a PIN, which it adds if it is new. */
+  note(pin: string, facts: Partial<PinRow>): void {
+    let row = this.rows.get(pin);
+    if (!row) {
+      const { companyId, id: terminalId } = this.terminal;
+      row = {
+        companyId,
+        terminalId,
+        pin,
+        spelling: pin,
+        name: null,
+        privilege: null,
+        owners: null,
+        state: 'unknown',
+        employeeId: null,
+        firstScanOn: null,
+        lastScanOn: null,
+        removed: 0,
+      };
+      this.rows.set(pin, row);
+      this.changed.add(row);
+    }
+    for (const [key, value] of Object.entries(facts)) {
+      if (value === undefined || row[key as keyof PinRow] === value) continue;
+      this.changed.add(Object.assign(row, { [key]: value }));
+    }
+  }
+
+  noteScan(pin: string, date: LocalDate): void {
+    const { firstScanOn, lastScanOn } = this.rows.get(pin) ?? {};
+    this.note(pin, {
+      firstScanOn: firstScanOn && firstScanOn < date ? firstScanOn : date,
+      ...((lastScanOn ?? '') < date && { lastScanOn: date, removed: 0 }),
+    });
+  }
+
+  /** Records whom a PIN that HR has not mapped matches, as of its last scan or else `today`. */
+  rematch(pin: string, today: LocalDate): void {
+    const row = this.rows.get(pin);
+    if (row?.owners) return;
+    const owner = this.ownerOn(pin, row?.lastScanOn ?? today);
+    this.note(
+      pin,
+      typeof owner === 'object'
+        ? { state: 'matched', employeeId: owner.id }
+        : { state: 'unknown', employeeId: null },
+    );
+  }
+
+  /** HR's choice, for all time or from a date on. */
+  assign(pin: string, person: Person | null, from?: LocalDate): void {
+    const row = this.rows.get(pin);
+    const owner = person?.id ?? NOBODY;
+    const earlier =
+      this.choices.get(pin) ??
+      startHistory({ owner: row?.employeeId ?? BY_NUMBER });
+    const unchanged = latestValue(earlier).owner === owner;
+    const choices = from
+      ? changedFrom(earlier, from, { owner })
+      : unchanged
+        ? earlier
+        : startHistory({ owner });
+    if (person) this.people.set(person.id, person);
+    this.choices.set(pin, choices);
+    this.note(pin, {
+      owners: JSON.stringify(choices),
+      state: person ? 'mapped' : 'ignored',
+      employeeId: person?.id ?? null,
+    });
+  }
+
+  async save(tx: Db): Promise<void> {
+    await savePins(tx, [...this.changed]);
+    this.changed.clear();
+  }
+}

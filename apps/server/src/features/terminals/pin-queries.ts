@@ -1,0 +1,162 @@
+import type { Page, PinFilter } from '@attendance/contract';
+import type { DateRange, LocalDate } from '@attendance/rules';
+import { sql, type SqlBool } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
+import {
+  inserter,
+  ofCompany,
+  prepared,
+} from '../../platform/database/prepared';
+import type { Row } from '../../platform/schema/tables';
+import type { TerminalRef } from './queries';
+
+export type PinRow = Row<'terminalPins'>;
+export type NamedPin = PinRow & {
+  terminalName: string;
+  fullName: string | null;
+};
+
+const CHANGING = [
+  'spelling',
+  'name',
+  'privilege',
+  'owners',
+  'state',
+  'employeeId',
+  'firstScanOn',
+  'lastScanOn',
+  'removed',
+] as const;
+
+export const savePins = inserter('terminalPins', insert =>
+  insert.onConflict(conflict =>
+    conflict
+      .columns(['terminalId', 'pin'])
+      .doUpdateSet(eb =>
+        Object.fromEntries(
+          CHANGING.map(column => [column, eb.ref(`excluded.${column}`)]),
+        ),
+      ),
+  ),
+);
+
+const pinsOf = (db: Db, { companyId, id }: TerminalRef) =>
+  db
+    .selectFrom('terminalPins')
+    .selectAll()
+    .where('terminalId', '=', id)
+    .where(ofCompany('terminalPins', companyId));
+
+export const findPins = prepared((db, args: TerminalRef & { pins: string[] }) =>
+  pinsOf(db, args).where('pin', 'in', args.pins),
+);
+
+export function allPins(db: Db, terminal: TerminalRef): Promise<PinRow[]> {
+  return pinsOf(db, terminal).execute();
+}
+
+export const holdersOfNumbers = prepared(
+  (db, { companyId, pins }: { companyId: string; pins: string[] }) =>
+    db
+      .selectFrom('employees')
+      .select('id')
+      .where('companyId', '=', companyId)
+      .where('numberKey', 'in', pins),
+);
+
+/** The unconfirmed PINs that some employee's number now equals. */
+export function matchablePins(
+  db: Db,
+  companyId: string,
+): Promise<Pick<PinRow, 'terminalId' | 'pin'>[]> {
+  return db
+    .selectFrom('terminalPins')
+    .select(['terminalId', 'pin'])
+    .where('companyId', '=', companyId)
+    .where('state', 'in', ['unknown', 'matched'])
+    .where(eb =>
+      eb.exists(
+        eb
+          .selectFrom('employees')
+          .select('id')
+          .where('employees.companyId', '=', companyId)
+          .whereRef('numberKey', '=', 'terminalPins.pin'),
+      ),
+    )
+    .execute();
+}
+
+export function activeNamesakes(
+  db: Db,
+  companyId: string,
+  nameKeys: string[],
+): Promise<{ id: string; fullName: string; nameKey: string }[]> {
+  return db
+    .selectFrom('employees')
+    .select(['id', 'fullName', 'nameKey'])
+    .where('companyId', '=', companyId)
+    .where('nameKey', 'in', nameKeys)
+    .where('status', '=', 'active')
+    .execute();
+}
+
+/** A PIN that was only ever sent to the terminal, or seen in history from before the start, asks nothing of HR. */
+const TO_REVIEW = sql<SqlBool>`"state" in ('unknown', 'matched') and ("lastScanOn" is not null or ("state" = 'unknown' and "terminalPins"."name" is not null))`;
+
+const namedPins = (db: Db, companyId: string) =>
+  db
+    .selectFrom('terminalPins')
+    .innerJoin('terminals', 'terminals.id', 'terminalPins.terminalId')
+    .leftJoin('employees', 'employees.id', 'terminalPins.employeeId')
+    .selectAll('terminalPins')
+    .select(['terminals.name as terminalName', 'employees.fullName'])
+    .where('terminalPins.companyId', '=', companyId);
+
+export function pageOfPins(
+  db: Db,
+  companyId: string,
+  filter: PinFilter,
+  today: LocalDate,
+): Promise<Page<NamedPin>> {
+  let query = namedPins(db, companyId);
+  if (filter.terminalId)
+    query = query.where('terminalId', '=', filter.terminalId);
+  if (filter.show === 'open') query = query.where(TO_REVIEW);
+  if (filter.show === 'leavers') {
+    query = query
+      .where('removed', '=', 0)
+      .where(eb =>
+        eb.or([
+          eb('employees.status', '=', 'inactive'),
+          eb('leaveDate', '<', today),
+        ]),
+      );
+  }
+  return readPage(query, ['terminalId', 'pin'], 'asc', filter);
+}
+
+export function unconfirmedPinsIn(
+  db: Db,
+  companyId: string,
+  { from, to }: DateRange,
+): Promise<NamedPin[]> {
+  return namedPins(db, companyId)
+    .where('state', '=', 'matched')
+    .where('firstScanOn', '<=', to)
+    .where('lastScanOn', '>=', from)
+    .execute();
+}
+
+export function reviewCounts(
+  db: Db,
+  companyId: string,
+): Promise<(Pick<PinRow, 'terminalId' | 'state'> & { pins: number })[]> {
+  return db
+    .selectFrom('terminalPins')
+    .select(eb => ['terminalId', 'state', eb.fn.countAll<number>().as('pins')])
+    .where('companyId', '=', companyId)
+    .where(TO_REVIEW)
+    .groupBy(['terminalId', 'state'])
+    .execute();
+}

@@ -1,0 +1,49 @@
+import { DAY } from '@attendance/rules';
+import {
+  dayZeroOf,
+  toCell,
+  type UploadedCell,
+} from '../../../platform/spreadsheets/sheet';
+
+/** A date that has lost its format in Excel shows as a count of days. */
+export function asMoment(cell: UploadedCell): UploadedCell {
+  const days = /^(0[.,]\d{3,}|[3-6]\d{4}([.,]\d+)?)$/.test(cell.text)
+    ? Number(cell.text.replace(',', '.'))
+    : undefined;
+  if (days === undefined) return cell;
+  return toCell(new Date(Date.parse(dayZeroOf(cell)) + days * DAY));
+}
+
+export function joined(dateCell: UploadedCell, timeCell: UploadedCell): string {
+  const [date, time] = [asMoment(dateCell), asMoment(timeCell)];
+  const day = date.text.replace(/[ T]0?0[:.]00([:.]00)?$/, '');
+  return `${day} ${time.kind === 'date' ? time.text.slice(11) : time.text}`;
+}
+
+const isPositive = ({ kind, text }: UploadedCell): boolean =>
+  kind === 'number' && Number(text) > 0;
+
+/**
+ * Excel drops the last zeros of a time that it holds as a number: 07.30 is 7.3, and noon 0.5.
+ * They are put back only where all the numbers among `times` are of one of those kinds.
+ */
+export function zeroRestorer(
+  times: UploadedCell[],
+): (cell: UploadedCell) => UploadedCell {
+  const numbers = times.filter(isPositive).map(({ text }) => text);
+  const minutes = /\.[0-5]\d$/;
+  const fractions =
+    numbers.every(text => +text < 1) &&
+    numbers.some(text => /\.\d\d/.test(text) && !minutes.test(text));
+  // Quarters alone could as well be decimal hours.
+  const clocks =
+    numbers.every(text => /^\d\d?(\.[0-5]\d?)?$/.test(text)) &&
+    numbers.some(
+      text => +text > 1 && minutes.test(text) && !text.endsWith('.25'),
+    );
+  if (!fractions && !clocks) return cell => cell;
+  return cell =>
+    isPositive(cell)
+      ? { ...cell, text: Number(cell.text).toFixed(fractions ? 10 : 2) }
+      : cell;
+}

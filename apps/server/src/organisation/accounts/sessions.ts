@@ -1,0 +1,110 @@
+import type { Activation } from '@attendance/contract';
+import { DAY, toIso } from '@attendance/rules';
+import type { Db } from '../../platform/database/database';
+import { publish } from '../events/publish';
+import { orNotFound } from '../../platform/refusal';
+import type { PersonRef } from '../people/queries';
+import {
+  forgetFailures,
+  insertSessions,
+  liveSessions,
+  markSessionEnded,
+  rememberPhones,
+  saveAccounts,
+  setActiveDevice,
+} from './queries';
+import { digest, newActivationCode, newSecret } from './secrets';
+import type { SessionEnd, SessionKind } from '../../platform/schema/accounts';
+
+const CODE_LIFE = 14 * DAY;
+
+/** Ends a person's sessions and their streams: all of them, or those that `which` picks. */
+export async function endSessions(
+  tx: Db,
+  { id, companyId }: PersonRef,
+  code: SessionEnd = 'signed_out',
+  which: (session: { tokenHash: string; kind: SessionKind }) => boolean = () =>
+    true,
+): Promise<void> {
+  for (const { tokenHash, kind } of (await liveSessions(tx, id)).filter(
+    which,
+  )) {
+    await markSessionEnded(tx, tokenHash, code);
+    if (kind === 'phone') await setActiveDevice(tx, id, null);
+    await publish(tx, companyId, 'session', [tokenHash], { code });
+  }
+}
+
+/** Starts a session in place of the person's other one of that kind, and gives its token. */
+export async function startSession(
+  tx: Db,
+  holder: PersonRef,
+  kind: SessionKind,
+  deviceId: string,
+): Promise<string> {
+  const { id: employeeId, companyId } = holder;
+  const token = newSecret();
+  const now = Date.now();
+  await endSessions(
+    tx,
+    holder,
+    'other_device',
+    session => session.kind === kind,
+  );
+  await insertSessions(tx, [
+    {
+      tokenHash: digest(token),
+      companyId,
+      employeeId,
+      kind,
+      deviceId,
+      secret: newSecret(),
+      lastUsedAt: now,
+      endedBy: null,
+    },
+  ]);
+  if (kind === 'phone') {
+    await setActiveDevice(tx, employeeId, deviceId);
+    await rememberPhones(tx, [{ employeeId, deviceId, firstSeenAt: now }]);
+  }
+  return token;
+}
+
+export function codeDigest(employeeId: string, code: string): string {
+  return digest(`${employeeId} ${code}`);
+}
+
+/** Gives each person a new activation code, in place of any password or earlier code. */
+export async function issueCodes(
+  tx: Db,
+  holders: readonly PersonRef[],
+): Promise<Activation[]> {
+  const codeExpiresAt = Date.now() + CODE_LIFE;
+  const issued = holders.map(holder => ({
+    ...holder,
+    code: newActivationCode(),
+  }));
+  await saveAccounts(
+    tx,
+    issued.map(({ id, companyId, code }) => ({
+      employeeId: id,
+      companyId,
+      passwordHash: null,
+      codeHash: codeDigest(id, code),
+      codeExpiresAt,
+    })),
+  );
+  return issued.map(({ code }) => ({
+    activationCode: code,
+    activationExpiresAt: toIso(codeExpiresAt),
+  }));
+}
+
+export async function resetAccess(
+  tx: Db,
+  holder: PersonRef,
+): Promise<Activation> {
+  await endSessions(tx, holder);
+  await forgetFailures(tx, holder.id);
+  return orNotFound((await issueCodes(tx, [holder]))[0]);
+}

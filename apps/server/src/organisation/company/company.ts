@@ -1,0 +1,170 @@
+import {
+  commonRefusals,
+  type Branch,
+  type Company as Settings,
+  type Shift,
+} from '@attendance/contract';
+import {
+  addDays,
+  dateAt,
+  latestValue,
+  valueOn,
+  type CompanyCalendar,
+  type DateRange,
+  type History,
+  type Instant,
+  type LocalDate,
+  type ShiftTimes,
+  type Zone,
+} from '@attendance/rules';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../platform/database/database';
+import type { Row } from '../../platform/schema/tables';
+import { Refusal, orNotFound } from '../../platform/refusal';
+import {
+  companyRows,
+  revisionOf,
+  updateCompany,
+  type CompanyRows,
+} from './queries';
+
+export type MonthLock = Row<'monthLocks'>;
+
+/** "Cabang 2" comes before "Cabang 10". */
+const NAME_ORDER = new Intl.Collator('id', { numeric: true });
+const byName = (a: { name: string }, b: { name: string }): number =>
+  NAME_ORDER.compare(a.name, b.name);
+
+/** A company's settings, branches, shifts, holidays and month locks, as one unchanging snapshot. */
+export class Company implements CompanyCalendar {
+  readonly id: string;
+  readonly settings: Settings;
+  readonly startsOn: LocalDate;
+  readonly workWeeks: History<{ days: number[] }>;
+  readonly branches: ReadonlyMap<string, Branch>;
+  readonly shifts: ReadonlyMap<
+    string,
+    { name: string; times: History<ShiftTimes> }
+  >;
+  readonly holidays: readonly Row<'holidays'>[];
+  readonly locks: readonly MonthLock[];
+  private readonly holidaysByDate = new Map<LocalDate, Row<'holidays'>[]>();
+
+  constructor({ company, branches, shifts, holidays, locks }: CompanyRows) {
+    const { workWeeks, revision, ...settings } = company;
+    this.id = company.id;
+    this.startsOn = company.startsOn;
+    this.workWeeks = JSON.parse(workWeeks) as Company['workWeeks'];
+    this.settings = { ...settings, workWeek: latestValue(this.workWeeks).days };
+    this.branches = new Map(
+      branches
+        .sort(byName)
+        .map(row => [row.id, { ...row, active: row.active === 1 }]),
+    );
+    this.shifts = new Map(
+      shifts
+        .sort(byName)
+        .map(({ id, name, times }) => [
+          id,
+          { name, times: JSON.parse(times) as History<ShiftTimes> },
+        ]),
+    );
+    this.holidays = holidays;
+    this.locks = locks;
+    for (const holiday of holidays) {
+      this.holidaysByDate.set(holiday.date, [
+        ...(this.holidaysByDate.get(holiday.date) ?? []),
+        holiday,
+      ]);
+    }
+  }
+
+  shiftTimes(shiftId: string): History<ShiftTimes> {
+    return orNotFound(this.shifts.get(shiftId)).times;
+  }
+
+  /** A shift as it stands on a date, or with its latest times. */
+  shift(id: string, date?: LocalDate): Shift {
+    const { name, times } = orNotFound(this.shifts.get(id));
+    const { start, end, graceMin } = date
+      ? valueOn(times, date)
+      : latestValue(times);
+    return { id, companyId: this.id, name, start, end, graceMin };
+  }
+
+  zoneOf(branchId: string | null): Zone {
+    return this.branches.get(branchId ?? '')?.timeZone ?? 'Asia/Jakarta';
+  }
+
+  holidayOn(date: LocalDate, branchId: string): string | undefined {
+    return this.holidaysByDate
+      .get(date)
+      ?.find(holiday => (holiday.branchId ?? branchId) === branchId)?.name;
+  }
+
+  /** The date in the easternmost branch, so that a change "from today" rewrites nobody's yesterday. */
+  today(now: Instant): LocalDate {
+    const zones = new Set(
+      [...this.branches.values()].map(branch => branch.timeZone),
+    );
+    return [...zones].reduce(
+      (latest, zone) =>
+        dateAt(now, zone) > latest ? dateAt(now, zone) : latest,
+      dateAt(now, 'Asia/Jakarta'),
+    );
+  }
+
+  lockOn(date: LocalDate): MonthLock | undefined {
+    return this.locks.find(
+      lock => lock.fromDate <= date && date <= lock.toDate,
+    );
+  }
+
+  /** Refuses with `month_locked` if a date, or any date of a range, lies in a closed month. */
+  assertOpen(...touched: (LocalDate | DateRange)[]): void {
+    const locked = touched.some(each => {
+      const { from, to } =
+        typeof each === 'string' ? { from: each, to: each } : each;
+      return this.locks.some(
+        lock => lock.fromDate <= to && from <= lock.toDate,
+      );
+    });
+    if (locked) throw new Refusal(commonRefusals.month_locked);
+  }
+
+  /** The first date of a change that lasts. Left out, it is today, or the day after a month closed early. */
+  changeDate(from: LocalDate | undefined, now: Instant): LocalDate {
+    const lastLocked = this.locks.at(-1)?.toDate ?? '';
+    if (from !== undefined && from <= lastLocked)
+      throw new Refusal(commonRefusals.month_locked);
+    const today = this.today(now);
+    return from ?? (today > lastLocked ? today : addDays(lastLocked, 1));
+  }
+}
+
+const snapshots = new LRUCache<string, Company>({ max: 200 });
+
+/** The company as `db` sees it. It costs one small query, or none when its revision is at hand. */
+export async function loadCompany(
+  db: Db,
+  id: string,
+  knownRevision?: string,
+): Promise<Company> {
+  const revision =
+    knownRevision ?? orNotFound((await revisionOf(db, { id }))[0]).revision;
+  const cached = snapshots.get(revision);
+  if (cached) return cached;
+  const company = new Company(await companyRows(db, id));
+  snapshots.set(revision, company);
+  return company;
+}
+
+/** Call after changing a branch, shift, holiday or month lock. It gives the new snapshot. */
+export async function reviseCompany(
+  tx: Db,
+  id: string,
+  change: Parameters<typeof updateCompany>[2] = {},
+): Promise<Company> {
+  await updateCompany(tx, id, change);
+  return loadCompany(tx, id);
+}

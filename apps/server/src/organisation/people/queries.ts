@@ -1,0 +1,190 @@
+import type { EmployeeFilter, Page } from '@attendance/contract';
+import type { Updateable } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { contains, readPage } from '../../platform/database/paging';
+import {
+  inserter,
+  ofCompany,
+  prepared,
+} from '../../platform/database/prepared';
+import type { Row, Tables } from '../../platform/schema/tables';
+
+export type EmployeeRow = Row<'employees'>;
+export type PersonRef = Pick<EmployeeRow, 'id' | 'companyId'>;
+
+export const PERSON_COLUMNS = [
+  'companyId',
+  'fullName',
+  'employeeNumber',
+  'role',
+  'status',
+  'managerId',
+  'branchId',
+  'extraBranchIds',
+  'annualLeaveDays',
+  'joinDate',
+  'leaveDate',
+  'terms',
+] as const;
+export type StoredPerson = Pick<
+  EmployeeRow,
+  'id' | (typeof PERSON_COLUMNS)[number]
+>;
+
+export const insertEmployees = inserter('employees');
+
+export const personRows = prepared(
+  (db, { companyId, ids }: { companyId: string; ids: string[] }) =>
+    db
+      .selectFrom('employees')
+      .innerJoin('companies', 'companies.id', 'employees.companyId')
+      .select(['employees.id', ...PERSON_COLUMNS, 'revision'])
+      .where('employees.id', 'in', ids)
+      .where(ofCompany('employees', companyId)),
+);
+
+export const personRowsAfter = prepared(
+  (db, after: { companyId: string; nameKey: string; id: string }) =>
+    db
+      .selectFrom('employees')
+      .select(['id', 'nameKey', ...PERSON_COLUMNS])
+      .where('companyId', '=', after.companyId)
+      .where(eb =>
+        eb(
+          eb.refTuple('nameKey', 'id'),
+          '>',
+          eb.tuple(after.nameKey, after.id),
+        ),
+      )
+      .orderBy('nameKey')
+      .orderBy('id')
+      .limit(256),
+);
+
+export type EmployeeViewRow = EmployeeRow & {
+  managerName: string | null;
+  passwordHash: string | null;
+};
+
+function employeeViews(db: Db, companyId: string) {
+  return db
+    .selectFrom('employees')
+    .leftJoin('employees as manager', 'manager.id', 'employees.managerId')
+    .leftJoin('accounts', 'accounts.employeeId', 'employees.id')
+    .selectAll('employees')
+    .select(['manager.fullName as managerName', 'accounts.passwordHash'])
+    .where('employees.companyId', '=', companyId);
+}
+
+export function findEmployee(
+  db: Db,
+  companyId: string,
+  id: string,
+): Promise<EmployeeViewRow | undefined> {
+  return employeeViews(db, companyId)
+    .where('employees.id', '=', id)
+    .executeTakeFirst();
+}
+
+export function employeePage(
+  db: Db,
+  companyId: string,
+  filter: EmployeeFilter,
+): Promise<Page<EmployeeViewRow>> {
+  const { search, branchId, role, managers, status } = filter;
+  let query = employeeViews(db, companyId);
+  if (branchId) query = query.where('employees.branchId', '=', branchId);
+  if (role) query = query.where('employees.role', '=', role);
+  if (managers) query = query.where('employees.role', '!=', 'employee');
+  if (status) query = query.where('employees.status', '=', status);
+  if (search) {
+    const columns = ['nameKey', 'email', 'employeeNumber'];
+    query = query.where(eb =>
+      eb.or(columns.map(column => contains(`employees.${column}`, search))),
+    );
+  }
+  return readPage(query, ['employees.nameKey', 'employees.id'], 'asc', filter);
+}
+
+export async function updateEmployee(
+  db: Db,
+  { id, companyId }: PersonRef,
+  change: Updateable<Tables['employees']>,
+): Promise<void> {
+  await db
+    .updateTable('employees')
+    .set({ ...change, id })
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function placeUnplacedEmployees(
+  db: Db,
+  companyId: string,
+  branchId: string,
+  terms: string,
+): Promise<void> {
+  await db
+    .updateTable('employees')
+    .set({ branchId, terms })
+    .where('companyId', '=', companyId)
+    .where('branchId', 'is', null)
+    .execute();
+}
+
+/** An email is a login name, so it is unique across companies. */
+export async function holderOfEmail(
+  db: Db,
+  email: string,
+): Promise<string | undefined> {
+  return (
+    await db
+      .selectFrom('employees')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirst()
+  )?.id;
+}
+
+export async function holderOfNumber(
+  db: Db,
+  companyId: string,
+  employeeNumber: string,
+): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('employeeNumber', '=', employeeNumber)
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export async function countActiveReports(
+  db: Db,
+  manager: PersonRef,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('employees')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('managerId', '=', manager.id)
+    .where(ofCompany('employees', manager.companyId))
+    .where('status', '=', 'active')
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function activeHrIds(
+  db: Db,
+  companyId: string,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('role', '=', 'hr')
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map(row => row.id);
+}

@@ -1,0 +1,34 @@
+import type { Employee } from '@attendance/contract';
+import { latestValue } from '@attendance/rules';
+import { loadCompany, type Company } from '../company/company';
+import type { Db } from '../../platform/database/database';
+import { orNotFound } from '../../platform/refusal';
+import { toPerson } from './person';
+import { findEmployee, type EmployeeViewRow } from './queries';
+
+export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
+  const { nameKey, numberKey, terms, passwordHash, ...fields } = row;
+  const person = toPerson(row);
+  const { defaultShiftId, workWeek } = latestValue(person.terms);
+  return {
+    ...fields,
+    extraBranchIds: person.extraBranchIds,
+    branchName: company.branches.get(row.branchId ?? '')?.name ?? null,
+    timeZone: company.zoneOf(row.branchId),
+    defaultShiftId,
+    defaultShiftName: company.shifts.get(defaultShiftId ?? '')?.name ?? null,
+    workWeek,
+    activated: passwordHash !== null,
+    companyName: company.settings.name,
+    cutoffDay: company.settings.cutoffDay,
+  };
+}
+
+export async function readEmployee(
+  db: Db,
+  companyId: string,
+  id: string,
+): Promise<Employee> {
+  const row = orNotFound(await findEmployee(db, companyId, id));
+  return toEmployee(await loadCompany(db, companyId), row);
+}

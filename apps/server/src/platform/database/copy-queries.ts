@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import type { Tables } from '../schema/tables';
+import { dialectOf, type Db, type TableReader } from './database';
+import { inserter } from './prepared';
+
+/** Fills every table of `tx`, which must be empty and in the source's format. */
+export async function copyRows(batchesOf: TableReader, tx: Db): Promise<void> {
+  for (const { name, columns } of await tx.introspection.getTables()) {
+    if (name === 'format') continue;
+    const insert = inserter(name as keyof Tables);
+    await tx.deleteFrom(name as keyof Tables).execute();
+    for await (const rows of batchesOf(name)) await insert(tx, rows as never);
+    const serial = columns.find(column => column.isAutoIncrementing)?.name;
+    if (serial && dialectOf(tx) === 'postgres') {
+      await sql`select setval(pg_get_serial_sequence(${`"${name}"`}, ${serial}), max(${sql.ref(serial)})) from ${sql.table(name)}`.execute(
+        tx,
+      );
+    }
+  }
+}
+
+export async function vacuumInto(db: Db, file: string): Promise<void> {
+  await sql`vacuum into ${file}`.execute(db);
+}

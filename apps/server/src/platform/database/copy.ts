@@ -1,0 +1,72 @@
+import { mkdtemp, open, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SYSTEM, type Database } from './database';
+import { formatOf, migrate } from '../migrations/migrate';
+import { chunksOf } from './prepared';
+import { openSqlite } from './sqlite';
+import type { FileStore } from '../stores/store';
+import { copyRows, vacuumInto } from './copy-queries';
+
+/** Copies a database as it stands at one moment, in its own format, into an empty one of either kind. */
+export async function copyDatabase(
+  from: Database,
+  to: Database,
+): Promise<void> {
+  await migrate(to, { to: await formatOf(from.read) });
+  await from.snapshot(batchesOf =>
+    to.write(SYSTEM, tx => copyRows(batchesOf, tx)),
+  );
+}
+
+/** Every backup is a SQLite file, so that it can be restored to either kind of database. */
+export async function copyToSqlite(
+  from: Database,
+  file: string,
+): Promise<void> {
+  if (from.dialect === 'sqlite') {
+    await vacuumInto(from.read, file);
+    const written = await open(file, 'r+');
+    return written.sync().finally(() => written.close());
+  }
+  const to = openSqlite(file);
+  await copyDatabase(from, to).finally(() => to.close());
+}
+
+/** `copyDatabase` in the last format. The source stays as it is: a copy in `folder` is migrated. */
+export async function copyUpgraded(
+  from: Database,
+  to: Database,
+  folder: string,
+): Promise<void> {
+  const scratch = await mkdtemp(join(folder, 'upgrading-'));
+  try {
+    const file = join(scratch, 'copy.sqlite');
+    await copyToSqlite(from, file);
+    const copy = openSqlite(file);
+    await migrate(copy)
+      .then(() => copyDatabase(copy, to))
+      .finally(() => copy.close());
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
+}
+
+/** Gives the ids that could not be read. */
+export async function copyFiles(
+  ids: string[],
+  from: FileStore,
+  to: FileStore,
+): Promise<string[]> {
+  const unread: string[] = [];
+  for (const group of chunksOf(ids, 16)) {
+    await Promise.all(
+      group.map(id =>
+        from.get(id).then(
+          bytes => to.put(id, bytes),
+          () => unread.push(id),
+        ),
+      ),
+    );
+  }
+  return unread;
+}

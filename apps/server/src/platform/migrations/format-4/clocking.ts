@@ -1,0 +1,3 @@
+import type { Step } from '../changes';
+
+export const clocking: Step[] = [];

@@ -1,0 +1,142 @@
+import { daysBetween } from '@attendance/rules';
+import { DAY_ZERO } from './sheet';
+
+export type ExportCell = string | number | null;
+
+export interface Column {
+  title: string;
+  /** `text` also keeps what is typed in later as text. A `date` takes `YYYY-MM-DD`. */
+  kind: 'text' | 'number' | 'date';
+  /** In characters. */
+  width?: number;
+}
+
+export interface ExportSheet {
+  name: string;
+  columns: readonly Column[];
+  rows: Iterable<ExportCell[]> | AsyncIterable<ExportCell[]>;
+}
+
+const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+
+/** Positions in `cellXfs` below. */
+const STYLE = { number: 0, text: 1, date: 2, title: 3 };
+const STYLES = `<styleSheet xmlns="${MAIN}">
+<numFmts count="1"><numFmt numFmtId="164" formatCode="yyyy-mm-dd"/></numFmts>
+<fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts>
+<fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
+<borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
+<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
+<cellXfs count="4">
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
+<xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+<xf numFmtId="164" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
+<xf numFmtId="49" fontId="1" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>
+</cellXfs>
+</styleSheet>`;
+
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+};
+
+/** XML forbids control characters. The format spells them `_x0001_`, so that spelling needs escaping too. */
+function escaped(text: string): string {
+  return text.replace(
+    /[&<>"\uFFFE\uFFFF]|[^\P{Cc}\t\n]|_(?=x[\dA-Fa-f]{4}_)/gu,
+    sign =>
+      ENTITIES[sign] ??
+      `_x${sign.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
+}
+
+function columnName(index: number): string {
+  const before = index < 26 ? '' : columnName(Math.floor(index / 26) - 1);
+  return before + String.fromCharCode(65 + (index % 26));
+}
+
+/** Text goes in as an inline string, which no program reads as a formula. */
+function cellXml(
+  index: number,
+  line: number,
+  value: ExportCell,
+  style: number,
+): string {
+  if (value === null) return '';
+  const start = `<c r="${columnName(index)}${line}" s="${style}"`;
+  if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
+  return style === STYLE.date
+    ? `${start}><v>${daysBetween(DAY_ZERO, value)}</v></c>`
+    : `${start} t="inlineStr"><is><t xml:space="preserve">${escaped(value)}</t></is></c>`;
+}
+
+export function rowXml(
+  line: number,
+  cells: readonly ExportCell[],
+  columns: readonly Column[],
+): string {
+  const xml = columns.map(({ kind }, index) =>
+    cellXml(index, line, cells[index] ?? null, STYLE[kind]),
+  );
+  return `<row r="${line}">${xml.join('')}</row>`;
+}
+
+/** Everything up to the end of the title row, which stays in view. */
+export function sheetStart(columns: readonly Column[]): string {
+  const widths = columns.map(
+    ({ title, kind, width = Math.max(12, title.length + 3) }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${STYLE[kind]}" customWidth="1"/>`,
+  );
+  const titles = columns.map(({ title }, index) =>
+    cellXml(index, 1, title, STYLE.title),
+  );
+  return `${PROLOGUE}<worksheet xmlns="${MAIN}">
+<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
+<cols>${widths.join('')}</cols>
+<sheetData><row r="1">${titles.join('')}</row>`;
+}
+
+export const SHEET_END = '</sheetData></worksheet>';
+
+function relationships(targets: [type: string, path: string][]): string {
+  const links = targets.map(
+    ([type, path], index) =>
+      `<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${path}"/>`,
+  );
+  return `${PROLOGUE}<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
+}
+
+/** Every file of a workbook but its sheets, by path. */
+export function workbookParts(
+  sheets: readonly Pick<ExportSheet, 'name'>[],
+): Record<string, string> {
+  const parts: [type: string, path: string][] = [
+    ...sheets.map((_, index): [string, string] => [
+      'worksheet',
+      `worksheets/sheet${index + 1}.xml`,
+    ]),
+    ['styles', 'styles.xml'],
+    ['sharedStrings', 'sharedStrings.xml'],
+  ];
+  const types = [['sheet.main', 'workbook.xml'], ...parts].map(
+    ([type, path]) =>
+      `<Override PartName="/xl/${path}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`,
+  );
+  const tabs = sheets.map(
+    ({ name }, index) =>
+      `<sheet name="${escaped(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+  );
+  return {
+    '[Content_Types].xml': `${PROLOGUE}<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Default Extension="xml" ContentType="application/xml"/>${types.join('')}</Types>`,
+    '_rels/.rels': relationships([['officeDocument', 'xl/workbook.xml']]),
+    'xl/workbook.xml': `${PROLOGUE}<workbook xmlns="${MAIN}" xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${tabs.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': relationships(parts),
+    'xl/styles.xml': PROLOGUE + STYLES,
+    'xl/sharedStrings.xml': `${PROLOGUE}<sst xmlns="${MAIN}"/>`,
+  };
+}

@@ -1,0 +1,65 @@
+import {
+  MAX_IMPORT_ERRORS,
+  importRefusals,
+  say,
+  type CellRemark,
+  type Wording,
+  type WordingValues,
+} from '@attendance/contract';
+import type { Language } from '@attendance/rules';
+import { Refusal } from '../../platform/refusal';
+import { COLUMNS, type Field } from './columns';
+
+/** Collects everything that is wrong with a file, so that HR can mend it in one go. */
+export class Remarks {
+  readonly warnings: CellRemark[] = [];
+  /** The headings as the file spells them. */
+  headings: Partial<Record<Field, string>> = {};
+  private readonly errors: CellRemark[] = [];
+  private errorCount = 0;
+
+  constructor(readonly language: Language) {}
+
+  error(
+    row: number,
+    field: Field,
+    wording: Wording,
+    values?: WordingValues,
+  ): void {
+    this.errorCount += 1;
+    this.keep(this.errors, row, field, say(wording, this.language, values));
+  }
+
+  warn(
+    row: number,
+    field: Field,
+    wording: Wording,
+    values?: WordingValues,
+  ): void {
+    this.keep(this.warnings, row, field, say(wording, this.language, values));
+  }
+
+  refusal(): Refusal {
+    const errors = this.errors.toSorted((a, b) => a.row - b.row);
+    return new Refusal(
+      importRefusals.import_errors,
+      { count: this.errorCount },
+      { errors },
+    );
+  }
+
+  refuseIfAny(): void {
+    if (this.errorCount > 0) throw this.refusal();
+  }
+
+  private keep(
+    list: CellRemark[],
+    row: number,
+    field: Field,
+    message: string,
+  ): void {
+    const column =
+      this.headings[field] ?? say(COLUMNS[field].title, this.language);
+    if (list.length < MAX_IMPORT_ERRORS) list.push({ row, column, message });
+  }
+}

@@ -1,0 +1,126 @@
+import { EmployeeFields, explainIssue } from '@attendance/contract';
+import { nikContradictsBirthDate } from '@attendance/rules';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunksOf } from '../../platform/database/prepared';
+import { cellAt } from '../../platform/spreadsheets/header';
+import type { UploadedRow } from '../../platform/spreadsheets/sheet';
+import { cellReader, tidy, type Lookups } from './cells';
+import { FIELDS, REQUIRED_FIELDS, type Field } from './columns';
+import { warnOfDateOrder, type DateSeen } from './date-order';
+import { faults } from './faults';
+import type { Remarks } from './remarks';
+import type { EmployeeTable } from './table';
+
+/** One person as the file gives them. A field whose cell is empty or at fault is left out. */
+export interface FileRow {
+  number: number;
+  fields: Partial<EmployeeFields>;
+  /** The manager's email or employee number. */
+  manager: string | undefined;
+}
+
+const GivenFields = EmployeeFields.partial();
+const FOOTER = /^(#|(grand |sub ?)?total\b|jumlah\b|catatan\b|notes?\b)/i;
+
+/** Reads every row, and notes what is wrong with each cell on its own. */
+export async function readRows(
+  table: EmployeeTable,
+  lookups: Lookups,
+  remarks: Remarks,
+): Promise<FileRow[]> {
+  const readCell = cellReader(lookups);
+  const fields = FIELDS.filter(field => table.columns[field] !== undefined);
+  const lastHeading = table.header.cells.findLastIndex(cell => cell.text);
+  const lastField = fields.reduce((a, b) =>
+    (table.columns[b] ?? 0) > (table.columns[a] ?? 0) ? b : a,
+  );
+  const dates: DateSeen[] = [];
+
+  function readRow(row: UploadedRow): FileRow | undefined {
+    const { number, cells } = row;
+    const textOf = (field: Field): string =>
+      tidy(cellAt(row, table.columns[field]));
+    // Sheets come with their rows numbered beyond the last person.
+    if (!fields.some(textOf)) return undefined;
+    const opening = cells.find(cell => cell.text)?.text ?? '';
+    if (FOOTER.test(opening) && !textOf('email').includes('@')) {
+      remarks.warn(number, 'fullName', faults.not_a_person, {
+        value: opening.slice(0, 60),
+      });
+      return undefined;
+    }
+    // A stray separator shifts every later cell, so such a row cannot be trusted.
+    if (
+      cells.length > table.header.cells.length &&
+      cells.slice(lastHeading + 1).some(cell => cell.text)
+    ) {
+      remarks.error(number, lastField, faults.extra_cells);
+    }
+
+    const given: Partial<Record<Field, string | number>> = {};
+    for (const field of fields) {
+      const text = textOf(field);
+      if (!text) {
+        if (REQUIRED_FIELDS.includes(field))
+          remarks.error(number, field, faults.required);
+        continue;
+      }
+      const cell = cellAt(row, table.columns[field]);
+      const reading = readCell(field, cell, text);
+      if ('fault' in reading) {
+        remarks.error(number, field, reading.fault, {
+          value: text.slice(0, 60),
+          ...reading.values,
+        });
+        continue;
+      }
+      given[field] = reading.value;
+      if (reading.written)
+        dates.push({ row: number, field, cell, ...reading.written });
+    }
+    const { managerId: manager, ...own } = given;
+    return {
+      number,
+      fields: checked(number, own),
+      manager: manager?.toString(),
+    };
+  }
+
+  function checked(
+    row: number,
+    given: Partial<Record<Field, unknown>>,
+  ): FileRow['fields'] {
+    const { data, error } = GivenFields.safeParse(given);
+    if (data) {
+      if (
+        data.nationalId &&
+        data.birthDate &&
+        nikContradictsBirthDate(data.nationalId, data.birthDate)
+      ) {
+        remarks.warn(row, 'nationalId', faults.nik_birth_date);
+      }
+      return data;
+    }
+    for (const issue of error.issues) {
+      const field = issue.path[0] as Field;
+      if (field in given)
+        remarks.error(row, field, [
+          explainIssue(issue, 'en'),
+          explainIssue(issue, 'id'),
+        ]);
+      delete given[field];
+    }
+    return GivenFields.parse(given);
+  }
+
+  const rows: FileRow[] = [];
+  for (const chunk of chunksOf(table.rows, 250)) {
+    rows.push(...chunk.flatMap(row => readRow(row) ?? []));
+    // Clocking must carry on meanwhile.
+    await nextTurn();
+  }
+  if (rows.length === 0)
+    remarks.error(table.header.number, 'fullName', faults.no_rows);
+  warnOfDateOrder(dates, remarks);
+  return rows;
+}

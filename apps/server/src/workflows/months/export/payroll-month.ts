@@ -1,0 +1,128 @@
+import {
+  kindTitle,
+  type LeaveKind,
+  type PayrollItem,
+  type Wording,
+} from '@attendance/contract';
+import {
+  overLegalLimit,
+  toHours,
+  toIso,
+  weightedHours,
+  zoneOffset,
+  type Instant,
+  type OvertimeDay,
+  type Zone,
+} from '@attendance/rules';
+import type { Database } from '../../../platform/database/database';
+import { leaveKinds } from '../../../features/requests/kinds';
+import { toPersonRow } from '../../../features/roster/grid';
+import { figuresInTurns, toMonthSummary, type PayrollLine } from '../figures';
+import type { Period } from '../period';
+
+export interface LeaveColumn {
+  kind: string;
+  title: Wording;
+  paid: boolean;
+}
+
+/** What every export is made from. */
+export interface PayrollMonth {
+  db: Database;
+  period: Period;
+  leave: LeaveColumn[];
+  now: Instant;
+}
+
+/** A closed month keeps its kinds of leave as they were, so a kind that turns unpaid later changes nothing. */
+export async function loadPayrollMonth(
+  db: Database,
+  period: Period,
+  now: Instant,
+): Promise<PayrollMonth> {
+  const { lock, company } = period;
+  const kinds = lock
+    ? (JSON.parse(lock.leaveKinds) as LeaveKind[])
+    : await leaveKinds(db.read, company.id);
+  const leave: LeaveColumn[] = [
+    { kind: 'annual', title: ['Annual leave', 'Cuti tahunan'], paid: true },
+    { kind: 'sick', title: ['Sick leave', 'Sakit'], paid: true },
+    ...kinds.map(kind => ({
+      kind: kind.id,
+      title: kindTitle(kind),
+      paid: kind.paid,
+    })),
+  ];
+  return { db, period, leave, now };
+}
+
+/** `YYYY-MM-DD HH:mm:ss` on a zone's clock. A month has too many of these for moment's formatter. */
+export function wallTime(instant: Instant, zone: Zone): string {
+  return toIso(instant + zoneOffset(zone))
+    .slice(0, 19)
+    .replace('T', ' ');
+}
+
+const hoursIn = (days: OvertimeDay[]): number =>
+  toHours(days.reduce((sum, day) => sum + day.minutes, 0));
+
+function toItem(
+  { period, leave: columns }: PayrollMonth,
+  { person, figures }: PayrollLine,
+): PayrollItem {
+  const { overtime, leaveByKind } = figures;
+  const leave = columns
+    .filter(({ kind }) => leaveByKind[kind])
+    .map(({ kind, title: [name], paid }) => ({
+      kind,
+      name,
+      paid,
+      days: leaveByKind[kind] ?? 0,
+    }));
+  const unpaidLeaveDays = leave.reduce(
+    (sum, { paid, days }) => sum + (paid ? 0 : days),
+    0,
+  );
+  return Object.assign(
+    toMonthSummary(period, person.id, figures),
+    toPersonRow(period.company, person, period.range.to),
+    {
+      nationalId: person.nationalId,
+      department: person.department,
+      scheduledDays: figures.scheduledDays,
+      lateDays: figures.lateDays,
+      earlyLeaveMinutes: figures.earlyLeaveMinutes,
+      workedHours: toHours(figures.workedMinutes),
+      paidLeaveDays: figures.leaveDays - unpaidLeaveDays,
+      unpaidLeaveDays,
+      leave,
+      workdayOvertimeHours: hoursIn(
+        overtime.filter(day => day.dayType === 'workday'),
+      ),
+      restDayOvertimeHours: hoursIn(
+        overtime.filter(day => day.dayType !== 'workday'),
+      ),
+      weightedOvertimeHours: weightedHours(overtime),
+      overtime: overtime.map(day => ({
+        ...day,
+        hours: toHours(day.minutes),
+        weightedHours: weightedHours([day]),
+        overLegalLimit: overLegalLimit(day),
+      })),
+    },
+  );
+}
+
+export async function payrollItems(
+  source: PayrollMonth,
+): Promise<PayrollItem[]> {
+  const items: PayrollItem[] = [];
+  for await (const batch of figuresInTurns(
+    source.db,
+    source.period,
+    source.now,
+  )) {
+    items.push(...batch.map(counted => toItem(source, counted)));
+  }
+  return items;
+}

@@ -1,0 +1,75 @@
+import { monthRefusals, type MonthState } from '@attendance/contract';
+import {
+  monthRange,
+  toIso,
+  type DateRange,
+  type Instant,
+  type Month,
+} from '@attendance/rules';
+import {
+  loadCompany,
+  type Company,
+  type MonthLock,
+} from '../../organisation/company/company';
+import type { Db } from '../../platform/database/database';
+import { Refusal } from '../../platform/refusal';
+import { loadPeople } from '../../organisation/people/person';
+
+/** One payroll month of one company, as it stood when it was loaded. */
+export interface Period {
+  company: Company;
+  month: Month;
+  range: DateRange;
+  lock: MonthLock | undefined;
+}
+
+export function periodOf(company: Company, month: Month): Period {
+  const range = monthRange(month, company.settings.cutoffDay);
+  return { company, month, range, lock: company.lockOn(range.from) };
+}
+
+export async function loadPeriod(
+  db: Db,
+  companyId: string,
+  month: Month,
+): Promise<Period> {
+  return periodOf(await loadCompany(db, companyId), month);
+}
+
+/** Whether a period is still the same dates under the same close, or still open. */
+export function stillStands(before: Period, now: Period): boolean {
+  return (
+    before.lock?.closedAt === now.lock?.closedAt &&
+    before.range.to === now.range.to
+  );
+}
+
+/** The period afresh, for a transaction that ends long work done outside any lock. */
+export async function reloadUnchanged(tx: Db, before: Period): Promise<Period> {
+  const period = await loadPeriod(tx, before.company.id, before.month);
+  if (!stillStands(before, period))
+    throw new Refusal(monthRefusals.month_changed);
+  return period;
+}
+
+export const isoOrNull = (
+  instant: Instant | null | undefined,
+): string | null => (instant == null ? null : toIso(instant));
+
+export async function toMonthState(
+  db: Db,
+  { company, month, range, lock }: Period,
+): Promise<MonthState> {
+  const [closer] = lock
+    ? await loadPeople(db, company.id, [lock.closedBy])
+    : [];
+  return {
+    month,
+    ...range,
+    locked: lock !== undefined,
+    closedAt: isoOrNull(lock?.closedAt),
+    closedByName: closer?.fullName ?? null,
+    override: lock?.override === 1,
+    exportedAt: isoOrNull(lock?.exportedAt),
+  };
+}

@@ -1,0 +1,69 @@
+import {
+  Timeline,
+  datesIn,
+  dayOn,
+  onPayroll,
+  overtimeDayType,
+  payrollFigures,
+  planFor,
+  withPlainDays,
+  withoutActivity,
+  type Day,
+  type Instant,
+  type PayrollFigures,
+} from '@attendance/rules';
+import type { Db } from '../../platform/database/database';
+import { groupBy } from '../../platform/database/prepared';
+import { loadSchedules } from '../../days/ledger';
+import { toDay } from '../../days/read';
+import { orNotFound } from '../../platform/refusal';
+import type { Employed } from '../../organisation/people/person';
+import type { Period } from './period';
+import { otherDaysIn, plainDayTallies } from './tally-queries';
+
+/**
+ * Sums people's days, in the order given, with undefined for someone who is
+ * not on the month's payroll. The stored days must be settled first.
+ */
+export async function tallyFigures(
+  db: Db,
+  { company, range, lock }: Period,
+  people: readonly Employed[],
+  now: Instant,
+): Promise<(PayrollFigures | undefined)[]> {
+  if (people.length === 0) return [];
+  const ids = people.map(person => person.id);
+  const slice = { companyId: company.id, ids, ...range };
+  const tallies = await plainDayTallies(db, slice);
+  const others = groupBy(await otherDaysIn(db, slice), row => row.employeeId);
+  const tallyOf = new Map(tallies.map(tally => [tally.employeeId, tally]));
+  const schedules = await loadSchedules(db, company, people, range);
+  const dates = datesIn(range).map(date => ({
+    date,
+    bit: 1 << (Number(date.slice(8)) - 1),
+  }));
+
+  return people.map((person, index) => {
+    const schedule = orNotFound(schedules[index]);
+    const tally = tallyOf.get(person.id);
+    const rosterAlone = new Timeline(
+      withoutActivity(schedule),
+      lock?.closedAt ?? now,
+    );
+    const stored = others.get(person.id);
+    const days: Day[] = [];
+    for (const { date, bit } of dates) {
+      if (tally && tally.dayBits & bit) continue;
+      const row = stored?.find(each => each.date === date);
+      if (row) days.push(toDay(row));
+      // A day off on which nothing happened adds nothing.
+      else if (planFor(schedule, date).working)
+        days.push(dayOn(rosterAlone, date));
+    }
+    if (!tally && !onPayroll(person, days, range)) return undefined;
+    const figures = payrollFigures(days, date =>
+      overtimeDayType(schedule, date, range),
+    );
+    return tally ? withPlainDays(figures, tally) : figures;
+  });
+}

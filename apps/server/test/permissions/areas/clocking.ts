@@ -1,0 +1,1 @@
+export const forManager = ['GET /punches/{id}'];

@@ -1,0 +1,6 @@
+export const forManager = [
+  'GET /requests/{id}',
+  'GET /requests/{id}/briefing',
+  'POST /requests/{id}/decision',
+  'POST /approvals/approve',
+];

@@ -1,0 +1,35 @@
+export const clockingActions = {
+  face: {
+    enrol: [
+      'Consented to a face template and enrolled',
+      'Menyetujui templat wajah dan mendaftarkannya',
+    ],
+    withdraw: [
+      'Withdrew consent to the face template',
+      'Menarik persetujuan templat wajah',
+    ],
+    reset: ['Reset the face of {{name}}', 'Mengatur ulang wajah {{name}}'],
+    photo_only: [
+      'Allowed {{name}} selfies with no face match',
+      'Mengizinkan {{name}} selfie tanpa pencocokan wajah',
+    ],
+  },
+  punch: {
+    accept: [
+      'Accepted a flagged punch of {{name}}',
+      'Menerima absen {{name}} yang perlu ditinjau',
+    ],
+    void: ['Voided a punch of {{name}}', 'Membatalkan absen {{name}}'],
+    accept_remaining: [
+      'Accepted the remaining flagged punches by closing the month: {{count}}',
+      'Menerima {{count}} absen yang belum ditinjau saat menutup periode',
+    ],
+  },
+  pair: {
+    allow: ['Allowed the pair {{name}}', 'Mengizinkan pasangan {{name}}'],
+    disallow: [
+      'Stopped allowing the pair {{name}}',
+      'Mencabut izin pasangan {{name}}',
+    ],
+  },
+} as const;

@@ -1,0 +1,18 @@
+export const monthActions = {
+  month: {
+    purge_selfies: [
+      'Erased the selfies of {{month}}',
+      'Menghapus selfie periode {{month}}',
+    ],
+    close: ['Closed {{month}}', 'Menutup periode {{month}}'],
+    reopen: ['Reopened {{month}}', 'Membuka kembali periode {{month}}'],
+    export: [
+      'Exported {{month}} as {{format}}',
+      'Mengekspor periode {{month}} sebagai {{format}}',
+    ],
+  },
+  api_key: {
+    create: ['Issued the API key {{name}}', 'Menerbitkan kunci API {{name}}'],
+    revoke: ['Revoked the API key {{name}}', 'Mencabut kunci API {{name}}'],
+  },
+} as const;

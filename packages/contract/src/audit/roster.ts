@@ -1,0 +1,29 @@
+export const rosterActions = {
+  shift: {
+    create: ['Created the shift {{name}}', 'Membuat shift {{name}}'],
+    change: ['Changed the shift {{name}}', 'Mengubah shift {{name}}'],
+  },
+  roster: {
+    clear: [
+      'Put the roster back to the usual schedule. People affected: {{people}}',
+      'Mengembalikan {{people}} karyawan ke jadwal biasa',
+    ],
+    copy_week: [
+      'Copied a week of the roster. People affected: {{people}}',
+      'Menyalin jadwal sepekan untuk {{people}} karyawan',
+    ],
+    rotate: [
+      'Applied a rotation. People affected: {{people}}',
+      'Menerapkan rotasi untuk {{people}} karyawan',
+    ],
+    assign: [
+      'Changed the roster. People affected: {{people}}',
+      'Mengubah jadwal {{people}} karyawan',
+    ],
+  },
+  holiday: {
+    change: ['Changed the holiday {{name}}', 'Mengubah hari libur {{name}}'],
+    create: ['Added the holiday {{name}}', 'Menambahkan hari libur {{name}}'],
+    delete: ['Removed the holiday {{name}}', 'Menghapus hari libur {{name}}'],
+  },
+} as const;

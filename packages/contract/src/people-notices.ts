@@ -1,0 +1,3 @@
+import type { Wording } from './core/wording';
+
+export const peopleNotices = {} satisfies Record<string, Wording>;

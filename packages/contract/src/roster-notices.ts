@@ -1,0 +1,3 @@
+import type { Wording } from './core/wording';
+
+export const rosterNotices = {} satisfies Record<string, Wording>;
