@@ -4,6 +4,7 @@ export * from './fraud';
 export * from './hooks';
 export * from './http';
 export * from './i18n';
+export * from './just-appeared';
 export * from './live';
 export * from './months';
 export * from './requests';

@@ -23,7 +23,7 @@ export function Form<Values extends FieldValues, Result>({
   footer,
   children,
 }: FormProps<Values, Result> & { footer: ReactNode }): ReactNode {
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
   const element = useRef<HTMLFormElement>(null);
 
   async function submit(values: Result): Promise<void> {
@@ -43,7 +43,8 @@ export function Form<Values extends FieldValues, Result>({
       onSubmit={event => {
         // A dialog's form may be a React child of the page's.
         event.stopPropagation();
-        if (pointOutHalfTyped(event.currentTarget)) event.preventDefault();
+        if (isSubmitting || pointOutHalfTyped(event.currentTarget))
+          event.preventDefault();
         else void form.handleSubmit(submit)(event);
       }}
     >

@@ -148,15 +148,21 @@ export function NumberField<V extends FieldValues, R>({
     name,
     '',
   );
+  // "-0." is on its way to "-0.9", and would lose its sign as a number.
+  const [typed, setTyped] = useState('');
   return (
     <NumberInput
       hideControls
       allowedDecimalSeparators={['.', ',']}
       {...props}
       {...bound}
-      value={value}
-      onValueChange={({ floatValue }, { source }) => {
-        if (source === 'event') onChange(floatValue ?? null);
+      value={
+        Object.is(parseFloat(typed), value === '' ? NaN : value) ? typed : value
+      }
+      onValueChange={({ floatValue, value: text }, { source }) => {
+        if (source !== 'event') return;
+        setTyped(text);
+        onChange(floatValue ?? null);
       }}
     />
   );

@@ -24,7 +24,7 @@ export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
         breakpoint: 'md',
         collapsed: { mobile: !menuOpen },
       }}
-      padding="lg"
+      padding={{ base: 'sm', sm: 'lg' }}
     >
       <AppShell.Header>
         <Group h="100%" px="md" gap="xs" wrap="nowrap">

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@attendance/rules';
+import { DAY, HOUR, MINUTE, SECOND } from '@attendance/rules';
 import { recountOutdatedDays } from '../days/read';
 import type { FacePool } from '../features/clocking/faces/engine/pool';
 import { checkPendingSelfie } from '../features/clocking/faces/pending';
@@ -13,6 +13,9 @@ import type { JobList, RecurringJob } from '../platform/jobs/kinds';
 import type { Services } from '../platform/services';
 import { freezeMonth } from '../workflows/months/close';
 import { purgeOldSelfies } from '../workflows/months/retention';
+import { resumeTasks, type Task } from '../platform/tasks/tasks';
+
+const TASKS: Task[] = [];
 
 const every = (
   everyMs: number,
@@ -30,6 +33,9 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
         freezeMonth(db, companyId, month),
     },
     recurring: {
+      'resume-tasks': every(10 * SECOND, now =>
+        resumeTasks(services, TASKS, now),
+      ),
       'settle-days': every(MINUTE, now => recountOutdatedDays(db, now)),
       'watch-terminals': every(10 * MINUTE, now => tellOfSilence(db, now)),
       'purge-selfies': every(HOUR, now => purgeOldSelfies(services, now)),

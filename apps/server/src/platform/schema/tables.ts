@@ -16,6 +16,7 @@ import { rosterTables, type RosterTables } from './roster';
 import { supportTables, type SupportTables } from './support';
 import { terminalTables, type TerminalTables } from './terminals';
 import type { TableSpecs } from './columns';
+import { taskTables, type TaskTables } from './tasks';
 
 export type Tables = { format: { version: number } } & AccountTables &
   CompanyTables &
@@ -32,6 +33,7 @@ export type Tables = { format: { version: number } } & AccountTables &
   RequestTables &
   RosterTables &
   SupportTables &
+  TaskTables &
   TerminalTables;
 
 /** Today's tables. A change here needs a step in `../migrations`. */
@@ -51,6 +53,7 @@ export const tableSpecs: TableSpecs = {
   ...requestTables,
   ...rosterTables,
   ...supportTables,
+  ...taskTables,
   ...terminalTables,
 };
 

@@ -6,8 +6,18 @@ import { people } from './people';
 import { requests } from './requests';
 import { roster } from './roster';
 import { terminals } from './terminals';
+import { tasks } from './tasks';
 
-const PARTS = [people, roster, requests, clocking, terminals, days, months];
+const PARTS = [
+  tasks,
+  people,
+  roster,
+  requests,
+  clocking,
+  terminals,
+  days,
+  months,
+];
 
 export async function toFormat4(tx: Db): Promise<void> {
   for (const step of PARTS.flat()) await step(tx);

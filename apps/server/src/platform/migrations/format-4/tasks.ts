@@ -1,0 +1,26 @@
+import { dialectOf } from '../../database/database';
+import { createTables } from '../../schema/columns';
+import type { Step } from '../changes';
+
+export const tasks: Step[] = [
+  tx =>
+    createTables(tx, dialectOf(tx), {
+      tasks: {
+        columns: {
+          id: 'text',
+          companyId: 'text',
+          kind: 'text',
+          total: 'int',
+          done: 'int',
+          ready: 'int',
+          touchedAt: 'instant',
+          resumed: 'int',
+        },
+        primaryKey: ['id'],
+      },
+      taskSteps: {
+        columns: { taskId: 'text', position: 'int', payload: 'text' },
+        primaryKey: ['taskId', 'position'],
+      },
+    }),
+];

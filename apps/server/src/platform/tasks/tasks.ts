@@ -1,0 +1,156 @@
+import { SECOND, type Instant } from '@attendance/rules';
+import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import type { Database, Db } from '../database/database';
+import { chunksOf } from '../database/prepared';
+import { loggable } from '../logging';
+import { Refusal } from '../refusal';
+import type { Row } from '../schema/tables';
+import type { Services } from '../services';
+import { giveWay } from './give-way';
+import {
+  deleteTask,
+  insertSteps,
+  insertTasks,
+  takeStep,
+  tasksOf,
+  tasksUntouchedSince,
+  updateTask,
+} from './queries';
+
+/** A task that has made no step for this long has lost its server. */
+const STALLED_AFTER = 15 * SECOND;
+/** A step that fails this often never will pass, and must not keep the month from closing. */
+const MOST_RESUMES = 5;
+const STEPS_STORED_AT_ONCE = 16;
+
+/** A kind of change that is too long for one transaction. Its steps are stored, so they are plain JSON. */
+export interface Task<Step = never, Result = unknown> {
+  kind: string;
+  run(tx: Db, step: Step, companyId: string): Promise<Result>;
+}
+
+export function defineTask<Step, Result>(
+  kind: string,
+  run: Task<Step, Result>['run'],
+): Task<Step, Result> {
+  return { kind, run };
+}
+
+/** A task's own rows need no lock on its company. */
+const keepBooks = (
+  db: Database,
+  id: string,
+  work: (tx: Db) => Promise<unknown>,
+) => db.write({ companyId: id }, work);
+
+async function storeSteps(
+  db: Database,
+  task: Row<'tasks'>,
+  steps: readonly unknown[],
+): Promise<void> {
+  const { id: taskId } = task;
+  await keepBooks(db, taskId, tx => insertTasks(tx, [task]));
+  for (const chunk of chunksOf([...steps.entries()], STEPS_STORED_AT_ONCE)) {
+    const rows = chunk.map(([position, step]) => ({
+      taskId,
+      position,
+      payload: JSON.stringify(step),
+    }));
+    await keepBooks(db, taskId, async tx => {
+      await insertSteps(tx, rows);
+      await updateTask(tx, taskId, {
+        ready: rows.at(-1)?.position === steps.length - 1 ? 1 : 0,
+      });
+    });
+    await giveWay();
+  }
+}
+
+async function runSteps<Step, Result>(
+  db: Database,
+  task: Task<Step, Result>,
+  { id, companyId, done, total }: Row<'tasks'>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  try {
+    for (let position = done; position < total; position++) {
+      await db.write({ companyId }, async tx => {
+        const step = await takeStep(tx, id, position);
+        if (step === undefined) return;
+        results.push(await task.run(tx, JSON.parse(step) as Step, companyId));
+        await (position + 1 === total
+          ? deleteTask(tx, id)
+          : updateTask(tx, id, { done: position + 1, resumed: 0 }));
+      });
+      await giveWay();
+    }
+  } catch (error) {
+    // A refusal would only be repeated. After a fault, the steps that are left wait for `resumeTasks`.
+    if (error instanceof Refusal)
+      await keepBooks(db, id, tx => deleteTask(tx, id));
+    throw error;
+  }
+  return results;
+}
+
+/**
+ * Runs each step in a transaction of its own, with other calls in between. Check the whole
+ * input first: once a step has run, the rest follow even if this server is killed.
+ */
+export async function runTask<Step, Result>(
+  db: Database,
+  task: Task<Step, Result>,
+  companyId: string,
+  steps: readonly Step[],
+): Promise<Result[]> {
+  if (steps.length <= 1)
+    return Promise.all(
+      steps.map(step =>
+        db.write({ companyId }, tx => task.run(tx, step, companyId)),
+      ),
+    );
+  const row: Row<'tasks'> = {
+    id: randomUUID(),
+    companyId,
+    kind: task.kind,
+    total: steps.length,
+    done: 0,
+    ready: 0,
+    touchedAt: Date.now(),
+    resumed: 0,
+  };
+  await storeSteps(db, row, steps);
+  return runSteps(db, task, row);
+}
+
+/** For whoever must not read half of a change. */
+export async function untilTasksEnd(
+  db: Database,
+  companyId: string,
+): Promise<void> {
+  while ((await tasksOf(db.read, companyId)).length > 0) await setTimeout(50);
+}
+
+/** Finishes the tasks that a kill or a fault cut short. One that was not yet stored whole changed nothing, and is dropped. */
+export async function resumeTasks(
+  { db, log }: Services,
+  tasks: readonly Task[],
+  now: Instant,
+): Promise<void> {
+  for (const row of await tasksUntouchedSince(db.read, now - STALLED_AFTER)) {
+    const { id, kind, ready, resumed, done, total } = row;
+    const task = tasks.find(each => each.kind === kind);
+    if (task && ready && resumed < MOST_RESUMES) {
+      await keepBooks(db, id, tx =>
+        updateTask(tx, id, { resumed: resumed + 1 }),
+      );
+      await runSteps(db, task, row).catch((error: unknown) =>
+        log.error({ ...loggable(error), task: kind }, 'A task failed'),
+      );
+    } else {
+      if (ready) log.error({ task: kind, done, total }, 'A task was given up');
+      await keepBooks(db, id, tx => deleteTask(tx, id));
+    }
+  }
+}

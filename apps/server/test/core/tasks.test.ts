@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { forbidden } from '../../src/platform/refusal';
+import { tasksOf } from '../../src/platform/tasks/queries';
+import {
+  defineTask,
+  resumeTasks,
+  runTask,
+  untilTasksEnd,
+} from '../../src/platform/tasks/tasks';
+import { serverForFile } from '../support';
+
+const server = serverForFile();
+const quiet = { error: () => undefined };
+const resume = task =>
+  resumeTasks({ db: server.db, log: quiet }, [task], Date.now() + 60_000);
+
+function recorder(
+  failure: (step: number) => Error | undefined = () => undefined,
+) {
+  const ran = [];
+  const task = defineTask('test', async (_tx, step: number) => {
+    const error = failure(step);
+    if (error) throw error;
+    return ran.push(step) * 10;
+  });
+  return { ran, task };
+}
+
+test('other transactions get their turn between the steps of a task, and a reader can wait for its end', async () => {
+  const { ran, task } = recorder();
+  const running = runTask(server.db, task, 'a', [1, 2, 3, 4, 5, 6, 7, 8]);
+  while (ran.length === 0) await new Promise(setImmediate);
+  const between = await server.db.write(
+    { companyId: 'a' },
+    async () => ran.length,
+  );
+  await untilTasksEnd(server.db, 'a');
+  expect([between < 8, ran.length]).toEqual([true, 8]);
+  expect(await running).toEqual([10, 20, 30, 40, 50, 60, 70, 80]);
+});
+
+test('a task that a fault cut short is finished later, each step once', async () => {
+  const faults = [new Error('The disk is full')];
+  const { ran, task } = recorder(step =>
+    step === 3 ? faults.pop() : undefined,
+  );
+  await expect(runTask(server.db, task, 'b', [1, 2, 3, 4])).rejects.toThrow(
+    'full',
+  );
+  await resume(task);
+  expect([ran, await tasksOf(server.db.read, 'b')]).toEqual([[1, 2, 3, 4], []]);
+});
+
+test('neither a refusal nor a step that always fails keeps a task for ever', async () => {
+  for (const [error, resumes] of [
+    [forbidden(), 0],
+    [new Error('Broken'), 6],
+  ]) {
+    const { ran, task } = recorder(() => error);
+    await expect(runTask(server.db, task, 'c', [1, 2])).rejects.toBe(error);
+    for (let count = 0; count < resumes; count++) await resume(task);
+    expect([ran, await tasksOf(server.db.read, 'c')]).toEqual([[], []]);
+  }
+});
