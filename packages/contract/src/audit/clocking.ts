@@ -4,6 +4,14 @@ export const clockingActions = {
       'Consented to a face template and enrolled',
       'Menyetujui templat wajah dan mendaftarkannya',
     ],
+    enrol_other: [
+      'Enrolled the face of {{name}} at a kiosk, with their consent',
+      'Mendaftarkan wajah {{name}} di kios, dengan persetujuannya',
+    ],
+    confirm: [
+      'Confirmed the enrolled face of {{name}}',
+      'Mengonfirmasi wajah terdaftar {{name}}',
+    ],
     withdraw: [
       'Withdrew consent to the face template',
       'Menarik persetujuan templat wajah',
@@ -23,6 +31,10 @@ export const clockingActions = {
     accept_remaining: [
       'Accepted the remaining flagged punches by closing the month: {{count}}',
       'Menerima {{count}} absen yang belum ditinjau saat menutup periode',
+    ],
+    review_again: [
+      'Put punches back under review by reopening the month: {{count}}',
+      'Mengembalikan {{count}} absen untuk ditinjau saat membuka kembali periode',
     ],
   },
   pair: {

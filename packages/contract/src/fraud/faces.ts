@@ -21,6 +21,8 @@ export const Enrolment = z.object({
   consentAt: InstantText.nullable(),
   withdrawnAt: InstantText.nullable(),
   photoRef: Id.nullable(),
+  /** A manager enrolled it, so its selfies are flagged until HR confirms it. */
+  awaitsHr: z.boolean(),
 });
 export type Enrolment = z.output<typeof Enrolment>;
 

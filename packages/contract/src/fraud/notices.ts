@@ -21,6 +21,14 @@ export const fraudNotices = {
     'You may now clock with selfies from which no face template is made.',
     'Kini Anda dapat absen dengan selfie tanpa pembuatan templat wajah.',
   ],
+  face_enrolled: [
+    '{{by}} enrolled your face at a kiosk. If you did not agree to that, withdraw your consent in Profile.',
+    '{{by}} mendaftarkan wajah Anda di kios. Jika Anda tidak menyetujuinya, tarik persetujuan di Profil.',
+  ],
+  face_to_confirm: [
+    '{{by}} enrolled the face of {{name}}. Confirm that it is theirs.',
+    '{{by}} mendaftarkan wajah {{name}}. Pastikan itu memang wajahnya.',
+  ],
   same_face: [
     '{{first}} and {{second}} enrolled what looks like the same face.',
     '{{first}} dan {{second}} mendaftarkan wajah yang tampak sama.',

@@ -33,6 +33,14 @@ const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
     'The selfie is still being checked. This usually settles by itself.',
     'Selfie masih diperiksa. Biasanya selesai dengan sendirinya.',
   ],
+  no_template: [
+    'Made at a kiosk, with no enrolled face to compare with.',
+    'Dilakukan di kios, tanpa wajah terdaftar sebagai pembanding.',
+  ],
+  enrolment_unconfirmed: [
+    'The face was enrolled at a kiosk, and HR has not confirmed it yet.',
+    'Wajah didaftarkan di kios dan belum dikonfirmasi HRD.',
+  ],
   hints: [
     'The phone and its location both look unusual.',
     'Ponsel dan lokasinya sama-sama tampak tidak wajar.',

@@ -6,6 +6,8 @@ export const PUNCH_FLAGS = [
   'shared_device',
   'face_check',
   'face_pending',
+  'no_template',
+  'enrolment_unconfirmed',
   'hints',
 ] as const;
 export type PunchFlag = (typeof PUNCH_FLAGS)[number];

@@ -5,7 +5,7 @@ import { route } from '../http/route';
 import { loadPerson } from '../../organisation/people/person';
 import { FacePool } from '../../features/clocking/faces/engine/pool';
 import {
-  enrol,
+  enrolOnPhone,
   readEnrolment,
   resetFace,
   withdrawConsent,
@@ -34,7 +34,7 @@ export function faceRoutes(app: FastifyInstance): void {
   route(app, faceCalls.read, ({ caller }) => readEnrolment(db.read, caller));
 
   route(app, faceCalls.enrol, ({ caller, files, now }) =>
-    enrol(services, faces, caller, files.photo, now),
+    enrolOnPhone(services, faces, caller, files.photo, now),
   );
 
   route(app, faceCalls.withdraw, ({ caller }) =>

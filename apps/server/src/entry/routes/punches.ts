@@ -1,7 +1,7 @@
 import { punchCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { ownScope } from '../../organisation/accounts/callers';
-import { clockWithSelfie } from '../../features/clocking/faces/selfie';
+import { clockWithSelfie } from '../../features/clocking/faces/app-selfie';
 import { keepAttempt } from '../../features/clocking/fraud/attempts';
 import { isTrusted, registerKey } from '../../features/clocking/fraud/phones';
 import { orNotFound } from '../../platform/refusal';

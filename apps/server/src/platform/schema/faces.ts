@@ -1,5 +1,5 @@
 import type { FaceState } from '@attendance/contract';
-import type { TableSpecs } from './columns';
+import type { Bit, TableSpecs } from './columns';
 
 export interface FaceTables {
   faces: {
@@ -8,9 +8,13 @@ export interface FaceTables {
     state: FaceState;
     /** 128 floats in base64. No call ever returns it. */
     template: string | null;
+    /** The same for the person's recent selfies, which the match leans toward. */
+    learned: string | null;
     photoRef: string | null;
-    /** The phone on which the face was enrolled. */
+    /** The phone on which the person enrolled, or else who enrolled them at a kiosk. */
     deviceId: string | null;
+    enrolledBy: string | null;
+    awaitsHr: Bit;
     consentAt: number | null;
     withdrawnAt: number | null;
   };
@@ -41,6 +45,9 @@ export const faceTables: TableSpecs = {
       deviceId: 'text?',
       consentAt: 'instant?',
       withdrawnAt: 'instant?',
+      learned: 'text?',
+      enrolledBy: 'text?',
+      awaitsHr: 'int',
     },
     primaryKey: ['employeeId'],
     indexes: [['companyId', 'employeeId']],

@@ -74,5 +74,9 @@ export const punchTables: TableSpecs = {
       postgres: [['employeeId', 'workDate', 'at']],
     },
     sparseIndexes: [['lat', 'lng', 'companyId', 'at']],
+    writtenIndexes: {
+      punches_unreviewed:
+        '("companyId", "workDate") where "flags" is not null and "reviewedAt" is null',
+    },
   },
 };

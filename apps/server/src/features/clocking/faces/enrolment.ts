@@ -16,12 +16,19 @@ import { HR, notify, publish } from '../../../organisation/events/publish';
 import { savePhones } from '../fraud/phone-queries';
 import { phoneOf } from '../fraud/phones';
 import { Refusal } from '../../../platform/refusal';
-import { loadPerson } from '../../../organisation/people/person';
+import { bit } from '../../../platform/schema/columns';
+import {
+  assertMay,
+  hasSoleHr,
+  may,
+  type User,
+} from '../../../organisation/permissions/permissions';
+import { loadPerson, type Person } from '../../../organisation/people/person';
 import type { PersonRef } from '../../../organisation/people/queries';
 import type { Services } from '../../../platform/services';
 import type { FacePool } from './engine/pool';
 import { eraseTemplate } from './erasure';
-import { faceOf, saveFace } from './queries';
+import { faceOf, saveFace, type Face } from './queries';
 import { searchLater } from './same-face';
 import { packTemplate } from './template';
 import { keepAsUsed, savePhoto, toPhoto } from './uploads';
@@ -38,6 +45,7 @@ export async function readEnrolment(
     consentAt: face?.consentAt ? toIso(face.consentAt) : null,
     withdrawnAt: face?.withdrawnAt ? toIso(face.withdrawnAt) : null,
     photoRef: face?.photoRef ?? null,
+    awaitsHr: face?.awaitsHr === 1,
   };
 }
 
@@ -47,16 +55,20 @@ async function assertMayEnrol(db: Db, owner: PersonRef): Promise<void> {
   if (state !== 'none') throw new Refusal(faceRefusals.enrolment_needs_hr);
 }
 
-export async function enrol(
+/** Reads the photos, and stores their template in one transaction with what `witness` records and gives. */
+async function enrol(
   services: Services,
   pool: FacePool,
-  caller: Caller,
-  uploads: UploadedFile[],
-  now: Instant,
+  {
+    owner,
+    uploads,
+    now,
+  }: { owner: PersonRef; uploads: UploadedFile[]; now: Instant },
+  witness: (tx: Db) => Promise<Partial<Face>>,
 ): Promise<Enrolment> {
-  const { id: employeeId, companyId, deviceId } = caller;
+  const { id: employeeId, companyId } = owner;
   requiredFile(uploads, 'photo');
-  await assertMayEnrol(services.db.read, caller);
+  await assertMayEnrol(services.db.read, owner);
   const photos = (await Promise.all(uploads.map(toPhoto))).filter(
     photo => photo !== null,
   );
@@ -70,31 +82,73 @@ export async function enrol(
   if (fault) throw new Refusal(faceCheckRefusals[fault]);
   const saved = await Promise.all(
     photos.map(async (photo, index) => ({
-      ...(await savePhoto(services, caller, 'face', photo)),
+      ...(await savePhoto(services, owner, 'face', photo)),
       print: faces[index]?.print,
     })),
   );
 
-  return services.db.write(ownScope(caller), async tx => {
-    await assertMayEnrol(tx, caller);
-    await savePhones(tx, [(await phoneOf(tx, caller)).phone]);
-    await keepAsUsed(tx, caller, saved);
+  return services.db.write(ownScope(owner), async tx => {
+    await assertMayEnrol(tx, owner);
+    await keepAsUsed(tx, owner, saved);
     await saveFace(tx, {
       employeeId,
       companyId,
       state: 'enrolled',
       template: packTemplate(templateOf(faces)),
       photoRef: saved[0]?.fileRef ?? null,
-      deviceId,
       consentAt: now,
-      withdrawnAt: null,
+      ...(await witness(tx)),
     });
-    await searchLater(tx, caller, now);
-    await audit(tx, caller, 'face.enrol', employeeId, { consent: true });
+    await searchLater(tx, owner, now);
     await publish(tx, companyId, 'people', [employeeId, HR], {
       id: employeeId,
     });
-    return readEnrolment(tx, caller);
+    return readEnrolment(tx, owner);
+  });
+}
+
+export function enrolOnPhone(
+  services: Services,
+  pool: FacePool,
+  caller: Caller,
+  uploads: UploadedFile[],
+  now: Instant,
+): Promise<Enrolment> {
+  return enrol(services, pool, { owner: caller, uploads, now }, async tx => {
+    await savePhones(tx, [(await phoneOf(tx, caller)).phone]);
+    await audit(tx, caller, 'face.enrol', caller.id, { consent: true });
+    return { deviceId: caller.deviceId };
+  });
+}
+
+/** HR or the person's manager enrols someone who has consented. A manager's enrolment then awaits HR. */
+export async function enrolAtKiosk(
+  services: Services,
+  pool: FacePool,
+  { by, person }: { by: User; person: Person },
+  uploads: UploadedFile[],
+  now: Instant,
+): Promise<Enrolment> {
+  const { companyId } = by;
+  await assertMay(services.db.read, by, 'face.enrol', person);
+  return enrol(services, pool, { owner: person, uploads, now }, async tx => {
+    const soleHr = await hasSoleHr(tx, companyId);
+    const awaitsHr = !may(by, 'face.confirm', person, { soleHr });
+    const witness = await loadPerson(tx, companyId, by.id);
+    const values = { name: person.fullName, by: witness.person.fullName };
+    await audit(tx, by, 'face.enrol_other', person.id, {
+      name: person.fullName,
+      consent: true,
+    });
+    await notify(tx, companyId, [person.id], { code: 'face_enrolled', values });
+    if (awaitsHr) {
+      await notify(tx, companyId, [HR], {
+        code: 'face_to_confirm',
+        values,
+        link: { to: 'flagged' },
+      });
+    }
+    return { enrolledBy: by.id, awaitsHr: bit(awaitsHr) };
   });
 }
 

@@ -11,6 +11,7 @@ import type { PersonRef } from '../../../organisation/people/queries';
 import { updatePunches } from '../punches/queries';
 import type { Services } from '../../../platform/services';
 import {
+  faceOf,
   saveFace,
   setPrints,
   takeAttemptPhotos,
@@ -52,21 +53,19 @@ export async function eraseTemplate(
     employeeId,
     companyId,
     state,
-    template: null,
-    photoRef: null,
-    deviceId: null,
-    consentAt: null,
     withdrawnAt: state === 'withdrawn' ? Date.now() : null,
   });
   await publish(tx, companyId, 'people', [employeeId, HR], { id: employeeId });
 }
 
-/** For a deletion request: the template and every selfie. The punches stay. */
+/** For a deletion request: the template and every selfie. The punches stay, and only a consent that was given ends. */
 export async function eraseFaceData(tx: Db, owner: PersonRef): Promise<void> {
-  await eraseTemplate(tx, owner, 'withdrawn');
-  await dropSelfies(tx, owner.companyId, await usedPhotosOf(tx, owner));
-  await takeAttemptPhotos(tx, owner.companyId, { id: owner.id });
-  await discardFiles(tx, owner.companyId, await fileIdsOf(tx, owner, 'selfie'));
+  const { id, companyId } = owner;
+  const state = (await faceOf(tx, { id, companyId }))[0]?.state ?? 'none';
+  await eraseTemplate(tx, owner, state === 'enrolled' ? 'withdrawn' : state);
+  await dropSelfies(tx, companyId, await usedPhotosOf(tx, owner));
+  await takeAttemptPhotos(tx, companyId, { id });
+  await discardFiles(tx, companyId, await fileIdsOf(tx, owner, 'selfie'));
 }
 
 /** Erases the selfies of some work dates, a few hundred to a transaction. It is safe to repeat. */

@@ -7,8 +7,6 @@ import { isTrusted, phoneOf, vouchedFor } from '../fraud/phones';
 import { changePunches, tellOwner } from '../fraud/review';
 import { evidenceOf, updateEvidence } from '../fraud/review-queries';
 import { enqueue } from '../../../platform/jobs/jobs';
-import type { Arrival } from '../punches/admission';
-import { turnFor } from '../punches/challenge';
 import { punchesWithIds } from '../punches/queries';
 import { joinCodes, splitCodes } from '../punches/views';
 import type { Services } from '../../../platform/services';
@@ -19,17 +17,9 @@ import type { JobPayloads } from '../../../platform/jobs/kinds';
 
 type PendingSelfie = JobPayloads['settle-selfie'];
 
-export function checkFaceLater(
-  tx: Db,
-  { caller: { id, companyId }, sent }: Arrival,
-): Promise<void> {
-  const payload: PendingSelfie = {
-    owner: { id, companyId },
-    punchId: sent.id,
-    turn: turnFor(sent.challenge),
-  };
+export function checkFaceLater(tx: Db, payload: PendingSelfie): Promise<void> {
   return enqueue(tx, {
-    id: `settle-selfie:${sent.id}`,
+    id: `settle-selfie:${payload.punchId}`,
     kind: 'settle-selfie',
     payload,
   });
@@ -59,7 +49,7 @@ async function applyVerdict(
   if (!state) return;
   const { punch, evidence, face, company } = state;
   let { flags } = state;
-  if (verdict?.matched && face) {
+  if (verdict?.matched && face && punch.source === 'app') {
     const phones = await phoneOf(tx, {
       ...pending.owner,
       deviceId: punch.deviceId,
@@ -98,9 +88,12 @@ export async function checkPendingSelfie(
   const state = await stillPending(db.read, pending);
   if (!state) return;
   const { punch, evidence, face, company } = state;
+  const comparable = takesSelfies(face) || state.flags.includes('no_template');
   const verdict =
-    takesSelfies(face) && punch.selfieRef && evidence?.turnedRef
+    comparable && punch.selfieRef && evidence?.turnedRef
       ? await judge(db.read, pool, {
+          owner: pending.owner,
+          branchId: punch.branchId ?? '',
           face,
           front: await files.get(punch.selfieRef),
           turned: await files.get(evidence.turnedRef),

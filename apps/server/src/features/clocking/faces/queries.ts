@@ -20,7 +20,22 @@ export const faceOf = prepared((db, { id, companyId }: PersonRef) =>
     .where(ofCompany('faces', companyId)),
 );
 
-export async function saveFace(tx: Db, face: Face): Promise<void> {
+/** Replaces all that is stored of a person's face. What is left out is emptied. */
+export async function saveFace(
+  tx: Db,
+  given: Pick<Face, 'employeeId' | 'companyId' | 'state'> & Partial<Face>,
+): Promise<void> {
+  const face: Face = {
+    template: null,
+    learned: null,
+    photoRef: null,
+    deviceId: null,
+    enrolledBy: null,
+    awaitsHr: 0,
+    consentAt: null,
+    withdrawnAt: null,
+    ...given,
+  };
   await tx
     .insertInto('faces')
     .values(face)

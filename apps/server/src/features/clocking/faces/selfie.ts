@@ -1,27 +1,20 @@
-import { faceCheckRefusals, faceRefusals } from '@attendance/contract';
+// The steps of a selfie that the app and the kiosk share.
+import { faceCheckRefusals, type Turn } from '@attendance/contract';
 import type { FaceFault, PunchFlag } from '@attendance/rules';
 import { setTimeout as after } from 'node:timers/promises';
-import { ownScope } from '../../../organisation/accounts/callers';
-import type { Db } from '../../../platform/database/database';
 import { discardFiles } from '../../../organisation/files/queries';
-import { keepAttempt, outOfTries } from '../fraud/attempts';
-import { savePhones } from '../fraud/phone-queries';
-import { phoneOf, vouchedFor } from '../fraud/phones';
-import { closeAttempts } from '../fraud/signal-queries';
-import { Refusal, orNotFound } from '../../../platform/refusal';
-import {
-  Blocked,
-  admit,
-  type Admitted,
-  type Arrival,
-  type Clocked,
-} from '../punches/admission';
-import { turnFor } from '../punches/challenge';
-import { storePunches } from '../punches/service';
+import type { Db } from '../../../platform/database/database';
+import { loggable } from '../../../platform/logging';
+import { Refusal } from '../../../platform/refusal';
 import type { Services } from '../../../platform/services';
+import { requiredFile, type UploadedFile } from '../../../platform/uploads';
+import { keepAttempt, outOfTries } from '../fraud/attempts';
+import { closeAttempts } from '../fraud/signal-queries';
+import type { SelfieProof } from '../fraud/weighing';
+import { Blocked, type PunchTry } from '../punches/admission';
 import type { FacePool } from './engine/pool';
 import { checkFaceLater } from './pending';
-import { faceOf, usesOf, type Face } from './queries';
+import { usesOf, type Face } from './queries';
 import {
   keepAsUsed,
   savePhoto,
@@ -30,27 +23,22 @@ import {
   type SavedPhoto,
 } from './uploads';
 import { judge, takesSelfies, type Selfie, type Verdict } from './verdict';
-import { loggable } from '../../../platform/logging';
-import { requiredFile, type UploadedFile } from '../../../platform/uploads';
+
+export type SelfieFiles = Record<'front' | 'turned', UploadedFile[]>;
+
+export interface CheckedSelfie {
+  front: SavedPhoto;
+  turned: SavedPhoto;
+  turn: Turn;
+  verdict: Verdict | undefined;
+}
 
 function failed(
   fault: FaceFault,
-  punch: Admitted,
+  punch: PunchTry,
   selfieRef?: string,
 ): Blocked {
   return new Blocked(faceCheckRefusals[fault], fault, punch, selfieRef);
-}
-
-async function faceFor(
-  db: Db,
-  { caller: { id, companyId } }: Arrival,
-): Promise<Face> {
-  const [face] = await faceOf(db, { id, companyId });
-  const withdrawn = face?.state === 'withdrawn';
-  if (takesSelfies(face)) return face;
-  throw new Refusal(
-    withdrawn ? faceRefusals.consent_withdrawn : faceRefusals.face_not_enrolled,
-  );
 }
 
 /**
@@ -59,13 +47,14 @@ async function faceFor(
  */
 async function assertUnused(
   db: Db,
-  punch: Admitted,
+  punch: PunchTry,
   photos: Photo[],
 ): Promise<boolean> {
+  const { person } = punch.ledger;
   const digests = photos.map(photo => photo.digest);
-  const uses = await usesOf(db, punch.caller.companyId, digests);
+  const uses = await usesOf(db, person.companyId, digests);
   const ownRefused = uses.every(
-    use => use.employeeId === punch.caller.id && use.punchId && !use.status,
+    use => use.employeeId === person.id && use.punchId && !use.status,
   );
   const allAmong = (known: typeof uses): boolean =>
     digests.every(digest => known.some(use => use.digest === digest));
@@ -91,102 +80,88 @@ async function verdictInTime(
   ]);
 }
 
-/** The rules are asked again, since another punch may have been stored while the face was checked. */
-async function conclude(
-  tx: Db,
-  arrival: Arrival,
-  [front, turned]: [SavedPhoto, SavedPhoto],
-  verdict: Verdict | undefined,
-): Promise<Clocked | Refusal> {
-  const { caller, sent } = arrival;
-  const fileRefs = [front.fileRef, turned.fileRef];
-  const admitted = await admit(tx, arrival);
-  if ('repeated' in admitted) {
-    await discardFiles(tx, caller.companyId, fileRefs);
-    return admitted;
-  }
-  const face = await faceFor(tx, arrival);
-  const refusedBefore = await assertUnused(tx, admitted, [front, turned]);
-  if (refusedBefore) {
-    // The phone may have missed that answer. It gets the advice again, and spends no try.
-    await discardFiles(tx, caller.companyId, fileRefs);
-    return new Refusal(faceCheckRefusals[verdict?.fault ?? 'reused']);
-  }
-  if (verdict?.fault && !(await outOfTries(tx, admitted))) {
-    const refusal = failed(verdict.fault, admitted, front.fileRef);
-    await keepAttempt(tx, refusal);
-    await keepAsUsed(tx, caller, [front, turned], {
-      id: sent.id,
-      workDate: admitted.workDate,
-    });
-    await discardFiles(tx, caller.companyId, [turned.fileRef]);
-    return refusal;
-  }
-
-  const phones = await phoneOf(tx, caller);
-  const phone = verdict?.matched
-    ? vouchedFor(phones, face, phones.phone.keyHash)
-    : phones.phone;
-  await savePhones(tx, [phone]);
-  const faceFlags: PunchFlag[] = !verdict
-    ? ['face_pending']
-    : verdict.fault
-      ? ['face_check']
-      : [];
-  const selfie = {
-    selfieRef: front.fileRef,
-    turnedRef: turned.fileRef,
-    faceFault: verdict?.fault ?? null,
-  };
-  const [stored] = await storePunches(tx, [
-    { admitted, phone, faceFlags, selfie },
-  ]);
-  const clocked = orNotFound(stored);
-  await keepAsUsed(
-    tx,
-    caller,
-    [{ ...front, print: verdict?.print }, turned],
-    clocked.punch,
-  );
-  await closeAttempts(tx, caller);
-  if (!verdict) await checkFaceLater(tx, arrival);
-  return clocked;
-}
-
-export async function clockWithSelfie(
+/** Stores the two photos and reads them, outside any transaction. `keepSelfie` or `dropSelfie` follows. */
+export async function checkSelfie(
   services: Services,
   pool: FacePool,
-  arrival: Arrival,
-  files: Record<'front' | 'turned', UploadedFile[]>,
-): Promise<Clocked> {
-  const { db } = services;
-  const { caller, sent } = arrival;
-  const scope = ownScope(caller);
-  const admitted = await db.write(scope, tx => admit(tx, arrival));
-  if ('repeated' in admitted) return admitted;
-  const face = await faceFor(db.read, arrival);
+  punch: PunchTry,
+  sent: { face: Face | undefined; turn: Turn; files: SelfieFiles },
+): Promise<CheckedSelfie> {
+  const { face, turn, files } = sent;
+  const { person, company } = punch.ledger;
   const uploads = [
     requiredFile(files.front, 'front'),
     requiredFile(files.turned, 'turned'),
   ];
-  const [front, turned] = await Promise.all(uploads.map(toPhoto));
-  if (!front || !turned) throw failed('unreadable', admitted);
-  await assertUnused(db.read, admitted, [front, turned]);
+  const [first, second] = await Promise.all(uploads.map(toPhoto));
+  if (!first || !second) throw failed('unreadable', punch);
+  await assertUnused(services.db.read, punch, [first, second]);
 
-  const [verdict, ...saved] = await Promise.all([
+  const [verdict, front, turned] = await Promise.all([
     verdictInTime(services, pool, {
+      owner: person,
+      branchId: punch.branch.id,
       face,
-      front: front.bytes,
-      turned: turned.bytes,
-      turn: turnFor(sent.challenge),
-      matchDistance: admitted.ledger.company.settings.faceMatchDistance,
+      front: first.bytes,
+      turned: second.bytes,
+      turn,
+      matchDistance: company.settings.faceMatchDistance,
     }),
-    savePhoto(services, caller, 'selfie', front),
-    savePhoto(services, caller, 'selfie', turned),
+    savePhoto(services, person, 'selfie', first),
+    savePhoto(services, person, 'selfie', second),
   ]);
-  const outcome = await db.write(scope, tx =>
-    conclude(tx, arrival, saved, verdict),
-  );
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+  return { front, turned, turn, verdict };
+}
+
+export function dropSelfie(
+  tx: Db,
+  companyId: string,
+  { front, turned }: CheckedSelfie,
+): Promise<void> {
+  return discardFiles(tx, companyId, [front.fileRef, turned.fileRef]);
+}
+
+/**
+ * Counts the try, and gives either what its punch is stored with or a refusal.
+ * Throw that only after the transaction, which holds the count.
+ */
+export async function keepSelfie(
+  tx: Db,
+  punch: PunchTry,
+  face: Face | undefined,
+  selfie: CheckedSelfie,
+): Promise<SelfieProof | Refusal> {
+  const { front, turned, turn, verdict } = selfie;
+  const { id, companyId } = punch.ledger.person;
+  const owner = { id, companyId };
+  const use = { id: punch.sent.id, workDate: punch.workDate };
+  if (await assertUnused(tx, punch, [front, turned])) {
+    // The phone may have missed that answer. It gets the advice again, and spends no try.
+    await dropSelfie(tx, companyId, selfie);
+    return new Refusal(faceCheckRefusals[verdict?.fault ?? 'reused']);
+  }
+  if (verdict?.fault && !(await outOfTries(tx, punch))) {
+    const refusal = failed(verdict.fault, punch, front.fileRef);
+    await keepAttempt(tx, refusal);
+    await keepAsUsed(tx, owner, [front, turned], use);
+    await discardFiles(tx, companyId, [turned.fileRef]);
+    return refusal;
+  }
+
+  const print = takesSelfies(face) ? verdict?.print : null;
+  await keepAsUsed(tx, owner, [{ ...front, print }, turned], use);
+  await closeAttempts(tx, owner);
+  const flags: PunchFlag[] = [];
+  if (!verdict) {
+    flags.push('face_pending');
+    await checkFaceLater(tx, { owner, punchId: use.id, turn });
+  }
+  if (verdict?.fault) flags.push('face_check');
+  if (face?.awaitsHr) flags.push('enrolment_unconfirmed');
+  return {
+    flags,
+    selfieRef: front.fileRef,
+    turnedRef: turned.fileRef,
+    faceFault: verdict?.fault ?? null,
+  };
 }

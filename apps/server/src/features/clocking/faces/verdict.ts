@@ -1,5 +1,6 @@
 import type { Turn } from '@attendance/contract';
 import { selfieFault, type FaceFault } from '@attendance/rules';
+import type { PersonRef } from '../../../organisation/people/queries';
 import type { Db } from '../../../platform/database/database';
 import type { FacePool } from './engine/pool';
 import { isCopy, shortlist, type Print } from './engine/reuse';
@@ -7,7 +8,9 @@ import { detailOf, hashesOf, type Face } from './queries';
 import { unpackTemplate } from './template';
 
 export interface Selfie {
-  face: Face;
+  owner: PersonRef;
+  branchId: string;
+  face: Face | undefined;
   front: Buffer;
   turned: Buffer;
   turn: Turn;
@@ -27,7 +30,7 @@ export function takesSelfies(face: Face | undefined): face is Face {
 
 async function copiesEarlier(
   db: Db,
-  { employeeId: id, companyId }: Face,
+  { id, companyId }: PersonRef,
   print: Print,
 ): Promise<boolean> {
   for (const { fileRef } of shortlist(
@@ -48,16 +51,15 @@ export async function judge(
   pool: FacePool,
   selfie: Selfie,
 ): Promise<Verdict> {
-  const { face, turn, matchDistance } = selfie;
-  const template =
-    face.template === null ? null : unpackTemplate(face.template);
+  const { owner, face, turn, matchDistance } = selfie;
+  const template = face?.template ? unpackTemplate(face.template) : null;
   const describe = template !== null;
   const [front = null, turned = null] = await pool.read([
     { photo: selfie.front, describe, print: true },
     { photo: selfie.turned, describe, print: false },
   ]);
   const print = front?.print ?? null;
-  const reused = print !== null && (await copiesEarlier(db, face, print));
+  const reused = print !== null && (await copiesEarlier(db, owner, print));
   const fault =
     selfieFault({ front, turned, turn, template, matchDistance, reused }) ??
     null;

@@ -6,7 +6,7 @@ import { bit } from '../../../platform/schema/columns';
 import type { Db } from '../../../platform/database/database';
 import { mapPage } from '../../../platform/database/paging';
 import { HR, publish } from '../../../organisation/events/publish';
-import type { Admitted, Blocked } from '../punches/admission';
+import type { Blocked, PunchTry } from '../punches/admission';
 import { joinCodes, splitCodes } from '../punches/views';
 import { namesOf } from './names';
 import { attemptPage, attemptsSince, insertAttempts } from './signal-queries';
@@ -19,9 +19,9 @@ const MOST_KEPT = 30;
 /** Whether this person's selfie has just been refused as often as it may be. */
 export async function outOfTries(
   tx: Db,
-  { caller, now }: Admitted,
+  { ledger, now }: PunchTry,
 ): Promise<boolean> {
-  const recent = await attemptsSince(tx, caller, now - TRIES_WITHIN);
+  const recent = await attemptsSince(tx, ledger.person, now - TRIES_WITHIN);
   return recent.filter(attempt => attempt.open).length >= REFUSED_TRIES;
 }
 
@@ -29,15 +29,15 @@ export async function keepAttempt(
   tx: Db,
   { kind, reason, punch, selfieRef }: Blocked,
 ): Promise<void> {
-  const { caller, sent, branch, workDate, now } = punch;
-  const { companyId, deviceId } = caller;
-  const recent = await attemptsSince(tx, caller, now - TRIES_WITHIN);
+  const { ledger, deviceId, sent, branch, workDate, now } = punch;
+  const { id: employeeId, companyId } = ledger.person;
+  const recent = await attemptsSince(tx, ledger.person, now - TRIES_WITHIN);
   if (!selfieRef && recent.length >= MOST_KEPT) return;
   await insertAttempts(tx, [
     {
       id: randomUUID(),
       companyId,
-      employeeId: caller.id,
+      employeeId,
       branchId: branch.id,
       at: now,
       workDate,
@@ -54,7 +54,7 @@ export async function keepAttempt(
       open: bit(selfieRef !== null),
     },
   ]);
-  await publish(tx, companyId, 'punch', [HR], { employeeId: caller.id });
+  await publish(tx, companyId, 'punch', [HR], { employeeId });
 }
 
 export async function listAttempts(

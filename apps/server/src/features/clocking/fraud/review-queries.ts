@@ -104,15 +104,20 @@ const flagged = (db: Db, companyId: string) =>
     .where('companyId', '=', companyId)
     .where('status', '=', 'flagged');
 
-export function flaggedIn(
+/** The punches with flags that nobody has decided: those that wait, and those that a close let pass. */
+export function unreviewedIn(
   db: Db,
   companyId: string,
   { from, to }: DateRange,
-): Promise<PunchRow[]> {
-  return flagged(db, companyId)
-    .selectAll()
+): Promise<Pick<PunchRow, 'id' | 'employeeId' | 'workDate' | 'status'>[]> {
+  return db
+    .selectFrom('punches')
+    .select(['id', 'employeeId', 'workDate', 'status'])
+    .where('companyId', '=', companyId)
     .where('workDate', '>=', from)
     .where('workDate', '<=', to)
+    .where('flags', 'is not', null)
+    .where('reviewedAt', 'is', null)
     .execute();
 }
 

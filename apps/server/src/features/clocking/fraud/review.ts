@@ -1,6 +1,7 @@
 import {
   commonRefusals,
   reviewRefusals,
+  type AuditAction,
   type NoticeCode,
   type Punch,
   type RefusalKind,
@@ -25,7 +26,7 @@ import { groupBy } from '../../../platform/database/prepared';
 import { recount } from '../../../days/recount';
 import {
   notify,
-  publish,
+  publishAll,
   watchersOf,
 } from '../../../organisation/events/publish';
 import { Refusal, orNotFound } from '../../../platform/refusal';
@@ -37,8 +38,8 @@ import { savePhones } from './phone-queries';
 import { phoneOf, withTrust } from './phones';
 import {
   evidenceOf,
-  flaggedIn,
   punchesByIds,
+  unreviewedIn,
   type Evidence,
 } from './review-queries';
 import { hasSoleHr, may } from '../../../organisation/permissions/permissions';
@@ -47,10 +48,11 @@ import { hasSoleHr, may } from '../../../organisation/permissions/permissions';
 export async function changePunches(
   tx: Db,
   company: Company,
-  punches: readonly PunchRow[],
+  punches: readonly Pick<PunchRow, 'id' | 'employeeId' | 'workDate'>[],
   change: Parameters<typeof updatePunches>[3],
   now: Instant,
 ): Promise<void> {
+  if (punches.length === 0) return;
   await updatePunches(
     tx,
     company.id,
@@ -58,21 +60,22 @@ export async function changePunches(
     change,
   );
   const byPerson = groupBy(punches, punch => punch.employeeId);
-  for (const person of await loadPeople(tx, company.id, [...byPerson.keys()])) {
-    const own = orNotFound(byPerson.get(person.id));
-    await recount(
-      tx,
-      company,
-      [person],
-      spanOf(own.map(punch => punch.workDate)),
-      now,
-    );
-    await publish(tx, company.id, 'punch', watchersOf(person), {
-      id: own[0]?.id,
-      employeeId: person.id,
-      status: change.status,
-    });
-  }
+  const people = await loadPeople(tx, company.id, [...byPerson.keys()]);
+  const dates = spanOf(punches.map(punch => punch.workDate));
+  await recount(tx, company, people, dates, now);
+  await publishAll(
+    tx,
+    company.id,
+    'punch',
+    people.map(person => ({
+      to: watchersOf(person),
+      data: {
+        id: byPerson.get(person.id)?.[0]?.id,
+        employeeId: person.id,
+        status: change.status,
+      },
+    })),
+  );
 }
 
 export function tellOwner(
@@ -221,21 +224,40 @@ export async function reviewMany(
   };
 }
 
-/** For a month that is closed with an override. Nobody has looked at these punches, so no phone gains trust. */
-export async function acceptFlagsIn(
-  tx: Db,
-  company: Company,
-  actor: Author,
-  range: DateRange,
-  now: Instant,
-): Promise<number> {
-  const punches = await flaggedIn(tx, company.id, range);
-  if (punches.length === 0) return 0;
-  // Nobody has looked at these, so they stay open to review if the month is reopened.
-  await changePunches(tx, company, punches, { status: 'valid' }, now);
-  await audit(tx, actor, 'punch.accept_remaining', null, {
-    ...range,
-    count: punches.length,
-  });
-  return punches.length;
+/** Moves the punches of some dates whose flags nobody has decided. No phone gains or loses trust by it. */
+function movingFlags(
+  from: Punch['status'],
+  to: Punch['status'],
+  action: AuditAction,
+) {
+  return async (
+    tx: Db,
+    company: Company,
+    author: Author,
+    range: DateRange,
+    now: Instant,
+  ): Promise<number> => {
+    const punches = (await unreviewedIn(tx, company.id, range)).filter(
+      punch => punch.status === from,
+    );
+    const count = punches.length;
+    if (count === 0) return 0;
+    await changePunches(tx, company, punches, { status: to }, now);
+    await audit(tx, author, action, null, { ...range, count });
+    return count;
+  };
 }
+
+/** For a month that is closed with the override. */
+export const acceptFlagsIn = movingFlags(
+  'flagged',
+  'valid',
+  'punch.accept_remaining',
+);
+
+/** Undoes that, for a month whose lock is gone from `company`. */
+export const restoreFlagsIn = movingFlags(
+  'valid',
+  'flagged',
+  'punch.review_again',
+);

@@ -4,6 +4,7 @@ import {
   hintsFlag,
   locationFaults,
   locationHints,
+  type FaceFault,
   type Hint,
   type PunchFlag,
 } from '@attendance/rules';
@@ -26,11 +27,19 @@ const SAME_SPOT_WITHIN = 30 * DAY;
 /** A phone's use is written at most this often, to keep a write off every punch. */
 const NOTE_USE_EVERY = 7 * DAY;
 
+/** What a selfie adds to its punch. */
+export interface SelfieProof {
+  flags: PunchFlag[];
+  selfieRef: string;
+  turnedRef: string;
+  faceFault: FaceFault | null;
+}
+
 /** A punch with sound proof, and the phone that it came from. */
 export interface Proven {
   admitted: Admitted;
   phone: Phone;
-  faceFlags?: PunchFlag[];
+  selfie?: SelfieProof;
 }
 
 export interface Weighed {
@@ -60,7 +69,7 @@ async function unallowedSharers(
 /** `ahead` are the punches before it in its batch, which are not stored yet. */
 async function weighOne(
   tx: Db,
-  { admitted, phone, faceFlags = [] }: Proven,
+  { admitted, phone, selfie }: Proven,
   sharedWith: string[],
   ahead: readonly Proven[],
 ): Promise<Weighed> {
@@ -68,7 +77,7 @@ async function weighOne(
   const { companyId, employeeId } = phone;
   const flags: PunchFlag[] = [
     ...locationFaults(attempt.fix, branch),
-    ...faceFlags,
+    ...(selfie?.flags ?? []),
   ];
   if (!isTrusted(phone, sent.method !== 'selfie')) flags.push('new_device');
   if (sharedWith.length > 0) flags.push('shared_device');
@@ -86,7 +95,7 @@ async function weighOne(
     for (const { admitted: other } of ahead) {
       if (other.sent.lat === lat && other.sent.lng === lng)
         sameSpot.push({
-          employeeId: other.caller.id,
+          employeeId: other.ledger.person.id,
           workDate: other.workDate,
         });
     }

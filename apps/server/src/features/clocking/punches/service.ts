@@ -1,4 +1,4 @@
-import { distanceM, type FaceFault } from '@attendance/rules';
+import { distanceM } from '@attendance/rules';
 import { bit } from '../../../platform/schema/columns';
 import type { Db } from '../../../platform/database/database';
 import { addPunches, type UnplacedPunch } from '../../../days/recount';
@@ -17,23 +17,15 @@ import {
 import { signatureHolds } from './signature';
 import { joinCodes, toPunch } from './views';
 
-interface ToStore extends Proven {
-  selfie?: {
-    selfieRef: string;
-    turnedRef: string;
-    faceFault: FaceFault | null;
-  };
-}
-
 function toRow(
-  { admitted, selfie }: ToStore,
+  { admitted, selfie }: Proven,
   { flags }: Weighed,
 ): UnplacedPunch {
-  const { caller, sent, now, branch, attempt } = admitted;
+  const { ledger, deviceId, sent, now, branch, attempt } = admitted;
   return {
     id: sent.id,
-    companyId: caller.companyId,
-    employeeId: caller.id,
+    companyId: ledger.company.id,
+    employeeId: ledger.person.id,
     branchId: branch.id,
     type: sent.type,
     at: now,
@@ -52,7 +44,7 @@ function toRow(
     status: flags.length > 0 ? 'flagged' : 'valid',
     flags: joinCodes(flags),
     source: 'app',
-    deviceId: caller.deviceId,
+    deviceId,
     reviewedAt: null,
     reviewReason: null,
   };
@@ -61,7 +53,7 @@ function toRow(
 /** Weighs and stores one company's punches, one for each person at most, and gives them in the same order. */
 export async function storePunches(
   tx: Db,
-  punches: readonly ToStore[],
+  punches: readonly Proven[],
 ): Promise<Clocked[]> {
   const company = punches[0]?.admitted.ledger.company;
   if (!company) return [];
