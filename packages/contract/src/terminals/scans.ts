@@ -31,11 +31,15 @@ export const TerminalPin = z.object({
   suggestion: Person.nullable(),
   heldScans: z.number(),
   lastScanOn: DateText.nullable(),
+  /** It is still on a terminal that takes commands, so the server can remove it. */
+  removable: z.boolean(),
 });
 export type TerminalPin = z.output<typeof TerminalPin>;
 
 export const PinFilter = Paging.extend({
   terminalId: Id.optional(),
+  /** Only the PINs that are now this person's. */
+  employeeId: Id.optional(),
   /** `open` is the unknown and the unconfirmed; `leavers` are still on the terminal after leaving. */
   show: z.enum(['open', 'leavers', 'all']).default('open'),
 });

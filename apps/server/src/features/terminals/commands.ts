@@ -5,7 +5,9 @@ import {
 } from '@attendance/contract';
 import {
   MINUTE,
+  addDays,
   hasLeft,
+  instantAt,
   isPin,
   pinKey,
   toIso,
@@ -28,8 +30,8 @@ import {
   type CommandRow,
 } from './command-queries';
 import { PinBook } from './pin-book';
-import { allPins } from './pin-queries';
-import type { TerminalRow } from './queries';
+import { allPins, pinsOfPerson } from './pin-queries';
+import type { TerminalRef, TerminalRow } from './queries';
 import { plainText } from './readers/reading';
 import type { CommandResult } from './readers/zkteco';
 import { heldScansOf } from './scan-queries';
@@ -98,6 +100,11 @@ async function sendPeople(
   return drafts;
 }
 
+const removal = ({ fullName }: Person, spelling: string): Draft => ({
+  subject: `${fullName} (${spelling})`,
+  text: DELETE_USER + spelling,
+});
+
 /** The command that deletes a PIN, if that is a leaver's and has gone to nobody else. */
 function removalOf(
   book: PinBook,
@@ -110,10 +117,7 @@ function removalOf(
     typeof owner === 'object' &&
     (owner.status === 'inactive' || hasLeft(owner, today));
   if (!gone || row?.employeeId !== owner.id) return undefined;
-  return {
-    subject: `${owner.fullName} (${row.spelling})`,
-    text: DELETE_USER + row.spelling,
-  };
+  return removal(owner, row.spelling);
 }
 
 const pinRemovedBy = ({ text }: CommandRow): string =>
@@ -128,9 +132,9 @@ async function removeLeavers(
   const pins = [...new Set(asked.map(pinKey))];
   const book = await PinBook.load(tx, terminal, pins);
   const commands = pins.map(pin => {
-    const removal = removalOf(book, pin, today);
-    if (!removal) throw new Refusal(terminalRefusals.not_a_leaver, { pin });
-    return removal;
+    const command = removalOf(book, pin, today);
+    if (!command) throw new Refusal(terminalRefusals.not_a_leaver, { pin });
+    return command;
   });
   return { commands };
 }
@@ -156,6 +160,38 @@ async function draft(
   }
 }
 
+async function enqueue(
+  tx: Db,
+  terminal: TerminalRef,
+  kind: NewCommand['kind'],
+  commands: Draft[],
+  now: Instant,
+  dueAt: Instant = 0,
+): Promise<void> {
+  const { companyId, id: terminalId } = terminal;
+  const waiting = new Set(
+    (await unsentCommands(tx, terminal))
+      .filter(row => row.dueAt === dueAt)
+      .map(row => row.text),
+  );
+  const queued = {
+    companyId,
+    terminalId,
+    kind,
+    createdAt: now,
+    dueAt,
+    tries: 0,
+    result: null,
+  };
+  await insertCommands(
+    tx,
+    commands
+      .filter(({ text }) => !waiting.has(text))
+      .map(each => ({ ...queued, ...each })),
+  );
+  await terminalChanged(tx, terminal);
+}
+
 export async function queueCommand(
   tx: Db,
   actor: Author,
@@ -168,27 +204,42 @@ export async function queueCommand(
   const { companyId, id: terminalId, name } = terminal;
   const today = (await loadCompany(tx, companyId)).today(now);
   const { commands, skipped = [] } = await draft(tx, terminal, command, today);
-  const waiting = new Set(
-    (await unsentCommands(tx, terminal)).map(row => row.text),
-  );
-  const queued = {
-    companyId,
-    terminalId,
-    kind: command.kind,
-    createdAt: now,
-    dueAt: 0,
-    tries: 0,
-    result: null,
-  };
-  await insertCommands(
-    tx,
-    commands
-      .filter(({ text }) => !waiting.has(text))
-      .map(each => ({ ...queued, ...each })),
-  );
+  await enqueue(tx, terminal, command.kind, commands, now);
   await audit(tx, actor, 'terminal.command', terminalId, { name, ...command });
-  await terminalChanged(tx, terminal);
   return { queued: commands.length, skipped };
+}
+
+/** Has a leaver's PINs taken off their terminals once their last shift is over. It gives how many. */
+export async function removeLeaversPins(
+  tx: Db,
+  actor: Author,
+  person: Person,
+  lastDate: LocalDate,
+  now: Instant,
+): Promise<number> {
+  const { companyId } = person;
+  const zone = (await loadCompany(tx, companyId)).zoneOf(person.branchId);
+  const dueAt = instantAt(addDays(lastDate, 2), '00:00', zone);
+  const kind = 'remove_leavers';
+  const pins = (await pinsOfPerson(tx, person)).filter(
+    pin => pin.kind === 'zkteco' && !pin.removed,
+  );
+  for (const { terminalId: id, terminalName: name, spelling } of pins) {
+    await enqueue(
+      tx,
+      { companyId, id },
+      kind,
+      [removal(person, spelling)],
+      now,
+      dueAt,
+    );
+    await audit(tx, actor, 'terminal.command', id, {
+      name,
+      kind,
+      pins: [spelling],
+    });
+  }
+  return pins.length;
 }
 
 /** A removal can wait for days, and must not delete the fingers of someone who has been given the PIN since. */

@@ -1,5 +1,5 @@
 import type { Page, PinFilter } from '@attendance/contract';
-import type { DateRange, LocalDate } from '@attendance/rules';
+import type { DateRange, LocalDate, TerminalKind } from '@attendance/rules';
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { readPage } from '../../platform/database/paging';
@@ -14,6 +14,7 @@ import type { TerminalRef } from './queries';
 export type PinRow = Row<'terminalPins'>;
 export type NamedPin = PinRow & {
   terminalName: string;
+  kind: TerminalKind;
   fullName: string | null;
 };
 
@@ -110,7 +111,7 @@ const namedPins = (db: Db, companyId: string) =>
     .innerJoin('terminals', 'terminals.id', 'terminalPins.terminalId')
     .leftJoin('employees', 'employees.id', 'terminalPins.employeeId')
     .selectAll('terminalPins')
-    .select(['terminals.name as terminalName', 'employees.fullName'])
+    .select(['terminals.name as terminalName', 'kind', 'employees.fullName'])
     .where('terminalPins.companyId', '=', companyId);
 
 export function pageOfPins(
@@ -122,6 +123,8 @@ export function pageOfPins(
   let query = namedPins(db, companyId);
   if (filter.terminalId)
     query = query.where('terminalId', '=', filter.terminalId);
+  if (filter.employeeId)
+    query = query.where('employeeId', '=', filter.employeeId);
   if (filter.show === 'open') query = query.where(TO_REVIEW);
   if (filter.show === 'leavers') {
     query = query
@@ -134,6 +137,13 @@ export function pageOfPins(
       );
   }
   return readPage(query, ['terminalId', 'pin'], 'asc', filter);
+}
+
+export function pinsOfPerson(
+  db: Db,
+  { companyId, id }: { companyId: string; id: string },
+): Promise<NamedPin[]> {
+  return namedPins(db, companyId).where('employeeId', '=', id).execute();
 }
 
 export function unconfirmedPinsIn(

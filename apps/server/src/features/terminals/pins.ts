@@ -157,6 +157,8 @@ export async function listPins(
       employeeId,
       fullName,
       lastScanOn,
+      kind,
+      removed,
     }) => {
       const [namesake, another] =
         (state === 'unknown' && namesakes.get(nameKey(name))) || [];
@@ -167,6 +169,7 @@ export async function listPins(
         name,
         state,
         lastScanOn,
+        removable: kind === 'zkteco' && !removed,
         employee: employeeId && fullName ? { id: employeeId, fullName } : null,
         suggestion:
           namesake && !another

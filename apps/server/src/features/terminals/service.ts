@@ -12,7 +12,7 @@ import type { Db } from '../../platform/database/database';
 import { Refusal, invalid } from '../../platform/refusal';
 import { terminalChanged } from './apply';
 import { hasSecret, secretKey, serialKey } from './contact';
-import { onHoldsMayLift } from './hooks';
+import { reconsiderHeldScans } from './reconsider';
 import {
   allTerminals,
   findCalling,
@@ -107,7 +107,7 @@ export async function changeTerminal(
     { fields: Object.keys(change) },
   );
   if (terminal.startsOn !== before.startsOn)
-    await onHoldsMayLift(tx, await loadCompany(tx, actor.companyId), now);
+    await reconsiderHeldScans(tx, await loadCompany(tx, actor.companyId), now);
   return terminal;
 }
 

@@ -3,7 +3,7 @@ import type { UploadedCell } from '../../platform/spreadsheets/sheet';
 import type { Field } from './columns';
 import { faults } from './faults';
 import type { Remarks } from './remarks';
-import type { WrittenDate } from './written-date';
+import type { WrittenDate } from '../../platform/spreadsheets/written-date';
 
 export interface DateSeen extends WrittenDate {
   row: number;

@@ -1,25 +1,22 @@
 import type { DateOrder } from '@attendance/contract';
 import {
   MINUTE,
-  parseWallTime,
   toIso,
   zoneOffset,
   type LocalDate,
   type Zone,
 } from '@attendance/rules';
 import { LRUCache } from 'lru-cache';
+import { DAY_ZERO } from '../../../platform/spreadsheets/sheet';
+import { readWrittenDate } from '../../../platform/spreadsheets/written-date';
 
 const DATE_AND_TIME =
   /^(.+?)(?:[ ,]+|T)(\d\d?)[:.](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(Z|[+-]\d\d:?\d\d)?$/i;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/;
 const NUMERIC_DATE = /^(\d\d?)[-/.](\d\d?)[-/.](?:\d\d){1,2}\b/;
 
-const EITHER_ORDER = ['YYYY M D', 'D MMM YYYY', 'D MMMM YYYY', 'D MMM YY'];
-const PATTERNS: Record<DateOrder, string[]> = {
-  day_first: [...EITHER_ORDER, 'D M YYYY', 'D M YY'],
-  month_first: [...EITHER_ORDER, 'M D YYYY', 'M D YY'],
-};
-const MONTH_NAME_FIRST = ['MMM D YYYY', 'MMMM D YYYY'];
+/** Terminals count from 1970, so a two-digit year is no earlier. */
+const LAST_SHORT_YEAR = 2069;
 
 const knownDates = new LRUCache<string, LocalDate>({ max: 5000 });
 
@@ -28,15 +25,8 @@ function readDate(text: string, order: DateOrder): LocalDate {
   const key = `${order} ${text}`;
   let date = knownDates.get(key);
   if (date === undefined) {
-    const words = text
-      .replace(/[-/., ]+/g, ' ')
-      .replace(/(^| )0(\d)\b(?= )/g, '$1$2')
-      .replace(/^(\d{4} \d\d? )0/, '$1');
-    const patterns = [...PATTERNS[order], ...MONTH_NAME_FIRST];
-    const parsed =
-      parseWallTime(words, patterns) ?? parseWallTime(words, patterns, 'id');
-    date =
-      parsed && parsed > '1970' && parsed < '2199' ? parsed.slice(0, 10) : '';
+    const read = readWrittenDate(text, LAST_SHORT_YEAR, DAY_ZERO, order)?.date;
+    date = read && read > '1970' ? read : '';
     knownDates.set(key, date);
   }
   return date;

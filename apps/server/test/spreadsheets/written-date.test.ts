@@ -1,7 +1,7 @@
 import { addDays, formatDate } from '@attendance/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readWrittenDate } from '../../src/workflows/imports/written-date';
+import { readWrittenDate } from '../../src/platform/spreadsheets/written-date';
 
 const read = (text: string) => readWrittenDate(text, 2037)?.date;
 
@@ -23,6 +23,7 @@ describe('a written date', () => {
     '5 Aug. 1990',
     'August 5th, 1990',
     'Minggu, 5 Agustus 1990',
+    'Minggu 05/08/1990',
     'Bandung, 5 Agustus 1990',
     '33090',
   ])('reads %s as 5 August 1990', text => {
