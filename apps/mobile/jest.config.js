@@ -5,6 +5,7 @@ const UNTRANSPILED = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@notifee',
   'lucide-react-native',
   '@reduxjs',
   'immer',

@@ -134,6 +134,22 @@ describe('downloading', () => {
     },
   );
 
+  test('a slow export gets two minutes, is asked for once, and is not called offline', async () => {
+    serve(200);
+    const ordinaryCall = jest.spyOn(axios, 'request');
+    jest.useFakeTimers();
+    fs.downloadFile.mockImplementation(({ readTimeout }) => {
+      jest.advanceTimersByTime(readTimeout);
+      return { jobId: 1, promise: Promise.reject(new Error('timeout')) };
+    });
+    await expect(download('recap.xlsx')).rejects.toMatchObject({
+      code: 'timeout',
+    });
+    jest.useRealTimers();
+    expect(fs.downloadFile.mock.calls[0][0].readTimeout).toBe(120_000);
+    expect(ordinaryCall).not.toHaveBeenCalled();
+  });
+
   test("a refusal has the server's code, and ends a session that is over", async () => {
     serve(401);
     const data = { code: 'other_device', message: 'Signed in elsewhere' };

@@ -28,6 +28,7 @@ on('android', () => {
       'ACCESS_FINE_LOCATION',
       'CAMERA',
       'USE_BIOMETRIC',
+      'POST_NOTIFICATIONS',
     ]);
     expect(
       all(manifest, /(\w+)_EXTERNAL_STORAGE" tools:node="remove"/g),
@@ -59,6 +60,16 @@ on('android', () => {
     expect(paths.filter(file => !existsSync(file))).toEqual([]);
   });
 
+  test('the bundle is made again after a change to the shared packages, the patches or a version', () => {
+    const [inputs] = all(gradle, /BundleHermesCTask\)([^]+?)\n}/g);
+    const watched = all(inputs, /"(\.\.\/.+?)"/g);
+    expect(watched.map(file => path('android/app', file))).toEqual(
+      ['packages', 'patches', 'package-lock.json'].map(name =>
+        path('../..', name),
+      ),
+    );
+  });
+
   test('a release is never signed with the debug key', () => {
     expect(all(gradle, /signingConfig (.+)/g)).toEqual([
       'signingConfigs.findByName("release")',
@@ -79,6 +90,7 @@ on('ios', () => {
   test.each([
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
@@ -92,12 +104,25 @@ on('ios', () => {
 
   test('plain HTTP and background location are off', () => {
     expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
-    expect(plist).not.toMatch(/NSLocationAlways|UIBackgroundModes/);
+    expect(plist).not.toContain('UIBackgroundModes');
   });
 
   test('each permission that the app asks for has its handler', () => {
     expect(read('ios/Podfile')).toContain(
       "setup_permissions(['Camera', 'LocationAccuracy', 'LocationWhenInUse'])",
+    );
+  });
+
+  test('the scene that the manifest names makes the window', () => {
+    const [scene] = all(plist, /PRODUCT_MODULE_NAME\)\.(\w+)/g);
+    expect(read('ios/Hadir/AppDelegate.swift')).toMatch(
+      new RegExp(`class ${scene}:[^]+UIWindow\\(windowScene:`),
+    );
+  });
+
+  test("every target of the pods is raised to React Native's oldest iOS", () => {
+    expect(read('ios/Podfile')).toMatch(
+      /pods_project\.targets[^]+TARGET'] = min_ios_version_supported/,
     );
   });
 

@@ -10,7 +10,7 @@ import { currentLanguage, i18n } from './i18n';
 
 export const TIMEOUT_MS = 15_000;
 /** Whole files take longer than a call on a weak signal. */
-const TRANSFER_TIMEOUT_MS = 120_000;
+export const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** A browser's Blob, or a file on a phone as React Native's FormData takes it. */
 export type UploadFile = Blob | { uri: string; name: string; type: string };

@@ -67,6 +67,9 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(),
   resetGenericPassword: jest.fn(),
 }));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );

@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useSteady } from '../../hooks/useSteady';
 import {
   makeStyles,
   radii,
@@ -29,6 +30,8 @@ interface Props {
   icon?: Glyph;
   busy?: boolean;
   disabled?: boolean;
+  /** The id of what a tap decides on. The button takes no tap just after that has appeared or moved. */
+  decides?: string;
   /** 48 high, for a pair of buttons in a card. */
   compact?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -41,17 +44,19 @@ export function Button({
   icon,
   busy,
   disabled,
+  decides,
   compact,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const steady = useSteady(decides);
   const color = disabled ? 'muted' : LABEL_COLORS[variant];
   const small = compact || variant === 'link';
   return (
     <Touchable
       onPress={onPress}
-      disabled={disabled || busy}
+      disabled={disabled || busy || !steady}
       aria-busy={busy}
       radius={radii.pill}
       style={[

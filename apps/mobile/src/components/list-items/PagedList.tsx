@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { PlaceInList } from '../../hooks/useSteady';
 import { sizes } from '../../themes/theme';
 import { EmptyState, type EmptyProps } from '../states/EmptyState';
 import { Loading } from '../states/Loading';
@@ -45,7 +46,9 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+        <View style={{ paddingBottom: gap }}>
+          <PlaceInList value={index}>{renderItem(item, index)}</PlaceInList>
+        </View>
       )}
       onEndReached={query.loadMore}
       // The default waits for the last two pixels.

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, useTheme } from '../../themes/theme';
+import { Layer } from './Layer';
 
 interface Props {
   label: string;
@@ -26,13 +26,7 @@ export function Backdrop({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -52,7 +46,7 @@ export function Backdrop({
         />
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -8,10 +8,11 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, sizes } from '../../themes/theme';
 import { Banner } from '../states/Banner';
+import { OverModal } from './Layer';
 import { overlayStore } from './overlays';
 import { QuestionDialog } from './QuestionDialog';
 
-/** Draws the question and the toast. A sheet has its own, since iOS shows nothing of the app above a modal. */
+/** Draws the question and the toast. A sheet has its own, since nothing of the app shows above a modal. */
 export function OverlayHost(): ReactElement | null {
   const styles = useStyles();
   const id = useId();
@@ -35,14 +36,15 @@ export function OverlayHost(): ReactElement | null {
 
   if (!onTop) return null;
   return (
-    <>
+    // A question can outlive the sheet that asked it, and comes here while that is still closing.
+    <OverModal value>
       {question && <QuestionDialog key={question.id} question={question} />}
       {toast && (
         <View style={[styles.toast, { top: top + sizes.header + sizes.gap }]}>
           <Banner {...toast} />
         </View>
       )}
-    </>
+    </OverModal>
   );
 }
 

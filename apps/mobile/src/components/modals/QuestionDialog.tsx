@@ -57,6 +57,7 @@ export function QuestionDialog({
           label={question.confirmLabel}
           variant={question.danger ? 'danger' : 'primary'}
           busy={work.isPending}
+          decides={String(question.id)}
           onPress={submit}
         />
         <Button

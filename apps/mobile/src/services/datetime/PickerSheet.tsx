@@ -1,7 +1,8 @@
-import { useTheme } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Button, Pressable, StyleSheet, View } from 'react-native';
+import { Layer } from '../../components/modals/Layer';
+import { useTheme } from '../../themes/theme';
 
 interface Props {
   onSave(): void;
@@ -18,16 +19,16 @@ export function PickerSheet({ onSave, onClose, children }: Props): JSX.Element {
     onSave();
   };
   return (
-    <Modal transparent animationType="slide" onRequestClose={onClose}>
+    <Layer onClose={onClose}>
       <Pressable accessible={false} onPress={onClose} style={styles.above} />
-      <View style={[styles.sheet, { backgroundColor: colors.card }]}>
+      <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
         <View style={styles.actions}>
           <Button title={t('common.cancel')} onPress={onClose} />
           <Button title={t('common.save')} onPress={save} />
         </View>
         {children}
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,6 +1,7 @@
 import {
   CallError,
   TIMEOUT_MS,
+  TRANSFER_TIMEOUT_MS,
   addressOf,
   call,
   i18n,
@@ -33,12 +34,15 @@ export async function downloadFile<E extends DownloadEndpoint>(
   const path = `${folder}/${safeName(name)}`;
   let type = 'application/octet-stream';
   await mkdir(folder);
+  const began = Date.now();
   const result = await download({
     fromUrl: url,
     toFile: path,
     headers,
     cacheable: false,
     connectionTimeout: TIMEOUT_MS,
+    // The server is silent while it builds an export.
+    readTimeout: TRANSFER_TIMEOUT_MS,
     begin: response => {
       type = new Headers(response.headers).get('content-type') ?? type;
     },
@@ -46,11 +50,9 @@ export async function downloadFile<E extends DownloadEndpoint>(
   if (result?.statusCode === 200) return { uri: `file://${path}`, name, type };
 
   // The downloader keeps no refusal. An ordinary call brings it, and ends a session that is over.
-  await call(endpoint, ...([input] as InputArgs<E, never>));
-  throw new CallError(0, {
-    code: 'offline',
-    message: i18n.t('common.offline'),
-  });
+  if (result) await call(endpoint, ...([input] as InputArgs<E, never>));
+  const code = Date.now() - began < TRANSFER_TIMEOUT_MS ? 'offline' : 'timeout';
+  throw new CallError(0, { code, message: i18n.t(`common.${code}`) });
 }
 
 /** The next person on this phone must not find the last one's documents. */

@@ -1,5 +1,6 @@
 import { explainIssue, type Upload } from '@attendance/contract';
 import type { FastifyRequest } from 'fastify';
+import { unescape } from 'node:querystring';
 import type { z } from 'zod';
 import { sizeInWords } from './errors';
 import { Refusal, invalid, tooLarge } from '../../platform/refusal';
@@ -45,6 +46,15 @@ export function parseInput<Schema extends z.ZodType>(
   return parsed.data as z.output<Schema>;
 }
 
+/**
+ * React Native percent-encodes a file's name, and a browser does not. A name is
+ * decoded only if it is exactly what React Native would send, so "100%.pdf" stays.
+ */
+function decodedName(sent: string): string {
+  const decoded = unescape(sent).replaceAll('/', '_');
+  return encodeURIComponent(decoded) === sent ? decoded : sent;
+}
+
 /** Reads a multipart request whole, within the call's limits. */
 export async function readUpload(
   request: FastifyRequest,
@@ -86,7 +96,9 @@ export async function readUpload(
           throw tooLarge(sizeInWords(maxBytes));
         chunks.push(chunk);
       }
-      const name = (part.filename ?? '').replaceAll('\0', '').slice(-200);
+      const name = decodedName(part.filename ?? '')
+        .replace(/\p{Cc}/gu, '')
+        .slice(-200);
       list.push({ name, bytes: Buffer.concat(chunks) });
     }
     const json = jsonField && fields.get(jsonField);
