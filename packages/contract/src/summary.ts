@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoints } from './core/endpoint';
 import { DateText, Id, InstantText, MonthText } from './core/fields';
-import { DayView } from './days';
+import { DayView, Figures } from './days';
 import { Punch } from './punches';
 
 export const MonthTotals = z.object({
@@ -29,6 +29,7 @@ export const MonthSummary = z.object({
 export type MonthSummary = z.output<typeof MonthSummary>;
 
 export const Summary = MonthSummary.extend({
+  ...Figures.shape,
   days: z.array(DayView),
   punches: z.array(Punch),
 });

@@ -9,11 +9,10 @@ import {
 } from 'kysely';
 import { dialectOf, type Db } from '../platform/database/database';
 import type { Tables } from '../platform/schema/tables';
-import { ORDINARY_DAY_SQL } from '../platform/schema/days';
 
 /** The indexes that start with the person serve only this very wording. */
-export const ORDINARY_DAY = sql.raw<SqlBool>(ORDINARY_DAY_SQL);
-export const UNUSUAL_DAY = sql<SqlBool>`not ${ORDINARY_DAY}`;
+export const ORDINARY_DAY = sql<SqlBool>`"ordinary" = 1`;
+export const UNUSUAL_DAY = sql<SqlBool>`"ordinary" = 0`;
 
 /** All of `days`, through the two indexes that start with the person. */
 export function daysByPerson(

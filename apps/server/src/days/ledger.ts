@@ -1,6 +1,7 @@
 import {
   Timeline,
   widen,
+  withoutActivity,
   type DateRange,
   type Facts,
   type Instant,
@@ -98,7 +99,7 @@ export async function loadLedger(
 
 function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
   return {
-    schedule,
+    ...withoutActivity(schedule),
     punches: punches.map(({ id, at, type, status, source, workDate }) => ({
       id,
       at,

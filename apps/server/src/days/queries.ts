@@ -1,10 +1,10 @@
-import type { DateRange } from '@attendance/rules';
+import { FIGURE_NAMES, type DateRange } from '@attendance/rules';
 import type { Db } from '../platform/database/database';
 import { inserter, ofCompany, prepared } from '../platform/database/prepared';
 import type { Row } from '../platform/schema/tables';
 import { daysByPerson, workDateIn } from './indexes';
 
-interface Slice extends DateRange {
+export interface Slice extends DateRange {
   companyId: string;
   ids: string[];
 }
@@ -68,36 +68,47 @@ export type ApprovedRequest = Awaited<
 
 export const daysIn = prepared((db, { companyId, ids, from, to }: Slice) =>
   daysByPerson(db)
-    .select(['employeeId', 'date', ...DERIVED])
+    .select(STORED_DAY)
     .where('employeeId', 'in', ids)
     .where('date', '>=', from)
     .where('date', '<=', to)
     .where(ofCompany('days', companyId)),
 );
-export type StoredDay = Omit<Row<'days'>, 'companyId'>;
 
 export const DERIVED = [
   'status',
+  'employed',
   'branchId',
+  'tripZone',
   'shiftId',
   'firstIn',
   'lastOut',
-  'lateMinutes',
-  'earlyLeaveMinutes',
-  'workedMinutes',
-  'overtimeMinutes',
+  ...FIGURE_NAMES,
   'leave',
+  'uncoveredOvertime',
+  'doubts',
   'corrected',
   'changesAt',
 ] as const;
+export const STORED_DAY = [
+  'employeeId',
+  'date',
+  'confirmed',
+  ...DERIVED,
+] as const;
+export type StoredDay = Pick<Row<'days'>, (typeof STORED_DAY)[number]>;
 
+/** A day that is stored again is no longer the one that HR marked as right. */
 export const saveDays = inserter('days', insert =>
   insert.onConflict(conflict =>
     conflict
       .columns(['companyId', 'date', 'employeeId'])
       .doUpdateSet(eb =>
         Object.fromEntries(
-          DERIVED.map(column => [column, eb.ref(`excluded.${column}`)]),
+          ([...DERIVED, 'ordinary', 'confirmed'] as const).map(column => [
+            column,
+            eb.ref(`excluded.${column}`),
+          ]),
         ),
       ),
   ),
@@ -161,4 +172,19 @@ export const daysChangedByTime = prepared((db, { now }: { now: number }) =>
     )
     .orderBy('changesAt')
     .limit(256),
+);
+
+export const setConfirmed = prepared(
+  (
+    db,
+    day: Pick<Row<'days'>, 'companyId' | 'employeeId' | 'date' | 'confirmed'>,
+  ) =>
+    db
+      .updateTable('days')
+      .set({ confirmed: day.confirmed })
+      .where('companyId', '=', day.companyId)
+      .where('date', '=', day.date)
+      .where('employeeId', '=', day.employeeId)
+      .where('confirmed', '!=', day.confirmed)
+      .returning(['employeeId', 'date']),
 );

@@ -3,16 +3,17 @@ import {
   Timeline,
   datesIn,
   dayOn,
-  leaveDaysOf,
+  hoursOn,
   spanOf,
-  toHours,
   toIso,
+  totalsOf,
+  valueOn,
   withoutActivity,
   type DateRange,
   type Day,
   type Instant,
-  type LeaveTaken,
   type LocalDate,
+  type Zone,
 } from '@attendance/rules';
 import { loadCompany, type Company } from '../organisation/company/company';
 import type { Database, Db } from '../platform/database/database';
@@ -22,18 +23,7 @@ import { loadPeople, type Person } from '../organisation/people/person';
 import { loadSchedules } from './ledger';
 import { daysChangedByTime, daysIn, type StoredDay } from './queries';
 import { recount } from './recount';
-
-export function toDay({
-  employeeId,
-  leave,
-  corrected,
-  ...day
-}: StoredDay): Day {
-  return Object.assign(day, {
-    leave: leave ? (JSON.parse(leave) as LeaveTaken[]) : [],
-    corrected: corrected === 1,
-  });
-}
+import { toDay } from './rows';
 
 /**
  * Every day of `range` for up to a few hundred people, in the order given: the
@@ -136,16 +126,30 @@ export async function recountOutdatedDays(
   }
 }
 
+/** The clock on which a day's times are shown. */
+export function zoneOfDay(
+  company: Company,
+  day: Pick<Day, 'branchId' | 'tripZone'>,
+): Zone {
+  return day.tripZone ?? company.zoneOf(day.branchId);
+}
+
 export function toDayView(company: Company, day: Day): DayView {
-  const { branchId, changesAt, overtimeMinutes, firstIn, lastOut, ...same } =
-    day;
-  return {
-    ...same,
-    timeZone: company.zoneOf(branchId),
-    shiftName: company.shifts.get(day.shiftId ?? '')?.name ?? null,
+  const { date, shiftId, firstIn, lastOut } = day;
+  const shift = company.shifts.get(shiftId ?? '');
+  return Object.assign(totalsOf([day]), {
+    date,
+    status: day.status,
+    employed: day.employed,
+    timeZone: zoneOfDay(company, day),
+    shiftId,
+    shiftName: shift?.name ?? null,
+    shiftHours: shift ? hoursOn(valueOn(shift.times, date), date) : null,
     firstIn: firstIn === null ? null : toIso(firstIn),
     lastOut: lastOut === null ? null : toIso(lastOut),
-    overtimeHours: toHours(overtimeMinutes),
-    leaveDays: leaveDaysOf(day),
-  };
+    leave: day.leave,
+    doubts: day.doubts,
+    confirmed: day.confirmed,
+    corrected: day.corrected,
+  });
 }

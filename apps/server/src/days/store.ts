@@ -1,31 +1,9 @@
 import { inRange, type Day, type LocalDate } from '@attendance/rules';
-import { bit } from '../platform/schema/columns';
 import type { Db } from '../platform/database/database';
-import type { Row } from '../platform/schema/tables';
-import type { Person } from '../organisation/people/person';
+import { toRow } from './rows';
 import type { Ledger } from './ledger';
 import { DERIVED, deleteDay, saveDays, type StoredDay } from './queries';
 import { updateLeaveCosts } from './leave/costs';
-
-function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
-  return {
-    companyId,
-    employeeId: id,
-    date: day.date,
-    status: day.status,
-    branchId: day.branchId,
-    shiftId: day.shiftId,
-    firstIn: day.firstIn,
-    lastOut: day.lastOut,
-    lateMinutes: day.lateMinutes,
-    earlyLeaveMinutes: day.earlyLeaveMinutes,
-    workedMinutes: day.workedMinutes,
-    overtimeMinutes: day.overtimeMinutes,
-    leave: day.leave.length > 0 ? JSON.stringify(day.leave) : null,
-    corrected: bit(day.corrected),
-    changesAt: day.changesAt,
-  };
-}
 
 export interface RecountedDays {
   ledger: Ledger;

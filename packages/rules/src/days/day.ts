@@ -5,9 +5,13 @@ import {
   instantAt,
   type Instant,
   type LocalDate,
+  type Zone,
 } from '../time/calendar';
 import type { Facts, LeaveFact } from './facts';
-import { midpoint, type DayPlan, type Span } from './schedule';
+import type { DayFigures } from './figures';
+import type { Doubt } from './doubts';
+import { midpoint, wholeMinutes, type Span } from '../time/spans';
+import type { DayPlan } from './schedule';
 import type { Mark, Timeline } from './timeline';
 
 export const DAY_STATUSES = [
@@ -29,25 +33,27 @@ export interface LeaveTaken {
   days: number;
 }
 
-export interface Day {
+export interface Day extends DayFigures {
   date: LocalDate;
   status: DayStatus;
+  /** False outside employment, where nothing counts and the day shows as blank. */
+  employed: boolean;
   branchId: string;
+  /** The zone of a trip, which stands in for the branch's. */
+  tripZone: Zone | null;
   shiftId: string | null;
   firstIn: Instant | null;
   lastOut: Instant | null;
-  lateMinutes: number;
-  earlyLeaveMinutes: number;
-  workedMinutes: number;
-  overtimeMinutes: number;
   leave: LeaveTaken[];
+  /** The start of each approved overtime that the punches do not bear out. */
+  uncoveredOvertime: Instant[];
+  doubts: Doubt[];
+  /** HR has marked the day as right, which clears its doubts until it changes. */
+  confirmed: boolean;
   corrected: boolean;
   /** The day must be derived again after this instant, even if no fact changes. */
   changesAt: Instant | null;
 }
-
-const wholeMinutes = (span: number): number =>
-  Math.max(0, Math.floor(span / MINUTE));
 
 /** The one place where punches, the roster and approved requests become a day. */
 export function dayOn(timeline: Timeline, date: LocalDate): Day {
@@ -69,7 +75,7 @@ export function dayOn(timeline: Timeline, date: LocalDate): Day {
   const graceMin = plan.shift?.graceMin ?? 0;
   const givenBack = status === 'present' && wholeDayOff;
 
-  return {
+  const day = {
     date,
     status,
     branchId: plan.branchId,
@@ -97,6 +103,23 @@ export function dayOn(timeline: Timeline, date: LocalDate): Day {
       })),
     corrected: marks.some(mark => mark.punchId === null),
     changesAt: until ?? null,
+  };
+  return {
+    ...day,
+    employed: plan.employed || last !== undefined,
+    tripZone: null,
+    uncoveredOvertime: [],
+    doubts: [],
+    confirmed: false,
+    scheduledDays: Number(plan.shift !== null),
+    presentDays: Number(status === 'present'),
+    lateDays: Number(day.lateMinutes > 0),
+    absentDays: Number(status === 'absent'),
+    incompleteDays: Number(status === 'incomplete'),
+    reviewDays: Number(status === 'review'),
+    leaveDays: day.leave.reduce((sum, taken) => sum + taken.days, 0),
+    tripDays: 0,
+    permitMinutes: 0,
   };
 }
 

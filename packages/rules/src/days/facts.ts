@@ -1,6 +1,7 @@
 import type { PunchType } from '../punches/checks';
-import type { Instant, LocalDate } from '../time/calendar';
-import type { Schedule, Span } from './schedule';
+import type { DateRange, Instant, LocalDate, Zone } from '../time/calendar';
+import type { Span } from '../time/spans';
+import type { Schedule } from './schedule';
 
 /** A punch that has not been voided. */
 export interface PunchFact {
@@ -36,15 +37,43 @@ export interface CorrectionFact {
   askedAt: Instant;
 }
 
-/** Everything that one person's days are derived from. Requests are the approved ones. */
-export interface Facts {
-  schedule: Schedule;
-  punches: readonly PunchFact[];
+export interface TripFact extends DateRange {
+  /** Null where the trip keeps the branch's zone. */
+  zone: Zone | null;
+  mustClock: boolean;
+}
+
+/** Hours of a work date's shift that are excused. */
+export interface PermitFact extends Span {
+  date: LocalDate;
+}
+
+/** What a person's requests say. All but `pendingOvertime` are approved. */
+export interface RequestFacts {
   leave: readonly LeaveFact[];
   overtime: readonly OvertimeFact[];
+  /** It counts for nothing yet, and only keeps its date's window open. */
+  pendingOvertime: readonly OvertimeFact[];
   corrections: readonly CorrectionFact[];
+  trips: readonly TripFact[];
+  permits: readonly PermitFact[];
+}
+
+/** Everything that one person's days are derived from. */
+export interface Facts extends RequestFacts {
+  schedule: Schedule;
+  punches: readonly PunchFact[];
 }
 
 export function withoutActivity(schedule: Schedule): Facts {
-  return { schedule, punches: [], leave: [], overtime: [], corrections: [] };
+  return {
+    schedule,
+    punches: [],
+    leave: [],
+    overtime: [],
+    pendingOvertime: [],
+    corrections: [],
+    trips: [],
+    permits: [],
+  };
 }

@@ -1,28 +1,16 @@
 import {
-  DAY,
   HOUR,
-  instantAt,
   isoWeekday,
   type Instant,
   type LocalDate,
-  type TimeOfDay,
   type Zone,
 } from '../time/calendar';
 import { valueOn, type History } from '../time/history';
+import type { Span } from '../time/spans';
+import { employedOn, type Employment } from './employment';
+import { plannedShift, type PlannedShift, type ShiftTimes } from './shifts';
 
-export interface ShiftTimes {
-  start: TimeOfDay;
-  end: TimeOfDay;
-  graceMin: number;
-}
-
-/** Where and when a person works. A null work week is the company's. */
-export interface Terms {
-  branchId: string;
-  defaultShiftId: string | null;
-  workWeek: number[] | null;
-  active: boolean;
-}
+export type { Employment, Span };
 
 export interface CompanyCalendar {
   startsOn: LocalDate;
@@ -30,12 +18,8 @@ export interface CompanyCalendar {
   shiftTimes(shiftId: string): History<ShiftTimes>;
   zoneOf(branchId: string): Zone;
   holidayOn(date: LocalDate, branchId: string): string | undefined;
-}
-
-export interface Employment {
-  joinDate: LocalDate;
-  leaveDate: LocalDate | null;
-  terms: History<Terms>;
+  /** Where true, a holiday frees nobody from their work week. */
+  worksOnHolidays?(branchId: string, date: LocalDate): boolean;
 }
 
 export interface Schedule {
@@ -43,22 +27,16 @@ export interface Schedule {
   employment: Employment;
   /** A shift's id, or null for a rostered day off. */
   assignments: ReadonlyMap<LocalDate, string | null>;
-}
-
-export interface Span {
-  start: Instant;
-  end: Instant;
-}
-
-export interface PlannedShift extends Span {
-  id: string;
-  graceMin: number;
+  /** The branch that the person is lent to, by date. */
+  lentTo?: ReadonlyMap<LocalDate, string>;
 }
 
 export interface DayPlan {
   date: LocalDate;
   branchId: string;
   zone: Zone;
+  /** Within a period of employment, and not deactivated. */
+  employed: boolean;
   /** A working day costs leave, with or without a shift. */
   working: boolean;
   shift: PlannedShift | null;
@@ -80,39 +58,38 @@ const CLOSES_AFTER = 6 * HOUR;
 const OVERTIME_MARGIN = 2 * HOUR;
 
 /** What a date holds for one person: its assignment, else a holiday, else the work week. */
-export function planFor(schedule: Schedule, date: LocalDate): DayPlan {
+export function planFor(
+  schedule: Schedule,
+  date: LocalDate,
+  tripZone?: Zone | null,
+): DayPlan {
   const { calendar, employment } = schedule;
   const terms = valueOn(employment.terms, date);
-  const zone = calendar.zoneOf(terms.branchId);
-  const holiday = calendar.holidayOn(date, terms.branchId) ?? null;
+  const branchId = schedule.lentTo?.get(date) ?? terms.branchId;
+  const zone = tripZone ?? calendar.zoneOf(branchId);
+  const holiday = calendar.holidayOn(date, branchId) ?? null;
   const workWeek = terms.workWeek ?? valueOn(calendar.workWeeks, date).days;
   const assigned = schedule.assignments.get(date);
-  const employed =
-    terms.active &&
-    date >= employment.joinDate &&
-    (employment.leaveDate === null || date <= employment.leaveDate);
+  const employed = terms.active && employedOn(employment, date);
+  const closed =
+    holiday !== null && !calendar.worksOnHolidays?.(branchId, date);
   const working =
     employed &&
     (assigned === undefined
-      ? holiday === null && workWeek.includes(isoWeekday(date))
+      ? !closed && workWeek.includes(isoWeekday(date))
       : assigned !== null);
-  const shiftId = working ? (assigned ?? terms.defaultShiftId) : null;
-  const shift = shiftId ? plannedShift(calendar, shiftId, date, zone) : null;
-  const { branchId } = terms;
-  return { date, branchId, zone, working, shift, holiday, workWeek };
+  const id = working ? (assigned ?? terms.defaultShiftId) : null;
+  const shift = id ? shiftOn(calendar, id, { date, zone }) : null;
+  return { date, branchId, zone, employed, working, shift, holiday, workWeek };
 }
 
-function plannedShift(
+/** One of the company's shifts, as it would run on a date. */
+export function shiftOn(
   calendar: CompanyCalendar,
   id: string,
-  date: LocalDate,
-  zone: Zone,
+  { date, zone }: Pick<DayPlan, 'date' | 'zone'>,
 ): PlannedShift {
-  const times = valueOn(calendar.shiftTimes(id), date);
-  const start = instantAt(date, times.start, zone);
-  const end = instantAt(date, times.end, zone);
-  const { graceMin } = times;
-  return { id, start, end: end > start ? end : end + DAY, graceMin };
+  return plannedShift(id, valueOn(calendar.shiftTimes(id), date), date, zone);
 }
 
 /** A date's window. With no shift, its approved overtime serves as one; with neither, it has none. */
@@ -140,8 +117,4 @@ export function windowFor(
       (whole.end + nextStart) / 2,
     ),
   };
-}
-
-export function midpoint({ start, end }: Span): Instant {
-  return (start + end) / 2;
 }

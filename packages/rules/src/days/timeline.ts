@@ -8,14 +8,9 @@ import {
   type Instant,
   type LocalDate,
 } from '../time/calendar';
+import { midpoint } from '../time/spans';
 import type { CorrectionFact, Facts, PunchFact } from './facts';
-import {
-  midpoint,
-  planFor,
-  windowFor,
-  type DayPlan,
-  type WorkWindow,
-} from './schedule';
+import { planFor, windowFor, type DayPlan, type WorkWindow } from './schedule';
 
 const MERGE_WITHIN = 2 * MINUTE;
 const OPEN_WITHOUT_SHIFT = 16 * HOUR;

@@ -1,14 +1,7 @@
-import type { Day, DayStatus } from './day';
+import type { Day } from './day';
+import { DAY_FIGURES, type DayFigures, type HoursName } from './figures';
 
-export interface Totals {
-  presentDays: number;
-  lateMinutes: number;
-  absentDays: number;
-  leaveDays: number;
-  overtimeHours: number;
-  incompleteDays: number;
-  reviewDays: number;
-}
+export type Totals = DayFigures & Record<HoursName, number>;
 
 export function leaveDaysOf(day: Pick<Day, 'leave'>, kind?: string): number {
   return day.leave
@@ -16,21 +9,16 @@ export function leaveDaysOf(day: Pick<Day, 'leave'>, kind?: string): number {
     .reduce((sum, taken) => sum + taken.days, 0);
 }
 
-/** A month is the sum of its days. */
-export function totalsOf(days: readonly Day[]): Totals {
-  const count = (status: DayStatus): number =>
-    days.filter(day => day.status === status).length;
-  const sum = (of: (day: Day) => number): number =>
-    days.reduce((total, day) => total + of(day), 0);
-  return {
-    presentDays: count('present'),
-    lateMinutes: sum(day => day.lateMinutes),
-    absentDays: count('absent'),
-    leaveDays: sum(day => leaveDaysOf(day)),
-    overtimeHours: toHours(sum(day => day.overtimeMinutes)),
-    incompleteDays: count('incomplete'),
-    reviewDays: count('review'),
-  };
+/** A month is the sum of its days, and a branch the sum of its people's months. */
+export function totalsOf(parts: readonly Partial<DayFigures>[]): Totals {
+  const totals = {} as Totals;
+  for (const { name, asHours } of DAY_FIGURES) {
+    let sum = 0;
+    for (const part of parts) sum += part[name] ?? 0;
+    totals[name] = sum;
+    if (asHours) totals[asHours] = toHours(sum);
+  }
+  return totals;
 }
 
 /** Hours to four places, which keeps every minute apart. */

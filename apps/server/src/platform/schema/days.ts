@@ -1,21 +1,24 @@
-import type { Day } from '@attendance/rules';
+import { DAY_FIGURES, EVERYDAY_FIGURES, type Day } from '@attendance/rules';
 import type { Bit, TableSpecs } from './columns';
 
+type Lists = 'leave' | 'uncoveredOvertime' | 'doubts';
+type Flags = 'employed' | 'confirmed' | 'corrected';
+
 export interface DayTables {
-  /** The days that have a punch or an approved request. The roster alone decides the rest. */
-  days: Omit<Day, 'leave' | 'corrected'> & {
-    companyId: string;
-    employeeId: string;
-    /** JSON: the leave taken, or null. */
-    leave: string | null;
-    corrected: Bit;
-  };
+  /** The days that have a punch or an approved request. The roster alone decides the rest. A list is JSON, or null when empty. */
+  days: Omit<Day, Lists | Flags> &
+    Record<Lists, string | null> &
+    Record<Flags, Bit> & {
+      companyId: string;
+      employeeId: string;
+      /** Present, with everyday figures alone and no doubt: nearly every day, and one that needs only adding up. */
+      ordinary: Bit;
+    };
 }
 
-/** Present, with no leave and no overtime: nearly every stored day, and one that needs only adding up. */
-export const ORDINARY_DAY_SQL = `("status" = 'present' and "leave" is null and "overtimeMinutes" = 0)`;
-const SCHEDULED = 'case when "shiftId" is null then 0 else 1 end';
-const DAY_BIT = '1 << (cast(substr("date", 9) as integer) - 1)';
+/** Bit 0 is the 1st. No payroll month holds a day number twice. */
+export const DAY_BIT_SQL = '1 << (cast(substr("date", 9) as integer) - 1)';
+const SUMMED = EVERYDAY_FIGURES.map(name => `"${name}"`).join(', ');
 
 export const dayTables: TableSpecs = {
   days: {
@@ -24,22 +27,30 @@ export const dayTables: TableSpecs = {
       employeeId: 'text',
       date: 'text',
       status: 'text',
+      employed: 'int',
       branchId: 'text',
+      tripZone: 'text?',
       shiftId: 'text?',
       firstIn: 'instant?',
       lastOut: 'instant?',
-      lateMinutes: 'int',
-      earlyLeaveMinutes: 'int',
-      workedMinutes: 'int',
-      overtimeMinutes: 'int',
+      ...Object.fromEntries(
+        DAY_FIGURES.map(({ name, unit }) => [
+          name,
+          unit === 'days' ? 'real' : 'int',
+        ]),
+      ),
       leave: 'text?',
+      uncoveredOvertime: 'text?',
+      doubts: 'text?',
+      confirmed: 'int',
       corrected: 'int',
+      ordinary: 'int',
       changesAt: 'instant?',
     },
     primaryKey: ['companyId', 'date', 'employeeId'],
     writtenIndexes: {
-      days_plain: `("employeeId", "date", "lateMinutes", "earlyLeaveMinutes", "workedMinutes", (${SCHEDULED}), (${DAY_BIT})) where ${ORDINARY_DAY_SQL}`,
-      days_other: `("employeeId", "date") where not ${ORDINARY_DAY_SQL}`,
+      days_ordinary: `("employeeId", "date", ${SUMMED}, (${DAY_BIT_SQL})) where "ordinary" = 1`,
+      days_unusual: `("employeeId", "date") where "ordinary" = 0`,
     },
     sparseIndexes: [['changesAt']],
   },

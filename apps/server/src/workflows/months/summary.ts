@@ -23,6 +23,7 @@ export async function readSummary(
     orNotFound((await readDays(db, company, [notYetJoined], range, now))[0]);
   const punches = await punchesOf(db.read, person, range);
   return {
+    ...totalsOf(days),
     ...toMonthSummary(period, person.id, totalsOf(days)),
     days: days.map(day => toDayView(company, day)),
     punches: punches.map(row => toPunch(company, row)),

@@ -6,7 +6,6 @@ import {
   overtimeDayType,
   payrollFigures,
   planFor,
-  withPlainDays,
   withoutActivity,
   type Day,
   type Instant,
@@ -15,15 +14,15 @@ import {
 import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
 import { loadSchedules } from '../../days/ledger';
-import { toDay } from '../../days/read';
+import { toDay } from '../../days/rows';
 import { orNotFound } from '../../platform/refusal';
 import type { Employed } from '../../organisation/people/person';
 import type { Period } from './period';
-import { otherDaysIn, plainDayTallies } from './tally-queries';
+import { unusualDaysIn, ordinaryDaySums } from './tally-queries';
 
 /**
  * Sums people's days, in the order given, with undefined for someone who is
- * not on the month's payroll. The stored days must be settled first.
+ * not on the month's payroll. The stored days must be up to date.
  */
 export async function tallyFigures(
   db: Db,
@@ -34,8 +33,8 @@ export async function tallyFigures(
   if (people.length === 0) return [];
   const ids = people.map(person => person.id);
   const slice = { companyId: company.id, ids, ...range };
-  const tallies = await plainDayTallies(db, slice);
-  const others = groupBy(await otherDaysIn(db, slice), row => row.employeeId);
+  const tallies = await ordinaryDaySums(db, slice);
+  const others = groupBy(await unusualDaysIn(db, slice), row => row.employeeId);
   const tallyOf = new Map(tallies.map(tally => [tally.employeeId, tally]));
   const schedules = await loadSchedules(db, company, people, range);
   const dates = datesIn(range).map(date => ({
@@ -61,9 +60,10 @@ export async function tallyFigures(
         days.push(dayOn(rosterAlone, date));
     }
     if (!tally && !onPayroll(person, days, range)) return undefined;
-    const figures = payrollFigures(days, date =>
-      overtimeDayType(schedule, date, range),
+    return payrollFigures(
+      days,
+      date => overtimeDayType(schedule, date, range),
+      tally,
     );
-    return tally ? withPlainDays(figures, tally) : figures;
   });
 }

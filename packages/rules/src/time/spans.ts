@@ -1,0 +1,48 @@
+import { MINUTE, type Instant } from './calendar';
+
+export interface Span {
+  start: Instant;
+  end: Instant;
+}
+
+export function midpoint({ start, end }: Span): Instant {
+  return (start + end) / 2;
+}
+
+export function lengthOf(spans: readonly Span[]): number {
+  return spans.reduce((sum, { start, end }) => sum + end - start, 0);
+}
+
+/** A length of time, cut to the whole minute and never below zero. */
+export function wholeMinutes(length: number): number {
+  return Math.max(0, Math.floor(length / MINUTE));
+}
+
+/** The parts of `spans` that lie between two instants. */
+export function between(
+  spans: readonly Span[],
+  from: Instant,
+  to: Instant,
+): Span[] {
+  const parts: Span[] = [];
+  for (const span of spans) {
+    const start = Math.max(span.start, from);
+    const end = Math.min(span.end, to);
+    if (start < end) parts.push({ start, end });
+  }
+  return parts;
+}
+
+/** The parts of `spans` that none of `gaps` covers. */
+export function without(
+  spans: readonly Span[],
+  gaps: readonly Span[],
+): readonly Span[] {
+  return gaps.reduce(
+    (left, gap) => [
+      ...between(left, -Infinity, gap.start),
+      ...between(left, gap.end, Infinity),
+    ],
+    spans,
+  );
+}
