@@ -14,7 +14,11 @@ import { Email, Employee, Role } from './people';
 export const ACTIVATION_CODE_DIGITS = 8;
 
 export const NewPassword = z.string().min(8).max(200);
-const DeviceId = text(200);
+const DEVICE = {
+  deviceId: text(200),
+  /** Self-service in a browser: the person's one device, but one that cannot clock. */
+  browser: z.boolean().optional(),
+};
 
 export const SignInFields = z.object({
   email: Email,
@@ -83,7 +87,7 @@ export const accountCalls = endpoints({
     path: '/auth/activate',
     summary: 'Set a password with the activation code, and sign this phone in',
     access: 'public',
-    body: ActivationFields.extend({ deviceId: DeviceId }),
+    body: ActivationFields.extend(DEVICE),
     response: PhoneSession,
   },
   signIn: {
@@ -91,7 +95,7 @@ export const accountCalls = endpoints({
     path: '/auth/sign-in',
     summary: 'Sign this phone in, and any other phone out',
     access: 'public',
-    body: SignInFields.extend({ deviceId: DeviceId }),
+    body: SignInFields.extend(DEVICE),
     response: PhoneSession,
   },
   activateOffice: {

@@ -79,6 +79,8 @@ export const EmployeeFields = PersonalFields.extend({
   defaultShiftId: Id.nullable().optional(),
   workWeek: WorkWeek.nullable().optional(),
   extraBranchIds: z.array(Id).max(500).optional(),
+  /** Their field-duty punches need no review of their place. */
+  fieldWorker: z.boolean().optional(),
   status: EmployeeStatus.optional(),
 });
 export type EmployeeFields = z.output<typeof EmployeeFields>;
@@ -115,6 +117,7 @@ export const Employee = z.object({
   nationalId: z.string().nullable(),
   address: z.string().nullable(),
   annualLeaveDays: z.number(),
+  fieldWorker: z.boolean(),
   activeDeviceId: z.string().nullable(),
   status: EmployeeStatus,
   /** Whether a password has been set. */

@@ -17,6 +17,7 @@ export const people = {
     leaveDate: ['Last working date', 'Tanggal keluar'],
     annualLeaveDays: ['Annual leave days', 'Jatah cuti tahunan (hari)'],
     defaultShiftId: ['Default shift', 'Shift tetap'],
+    fieldWorker: ['Field worker', 'Pekerja lapangan'],
     workWeek: ['Work week', 'Hari kerja'],
     company: ['Company', 'Perusahaan'],
   },

@@ -6,6 +6,8 @@ import { requestActions } from './requests';
 import { rosterActions } from './roster';
 import { terminalActions } from './terminals';
 
+export * from './log';
+
 /** A sentence for each `noun.verb` of the audit log. */
 export const auditSentences = {
   ...peopleActions,

@@ -1,3 +1,4 @@
 export * from './education';
 export * from './national-id';
 export * from './work-week';
+export * from './terms';

@@ -14,6 +14,7 @@ export const SESSION_COOKIE = 'office_session';
 export const API_KEY_PREFIX = 'key.';
 export const SESSION_IDLE: Record<SessionKind, number> = {
   phone: 90 * DAY,
+  browser: 90 * DAY,
   office: 14 * DAY,
 };
 /** A session's last use is written at most this often, to keep writes off every call. */

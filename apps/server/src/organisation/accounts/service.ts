@@ -26,6 +26,7 @@ export interface Credentials {
   code?: string;
   /** The back office has none. */
   deviceId?: string;
+  browser?: boolean;
 }
 
 let decoy: Promise<string> | undefined;
@@ -112,7 +113,7 @@ function setPassword(
 /** Signs in with a password, or activates with a code. Every failure looks the same. */
 export function signIn(
   db: Database,
-  { email, password, code, deviceId }: Credentials,
+  { email, password, code, deviceId, browser }: Credentials,
   address: string,
 ): Promise<{ token: string; employee: Employee }> {
   return guarded(
@@ -131,7 +132,7 @@ export function signIn(
       const token = await startSession(
         tx,
         holder,
-        deviceId ? 'phone' : 'office',
+        deviceId ? (browser ? 'browser' : 'phone') : 'office',
         deviceId ?? '',
       );
       return {

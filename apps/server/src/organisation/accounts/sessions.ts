@@ -18,6 +18,9 @@ import type { SessionEnd, SessionKind } from '../../platform/schema/accounts';
 
 const CODE_LIFE = 14 * DAY;
 
+/** A person has one device, and one back-office session beside it. */
+const isDevice = (kind: SessionKind): boolean => kind !== 'office';
+
 /** Ends a person's sessions and their streams: all of them, or those that `which` picks. */
 export async function endSessions(
   tx: Db,
@@ -30,12 +33,12 @@ export async function endSessions(
     which,
   )) {
     await markSessionEnded(tx, tokenHash, code);
-    if (kind === 'phone') await setActiveDevice(tx, id, null);
+    if (isDevice(kind)) await setActiveDevice(tx, id, null);
     await publish(tx, companyId, 'session', [tokenHash], { code });
   }
 }
 
-/** Starts a session in place of the person's other one of that kind, and gives its token. */
+/** Starts a session in place of the one that it rules out, and gives its token. */
 export async function startSession(
   tx: Db,
   holder: PersonRef,
@@ -49,7 +52,7 @@ export async function startSession(
     tx,
     holder,
     'other_device',
-    session => session.kind === kind,
+    session => isDevice(session.kind) === isDevice(kind),
   );
   await insertSessions(tx, [
     {
@@ -63,7 +66,7 @@ export async function startSession(
       endedBy: null,
     },
   ]);
-  if (kind === 'phone') {
+  if (isDevice(kind)) {
     await setActiveDevice(tx, employeeId, deviceId);
     await rememberPhones(tx, [{ employeeId, deviceId, firstSeenAt: now }]);
   }

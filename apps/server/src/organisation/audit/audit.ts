@@ -1,6 +1,7 @@
-import type { AuditAction } from '@attendance/contract';
+import type { AuditAction, AuditChange } from '@attendance/contract';
+import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../platform/database/database';
-import { insertAuditEntries } from '../company/queries';
+import { insertAuditEntries, insertAuditPeople } from './queries';
 
 /** Whom the audit log names for a change. The id is null for the command line and for jobs. */
 export interface Author {
@@ -8,22 +9,68 @@ export interface Author {
   id: string | null;
 }
 
-/** Adds to the audit log, which nothing changes or deletes. Keep personal data out of `detail`. */
-export async function audit(
+export interface AuditTrail {
+  /** The employees concerned, where the subject is not the employee. */
+  employeeIds?: readonly (string | null | undefined)[];
+  before?: object;
+  /** Each of its fields that differs from `before` is kept with both values. */
+  after?: object;
+}
+
+export interface NewAuditEntry extends AuditTrail {
+  action: AuditAction;
+  subjectId: string | null;
+  /** The values for the action's sentence. Keep personal data out of it. */
+  detail?: object;
+}
+
+function changesIn({ before = {}, after = {} }: AuditTrail): AuditChange[] {
+  return Object.entries(after)
+    .filter(([, to]) => to !== undefined)
+    .map(([field, to]: [string, unknown]) => ({
+      field,
+      from: (before as Record<string, unknown>)[field] ?? null,
+      to,
+    }))
+    .filter(({ from, to }) => !isDeepStrictEqual(from, to));
+}
+
+/** Adds to the audit log, from which nothing is deleted but erased personal values. */
+export async function auditAll(
   tx: Db,
   { companyId, id: actorId }: Author,
+  entries: readonly NewAuditEntry[],
+): Promise<void> {
+  const at = Date.now();
+  const stored = await insertAuditEntries(
+    tx,
+    entries.map(entry => ({
+      companyId,
+      at,
+      actorId,
+      action: entry.action,
+      subjectId: entry.subjectId,
+      detail: JSON.stringify({ ...entry.detail, changes: changesIn(entry) }),
+    })),
+  );
+  // Ids are given in the order of the rows, but not always returned in it.
+  const links = stored
+    .sort((a, b) => a.id - b.id)
+    .flatMap(({ id: entryId }, index) =>
+      [...new Set(entries[index]?.employeeIds)].flatMap(employeeId =>
+        employeeId ? { companyId, employeeId, entryId } : [],
+      ),
+    );
+  await insertAuditPeople(tx, links);
+}
+
+export function audit(
+  tx: Db,
+  author: Author,
   action: AuditAction,
   subjectId: string | null,
   detail: object = {},
+  trail: AuditTrail = {},
 ): Promise<void> {
-  await insertAuditEntries(tx, [
-    {
-      companyId,
-      at: Date.now(),
-      actorId,
-      action,
-      subjectId,
-      detail: JSON.stringify(detail),
-    },
-  ]);
+  return auditAll(tx, author, [{ action, subjectId, detail, ...trail }]);
 }

@@ -66,26 +66,34 @@ export function toNotice(row: Row<'notices'>): Notice {
   };
 }
 
-/** Puts a notice in people's inboxes and on their streams. `to` takes employee ids and `HR`. */
-export async function notify(
+export interface NewNotice {
+  code: NoticeCode;
+  values?: WordingValues;
+  link?: NoticeLink;
+}
+
+/** Puts notices in people's inboxes and on their streams. `to` takes employee ids and `HR`. */
+export async function notifyAll(
   tx: Db,
   companyId: string,
-  to: Audience,
-  notice: { code: NoticeCode; values?: WordingValues; link?: NoticeLink },
+  notices: readonly { to: Audience; notice: NewNotice }[],
 ): Promise<void> {
-  const hr = to.includes(HR) ? await activeHrIds(tx, companyId) : [];
-  const named = to.filter((id): id is string => Boolean(id) && id !== HR);
-  const rows = [...new Set([...named, ...hr])].map(
-    (employeeId): Row<'notices'> => ({
-      id: randomUUID(),
-      companyId,
-      employeeId,
-      code: notice.code,
-      values: JSON.stringify(notice.values ?? {}),
-      link: notice.link ? JSON.stringify(notice.link) : null,
-      at: Date.now(),
-      read: 0,
-    }),
+  const hr = notices.some(({ to }) => to.includes(HR))
+    ? await activeHrIds(tx, companyId)
+    : [];
+  const rows = notices.flatMap(({ to, notice }) =>
+    [...new Set(to.flatMap(id => (id === HR ? hr : id || [])))].map(
+      (employeeId): Row<'notices'> => ({
+        id: randomUUID(),
+        companyId,
+        employeeId,
+        code: notice.code,
+        values: JSON.stringify(notice.values ?? {}),
+        link: notice.link ? JSON.stringify(notice.link) : null,
+        at: Date.now(),
+        read: 0,
+      }),
+    ),
   );
   await insertNotices(tx, rows);
   const events = rows.map(row => ({
@@ -93,4 +101,13 @@ export async function notify(
     data: toNotice(row),
   }));
   await publishAll(tx, companyId, 'notice', events);
+}
+
+export function notify(
+  tx: Db,
+  companyId: string,
+  to: Audience,
+  notice: NewNotice,
+): Promise<void> {
+  return notifyAll(tx, companyId, [{ to, notice }]);
 }

@@ -1,5 +1,10 @@
 import type { Role } from '@attendance/contract';
-import type { Employment } from '@attendance/rules';
+import type {
+  DateRange,
+  Employment,
+  History,
+  JobTerms,
+} from '@attendance/rules';
 import { loadCompany, type Company } from '../company/company';
 import type { Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
@@ -11,7 +16,7 @@ export interface Employed extends Employment {
   id: string;
 }
 
-/** An employee as attendance needs them, without their personal data. */
+/** An employee as attendance needs them, without their personal data. Status, branch, manager and allowance are today's. */
 export interface Person extends Employed {
   companyId: string;
   fullName: string;
@@ -22,12 +27,17 @@ export interface Person extends Employed {
   branchId: string | null;
   extraBranchIds: string[];
   annualLeaveDays: number;
+  fieldWorker: boolean;
+  terms: History<JobTerms>;
+  earlierPeriods: DateRange[];
 }
 
 export function toPerson(row: StoredPerson): Person {
   return {
     ...row,
     terms: JSON.parse(row.terms) as Person['terms'],
+    earlierPeriods: JSON.parse(row.earlierPeriods) as DateRange[],
+    fieldWorker: row.fieldWorker === 1,
     extraBranchIds: JSON.parse(row.extraBranchIds) as string[],
   };
 }

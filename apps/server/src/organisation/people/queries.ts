@@ -1,5 +1,5 @@
 import type { EmployeeFilter, Page } from '@attendance/contract';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { contains, readPage } from '../../platform/database/paging';
 import {
@@ -24,6 +24,8 @@ export const PERSON_COLUMNS = [
   'annualLeaveDays',
   'joinDate',
   'leaveDate',
+  'earlierPeriods',
+  'fieldWorker',
   'terms',
 ] as const;
 export type StoredPerson = Pick<
@@ -123,11 +125,14 @@ export async function placeUnplacedEmployees(
   db: Db,
   companyId: string,
   branchId: string,
-  terms: string,
+  _terms?: string,
 ): Promise<void> {
   await db
     .updateTable('employees')
-    .set({ branchId, terms })
+    .set({
+      branchId,
+      terms: sql`replace("terms", '"branchId":""', ${`"branchId":"${branchId}"`})`,
+    })
     .where('companyId', '=', companyId)
     .where('branchId', 'is', null)
     .execute();

@@ -7,12 +7,22 @@ import { toPerson } from './person';
 import { findEmployee, type EmployeeViewRow } from './queries';
 
 export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
-  const { nameKey, numberKey, terms, passwordHash, ...fields } = row;
+  const {
+    nameKey,
+    numberKey,
+    terms,
+    changesAt,
+    movedOn,
+    earlierPeriods,
+    passwordHash,
+    ...fields
+  } = row;
   const person = toPerson(row);
   const { defaultShiftId, workWeek } = latestValue(person.terms);
   return {
     ...fields,
     extraBranchIds: person.extraBranchIds,
+    fieldWorker: person.fieldWorker,
     branchName: company.branches.get(row.branchId ?? '')?.name ?? null,
     timeZone: company.zoneOf(row.branchId),
     defaultShiftId,

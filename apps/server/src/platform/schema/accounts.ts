@@ -1,6 +1,7 @@
 import type { TableSpecs } from './columns';
 
-export type SessionKind = 'phone' | 'office';
+/** `browser` is self-service at `/me/`, which takes the place of the person's phone. */
+export type SessionKind = 'phone' | 'browser' | 'office';
 export type SessionEnd = 'other_device' | 'signed_out';
 
 export interface AccountTables {

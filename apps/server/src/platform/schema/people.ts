@@ -1,5 +1,5 @@
 import type { Role } from '@attendance/contract';
-import type { TableSpecs } from './columns';
+import type { Bit, TableSpecs } from './columns';
 
 export interface PeopleTables {
   employees: {
@@ -10,14 +10,19 @@ export interface PeopleTables {
     /** The name in lower case, which lists are ordered by. */
     nameKey: string;
     role: Role;
+    /** Whether they have access today: they are not deactivated, and have not left. */
     status: 'active' | 'inactive';
     employeeNumber: string | null;
     /** The number as a terminal's PIN is compared with it. */
     numberKey: string | null;
-    /** Today's branch, for filters. `terms` has it by date. */
+    /** Today's, as are the manager and the allowance. `terms` has all three by date. */
     branchId: string | null;
-    /** JSON: the history of branch, default shift, work week and being active. */
+    /** JSON: the history of branch, manager, default shift, work week, allowance and being active. */
     terms: string;
+    /** When today's values next need a look: a planned change begins, or the last working date ends. */
+    changesAt: number | null;
+    /** The first date at the last branch in `terms`, for someone who has moved. */
+    movedOn: string | null;
     /** JSON. */
     extraBranchIds: string;
     managerId: string | null;
@@ -25,6 +30,9 @@ export interface PeopleTables {
     department: string | null;
     joinDate: string;
     leaveDate: string | null;
+    /** JSON: the periods of employment before the one that `joinDate` began. */
+    earlierPeriods: string;
+    fieldWorker: Bit;
     annualLeaveDays: number;
     phoneNumber: string | null;
     birthDate: string | null;
@@ -32,6 +40,8 @@ export interface PeopleTables {
     address: string | null;
     activeDeviceId: string | null;
   };
+  /** Whom an entry of the audit log concerns, beside its subject. */
+  auditPeople: { companyId: string; employeeId: string; entryId: number };
 }
 
 export const peopleTables: TableSpecs = {
@@ -60,6 +70,10 @@ export const peopleTables: TableSpecs = {
       nationalId: 'text?',
       address: 'text?',
       activeDeviceId: 'text?',
+      changesAt: 'instant?',
+      movedOn: 'text?',
+      earlierPeriods: 'text',
+      fieldWorker: 'int',
     },
     primaryKey: ['id'],
     unique: [['email'], ['companyId', 'employeeNumber']],
@@ -69,6 +83,10 @@ export const peopleTables: TableSpecs = {
       ['companyId', 'role', 'status'],
       ['branchId', 'nameKey', 'id'],
     ],
-    sparseIndexes: [['managerId']],
+    sparseIndexes: [['managerId'], ['changesAt'], ['movedOn']],
+  },
+  auditPeople: {
+    columns: { companyId: 'text', employeeId: 'text', entryId: 'int' },
+    primaryKey: ['employeeId', 'entryId'],
   },
 };

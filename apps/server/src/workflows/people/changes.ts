@@ -87,9 +87,17 @@ async function store(
   );
   const after: Person = { ...before, ...Object.fromEntries(given), terms };
   assertJoinsBeforeLeaving(after.joinDate, after.leaveDate);
-  const { from, defaultShiftId, workWeek, extraBranchIds, ...columns } = change;
+  const {
+    from,
+    defaultShiftId,
+    workWeek,
+    extraBranchIds,
+    fieldWorker,
+    ...columns
+  } = change;
   await updateEmployee(tx, before, {
     ...columns,
+    fieldWorker: after.fieldWorker ? 1 : 0,
     terms: JSON.stringify(terms),
     nameKey: change.fullName?.toLowerCase(),
     numberKey: change.employeeNumber && pinKey(change.employeeNumber),

@@ -8,7 +8,7 @@ import {
   pinKey,
   startHistory,
   type Instant,
-  type Terms,
+  type JobTerms,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { issueCodes } from '../../organisation/accounts/sessions';
@@ -16,6 +16,7 @@ import { audit, type Author } from '../../organisation/audit/audit';
 import { loadCompany, type Company } from '../../organisation/company/company';
 import type { Db } from '../../platform/database/database';
 import { HR, publish, watchersOf } from '../../organisation/events/publish';
+import { bit } from '../../platform/schema/columns';
 import { orNotFound } from '../../platform/refusal';
 import { onOrganisationChanged } from '../../features/requests/hooks';
 import { onHoldsMayLift } from '../../features/terminals/hooks';
@@ -43,7 +44,9 @@ function toRow(companyId: string, employee: NewEmployee): EmployeeRow {
     employeeNumber = null,
     status = 'active',
   } = employee;
-  const terms: Terms = {
+  const terms: JobTerms = {
+    managerId: employee.managerId ?? null,
+    annualLeaveDays: employee.annualLeaveDays ?? DEFAULT_LEAVE_DAYS,
     branchId: branchId ?? '',
     defaultShiftId: employee.defaultShiftId ?? null,
     workWeek: employee.workWeek ?? null,
@@ -63,16 +66,20 @@ function toRow(companyId: string, employee: NewEmployee): EmployeeRow {
     numberKey: employeeNumber && pinKey(employeeNumber),
     terms: JSON.stringify(startHistory(terms)),
     extraBranchIds: JSON.stringify(employee.extraBranchIds ?? []),
-    managerId: employee.managerId ?? null,
+    managerId: terms.managerId,
     jobTitle: employee.jobTitle ?? null,
     department: employee.department ?? null,
     leaveDate: employee.leaveDate ?? null,
-    annualLeaveDays: employee.annualLeaveDays ?? DEFAULT_LEAVE_DAYS,
+    annualLeaveDays: terms.annualLeaveDays,
     phoneNumber: employee.phoneNumber ?? null,
     birthDate: employee.birthDate ?? null,
     nationalId: employee.nationalId ?? null,
     address: employee.address ?? null,
     activeDeviceId: null,
+    changesAt: null,
+    movedOn: null,
+    earlierPeriods: '[]',
+    fieldWorker: bit(employee.fieldWorker ?? false),
   };
 }
 

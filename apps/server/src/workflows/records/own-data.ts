@@ -1,14 +1,11 @@
 import { toIso, type Instant } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import { tableSpecs } from '../../platform/schema/tables';
+import { contentOf } from '../../organisation/audit/log';
+import { auditEntriesAbout } from '../../organisation/audit/queries';
 import type { PersonRef } from '../../organisation/people/queries';
 import { readEmployee } from '../../organisation/people/views';
-import {
-  approvalsFor,
-  auditEntriesAbout,
-  rowsOf,
-  type OwnedTable,
-} from './queries';
+import { approvalsFor, rowsOf, type OwnedTable } from './queries';
 
 /** Named one by one, so that a table of secrets can never slip in. */
 const DISCLOSED_TABLES: OwnedTable[] = [
@@ -68,8 +65,11 @@ export async function ownData(
   data.approvals = (await approvalsFor(db, owner)).map(row =>
     readable('approvals', row),
   );
-  data.history = (await auditEntriesAbout(db, owner)).map(entry =>
-    readable('auditLog', entry),
-  );
+  data.history = (await auditEntriesAbout(db, owner)).map(entry => ({
+    at: toIso(entry.at),
+    action: entry.action,
+    // An entry that only concerns them may hold a colleague's values too.
+    changes: entry.subjectId === owner.id ? contentOf(entry).changes : [],
+  }));
   return data;
 }

@@ -141,19 +141,6 @@ export async function markDeletionDone(
     .execute();
 }
 
-export function auditEntriesAbout(
-  db: Db,
-  owner: PersonRef,
-): Promise<{ at: number; action: string }[]> {
-  return db
-    .selectFrom('auditLog')
-    .select(['at', 'action'])
-    .where('subjectId', '=', owner.id)
-    .where(ofCompany('auditLog', owner.companyId))
-    .orderBy('id')
-    .execute();
-}
-
 export function approvalsFor(
   db: Db,
   owner: PersonRef,

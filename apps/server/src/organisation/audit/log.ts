@@ -1,0 +1,105 @@
+import {
+  PersonalFields,
+  auditSentences,
+  type AuditChange,
+  type AuditFilter,
+  type AuditLogEntry,
+  type Page,
+} from '@attendance/contract';
+import { toIso } from '@attendance/rules';
+import type { Db } from '../../platform/database/database';
+import { mapPage } from '../../platform/database/paging';
+import type { Row } from '../../platform/schema/tables';
+import { loadCompany } from '../company/company';
+import type { PersonRef } from '../people/queries';
+import {
+  auditEntriesAbout,
+  auditPage,
+  namesIn,
+  replaceAuditDetail,
+} from './queries';
+
+export function contentOf(
+  row: Row<'auditLog'>,
+): Pick<AuditLogEntry, 'detail' | 'changes'> {
+  const { changes, ...detail } = JSON.parse(row.detail) as {
+    changes: AuditChange[];
+  };
+  return { detail, changes };
+}
+
+function actionsUnder(action: string): string[] {
+  return Object.entries(auditSentences)
+    .filter(([noun]) => noun === action)
+    .flatMap(([noun, verbs]) =>
+      Object.keys(verbs).map(verb => `${noun}.${verb}`),
+    )
+    .concat(action);
+}
+
+function idsIn(changes: AuditChange[]): string[] {
+  return changes
+    .filter(({ field }) => /Ids?$/.test(field))
+    .flatMap(({ from, to }) => [from, to].flat())
+    .filter(id => typeof id === 'string');
+}
+
+export async function readAuditLog(
+  db: Db,
+  companyId: string,
+  filter: AuditFilter,
+): Promise<Page<AuditLogEntry>> {
+  const actions = filter.action ? actionsUnder(filter.action) : undefined;
+  const page = mapPage(
+    await auditPage(db, companyId, filter, actions),
+    row => ({
+      ...row,
+      ...contentOf(row),
+    }),
+  );
+  const ids = page.items.flatMap(({ actorId, subjectId, changes }) => [
+    actorId ?? '',
+    subjectId ?? '',
+    ...idsIn(changes),
+  ]);
+  const { branches, shifts } = await loadCompany(db, companyId);
+  const people = await namesIn(db, 'employees', companyId, ids);
+  const terminals = await namesIn(db, 'terminals', companyId, ids);
+  const named = (id: string): [string, string][] => {
+    const name =
+      people.get(id) ??
+      terminals.get(id) ??
+      (branches.get(id) ?? shifts.get(id))?.name;
+    return name ? [[id, name]] : [];
+  };
+  return mapPage(page, ({ companyId: _, ...entry }) => ({
+    ...entry,
+    at: toIso(entry.at),
+    actorName: people.get(entry.actorId ?? '') ?? null,
+    subjectName: people.get(entry.subjectId ?? '') ?? null,
+    names: Object.fromEntries(idsIn(entry.changes).flatMap(named)),
+  }));
+}
+
+/** The log goes on saying that a personal field was changed, but no longer from what or to what. */
+export async function erasePersonalValues(
+  tx: Db,
+  person: PersonRef,
+): Promise<void> {
+  const isPersonal = ({ field }: AuditChange): boolean =>
+    field in PersonalFields.shape;
+  for (const row of await auditEntriesAbout(tx, person)) {
+    const { detail, changes } = contentOf(row);
+    if (row.subjectId !== person.id || !changes.some(isPersonal)) continue;
+    const kept = changes.map(change =>
+      isPersonal(change)
+        ? { field: change.field, from: null, to: null, erased: true }
+        : change,
+    );
+    await replaceAuditDetail(
+      tx,
+      row,
+      JSON.stringify({ ...detail, changes: kept }),
+    );
+  }
+}
