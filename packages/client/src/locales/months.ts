@@ -204,8 +204,8 @@ export const months = {
   keys: {
     title: ['API keys', 'Kunci API'],
     hint: [
-      'A key lets payroll software download exports, which hold national ids. It can change nothing.',
-      'Kunci ini membolehkan aplikasi penggajian mengunduh ekspor, yang memuat NIK KTP. Kunci tidak dapat mengubah apa pun.',
+      'A key lets payroll software download exports, which hold national ids. It can change nothing, and stops when its holder is no longer an HR user.',
+      'Kunci ini membolehkan aplikasi penggajian mengunduh ekspor, yang memuat NIK KTP. Kunci tidak dapat mengubah apa pun, dan berhenti saat pemegangnya bukan HR lagi.',
     ],
     issue: ['Issue a key', 'Buat kunci'],
     nameHint: [
@@ -216,6 +216,17 @@ export const months = {
     emptyHint: [
       'Issue one for each payroll system, so that you can revoke them apart.',
       'Buat satu kunci untuk tiap sistem penggajian agar dapat dicabut terpisah.',
+    ],
+    holder: ['Held by', 'Pemegang'],
+    stopped: ['Stopped: no HR access', 'Berhenti: tanpa akses HR'],
+    takeOver: ['Take over', 'Ambil alih'],
+    takeOverWarning: [
+      'The key then works for as long as you are an HR user. If {{name}} may still have a copy, revoke it and issue another.',
+      'Kunci akan berlaku selama Anda menjadi HR. Jika {{name}} mungkin masih menyimpan salinannya, cabut kunci ini dan buat yang baru.',
+    ],
+    answerLost: [
+      'Your first try issued this key, and it cannot be shown twice. Revoke it, and issue another.',
+      'Kunci ini sudah dibuat pada percobaan pertama dan tidak dapat ditampilkan dua kali. Cabut kunci ini, lalu buat yang baru.',
     ],
     created: ['Issued', 'Dibuat'],
     lastUsed: ['Last export', 'Ekspor terakhir'],

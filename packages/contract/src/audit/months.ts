@@ -13,6 +13,10 @@ export const monthActions = {
   },
   api_key: {
     create: ['Issued the API key {{name}}', 'Menerbitkan kunci API {{name}}'],
+    take_over: [
+      'Took over the API key {{name}}',
+      'Mengambil alih kunci API {{name}}',
+    ],
     revoke: ['Revoked the API key {{name}}', 'Mencabut kunci API {{name}}'],
   },
 } as const;

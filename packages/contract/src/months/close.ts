@@ -27,6 +27,9 @@ export const UnsettledItem = z.object({
   /** The person's name, else the terminal's. */
   name: z.string(),
   date: DateText.nullable(),
+  branchId: Id.nullable().optional(),
+  /** Of an unconfirmed match. */
+  pin: z.string().optional(),
 });
 export type UnsettledItem = z.output<typeof UnsettledItem>;
 

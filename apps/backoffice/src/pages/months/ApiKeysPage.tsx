@@ -5,8 +5,10 @@ import {
   exportCalls,
   pathFor,
   type ApiKey,
+  type IssuedApiKey,
 } from '@attendance/contract';
-import { Button, Code, CopyButton, Text, TextInput } from '@mantine/core';
+import { Button, Code, CopyButton, Group, Text, TextInput } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import { KeyRound } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,18 +21,23 @@ import {
   Note,
   Page,
   QueryState,
+  StatusBadge,
   TextField,
   useFormat,
+  useMe,
 } from '../../kit';
 
 export default function ApiKeysPage(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [naming, setNaming] = useState(false);
-  const [token, setToken] = useState<string>();
+  const me = useMe();
+  const [issued, setIssued] = useState<IssuedApiKey>();
+  const [taking, setTaking] = useState<ApiKey>();
   const [revoking, setRevoking] = useState<ApiKey>();
   const keys = useRead(apiKeyCalls.list);
   const revoke = useWrite(apiKeyCalls.revoke);
+  const takeOver = useWrite(apiKeyCalls.takeOver);
   return (
     <Page
       title={t('months.keys.title')}
@@ -55,6 +62,17 @@ export default function ApiKeysPage(): ReactNode {
             columns={[
               { header: t('common.name'), cell: key => key.name },
               {
+                header: t('months.keys.holder'),
+                cell: key => (
+                  <Group gap="xs">
+                    {key.holderName}
+                    {!key.works && (
+                      <StatusBadge tone="bad">{t('months.keys.stopped')}</StatusBadge>
+                    )}
+                  </Group>
+                ),
+              },
+              {
                 header: t('months.keys.created'),
                 cell: key => format.instant(key.createdAt),
               },
@@ -70,13 +88,10 @@ export default function ApiKeysPage(): ReactNode {
                 hideHeader: true,
                 align: 'right',
                 cell: key => (
-                  <Button
-                    size="xs"
-                    variant="default"
-                    onClick={() => setRevoking(key)}
-                  >
-                    {t('months.keys.revoke')}
-                  </Button>
+<Group gap="xs" justify="flex-end">
+{key.holderId !== me.id && (<Button size="xs" variant="default" onClick={() => setTaking(key)}>{t('months.keys.takeOver')}</Button>)}
+<Button size="xs" variant="default" onClick={() => setRevoking(key)}>{t('months.keys.revoke')}</Button>
+</Group>
                 ),
               },
             ]}
@@ -84,10 +99,20 @@ export default function ApiKeysPage(): ReactNode {
         )}
       </QueryState>
       {naming && (
-        <NameDialog onIssued={setToken} onClose={() => setNaming(false)} />
+        <NameDialog onIssued={setIssued} onClose={() => setNaming(false)} />
       )}
-      {token && (
-        <TokenDialog token={token} onClose={() => setToken(undefined)} />
+      {issued && (
+        <TokenDialog token={issued.token} onClose={() => setIssued(undefined)} />
+      )}
+      {taking && (
+        <ConfirmDialog
+          title={taking.name}
+          action={t('months.keys.takeOver')}
+          onConfirm={() => takeOver.mutateAsync({ params: { id: taking.id } })}
+          onClose={() => setTaking(undefined)}
+        >
+          {t('months.keys.takeOverWarning', { name: taking.holderName })}
+        </ConfirmDialog>
       )}
       {revoking && (
         <ConfirmDialog
@@ -108,13 +133,13 @@ function NameDialog({
   onIssued,
   onClose,
 }: {
-  onIssued(token: string): void;
+  onIssued(key: IssuedApiKey): void;
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(ApiKeyFields, { name: '' });
+  const form = useSchemaForm(ApiKeyFields, { id: randomId('key-'), name: '' });
   const create = useWrite(apiKeyCalls.create, {
-    onSuccess: key => onIssued(key.token),
+    onSuccess: onIssued,
   });
   const title = t('months.keys.issue');
   return (
@@ -140,11 +165,18 @@ function TokenDialog({
   token,
   onClose,
 }: {
-  token: string;
+  token: string | null;
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
   const path = pathFor(exportCalls.download, { month: useFormat().thisMonth });
+  if (token === null) {
+    return (
+      <Dialog title={t('months.keys.issue')} onClose={onClose}>
+        <Note tone="warn">{t('months.keys.answerLost')}</Note>
+      </Dialog>
+    );
+  }
   return (
     <Dialog title={t('months.keys.issue')} size="lg" onClose={onClose}>
       <Note tone="warn">{t('months.keys.shownOnce')}</Note>

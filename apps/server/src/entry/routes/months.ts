@@ -13,8 +13,9 @@ import { loadPerson } from '../../organisation/people/person';
 import { todayOf } from '../../features/clocking/punches/context';
 import {
   issueApiKey,
+  listApiKeys,
   revokeApiKey,
-  toApiKey,
+  takeOverApiKey,
 } from '../../workflows/months/api-keys';
 import { readChecklist } from '../../workflows/months/checklist';
 import { closeMonth, reopenMonth } from '../../workflows/months/close';
@@ -25,7 +26,6 @@ import {
   toMonthState,
   type Period,
 } from '../../workflows/months/period';
-import { liveApiKeys } from '../../workflows/months/queries';
 import { branchTotals, recapGrid } from '../../workflows/months/recap';
 import { readSummary } from '../../workflows/months/summary';
 import {
@@ -107,14 +107,20 @@ export function monthRoutes(app: FastifyInstance): void {
   );
 
   route(app, apiKeyCalls.list, async ({ caller }) => ({
-    items: (await liveApiKeys(db.read, caller.companyId)).map(toApiKey),
+    items: await listApiKeys(db.read, caller.companyId),
     next: null,
   }));
 
-  route(app, apiKeyCalls.create, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx =>
-      issueApiKey(tx, caller, body.name, now),
-    ),
+  route(app, apiKeyCalls.create, async ({ caller, body, now, reply }) => {
+    const key = await db.write(companyScope(caller), tx =>
+      issueApiKey(tx, caller, body, now),
+    );
+    if (key.token === null) void reply.code(200);
+    return key;
+  });
+
+  route(app, apiKeyCalls.takeOver, ({ caller, params }) =>
+    db.write(companyScope(caller), tx => takeOverApiKey(tx, caller, params.id)),
   );
 
   route(app, apiKeyCalls.revoke, ({ caller, params, now }) =>

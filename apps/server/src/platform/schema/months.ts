@@ -28,6 +28,8 @@ export interface MonthTables {
     id: string;
     companyId: string;
     name: string;
+    /** The HR user whose access the key depends on. */
+    holderId: string;
     tokenHash: string;
     createdAt: number;
     lastUsedAt: number | null;
@@ -70,6 +72,7 @@ export const monthTables: TableSpecs = {
       createdAt: 'instant',
       lastUsedAt: 'instant?',
       revokedAt: 'instant?',
+      holderId: 'text',
     },
     primaryKey: ['id'],
     unique: [['tokenHash']],

@@ -1,8 +1,7 @@
-import type { Instant, Month } from '@attendance/rules';
+import type { Month } from '@attendance/rules';
 import type { MonthLock } from '../../organisation/company/company';
 import type { Db } from '../../platform/database/database';
 import { inserter, prepared } from '../../platform/database/prepared';
-import type { Row } from '../../platform/schema/tables';
 
 type MonthKey = Pick<MonthLock, 'companyId' | 'month'>;
 
@@ -54,35 +53,3 @@ export const figuresOf = prepared(
       .where('month', '=', month)
       .where('employeeId', 'in', ids),
 );
-
-export const insertApiKeys = inserter('apiKeys');
-
-export function liveApiKeys(
-  db: Db,
-  companyId: string,
-): Promise<Row<'apiKeys'>[]> {
-  return db
-    .selectFrom('apiKeys')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where('revokedAt', 'is', null)
-    .orderBy('createdAt')
-    .execute();
-}
-
-/** Gives the key, if it was live. */
-export function updateApiKey(
-  db: Db,
-  companyId: string,
-  id: string,
-  change: { lastUsedAt: Instant } | { revokedAt: Instant },
-): Promise<{ name: string } | undefined> {
-  return db
-    .updateTable('apiKeys')
-    .set(change)
-    .where('companyId', '=', companyId)
-    .where('id', '=', id)
-    .where('revokedAt', 'is', null)
-    .returning('name')
-    .executeTakeFirst();
-}

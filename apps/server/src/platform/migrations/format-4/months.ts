@@ -1,3 +1,14 @@
-import type { Step } from '../changes';
+import { addColumns, run, type Step } from '../changes';
 
-export const months: Step[] = [];
+/** The audit log knows who made each key. */
+const giveKeysTheirHolders: Step = async tx => {
+  await addColumns(tx, 'apiKeys', { holderId: ['text', ''] });
+  await run(
+    tx,
+    `update "apiKeys" set "holderId" = coalesce(
+      (select min("actorId") from "auditLog"
+       where "subjectId" = "apiKeys"."id" and "action" = 'api_key.create'), '')`,
+  );
+};
+
+export const months: Step[] = [giveKeysTheirHolders];

@@ -16,7 +16,8 @@ import {
   type ExportSheet,
 } from '../../../platform/spreadsheets/write';
 import { reloadUnchanged, type Period } from '../period';
-import { updateApiKey, updateLock } from '../queries';
+import { updateApiKey } from '../api-key-queries';
+import { updateLock } from '../queries';
 import { punchSheet } from './punch-layouts';
 import { daysSheet, overtimeSheet, summarySheet } from './sheets';
 import {
