@@ -38,6 +38,14 @@ test('only HR closes, reopens or reads the checklist', async () => {
   );
 });
 
+test('a month that has not begun cannot be closed, whatever is confirmed', async () => {
+  const { hr } = await newCompany(server, { now: '2027-03-31 23:00' });
+  const all = { override: true, stopClocking: true };
+  expect(outcome(await tryClose(hr, all, '2027-04'))).toBe('month_not_begun');
+  setTime('2027-04-01 00:01');
+  expect(outcome(await tryClose(hr, all, '2027-04'))).toBe(200);
+});
+
 describe('a month that is still running', () => {
   test('needs its own confirmation, and then stops clocking', async () => {
     const company = await newCompany(server);

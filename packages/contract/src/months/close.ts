@@ -44,6 +44,8 @@ export const MonthState = z.object({
   month: MonthText,
   from: DateText,
   to: DateText,
+  /** Only a month that has begun can be closed. */
+  begun: z.boolean(),
   locked: z.boolean(),
   closedAt: InstantText.nullable(),
   closedByName: z.string().nullable(),
@@ -70,6 +72,12 @@ export type CloseChoices = z.output<typeof CloseChoices>;
 export const ReopenFields = z.object({ reason: text(500) });
 
 export const monthRefusals = refusals({
+  month_not_begun: {
+    wording: [
+      'This month begins on {{from}}, so it cannot be closed yet',
+      'Periode ini baru dimulai pada {{from}}, jadi belum dapat ditutup',
+    ],
+  },
   month_running: {
     wording: [
       'This month is still running. Closing it stops all clocking up to {{to}}, so confirm that first.',

@@ -7,7 +7,14 @@ import {
   type ApiKey,
   type IssuedApiKey,
 } from '@attendance/contract';
-import { Button, Code, CopyButton, Group, Text, TextInput } from '@mantine/core';
+import {
+  Button,
+  Code,
+  CopyButton,
+  Group,
+  Text,
+  TextInput,
+} from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { KeyRound } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -67,7 +74,9 @@ export default function ApiKeysPage(): ReactNode {
                   <Group gap="xs">
                     {key.holderName}
                     {!key.works && (
-                      <StatusBadge tone="bad">{t('months.keys.stopped')}</StatusBadge>
+                      <StatusBadge tone="bad">
+                        {t('months.keys.stopped')}
+                      </StatusBadge>
                     )}
                   </Group>
                 ),
@@ -88,10 +97,24 @@ export default function ApiKeysPage(): ReactNode {
                 hideHeader: true,
                 align: 'right',
                 cell: key => (
-<Group gap="xs" justify="flex-end">
-{key.holderId !== me.id && (<Button size="xs" variant="default" onClick={() => setTaking(key)}>{t('months.keys.takeOver')}</Button>)}
-<Button size="xs" variant="default" onClick={() => setRevoking(key)}>{t('months.keys.revoke')}</Button>
-</Group>
+                  <Group gap="xs" justify="flex-end">
+                    {key.holderId !== me.id && (
+                      <Button
+                        size="xs"
+                        variant="default"
+                        onClick={() => setTaking(key)}
+                      >
+                        {t('months.keys.takeOver')}
+                      </Button>
+                    )}
+                    <Button
+                      size="xs"
+                      variant="default"
+                      onClick={() => setRevoking(key)}
+                    >
+                      {t('months.keys.revoke')}
+                    </Button>
+                  </Group>
                 ),
               },
             ]}
@@ -102,7 +125,10 @@ export default function ApiKeysPage(): ReactNode {
         <NameDialog onIssued={setIssued} onClose={() => setNaming(false)} />
       )}
       {issued && (
-        <TokenDialog token={issued.token} onClose={() => setIssued(undefined)} />
+        <TokenDialog
+          token={issued.token}
+          onClose={() => setIssued(undefined)}
+        />
       )}
       {taking && (
         <ConfirmDialog

@@ -72,8 +72,8 @@ export function monthRoutes(app: FastifyInstance): void {
     next: null,
   }));
 
-  route(app, monthCalls.read, async ({ caller, params }) =>
-    toMonthState(db.read, await periodFor(caller, params)),
+  route(app, monthCalls.read, async ({ caller, params, now }) =>
+    toMonthState(db.read, await periodFor(caller, params), now),
   );
 
   route(app, monthCalls.checklist, async ({ caller, params, now }) =>
@@ -82,12 +82,12 @@ export function monthRoutes(app: FastifyInstance): void {
 
   route(app, monthCalls.close, async ({ caller, params, body, now }) => {
     await closeMonth(db, caller, params.month, body, now);
-    return toMonthState(db.read, await periodFor(caller, params));
+    return toMonthState(db.read, await periodFor(caller, params), now);
   });
 
   route(app, monthCalls.reopen, async ({ caller, params, body, now }) => {
     await reopenMonth(db, caller, params.month, body.reason, now);
-    return toMonthState(db.read, await periodFor(caller, params));
+    return toMonthState(db.read, await periodFor(caller, params), now);
   });
 
   route(

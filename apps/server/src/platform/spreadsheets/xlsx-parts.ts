@@ -14,7 +14,8 @@ export interface Column {
 export interface ExportSheet {
   name: string;
   columns: readonly Column[];
-  rows: Iterable<ExportCell[]> | AsyncIterable<ExportCell[]>;
+  /** All at hand, or batch after batch as they are read. */
+  rows: Iterable<ExportCell[]> | AsyncIterable<Iterable<ExportCell[]>>;
 }
 
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
@@ -45,6 +46,9 @@ const ENTITIES: Record<string, string> = {
   '"': '&quot;',
 };
 
+/** Needs no escaping, and has no space at either end. */
+const PLAIN_TEXT = /^(?! )[a-zA-Z\d .:,-]*(?<! )$/;
+
 /** XML forbids control characters. The format spells them `_x0001_`, so that spelling needs escaping too. */
 function escaped(text: string): string {
   return text.replace(
@@ -60,30 +64,54 @@ function columnName(index: number): string {
   return before + String.fromCharCode(65 + (index % 26));
 }
 
-/** Text goes in as an inline string, which no program reads as a formula. */
-function cellXml(
-  index: number,
-  line: number,
-  value: ExportCell,
-  style: number,
-): string {
-  if (value === null) return '';
-  const start = `<c r="${columnName(index)}${line}" s="${style}"`;
-  if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
-  return style === STYLE.date
-    ? `${start}><v>${daysBetween(DAY_ZERO, value)}</v></c>`
-    : `${start} t="inlineStr"><is><t xml:space="preserve">${escaped(value)}</t></is></c>`;
+/** A cell after its address. Text goes in as an inline string, which no program reads as a formula. */
+function cellContent(value: string | number, style: number): string {
+  if (typeof value === 'number')
+    return `${style ? `" s="${style}` : ''}"><v>${value}</v></c>`;
+  if (style === STYLE.date)
+    return cellContent(daysBetween(DAY_ZERO, value), style);
+  const text = PLAIN_TEXT.test(value)
+    ? `<t>${value}</t>`
+    : `<t xml:space="preserve">${escaped(value)}</t>`;
+  return `" s="${style}" t="inlineStr"><is>${text}</is></c>`;
 }
 
-export function rowXml(
-  line: number,
-  cells: readonly ExportCell[],
+/** Writes a sheet's rows one after another. Most of a large month's millions of cells repeat the one above. */
+function rowWriter(
+  styles: readonly number[],
+  firstLine: number,
+): (cells: readonly ExportCell[]) => string {
+  const columns = styles.map((style, index) => ({
+    style,
+    start: `<c r="${columnName(index)}`,
+    above: null as ExportCell,
+    content: '',
+  }));
+  let next = firstLine;
+  return cells => {
+    const line = String(next++);
+    let xml = `<row r="${line}">`;
+    columns.forEach((column, index) => {
+      const value = cells[index] ?? null;
+      if (value === null) return;
+      if (value !== column.above) {
+        column.above = value;
+        column.content = cellContent(value, column.style);
+      }
+      xml += column.start + line + column.content;
+    });
+    return `${xml}</row>`;
+  };
+}
+
+/** For the rows under the titles. */
+export function bodyWriter(
   columns: readonly Column[],
-): string {
-  const xml = columns.map(({ kind }, index) =>
-    cellXml(index, line, cells[index] ?? null, STYLE[kind]),
+): (cells: readonly ExportCell[]) => string {
+  return rowWriter(
+    columns.map(({ kind }) => STYLE[kind]),
+    2,
   );
-  return `<row r="${line}">${xml.join('')}</row>`;
 }
 
 /** Everything up to the end of the title row, which stays in view. */
@@ -92,13 +120,14 @@ export function sheetStart(columns: readonly Column[]): string {
     ({ title, kind, width = Math.max(12, title.length + 3) }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${STYLE[kind]}" customWidth="1"/>`,
   );
-  const titles = columns.map(({ title }, index) =>
-    cellXml(index, 1, title, STYLE.title),
+  const titleRow = rowWriter(
+    columns.map(() => STYLE.title),
+    1,
   );
   return `${PROLOGUE}<worksheet xmlns="${MAIN}">
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
 <cols>${widths.join('')}</cols>
-<sheetData><row r="1">${titles.join('')}</row>`;
+<sheetData>${titleRow(columns.map(({ title }) => title))}`;
 }
 
 export const SHEET_END = '</sheetData></worksheet>';

@@ -39,7 +39,13 @@ import { onHoldsMayLift } from '../../features/terminals/hooks';
 import { readChecklist, undecidedIn } from './checklist';
 import { outdatedDays } from './checklist-queries';
 import { figuresInTurns, staffInTurns } from './figures';
-import { loadPeriod, periodOf, stillStands, type Period } from './period';
+import {
+  hasBegun,
+  loadPeriod,
+  periodOf,
+  stillStands,
+  type Period,
+} from './period';
 import {
   deleteLockAndFigures,
   insertLocks,
@@ -176,6 +182,10 @@ export async function closeMonth(
 ): Promise<void> {
   const period = await loadPeriod(db.read, caller.companyId, month);
   if (period.lock) throw new Refusal(monthRefusals.already_closed);
+  if (!hasBegun(period, now))
+    throw new Refusal(monthRefusals.month_not_begun, {
+      from: period.range.from,
+    });
   const { running, unsettled } = await readChecklist(db, period, now);
   if (running && !choices.stopClocking) {
     throw new Refusal(

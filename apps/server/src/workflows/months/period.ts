@@ -36,6 +36,10 @@ export async function loadPeriod(
   return periodOf(await loadCompany(db, companyId), month);
 }
 
+export function hasBegun({ company, range }: Period, now: Instant): boolean {
+  return company.today(now) >= range.from;
+}
+
 /** Whether a period is still the same dates under the same close, or still open. */
 export function stillStands(before: Period, now: Period): boolean {
   return (
@@ -58,14 +62,17 @@ export const isoOrNull = (
 
 export async function toMonthState(
   db: Db,
-  { company, month, range, lock }: Period,
+  period: Period,
+  now: Instant,
 ): Promise<MonthState> {
+  const { company, month, range, lock } = period;
   const [closer] = lock
     ? await loadPeople(db, company.id, [lock.closedBy])
     : [];
   return {
     month,
     ...range,
+    begun: hasBegun(period, now),
     locked: lock !== undefined,
     closedAt: isoOrNull(lock?.closedAt),
     closedByName: closer?.fullName ?? null,

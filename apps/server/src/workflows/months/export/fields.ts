@@ -40,11 +40,13 @@ export function sheetOf<Line>(
   reader: Reader,
   name: Wording,
   fields: Field<Line>[],
-  lines: Iterable<Line> | AsyncIterable<Line>,
+  batches: Iterable<Line>[] | AsyncIterable<Iterable<Line>>,
 ): ExportSheet {
-  async function* rows(): AsyncGenerator<ExportCell[]> {
-    for await (const line of lines)
-      yield fields.map(field => field.value(line));
+  function* rowsOf(lines: Iterable<Line>): Generator<ExportCell[]> {
+    for (const line of lines) yield fields.map(field => field.value(line));
+  }
+  async function* rows(): AsyncGenerator<Iterable<ExportCell[]>> {
+    for await (const lines of batches) yield rowsOf(lines);
   }
   return {
     name: worded(reader, name[0], name),

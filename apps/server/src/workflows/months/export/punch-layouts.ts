@@ -50,11 +50,11 @@ export function punchSheet(
 ): Omit<ExportSheet, 'name'> {
   const { company, range, lock } = period;
   const { titles, rows } = LAYOUTS[layout];
-  async function* allRows(): AsyncGenerator<ExportCell[]> {
+  async function* allRows(): AsyncGenerator<ExportCell[][]> {
     for await (const people of staffInTurns(db.read, company.id)) {
       for (const ledger of await loadLedgers(db.read, company, people, range)) {
         const timeline = timelineOf(ledger, lock?.closedAt ?? now);
-        yield* datesIn(range).flatMap(date =>
+        yield datesIn(range).flatMap(date =>
           rows(ledger.person, countedMarks(timeline, date), zone),
         );
       }

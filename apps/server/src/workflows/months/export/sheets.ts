@@ -149,7 +149,7 @@ export function summarySheet(
     // Last, so that a new kind moves no other column.
     ...kinds,
   ];
-  return sheetOf(reader, ['Summary', 'Rekap'], fields, items);
+  return sheetOf(reader, ['Summary', 'Rekap'], fields, [items]);
 }
 
 export function overtimeSheet(
@@ -183,7 +183,7 @@ export function overtimeSheet(
     ),
     own('employeeId', 'text', SYSTEM_ID, 38),
   ];
-  return sheetOf(reader, ['Overtime', 'Lembur'], fields, lines);
+  return sheetOf(reader, ['Overtime', 'Lembur'], fields, [lines]);
 }
 
 type DayLine = Day & Who & { employeeId: string };
@@ -192,12 +192,13 @@ async function* dayLines({
   db,
   period,
   now,
-}: PayrollMonth): AsyncGenerator<DayLine> {
+}: PayrollMonth): AsyncGenerator<DayLine[]> {
   for await (const people of staffInTurns(db.read, period.company.id)) {
     for (const { person, days } of await payrollDays(db, period, people, now)) {
       const { id: employeeId, employeeNumber, fullName } = person;
-      for (const day of days)
-        yield Object.assign(day, { employeeId, employeeNumber, fullName });
+      yield days.map(day =>
+        Object.assign(day, { employeeId, employeeNumber, fullName }),
+      );
     }
   }
 }
