@@ -62,7 +62,7 @@ export function useShiftEditor(
   shift: Shift | undefined,
   today: LocalDate,
   onSuccess?: () => void,
-): Editor<ShiftForm, ShiftForm> {
+): Editor<z.input<typeof ShiftForm>, ShiftForm> {
   const blank = { name: '', start: '08:00', end: '17:00', graceMin: 10 };
   const form = useSchemaForm(ShiftForm, { ...(shift ?? blank), from: today });
   const create = useWrite(rosterCalls.createShift, { onSuccess });

@@ -45,3 +45,4 @@ export function sameWeekdayIn(
 ): LocalDate {
   return addDays(weekStart, wrap(daysBetween(weekStart, date), 7));
 }
+export * from '../roster';

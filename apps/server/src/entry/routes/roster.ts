@@ -19,7 +19,11 @@ import {
   holidaysOf,
   removeHoliday,
 } from '../../features/roster/holidays';
-import { addShift, changeShift } from '../../features/roster/shifts';
+import {
+  addShift,
+  changeShift,
+  listedShift,
+} from '../../features/roster/shifts';
 
 const counted = ({ assigned, cleared }: Filled): RosterChange => ({
   assigned: assigned.length,
@@ -29,15 +33,15 @@ const counted = ({ assigned, cleared }: Filled): RosterChange => ({
 export function rosterRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(app, rosterCalls.shifts, async ({ caller, query }) => {
+  route(app, rosterCalls.shifts, async ({ caller, query, now }) => {
     const company = await loadCompany(db.read, caller.companyId);
     return mapPage(slicePage([...company.shifts.keys()], query), id =>
-      company.shift(id),
+      listedShift(company, id, now),
     );
   });
 
-  route(app, rosterCalls.createShift, ({ caller, body }) =>
-    db.write(companyScope(caller), tx => addShift(tx, caller, body)),
+  route(app, rosterCalls.createShift, ({ caller, body, now }) =>
+    db.write(companyScope(caller), tx => addShift(tx, caller, body, now)),
   );
 
   route(app, rosterCalls.updateShift, ({ caller, params, body, now }) =>

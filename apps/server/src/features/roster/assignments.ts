@@ -124,7 +124,9 @@ export async function assignShift(
 ): Promise<Filled> {
   const { shiftId } = fields;
   const target = await checkedTarget(tx, actor, fields);
-  const detail = { shift: shiftId && target.company.shift(shiftId).name };
+  const detail = {
+    shift: shiftId && orNotFound(target.company.shifts.get(shiftId)).name,
+  };
   return fillRoster(
     tx,
     actor,

@@ -5,17 +5,35 @@ import {
   ofCompany,
   prepared,
 } from '../../platform/database/prepared';
+import type { Row } from '../../platform/schema/tables';
 
 export const insertHolidays = inserter('holidays');
 
-export const saveShifts = inserter('shifts', insert =>
-  insert.onConflict(conflict =>
-    conflict.column('id').doUpdateSet(eb => ({
-      name: eb.ref('excluded.name'),
-      times: eb.ref('excluded.times'),
+export const insertShifts = inserter('shifts');
+
+export const saveShifts = (
+  db: Db,
+  shifts: Pick<Row<'shifts'>, 'id' | 'companyId' | 'name' | 'times'>[],
+) =>
+  insertShifts(
+    db,
+    shifts.map(shift => ({
+      ...shift,
+      times: shift.times.replace('{', '{"break":null,"weekdays":{},'),
+      code: null,
+      color: 'teal',
+      active: 1,
     })),
-  ),
-);
+  );
+
+export async function updateShift(db: Db, shift: Row<'shifts'>): Promise<void> {
+  await db
+    .updateTable('shifts')
+    .set(shift)
+    .where('companyId', '=', shift.companyId)
+    .where('id', '=', shift.id)
+    .execute();
+}
 
 export const saveAssignments = inserter('shiftAssignments', insert =>
   insert.onConflict(conflict =>

@@ -2,11 +2,14 @@ import {
   commonRefusals,
   type Branch,
   type Company as Settings,
+  type LeavePolicySettings,
   type Shift,
+  type ShiftTimesFields,
 } from '@attendance/contract';
 import {
   addDays,
   dateAt,
+  isoWeekday,
   latestValue,
   valueOn,
   type CompanyCalendar,
@@ -14,7 +17,6 @@ import {
   type History,
   type Instant,
   type LocalDate,
-  type ShiftTimes,
   type Zone,
 } from '@attendance/rules';
 import { LRUCache } from 'lru-cache';
@@ -30,6 +32,16 @@ import {
 
 export type MonthLock = Row<'monthLocks'>;
 
+export type HolidayWork = History<{ works: boolean }>;
+
+export interface StoredShift extends Pick<
+  Shift,
+  'id' | 'name' | 'code' | 'color'
+> {
+  active: boolean;
+  times: History<ShiftTimesFields>;
+}
+
 /** "Cabang 2" comes before "Cabang 10". */
 const NAME_ORDER = new Intl.Collator('id', { numeric: true });
 const byName = (a: { name: string }, b: { name: string }): number =>
@@ -42,12 +54,10 @@ export class Company implements CompanyCalendar {
   readonly startsOn: LocalDate;
   readonly workWeeks: History<{ days: number[] }>;
   readonly branches: ReadonlyMap<string, Branch>;
-  readonly shifts: ReadonlyMap<
-    string,
-    { name: string; times: History<ShiftTimes> }
-  >;
+  readonly shifts: ReadonlyMap<string, StoredShift>;
   readonly holidays: readonly Row<'holidays'>[];
   readonly locks: readonly MonthLock[];
+  readonly holidayWork = new Map<string, HolidayWork>();
   private readonly holidaysByDate = new Map<LocalDate, Row<'holidays'>[]>();
 
   constructor({ company, branches, shifts, holidays, locks }: CompanyRows) {
@@ -55,19 +65,34 @@ export class Company implements CompanyCalendar {
     this.id = company.id;
     this.startsOn = company.startsOn;
     this.workWeeks = JSON.parse(workWeeks) as Company['workWeeks'];
-    this.settings = { ...settings, workWeek: latestValue(this.workWeeks).days };
+    this.settings = {
+      ...settings,
+      leavePolicy: JSON.parse(company.leavePolicy) as LeavePolicySettings,
+      workWeek: latestValue(this.workWeeks).days,
+    };
     this.branches = new Map(
-      branches
-        .sort(byName)
-        .map(row => [row.id, { ...row, active: row.active === 1 }]),
+      branches.sort(byName).map(({ holidayWork, ...row }) => {
+        const history = JSON.parse(holidayWork) as HolidayWork;
+        this.holidayWork.set(row.id, history);
+        return [
+          row.id,
+          {
+            ...row,
+            active: row.active === 1,
+            worksOnHolidays: latestValue(history).works,
+          },
+        ];
+      }),
     );
     this.shifts = new Map(
-      shifts
-        .sort(byName)
-        .map(({ id, name, times }) => [
-          id,
-          { name, times: JSON.parse(times) as History<ShiftTimes> },
-        ]),
+      shifts.sort(byName).map(({ companyId, active, times, ...shift }) => [
+        shift.id,
+        {
+          ...shift,
+          active: active === 1,
+          times: JSON.parse(times) as StoredShift['times'],
+        },
+      ]),
     );
     this.holidays = holidays;
     this.locks = locks;
@@ -79,21 +104,29 @@ export class Company implements CompanyCalendar {
     }
   }
 
-  shiftTimes(shiftId: string): History<ShiftTimes> {
+  shiftTimes(shiftId: string): History<ShiftTimesFields> {
     return orNotFound(this.shifts.get(shiftId)).times;
   }
 
-  /** A shift as it stands on a date, or with its latest times. */
-  shift(id: string, date?: LocalDate): Shift {
-    const { name, times } = orNotFound(this.shifts.get(id));
-    const { start, end, graceMin } = date
-      ? valueOn(times, date)
-      : latestValue(times);
-    return { id, companyId: this.id, name, start, end, graceMin };
+  /** A shift with the hours that it has on a date. */
+  shift(id: string, date: LocalDate): Shift {
+    const { active, times, ...label } = orNotFound(this.shifts.get(id));
+    const { from, weekdays, ...usual } = valueOn(times, date);
+    const own = weekdays[String(isoWeekday(date)) as keyof typeof weekdays];
+    return { ...label, companyId: this.id, ...usual, ...own };
   }
 
   zoneOf(branchId: string | null): Zone {
     return this.branches.get(branchId ?? '')?.timeZone ?? 'Asia/Jakarta';
+  }
+
+  /** A holiday of the branch's own, such as Nyepi in Bali, closes it all the same. */
+  worksOnHolidays(branchId: string, date: LocalDate): boolean {
+    const history = this.holidayWork.get(branchId);
+    const own = this.holidaysByDate
+      .get(date)
+      ?.some(holiday => holiday.branchId === branchId);
+    return history !== undefined && valueOn(history, date).works && !own;
   }
 
   holidayOn(date: LocalDate, branchId: string): string | undefined {

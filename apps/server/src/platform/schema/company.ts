@@ -13,6 +13,8 @@ export interface CompanyTables {
     cutoffDay: number | null;
     selfieRetentionDays: number;
     faceMatchDistance: number;
+    /** JSON. */
+    leavePolicy: string;
     /** Replaced whenever the company, a branch, a shift, a holiday or a month lock changes. */
     revision: string;
   };
@@ -25,6 +27,8 @@ export interface CompanyTables {
     radiusM: number;
     timeZone: Zone;
     active: Bit;
+    /** JSON: the history of whether it works on public holidays. */
+    holidayWork: string;
   };
   auditLog: {
     id: Generated<number>;
@@ -50,6 +54,7 @@ export const companyTables: TableSpecs = {
       selfieRetentionDays: 'int',
       faceMatchDistance: 'real',
       revision: 'text',
+      leavePolicy: 'text',
     },
     primaryKey: ['id'],
   },
@@ -63,6 +68,7 @@ export const companyTables: TableSpecs = {
       radiusM: 'int',
       timeZone: 'text',
       active: 'int',
+      holidayWork: 'text',
     },
     primaryKey: ['id'],
     indexes: [['companyId']],

@@ -1,4 +1,4 @@
-import type { Activation } from '@attendance/contract';
+import { NO_LEAVE_POLICY, type Activation } from '@attendance/contract';
 import { dateAt, startHistory } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { SYSTEM, type Database } from '../../platform/database/database';
@@ -37,6 +37,7 @@ export function foundCompany(
         cutoffDay: null,
         selfieRetentionDays: 90,
         faceMatchDistance: 0.42,
+        leavePolicy: JSON.stringify(NO_LEAVE_POLICY),
         revision: randomUUID(),
       },
     ]);

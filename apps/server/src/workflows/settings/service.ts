@@ -1,8 +1,9 @@
-import type {
-  Branch,
-  Company as Settings,
-  Parsed,
-  companyCalls,
+import {
+  NO_LEAVE_POLICY,
+  type Branch,
+  type Company as Settings,
+  type Parsed,
+  type companyCalls,
 } from '@attendance/contract';
 import {
   changedFrom,
@@ -43,7 +44,7 @@ export async function changeSettings(
   now: Instant,
 ): Promise<Settings> {
   const before = await loadCompany(tx, actor.companyId);
-  const { workWeek, from: given, ...settings } = change;
+  const { workWeek, leavePolicy, from: given, ...settings } = change;
   const changes = (key: keyof Settings & keyof typeof change): boolean =>
     change[key] !== undefined &&
     String(change[key]) !== String(before.settings[key]);
@@ -67,6 +68,11 @@ export async function changeSettings(
       : undefined;
   const company = await reviseCompany(tx, before.id, {
     ...settings,
+    leavePolicy: JSON.stringify(
+      leavePolicy === null
+        ? NO_LEAVE_POLICY
+        : { ...before.settings.leavePolicy, ...leavePolicy },
+    ),
     ...(newWeek && {
       workWeeks: JSON.stringify(
         changedFrom(before.workWeeks, newWeek, { days: workWeek }),
@@ -90,6 +96,12 @@ export async function changeSettings(
   return company.settings;
 }
 
+const toRow = ({ worksOnHolidays: works, ...branch }: Branch) => ({
+  ...branch,
+  active: bit(branch.active),
+  holidayWork: JSON.stringify(startHistory({ works })),
+});
+
 function assertNameFree(company: Company, { id, name }: Branch): void {
   const taken = [...company.branches.values()].some(
     other => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
@@ -108,9 +120,15 @@ export async function addBranch(
   fields: BodyOf<'createBranch'>,
 ): Promise<Branch> {
   const { companyId } = actor;
-  const branch = { active: true, ...fields, id: randomUUID(), companyId };
+  const branch = {
+    active: true,
+    worksOnHolidays: false,
+    ...fields,
+    id: randomUUID(),
+    companyId,
+  };
   assertNameFree(await loadCompany(tx, companyId), branch);
-  await insertBranches(tx, [{ ...branch, active: bit(branch.active) }]);
+  await insertBranches(tx, [toRow(branch)]);
   // The first HR user is created before any branch, and joins the first.
   const terms = startHistory({
     branchId: branch.id,
@@ -136,7 +154,7 @@ export async function changeBranch(
   const old = orNotFound(before.branches.get(id));
   const branch = { ...old, ...change };
   assertNameFree(before, branch);
-  await updateBranch(tx, { ...branch, active: bit(branch.active) });
+  await updateBranch(tx, toRow(branch));
   const company = await reviseCompany(tx, before.id);
   // A branch does not move between zones, so a new zone mends a mistake, in every open month.
   if (branch.timeZone !== old.timeZone)

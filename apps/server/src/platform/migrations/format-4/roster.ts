@@ -1,3 +1,79 @@
-import type { Step } from '../changes';
+import { dialectOf, type Db } from '../../database/database';
+import { createTables } from '../../schema/columns';
+import { addColumns, rewriteRows, type Step } from '../changes';
 
-export const roster: Step[] = [];
+const COLORS = [
+  'teal',
+  'orange',
+  'indigo',
+  'pink',
+  'cyan',
+  'lime',
+  'grape',
+  'yellow',
+];
+const NO_LEAVE_POLICY =
+  '{"waitingMonths":0,"prorate":false,"carryOverDays":0,"carryOverUntil":null}';
+const CLOSED_ON_HOLIDAYS = '[{"works":false,"from":"0000-01-01"}]';
+
+async function extendShifts(tx: Db): Promise<void> {
+  await addColumns(tx, 'shifts', {
+    code: 'text?',
+    color: ['text', 'teal'],
+    active: ['int', 1],
+  });
+  const coloured = new Map<string, number>();
+  await rewriteRows<{ id: string; companyId: string; times: string }>(
+    tx,
+    'shifts',
+    ['id'],
+    ({ companyId, times }) => {
+      const count = coloured.get(companyId) ?? 0;
+      coloured.set(companyId, count + 1);
+      const history = (JSON.parse(times) as object[]).map(entry => ({
+        ...entry,
+        break: null,
+        weekdays: {},
+      }));
+      return {
+        color: COLORS[count % COLORS.length] ?? null,
+        times: JSON.stringify(history),
+      };
+    },
+  );
+}
+
+export const roster: Step[] = [
+  tx => addColumns(tx, 'companies', { leavePolicy: ['text', NO_LEAVE_POLICY] }),
+  tx =>
+    addColumns(tx, 'branches', { holidayWork: ['text', CLOSED_ON_HOLIDAYS] }),
+  extendShifts,
+  tx =>
+    createTables(tx, dialectOf(tx), {
+      lendings: {
+        columns: {
+          companyId: 'text',
+          employeeId: 'text',
+          date: 'text',
+          branchId: 'text',
+        },
+        primaryKey: ['employeeId', 'date'],
+        indexes: [['companyId', 'date']],
+      },
+      rotations: {
+        columns: {
+          id: 'text',
+          companyId: 'text',
+          name: 'text',
+          fromDate: 'text',
+          toDate: 'text',
+          steps: 'text',
+          crews: 'text',
+          offsetDays: 'int?',
+          keepHolidays: 'int',
+        },
+        primaryKey: ['id'],
+        indexes: [['companyId']],
+      },
+    }),
+];

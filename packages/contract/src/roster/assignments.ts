@@ -1,34 +1,10 @@
 import { daysBetween } from '@attendance/rules';
 import { z } from 'zod';
-import { endpoints } from './core/endpoint';
-import {
-  ById,
-  DateText,
-  Id,
-  Paging,
-  TimeText,
-  pageOf,
-  saying,
-  text,
-} from './core/fields';
+import { endpoints } from '../core/endpoint';
+import { DateText, Id, Paging, pageOf, saying } from '../core/fields';
 
 /** People times dates in one call. */
 export const MAX_ASSIGNMENTS = 50_000;
-
-export const ShiftFields = z.object({
-  name: text(100),
-  start: TimeText,
-  end: TimeText,
-  graceMin: z.int().min(0).max(60),
-});
-
-export const Shift = ShiftFields.extend({ id: Id, companyId: Id });
-export type Shift = z.output<typeof Shift>;
-
-export const ShiftChange = ShiftFields.partial().extend({
-  from: DateText.optional(),
-});
-export type ShiftChange = z.output<typeof ShiftChange>;
 
 export const ShiftAssignment = z.object({
   id: Id,
@@ -39,19 +15,6 @@ export const ShiftAssignment = z.object({
 });
 export type ShiftAssignment = z.output<typeof ShiftAssignment>;
 
-export const HolidayFields = z.object({
-  date: DateText,
-  name: text(200),
-  branchId: Id.nullable().optional(),
-});
-
-export const Holiday = HolidayFields.extend({
-  id: Id,
-  branchId: Id.nullable(),
-});
-export type Holiday = z.output<typeof Holiday>;
-
-const Year = z.coerce.number<number>().int().min(1900).max(2199);
 export const EmployeeIds = z.array(Id).min(1).max(10_000);
 
 export const PeopleOnDates = z.object({
@@ -79,9 +42,10 @@ const spanningAtMost = (days: number) =>
     ),
   );
 
-export const DateSpan = z
-  .object({ from: DateText, to: DateText })
-  .check(spanningAtMost(366));
+export const spanOfAtMost = (days: number) =>
+  z.object({ from: DateText, to: DateText }).check(spanningAtMost(days));
+
+export const DateSpan = spanOfAtMost(366);
 
 export const FilledSpan = DateSpan.safeExtend({
   /** An assignment outranks a holiday, so by default a holiday gets none. */
@@ -138,49 +102,7 @@ export type RosterCell = z.output<typeof RosterCell>;
 export const RosterRow = ListedEmployee.extend({ days: z.array(RosterCell) });
 export type RosterRow = z.output<typeof RosterRow>;
 
-export const HolidayAdvice = z.object({
-  year: z.number(),
-  /** The year has no holidays, so every one of them would count as a working day. */
-  empty: z.boolean(),
-  /** The decreed dates that the company has not taken up. */
-  offers: z.array(
-    z.object({
-      date: DateText,
-      name: z.string(),
-      kind: z.enum(['national', 'cuti_bersama']),
-    }),
-  ),
-});
-export type HolidayAdvice = z.output<typeof HolidayAdvice>;
-
-export const rosterCalls = endpoints({
-  shifts: {
-    method: 'GET',
-    path: '/admin/shifts',
-    summary: 'Shifts, by name',
-    access: 'hr',
-    query: Paging,
-    response: pageOf(Shift),
-    topics: ['roster'],
-  },
-  createShift: {
-    method: 'POST',
-    path: '/admin/shifts',
-    summary: 'Add a shift',
-    access: 'hr',
-    body: ShiftFields,
-    response: Shift,
-    creates: true,
-  },
-  updateShift: {
-    method: 'PATCH',
-    path: '/admin/shifts/:id',
-    summary: 'Change a shift. New times apply from today or `from`.',
-    access: 'hr',
-    params: ById,
-    body: ShiftChange,
-    response: Shift,
-  },
+export const assignmentCalls = endpoints({
   assign: {
     method: 'POST',
     path: '/admin/shift-assignments',
@@ -222,50 +144,5 @@ export const rosterCalls = endpoints({
     query: PeopleFilter.extend(DateSpan.shape).check(spanningAtMost(62)),
     response: pageOf(RosterRow),
     topics: ['roster', 'people', 'company'],
-  },
-  holidayAdvice: {
-    method: 'GET',
-    path: '/admin/holiday-advice',
-    summary: 'Whether a year lacks holidays, and the decreed dates on offer',
-    access: 'hr',
-    query: z.object({ year: Year }),
-    response: HolidayAdvice,
-    topics: ['roster'],
-  },
-  holidays: {
-    method: 'GET',
-    path: '/admin/holidays',
-    summary: 'Holidays, by date',
-    access: 'hr',
-    query: Paging.extend({
-      year: Year.optional(),
-    }),
-    response: pageOf(Holiday),
-    topics: ['roster'],
-  },
-  createHoliday: {
-    method: 'POST',
-    path: '/admin/holidays',
-    summary: 'Add a holiday, for the company or one branch',
-    access: 'hr',
-    body: HolidayFields,
-    response: Holiday,
-    creates: true,
-  },
-  updateHoliday: {
-    method: 'PATCH',
-    path: '/admin/holidays/:id',
-    summary: 'Move or rename a holiday',
-    access: 'hr',
-    params: ById,
-    body: HolidayFields.partial(),
-    response: Holiday,
-  },
-  deleteHoliday: {
-    method: 'DELETE',
-    path: '/admin/holidays/:id',
-    summary: 'Remove a holiday',
-    access: 'hr',
-    params: ById,
   },
 });
