@@ -5,5 +5,6 @@ export * from './payroll';
 export * from './people';
 export * from './punches';
 export * from './requests';
+export * from './roster';
 export * from './terminals';
 export * from './time';

@@ -38,6 +38,10 @@ export const roster = {
   noShift: ['No shift', 'Tanpa shift'],
   keepHolidays: ['Keep holidays free', 'Tetap libur pada hari libur'],
   saved: ['Roster saved', 'Jadwal tersimpan'],
+  question: {
+    title: ['Before this is saved', 'Sebelum disimpan'],
+    proceed: ['Yes, save', 'Ya, simpan'],
+  },
   gridHint: [
     'Click a day to change it, or tick people to fill many days. Grey days follow the work week and the default shift.',
     'Klik satu hari untuk mengubahnya, atau centang karyawan untuk mengisi banyak hari. Hari abu-abu mengikuti hari kerja dan shift tetap.',

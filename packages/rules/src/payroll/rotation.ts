@@ -45,4 +45,3 @@ export function sameWeekdayIn(
 ): LocalDate {
   return addDays(weekStart, wrap(daysBetween(weekStart, date), 7));
 }
-export * from '../roster';
