@@ -38,6 +38,8 @@ export const NoticeLink = z.object({
     'help-inbox',
     'deletions',
     'months',
+    'schedule',
+    'roster',
   ]),
   id: z.string().optional(),
 });

@@ -31,6 +31,7 @@ function pathOf({ to, id = '' }: NoticeLink): string | undefined {
     'help-inbox': `/help?employee=${id}`,
     deletions: '/deletions',
     months: '/months',
+    roster: '/roster',
   };
   return paths[to];
 }

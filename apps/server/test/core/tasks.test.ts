@@ -6,6 +6,8 @@ import {
   resumeTasks,
   runTask,
   untilTasksEnd,
+  startTask,
+  untilStartedTasksEnd,
 } from '../../src/platform/tasks/tasks';
 import { serverForFile } from '../support';
 
@@ -61,4 +63,17 @@ test('neither a refusal nor a step that always fails keeps a task for ever', asy
     for (let count = 0; count < resumes; count++) await resume(task);
     expect([ran, await tasksOf(server.db.read, 'c')]).toEqual([[], []]);
   }
+});
+
+test('a task that a transaction starts follows its commit, and is undone with it', async () => {
+  const { ran, task } = recorder();
+  const start = (steps, fails) =>
+    server.db.write({ companyId: 'd' }, async tx => {
+      await startTask(tx, task, 'd', steps);
+      if (fails) throw forbidden();
+    });
+  await expect(start([1, 2], true)).rejects.toThrow();
+  await start([3, 4], false);
+  await untilStartedTasksEnd('d');
+  expect(ran).toEqual([3, 4]);
 });

@@ -12,6 +12,7 @@ import type { Services } from '../../platform/services';
 import { languageOf } from './errors';
 import { parseInput, readUpload } from './input';
 import type { UploadedFile } from '../../platform/uploads';
+import { untilStartedTasksEnd } from '../../platform/tasks/tasks';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -81,6 +82,8 @@ export function route<E extends Endpoint>(
         request,
         reply,
       } as Call<E>);
+      if (access === 'hr' && method !== 'GET' && request.caller)
+        await untilStartedTasksEnd(request.caller.companyId);
       return answers ? answer : reply.send();
     },
   });

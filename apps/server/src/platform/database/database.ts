@@ -52,10 +52,20 @@ export function dialectOf(db: Db): Dialect {
   return dialects.get(db) ?? 'sqlite';
 }
 
+const databases = new WeakMap<Db, () => Database>();
+
+/** The database that a transaction runs on. */
+export function databaseOf(tx: Db): Database {
+  const database = databases.get(tx);
+  if (!database) throw new Error('This handle is not a transaction');
+  return database();
+}
+
 /** Kysely over one function that runs SQL. Transactions are the `Database`'s job. */
 export function kyselyOver(
   dialect: Dialect,
   run: (query: CompiledQuery) => Promise<QueryResult<unknown>>,
+  writesTo?: () => Database,
 ): Db {
   const unsupported = (): never => {
     throw new Error(
@@ -88,5 +98,6 @@ export function kyselyOver(
     },
   });
   dialects.set(db, dialect);
+  if (writesTo) databases.set(db, writesTo);
   return db;
 }

@@ -18,7 +18,7 @@ const LET_GO = `set local idle_in_transaction_session_timeout = '15s'`;
 
 const ignore = (): void => undefined;
 
-function over(client: pg.Pool | pg.PoolClient): Db {
+function over(client: pg.Pool | pg.PoolClient, writesTo?: () => Database): Db {
   return kyselyOver(
     'postgres',
     async ({
@@ -32,6 +32,7 @@ function over(client: pg.Pool | pg.PoolClient): Db {
       });
       return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
     },
+    writesTo,
   );
 }
 
@@ -62,12 +63,12 @@ export function openPostgres(url: string): Database {
   const handles = new WeakMap<pg.PoolClient, Db>();
   const listeners: (() => void)[] = [];
 
-  return {
+  const database: Database = {
     dialect: 'postgres',
     read: over(readers),
     async write(scope, work) {
       const client = await writers.connect();
-      const tx = handles.get(client) ?? over(client);
+      const tx = handles.get(client) ?? over(client, () => database);
       handles.set(client, tx);
       let broken = false;
       try {
@@ -108,4 +109,5 @@ export function openPostgres(url: string): Database {
     onCommit: listener => void listeners.push(listener),
     close: async () => void (await Promise.all([readers.end(), writers.end()])),
   };
+  return database;
 }

@@ -66,7 +66,7 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
   const runWrite = runnerFor(writer);
   const runRead = runnerFor(reader);
   const exec = (sql: string) => runWrite({ sql, parameters: [] });
-  const tx = kyselyOver('sqlite', runWrite);
+  const tx = kyselyOver('sqlite', runWrite, () => database);
 
   const queue: Waiting[] = [];
   const checkpoints = checkpointsFor(writer);
@@ -114,7 +114,7 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
     draining = undefined;
   }
 
-  return {
+  const database: Database = {
     dialect: 'sqlite',
     read: kyselyOver('sqlite', async query => {
       // A database in memory has one connection, which would show uncommitted rows.
@@ -149,4 +149,5 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
       writer.close();
     },
   };
+  return database;
 }

@@ -1,7 +1,6 @@
 import { SECOND, type Instant } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import type { Database, Db } from '../database/database';
 import { chunksOf } from '../database/prepared';
 import { loggable } from '../logging';
 import { Refusal } from '../refusal';
@@ -17,6 +16,7 @@ import {
   tasksUntouchedSince,
   updateTask,
 } from './queries';
+import { databaseOf, type Database, type Db } from '../database/database';
 
 /** A task that has made no step for this long has lost its server. */
 const STALLED_AFTER = 15 * SECOND;
@@ -44,6 +44,35 @@ const keepBooks = (
   work: (tx: Db) => Promise<unknown>,
 ) => db.write({ companyId: id }, work);
 
+function newTask(
+  { kind }: Task,
+  companyId: string,
+  total: number,
+): Row<'tasks'> {
+  const id = randomUUID();
+  const touchedAt = Date.now();
+  return {
+    id,
+    companyId,
+    kind,
+    total,
+    done: 0,
+    ready: 0,
+    touchedAt,
+    resumed: 0,
+  };
+}
+
+const stepRows = (
+  taskId: string,
+  steps: [number, unknown][],
+): Row<'taskSteps'>[] =>
+  steps.map(([position, step]) => ({
+    taskId,
+    position,
+    payload: JSON.stringify(step),
+  }));
+
 async function storeSteps(
   db: Database,
   task: Row<'tasks'>,
@@ -52,11 +81,7 @@ async function storeSteps(
   const { id: taskId } = task;
   await keepBooks(db, taskId, tx => insertTasks(tx, [task]));
   for (const chunk of chunksOf([...steps.entries()], STEPS_STORED_AT_ONCE)) {
-    const rows = chunk.map(([position, step]) => ({
-      taskId,
-      position,
-      payload: JSON.stringify(step),
-    }));
+    const rows = stepRows(taskId, chunk);
     await keepBooks(db, taskId, async tx => {
       await insertSteps(tx, rows);
       await updateTask(tx, taskId, {
@@ -110,18 +135,46 @@ export async function runTask<Step, Result>(
         db.write({ companyId }, tx => task.run(tx, step, companyId)),
       ),
     );
-  const row: Row<'tasks'> = {
-    id: randomUUID(),
-    companyId,
-    kind: task.kind,
-    total: steps.length,
-    done: 0,
-    ready: 0,
-    touchedAt: Date.now(),
-    resumed: 0,
-  };
+  const row = newTask(task, companyId, steps.length);
   await storeSteps(db, row, steps);
   return runSteps(db, task, row);
+}
+
+/** The tasks that this server's transactions have left to run, with their company. */
+const started = new Map<Promise<unknown>, string>();
+
+/** `runTask` from inside a transaction. A single step runs in it; more are stored with it, and follow its commit. */
+export async function startTask<Step>(
+  tx: Db,
+  task: Task<Step>,
+  companyId: string,
+  steps: readonly Step[],
+): Promise<void> {
+  if (steps.length <= 1) {
+    for (const step of steps) await task.run(tx, step, companyId);
+    return;
+  }
+  const row = newTask(task, companyId, steps.length);
+  await insertTasks(tx, [{ ...row, ready: 1 }]);
+  await insertSteps(tx, stepRows(row.id, [...steps.entries()]));
+  const db = databaseOf(tx);
+  const running = db
+    // This waits for `tx` to end, which may yet be undone.
+    .write({ companyId }, later => tasksOf(later, companyId))
+    .then(
+      async stored =>
+        stored.some(({ id }) => id === row.id) && runSteps(db, task, row),
+    )
+    .finally(() => started.delete(running));
+  started.set(running, companyId);
+  // With nobody waiting, `resumeTasks` meets the fault again and logs it.
+  running.catch(() => undefined);
+}
+
+/** Lets a call answer only once what it set going can be read. */
+export async function untilStartedTasksEnd(companyId: string): Promise<void> {
+  for (const [running, company] of started)
+    if (company === companyId) await running;
 }
 
 /** For whoever must not read half of a change. */
