@@ -9,4 +9,5 @@ export * from './live';
 export * from './months';
 export * from './requests';
 export * from './roster';
+export * from './slip-link';
 export * from './terminals';

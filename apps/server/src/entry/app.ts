@@ -24,6 +24,7 @@ import { supportRoutes } from './routes/support';
 import { terminalReceivers } from './routes/receivers';
 import { terminalRoutes } from './routes/terminals';
 import { jobsOf } from './jobs';
+import { dayRoutes } from './routes/days';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -43,6 +44,7 @@ const AREAS = [
   fraudRoutes,
   terminalRoutes,
   requestRoutes,
+  dayRoutes,
   monthRoutes,
   boardRoutes,
   supportRoutes,

@@ -13,6 +13,7 @@ import { shell } from './shell';
 import { support } from './support';
 import { terminals } from './terminals';
 import { days } from './days';
+import { phone } from './phone';
 
 /** Each text is a pair, English then Indonesian, so that neither can be missing. */
 export const wordings = {
@@ -30,5 +31,6 @@ export const wordings = {
   months,
   people,
   support,
+  phone,
   office,
 };
