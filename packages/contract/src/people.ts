@@ -1,4 +1,4 @@
-import { nationalIdProblem, tidyNationalId } from '@attendance/rules';
+import { dateAt, nationalIdProblem, tidyNationalId } from '@attendance/rules';
 import { z } from 'zod';
 import { endpoints } from './core/endpoint';
 import {
@@ -54,10 +54,18 @@ const NationalId = optionalText(40)
   )
   .overwrite(id => id && tidyNationalId(id));
 
+const BirthDate = DateText.refine(
+  date => date <= dateAt(Date.now(), 'Asia/Jayapura'),
+  saying([
+    'A birth date cannot be in the future',
+    'Tanggal lahir tidak boleh di masa depan',
+  ]),
+);
+
 /** What an employee may change themselves. The server stores the phone number as +62…. */
 export const PersonalFields = z.object({
   phoneNumber: optionalText(40),
-  birthDate: DateText.nullable().optional(),
+  birthDate: BirthDate.nullable().optional(),
   nationalId: NationalId,
   address: optionalText(500),
 });
@@ -65,7 +73,8 @@ export const PersonalFields = z.object({
 export type PersonalFields = z.output<typeof PersonalFields>;
 
 export const EmployeeFields = PersonalFields.extend({
-  email: Email,
+  /** Left out or blank, the server makes a login name for someone new. */
+  email: optionalText(254).pipe(Email.nullish()),
   fullName: text(200),
   role: Role,
   branchId: Id,
@@ -85,12 +94,18 @@ export const EmployeeFields = PersonalFields.extend({
 });
 export type EmployeeFields = z.output<typeof EmployeeFields>;
 
+export const NewEmployeeFields = EmployeeFields.extend({
+  id: z.uuid().optional(),
+});
+export type NewEmployeeFields = z.output<typeof NewEmployeeFields>;
+
 export const EmployeeChange = EmployeeFields.partial().extend({
-  /** The first date of a new branch, default shift or work week. Today, if left out. */
+  /** The first date of a new branch, manager, default shift or work week; an allowance takes its whole year. Today, if left out. */
   from: DateText.optional(),
 });
 export type EmployeeChange = z.output<typeof EmployeeChange>;
 
+/** A person as they stand today. What is planned for them is not in it. */
 export const Employee = z.object({
   id: Id,
   companyId: Id,
@@ -109,6 +124,8 @@ export const Employee = z.object({
   department: z.string().nullable(),
   joinDate: DateText,
   leaveDate: DateText.nullable(),
+  /** The periods of employment before a rehire, oldest first. */
+  earlierPeriods: z.array(z.object({ from: DateText, to: DateText })),
   defaultShiftId: Id.nullable(),
   defaultShiftName: z.string().nullable(),
   workWeek: z.array(z.number()).nullable(),
@@ -119,7 +136,10 @@ export const Employee = z.object({
   annualLeaveDays: z.number(),
   fieldWorker: z.boolean(),
   activeDeviceId: z.string().nullable(),
+  /** `inactive` once deactivated, or once the last working date is over. */
   status: EmployeeStatus,
+  /** Inactive, with the last working date over. */
+  left: z.boolean(),
   /** Whether a password has been set. */
   activated: z.boolean(),
   companyName: z.string(),
@@ -151,14 +171,33 @@ export type OwnedPaging = z.output<typeof OwnedPaging>;
 export const peopleRefusals = refusals({
   last_hr: {
     wording: [
-      'The last active HR user cannot be demoted or deactivated',
-      'Pengguna HRD aktif terakhir tidak dapat diturunkan atau dinonaktifkan',
+      'The last active HR user cannot be demoted, deactivated or given a last working date. Make someone else HR first.',
+      'Pengguna HRD aktif terakhir tidak dapat diturunkan, dinonaktifkan, atau diberi tanggal keluar. Jadikan orang lain HRD dahulu.',
     ],
   },
   manager_role: {
     wording: [
       'A manager must be an approver or HR',
       'Atasan harus berperan sebagai penyetuju atau HRD',
+    ],
+  },
+  manager_left: {
+    code: 'manager_role',
+    wording: [
+      '{{name}} cannot be the manager: their last working date is {{date}}',
+      '{{name}} tidak dapat menjadi atasan: tanggal keluarnya {{date}}',
+    ],
+  },
+  has_left: {
+    wording: [
+      '{{name}} left on {{date}}. Rehire them, or mend the last working date.',
+      '{{name}} sudah keluar pada {{date}}. Pekerjakan kembali, atau perbaiki tanggal keluarnya.',
+    ],
+  },
+  own_reset: {
+    wording: [
+      'Resetting your own access would sign you out. Change your password instead, or ask another HR user.',
+      'Mengatur ulang akses sendiri akan mengeluarkan Anda. Ubah kata sandi saja, atau minta pengguna HRD lain.',
     ],
   },
   has_reports: {
@@ -177,8 +216,16 @@ export const peopleRefusals = refusals({
     status: 409,
     code: 'conflict',
     wording: [
-      'That employee number is already in use',
-      'Nomor karyawan itu sudah dipakai',
+      'That employee number is already in use: {{name}} has {{number}}',
+      'Nomor karyawan itu sudah dipakai: {{name}} bernomor {{number}}',
+    ],
+  },
+  number_alike: {
+    status: 409,
+    code: 'conflict',
+    wording: [
+      '{{name}} has the employee number {{number}}, which a terminal cannot tell from this one',
+      '{{name}} memakai no. karyawan {{number}}, yang tidak dapat dibedakan mesin absensi dari nomor ini',
     ],
   },
   manager_loop: {
@@ -229,7 +276,7 @@ export const peopleCalls = endpoints({
     path: '/admin/employees',
     summary: 'Add an employee, and get their activation code',
     access: 'hr',
-    body: EmployeeFields,
+    body: NewEmployeeFields,
     response: Employee.extend(Activation.shape),
     creates: true,
   },

@@ -13,6 +13,16 @@ export const peopleActions = {
   employee: {
     create: ['Added {{name}}', 'Menambahkan {{name}}'],
     change: ['Changed the record of {{name}}', 'Mengubah data {{name}}'],
+    cancel_plan: [
+      'Cancelled a planned change of {{name}}',
+      'Membatalkan rencana perubahan {{name}}',
+    ],
+    leave: ['Recorded that {{name}} leaves', 'Mencatat {{name}} keluar'],
+    rehire: ['Rehired {{name}}', 'Mempekerjakan kembali {{name}}'],
+    undo_rehire: [
+      'Took back the rehire of {{name}}',
+      'Membatalkan penerimaan kembali {{name}}',
+    ],
     reset_access: [
       'Reset the access of {{name}}',
       'Mengatur ulang akses {{name}}',

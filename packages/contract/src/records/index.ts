@@ -1,4 +1,5 @@
 export * from './documents';
 export * from './education';
+export * from './employment';
 export * from './notices';
 export * from './privacy';

@@ -1,4 +1,4 @@
-import type { Terms } from '../days/schedule';
+import type { Terms } from '../days/employment';
 import type { DateRange, LocalDate } from '../time/calendar';
 import { valueOn, type Dated, type History } from '../time/history';
 

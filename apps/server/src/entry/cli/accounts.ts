@@ -4,6 +4,7 @@ import { findAccount } from '../../organisation/accounts/queries';
 import { resetAccess } from '../../organisation/accounts/sessions';
 import { audit } from '../../organisation/audit/audit';
 import { foundCompany, type Founding } from '../../workflows/founding/founding';
+import { applyDueChanges } from '../../workflows/people/standing';
 import { parseInput } from '../http/input';
 import { withStorage } from './settings';
 
@@ -42,6 +43,7 @@ export async function resetAccessOf(
 ): Promise<void> {
   const { email } = parseInput(z.object({ email: Email }), options);
   const activation = await withStorage(options.data, {}, async ({ db }) => {
+    await applyDueChanges(db);
     const account = await findAccount(db.read, 'email', email);
     if (account?.status !== 'active')
       throw new Error(`No active employee has the email ${email}.`);

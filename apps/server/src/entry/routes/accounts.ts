@@ -1,4 +1,8 @@
-import { accountCalls, type Employee } from '@attendance/contract';
+import {
+  accountCalls,
+  type Employee,
+  type PhoneSession,
+} from '@attendance/contract';
 import { SECOND } from '@attendance/rules';
 import { serialize } from 'cookie';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -14,6 +18,7 @@ import {
   type Credentials,
 } from '../../organisation/accounts/service';
 import { endSessions } from '../../organisation/accounts/sessions';
+import { applyDueChanges } from '../../workflows/people/standing';
 
 function setSessionCookie(reply: FastifyReply, token: string): void {
   const cookie = serialize(SESSION_COOKIE, token, {
@@ -29,20 +34,28 @@ function setSessionCookie(reply: FastifyReply, token: string): void {
 export function accountRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
+  async function enter(
+    body: Credentials,
+    address: string,
+  ): Promise<PhoneSession> {
+    await applyDueChanges(db);
+    return signIn(db, body, address);
+  }
+
   async function enterOffice(
     body: Credentials,
     reply: FastifyReply,
   ): Promise<{ employee: Employee }> {
-    const { token, employee } = await signIn(db, body, reply.request.ip);
+    const { token, employee } = await enter(body, reply.request.ip);
     setSessionCookie(reply, token);
     return { employee };
   }
 
   route(app, accountCalls.activate, ({ body, request }) =>
-    signIn(db, body, request.ip),
+    enter(body, request.ip),
   );
   route(app, accountCalls.signIn, ({ body, request }) =>
-    signIn(db, body, request.ip),
+    enter(body, request.ip),
   );
   route(app, accountCalls.activateOffice, ({ body, reply }) =>
     enterOffice(body, reply),

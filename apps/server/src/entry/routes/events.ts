@@ -11,13 +11,14 @@ import {
   markNoticesRead,
   noticesOf,
 } from '../../organisation/events/queries';
+import { applyDueChanges } from '../../workflows/people/standing';
 
 const MAX_STREAMS = 50_000;
 const MAX_STREAMS_PER_SESSION = 20;
 
 export function eventRoutes(app: FastifyInstance): void {
   const { db } = app.services;
-  const hub = new Hub(app.services);
+  const hub = new Hub(app.services, () => applyDueChanges(db));
   app.addHook('preClose', async () => hub.close());
 
   route(app, noticeCalls.events, async ({ caller, request, reply }) => {
@@ -48,7 +49,7 @@ export function eventRoutes(app: FastifyInstance): void {
         Number.isNaN(lastId) ? undefined : lastId,
       );
       // The session may have ended just before the hub began to listen for it.
-      await authorise(db, request, 'employee');
+      await authorise(db, request, 'employee', applyDueChanges);
     } catch {
       out.end();
     }

@@ -1,19 +1,18 @@
 import { peopleCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { companyScope, ownScope } from '../../organisation/accounts/callers';
-import { resetAccess } from '../../organisation/accounts/sessions';
-import { audit } from '../../organisation/audit/audit';
 import { loadCompany } from '../../organisation/company/company';
 import { mapPage } from '../../platform/database/paging';
 import { HR, publish } from '../../organisation/events/publish';
 import { route } from '../http/route';
-import { loadPerson } from '../../organisation/people/person';
+import { employmentRoutes } from './employment';
 import { withNormalPhone } from '../../organisation/people/phone-numbers';
 import {
   employeePage,
   updateEmployee,
 } from '../../organisation/people/queries';
-import { changeEmployee, hireEmployee } from '../../workflows/people/service';
+import { changeEmployee, resetAccessFor } from '../../workflows/people/editing';
+import { hireEmployee } from '../../workflows/people/service';
 import { readEmployee, toEmployee } from '../../organisation/people/views';
 
 export function peopleRoutes(app: FastifyInstance): void {
@@ -41,35 +40,34 @@ export function peopleRoutes(app: FastifyInstance): void {
     readEmployee(db.read, caller.companyId, params.id),
   );
 
-  route(app, peopleCalls.create, ({ caller, body, now }) =>
+  route(app, peopleCalls.create, ({ caller, body, now, reply }) =>
     db.write(companyScope(caller), async tx => {
-      const activation = await hireEmployee(
+      const { id, activation, created } = await hireEmployee(
         tx,
         caller,
         withNormalPhone(body),
         now,
       );
+      if (!created) void reply.code(200);
       return {
-        ...(await readEmployee(tx, caller.companyId, activation.id)),
+        ...(await readEmployee(tx, caller.companyId, id)),
         ...activation,
       };
     }),
   );
 
-  route(app, peopleCalls.update, ({ caller, params, body, now }) =>
+  route(app, peopleCalls.update, ({ caller, params: { id }, body, now }) =>
     db.write(companyScope(caller), async tx => {
-      await changeEmployee(tx, caller, params.id, withNormalPhone(body), now);
-      return readEmployee(tx, caller.companyId, params.id);
+      await changeEmployee(tx, caller, id, withNormalPhone(body), now);
+      return readEmployee(tx, caller.companyId, id);
     }),
   );
 
-  route(app, peopleCalls.resetAccess, ({ caller, params }) =>
-    db.write(companyScope(caller), async tx => {
-      const { person } = await loadPerson(tx, caller.companyId, params.id);
-      await audit(tx, caller, 'employee.reset_access', person.id, {
-        name: person.fullName,
-      });
-      return resetAccess(tx, person);
-    }),
+  route(app, peopleCalls.resetAccess, ({ caller, params, now }) =>
+    db.write(companyScope(caller), tx =>
+      resetAccessFor(tx, caller, params.id, now),
+    ),
   );
+
+  employmentRoutes(app);
 }

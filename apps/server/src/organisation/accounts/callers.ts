@@ -73,25 +73,39 @@ function tokenOf({
   return token;
 }
 
+/** Lets the dates that have come take effect, for everyone or only one person. */
+type CatchUp = (db: Database, only?: PersonRef) => Promise<void>;
+
 /** The caller, or a 401 or 403. */
 export async function authorise(
   db: Database,
   request: FastifyRequest,
   access: Access,
+  catchUp: CatchUp = async () => undefined,
 ): Promise<Caller | PayrollCaller | undefined> {
   if (access === 'public') return undefined;
   const token = tokenOf(request) ?? '';
   const tokenHash = digest(token);
 
   if (token.startsWith(API_KEY_PREFIX)) {
+    await catchUp(db);
     const key = await liveApiKey(db.read, tokenHash);
     if (!key) throw new Refusal(accountRefusals.signed_out);
     if (access !== 'payroll') throw forbidden();
     return { id: null, companyId: key.companyId, apiKeyId: key.id };
   }
 
-  const [session] = await sessionByToken(db.read, { tokenHash });
   const now = Date.now();
+  let [session] = await sessionByToken(db.read, { tokenHash });
+  // Clocking concerns the caller alone, so it waits for nobody else's dates.
+  const alone = access === 'phone';
+  if (
+    session &&
+    ((alone ? session.changesAt : session.anyChangesAt) ?? Infinity) <= now
+  ) {
+    await catchUp(db, alone ? session : undefined);
+    [session] = await sessionByToken(db.read, { tokenHash });
+  }
   if (session?.endedBy) throw new Refusal(accountRefusals[session.endedBy]);
   if (!session || now - session.lastUsedAt > SESSION_IDLE[session.kind]) {
     throw new Refusal(accountRefusals.signed_out);

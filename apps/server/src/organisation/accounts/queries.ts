@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { inserter, prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/schema/tables';
@@ -34,19 +35,31 @@ export const sessionByToken = prepared(
         'secret',
         'lastUsedAt',
         'endedBy',
+        'changesAt',
+        db
+          .selectFrom('employees')
+          .select('changesAt')
+          .where('changesAt', 'is not', null)
+          .orderBy('changesAt')
+          .limit(sql.lit(1))
+          .as('anyChangesAt'),
       ])
       .where('tokenHash', '=', tokenHash),
 );
 
+/** A key works only while its holder is an HR user with access. */
 export function liveApiKey(
   db: Db,
   tokenHash: string,
 ): Promise<Row<'apiKeys'> | undefined> {
   return db
     .selectFrom('apiKeys')
-    .selectAll()
+    .innerJoin('employees', 'employees.id', 'apiKeys.holderId')
+    .selectAll('apiKeys')
     .where('tokenHash', '=', tokenHash)
     .where('revokedAt', 'is', null)
+    .where('role', '=', 'hr')
+    .where('status', '=', 'active')
     .executeTakeFirst();
 }
 

@@ -1,5 +1,5 @@
 import { ACTIVATION_CODE_DIGITS } from '@attendance/contract';
-import { hash, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 
 export function newSecret(): string {
   return randomBytes(32).toString('base64url');
@@ -10,9 +10,18 @@ export function digest(secret: string): string {
   return hash('sha256', secret);
 }
 
+const CODES = 10 ** ACTIVATION_CODE_DIGITS;
+const asCode = (number: number): string =>
+  String(number).padStart(ACTIVATION_CODE_DIGITS, '0');
+
 export function newActivationCode(): string {
-  return String(randomInt(10 ** ACTIVATION_CODE_DIGITS)).padStart(
-    ACTIVATION_CODE_DIGITS,
-    '0',
-  );
+  return asCode(randomInt(CODES));
+}
+
+/** A code that only the holder of `secret` can know, and that is the same each time it is asked for. */
+export function repeatableCode(secret: string, employeeId: string): string {
+  const bytes = createHmac('sha256', secret)
+    .update(`activation ${employeeId}`)
+    .digest();
+  return asCode(bytes.readUIntBE(0, 6) % CODES);
 }

@@ -77,15 +77,18 @@ export function codeDigest(employeeId: string, code: string): string {
   return digest(`${employeeId} ${code}`);
 }
 
+/** Someone who is to get an activation code: a random one, unless it is given. */
+export type CodeHolder = PersonRef & { code?: string };
+
 /** Gives each person a new activation code, in place of any password or earlier code. */
 export async function issueCodes(
   tx: Db,
-  holders: readonly PersonRef[],
+  holders: readonly CodeHolder[],
 ): Promise<Activation[]> {
   const codeExpiresAt = Date.now() + CODE_LIFE;
   const issued = holders.map(holder => ({
     ...holder,
-    code: newActivationCode(),
+    code: holder.code ?? newActivationCode(),
   }));
   await saveAccounts(
     tx,

@@ -38,10 +38,14 @@ export class Hub {
   private position = 0;
   private polling = false;
 
-  constructor(private readonly services: Services) {
+  /** `catchUp` ends the sessions of those whose last working date is over, and so their streams. */
+  constructor(
+    private readonly services: Services,
+    catchUp: () => Promise<void>,
+  ) {
     services.db.onCommit(() => void this.poll());
     this.timers = [
-      setInterval(() => void this.poll(), POLL_MS),
+      setInterval(() => void this.poll(catchUp), POLL_MS),
       setInterval(() => this.ping(), PING_EVERY_MS),
     ];
   }
@@ -100,11 +104,12 @@ export class Hub {
     }
   }
 
-  private async poll(): Promise<void> {
+  private async poll(first?: () => Promise<void>): Promise<void> {
     if (this.polling || this.size === 0) return;
     this.polling = true;
     try {
       await this.cursor;
+      await first?.();
       let events: Event[];
       do {
         events = await this.readNew();

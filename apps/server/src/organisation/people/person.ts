@@ -1,9 +1,11 @@
 import type { Role } from '@attendance/contract';
-import type {
-  DateRange,
-  Employment,
-  History,
-  JobTerms,
+import {
+  dateAt,
+  type DateRange,
+  type Employment,
+  type History,
+  type Instant,
+  type JobTerms,
 } from '@attendance/rules';
 import { loadCompany, type Company } from '../company/company';
 import type { Db } from '../../platform/database/database';
@@ -91,4 +93,17 @@ export async function* everyone(
 export interface PersonInCompany {
   company: Company;
   person: Person;
+}
+
+/** Whether someone is without access because their last working date is over. */
+export function hasLeft(
+  company: Company,
+  { status, leaveDate, branchId }: Person,
+  now: Instant,
+): boolean {
+  return (
+    status === 'inactive' &&
+    leaveDate !== null &&
+    leaveDate < dateAt(now, company.zoneOf(branchId))
+  );
 }

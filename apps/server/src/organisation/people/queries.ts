@@ -3,6 +3,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { contains, readPage } from '../../platform/database/paging';
 import {
+  chunksOf,
   inserter,
   ofCompany,
   prepared,
@@ -42,6 +43,15 @@ export const personRows = prepared(
       .innerJoin('companies', 'companies.id', 'employees.companyId')
       .select(['employees.id', ...PERSON_COLUMNS, 'revision'])
       .where('employees.id', 'in', ids)
+      .where(ofCompany('employees', companyId)),
+);
+
+export const employeeRows = prepared(
+  (db, { companyId, ids }: { companyId: string; ids: string[] }) =>
+    db
+      .selectFrom('employees')
+      .selectAll()
+      .where('id', 'in', ids)
       .where(ofCompany('employees', companyId)),
 );
 
@@ -152,44 +162,87 @@ export async function holderOfEmail(
   )?.id;
 }
 
-export async function holderOfNumber(
+const emailHolders = prepared((db, { emails }: { emails: string[] }) =>
+  db.selectFrom('employees').select('email').where('email', 'in', emails),
+);
+
+export async function takenEmails(
+  db: Db,
+  emails: string[],
+): Promise<Set<string>> {
+  const taken = new Set<string>();
+  for (const chunk of chunksOf(emails)) {
+    for (const { email } of await emailHolders(db, { emails: chunk }))
+      taken.add(email);
+  }
+  return taken;
+}
+
+/** A colleague whose number is the same to a terminal. */
+export function holderOfNumber(
+  db: Db,
+  { id, companyId }: PersonRef,
+  numberKey: string,
+): Promise<Pick<EmployeeRow, 'fullName' | 'employeeNumber'> | undefined> {
+  return db
+    .selectFrom('employees')
+    .select(['fullName', 'employeeNumber'])
+    .where('companyId', '=', companyId)
+    .where('numberKey', '=', numberKey)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+}
+
+/** The active people who report to a manager today, and some more who are waiting for a change. */
+export function possibleReports(
+  db: Db,
+  manager: PersonRef,
+): Promise<StoredPerson[]> {
+  return db
+    .selectFrom('employees')
+    .select(['id', ...PERSON_COLUMNS])
+    .where(eb =>
+      eb.or([eb('managerId', '=', manager.id), eb('changesAt', '>=', 0)]),
+    )
+    .where(contains('terms', manager.id))
+    .where(ofCompany('employees', manager.companyId))
+    .where('status', '=', 'active')
+    .orderBy('nameKey')
+    .execute();
+}
+
+/** Some of those, in any company, whose branch, manager or access may no longer be today's. */
+export const peopleDue = prepared((db, { now }: { now: number }) =>
+  db
+    .selectFrom('employees')
+    .select(['id', 'companyId'])
+    .where('changesAt', '<=', now)
+    .limit(32),
+);
+
+/** Whether the company has an active HR user with no last working date. */
+export async function hasLastingHr(
   db: Db,
   companyId: string,
-  employeeNumber: string,
-): Promise<string | undefined> {
-  const row = await db
+): Promise<boolean> {
+  const row = await activeHr(db, companyId)
+    .where('leaveDate', 'is', null)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+function activeHr(db: Db, companyId: string) {
+  return db
     .selectFrom('employees')
     .select('id')
     .where('companyId', '=', companyId)
-    .where('employeeNumber', '=', employeeNumber)
-    .executeTakeFirst();
-  return row?.id;
-}
-
-export async function countActiveReports(
-  db: Db,
-  manager: PersonRef,
-): Promise<number> {
-  const { count } = await db
-    .selectFrom('employees')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('managerId', '=', manager.id)
-    .where(ofCompany('employees', manager.companyId))
-    .where('status', '=', 'active')
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('role', '=', 'hr')
+    .where('status', '=', 'active');
 }
 
 export async function activeHrIds(
   db: Db,
   companyId: string,
 ): Promise<string[]> {
-  const rows = await db
-    .selectFrom('employees')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('role', '=', 'hr')
-    .where('status', '=', 'active')
-    .execute();
-  return rows.map(row => row.id);
+  return (await activeHr(db, companyId).execute()).map(row => row.id);
 }

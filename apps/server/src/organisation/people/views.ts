@@ -1,9 +1,9 @@
 import type { Employee } from '@attendance/contract';
-import { latestValue } from '@attendance/rules';
 import { loadCompany, type Company } from '../company/company';
 import type { Db } from '../../platform/database/database';
 import { orNotFound } from '../../platform/refusal';
-import { toPerson } from './person';
+import { presentTerms } from './dated-terms';
+import { hasLeft, toPerson } from './person';
 import { findEmployee, type EmployeeViewRow } from './queries';
 
 export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
@@ -13,16 +13,18 @@ export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
     terms,
     changesAt,
     movedOn,
-    earlierPeriods,
     passwordHash,
     ...fields
   } = row;
   const person = toPerson(row);
-  const { defaultShiftId, workWeek } = latestValue(person.terms);
+  const now = Date.now();
+  const { defaultShiftId, workWeek } = presentTerms(company, person, now).terms;
   return {
     ...fields,
     extraBranchIds: person.extraBranchIds,
     fieldWorker: person.fieldWorker,
+    earlierPeriods: person.earlierPeriods,
+    left: hasLeft(company, person, now),
     branchName: company.branches.get(row.branchId ?? '')?.name ?? null,
     timeZone: company.zoneOf(row.branchId),
     defaultShiftId,

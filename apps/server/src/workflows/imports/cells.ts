@@ -12,7 +12,10 @@ import {
 } from '../../platform/spreadsheets/sheet';
 import { DATE_FIELDS, type Field } from './columns';
 import { faults } from './faults';
-import { readWrittenDate, type WrittenDate } from './written-date';
+import {
+  readWrittenDate,
+  type WrittenDate,
+} from '../../platform/spreadsheets/written-date';
 
 interface Named {
   id: string;

@@ -5,10 +5,10 @@ import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
 import { Refusal, orNotFound } from '../../platform/refusal';
 import { toPerson } from '../../organisation/people/person';
-import { reschedule } from '../people/changes';
+import { redate } from '../people/dating';
 import { faults } from './faults';
 import type { Member, Plan } from './plan';
-import { takenEmails } from './queries';
+import { takenEmails } from '../../organisation/people/queries';
 import type { Remarks } from './remarks';
 
 /** Everyone who would be above themselves. Each person is visited once, however long the chain. */
@@ -39,7 +39,8 @@ export function checkOrganisation(
     member => member.managerId,
   );
   const hrRemains = [...members.values()].some(
-    ({ role, status }) => role === 'hr' && status === 'active',
+    ({ role, status, leaveDate }) =>
+      role === 'hr' && status === 'active' && !leaveDate,
   );
   for (const { id, row, before, changes } of entries) {
     const manager = members.get(changes.managerId ?? '');
@@ -51,7 +52,11 @@ export function checkOrganisation(
       });
     }
     if (!hrRemains && before?.role === 'hr' && before.status === 'active') {
-      remarks.error(row, 'role', peopleRefusals.last_hr.wording);
+      remarks.error(
+        row,
+        changes.leaveDate ? 'leaveDate' : 'role',
+        peopleRefusals.last_hr.wording,
+      );
     }
     const reports = teams.get(id)?.length;
     if (before && changes.role === 'employee' && reports) {
@@ -99,11 +104,12 @@ export function checkDates(
         faults.leaves_before_joining,
         { joinDate, leaveDate },
       );
+      continue;
     }
     for (const field of ['joinDate', 'leaveDate'] as const) {
       if (!before || !changes[field]) continue;
       try {
-        reschedule(company, toPerson(before), { [field]: changes[field] }, now);
+        redate(company, toPerson(before), { [field]: changes[field] }, now);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         remarks.error(row, field, error.kind.wording, error.values);

@@ -63,7 +63,7 @@ function toEntries(
   const byEmail = new Map(stored.map(person => [person.email, person]));
   const firstRows = new Map<string, number>();
   return rows.map(({ number: row, fields, manager }) => {
-    const { email = '' } = fields;
+    const email = fields.email ?? '';
     const earlier = firstRows.get(email);
     if (earlier)
       remarks.error(row, 'email', faults.repeated_email, { row: earlier });
@@ -140,6 +140,7 @@ export function planImport(
       status: 'active',
       ...before,
       ...changes,
+      email: changes.email ?? before?.email,
     });
   }
   checkNumbers(entries, stored, remarks);

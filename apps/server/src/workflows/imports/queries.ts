@@ -1,5 +1,4 @@
 import type { Db } from '../../platform/database/database';
-import { chunksOf, prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/schema/tables';
 
 export function allEmployees(
@@ -11,23 +10,6 @@ export function allEmployees(
     .selectAll()
     .where('companyId', '=', companyId)
     .execute();
-}
-
-const emailHolders = prepared((db, { emails }: { emails: string[] }) =>
-  db.selectFrom('employees').select('email').where('email', 'in', emails),
-);
-
-/** An email is a login name, so it is unique across companies. */
-export async function takenEmails(
-  db: Db,
-  emails: string[],
-): Promise<Set<string>> {
-  const taken = new Set<string>();
-  for (const chunk of chunksOf(emails)) {
-    for (const { email } of await emailHolders(db, { emails: chunk }))
-      taken.add(email);
-  }
-  return taken;
 }
 
 type Unactivated = Pick<

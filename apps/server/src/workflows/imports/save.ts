@@ -3,13 +3,10 @@ import type { Instant } from '@attendance/rules';
 import { audit, type Author } from '../../organisation/audit/audit';
 import type { Company } from '../../organisation/company/company';
 import type { Db } from '../../platform/database/database';
-import { HR, publish } from '../../organisation/events/publish';
 import { orNotFound } from '../../platform/refusal';
 import { applyChanges } from '../people/changes';
-import { toPerson } from '../../organisation/people/person';
 import { addEmployees, type NewEmployee } from '../people/service';
-import { onOrganisationChanged } from '../../features/requests/hooks';
-import { onHoldsMayLift } from '../../features/terminals/hooks';
+import { reconsiderHeldScans } from '../../features/terminals/reconsider';
 import type { Plan } from './plan';
 
 /** Saves a plan that has no errors, and gives the new people's activation codes by their ids. */
@@ -28,37 +25,16 @@ export async function savePlan(
         ({ id, role: 'employee', ...changes }) as NewEmployee,
     );
   const updates = entries.flatMap(({ before, changes: change }) =>
-    before && Object.keys(change).length > 0
-      ? [{ before: toPerson(before), change }]
-      : [],
+    before && Object.keys(change).length > 0 ? [{ id: before.id, change }] : [],
   );
 
   const codes = await addEmployees(tx, company, hires);
-  await applyChanges(tx, company, updates, now);
-  if (hires.some(({ role }) => role === 'hr'))
-    await onOrganisationChanged(tx, company, now);
-  if (hires.some(({ employeeNumber }) => employeeNumber))
-    await onHoldsMayLift(tx, company, now);
-
-  for (const { before, change } of updates) {
-    await audit(tx, actor, 'employee.change', before.id, {
-      name: change.fullName ?? before.fullName,
-      fields: Object.keys(change),
-    });
-  }
+  await applyChanges(tx, actor, company, updates, now);
+  await reconsiderHeldScans(tx, company, now);
   await audit(tx, actor, 'employee.import', null, {
     file: fileName,
     created: hires.length,
     updated: updates.length,
   });
-  await publish(tx, company.id, 'people', [
-    HR,
-    ...hires.map(({ managerId }) => managerId),
-    ...updates.flatMap(({ before, change }) => [
-      before.id,
-      before.managerId,
-      change.managerId,
-    ]),
-  ]);
   return new Map(hires.map(({ id }, index) => [id, orNotFound(codes[index])]));
 }

@@ -1,182 +1,192 @@
-import { peopleRefusals, type EmployeeChange } from '@attendance/contract';
+import { peopleRefusals, type AuditAction } from '@attendance/contract';
 import {
-  addDays,
-  changedFrom,
-  latestValue,
   pinKey,
-  spanOf,
+  termsChanges,
+  valueOn,
   type Instant,
   type LocalDate,
 } from '@attendance/rules';
-import { endSessions } from '../../organisation/accounts/sessions';
+import { recountFrom } from '../../days/recount';
+import {
+  auditAll,
+  type Author,
+  type NewAuditEntry,
+} from '../../organisation/audit/audit';
 import type { Company } from '../../organisation/company/company';
+import { HR, notify } from '../../organisation/events/publish';
+import { presentTerms } from '../../organisation/people/dated-terms';
+import { toPerson, type Person } from '../../organisation/people/person';
+import {
+  employeeRows,
+  hasLastingHr,
+  updateEmployee,
+  type EmployeeRow,
+} from '../../organisation/people/queries';
 import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
-import { recountFrom } from '../../days/recount';
-import { publish } from '../../organisation/events/publish';
-import { Refusal } from '../../platform/refusal';
-import { onOrganisationChanged } from '../../features/requests/hooks';
-import { onHoldsMayLift } from '../../features/terminals/hooks';
-import { assertJoinsBeforeLeaving, assertManagesNobody } from './checks';
-import type { Person } from '../../organisation/people/person';
-import { activeHrIds, updateEmployee } from '../../organisation/people/queries';
+import { Refusal, orNotFound } from '../../platform/refusal';
+import { bit } from '../../platform/schema/columns';
+import { assertManagesNobody } from './checks';
+import { redate, type PersonChange } from './dating';
+import { countedIn } from './effect';
+import {
+  anyDiffers,
+  followStanding,
+  standingOf,
+  type Changed,
+} from './standing';
 
-const FAR_FUTURE = '9999-12-31';
-
-interface Applied {
-  before: Person;
-  after: Person;
-  firstChanged?: LocalDate;
+export interface EmployeeUpdate {
+  id: string;
+  change: PersonChange;
+  /** What the audit log calls it, if more than a change. */
+  action?: AuditAction;
 }
 
-/** The new terms, and the first date whose day they or the employment dates change. */
-export function reschedule(
-  company: Company,
-  person: Person,
-  change: EmployeeChange,
-  now: Instant,
-): { terms: Person['terms']; firstChanged?: LocalDate } {
-  const dates: LocalDate[] = [];
-  const current = latestValue(person.terms);
-  let { terms } = person;
+export interface Applied extends Changed {
+  /** The first date whose day may now count otherwise. */
+  firstChanged: LocalDate | undefined;
+}
 
-  for (const key of ['branchId', 'defaultShiftId', 'workWeek'] as const) {
-    if (
-      change[key] === undefined ||
-      (String(change[key]) === String(current[key]) && !change.from)
-    )
-      continue;
-    const from = company.changeDate(change.from, now);
-    terms = changedFrom(terms, from, { [key]: change[key] });
-    dates.push(from);
-  }
-  if (change.status && change.status !== person.status) {
-    const active = change.status === 'active';
-    const today = company.changeDate(undefined, now);
-    // The day of deactivation still counts, since it may have been worked.
-    const from = active ? today : addDays(today, 1);
-    terms = changedFrom(terms, from, { active });
-    dates.push(from);
-  }
-  if (change.joinDate && change.joinDate !== person.joinDate) {
-    const { from, to } = spanOf([change.joinDate, person.joinDate]);
-    company.assertOpen({ from, to: addDays(to, -1) });
-    dates.push(from);
-  }
-  if (change.leaveDate !== undefined && change.leaveDate !== person.leaveDate) {
-    const { from, to } = spanOf([
-      change.leaveDate ?? FAR_FUTURE,
-      person.leaveDate ?? FAR_FUTURE,
-    ]);
-    company.assertOpen({ from: addDays(from, 1), to });
-    dates.push(from);
-  }
-  return { terms, firstChanged: dates.sort()[0] };
+/** A dated term's old value is the one that it had on the date of the change. */
+function trailOf(
+  row: EmployeeRow,
+  { before, after }: Changed,
+  { change, action }: EmployeeUpdate,
+  today: LocalDate,
+): NewAuditEntry[] {
+  const { from, unplan = [], earlierPeriods, email, ...fields } = change;
+  const name = after.fullName;
+  const cancelled = termsChanges(before.terms)
+    .filter(plan => unplan.includes(plan.from))
+    .map(({ from: date, ...plan }): NewAuditEntry => {
+      const stays: Record<string, unknown> = { ...valueOn(after.terms, date) };
+      return {
+        action: 'employee.cancel_plan',
+        subjectId: row.id,
+        detail: { name, from: date },
+        before: plan,
+        after: Object.fromEntries(
+          Object.keys(plan).map(key => [key, stays[key]]),
+        ),
+      };
+    });
+  if (!email && Object.keys(fields).length === 0) return cancelled;
+  return cancelled.concat({
+    action: action ?? 'employee.change',
+    subjectId: row.id,
+    detail: { name, from },
+    before: { ...row, ...before, ...valueOn(before.terms, from ?? today) },
+    after: { ...fields, email: email ?? undefined },
+  });
 }
 
 async function store(
   tx: Db,
   company: Company,
   before: Person,
-  change: EmployeeChange,
+  change: PersonChange,
   now: Instant,
 ): Promise<Applied> {
-  const { terms, firstChanged } = reschedule(company, before, change, now);
-  const given = Object.entries(change).filter(
-    ([key, value]) => key in before && value !== undefined,
+  const { person, moved, rescheduledFrom } = redate(
+    company,
+    before,
+    change,
+    now,
   );
-  const after: Person = { ...before, ...Object.fromEntries(given), terms };
-  assertJoinsBeforeLeaving(after.joinDate, after.leaveDate);
-  const {
-    from,
-    defaultShiftId,
-    workWeek,
-    extraBranchIds,
-    fieldWorker,
-    ...columns
-  } = change;
+  const { absentDays, ...dropped } = await countedIn(
+    tx,
+    { company, person: before },
+    moved,
+    now,
+  );
+  if (Object.values(dropped).some(Boolean)) {
+    await notify(tx, company.id, [HR], {
+      code: 'days_dropped',
+      values: { name: before.fullName, ...dropped },
+      link: { to: 'employee', id: before.id },
+    });
+  }
+  const { from, unplan, defaultShiftId, workWeek, ...fields } = change;
+  const given = Object.entries(fields).filter(
+    ([, value]) => value !== undefined,
+  );
+  const standing = await standingOf(tx, company, person, now);
+  const after: Person = {
+    ...person,
+    ...Object.fromEntries(given),
+    ...standing,
+  };
   await updateEmployee(tx, before, {
-    ...columns,
-    fieldWorker: after.fieldWorker ? 1 : 0,
-    terms: JSON.stringify(terms),
+    ...fields,
+    ...standing,
+    email: change.email ?? undefined,
     nameKey: change.fullName?.toLowerCase(),
     numberKey: change.employeeNumber && pinKey(change.employeeNumber),
-    extraBranchIds: extraBranchIds && JSON.stringify(extraBranchIds),
+    terms: JSON.stringify(after.terms),
+    movedOn:
+      termsChanges(after.terms).findLast(each => each.branchId)?.from ?? null,
+    earlierPeriods: JSON.stringify(after.earlierPeriods),
+    extraBranchIds: JSON.stringify(after.extraBranchIds),
+    fieldWorker: bit(after.fieldWorker),
   });
-  return { before, after, firstChanged };
+  const dates = [rescheduledFrom, ...moved.map(range => range.from)];
+  return { before, after, firstChanged: dates.sort()[0] };
 }
-
-const isHr = ({ role, status }: Person): boolean =>
-  role === 'hr' && status === 'active';
 
 async function assertStillGoverned(
   tx: Db,
-  companyId: string,
+  company: Company,
   applied: Applied[],
+  now: Instant,
 ): Promise<void> {
-  const hrLost = applied.some(
-    ({ before, after }) => isHr(before) && !isHr(after),
-  );
-  if (hrLost && (await activeHrIds(tx, companyId)).length === 0)
+  const hr = applied.filter(({ before }) => before.role === 'hr');
+  if (
+    anyDiffers(hr, 'role', 'status', 'leaveDate') &&
+    !(await hasLastingHr(tx, company.id))
+  )
     throw new Refusal(peopleRefusals.last_hr);
   for (const { before, after } of applied) {
     if (before.role !== 'employee' && after.role === 'employee')
-      await assertManagesNobody(tx, after);
+      await assertManagesNobody(tx, after, company.today(now));
   }
 }
 
-async function adjustSessions(
-  tx: Db,
-  { before, after }: Applied,
-): Promise<void> {
-  if (after.status === 'inactive' && before.status === 'active')
-    return endSessions(tx, after);
-  if (after.role === before.role) return;
-  if (after.role === 'employee')
-    await endSessions(tx, after, 'signed_out', ({ kind }) => kind === 'office');
-  // A stream's audiences follow the role, so it must reconnect.
-  await publish(tx, after.companyId, 'session', [after.id], {
-    code: 'role_changed',
-  });
-}
-
-/**
- * Stores changes whose references have been checked, then brings sessions, days,
- * approval chains and held scans in line, once for all of them.
- */
+/** Stores and logs changes whose references have been checked, then brings sessions, chains and days in line, once for all of them. */
 export async function applyChanges(
   tx: Db,
+  author: Author,
   company: Company,
-  changes: readonly { before: Person; change: EmployeeChange }[],
+  updates: readonly EmployeeUpdate[],
   now: Instant,
-): Promise<Person[]> {
+): Promise<Applied[]> {
   const applied: Applied[] = [];
-  for (const { before, change } of changes)
-    applied.push(await store(tx, company, before, change, now));
-  await assertStillGoverned(tx, company.id, applied);
-  for (const each of applied) await adjustSessions(tx, each);
-
-  for (const [from, group] of groupBy(applied, each => each.firstChanged)) {
-    if (from)
-      await recountFrom(
-        tx,
-        company,
-        from,
-        now,
-        group.map(each => each.after),
-      );
-  }
-  const changed = (...keys: (keyof Person)[]): boolean =>
-    applied.some(({ before, after }) =>
-      keys.some(key => String(after[key]) !== String(before[key])),
+  const entries: NewAuditEntry[] = [];
+  for (const update of updates) {
+    const row = orNotFound(
+      (await employeeRows(tx, { companyId: company.id, ids: [update.id] }))[0],
     );
-  if (changed('role', 'status', 'managerId'))
-    await onOrganisationChanged(tx, company, now);
-  if (
-    applied.some(each => each.firstChanged) ||
-    changed('employeeNumber', 'extraBranchIds')
-  ) {
-    await onHoldsMayLift(tx, company, now);
+    const before = toPerson(row);
+    const one = await store(tx, company, before, update.change, now);
+    applied.push(one);
+    entries.push(
+      ...trailOf(row, one, update, presentTerms(company, before, now).today),
+    );
   }
-  return applied.map(each => each.after);
+  await assertStillGoverned(tx, company, applied, now);
+  await followStanding(tx, company, applied, now);
+  for (const [from, group] of groupBy(applied, each => each.firstChanged)) {
+    const people = group.map(each => each.after);
+    if (from) await recountFrom(tx, company, from, now, people);
+  }
+  await auditAll(tx, author, entries);
+  return applied;
+}
+
+/** Whether a terminal's held scans could now find their owner. */
+export function mayFreeScans(applied: readonly Applied[]): boolean {
+  return (
+    applied.some(each => each.firstChanged) ||
+    anyDiffers(applied, 'employeeNumber', 'extraBranchIds')
+  );
 }

@@ -1,11 +1,25 @@
 import { peopleRefusals, type EmployeeFields } from '@attendance/contract';
-import type { LocalDate } from '@attendance/rules';
+import {
+  pinKey,
+  plannedChanges,
+  termsChanges,
+  valueOn,
+  type LocalDate,
+} from '@attendance/rules';
 import type { Company } from '../../organisation/company/company';
 import type { Db } from '../../platform/database/database';
 import { Refusal, invalid } from '../../platform/refusal';
-import { loadPeople, type Person } from '../../organisation/people/person';
 import {
-  countActiveReports,
+  assertMay,
+  type User,
+} from '../../organisation/permissions/permissions';
+import {
+  loadPeople,
+  toPerson,
+  type Person,
+} from '../../organisation/people/person';
+import {
+  possibleReports,
   holderOfEmail,
   holderOfNumber,
 } from '../../organisation/people/queries';
@@ -18,10 +32,22 @@ function assertReferencesExist(
   const unknownBranch = ['No such branch', 'Cabang tidak ditemukan'] as const;
   if (branchId && !company.branches.has(branchId))
     throw invalid('branchId', unknownBranch);
+  if (branchId && !company.branches.get(branchId)?.active) {
+    throw invalid('branchId', [
+      'This branch is inactive, so nobody can clock there',
+      'Cabang ini nonaktif, jadi tidak dapat dipakai untuk absen',
+    ]);
+  }
   if (extraBranchIds.some(id => !company.branches.has(id)))
     throw invalid('extraBranchIds', unknownBranch);
   if (defaultShiftId && !company.shifts.has(defaultShiftId)) {
     throw invalid('defaultShiftId', ['No such shift', 'Shift tidak ditemukan']);
+  }
+  if (defaultShiftId && !company.shifts.get(defaultShiftId)?.active) {
+    throw invalid('defaultShiftId', [
+      'This shift is retired',
+      'Shift ini sudah tidak dipakai',
+    ]);
   }
 }
 
@@ -37,45 +63,80 @@ export async function assertEmailFree(
 
 async function assertMayManage(
   db: Db,
-  companyId: string,
+  company: Company,
   id: string,
   managerId: string,
+  from: LocalDate,
 ): Promise<void> {
   const field = { field: 'managerId' };
-  let [above] = await loadPeople(db, companyId, [managerId]);
-  if (!above)
+  if (managerId === id)
+    throw new Refusal(peopleRefusals.manager_loop, {}, field);
+  const [manager] = await loadPeople(db, company.id, [managerId]);
+  if (!manager)
     throw invalid('managerId', [
       'No such employee',
       'Karyawan tidak ditemukan',
     ]);
-  if (above.id !== id && above.role === 'employee')
+  if (manager.role === 'employee')
     throw new Refusal(peopleRefusals.manager_role, {}, field);
-  while (above) {
-    if (above.id === id)
-      throw new Refusal(peopleRefusals.manager_loop, {}, field);
-    [above] = above.managerId
-      ? await loadPeople(db, companyId, [above.managerId])
-      : [];
+  const { fullName: name, leaveDate: date } = manager;
+  if (date && date < from)
+    throw new Refusal(peopleRefusals.manager_left, { name, date }, field);
+}
+
+/** Refuses if someone stands above themselves today, or will once a planned change begins. */
+export async function assertNoLoop(
+  db: Db,
+  person: Person,
+  today: LocalDate,
+): Promise<void> {
+  const dates = new Set([today]);
+  for (const date of dates) {
+    const line = new Set<string>();
+    for (let above: Person | undefined = person; above;) {
+      if (line.has(above.id))
+        throw new Refusal(
+          peopleRefusals.manager_loop,
+          {},
+          { field: 'managerId' },
+        );
+      line.add(above.id);
+      for (const { from } of plannedChanges(above.terms, today))
+        dates.add(from);
+      const managerId: string | null = valueOn(above.terms, date).managerId;
+      [above] = managerId
+        ? await loadPeople(db, person.companyId, [managerId])
+        : [];
+    }
   }
 }
 
-export function assertJoinsBeforeLeaving(
-  joinDate: LocalDate,
-  leaveDate?: LocalDate | null,
-): void {
-  if (leaveDate && leaveDate < joinDate) {
-    throw invalid('leaveDate', [
-      'Must not be before the join date',
-      'Tidak boleh sebelum tanggal masuk',
-    ]);
-  }
+/** Who reports to a manager on a date or is to later, each with the dates from which they do. */
+export async function reportsFrom(
+  db: Db,
+  manager: Person,
+  date: LocalDate,
+): Promise<{ person: Person; dates: LocalDate[] }[]> {
+  return (await possibleReports(db, manager))
+    .map(toPerson)
+    .map(person => ({
+      person,
+      dates: [
+        { ...valueOn(person.terms, date), from: date },
+        ...plannedChanges(person.terms, date),
+      ]
+        .filter(({ managerId }) => managerId === manager.id)
+        .map(({ from }) => from),
+    }))
+    .filter(({ dates }) => dates.length > 0);
 }
 
 export async function assertManagesNobody(
   db: Db,
   person: Person,
+  today: LocalDate,
 ): Promise<void> {
-  const reports = await countActiveReports(db, person);
+  const { length: reports } = await reportsFrom(db, person, today);
   if (reports > 0) {
     throw new Refusal(
       peopleRefusals.has_reports,
@@ -85,25 +146,56 @@ export async function assertManagesNobody(
   }
 }
 
+/** The refusal for a number that a colleague has, or that a terminal would take for theirs. */
+export function numberClash(
+  wanted: string,
+  holder: Pick<Person, 'fullName' | 'employeeNumber'>,
+): Refusal {
+  const number = holder.employeeNumber ?? '';
+  return new Refusal(
+    peopleRefusals[number === wanted ? 'number_taken' : 'number_alike'],
+    { name: holder.fullName, number },
+    { field: 'employeeNumber' },
+  );
+}
+
+/** What an HR user may not give themselves while they have a colleague. */
+export async function assertMayChange(
+  db: Db,
+  user: User,
+  before: Person,
+  after: Pick<Person, 'terms'> & { fieldWorker?: boolean },
+): Promise<void> {
+  const allowances = ({ terms }: typeof after): string =>
+    termsChanges(terms)
+      .flatMap(({ from, annualLeaveDays: days }) =>
+        days === undefined ? [] : [from, days],
+      )
+      .join();
+  if (allowances(after) !== allowances(before))
+    await assertMay(db, user, 'leave.adjust', before);
+  if (after.fieldWorker && !before.fieldWorker)
+    await assertMay(db, user, 'field_worker.mark', before);
+}
+
 /** Checks the given fields of one employee against the rest of the company. */
 export async function checkEmployee(
   db: Db,
   company: Company,
   id: string,
   fields: Partial<EmployeeFields>,
+  from: LocalDate,
 ): Promise<void> {
   const { email, employeeNumber, managerId } = fields;
   assertReferencesExist(company, fields);
   if (email) await assertEmailFree(db, email, id);
-  if (
-    employeeNumber &&
-    ((await holderOfNumber(db, company.id, employeeNumber)) ?? id) !== id
-  ) {
-    throw new Refusal(
-      peopleRefusals.number_taken,
-      {},
-      { field: 'employeeNumber' },
+  if (employeeNumber) {
+    const holder = await holderOfNumber(
+      db,
+      { id, companyId: company.id },
+      pinKey(employeeNumber),
     );
+    if (holder) throw numberClash(employeeNumber, holder);
   }
-  if (managerId) await assertMayManage(db, company.id, id, managerId);
+  if (managerId) await assertMayManage(db, company, id, managerId, from);
 }

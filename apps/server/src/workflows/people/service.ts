@@ -1,37 +1,45 @@
 import {
   DEFAULT_LEAVE_DAYS,
   type Activation,
-  type EmployeeChange,
   type EmployeeFields,
+  type NewEmployeeFields,
 } from '@attendance/contract';
 import {
   pinKey,
   startHistory,
+  toIso,
   type Instant,
   type JobTerms,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
-import { issueCodes } from '../../organisation/accounts/sessions';
-import { audit, type Author } from '../../organisation/audit/audit';
+import { onOrganisationChanged as rerouteWaiting } from '../../features/requests/hooks';
+import { reconsiderHeldScans } from '../../features/terminals/reconsider';
+import type { Caller } from '../../organisation/accounts/callers';
+import { findAccount } from '../../organisation/accounts/queries';
+import { repeatableCode } from '../../organisation/accounts/secrets';
+import {
+  issueCodes,
+  type CodeHolder,
+} from '../../organisation/accounts/sessions';
+import { audit } from '../../organisation/audit/audit';
 import { loadCompany, type Company } from '../../organisation/company/company';
-import type { Db } from '../../platform/database/database';
-import { HR, publish, watchersOf } from '../../organisation/events/publish';
-import { bit } from '../../platform/schema/columns';
-import { orNotFound } from '../../platform/refusal';
-import { onOrganisationChanged } from '../../features/requests/hooks';
-import { onHoldsMayLift } from '../../features/terminals/hooks';
-import { applyChanges } from './changes';
-import { assertJoinsBeforeLeaving, checkEmployee } from './checks';
-import { loadPerson } from '../../organisation/people/person';
+import { HR, publish } from '../../organisation/events/publish';
+import { toPerson } from '../../organisation/people/person';
 import {
   insertEmployees,
   type EmployeeRow,
 } from '../../organisation/people/queries';
+import type { Db } from '../../platform/database/database';
+import { conflict, orNotFound } from '../../platform/refusal';
+import { bit } from '../../platform/schema/columns';
+import { checkEmployee } from './checks';
+import { assertDatesInOrder, type PersonChange } from './dating';
+import { changeEmployee as editEmployee } from './editing';
+import { loginNamer } from './login-names';
+import { standingOf } from './standing';
 
-export type NewEmployee = Omit<EmployeeFields, 'branchId'> & {
-  id: string;
-  branchId: string | null;
-};
+export type NewEmployee = Omit<EmployeeFields, 'branchId'> &
+  Omit<CodeHolder, 'companyId'> & { email: string; branchId: string | null };
 
 function toRow(companyId: string, employee: NewEmployee): EmployeeRow {
   const {
@@ -89,57 +97,79 @@ export async function addEmployees(
   company: Company,
   employees: readonly NewEmployee[],
 ): Promise<Activation[]> {
+  const now = Date.now();
   const rows = employees.map(employee => toRow(company.id, employee));
+  for (const row of rows.filter(({ leaveDate }) => leaveDate))
+    Object.assign(row, await standingOf(tx, company, toPerson(row), now));
   await insertEmployees(tx, rows);
-  return issueCodes(tx, rows);
+  if (rows.some(({ role }) => role === 'hr'))
+    await rerouteWaiting(tx, company, now);
+  await publish(tx, company.id, 'people', [
+    HR,
+    ...rows.map(row => row.managerId),
+  ]);
+  return issueCodes(
+    tx,
+    employees.map(({ id, code }) => ({ id, code, companyId: company.id })),
+  );
 }
 
+/** A repeat with the same id adds nobody, and gives the same code. */
 export async function hireEmployee(
   tx: Db,
-  actor: Author,
-  fields: EmployeeFields,
+  caller: Caller,
+  { id = randomUUID(), ...fields }: NewEmployeeFields,
   now: Instant,
-): Promise<Activation & { id: string }> {
-  const id = randomUUID();
-  const company = await loadCompany(tx, actor.companyId);
-  assertJoinsBeforeLeaving(fields.joinDate, fields.leaveDate);
-  await checkEmployee(tx, company, id, fields);
-  const [activation] = await addEmployees(tx, company, [{ ...fields, id }]);
-  if (fields.role === 'hr') await onOrganisationChanged(tx, company, now);
-  if (fields.employeeNumber) await onHoldsMayLift(tx, company, now);
-  await audit(tx, actor, 'employee.create', id, { name: fields.fullName });
-  await publish(tx, company.id, 'people', [HR, fields.managerId]);
-  return { ...orNotFound(activation), id };
+): Promise<{ id: string; activation: Activation; created: boolean }> {
+  const { companyId } = caller;
+  const code = repeatableCode(caller.secret, id);
+  const account = await findAccount(tx, 'id', id);
+  if (account) {
+    if (account.companyId !== companyId)
+      throw conflict(
+        ['That id is already in use', 'Id itu sudah dipakai'],
+        'id',
+      );
+    const spent = { activationCode: code, activationExpiresAt: toIso(now) };
+    const [activation = spent] = account.passwordHash
+      ? []
+      : await issueCodes(tx, [{ id, companyId, code }]);
+    return { id, activation, created: false };
+  }
+
+  const company = await loadCompany(tx, companyId);
+  assertDatesInOrder(fields);
+  await checkEmployee(tx, company, id, fields, company.today(now));
+  const email =
+    fields.email ?? (await loginNamer(tx, company)(fields.fullName));
+  const [activation] = await addEmployees(tx, company, [
+    { ...fields, id, email, code },
+  ]);
+  if (fields.employeeNumber) await reconsiderHeldScans(tx, company, now);
+  const {
+    fullName: name,
+    role,
+    branchId,
+    managerId,
+    joinDate,
+    annualLeaveDays,
+  } = fields;
+  await audit(
+    tx,
+    caller,
+    'employee.create',
+    id,
+    { name },
+    { after: { role, branchId, managerId, joinDate, annualLeaveDays } },
+  );
+  return { id, activation: orNotFound(activation), created: true };
 }
 
-export async function changeEmployee(
+export const changeEmployee = (
   tx: Db,
-  actor: Author,
+  author: { id: string; companyId: string },
   id: string,
-  change: EmployeeChange,
+  change: PersonChange,
   now: Instant,
-): Promise<void> {
-  const { person: before, company } = await loadPerson(tx, actor.companyId, id);
-  const { managerId = before.managerId } = change;
-  // A leaver's manager may have been demoted since.
-  const returns = before.status === 'inactive' && change.status === 'active';
-  await checkEmployee(tx, company, id, {
-    ...change,
-    managerId:
-      returns || managerId !== before.managerId ? managerId : undefined,
-  });
-  const person = orNotFound(
-    (await applyChanges(tx, company, [{ before, change }], now))[0],
-  );
-  const { role, status } = change;
-  await audit(tx, actor, 'employee.change', id, {
-    name: person.fullName,
-    fields: Object.keys(change),
-    role,
-    status,
-  });
-  await publish(tx, company.id, 'people', [
-    ...watchersOf(person),
-    before.managerId,
-  ]);
-}
+): Promise<unknown> =>
+  editEmployee(tx, { ...author, role: 'hr' }, id, change, now);

@@ -12,6 +12,7 @@ const DISCLOSED_TABLES: OwnedTable[] = [
   'education',
   'documents',
   'shiftAssignments',
+  'lendings',
   'punches',
   'attempts',
   'days',

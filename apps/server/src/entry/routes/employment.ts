@@ -1,0 +1,49 @@
+import { employmentCalls } from '@attendance/contract';
+import type { FastifyInstance } from 'fastify';
+import { companyScope } from '../../organisation/accounts/callers';
+import { loadPerson } from '../../organisation/people/person';
+import { readEmployee } from '../../organisation/people/views';
+import { plannedFor, replan } from '../../workflows/people/editing';
+import { effectOf } from '../../workflows/people/effect';
+import { rehire, undoRehire } from '../../workflows/people/rehire';
+import { route } from '../http/route';
+
+export function employmentRoutes(app: FastifyInstance): void {
+  const { db } = app.services;
+
+  route(app, employmentCalls.preview, async ({ caller, params, body, now }) => {
+    const owner = await loadPerson(db.read, caller.companyId, params.id);
+    return effectOf(db.read, owner, body, now);
+  });
+
+  route(app, employmentCalls.planned, async ({ caller, params, now }) => {
+    const owner = await loadPerson(db.read, caller.companyId, params.id);
+    return { items: await plannedFor(db.read, owner, now), next: null };
+  });
+
+  route(app, employmentCalls.replacePlanned, ({ caller, params, body, now }) =>
+    db.write(companyScope(caller), tx => replan(tx, caller, params, body, now)),
+  );
+
+  route(app, employmentCalls.cancelPlanned, ({ caller, params, now }) =>
+    db.write(companyScope(caller), tx =>
+      replan(tx, caller, params, undefined, now),
+    ),
+  );
+
+  route(app, employmentCalls.rehire, ({ caller, params: { id }, body, now }) =>
+    db.write(companyScope(caller), async tx => {
+      const activation = await rehire(tx, caller, id, body, now);
+      return {
+        ...(await readEmployee(tx, caller.companyId, id)),
+        ...activation,
+      };
+    }),
+  );
+
+  route(app, employmentCalls.undoRehire, ({ caller, params, now }) =>
+    db.write(companyScope(caller), tx =>
+      undoRehire(tx, caller, params.id, now),
+    ),
+  );
+}

@@ -1,0 +1,146 @@
+import {
+  employmentRefusals,
+  peopleRefusals,
+  type Activation,
+  type AuditAction,
+  type PlannedChange,
+  type PlannedFields,
+} from '@attendance/contract';
+import {
+  plannedChanges,
+  valueOn,
+  type Instant,
+  type LocalDate,
+} from '@attendance/rules';
+import { reconsiderHeldScans } from '../../features/terminals/reconsider';
+import { resetAccess } from '../../organisation/accounts/sessions';
+import { audit } from '../../organisation/audit/audit';
+import { presentTerms } from '../../organisation/people/dated-terms';
+import {
+  hasLeft,
+  loadPeople,
+  loadPerson,
+  type Person,
+  type PersonInCompany,
+} from '../../organisation/people/person';
+import type { User } from '../../organisation/permissions/permissions';
+import type { Db } from '../../platform/database/database';
+import { Refusal, orNotFound } from '../../platform/refusal';
+import { applyChanges, mayFreeScans } from './changes';
+import type { PersonChange } from './dating';
+import { assertMayChange, assertNoLoop, checkEmployee } from './checks';
+
+function assertNotLeft(
+  { company, person }: PersonInCompany,
+  now: Instant,
+): void {
+  if (hasLeft(company, person, now))
+    throw new Refusal(peopleRefusals.has_left, {
+      name: person.fullName,
+      date: person.leaveDate ?? '',
+    });
+}
+
+/** Checks and stores one person's change, and gives them as they then are. */
+export async function changeEmployee(
+  tx: Db,
+  user: User,
+  id: string,
+  change: PersonChange,
+  now: Instant,
+  action?: AuditAction,
+): Promise<Person> {
+  const { person: before, company } = await loadPerson(tx, user.companyId, id);
+  const { today } = presentTerms(company, before, now);
+  const from = change.from ?? today;
+  const old: Record<string, unknown> = {
+    ...before,
+    ...valueOn(before.terms, from),
+  };
+  const news = Object.entries(change).filter(
+    ([key, value]) => value !== old[key],
+  );
+  // While they were away, their manager may have been demoted and their branch closed.
+  const returns = before.status === 'inactive' && change.status === 'active';
+  const {
+    managerId = before.managerId,
+    branchId = before.branchId ?? undefined,
+  } = change;
+  await checkEmployee(
+    tx,
+    company,
+    id,
+    { ...Object.fromEntries(news), ...(returns && { managerId, branchId }) },
+    from,
+  );
+
+  const applied = await applyChanges(
+    tx,
+    user,
+    company,
+    [{ id, change, action }],
+    now,
+  );
+  const { after } = orNotFound(applied[0]);
+  await assertMayChange(tx, user, before, after);
+  await assertNoLoop(tx, after, today);
+  if (returns && change.leaveDate === undefined)
+    assertNotLeft({ company, person: after }, now);
+  if (mayFreeScans(applied)) await reconsiderHeldScans(tx, company, now);
+  return after;
+}
+
+export async function plannedFor(
+  db: Db,
+  { company, person }: PersonInCompany,
+  now: Instant,
+): Promise<PlannedChange[]> {
+  const plans = plannedChanges(
+    person.terms,
+    presentTerms(company, person, now).today,
+  );
+  const managers = await loadPeople(
+    db,
+    company.id,
+    plans.flatMap(plan => plan.managerId ?? []),
+  );
+  return plans.map(plan => ({
+    ...plan,
+    branchName: company.branches.get(plan.branchId ?? '')?.name,
+    managerName: managers.find(({ id }) => id === plan.managerId)?.fullName,
+    defaultShiftName: company.shifts.get(plan.defaultShiftId ?? '')?.name,
+  }));
+}
+
+/** Cancels the change that is planned for a date, and plans `instead`, if given. */
+export async function replan(
+  tx: Db,
+  user: User,
+  { id, date }: { id: string; date: LocalDate },
+  instead: PlannedFields | undefined,
+  now: Instant,
+): Promise<void> {
+  const plans = await plannedFor(
+    tx,
+    await loadPerson(tx, user.companyId, id),
+    now,
+  );
+  if (!plans.some(({ from }) => from === date))
+    throw new Refusal(employmentRefusals.not_planned, { date });
+  await changeEmployee(tx, user, id, { ...instead, unplan: [date] }, now);
+}
+
+export async function resetAccessFor(
+  tx: Db,
+  user: User,
+  id: string,
+  now: Instant,
+): Promise<Activation> {
+  if (id === user.id) throw new Refusal(peopleRefusals.own_reset);
+  const owner = await loadPerson(tx, user.companyId, id);
+  assertNotLeft(owner, now);
+  await audit(tx, user, 'employee.reset_access', id, {
+    name: owner.person.fullName,
+  });
+  return resetAccess(tx, owner.person);
+}
