@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Hadir</title>
     <link rel="icon" href="../assets/logo.svg" />
-    <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="../browser/page.css" />
     <script type="module" src="./main.ts"></script>
   </head>
   <body>

@@ -5,17 +5,19 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
 import { MeContext } from '../hooks/useMe';
 import { useStoreSelector } from '../redux/store';
 import { AdminScreen } from '../screens/admin/AdminScreen';
-import { BlockedPunchScreen } from '../screens/attendance/BlockedPunchScreen';
-import { ClockScreen } from '../screens/attendance/ClockScreen';
 import { ActivationScreen } from '../screens/auth/ActivationScreen';
-import { PermissionPrimerScreen } from '../screens/auth/PermissionPrimerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SlipScreen } from '../screens/auth/SlipScreen';
+import type { Slip } from '../session/slip';
 import { useLiveSession } from '../session/useLiveSession';
-import { useTheme } from '../themes/theme';
+import { useSlip } from '../session/useSlip';
+import { makeStyles, sizes, useTheme } from '../themes/theme';
 import { AREAS } from './areas';
+import { history } from './history';
 import type { RouteName, StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,29 +27,49 @@ const AREA_SCREENS = AREAS.flatMap(({ screens = {} }) =>
   Object.entries(screens),
 ) as [RouteName, ComponentType][];
 const BACKGROUND = AREAS.flatMap(area => area.background ?? []);
+const HAS_PRIMER = AREAS.some(area => area.screens?.PermissionPrimer);
 
 export function RootNavigator(): ReactElement {
   const { name, colors } = useTheme();
   const me = useStoreSelector(state => state.session.me);
   const base = name === 'dark' ? DarkTheme : DefaultTheme;
+  const slip = useSlip();
+  const styles = useStyles();
   return (
-    // The key gives each person a fresh history.
-    <NavigationContainer
-      key={me?.id}
-      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-      documentTitle={{ enabled: false }}
-    >
-      {me ? (
-        <MeContext value={me}>
-          <SignedIn />
-        </MeContext>
-      ) : (
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="Activation" component={ActivationScreen} />
-        </Stack.Navigator>
+    <View style={styles.ground}>
+      <View style={styles.column}>
+        <NavigationContainer
+          // The key gives each person a fresh history.
+          key={me?.id ?? JSON.stringify(slip)}
+          linking={history}
+          theme={{
+            ...base,
+            colors: { ...base.colors, background: colors.page },
+          }}
+          documentTitle={{ enabled: false }}
+        >
+          {me ? (
+            <MeContext value={me}>
+              <SignedIn />
+            </MeContext>
+          ) : (
+            <SignedOut slip={slip} />
+          )}
+        </NavigationContainer>
+      </View>
+    </View>
+  );
+}
+
+function SignedOut({ slip }: { slip: Slip | undefined }): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {slip && (
+        <Stack.Screen name="Slip" component={SlipScreen} initialParams={slip} />
       )}
-    </NavigationContainer>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Activation" component={ActivationScreen} />
+    </Stack.Navigator>
   );
 }
 
@@ -57,16 +79,12 @@ function SignedIn(): ReactElement {
   return (
     <>
       <Stack.Navigator
-        initialRouteName={primerSeen ? 'Tabs' : 'PermissionPrimer'}
+        initialRouteName={
+          HAS_PRIMER && !primerSeen ? 'PermissionPrimer' : 'Tabs'
+        }
         screenOptions={SCREEN_OPTIONS}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="PermissionPrimer"
-          component={PermissionPrimerScreen}
-        />
-        <Stack.Screen name="Clock" component={ClockScreen} />
-        <Stack.Screen name="BlockedPunch" component={BlockedPunchScreen} />
         <Stack.Screen name="Admin" component={AdminScreen} />
         {AREA_SCREENS.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
@@ -83,3 +101,8 @@ function Background({ useWork }: { useWork(): void }): null {
   useWork();
   return null;
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: sizes.widest },
+}));

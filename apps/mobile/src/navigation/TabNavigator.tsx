@@ -8,11 +8,11 @@ import { Platform, View, useWindowDimensions } from 'react-native';
 import { CurvedBottomBar } from 'react-native-curved-bottom-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '../components';
-import { ClockDisc } from '../components/buttons/ClockDisc';
 import { InTabContext } from '../hooks/useBottomSpace';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { makeStyles, radii, sizes, useTheme } from '../themes/theme';
 import { AREAS } from './areas';
+import { MainAction } from './clocking-routes';
 import type { ScreenProps, TabName } from './routes';
 
 // Its types, written for an older React Navigation, make every prop required.
@@ -44,7 +44,7 @@ export function TabNavigator({
   const styles = useStyles();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const width = Math.min(useWindowDimensions().width, sizes.widest);
   return (
     <InTabContext value>
       <Navigator
@@ -60,9 +60,7 @@ export function TabNavigator({
         style={{ bottom, backgroundColor: colors.page }}
         initialRouteName="Home"
         screenOptions={{ headerShown: false }}
-        renderCircle={() => (
-          <ClockDisc onPress={() => navigation.navigate('Clock')} />
-        )}
+        renderCircle={() => <MainAction />}
         tabBar={({
           routeName,
           selectedTab,

@@ -1,4 +1,5 @@
 import type { Area } from './area';
+import { clockingArea } from './clocking-routes';
 import { fraudArea } from './fraud-routes';
 import { monthsArea } from './months-routes';
 import { peopleArea } from './people-routes';
@@ -7,6 +8,7 @@ import { selfieArea } from './selfie-routes';
 import { terminalsArea } from './terminals-routes';
 
 export const AREAS: Area[] = [
+  clockingArea,
   selfieArea,
   fraudArea,
   requestsArea,

@@ -7,12 +7,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Slip } from '../session/slip';
 
 export type TabName = 'Home' | 'Requests' | 'Summary' | 'Profile';
 
 /** Each route's parameters. An area adds its own in its routes file. */
 export interface RouteParams {
-  SignIn: undefined;
+  Slip: Slip;
+  SignIn: { email: string } | undefined;
   Activation: { email: string };
   PermissionPrimer: undefined;
   Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;

@@ -21,6 +21,9 @@ export function followLink(
       return navigation.navigate('RequestDetail', { id });
     case 'employee':
       return navigation.navigate('EmployeeForm', { id });
+    case 'schedule':
+    case 'roster':
+      return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     case 'summary':
       return navigation.navigate('Tabs', { screen: 'Summary' }, { pop: true });
     default:

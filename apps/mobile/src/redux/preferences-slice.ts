@@ -12,6 +12,7 @@ export interface Preferences {
   /** The way of verifying that was chosen last. */
   method: AppMethod | null;
   primerSeen: boolean;
+  remindersOff?: boolean;
 }
 
 const initialState: Preferences = {

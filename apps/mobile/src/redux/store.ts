@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 import { persistStorage } from '../services/storage';
 import { draftsSlice } from './drafts-slice';
+import { keptSlice } from './kept-slice';
 import { outboxSlice } from './outbox-slice';
 import { preferencesSlice } from './preferences-slice';
 import { sessionSlice } from './session-slice';
@@ -12,6 +13,7 @@ const reducer = combineReducers({
   preferences: preferencesSlice.reducer,
   drafts: draftsSlice.reducer,
   outbox: outboxSlice.reducer,
+  kept: keptSlice.reducer,
 });
 export type RootState = ReturnType<typeof reducer>;
 

@@ -5,10 +5,12 @@ const ADDRESS = /^https?:\/\/([\w-]+(\.[\w-]+)*)(:\d{1,5})?(\/[\w./~-]*)?$/i;
 /** The developer's own computer, also as an Android emulator names it. */
 const OWN_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1|10\.0\.2\.2)([:/]|$)/i;
 
-/** People leave out the scheme, or paste the back office's link. */
+/** People leave out the scheme, or paste a link to one of the server's pages. */
 function tidy(typed: string): string {
   const address = typed.includes('://') ? typed : `https://${typed}`;
-  return address.replace(/([^/])\/office(\/.*)?$/, '$1').replace(/\/+$/, '');
+  return address
+    .replace(/([^/])\/(?:office|me)(\/.*)?$/, '$1')
+    .replace(/\/+$/, '');
 }
 
 export const ServerFields = z.object({

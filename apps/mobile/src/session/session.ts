@@ -23,6 +23,11 @@ export function serverUrl(): string {
   return store.getState().preferences.serverUrl ?? defaultServerUrl;
 }
 
+export function chooseServer(address: string): void {
+  const chosen = address === defaultServerUrl ? null : address;
+  store.dispatch(preferencesChanged({ serverUrl: chosen }));
+}
+
 /** Wires the client to this phone, and brings back the session that it last held. */
 export async function restoreSession(): Promise<void> {
   connect({

@@ -1,6 +1,7 @@
 import { call, type CallError } from '@attendance/client';
 import { accountCalls } from '@attendance/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { inBrowser } from '../services/config';
 import { deviceId } from '../services/device';
 import { beginSession } from './session';
 
@@ -14,7 +15,11 @@ export interface Credentials {
 export function useSignIn(): UseMutationResult<void, CallError, Credentials> {
   return useMutation({
     async mutationFn({ code, ...credentials }) {
-      const body = { ...credentials, deviceId: await deviceId() };
+      const body = {
+        ...credentials,
+        deviceId: await deviceId(),
+        browser: inBrowser,
+      };
       await beginSession(
         code === undefined
           ? await call(accountCalls.signIn, { body })

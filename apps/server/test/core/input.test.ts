@@ -125,3 +125,18 @@ test('a file that no record claims is swept after thirty days', async () => {
   await server.app.jobs.runDue();
   await expect(server.files.get(fileRef)).rejects.toThrow();
 });
+
+test.each([
+  ['Surat%20dokter.pdf', 'Surat dokter.pdf'],
+  ['100%25%20sehat%20%E2%9C%93.pdf', '100% sehat ✓.pdf'],
+  ['100%.pdf', '100%.pdf'],
+  ['diskon 50%25.pdf', 'diskon 50%25.pdf'],
+  ['100%done.pdf', '100%done.pdf'],
+  ['..%2Fnote.pdf', '..%2Fnote.pdf'],
+  ['a%00%0D%0Ab.pdf', 'ab.pdf'],
+])('a file that is sent as %s is named %s', async (sent, name) => {
+  const file = new File([pdfOf(20)], sent);
+  expect(
+    await company.hr.call(fileCalls.upload, { files: { file } }),
+  ).toMatchObject({ name });
+});

@@ -19,6 +19,10 @@ export const shell = {
   openSettings: ['Open settings', 'Buka pengaturan'],
   previousMonth: ['Previous month', 'Bulan sebelumnya'],
   nextMonth: ['Next month', 'Bulan berikutnya'],
+  beforeSaving: {
+    title: ['Before you save', 'Sebelum menyimpan'],
+    proceed: ['Save anyway', 'Tetap simpan'],
+  },
   discard: {
     title: ['Discard your changes?', 'Buang perubahan?'],
     message: [

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useJustAppeared } from '@attendance/client';
+import { useContext, type ReactElement } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSteady } from '../../hooks/useSteady';
 import {
   makeStyles,
   radii,
@@ -12,6 +12,7 @@ import {
   useTheme,
   type ColorName,
 } from '../../themes/theme';
+import { PlaceInList } from '../list-items/place-in-list';
 import { Icon, type Glyph } from '../texts/Icon';
 import { Text } from '../texts/Text';
 import { Touchable } from './Touchable';
@@ -50,13 +51,14 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const steady = useSteady(decides);
+  const place = useContext(PlaceInList);
+  const tooSoon = useJustAppeared(decides && `${place} ${decides}`);
   const color = disabled ? 'muted' : LABEL_COLORS[variant];
   const small = compact || variant === 'link';
   return (
     <Touchable
       onPress={onPress}
-      disabled={disabled || busy || !steady}
+      disabled={disabled || busy || tooSoon}
       aria-busy={busy}
       radius={radii.pill}
       style={[

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { PlaceInList } from '../../hooks/useSteady';
 import { sizes } from '../../themes/theme';
 import { EmptyState, type EmptyProps } from '../states/EmptyState';
 import { Loading } from '../states/Loading';
 import { QueryState, StaleWarning, type Query } from '../states/QueryState';
+import { PlaceInList } from './place-in-list';
 
 /** What `usePages` returns. For a plain read, pass `{ ...query, items }`. */
 export interface ListQuery<Item> extends Query<unknown> {

@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +26,7 @@ export function Backdrop({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <Layer label={label} onClose={onClose}>
       <KeyboardAvoidingView
@@ -34,6 +36,7 @@ export function Backdrop({
           {
             justifyContent: place,
             paddingTop: top + sizes.gutter,
+            paddingHorizontal: Math.max(0, width - sizes.widest) / 2,
             backgroundColor: colors.scrim,
           },
         ]}

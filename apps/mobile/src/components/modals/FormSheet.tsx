@@ -13,7 +13,9 @@ interface Props<Values extends FieldValues, Result> {
   title: string;
   form: UseFormReturn<Values, unknown, Result>;
   onSubmit(result: Result): Promise<unknown>;
-  savedMessage?: string;
+  question?(result: Result): Promise<string | undefined>;
+  /** False when `onSubmit` itself says what was saved. */
+  savedMessage?: string | false;
   onClose(): void;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function FormSheet<Values extends FieldValues, Result>({
   title,
   form,
   onSubmit,
+  question,
   savedMessage,
   onClose,
   children,
@@ -33,10 +36,10 @@ export function FormSheet<Values extends FieldValues, Result>({
   async function save(result: Result): Promise<void> {
     await onSubmit(result);
     onClose();
-    toast(savedMessage ?? t('common.saved'));
+    if (savedMessage !== false) toast(savedMessage ?? t('common.saved'));
   }
 
-  const footer = <SaveButton form={form} onSave={save} />;
+  const footer = <SaveButton form={form} onSave={save} question={question} />;
   return (
     <BottomSheet
       title={title}

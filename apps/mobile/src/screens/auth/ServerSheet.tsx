@@ -6,17 +6,17 @@ import { Button, BottomSheet, TextField } from '../../components';
 import { usePreferences } from '../../hooks/usePreferences';
 import { defaultServerUrl } from '../../services/config';
 import { ServerFields } from '../../session/server-address';
-import { serverUrl } from '../../session/session';
+import { chooseServer, serverUrl } from '../../session/session';
 
 export function ServerSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [preferences, change] = usePreferences();
+  const [preferences] = usePreferences();
   const { control, handleSubmit, formState } = useSchemaForm(ServerFields, {
     address: serverUrl(),
   });
 
   function keep(address: string): void {
-    change({ serverUrl: address === defaultServerUrl ? null : address });
+    chooseServer(address);
     onClose();
   }
   const save = handleSubmit(({ address }) => keep(address));

@@ -14,10 +14,11 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../redux/store';
+import { inBrowser } from '../../services/config';
 import { serverUrl } from '../../session/session';
 import { useSignIn } from '../../session/useSignIn';
 import { sizes } from '../../themes/theme';
-import { DemoAccounts } from './DemoAccounts';
+import { SignInExtras } from './SignInExtras';
 import { EmailField } from './EmailField';
 import { RefusalBanner } from './RefusalBanner';
 import { ServerSheet } from './ServerSheet';
@@ -25,12 +26,16 @@ import { Welcome } from './Welcome';
 
 export function SignInScreen({
   navigation,
+  route,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { endedBy, lastEmail } = useStoreSelector(state => state.session);
   const [choosingServer, setChoosingServer] = useState(!serverUrl());
-  const form = useSchemaForm(SignInFields, { email: lastEmail, password: '' });
+  const form = useSchemaForm(SignInFields, {
+    email: route.params?.email ?? lastEmail,
+    password: '',
+  });
   const signIn = useSignIn();
 
   const withServer = (go: () => void) => () =>
@@ -43,12 +48,14 @@ export function SignInScreen({
     <Page
       gutter={sizes.wideGutter}
       actions={
-        <IconButton
-          icon={Server}
-          color="muted"
-          label={t('auth.server.title')}
-          onPress={() => setChoosingServer(true)}
-        />
+        !inBrowser && (
+          <IconButton
+            icon={Server}
+            color="muted"
+            label={t('auth.server.title')}
+            onPress={() => setChoosingServer(true)}
+          />
+        )
       }
     >
       <Welcome title={t('auth.welcome')} subtitle={t('auth.subtitle')} />
@@ -93,7 +100,7 @@ export function SignInScreen({
           )}
         />
       </Stack>
-      <DemoAccounts onChoose={signIn.mutate} />
+      <SignInExtras onChoose={signIn.mutate} />
       {choosingServer && (
         <ServerSheet onClose={() => setChoosingServer(false)} />
       )}

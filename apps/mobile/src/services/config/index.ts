@@ -2,3 +2,4 @@ import Config from 'react-native-config';
 
 export const defaultServerUrl: string = Config.SERVER_URL ?? '';
 export const hasMapsKey: boolean = Boolean(Config.GOOGLE_MAPS_API_KEY);
+export const inBrowser: boolean = false;

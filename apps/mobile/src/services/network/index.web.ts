@@ -1,7 +1,8 @@
 import { simulatedDevice } from '../../../preview/device/state';
+import { watchNetwork as watchBrowser } from './index.me';
 
 export function watchNetwork(
-  _serverUrl: string,
+  serverUrl: string,
   listener: (online: boolean) => void,
 ): () => void {
   let last: boolean | undefined;
@@ -11,13 +12,9 @@ export function watchNetwork(
     last = online;
     listener(online);
   };
-  const unsubscribe = simulatedDevice.subscribe(report);
-  window.addEventListener('online', report);
-  window.addEventListener('offline', report);
-  report();
-  return () => {
-    unsubscribe();
-    window.removeEventListener('online', report);
-    window.removeEventListener('offline', report);
-  };
+  const stops = [
+    simulatedDevice.subscribe(report),
+    watchBrowser(serverUrl, report),
+  ];
+  return () => stops.forEach(stop => stop());
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Row, Section } from '../../components';
 import type { Credentials } from '../../session/useSignIn';
 
-export function DemoAccounts({
+export function SignInExtras({
   onChoose,
 }: {
   onChoose(credentials: Credentials): void;

@@ -1,0 +1,1 @@
+export { AppOffer as SignInExtras } from './AppOffer';
