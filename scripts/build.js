@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-const withVite = configFile => async () =>
-  (await import('vite')).build({ configFile, logLevel: 'error' });
+const withVite = (configFile, mode) => async () =>
+  (await import('vite')).build({ configFile, mode, logLevel: 'error' });
 
 const targets = {
   async server() {
@@ -30,6 +30,7 @@ const targets = {
   },
   office: withVite('apps/backoffice/vite.config.ts'),
   app: withVite('apps/mobile/vite.config.mts'),
+  me: withVite('apps/mobile/vite.config.mts', 'me'),
 };
 
 const named = process.argv.slice(2);

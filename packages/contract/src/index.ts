@@ -12,6 +12,7 @@ export * from './fraud';
 export * from './months';
 export * from './notices';
 export * from './office';
+export * from './operations';
 export * from './people';
 export * from './punches';
 export * from './records';

@@ -11,10 +11,12 @@ import { supportNotices } from './support/notices';
 import { terminalNotices } from './terminals/notices';
 import { peopleNotices } from './people-notices';
 import { rosterNotices } from './roster-notices';
+import { operationNotices } from './operations';
 
 const NOTICES = {
   ...fraudNotices,
   ...monthNotices,
+  ...operationNotices,
   ...recordNotices,
   ...requestNotices,
   ...peopleNotices,

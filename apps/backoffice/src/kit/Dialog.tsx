@@ -1,5 +1,5 @@
 import { Group, Modal, Stack, type MantineSize } from '@mantine/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './Dialog.module.css';
 
@@ -9,6 +9,9 @@ export interface DialogProps {
   size?: MantineSize | number | string;
   children?: ReactNode;
 }
+
+/** Every open dialog hears Escape, and only the last may act on it. */
+const openDialogs = new Set<string>();
 
 /** Open for as long as it is mounted, so that each opening starts afresh. */
 export function Dialog({
@@ -20,10 +23,15 @@ export function Dialog({
   const { t } = useTranslation();
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
+  const id = useId();
+  useEffect(() => {
+    openDialogs.add(id);
+    return () => void openDialogs.delete(id);
+  }, [id]);
   return (
     <Modal.Root
       opened
-      onClose={onClose}
+      onClose={() => [...openDialogs].at(-1) === id && onClose()}
       size={size}
       radius={16}
       padding="lg"

@@ -9,26 +9,32 @@ import {
 } from 'react-hook-form';
 import { pointOutHalfTyped } from './fields';
 import { ErrorNote } from './states';
+import { useQuestion } from './useQuestion';
 
 export interface FormProps<Values extends FieldValues, Result> {
   form: UseFormReturn<Values, unknown, Result>;
   /** A refusal that it throws is shown beside its field, or else above the buttons. */
   onSubmit(values: Result): Promise<unknown>;
+  /** What must be confirmed before these values are saved, if anything. */
+  question?(values: Result): Promise<string | undefined>;
   children?: ReactNode;
 }
 
 export function Form<Values extends FieldValues, Result>({
   form,
   onSubmit,
+  question,
   footer,
   children,
 }: FormProps<Values, Result> & { footer: ReactNode }): ReactNode {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const element = useRef<HTMLFormElement>(null);
+  const [questionDialog, ask] = useQuestion();
 
   async function submit(values: Result): Promise<void> {
     try {
-      await onSubmit(values);
+      const text = await question?.(values);
+      if (!text || (await ask(text))) await onSubmit(values);
     } catch (error) {
       showRefusal(form, error, field =>
         Boolean(element.current?.elements.namedItem(field)),
@@ -53,6 +59,7 @@ export function Form<Values extends FieldValues, Result>({
         <ErrorNote error={errors.root} />
         {footer}
       </Stack>
+      {questionDialog}
     </form>
   );
 }

@@ -19,6 +19,7 @@ interface ActionProps extends DialogProps {
 export function FormDialog<Values extends FieldValues, Result>({
   form,
   onSubmit,
+  question,
   action,
   danger,
   children,
@@ -59,6 +60,7 @@ export function FormDialog<Values extends FieldValues, Result>({
       <Form
         form={form}
         onSubmit={values => onSubmit(values).then(onClose)}
+        question={question}
         footer={footer}
       >
         {children}
@@ -72,7 +74,11 @@ export function ConfirmDialog({
   onConfirm,
   children,
   ...dialog
-}: ActionProps & { action: string; onConfirm(): Promise<unknown> }): ReactNode {
+}: ActionProps & {
+  action: string;
+  question?(): Promise<string | undefined>;
+  onConfirm(): Promise<unknown>;
+}): ReactNode {
   const form = useForm();
   return (
     <FormDialog {...dialog} form={form} onSubmit={() => onConfirm()}>

@@ -17,4 +17,5 @@ export * from './SearchBox';
 export * from './states';
 export * from './status';
 export * from './useFormat';
+export * from './useQuestion';
 export * from './useUrlState';

@@ -10,6 +10,7 @@ import { NoticeBell } from './NoticeBell';
 import { Preferences } from './Preferences';
 import { SideMenu } from './SideMenu';
 import { useLiveUpdates } from './useLiveUpdates';
+import { LongWork } from './LongWork';
 
 export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function Layout({ onSignedOut }: { onSignedOut(): void }): ReactNode {
       </AppShell.Navbar>
       <AppShell.Main>
         <CurrentPage />
+        <LongWork />
       </AppShell.Main>
     </AppShell>
   );

@@ -25,6 +25,7 @@ import { terminalReceivers } from './routes/receivers';
 import { terminalRoutes } from './routes/terminals';
 import { jobsOf } from './jobs';
 import { dayRoutes } from './routes/days';
+import { operationRoutes } from './routes/operations';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -50,6 +51,7 @@ const AREAS = [
   supportRoutes,
   fileRoutes,
   eventRoutes,
+  operationRoutes,
 ];
 
 export interface AppOptions extends HttpOptions {

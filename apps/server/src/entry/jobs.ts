@@ -14,6 +14,8 @@ import type { Services } from '../platform/services';
 import { freezeMonth } from '../workflows/months/close';
 import { purgeOldSelfies } from '../workflows/months/retention';
 import { resumeTasks, type Task } from '../platform/tasks/tasks';
+import { backUpIfDue } from '../workflows/backup/nightly';
+import { applyDueChanges } from '../workflows/people/standing';
 
 const TASKS: Task[] = [];
 
@@ -36,9 +38,11 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
       'resume-tasks': every(10 * SECOND, now =>
         resumeTasks(services, TASKS, now),
       ),
+      'apply-due-changes': every(MINUTE, () => applyDueChanges(db)),
       'settle-days': every(MINUTE, now => recountOutdatedDays(db, now)),
       'watch-terminals': every(10 * MINUTE, now => tellOfSilence(db, now)),
       'purge-selfies': every(HOUR, now => purgeOldSelfies(services, now)),
+      'back-up': every(10 * MINUTE, now => backUpIfDue(services, now)),
       'sweep-files': every(MINUTE, () => sweepFiles(services)),
       'sweep-accounts': every(HOUR, now =>
         db.write(SYSTEM, tx =>

@@ -1,6 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database/database';
 import type { FileStore } from './stores/store';
+import type { StorageSettings } from './storage';
+
+export interface NightlyBackups {
+  of: StorageSettings;
+  folder: string;
+  keep: number;
+}
 
 /** What routes, services and jobs work with. */
 export interface Services {
@@ -8,4 +15,5 @@ export interface Services {
   files: FileStore;
   log: FastifyBaseLogger;
   terminalPort?: number;
+  nightlyBackups?: NightlyBackups;
 }

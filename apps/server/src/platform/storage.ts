@@ -1,4 +1,4 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { copyToSqlite } from './database/copy';
 import type { Database } from './database/database';
@@ -6,6 +6,7 @@ import { migrate } from './migrations/migrate';
 import { IN_MEMORY, openSqlite } from './database/sqlite';
 import type { S3Settings } from './stores/s3-store';
 import { folderStore, memoryStore, type FileStore } from './stores/store';
+import { withScratchFolder } from './scratch';
 
 export interface Storage {
   db: Database;
@@ -43,11 +44,15 @@ export async function connectStorage({
 /** Opens the storage and brings it to this program's format, keeping a copy of an older database. */
 export async function openStorage(settings: StorageSettings): Promise<Storage> {
   const storage = await connectStorage(settings);
+  const { data = '.' } = settings;
   const backUp = (format: number): Promise<void> =>
-    copyToSqlite(
-      storage.db,
-      join(settings.data ?? '', `format-${format}-${Date.now()}.sqlite`),
-    );
+    withScratchFolder(data, async scratch => {
+      const name = `format-${format}.sqlite`;
+      // A failed upgrade's copy would otherwise need room beside this one.
+      await rm(join(data, name), { force: true });
+      await copyToSqlite(storage.db, join(scratch, name));
+      await rename(join(scratch, name), join(data, name));
+    });
   try {
     await migrate(storage.db, { backUp });
   } catch (error) {

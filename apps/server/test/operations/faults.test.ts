@@ -118,8 +118,11 @@ if (onPostgres) {
         .status,
     ).toBe(500);
     expect((await sari.call(punchCalls.today)).next).toBe('out');
+    const health = async () => (await fetch(`${server.url}/health`)).status;
+    expect(await health()).toBe(500);
 
     limitFiles('unlimited');
+    await expect.poll(health, { timeout: 15_000 }).toBe(200);
     expect((await sari.try(punchCalls.create, { body })).status).toBe(201);
     await server.kill();
     await restart();

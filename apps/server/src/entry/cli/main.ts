@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import product from '../../../../../package.json' with { type: 'json' };
 import { init, resetAccessOf } from './accounts';
 import { backup, moveToPostgres, restore } from './backup';
-import { DEFAULT_PORT, parsePort } from './running';
+import { DEFAULT_PORT, parsePort, parseCount } from './running';
 import type { ServeOptions } from './serve';
 
 // Whatever this program writes is private to its owner.
@@ -48,6 +48,16 @@ withData('serve', 'run the server')
   .option(
     '--trust-proxy <address...>',
     'believe forwarded addresses from these proxies',
+  )
+  .option(
+    '--backups <dir>',
+    'where nightly backups go (default: backups in the data folder)',
+  )
+  .option(
+    '--keep-backups <n>',
+    'how many nightly backups to keep; 0 makes none',
+    parseCount,
+    7,
   )
   .action(async (options: ServeOptions) =>
     (await import('./serve')).serve(options),

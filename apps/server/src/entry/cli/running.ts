@@ -12,6 +12,11 @@ export function parsePort(text: string): number {
   throw new InvalidArgumentError('A port is a number from 0 to 65535.');
 }
 
+export function parseCount(text: string): number {
+  if (/^\d+$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('Give a whole number, such as 7.');
+}
+
 export function stopOnSignal(server: RunningServer): void {
   const stop = (): void => {
     setTimeout(() => process.exit(1), GRACE_MS);

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { readFile } from 'node:fs/promises';
 import { listen } from '../server';
 import { openStorage } from '../../platform/storage';
@@ -12,6 +13,8 @@ export interface ServeOptions {
   trustProxy?: string[];
   tlsCert?: string;
   tlsKey?: string;
+  backups?: string;
+  keepBackups: number;
 }
 
 async function certificate({
@@ -26,14 +29,23 @@ async function certificate({
 
 export async function serve(options: ServeOptions): Promise<void> {
   const https = await certificate(options);
-  const storage = await openStorage(storageSettings(options.data, {}));
+  const {
+    data,
+    backups: folder = join(data, 'backups'),
+    keepBackups: keep,
+  } = options;
+  const settings = storageSettings(data, {});
+  const storage = await openStorage(settings);
   const server = await listen(storage, {
     ...options,
     https,
+    nightlyBackups: keep > 0 ? { of: settings, folder, keep } : undefined,
     pages: PAGES,
     logger: { level: 'warn' },
   });
   stopOnSignal(server);
-  console.log(`Listening on ${server.url}\nBack office: ${server.url}/office/`);
+  console.log(
+    `Listening on ${server.url}\nBack office: ${server.url}/office/\nSelf-service: ${server.url}/me/`,
+  );
   if (server.terminalUrl) console.log(`Terminals alone: ${server.terminalUrl}`);
 }

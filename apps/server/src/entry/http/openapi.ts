@@ -7,13 +7,6 @@ import product from '../../../../../package.json' with { type: 'json' };
 import { route } from './route';
 
 const calls = endpoints({
-  health: {
-    method: 'GET',
-    path: '/health',
-    summary: 'Whether the server and its database answer',
-    access: 'public',
-    response: z.object({ status: z.literal('ok'), version: z.string() }),
-  },
   openApi: {
     method: 'GET',
     path: '/openapi.json',
@@ -73,8 +66,4 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     },
   });
   route(app, calls.openApi, async () => app.swagger());
-  route(app, calls.health, async () => {
-    await app.services.db.read.selectFrom('format').selectAll().execute();
-    return { status: 'ok' as const, version: product.version };
-  });
 }

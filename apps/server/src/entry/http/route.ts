@@ -13,6 +13,7 @@ import { languageOf } from './errors';
 import { parseInput, readUpload } from './input';
 import type { UploadedFile } from '../../platform/uploads';
 import { untilStartedTasksEnd } from '../../platform/tasks/tasks';
+import { applyDueChanges } from '../../workflows/people/standing';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -65,7 +66,12 @@ export function route<E extends Endpoint>(
         'cache-control': 'no-store',
         'x-content-type-options': 'nosniff',
       });
-      request.caller = await authorise(app.services.db, request, access);
+      request.caller = await authorise(
+        app.services.db,
+        request,
+        access,
+        applyDueChanges,
+      );
     },
     async handler(request, reply) {
       if (upload && request.isMultipart()) await app.limitUploads(request);

@@ -8,6 +8,7 @@ import fastify, {
 import type { Storage } from '../../platform/storage';
 import { sendError } from './errors';
 import { Refusal } from '../../platform/refusal';
+import type { NightlyBackups } from '../../platform/services';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 
@@ -18,6 +19,7 @@ export interface HttpOptions {
   https?: { cert: Buffer; key: Buffer };
   /** The plain-HTTP port that serves terminals alone. */
   terminalPort?: number;
+  nightlyBackups?: NightlyBackups;
 }
 
 /** Fastify with the limits and the refusals that both ports share. */
@@ -40,6 +42,7 @@ export function createHttpServer(
     ...storage,
     log: app.log,
     terminalPort: options.terminalPort,
+    nightlyBackups: options.nightlyBackups,
   });
   app.decorateRequest('caller', undefined);
   app.setErrorHandler(sendError);

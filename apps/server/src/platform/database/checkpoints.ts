@@ -9,6 +9,8 @@ const FINISH_AT = 16_000;
 
 export interface Checkpoints {
   afterCommit(): void;
+  /** Empties the log now or, while a backup still reads it, after a later commit. */
+  emptySoon(): void;
   close(): Promise<void>;
 }
 
@@ -36,8 +38,23 @@ export function checkpointsFor(writer: Sqlite.Database): Checkpoints {
       await pool.run(writer.name);
   }
 
+  let mustEmpty = false;
+  function empty(): void {
+    const patience = Number(writer.pragma('busy_timeout', { simple: true }));
+    writer.pragma('busy_timeout = 0');
+    try {
+      mustEmpty =
+        writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) !== 0;
+    } catch {
+      mustEmpty = true;
+    }
+    writer.pragma(`busy_timeout = ${patience}`);
+  }
+
   return {
+    emptySoon: empty,
     afterCommit() {
+      if (mustEmpty) empty();
       copying ??= copyIfLong()
         .catch(ignore)
         .finally(() => (copying = undefined));

@@ -1,4 +1,4 @@
-import { mkdtemp, open, rm } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SYSTEM, type Database } from './database';
 import { formatOf, migrate } from '../migrations/migrate';
@@ -6,6 +6,7 @@ import { chunksOf } from './prepared';
 import { openSqlite } from './sqlite';
 import type { FileStore } from '../stores/store';
 import { copyRows, vacuumInto } from './copy-queries';
+import { withScratchFolder } from '../scratch';
 
 /** Copies a database as it stands at one moment, in its own format, into an empty one of either kind. */
 export async function copyDatabase(
@@ -38,17 +39,14 @@ export async function copyUpgraded(
   to: Database,
   folder: string,
 ): Promise<void> {
-  const scratch = await mkdtemp(join(folder, 'upgrading-'));
-  try {
+  await withScratchFolder(folder, async scratch => {
     const file = join(scratch, 'copy.sqlite');
     await copyToSqlite(from, file);
     const copy = openSqlite(file);
     await migrate(copy)
       .then(() => copyDatabase(copy, to))
       .finally(() => copy.close());
-  } finally {
-    await rm(scratch, { recursive: true });
-  }
+  });
 }
 
 /** Gives the ids that could not be read. */

@@ -42,6 +42,8 @@ export interface Database {
   ): Promise<Result>;
   /** Lets `work` read whole tables, a batch at a time, all as they stood at one moment. */
   snapshot(work: (batchesOf: TableReader) => Promise<void>): Promise<void>;
+  /** Call after an erasure, so that the database's log keeps no copy of what was erased. */
+  forgetDeleted(): Promise<void>;
   onCommit(listener: () => void): void;
   close(): Promise<void>;
 }

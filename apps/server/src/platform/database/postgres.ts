@@ -106,6 +106,8 @@ export function openPostgres(url: string): Database {
         client.release(true);
       }
     },
+    // Its files and its log are its own administrator's to vacuum and rotate.
+    forgetDeleted: async () => undefined,
     onCommit: listener => void listeners.push(listener),
     close: async () => void (await Promise.all([readers.end(), writers.end()])),
   };

@@ -58,6 +58,8 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
   if (!readonly) writer.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose the last commits.
   writer.pragma('synchronous = FULL');
+  // Erased personal text must not stay readable in the file.
+  writer.pragma('secure_delete = ON');
   writer.pragma('temp_store = MEMORY');
   // The system caches the file as well, so more than these 10 MB buys little.
   writer.pragma('cache_size = -10000');
@@ -140,6 +142,10 @@ export function openSqlite(file: string, { readonly = false } = {}): Database {
         }
         yield batch;
       }).finally(() => own.close());
+    },
+    async forgetDeleted() {
+      while (committing) await committing;
+      checkpoints.emptySoon();
     },
     onCommit: listener => void listeners.push(listener),
     async close() {

@@ -17,8 +17,10 @@ import { supportTables, type SupportTables } from './support';
 import { terminalTables, type TerminalTables } from './terminals';
 import type { TableSpecs } from './columns';
 import { taskTables, type TaskTables } from './tasks';
+import { backupTables, type BackupTables } from './backups';
 
 export type Tables = { format: { version: number } } & AccountTables &
+  BackupTables &
   CompanyTables &
   DayTables &
   EventTables &
@@ -39,6 +41,7 @@ export type Tables = { format: { version: number } } & AccountTables &
 /** Today's tables. A change here needs a step in `../migrations`. */
 export const tableSpecs: TableSpecs = {
   ...accountTables,
+  ...backupTables,
   ...companyTables,
   ...dayTables,
   ...eventTables,

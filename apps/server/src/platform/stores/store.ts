@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile, link } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /** Where files' bytes live. A file is written once and never changed. */
@@ -9,8 +9,24 @@ export interface FileStore {
   remove(id: string): Promise<void>;
 }
 
+const pathIn = (folder: string, id: string): string =>
+  join(folder, id.slice(0, 2), id);
+
+/** Lets a second folder store share a file's bytes on disk. It tells whether the first had the file and could share it. */
+export async function shareFile(
+  id: string,
+  from: string,
+  to: string,
+): Promise<boolean> {
+  await mkdir(dirname(pathIn(to, id)), { recursive: true, mode: 0o700 });
+  return link(pathIn(from, id), pathIn(to, id)).then(
+    () => true,
+    () => false,
+  );
+}
+
 export function folderStore(folder: string): FileStore {
-  const pathOf = (id: string): string => join(folder, id.slice(0, 2), id);
+  const pathOf = (id: string): string => pathIn(folder, id);
   return {
     async put(id, bytes) {
       const path = pathOf(id);

@@ -1,4 +1,5 @@
 import type { Db } from '../../platform/database/database';
+import type { Row } from '../../platform/schema/tables';
 
 /** The files that records still need, or may yet claim. */
 export async function liveFileIds(db: Db, now: number): Promise<string[]> {
@@ -10,4 +11,18 @@ export async function liveFileIds(db: Db, now: number): Promise<string[]> {
     )
     .execute();
   return rows.map(row => row.id);
+}
+
+export function nightlyState(
+  db: Db,
+): Promise<Row<'nightlyBackup'> | undefined> {
+  return db.selectFrom('nightlyBackup').selectAll().executeTakeFirst();
+}
+
+export async function saveNightlyState(
+  tx: Db,
+  state: Row<'nightlyBackup'>,
+): Promise<void> {
+  await tx.deleteFrom('nightlyBackup').execute();
+  await tx.insertInto('nightlyBackup').values(state).execute();
 }

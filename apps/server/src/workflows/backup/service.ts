@@ -1,11 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import { existsSync, readdirSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { rename } from 'node:fs/promises';
+import { join, resolve, dirname } from 'node:path';
 import { allCompanyIds } from '../../organisation/company/queries';
 import { formatOf } from '../../platform/migrations/migrate';
 import { openSqlite } from '../../platform/database/sqlite';
-import { folderStore } from '../../platform/stores/store';
+import { folderStore, shareFile } from '../../platform/stores/store';
 import {
   DATABASE_FILE,
   connectStorage,
@@ -19,6 +19,7 @@ import {
   copyUpgraded,
 } from '../../platform/database/copy';
 import { liveFileIds } from './queries';
+import { withScratchFolder } from '../../platform/scratch';
 
 export interface Copied {
   files: number;
@@ -34,19 +35,18 @@ async function using<Result>(
   return work(storage).finally(() => storage.db.close());
 }
 
-/** A backup is itself a data folder. It appears under its name only once it is whole. */
+/** A backup is itself a data folder. It appears under its name only once it is whole, and shares the bytes of the files that an `earlier` one has. */
 export async function backUp(
   settings: StorageSettings,
   to: string,
+  earlier?: string,
 ): Promise<Copied> {
   if (existsSync(to) && readdirSync(to).length > 0) {
     throw new Error(
       `${to} is not empty. Name a new folder, so that no earlier backup is overwritten.`,
     );
   }
-  const partial = `${resolve(to)}.partial-${process.pid}`;
-  await mkdir(partial, { recursive: true });
-  try {
+  return withScratchFolder(dirname(resolve(to)), async partial => {
     const copied = await using(settings, async live => {
       if ((await formatOf(live.db.read)) === 0)
         throw new Error(
@@ -56,8 +56,15 @@ export async function backUp(
       const ids = await using({ data: partial }, ({ db }) =>
         liveFileIds(db.read, Date.now()),
       );
+      const fresh: string[] = [];
+      for (const id of ids) {
+        const shared =
+          earlier &&
+          (await shareFile(id, join(earlier, 'files'), join(partial, 'files')));
+        if (!shared) fresh.push(id);
+      }
       const unread = await copyFiles(
-        ids,
+        fresh,
         live.files,
         folderStore(join(partial, 'files')),
       );
@@ -72,9 +79,7 @@ export async function backUp(
     });
     await rename(partial, to);
     return copied;
-  } finally {
-    await rm(partial, { recursive: true, force: true });
-  }
+  });
 }
 
 /** Fills storage that holds no company. The database comes last and in one transaction, so a failure can be retried. */
@@ -101,16 +106,21 @@ export async function restoreFrom(
     const inPlace =
       !settings.s3 && resolve(from) === resolve(settings.data ?? '');
     const ids = inPlace ? [] : await liveFileIds(source.read, Date.now());
-    const missing = await copyFiles(
-      ids,
-      folderStore(join(from, 'files')),
-      target.files,
-    );
-    const targetIsNewer = (await formatOf(target.db.read)) > format;
-    await (targetIsNewer
-      ? copyUpgraded(source, target.db, settings.data ?? '')
-      : copyDatabase(source, target.db));
-    return { files: ids.length - missing.length, missing };
+    try {
+      const missing = await copyFiles(
+        ids,
+        folderStore(join(from, 'files')),
+        target.files,
+      );
+      const targetIsNewer = (await formatOf(target.db.read)) > format;
+      await (targetIsNewer
+        ? copyUpgraded(source, target.db, settings.data ?? '')
+        : copyDatabase(source, target.db));
+      return { files: ids.length - missing.length, missing };
+    } catch (error) {
+      await Promise.allSettled(ids.map(id => target.files.remove(id)));
+      throw error;
+    }
   }).finally(() => source.close());
 }
 

@@ -6,10 +6,10 @@ import { people } from './people';
 import { requests } from './requests';
 import { roster } from './roster';
 import { terminals } from './terminals';
-import { tasks } from './tasks';
+import { operations } from './operations';
 
 const PARTS = [
-  tasks,
+  operations,
   people,
   roster,
   requests,

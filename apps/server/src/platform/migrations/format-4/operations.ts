@@ -2,9 +2,12 @@ import { dialectOf } from '../../database/database';
 import { createTables } from '../../schema/columns';
 import type { Step } from '../changes';
 
-export const tasks: Step[] = [
+export const operations: Step[] = [
   tx =>
     createTables(tx, dialectOf(tx), {
+      nightlyBackup: {
+        columns: { dueAt: 'instant', lastAt: 'instant?', failure: 'text?' },
+      },
       tasks: {
         columns: {
           id: 'text',
