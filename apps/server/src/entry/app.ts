@@ -9,7 +9,7 @@ import { fileRoutes } from './routes/files';
 import { fraudRoutes } from './routes/fraud';
 import { createHttpServer, type HttpOptions } from './http/server';
 import { serveOpenApi } from './http/openapi';
-import { serveOffice, servePreview } from './http/pages';
+import { serveOffice, servePreview, serveSelfService } from './http/pages';
 import { acceptUploads } from './http/uploads';
 import { importRoutes } from './routes/imports';
 import { Jobs } from '../platform/jobs/jobs';
@@ -55,8 +55,10 @@ const AREAS = [
 ];
 
 export interface AppOptions extends HttpOptions {
-  /** The folder that holds the built `office` and `app` pages. */
+  /** The folder that holds the built pages. */
   pages?: string;
+  /** The data folder, where the company may put its APK. */
+  data?: string;
   /** Also serve the phone preview. */
   preview?: boolean;
 }
@@ -79,9 +81,12 @@ export async function buildApp(
     for (const routes of AREAS) routes(api);
   });
   await app.register(async scope => terminalReceivers(scope));
-  if (pages)
-    await app.register(scope => serveOffice(scope, join(pages, 'office')));
-  if (pages && preview)
+  if (!pages) return app;
+  await app.register(scope => serveOffice(scope, join(pages, 'office')));
+  await app.register(scope =>
+    serveSelfService(scope, join(pages, 'me'), options.data),
+  );
+  if (preview)
     await app.register(scope => servePreview(scope, join(pages, 'app')));
   return app;
 }
