@@ -2,6 +2,7 @@ import { OVERTIME_DAY_TYPES } from '@attendance/rules';
 import { z } from 'zod';
 import { endpoints } from '../core/endpoint';
 import { DateText, TimeZone } from '../core/fields';
+import { Figures } from '../days';
 import { MonthSummary } from '../summary';
 import { ByMonth } from './close';
 
@@ -42,10 +43,7 @@ export const PayrollItem = MonthSummary.extend({
   nationalId: z.string().nullable(),
   branchName: z.string().nullable(),
   department: z.string().nullable(),
-  scheduledDays: z.number(),
-  lateDays: z.number(),
-  earlyLeaveMinutes: z.number(),
-  workedHours: z.number(),
+  ...Figures.shape,
   paidLeaveDays: z.number(),
   unpaidLeaveDays: z.number(),
   leave: z.array(

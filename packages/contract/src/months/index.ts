@@ -3,3 +3,4 @@ export * from './close';
 export * from './export';
 export * from './notices';
 export * from './recap';
+export * from './report';

@@ -3,11 +3,15 @@ import {
   exportCalls,
   monthCalls,
   recapCalls,
+  reportCalls,
   summaryCalls,
+  type ReportScope,
 } from '@attendance/contract';
-import { monthOf, type Month } from '@attendance/rules';
+import { monthOf, totalsOf, type Instant, type Month } from '@attendance/rules';
 import type { FastifyInstance } from 'fastify';
-import { companyScope } from '../../organisation/accounts/callers';
+import { companyScope, type Caller } from '../../organisation/accounts/callers';
+import { loadCompany } from '../../organisation/company/company';
+import { slicePage } from '../../platform/database/paging';
 import { download, route } from '../http/route';
 import { loadPerson } from '../../organisation/people/person';
 import { todayOf } from '../../features/clocking/punches/context';
@@ -19,6 +23,7 @@ import {
 } from '../../workflows/months/api-keys';
 import { readChecklist } from '../../workflows/months/checklist';
 import { closeMonth, reopenMonth } from '../../workflows/months/close';
+import { exportReport } from '../../workflows/months/export/report';
 import { exportMonth } from '../../workflows/months/export/service';
 import {
   loadPeriod,
@@ -27,6 +32,7 @@ import {
   type Period,
 } from '../../workflows/months/period';
 import { branchTotals, recapGrid } from '../../workflows/months/recap';
+import { reportBranches, reportRows } from '../../workflows/months/report';
 import { readSummary } from '../../workflows/months/summary';
 import {
   limitedTo,
@@ -71,6 +77,23 @@ export function monthRoutes(app: FastifyInstance): void {
     ),
     next: null,
   }));
+
+  async function reportFor(caller: Caller, { from, to, branchId, by }: ReportScope, now: Instant) {
+    const company = await loadCompany(db.read, caller.companyId);
+    const managerId = limitedTo(caller, 'attendance.read');
+    const scope = { from, to, branchId, by, managerId };
+    return { company, rows: await reportRows(db, company, scope, now) };
+  }
+
+  route(app, reportCalls.read, async ({ caller, query, now }) => {
+    const { company, rows } = await reportFor(caller, query, now);
+    return { ...slicePage(rows, query), totals: totalsOf(rows), branches: reportBranches(company, rows) };
+  });
+
+  route(app, reportCalls.download, async ({ caller, query, language, now, reply }) => {
+    const { company, rows } = await reportFor(caller, query, now);
+    return download(reply, await exportReport(db, caller, company, rows, { ...query, language }));
+  });
 
   route(app, monthCalls.read, async ({ caller, params, now }) =>
     toMonthState(db.read, await periodFor(caller, params), now),

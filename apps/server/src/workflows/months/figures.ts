@@ -1,16 +1,18 @@
 import type { MonthSummary, Page, Paging } from '@attendance/contract';
 import {
   onPayroll,
+  totalsOf,
   type Day,
+  type DayFigures,
   type Instant,
   type PayrollFigures,
-  type Totals,
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
 import { readDays, recountOutdatedDays } from '../../days/read';
 import { orNotFound } from '../../platform/refusal';
+import { giveWay } from '../../platform/tasks/give-way';
 import type { Employed, Person } from '../../organisation/people/person';
 import {
   employedPage,
@@ -25,15 +27,18 @@ import { tallyFigures } from './tally';
 /** Few enough that a punch never waits long for its turn. */
 const PEOPLE_PER_TURN = 256;
 
+export type StaffScope = Partial<Omit<StaffFilter, 'cursor'>>;
+
 async function* inTurns<Item>(
   pageAt: (paging: Paging) => Promise<Page<Item>>,
+  pause: () => Promise<void> = nextTurn,
 ): AsyncGenerator<Item[]> {
   let cursor: string | undefined;
   do {
     const page = await pageAt({ limit: PEOPLE_PER_TURN, cursor });
     yield page.items;
     cursor = page.next ?? undefined;
-    await nextTurn();
+    if (cursor) await pause();
   } while (cursor);
 }
 
@@ -41,9 +46,9 @@ async function* inTurns<Item>(
 export function staffInTurns(
   db: Db,
   companyId: string,
-  filter: Partial<Omit<StaffFilter, 'cursor'>> = {},
+  filter: StaffScope = {},
 ): AsyncGenerator<StaffMember[]> {
-  return inTurns(paging => staffPage(db, companyId, { ...paging, ...filter }));
+  return inTurns(paging => staffPage(db, companyId, { ...paging, ...filter }), giveWay);
 }
 
 async function frozenFigures(
@@ -87,44 +92,37 @@ export interface PayrollLine<Someone = StaffMember> {
   figures: PayrollFigures;
 }
 
-async function figuresFor(
-  db: Db,
-  period: Period,
-  people: readonly Employed[],
-  now: Instant,
-): Promise<(PayrollFigures | undefined)[]> {
-  if (!period.lock?.frozen) return tallyFigures(db, period, people, now);
-  const frozen = await frozenFigures(db, period, people);
-  return people.map(({ id }) => {
-    const stored = frozen.get(id);
-    return stored ? (JSON.parse(stored) as PayrollFigures) : undefined;
-  });
-}
-
-async function payrollLines<Someone extends Employed>(
+/**
+ * The figures of those who are on the month's payroll: the frozen ones, else the sum of their
+ * days, which must be up to date.
+ */
+export async function payrollLines<Someone extends Employed>(
   db: Db,
   period: Period,
   people: readonly Someone[],
   now: Instant,
 ): Promise<PayrollLine<Someone>[]> {
-  const all = await figuresFor(db, period, people, now);
-  return people.flatMap((person, index) => {
+  const { lock, range } = period;
+  const frozen = lock?.frozen ? await frozenFigures(db, period, people) : undefined;
+  const listed = people.filter(({ id }) => frozen?.has(id) ?? true);
+  const all =
+    frozen && range.from === lock?.fromDate && range.to === lock.toDate
+      ? listed.map(({ id }) => JSON.parse(orNotFound(frozen.get(id))) as PayrollFigures)
+      : await tallyFigures(db, period, listed, now);
+  return listed.flatMap((person, index) => {
     const figures = all[index];
     return figures ? { person, figures } : [];
   });
 }
 
-/** The figures of those who are on the month's payroll: the frozen ones, else the sum of their days. */
 export async function* figuresInTurns(
   db: Database,
   period: Period,
   now: Instant,
-  managerId?: string,
+  filter?: StaffScope,
 ): AsyncGenerator<PayrollLine[]> {
   if (!period.lock) await recountOutdatedDays(db, now);
-  for await (const people of staffInTurns(db.read, period.company.id, {
-    managerId,
-  }))
+  for await (const people of staffInTurns(db.read, period.company.id, filter))
     yield payrollLines(db.read, period, people, now);
 }
 
@@ -153,7 +151,7 @@ export async function figuresById(
 export function toMonthSummary(
   { month, range, lock }: Period,
   employeeId: string,
-  totals: Totals,
+  figures: DayFigures,
 ): MonthSummary {
   return {
     id: `${employeeId}_${month}`,
@@ -161,13 +159,7 @@ export function toMonthSummary(
     month,
     from: range.from,
     to: range.to,
-    presentDays: totals.presentDays,
-    lateMinutes: totals.lateMinutes,
-    absentDays: totals.absentDays,
-    leaveDays: totals.leaveDays,
-    overtimeHours: totals.overtimeHours,
-    incompleteDays: totals.incompleteDays,
-    reviewDays: totals.reviewDays,
+    ...totalsOf([figures]),
     locked: lock !== undefined,
     exportedAt: isoOrNull(lock?.exportedAt),
   };

@@ -4,6 +4,7 @@ import {
   toIso,
   type DateRange,
   type Instant,
+  type LocalDate,
   type Month,
 } from '@attendance/rules';
 import {
@@ -15,7 +16,7 @@ import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
 import { loadPeople } from '../../organisation/people/person';
 
-/** One payroll month of one company, as it stood when it was loaded. */
+/** One payroll month of one company, or some of its dates, as it stood when it was loaded. */
 export interface Period {
   company: Company;
   month: Month;
@@ -38,6 +39,13 @@ export async function loadPeriod(
 
 export function hasBegun({ company, range }: Period, now: Instant): boolean {
   return company.today(now) >= range.from;
+}
+
+/** The date whose branch a person is listed under: the last, or today while a planned move must still wait. */
+export function listedOn({ company, range, lock }: Period, now: Instant): LocalDate {
+  const today = company.today(now);
+  if (lock || today > range.to) return range.to;
+  return today < range.from ? range.from : today;
 }
 
 /** Whether a period is still the same dates under the same close, or still open. */

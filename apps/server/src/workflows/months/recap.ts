@@ -1,48 +1,67 @@
-import type { BranchTotals, Page, RecapRow } from '@attendance/contract';
-import {
-  leaveDaysOf,
-  recapLetter,
-  toHours,
-  totalsOf,
-  valueOn,
-  type Instant,
-  type PayrollFigures,
-} from '@attendance/rules';
-import type { Database } from '../../platform/database/database';
-import { groupBy } from '../../platform/database/prepared';
+import type { BranchTotals, Page, RecapDay, RecapFilter, RecapRow } from '@attendance/contract';
+import { recapLetter, totalsOf, valueOn, type Day, type Instant } from '@attendance/rules';
 import { firstFilledPage, toPersonRow } from '../../features/roster/grid';
-import {
-  staffPage,
-  type StaffFilter,
-} from '../../organisation/people/staff-queries';
-import { figuresById, payrollDays } from './figures';
-import type { Period } from './period';
+import { staffPage, type StaffMember } from '../../organisation/people/staff-queries';
+import type { Database } from '../../platform/database/database';
+import { slicePage } from '../../platform/database/paging';
+import { unsettledIn } from './checklist';
+import { figuresById, figuresInTurns, payrollDays, staffInTurns, type StaffScope } from './figures';
+import { listedOn, type Period } from './period';
+import { totalsByBranch } from './report';
 
-export function recapGrid(
+function toRecapDay(day: Day): RecapDay {
+  return {
+    date: day.date,
+    status: day.status,
+    employed: day.employed,
+    letter: recapLetter(day),
+    lateMinutes: day.lateMinutes,
+    permitMinutes: day.permitMinutes,
+    halfDayLeave: day.leaveDays === 0.5,
+    doubts: day.doubts,
+  };
+}
+
+async function staffWith(
   db: Database,
   period: Period,
-  filter: StaffFilter,
+  only: NonNullable<RecapFilter['only']>,
+  scope: StaffScope,
+  now: Instant,
+): Promise<StaffMember[]> {
+  const found: StaffMember[] = [];
+  if (only === 'absences') {
+    for await (const lines of figuresInTurns(db, period, now, scope))
+      found.push(...lines.flatMap(line => (line.figures.absentDays > 0 ? line.person : [])));
+    return found;
+  }
+  const groups = await unsettledIn(db, period, now);
+  const ids = new Set(groups.flatMap(({ items }) => items.map(item => item.employeeId)));
+  for await (const people of staffInTurns(db.read, period.company.id, scope))
+    found.push(...people.filter(person => ids.has(person.id)));
+  return found;
+}
+
+/** A branch's recap has everyone who has belonged to it during the month. */
+export async function recapGrid(
+  db: Database,
+  period: Period,
+  { only, cursor: start, limit, ...filter }: RecapFilter & { managerId?: string },
   now: Instant,
 ): Promise<Page<RecapRow>> {
   const { company, range } = period;
-  return firstFilledPage(filter.cursor, async cursor => {
-    const { items, next } = await staffPage(db.read, company.id, {
-      ...filter,
-      cursor,
-    });
-    const rows = (await payrollDays(db, period, items, now)).map(
-      ({ person, days }) => ({
-        ...toPersonRow(company, person, range.to),
-        ...totalsOf(days),
-        days: days.map(day => ({
-          date: day.date,
-          status: day.status,
-          letter: recapLetter(day),
-          lateMinutes: day.lateMinutes,
-          halfDayLeave: leaveDaysOf(day) === 0.5,
-        })),
-      }),
-    );
+  const date = listedOn(period, now);
+  const scope = { ...filter, during: { from: range.from, to: date } };
+  const chosen = only && (await staffWith(db, period, only, scope, now));
+  return firstFilledPage(start, async cursor => {
+    const { items, next } = chosen
+      ? slicePage(chosen, { cursor, limit })
+      : await staffPage(db.read, company.id, { ...scope, cursor, limit });
+    const rows = (await payrollDays(db, period, items, now)).map(({ person, days }) => ({
+      ...toPersonRow(company, person, date),
+      ...totalsOf(days),
+      days: days.map(toRecapDay),
+    }));
     return { items: rows, next };
   });
 }
@@ -53,26 +72,11 @@ export async function branchTotals(
   managerId: string | undefined,
   now: Instant,
 ): Promise<BranchTotals[]> {
-  const byBranch = groupBy(
+  const date = listedOn(period, now);
+  return totalsByBranch(
+    period.company,
     await figuresById(db, period, now, managerId),
-    ({ person }) => valueOn(person.terms, period.range.to).branchId,
+    line => valueOn(line.person.terms, date).branchId,
+    line => line.figures,
   );
-  return [...period.company.branches.values()].flatMap(({ id, name }) => {
-    const staff = byBranch.get(id);
-    if (!staff) return [];
-    const sum = (of: (figures: PayrollFigures) => number): number =>
-      staff.reduce((total, { figures }) => total + of(figures), 0);
-    return {
-      branchId: id,
-      branchName: name,
-      presentDays: sum(each => each.presentDays),
-      lateDays: sum(each => each.lateDays),
-      lateMinutes: sum(each => each.lateMinutes),
-      absentDays: sum(each => each.absentDays),
-      leaveDays: sum(each => each.leaveDays),
-      overtimeHours: toHours(sum(each => Math.round(each.overtimeHours * 60))),
-      incompleteDays: sum(each => each.incompleteDays),
-      reviewDays: sum(each => each.reviewDays),
-    };
-  });
 }

@@ -1,5 +1,5 @@
 import { say, type Wording } from '@attendance/contract';
-import type { Language } from '@attendance/rules';
+import { toHours, type DAY_FIGURES, type DayFigures, type Language } from '@attendance/rules';
 import type {
   ExportCell,
   Column,
@@ -34,6 +34,29 @@ export function own<Line>(
   width?: number,
 ): Field<Line> {
   return { key, kind, title, width, value: line => line[key] as ExportCell };
+}
+
+export interface Who {
+  employeeId: string;
+  employeeNumber: string | null;
+  fullName: string;
+}
+
+export const WHO: Field<Who>[] = [
+  own('employeeNumber', 'text', ['Employee number', 'No. karyawan']),
+  own('fullName', 'text', ['Name', 'Nama'], 28),
+];
+export const EMPLOYEE_ID = own<Who>('employeeId', 'text', ['System id', 'Id sistem'], 38);
+export const BRANCH = own<{ branchName: string | null }>('branchName', 'text', ['Branch', 'Cabang'], 22);
+export const WORK_DATE = own<{ date: string }>('date', 'date', ['Work date', 'Tanggal kerja']);
+
+export function figureField({ name, title, asHours }: (typeof DAY_FIGURES)[number]): Field<DayFigures> {
+  return {
+    key: asHours ?? name,
+    kind: 'number',
+    title,
+    value: line => (asHours ? toHours(line[name]) : line[name]),
+  };
 }
 
 export function sheetOf<Line>(

@@ -11,6 +11,7 @@ import {
   weightedHours,
   zoneOffset,
   type Instant,
+  type LocalDate,
   type OvertimeDay,
   type Zone,
 } from '@attendance/rules';
@@ -18,7 +19,7 @@ import type { Database } from '../../../platform/database/database';
 import { leaveKinds } from '../../../features/requests/kinds';
 import { toPersonRow } from '../../../features/roster/grid';
 import { figuresInTurns, toMonthSummary, type PayrollLine } from '../figures';
-import type { Period } from '../period';
+import { listedOn, type Period } from '../period';
 
 export interface LeaveColumn {
   kind: string;
@@ -31,6 +32,7 @@ export interface PayrollMonth {
   db: Database;
   period: Period;
   leave: LeaveColumn[];
+  branchDate: LocalDate;
   now: Instant;
 }
 
@@ -53,7 +55,7 @@ export async function loadPayrollMonth(
       paid: kind.paid,
     })),
   ];
-  return { db, period, leave, now };
+  return { db, period, leave, branchDate: listedOn(period, now), now };
 }
 
 /** `YYYY-MM-DD HH:mm:ss` on a zone's clock. A month has too many of these for moment's formatter. */
@@ -67,7 +69,7 @@ const hoursIn = (days: OvertimeDay[]): number =>
   toHours(days.reduce((sum, day) => sum + day.minutes, 0));
 
 function toItem(
-  { period, leave: columns }: PayrollMonth,
+  { period, leave: columns, branchDate }: PayrollMonth,
   { person, figures }: PayrollLine,
 ): PayrollItem {
   const { overtime, leaveByKind } = figures;
@@ -85,14 +87,10 @@ function toItem(
   );
   return Object.assign(
     toMonthSummary(period, person.id, figures),
-    toPersonRow(period.company, person, period.range.to),
+    toPersonRow(period.company, person, branchDate),
     {
       nationalId: person.nationalId,
       department: person.department,
-      scheduledDays: figures.scheduledDays,
-      lateDays: figures.lateDays,
-      earlyLeaveMinutes: figures.earlyLeaveMinutes,
-      workedHours: toHours(figures.workedMinutes),
       paidLeaveDays: figures.leaveDays - unpaidLeaveDays,
       unpaidLeaveDays,
       leave,
@@ -113,16 +111,7 @@ function toItem(
   );
 }
 
-export async function payrollItems(
-  source: PayrollMonth,
-): Promise<PayrollItem[]> {
-  const items: PayrollItem[] = [];
-  for await (const batch of figuresInTurns(
-    source.db,
-    source.period,
-    source.now,
-  )) {
-    items.push(...batch.map(counted => toItem(source, counted)));
-  }
-  return items;
+export async function* payrollItems(source: PayrollMonth): AsyncGenerator<PayrollItem[]> {
+  for await (const lines of figuresInTurns(source.db, source.period, source.now))
+    yield lines.map(line => toItem(source, line));
 }

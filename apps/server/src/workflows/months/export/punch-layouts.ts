@@ -14,6 +14,9 @@ import type {
 import { staffInTurns } from '../figures';
 import { wallTime, type PayrollMonth } from './payroll-month';
 
+/** Each has a month of punches to pair. */
+const PEOPLE_PER_TURN = 64;
+
 interface Layout {
   titles: string[];
   /** The rows for one person's work date. */
@@ -51,7 +54,7 @@ export function punchSheet(
   const { company, range, lock } = period;
   const { titles, rows } = LAYOUTS[layout];
   async function* allRows(): AsyncGenerator<ExportCell[][]> {
-    for await (const people of staffInTurns(db.read, company.id)) {
+    for await (const people of staffInTurns(db.read, company.id, { limit: PEOPLE_PER_TURN })) {
       for (const ledger of await loadLedgers(db.read, company, people, range)) {
         const timeline = timelineOf(ledger, lock?.closedAt ?? now);
         yield datesIn(range).flatMap(date =>

@@ -1,4 +1,4 @@
-import { exportFileName, type ExportQuery } from '@attendance/contract';
+import { exportFileName, type ExportQuery, type PayrollItem } from '@attendance/contract';
 import type { Instant, Language } from '@attendance/rules';
 import {
   companyScope,
@@ -8,18 +8,14 @@ import { audit } from '../../../organisation/audit/audit';
 import { reviseCompany } from '../../../organisation/company/company';
 import type { Database } from '../../../platform/database/database';
 import { HR, publish } from '../../../organisation/events/publish';
-import {
-  CSV_MIME,
-  XLSX_MIME,
-  writeCsv,
-  writeXlsx,
-  type ExportSheet,
-} from '../../../platform/spreadsheets/write';
+import { untilTasksEnd } from '../../../platform/tasks/tasks';
 import { reloadUnchanged, type Period } from '../period';
 import { updateApiKey } from '../api-key-queries';
 import { updateLock } from '../queries';
+import { daysSheet } from './days-sheet';
+import { asCsv, asJson, asWorkbook, type ExportFile, type FileContent } from './files';
 import { punchSheet } from './punch-layouts';
-import { daysSheet, overtimeSheet, summarySheet } from './sheets';
+import { overtimeSheet, summarySheet } from './sheets';
 import {
   loadPayrollMonth,
   payrollItems,
@@ -28,43 +24,29 @@ import {
 
 type Wanted = ExportQuery & { language: Language };
 
-interface Content {
-  mime: string;
-  content: Buffer | string;
-}
-
-const csv = async (sheet: Omit<ExportSheet, 'name'>): Promise<Content> => ({
-  mime: CSV_MIME,
-  content: await writeCsv(sheet),
-});
-
 async function render(
   source: PayrollMonth,
   { format, sheet, timeZone, language }: Wanted,
-): Promise<Content> {
+): Promise<FileContent> {
   if (format === 'odoo' || format === 'frappe')
-    return csv(punchSheet(source, format, timeZone));
+    return asCsv(punchSheet(source, format, timeZone));
+  if (format === 'json') return asJson(payrollItems(source));
   if (format === 'csv' && sheet === 'days')
-    return csv(daysSheet(source, 'program'));
-  const items = await payrollItems(source);
+    return asCsv(daysSheet(source, 'program'));
+  const items: PayrollItem[] = [];
+  for await (const batch of payrollItems(source)) items.push(...batch);
   if (format === 'csv') {
-    return csv(
+    return asCsv(
       sheet === 'overtime'
         ? overtimeSheet('program', items)
         : summarySheet(source, 'program', items),
     );
   }
-  if (format === 'json')
-    return {
-      mime: 'application/json; charset=utf-8',
-      content: JSON.stringify({ items, next: null }),
-    };
-  const sheets = [
+  return asWorkbook([
     summarySheet(source, language, items),
     daysSheet(source, language),
     overtimeSheet(language, items),
-  ];
-  return { mime: XLSX_MIME, content: await writeXlsx(sheets) };
+  ]);
 }
 
 /** A month's file. Only a closed month counts as exported: an open one gives a draft. */
@@ -74,10 +56,11 @@ export async function exportMonth(
   period: Period,
   wanted: Wanted,
   now: Instant,
-): Promise<Content & { name: string }> {
+): Promise<ExportFile> {
   const { companyId, apiKeyId } = caller;
   const { month } = period;
   const lock = period.lock && { ...period.lock, exportedAt: now };
+  if (!lock) await untilTasksEnd(db, companyId);
   const file = await render(
     await loadPayrollMonth(db, { ...period, lock }, now),
     wanted,

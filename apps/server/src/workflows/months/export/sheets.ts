@@ -1,52 +1,17 @@
-import type {
-  OvertimeLine,
-  PayrollItem,
-  ListedEmployee,
-  Wording,
-} from '@attendance/contract';
+import type { OvertimeLine, PayrollItem, Wording } from '@attendance/contract';
 import {
+  DAY_FIGURES,
   OVERTIME_RATES,
-  leaveDaysOf,
   minutesAtRate,
-  recapLetter,
   toHours,
-  zoneLabel,
-  type Day,
-  type DayStatus,
+  type DayFigure,
   type OvertimeDayType,
 } from '@attendance/rules';
 import type { ExportSheet } from '../../../platform/spreadsheets/write';
-import { payrollDays, staffInTurns } from '../figures';
-import { own, sheetOf, worded, type Field, type Reader } from './fields';
-import { wallTime, type PayrollMonth } from './payroll-month';
+import { BRANCH, EMPLOYEE_ID, WHO, WORK_DATE, figureField, own, sheetOf, worded, type Field, type Reader, type Who } from './fields';
+import type { PayrollMonth } from './payroll-month';
 
-type Who = Pick<ListedEmployee, 'employeeNumber' | 'fullName'>;
-
-const WHO: Field<Who>[] = [
-  own('employeeNumber', 'text', ['Employee number', 'No. karyawan']),
-  own('fullName', 'text', ['Name', 'Nama'], 28),
-];
-const BRANCH: Wording = ['Branch', 'Cabang'];
-const SYSTEM_ID: Wording = ['System id', 'Id sistem'];
-const DATE: Wording = ['Work date', 'Tanggal kerja'];
-const LATE: Wording = ['Late minutes', 'Menit terlambat'];
-const EARLY: Wording = ['Minutes left early', 'Menit pulang cepat'];
-const WORKED: Wording = ['Hours worked', 'Jam kerja'];
-const LEAVE: Wording = ['Leave days', 'Hari cuti'];
-const OVERTIME: Wording = ['Overtime hours', 'Jam lembur'];
 const WEIGHTED: Wording = ['Weighted overtime hours', 'Jam lembur berbobot'];
-
-const STATUSES: Record<DayStatus, Wording> = {
-  incomplete: ['Incomplete', 'Tidak lengkap'],
-  review: ['Under review', 'Sedang ditinjau'],
-  present: ['Present', 'Hadir'],
-  leave: ['On leave', 'Cuti'],
-  absent: ['Absent', 'Alpa'],
-  off: ['Day off', 'Libur'],
-  holiday: ['Holiday', 'Hari libur'],
-  working: ['Not clocked out', 'Belum absen pulang'],
-  upcoming: ['Not yet due', 'Belum berlangsung'],
-};
 
 const DAY_TYPES: Record<OvertimeDayType, Wording> = {
   workday: ['Workday', 'Hari kerja'],
@@ -99,6 +64,21 @@ function rateFields<Line>(
   }));
 }
 
+/** The columns that stand right after a figure's own. */
+const FOLLOWED_BY: Partial<Record<DayFigure, Field<PayrollItem>[]>> = {
+  overtimeMinutes: [
+    own('workdayOvertimeHours', 'number', ['Workday overtime hours', 'Jam lembur hari kerja']),
+    own('restDayOvertimeHours', 'number', ['Rest-day overtime hours', 'Jam lembur hari libur']),
+    ...rateFields<PayrollItem>(item => item.overtime),
+    own('weightedOvertimeHours', 'number', WEIGHTED),
+  ],
+  leaveDays: [
+    own('paidLeaveDays', 'number', ['Paid leave days', 'Hari cuti dibayar']),
+    own('unpaidLeaveDays', 'number', ['Unpaid leave days', 'Hari cuti tidak dibayar']),
+    EMPLOYEE_ID,
+  ],
+};
+
 export function summarySheet(
   { leave }: PayrollMonth,
   reader: Reader,
@@ -114,38 +94,12 @@ export function summarySheet(
   const fields: Field<PayrollItem>[] = [
     ...WHO,
     own('nationalId', 'text', ['National id (NIK)', 'NIK KTP'], 20),
-    own('branchName', 'text', BRANCH, 22),
+    BRANCH,
     own('department', 'text', ['Department', 'Departemen'], 16),
     own('from', 'date', ['From', 'Dari']),
     own('to', 'date', ['To', 'Sampai']),
     yesNo(reader, 'locked', ['Closed', 'Ditutup'], item => item.locked),
-    own('scheduledDays', 'number', ['Scheduled days', 'Hari terjadwal']),
-    own('presentDays', 'number', ['Days present', 'Hari hadir']),
-    own('lateDays', 'number', ['Late arrivals', 'Kali terlambat']),
-    own('lateMinutes', 'number', LATE),
-    own('earlyLeaveMinutes', 'number', EARLY),
-    own('absentDays', 'number', ['Absences', 'Hari alpa']),
-    own('incompleteDays', 'number', ['Incomplete days', 'Hari tidak lengkap']),
-    own('reviewDays', 'number', ['Days under review', 'Hari ditinjau']),
-    own('workedHours', 'number', WORKED),
-    own('overtimeHours', 'number', OVERTIME),
-    own('workdayOvertimeHours', 'number', [
-      'Workday overtime hours',
-      'Jam lembur hari kerja',
-    ]),
-    own('restDayOvertimeHours', 'number', [
-      'Rest-day overtime hours',
-      'Jam lembur hari libur',
-    ]),
-    ...rateFields<PayrollItem>(item => item.overtime),
-    own('weightedOvertimeHours', 'number', WEIGHTED),
-    own('leaveDays', 'number', LEAVE),
-    own('paidLeaveDays', 'number', ['Paid leave days', 'Hari cuti dibayar']),
-    own('unpaidLeaveDays', 'number', [
-      'Unpaid leave days',
-      'Hari cuti tidak dibayar',
-    ]),
-    own('employeeId', 'text', SYSTEM_ID, 38),
+    ...DAY_FIGURES.flatMap(figure => [figureField(figure), ...(FOLLOWED_BY[figure.name] ?? [])]),
     // Last, so that a new kind moves no other column.
     ...kinds,
   ];
@@ -156,14 +110,14 @@ export function overtimeSheet(
   reader: Reader,
   items: PayrollItem[],
 ): ExportSheet {
-  type Line = OvertimeLine & Who & { employeeId: string };
+  type Line = OvertimeLine & Who;
   const lines = items.flatMap(
     ({ employeeId, employeeNumber, fullName, overtime }) =>
       overtime.map(line => ({ ...line, employeeId, employeeNumber, fullName })),
   );
   const fields: Field<Line>[] = [
     ...WHO,
-    own('date', 'date', DATE),
+    WORK_DATE,
     {
       key: 'dayType',
       kind: 'text',
@@ -172,7 +126,7 @@ export function overtimeSheet(
       value: ({ dayType }) => worded(reader, dayType, DAY_TYPES[dayType]),
     },
     own('minutes', 'number', ['Minutes', 'Menit']),
-    own('hours', 'number', OVERTIME),
+    own('hours', 'number', ['Overtime hours', 'Jam lembur']),
     ...rateFields<Line>(line => [line]),
     own('weightedHours', 'number', WEIGHTED),
     yesNo(
@@ -181,115 +135,7 @@ export function overtimeSheet(
       ['Over the daily limit', 'Melebihi batas harian'],
       line => line.overLegalLimit,
     ),
-    own('employeeId', 'text', SYSTEM_ID, 38),
+    EMPLOYEE_ID,
   ];
   return sheetOf(reader, ['Overtime', 'Lembur'], fields, [lines]);
-}
-
-type DayLine = Day & Who & { employeeId: string };
-
-async function* dayLines({
-  db,
-  period,
-  now,
-}: PayrollMonth): AsyncGenerator<DayLine[]> {
-  for await (const people of staffInTurns(db.read, period.company.id)) {
-    for (const { person, days } of await payrollDays(db, period, people, now)) {
-      const { id: employeeId, employeeNumber, fullName } = person;
-      yield days.map(day =>
-        Object.assign(day, { employeeId, employeeNumber, fullName }),
-      );
-    }
-  }
-}
-
-export function daysSheet(source: PayrollMonth, reader: Reader): ExportSheet {
-  const { company } = source.period;
-  const kindNames = new Map(
-    source.leave.map(({ kind, title }) => [
-      kind,
-      worded(reader, title[0], title),
-    ]),
-  );
-  const text = (
-    key: string,
-    title: Wording,
-    value: (day: DayLine) => string | null | undefined,
-    width?: number,
-  ): Field<DayLine> => ({
-    key,
-    kind: 'text',
-    title,
-    width,
-    value: day => value(day) || null,
-  });
-  const time = (key: 'firstIn' | 'lastOut', title: Wording): Field<DayLine> =>
-    text(
-      key,
-      title,
-      day =>
-        day[key] === null
-          ? null
-          : wallTime(day[key], company.zoneOf(day.branchId)),
-      20,
-    );
-  const fields: Field<DayLine>[] = [
-    ...WHO,
-    own('date', 'date', DATE),
-    text(
-      'branchName',
-      BRANCH,
-      day => company.branches.get(day.branchId)?.name,
-      22,
-    ),
-    text(
-      'shiftName',
-      ['Shift', 'Shift'],
-      day => company.shifts.get(day.shiftId ?? '')?.name,
-    ),
-    text(
-      'status',
-      ['Status', 'Status'],
-      ({ status }) => worded(reader, status, STATUSES[status]),
-      16,
-    ),
-    text('letter', ['Code', 'Kode'], recapLetter, 7),
-    time('firstIn', ['In', 'Masuk']),
-    time('lastOut', ['Out', 'Pulang']),
-    text(
-      'timeZone',
-      ['Zone', 'Zona'],
-      day => zoneLabel(company.zoneOf(day.branchId)),
-      7,
-    ),
-    own('lateMinutes', 'number', LATE),
-    own('earlyLeaveMinutes', 'number', EARLY),
-    {
-      key: 'workedHours',
-      kind: 'number',
-      title: WORKED,
-      value: day => toHours(day.workedMinutes),
-    },
-    {
-      key: 'overtimeHours',
-      kind: 'number',
-      title: OVERTIME,
-      value: day => toHours(day.overtimeMinutes),
-    },
-    {
-      key: 'leaveDays',
-      kind: 'number',
-      title: LEAVE,
-      value: day => leaveDaysOf(day),
-    },
-    text(
-      'leaveKind',
-      ['Kind of leave', 'Jenis cuti'],
-      day => day.leave.map(({ kind }) => kindNames.get(kind)).join(', '),
-      20,
-    ),
-  ];
-  // In a workbook people go by the number and name; a program may have neither to join on.
-  if (reader === 'program') fields.push(own('employeeId', 'text', SYSTEM_ID));
-  return sheetOf(reader, ['Days', 'Harian'], fields, dayLines(source));
 }
