@@ -117,7 +117,13 @@ test('unsettled things are listed, and the override is recorded and accepts the 
   };
   expect([body.code, counts(body.unsettled)]).toEqual(['unsettled', expected]);
   expect(body.unsettled[0].items).toEqual([
-    { id: pending.id, employeeId: eka.id, name: 'Eka', date: '2027-03-31' },
+    {
+      id: pending.id,
+      employeeId: eka.id,
+      name: 'Eka',
+      date: '2027-03-31',
+      branchId: team.branch.id,
+    },
   ]);
   expect(await hr.call(monthCalls.checklist, { params })).toEqual({
     running: false,

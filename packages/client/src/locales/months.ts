@@ -3,6 +3,7 @@ export const months = {
   attendance: ['Attendance', 'Kehadiran'],
   totals: {
     presentDays: ['Days present', 'Hari hadir'],
+    lateDays: ['Late arrivals', 'Datang terlambat'],
     lateMinutes: ['Late minutes', 'Menit terlambat'],
     absentDays: ['Absences', 'Hari alpa'],
     leaveDays: ['Leave days', 'Hari cuti'],
@@ -17,7 +18,6 @@ export const months = {
     leaveDays: ['C+S\n+I', 'C+S\n+I'],
     overtimeHours: ['OT\nh', 'Lbr\njam'],
   },
-  lateDays: ['Late arrivals', 'Datang terlambat'],
   frozen: [
     'This month is closed, and its figures are final.',
     'Periode ini sudah ditutup dan angkanya final.',
@@ -36,6 +36,10 @@ export const months = {
     leftEarly: ['Left {{minutes}} min early', 'Pulang cepat {{minutes}} menit'],
     overtime: ['{{hours}} h overtime', 'Lembur {{hours}} jam'],
     halfDay: ['Half day of leave', 'Cuti setengah hari'],
+    halfAbsent: ['Absent for half the day', 'Alpa setengah hari'],
+    excused: ['{{minutes}} min excused', 'Izin {{minutes}} menit'],
+    doubtful: ['Doubtful', 'Meragukan'],
+    confirmed: ['Marked as right', 'Ditandai benar'],
     corrected: ['Corrected', 'Dikoreksi'],
     punch: ['Punch', 'Absen'],
     time: ['Time', 'Waktu'],
@@ -61,9 +65,9 @@ export const months = {
     'Lateness and absence by branch',
     'Keterlambatan dan alpa per cabang',
   ],
-  branchChartHint: [
-    'The {{number}} branches with the most',
-    '{{number}} cabang dengan jumlah terbanyak',
+  chartHint: [
+    'The {{number}} with the most',
+    '{{number}} dengan jumlah terbanyak',
   ],
   noDays: [
     'Nothing to count in this month',
@@ -71,6 +75,7 @@ export const months = {
   ],
   letters: {
     H: ['Present', 'Hadir'],
+    DL: ['Business trip', 'Dinas luar'],
     S: ['Sick', 'Sakit'],
     I: ['Other leave', 'Izin'],
     C: ['Annual leave', 'Cuti tahunan'],
@@ -79,7 +84,42 @@ export const months = {
     TL: ['Incomplete', 'Tidak lengkap'],
     PT: ['Under review', 'Perlu ditinjau'],
   },
-  lateMark: ['An underlined day was late', 'Garis bawah berarti terlambat'],
+  marks: [
+    'Underlined: late · ½ half a day of leave · * hours excused · ? doubtful',
+    'Garis bawah: terlambat · ½ cuti setengah hari · * izin beberapa jam · ? meragukan',
+  ],
+  only: {
+    label: ['Show', 'Tampilkan'],
+    problems: ['Only with problems', 'Hanya yang bermasalah'],
+    absences: ['Only with absences', 'Hanya yang pernah alpa'],
+  },
+  nobodyWith: {
+    problems: [
+      'Nobody here has anything to settle',
+      'Tidak ada yang perlu diselesaikan di sini',
+    ],
+    absences: ['Nobody here was absent', 'Tidak ada yang alpa di sini'],
+  },
+  report: {
+    tab: ['Report', 'Laporan'],
+    from: ['First date', 'Tanggal pertama'],
+    to: ['Last date', 'Tanggal terakhir'],
+    by: ['Rank by', 'Urutkan menurut'],
+    figures: {
+      lateMinutes: ['Lateness', 'Keterlambatan'],
+      absentDays: ['Absence', 'Alpa'],
+      overtimeHours: ['Overtime', 'Lembur'],
+    },
+    byBranch: ['{{figure}} by branch', '{{figure}} per cabang'],
+    byPerson: ['{{figure}} by person', '{{figure}} per karyawan'],
+    people: ['By person', 'Per karyawan'],
+    rows: ['Rows', 'Baris'],
+    download: ['Download for Excel', 'Unduh untuk Excel'],
+    empty: [
+      'Nobody was employed on these dates',
+      'Tidak ada karyawan pada rentang tanggal ini',
+    ],
+  },
   close: {
     title: ['Month close', 'Tutup periode'],
     hint: [
@@ -129,6 +169,7 @@ export const months = {
     pending_requests: ['Pending requests', 'Pengajuan yang menunggu'],
     flagged_punches: ['Flagged punches', 'Absen yang perlu ditinjau'],
     incomplete_days: ['Incomplete days', 'Hari tidak lengkap'],
+    doubtful_days: ['Doubtful days', 'Hari yang meragukan'],
     uncovered_overtime: [
       'Overtime that no punches cover',
       'Lembur tanpa absen yang sesuai',
@@ -154,8 +195,12 @@ export const months = {
       'Akan diterima saat periode ditutup.',
     ],
     incomplete_days: [
-      'They count as neither present nor absent. A correction request mends one.',
-      'Tidak dihitung hadir maupun alpa. Perbaiki lewat pengajuan koreksi.',
+      'They count as neither present nor absent.',
+      'Tidak dihitung hadir maupun alpa.',
+    ],
+    doubtful_days: [
+      'They are exported as counted, which may not be what happened.',
+      'Diekspor sesuai hitungan, yang mungkin tidak sesuai kenyataan.',
     ],
     uncovered_overtime: [
       'The approved hours are exported in full, unless you revoke them.',

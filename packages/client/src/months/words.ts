@@ -1,4 +1,4 @@
-import type { DayView, Punch } from '@attendance/contract';
+import type { DayView, Punch, RecapDay } from '@attendance/contract';
 import { formatDate, formatInstant, type DateRange } from '@attendance/rules';
 import { currentLanguage, i18n } from '../i18n';
 
@@ -35,8 +35,30 @@ export function dayRemarks(day: DayView): string[] {
     day.overtimeHours > 0 &&
       t('months.day.overtime', { hours: figureText(day.overtimeHours) }),
     day.leaveDays === 0.5 && t('months.day.halfDay'),
+    day.absentDays === 0.5 && t('months.day.halfAbsent'),
+    day.tripDays > 0 && t('months.letters.DL'),
+    day.permitMinutes > 0 &&
+      t('months.day.excused', { minutes: day.permitMinutes }),
+    day.confirmed && t('months.day.confirmed'),
     day.corrected && t('months.day.corrected'),
   ].filter(remark => remark !== false);
+}
+
+/** What a recap's cell says with its letter and marks. */
+export function recapDayText(day: RecapDay): string {
+  const { t } = i18n;
+  return [
+    day.letter
+      ? t(`months.letters.${day.letter}`)
+      : t(`common.dayStatus.${day.status}`),
+    day.lateMinutes > 0 && t('months.day.lateBy', { minutes: day.lateMinutes }),
+    day.halfDayLeave && t('months.day.halfDay'),
+    day.permitMinutes > 0 &&
+      t('months.day.excused', { minutes: day.permitMinutes }),
+    day.doubts.length > 0 && t('months.day.doubtful'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** The time, with its date too when a night shift has run past midnight. */

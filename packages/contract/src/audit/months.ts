@@ -10,7 +10,10 @@ export const monthActions = {
       'Exported {{month}} as {{format}}',
       'Mengekspor periode {{month}} sebagai {{format}}',
     ],
-    report: ['Exported the report from {{from}} to {{to}}', 'Mengekspor laporan {{from}} sampai {{to}}'],
+    report: [
+      'Exported the report from {{from}} to {{to}}',
+      'Mengekspor laporan {{from}} sampai {{to}}',
+    ],
   },
   api_key: {
     create: ['Issued the API key {{name}}', 'Menerbitkan kunci API {{name}}'],

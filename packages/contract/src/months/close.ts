@@ -9,6 +9,7 @@ export const UnsettledKind = z.enum([
   'pending_requests',
   'flagged_punches',
   'incomplete_days',
+  'doubtful_days',
   'uncovered_overtime',
   'holiday_work',
   'held_scans',
@@ -17,7 +18,7 @@ export const UnsettledKind = z.enum([
 ]);
 export type UnsettledKind = z.output<typeof UnsettledKind>;
 
-/** A group names this many of its things, and counts them all. */
+/** The checklist names this many things of a kind, and counts them all. */
 export const UNSETTLED_SHOWN = 50;
 
 export const UnsettledItem = z.object({
@@ -27,9 +28,11 @@ export const UnsettledItem = z.object({
   /** The person's name, else the terminal's. */
   name: z.string(),
   date: DateText.nullable(),
-  branchId: Id.nullable().optional(),
+  branchId: z.string().nullable().optional(),
   /** Of an unconfirmed match. */
   pin: z.string().optional(),
+  /** How many a terminal holds. */
+  scans: z.number().optional(),
 });
 export type UnsettledItem = z.output<typeof UnsettledItem>;
 
@@ -39,6 +42,12 @@ export const UnsettledGroup = z.object({
   items: z.array(UnsettledItem),
 });
 export type UnsettledGroup = z.output<typeof UnsettledGroup>;
+
+export const ChecklistGroup = UnsettledGroup.extend({
+  /** The count at each branch that has any, by its id. */
+  byBranch: z.record(z.string(), z.number()),
+});
+export type ChecklistGroup = z.output<typeof ChecklistGroup>;
 
 export const MonthState = z.object({
   month: MonthText,
@@ -59,7 +68,7 @@ export const Checklist = z.object({
   /** Someone's last window is still open, so closing would stop their clocking. */
   running: z.boolean(),
   /** Only the kinds that have something. */
-  unsettled: z.array(UnsettledGroup),
+  unsettled: z.array(ChecklistGroup),
 });
 export type Checklist = z.output<typeof Checklist>;
 

@@ -51,7 +51,8 @@ export const recapCalls = endpoints({
   branches: {
     method: 'GET',
     path: '/team/months/:month/branches',
-    summary: "The month's totals by each person's branch at its end, or today while it runs",
+    summary:
+      "The month's totals by each person's branch at its end, or today while it runs",
     access: 'approver',
     params: ByMonth,
     response: pageOf(BranchTotals),

@@ -9,7 +9,11 @@ import { BranchTotals } from './recap';
 const MOST_REPORTED_DAYS = 3 * 366;
 
 /** What a report ranks people by, the most first. */
-export const ReportFigure = z.enum(['lateMinutes', 'absentDays', 'overtimeHours']);
+export const ReportFigure = z.enum([
+  'lateMinutes',
+  'absentDays',
+  'overtimeHours',
+]);
 export type ReportFigure = z.output<typeof ReportFigure>;
 
 export const ReportScope = z
@@ -21,11 +25,24 @@ export const ReportScope = z
   })
   .refine(
     ({ from, to }) => from <= to,
-    saying(['The last date is before the first', 'Tanggal terakhir mendahului tanggal pertama'], ['to']),
+    saying(
+      [
+        'The last date is before the first',
+        'Tanggal terakhir mendahului tanggal pertama',
+      ],
+      ['to'],
+    ),
   )
   .refine(
-    ({ from, to }) => !(Date.parse(to) - Date.parse(from) >= MOST_REPORTED_DAYS * DAY),
-    saying(['A report covers three years at most', 'Satu laporan paling lama tiga tahun'], ['to']),
+    ({ from, to }) =>
+      !(Date.parse(to) - Date.parse(from) >= MOST_REPORTED_DAYS * DAY),
+    saying(
+      [
+        'A report covers three years at most',
+        'Satu laporan paling lama tiga tahun',
+      ],
+      ['to'],
+    ),
   );
 export type ReportScope = z.output<typeof ReportScope>;
 

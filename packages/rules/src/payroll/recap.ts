@@ -1,7 +1,17 @@
 import type { Day, DayStatus } from '../days/day';
 
 /** Hadir, dinas luar, sakit, izin, cuti, alpa and libur, then tidak lengkap and perlu ditinjau. */
-export const RECAP_LETTERS = ['H', 'DL', 'S', 'I', 'C', 'A', 'L', 'TL', 'PT'] as const;
+export const RECAP_LETTERS = [
+  'H',
+  'DL',
+  'S',
+  'I',
+  'C',
+  'A',
+  'L',
+  'TL',
+  'PT',
+] as const;
 export type RecapLetter = (typeof RECAP_LETTERS)[number];
 
 const BY_STATUS: Record<Exclude<DayStatus, 'leave'>, RecapLetter | null> = {

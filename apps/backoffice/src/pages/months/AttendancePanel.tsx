@@ -40,7 +40,7 @@ export default function AttendancePanel({
             />
             <DataTable
               label={t('months.attendance')}
-              rows={data.days}
+              rows={data.days.filter(day => day.employed)}
               rowKey={day => day.date}
               onOpen={day => open(day.date)}
               empty={{ title: t('months.noDays') }}
@@ -66,7 +66,13 @@ export default function AttendancePanel({
                 },
                 {
                   header: t('months.day.remarks'),
-                  cell: day => dayRemarks(day).join(' · '),
+                  cell: day =>
+                    [
+                      ...dayRemarks(day),
+                      ...(day.doubts.length > 0
+                        ? [t('months.day.doubtful')]
+                        : []),
+                    ].join(' · '),
                 },
               ]}
             />

@@ -8,7 +8,7 @@ import type { Month } from '@attendance/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, QueryState, type Column } from '../../kit';
-import { BranchChart } from './BranchChart';
+import { BarChart } from './BarChart';
 
 export function BranchesTab({ month }: { month: Month }): ReactNode {
   const { t } = useTranslation();
@@ -16,9 +16,7 @@ export function BranchesTab({ month }: { month: Month }): ReactNode {
   const figure = (
     name: (typeof TOTAL_NAMES)[number] | 'lateDays',
   ): Column<BranchTotals> => ({
-    header: t(
-      name === 'lateDays' ? 'months.lateDays' : `months.totals.${name}`,
-    ),
+    header: t(`months.totals.${name}`),
     align: 'right',
     cell: branch => figureText(branch[name]),
   });
@@ -26,7 +24,23 @@ export function BranchesTab({ month }: { month: Month }): ReactNode {
     <QueryState query={branches}>
       {({ items }) => (
         <>
-          <BranchChart items={items} />
+          <BarChart
+            title={t('months.branchChart')}
+            rows={items}
+            nameOf={branch => branch.branchName}
+            series={[
+              {
+                figure: 'lateDays',
+                label: t('months.totals.lateDays'),
+                colour: 'orange',
+              },
+              {
+                figure: 'absentDays',
+                label: t('months.totals.absentDays'),
+                colour: 'red',
+              },
+            ]}
+          />
           <DataTable
             label={t('months.byBranch')}
             rows={items}

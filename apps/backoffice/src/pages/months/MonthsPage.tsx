@@ -13,6 +13,7 @@ import {
 import { BranchesTab } from './BranchesTab';
 import { CloseTab } from './CloseTab';
 import { RecapTab } from './RecapTab';
+import { ReportTab } from './ReportTab';
 
 export default function MonthsPage(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +29,11 @@ export default function MonthsPage(): ReactNode {
       id: 'branches',
       label: t('months.byBranch'),
       content: <BranchesTab month={month} />,
+    },
+    {
+      id: 'report',
+      label: t('months.report.tab'),
+      content: <ReportTab key={month} month={month} />,
     },
   ];
   if (role === 'hr') {

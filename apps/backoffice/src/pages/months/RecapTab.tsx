@@ -1,5 +1,5 @@
-import { figureText, usePages } from '@attendance/client';
-import { recapCalls, type RecapRow } from '@attendance/contract';
+import { figureText, recapDayText, usePages } from '@attendance/client';
+import { RecapOnly, recapCalls, type RecapRow } from '@attendance/contract';
 import {
   RECAP_LETTERS,
   datesIn,
@@ -8,16 +8,18 @@ import {
   type RecapLetter,
 } from '@attendance/rules';
 import { Group, Text } from '@mantine/core';
-import { Users } from 'lucide-react';
+import { CircleCheck, Users } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Choice,
   PagedTable,
   PersonCell,
   StatusBadge,
   Toolbar,
   useFormat,
   useMe,
+  useUrlState,
   type Column,
   type Tone,
 } from '../../kit';
@@ -27,6 +29,7 @@ import { DayDialog, type PersonDay } from './DayDialog';
 
 const LETTER_TONES: Record<RecapLetter, Tone> = {
   H: 'good',
+  DL: 'good',
   S: 'info',
   I: 'info',
   C: 'info',
@@ -49,9 +52,11 @@ export function RecapTab({ month }: { month: Month }): ReactNode {
   const format = useFormat();
   const range = monthRange(month, useMe().cutoffDay);
   const [opened, open] = useState<PersonDay>();
+  const [asked, setOnly] = useUrlState('only');
+  const only = RecapOnly.safeParse(asked).data;
   const rows = usePages(recapCalls.grid, {
     params: { month },
-    query: { ...usePeopleFilter(), limit: 50 },
+    query: { ...usePeopleFilter(), only, limit: 50 },
   });
 
   const dayColumns = datesIn(range).map((date, index): Column<RecapRow> => {
@@ -61,24 +66,20 @@ export function RecapTab({ month }: { month: Month }): ReactNode {
       align: 'center',
       cell({ employeeId, fullName, days }) {
         const day = days[index];
-        if (!day) return null;
+        if (!day?.employed) return null;
         const { letter, status, lateMinutes } = day;
-        const words = [
-          letter
-            ? t(`months.letters.${letter}`)
-            : t(`common.dayStatus.${status}`),
-          lateMinutes > 0 && t('months.day.lateBy', { minutes: lateMinutes }),
-          day.halfDayLeave && t('months.day.halfDay'),
-        ];
+        const doubtful = day.doubts.length > 0;
         return (
           <DayButton
-            label={`${fullName}, ${dateText}: ${words.filter(Boolean).join(', ')}`}
-            tone={letter ? LETTER_TONES[letter] : 'muted'}
+            label={`${fullName}, ${dateText}: ${recapDayText(day)}`}
+            tone={doubtful ? 'warn' : letter ? LETTER_TONES[letter] : 'muted'}
             marked={lateMinutes > 0}
             onClick={() => open({ employeeId, fullName, date })}
           >
             {letter ?? (status === 'working' ? '…' : '')}
             {day.halfDayLeave && '½'}
+            {day.permitMinutes > 0 && '*'}
+            {doubtful && '?'}
           </DayButton>
         );
       },
@@ -89,6 +90,17 @@ export function RecapTab({ month }: { month: Month }): ReactNode {
     <>
       <Toolbar>
         <PeopleFilters />
+        <Choice
+          aria-label={t('months.only.label')}
+          placeholder={t('office.today.everyone')}
+          clearable
+          data={RecapOnly.options.map(value => ({
+            value,
+            label: t(`months.only.${value}`),
+          }))}
+          value={only ?? null}
+          onChange={setOnly}
+        />
       </Toolbar>
       <DayGrid>
         <PagedTable
@@ -96,11 +108,15 @@ export function RecapTab({ month }: { month: Month }): ReactNode {
           query={rows}
           rowKey={row => row.employeeId}
           maxHeight="max(360px, 100dvh - 290px)"
-          empty={{
-            icon: Users,
-            title: t('roster.nobody'),
-            hint: t('roster.nobodyHint'),
-          }}
+          empty={
+            only
+              ? { icon: CircleCheck, title: t(`months.nobodyWith.${only}`) }
+              : {
+                  icon: Users,
+                  title: t('roster.nobody'),
+                  hint: t('roster.nobodyHint'),
+                }
+          }
           columns={[
             {
               header: t('common.employee'),
@@ -132,7 +148,7 @@ export function RecapTab({ month }: { month: Month }): ReactNode {
           </Group>
         ))}
         <Text size="xs" c="dimmed">
-          {t('months.lateMark')}
+          {t('months.marks')}
         </Text>
       </Group>
       {opened && (

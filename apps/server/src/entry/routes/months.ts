@@ -78,7 +78,11 @@ export function monthRoutes(app: FastifyInstance): void {
     next: null,
   }));
 
-  async function reportFor(caller: Caller, { from, to, branchId, by }: ReportScope, now: Instant) {
+  async function reportFor(
+    caller: Caller,
+    { from, to, branchId, by }: ReportScope,
+    now: Instant,
+  ) {
     const company = await loadCompany(db.read, caller.companyId);
     const managerId = limitedTo(caller, 'attendance.read');
     const scope = { from, to, branchId, by, managerId };
@@ -87,13 +91,24 @@ export function monthRoutes(app: FastifyInstance): void {
 
   route(app, reportCalls.read, async ({ caller, query, now }) => {
     const { company, rows } = await reportFor(caller, query, now);
-    return { ...slicePage(rows, query), totals: totalsOf(rows), branches: reportBranches(company, rows) };
+    return {
+      ...slicePage(rows, query),
+      totals: totalsOf(rows),
+      branches: reportBranches(company, rows),
+    };
   });
 
-  route(app, reportCalls.download, async ({ caller, query, language, now, reply }) => {
-    const { company, rows } = await reportFor(caller, query, now);
-    return download(reply, await exportReport(db, caller, company, rows, { ...query, language }));
-  });
+  route(
+    app,
+    reportCalls.download,
+    async ({ caller, query, language, now, reply }) => {
+      const { company, rows } = await reportFor(caller, query, now);
+      return download(
+        reply,
+        await exportReport(db, caller, company, rows, { ...query, language }),
+      );
+    },
+  );
 
   route(app, monthCalls.read, async ({ caller, params, now }) =>
     toMonthState(db.read, await periodFor(caller, params), now),

@@ -2,50 +2,51 @@ import type { DateRange, Instant, LocalDate } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import { ofCompany, prepared } from '../../platform/database/prepared';
 
-/** A thing to settle, before its person's name is looked up. */
-export interface Loose {
-  id: string | null;
-  employeeId: string;
-  date: LocalDate;
-}
-
 export function flaggedPunchesIn(
   db: Db,
   companyId: string,
   { from, to }: DateRange,
-): Promise<Loose[]> {
+) {
   return db
     .selectFrom('punches')
-    .select(['id', 'employeeId', 'workDate as date'])
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'flagged')
+    .innerJoin('employees', 'employees.id', 'punches.employeeId')
+    .select([
+      'punches.id',
+      'employeeId',
+      'workDate as date',
+      'fullName as name',
+      'terms',
+    ])
+    .where('punches.companyId', '=', companyId)
+    .where('punches.status', '=', 'flagged')
     .where('workDate', '>=', from)
     .where('workDate', '<=', to)
     .execute();
 }
 
-export interface ApprovedOvertime extends Loose {
-  startAt: Instant | null;
-  endAt: Instant | null;
-}
-
-export function approvedOvertimeIn(
+export function pendingRequestsIn(
   db: Db,
   companyId: string,
   { from, to }: DateRange,
-): Promise<ApprovedOvertime[]> {
+) {
   return db
     .selectFrom('requests')
-    .select(['id', 'employeeId', 'fromDate as date', 'startAt', 'endAt'])
-    .where('companyId', '=', companyId)
+    .innerJoin('employees', 'employees.id', 'requests.employeeId')
+    .select([
+      'requests.id',
+      'employeeId',
+      'fromDate as date',
+      'fullName as name',
+      'terms',
+    ])
+    .where('requests.companyId', '=', companyId)
+    .where('requests.status', '=', 'pending')
     .where('toDate', '>=', from)
-    .where('toDate', '<=', to)
-    .where('type', '=', 'overtime')
-    .where(eb => eb(eb.cast('status', 'text'), '=', 'approved'))
+    .where('fromDate', '<=', to)
     .execute();
 }
 
-/** A date's days that are unfinished or have overtime, and with `all` as 1 every stored one. */
+/** A date's days that may need HR, and with `all` as 1 every stored one. */
 export const notableDaysOn = prepared(
   (
     db,
@@ -57,23 +58,40 @@ export const notableDaysOn = prepared(
   ) =>
     db
       .selectFrom('days')
+      .innerJoin('employees', 'employees.id', 'days.employeeId')
       .select([
         'employeeId',
-        'status',
-        'branchId',
+        'fullName as name',
+        'days.status',
+        'days.branchId',
         'firstIn',
         'lastOut',
         'overtimeMinutes',
+        'uncoveredOvertime',
+        'doubts',
+        'confirmed',
       ])
-      .where('companyId', '=', companyId)
+      .where('days.companyId', '=', companyId)
       .where('date', '=', date)
       .where(eb =>
         eb.or([
-          eb('status', 'in', ['incomplete', 'working']),
-          eb('overtimeMinutes', '>', 0),
+          eb('days.status', 'in', ['incomplete', 'working']),
+          eb('uncoveredOvertime', 'is not', null),
+          eb('doubts', 'is not', null),
           eb(eb.val(all), '=', eb.lit(1)),
         ]),
       ),
+);
+
+export const approvedOvertimeOn = prepared(
+  (db, { companyId, date }: { companyId: string; date: LocalDate }) =>
+    db
+      .selectFrom('requests')
+      .select(['id', 'employeeId', 'startAt'])
+      .where('companyId', '=', companyId)
+      .where('toDate', '=', date)
+      .where('type', '=', 'overtime')
+      .where(eb => eb(eb.cast('status', 'text'), '=', 'approved')),
 );
 
 /** The stored days that time has changed since they were counted. */
@@ -81,10 +99,10 @@ export function outdatedDays(
   db: Db,
   companyId: string,
   now: Instant,
-): Promise<Omit<Loose, 'id'>[]> {
+): Promise<{ date: LocalDate }[]> {
   return db
     .selectFrom('days')
-    .select(['employeeId', 'date'])
+    .select('date')
     .where('changesAt', '<', now)
     .where(ofCompany('days', companyId))
     .execute();

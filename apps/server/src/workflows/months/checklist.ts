@@ -2,180 +2,152 @@ import {
   UNSETTLED_SHOWN,
   UnsettledKind,
   type Checklist,
+  type ChecklistGroup,
   type UnsettledGroup,
+  type UnsettledItem,
 } from '@attendance/contract';
 import {
-  addDays,
-  dateAt,
   datesIn,
   isUnpaidHolidayWork,
-  planFor,
-  punchesCover,
-  windowFor,
+  valueOn,
+  type Employment,
   type Instant,
-  type Span,
+  type LocalDate,
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { recountOutdatedDays } from '../../days/read';
+import { unsettledIn as unsettledOnTerminals } from '../../features/terminals/unsettled';
 import type { Database, Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
-import { loadSchedules } from '../../days/ledger';
-import { recountOutdatedDays } from '../../days/read';
-import { orNotFound } from '../../platform/refusal';
-import { loadPeople } from '../../organisation/people/person';
-import { pendingRequestsIn } from '../../features/requests/queries';
-import { unsettledIn as unsettledOnTerminals } from '../../features/terminals/unsettled';
+import { untilTasksEnd } from '../../platform/tasks/tasks';
 import {
-  approvedOvertimeIn,
+  approvedOvertimeOn,
   flaggedPunchesIn,
   notableDaysOn,
-  type ApprovedOvertime,
-  type Loose,
+  pendingRequestsIn,
 } from './checklist-queries';
-import { staffInTurns } from './figures';
 import type { Period } from './period';
+import { lastDateIsOpen } from './running';
 
-/** No window of a date outlasts the second day after it. */
-const WINDOW_REACH_DAYS = 2;
-
-const toSpan = ({ startAt, endAt }: ApprovedOvertime): Span => ({
-  start: orNotFound(startAt),
-  end: orNotFound(endAt),
+const groupOf = (
+  kind: UnsettledKind,
+  items: UnsettledItem[],
+): UnsettledGroup => ({
+  kind,
+  count: items.length,
+  items,
 });
 
-async function toGroup(
-  db: Db,
-  { company }: Period,
-  kind: UnsettledKind,
-  things: Loose[],
-): Promise<UnsettledGroup> {
-  const shown = things
-    .sort((a, b) => a.date.localeCompare(b.date))
-    .slice(0, UNSETTLED_SHOWN);
-  const people = await loadPeople(
-    db,
-    company.id,
-    shown.map(thing => thing.employeeId),
-  );
-  const items = shown.map(({ id, employeeId, date }) => {
-    const name = orNotFound(
-      people.find(person => person.id === employeeId),
-    ).fullName;
-    return { id, employeeId, name, date };
-  });
-  return { kind, count: things.length, items };
+function atTheirBranch({
+  terms,
+  ...item
+}: UnsettledItem & { date: LocalDate; terms: string }): UnsettledItem {
+  const history = JSON.parse(terms) as Employment['terms'];
+  return { ...item, branchId: valueOn(history, item.date).branchId };
 }
 
 /** What waits for someone's decision. It is quick enough to ask again under the close's lock. */
 export async function undecidedIn(
   db: Db,
-  period: Period,
+  { company, range }: Period,
   now: Instant,
 ): Promise<UnsettledGroup[]> {
-  const { company, range } = period;
   const pending = await pendingRequestsIn(db, company.id, range);
-  const groups = [
-    await toGroup(
-      db,
-      period,
-      'pending_requests',
-      pending.map(({ id, employeeId, fromDate }) => ({
-        id,
-        employeeId,
-        date: fromDate,
-      })),
-    ),
-    await toGroup(
-      db,
-      period,
-      'flagged_punches',
-      await flaggedPunchesIn(db, company.id, range),
-    ),
+  const flagged = await flaggedPunchesIn(db, company.id, range);
+  return [
+    groupOf('pending_requests', pending.map(atTheirBranch)),
+    groupOf('flagged_punches', flagged.map(atTheirBranch)),
     ...(await unsettledOnTerminals(db, company, range, now)),
-  ];
-  return groups.filter(group => group.count > 0);
+  ].filter(group => group.count > 0);
 }
 
-/** Goes through the stored days, one date to a turn. */
+/** Goes through the stored days, one date to a turn. A day that HR has marked as right is settled. */
 async function faultyDays(
   db: Db,
-  period: Period,
-  overtime: ApprovedOvertime[],
+  { company, range }: Period,
 ): Promise<{ groups: UnsettledGroup[]; someoneIn: boolean }> {
-  const { company, range } = period;
-  const overtimeByDate = groupBy(overtime, each => each.date);
-  const faults = {
-    incomplete_days: [] as Loose[],
-    uncovered_overtime: [] as Loose[],
-    holiday_work: [] as Loose[],
-  };
+  const incomplete: UnsettledItem[] = [];
+  const doubtful: UnsettledItem[] = [];
+  const uncovered: UnsettledItem[] = [];
+  const onHoliday: UnsettledItem[] = [];
   let someoneIn = false;
   for (const date of datesIn(range)) {
+    const on = { companyId: company.id, date };
     const all = Number(company.holidays.some(holiday => holiday.date === date));
-    const approved = groupBy(
-      overtimeByDate.get(date) ?? [],
-      each => each.employeeId,
+    const days = await notableDaysOn(db, { ...on, all });
+    const overtimeOf = groupBy(
+      days.some(day => day.uncoveredOvertime)
+        ? await approvedOvertimeOn(db, on)
+        : [],
+      request => request.employeeId,
     );
-    for (const day of await notableDaysOn(db, {
-      companyId: company.id,
-      date,
-      all,
-    })) {
-      const thing = { id: null, employeeId: day.employeeId, date };
-      const holiday = company.holidayOn(date, day.branchId) ?? null;
-      const uncovered = approved
-        .get(day.employeeId)
-        ?.filter(each => !punchesCover(day, toSpan(each)));
+    for (const day of days) {
+      const { employeeId, name, branchId } = day;
+      const item = { id: null, employeeId, name, date, branchId };
+      const holiday = company.holidayOn(date, branchId) ?? null;
       if (day.status === 'working') someoneIn = true;
-      if (day.status === 'incomplete') faults.incomplete_days.push(thing);
-      if (isUnpaidHolidayWork(day, { holiday }))
-        faults.holiday_work.push(thing);
-      faults.uncovered_overtime.push(...(uncovered ?? []));
+      if (day.confirmed) continue;
+      if (day.status === 'incomplete') incomplete.push(item);
+      if (day.doubts) doubtful.push(item);
+      if (isUnpaidHolidayWork(day, { holiday })) onHoliday.push(item);
+      for (const start of JSON.parse(
+        day.uncoveredOvertime ?? '[]',
+      ) as Instant[]) {
+        const request = overtimeOf
+          .get(employeeId)
+          ?.find(({ startAt }) => startAt === start);
+        uncovered.push({ ...item, id: request?.id ?? null });
+      }
     }
     await nextTurn();
   }
-  const groups: UnsettledGroup[] = [];
-  for (const [kind, things] of Object.entries(faults)) {
-    if (things.length > 0)
-      groups.push(await toGroup(db, period, UnsettledKind.parse(kind), things));
-  }
-  return { groups, someoneIn };
+  const groups = [
+    groupOf('incomplete_days', incomplete),
+    groupOf('doubtful_days', doubtful),
+    groupOf('uncovered_overtime', uncovered),
+    groupOf('holiday_work', onHoliday),
+  ];
+  return { groups: groups.filter(group => group.count > 0), someoneIn };
 }
 
-/** Whether a punch made now or later could still fall on the month's last date, for anyone. */
-async function lastDateIsOpen(
-  db: Db,
-  { company, range }: Period,
-  overtime: ApprovedOvertime[],
+const sortKey = ({ date, name, employeeId, id }: UnsettledItem): string =>
+  `${date} ${name.toLowerCase()} ${employeeId} ${id}`;
+
+function byDateAndName(group: UnsettledGroup): UnsettledGroup {
+  const items = group.items
+    .map(item => ({ item, key: sortKey(item) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+  return { ...group, items: items.map(({ item }) => item) };
+}
+
+/** Every item of every kind that has one, once no change is half made. */
+export async function unsettledIn(
+  db: Database,
+  period: Period,
   now: Instant,
-): Promise<boolean> {
-  const last = range.to;
-  if (company.today(now) <= last) return true;
-  if (company.today(now) > addDays(last, WINDOW_REACH_DAYS)) return false;
-  const approved = groupBy(
-    overtime.filter(each => each.date === last),
-    each => each.employeeId,
-  );
-  for await (const people of staffInTurns(db, company.id)) {
-    const schedules = await loadSchedules(db, company, people, {
-      from: last,
-      to: last,
-    });
-    const open = people.some(({ id }, index) => {
-      const schedule = orNotFound(schedules[index]);
-      const plan = planFor(schedule, last);
-      const window = windowFor(
-        plan,
-        planFor(schedule, addDays(last, 1)),
-        approved.get(id)?.map(toSpan) ?? [],
-      );
-      return (
-        dateAt(now, plan.zone) <= last ||
-        (window !== null && now <= window.closes)
-      );
-    });
-    if (open) return true;
-  }
-  return false;
+): Promise<{ groups: UnsettledGroup[]; someoneIn: boolean }> {
+  await untilTasksEnd(db, period.company.id);
+  await recountOutdatedDays(db, now);
+  const { groups, someoneIn } = await faultyDays(db.read, period);
+  const order = ({ kind }: UnsettledGroup): number =>
+    UnsettledKind.options.indexOf(kind);
+  return {
+    someoneIn,
+    groups: [...groups, ...(await undecidedIn(db.read, period, now))]
+      .sort((a, b) => order(a) - order(b))
+      .map(byDateAndName),
+  };
+}
+
+export function toChecklistGroup({
+  kind,
+  count,
+  items,
+}: UnsettledGroup): ChecklistGroup {
+  const byBranch: Record<string, number> = {};
+  for (const { branchId, scans = 1 } of items)
+    if (branchId) byBranch[branchId] = (byBranch[branchId] ?? 0) + scans;
+  return { kind, count, byBranch, items: items.slice(0, UNSETTLED_SHOWN) };
 }
 
 export async function readChecklist(
@@ -183,20 +155,9 @@ export async function readChecklist(
   period: Period,
   now: Instant,
 ): Promise<Checklist> {
-  await recountOutdatedDays(db, now);
-  const overtime = await approvedOvertimeIn(
-    db.read,
-    period.company.id,
-    period.range,
-  );
-  const { groups, someoneIn } = await faultyDays(db.read, period, overtime);
-  const order = ({ kind }: UnsettledGroup): number =>
-    UnsettledKind.options.indexOf(kind);
+  const { groups, someoneIn } = await unsettledIn(db, period, now);
   return {
-    running:
-      someoneIn || (await lastDateIsOpen(db.read, period, overtime, now)),
-    unsettled: [...groups, ...(await undecidedIn(db.read, period, now))].sort(
-      (a, b) => order(a) - order(b),
-    ),
+    running: someoneIn || (await lastDateIsOpen(db.read, period, now)),
+    unsettled: groups.map(toChecklistGroup),
   };
 }

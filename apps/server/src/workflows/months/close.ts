@@ -2,43 +2,43 @@ import {
   monthRefusals,
   type CloseChoices,
   type UnsettledGroup,
+  type UnsettledKind,
 } from '@attendance/contract';
-import {
-  MINUTE,
-  inRange,
-  spanOf,
-  type Instant,
-  type Month,
-} from '@attendance/rules';
+import { MINUTE, inRange, type Instant, type Month } from '@attendance/rules';
 import {
   companyScope,
   ownScope,
   type Caller,
 } from '../../organisation/accounts/callers';
 import { audit } from '../../organisation/audit/audit';
-import { loadCompany, reviseCompany } from '../../organisation/company/company';
+import { reviseCompany } from '../../organisation/company/company';
 import { bit } from '../../platform/schema/columns';
 import type {
   Database,
   Db,
   WriteScope,
 } from '../../platform/database/database';
-import { recount, recountStored } from '../../days/recount';
+import { recountStored } from '../../days/recount';
 import {
   EVERYONE,
   HR,
   notify,
   publish,
 } from '../../organisation/events/publish';
-import { acceptFlagsIn } from '../../features/clocking/fraud/review';
+import {
+  acceptFlagsIn,
+  restoreFlagsIn,
+} from '../../features/clocking/fraud/review';
 import { Refusal } from '../../platform/refusal';
 import { enqueue } from '../../platform/jobs/jobs';
-import { loadPeople, loadPerson } from '../../organisation/people/person';
+import { loadPerson } from '../../organisation/people/person';
 import { leaveKinds } from '../../features/requests/kinds';
-import { onHoldsMayLift } from '../../features/terminals/hooks';
-import { readChecklist, undecidedIn } from './checklist';
+import { rereadScans } from '../../features/terminals/reread';
+import { tasksOf } from '../../platform/tasks/queries';
+import { untilTasksEnd } from '../../platform/tasks/tasks';
+import { readChecklist, toChecklistGroup, undecidedIn } from './checklist';
 import { outdatedDays } from './checklist-queries';
-import { figuresInTurns, staffInTurns } from './figures';
+import { figuresInTurns } from './figures';
 import {
   hasBegun,
   loadPeriod,
@@ -53,40 +53,30 @@ import {
   updateLock,
 } from './queries';
 
-/** Punches wait for each of these transactions, and a whole month is slow to recount. */
-const RECOUNTED_PER_TURN = 16;
+const MOST_TRIES = 5;
 
 function unsettledRefusal(unsettled: UnsettledGroup[]): Refusal {
   const count = unsettled.reduce((sum, group) => sum + group.count, 0);
   return new Refusal(monthRefusals.unsettled, { count }, { unsettled });
 }
 
-/** Recounts the days whose window closed while the checklist was being read. */
-async function recountLastDays(
-  tx: Db,
-  { company, range }: Period,
-  now: Instant,
-): Promise<void> {
-  const days = (await outdatedDays(tx, company.id, now)).filter(day =>
-    inRange(day.date, range),
-  );
-  if (days.length === 0) return;
-  const people = await loadPeople(
-    tx,
-    company.id,
-    days.map(day => day.employeeId),
-  );
-  await recount(tx, company, people, spanOf(days.map(day => day.date)), now);
-}
+/** How many things of each kind a close has passed over. */
+type Overridden = Partial<Record<UnsettledKind, number>>;
 
-/** Punches wait for this transaction, so each is either before the lock and counted, or refused. */
+const countsOf = (groups: UnsettledGroup[]): Overridden =>
+  Object.fromEntries(groups.map(({ kind, count }) => [kind, count]));
+
+/**
+ * Punches wait for this transaction, so each is either before the lock and counted, or refused.
+ * It gives false, and locks nothing, while a change or a recount is half made.
+ */
 async function lockMonth(
   tx: Db,
   caller: Caller,
   seen: Period,
   choices: CloseChoices,
-  unsettled: UnsettledGroup[],
-): Promise<void> {
+  listed: Overridden,
+): Promise<boolean> {
   const now = Date.now();
   const period = await loadPeriod(tx, caller.companyId, seen.month);
   const { company, month, range } = period;
@@ -94,17 +84,20 @@ async function lockMonth(
   if (period.lock) throw new Refusal(monthRefusals.already_closed);
   if (!stillStands(seen, period))
     throw new Refusal(monthRefusals.month_changed);
+  if ((await tasksOf(tx, companyId)).length > 0) return false;
   const undecided = await undecidedIn(tx, period, now);
   if (undecided.length > 0 && !choices.override)
-    throw unsettledRefusal(undecided);
+    throw unsettledRefusal(undecided.map(toChecklistGroup));
 
   await acceptFlagsIn(tx, company, caller, range, now);
-  await recountLastDays(tx, period, now);
-  const overridden = [...unsettled, ...undecided].map(({ kind, count }) => [
-    kind,
-    count,
-  ]);
-  const override = overridden.length > 0;
+  if (
+    (await outdatedDays(tx, companyId, now)).some(day =>
+      inRange(day.date, range),
+    )
+  )
+    return false;
+  const overridden = { ...listed, ...countsOf(undecided) };
+  const override = Object.keys(overridden).length > 0;
   await insertLocks(tx, [
     {
       companyId,
@@ -133,9 +126,10 @@ async function lockMonth(
     ...range,
     override,
     stopClocking: choices.stopClocking === true,
-    unsettled: Object.fromEntries(overridden),
+    unsettled: overridden,
   });
   await publish(tx, companyId, 'month', [EVERYONE], { month, locked: true });
+  return true;
 }
 
 /** Stores each person's figures. The lock holds their facts still, so this needs no long transaction. */
@@ -186,20 +180,25 @@ export async function closeMonth(
     throw new Refusal(monthRefusals.month_not_begun, {
       from: period.range.from,
     });
-  const { running, unsettled } = await readChecklist(db, period, now);
-  if (running && !choices.stopClocking) {
-    throw new Refusal(
-      monthRefusals.month_running,
-      { to: period.range.to },
-      { unsettled },
+  const listed: Overridden = {};
+  for (let tries = 0; tries < MOST_TRIES; tries++) {
+    const { running, unsettled } = await readChecklist(db, period, Date.now());
+    if (running && !choices.stopClocking) {
+      throw new Refusal(
+        monthRefusals.month_running,
+        { to: period.range.to },
+        { unsettled },
+      );
+    }
+    if (unsettled.length > 0 && !choices.override)
+      throw unsettledRefusal(unsettled);
+    Object.assign(listed, countsOf(unsettled));
+    const locked = await db.write(companyScope(caller), tx =>
+      lockMonth(tx, caller, period, choices, listed),
     );
+    if (locked) return freezeMonth(db, caller.companyId, month);
   }
-  if (unsettled.length > 0 && !choices.override)
-    throw unsettledRefusal(unsettled);
-  await db.write(companyScope(caller), tx =>
-    lockMonth(tx, caller, period, choices, unsettled),
-  );
-  await freezeMonth(db, caller.companyId, month);
+  throw new Refusal(monthRefusals.month_changed);
 }
 
 export async function reopenMonth(
@@ -210,39 +209,27 @@ export async function reopenMonth(
   now: Instant,
 ): Promise<void> {
   const { companyId } = caller;
-  const scope = companyScope(caller);
-  const range = await db.write(scope, async tx => {
-    const { person, company } = await loadPerson(tx, companyId, caller.id);
-    const { lock, range: dates } = periodOf(company, month);
+  await db.write(companyScope(caller), async tx => {
+    const { person, company: before } = await loadPerson(
+      tx,
+      companyId,
+      caller.id,
+    );
+    const { lock, range } = periodOf(before, month);
     if (!lock) throw new Refusal(monthRefusals.not_closed);
     await deleteLockAndFigures(tx, lock);
-    await onHoldsMayLift(tx, await reviseCompany(tx, companyId), now);
+    const company = await reviseCompany(tx, companyId);
+    await restoreFlagsIn(tx, company, caller, range, now);
+    // The lock kept out changes from beside the month: late scans, mended PINs, the next shift, a branch's zone.
+    await rereadScans(tx, company, { range }, now);
+    await recountStored(tx, company, range, now);
     await audit(tx, caller, 'month.reopen', month, { month, reason });
     await notify(tx, companyId, [HR], {
       code: 'month_reopened',
-      values: { name: person.fullName, reason, ...dates },
+      values: { name: person.fullName, reason, ...range },
       link: { to: 'months' },
     });
     await publish(tx, companyId, 'month', [EVERYONE], { month, locked: false });
-    return dates;
   });
-  // The lock kept out changes from beside the month, such as the next shift or a branch's zone.
-  for await (const batch of staffInTurns(db.read, companyId, {
-    limit: RECOUNTED_PER_TURN,
-  })) {
-    await db.write(scope, async tx => {
-      const people = await loadPeople(
-        tx,
-        companyId,
-        batch.map(person => person.id),
-      );
-      await recountStored(
-        tx,
-        await loadCompany(tx, companyId),
-        range,
-        Date.now(),
-        people,
-      );
-    });
-  }
+  await untilTasksEnd(db, companyId);
 }

@@ -6,6 +6,7 @@ import {
   type DayFigures,
   type Instant,
   type PayrollFigures,
+  type Totals,
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Db } from '../../platform/database/database';
@@ -48,7 +49,10 @@ export function staffInTurns(
   companyId: string,
   filter: StaffScope = {},
 ): AsyncGenerator<StaffMember[]> {
-  return inTurns(paging => staffPage(db, companyId, { ...paging, ...filter }), giveWay);
+  return inTurns(
+    paging => staffPage(db, companyId, { ...paging, ...filter }),
+    giveWay,
+  );
 }
 
 async function frozenFigures(
@@ -103,11 +107,15 @@ export async function payrollLines<Someone extends Employed>(
   now: Instant,
 ): Promise<PayrollLine<Someone>[]> {
   const { lock, range } = period;
-  const frozen = lock?.frozen ? await frozenFigures(db, period, people) : undefined;
+  const frozen = lock?.frozen
+    ? await frozenFigures(db, period, people)
+    : undefined;
   const listed = people.filter(({ id }) => frozen?.has(id) ?? true);
   const all =
     frozen && range.from === lock?.fromDate && range.to === lock.toDate
-      ? listed.map(({ id }) => JSON.parse(orNotFound(frozen.get(id))) as PayrollFigures)
+      ? listed.map(
+          ({ id }) => JSON.parse(orNotFound(frozen.get(id))) as PayrollFigures,
+        )
       : await tallyFigures(db, period, listed, now);
   return listed.flatMap((person, index) => {
     const figures = all[index];
@@ -152,7 +160,7 @@ export function toMonthSummary(
   { month, range, lock }: Period,
   employeeId: string,
   figures: DayFigures,
-): MonthSummary {
+): MonthSummary & Totals {
   return {
     id: `${employeeId}_${month}`,
     employeeId,

@@ -42,7 +42,10 @@ export function hasBegun({ company, range }: Period, now: Instant): boolean {
 }
 
 /** The date whose branch a person is listed under: the last, or today while a planned move must still wait. */
-export function listedOn({ company, range, lock }: Period, now: Instant): LocalDate {
+export function listedOn(
+  { company, range, lock }: Period,
+  now: Instant,
+): LocalDate {
   const today = company.today(now);
   if (lock || today > range.to) return range.to;
   return today < range.from ? range.from : today;

@@ -1,11 +1,32 @@
-import type { BranchTotals, Page, RecapDay, RecapFilter, RecapRow } from '@attendance/contract';
-import { recapLetter, totalsOf, valueOn, type Day, type Instant } from '@attendance/rules';
+import type {
+  BranchTotals,
+  Page,
+  RecapDay,
+  RecapFilter,
+  RecapRow,
+} from '@attendance/contract';
+import {
+  recapLetter,
+  totalsOf,
+  valueOn,
+  type Day,
+  type Instant,
+} from '@attendance/rules';
 import { firstFilledPage, toPersonRow } from '../../features/roster/grid';
-import { staffPage, type StaffMember } from '../../organisation/people/staff-queries';
+import {
+  staffPage,
+  type StaffMember,
+} from '../../organisation/people/staff-queries';
 import type { Database } from '../../platform/database/database';
 import { slicePage } from '../../platform/database/paging';
 import { unsettledIn } from './checklist';
-import { figuresById, figuresInTurns, payrollDays, staffInTurns, type StaffScope } from './figures';
+import {
+  figuresById,
+  figuresInTurns,
+  payrollDays,
+  staffInTurns,
+  type StaffScope,
+} from './figures';
 import { listedOn, type Period } from './period';
 import { totalsByBranch } from './report';
 
@@ -32,11 +53,17 @@ async function staffWith(
   const found: StaffMember[] = [];
   if (only === 'absences') {
     for await (const lines of figuresInTurns(db, period, now, scope))
-      found.push(...lines.flatMap(line => (line.figures.absentDays > 0 ? line.person : [])));
+      found.push(
+        ...lines.flatMap(line =>
+          line.figures.absentDays > 0 ? line.person : [],
+        ),
+      );
     return found;
   }
-  const groups = await unsettledIn(db, period, now);
-  const ids = new Set(groups.flatMap(({ items }) => items.map(item => item.employeeId)));
+  const { groups } = await unsettledIn(db, period, now);
+  const ids = new Set(
+    groups.flatMap(({ items }) => items.map(item => item.employeeId)),
+  );
   for await (const people of staffInTurns(db.read, period.company.id, scope))
     found.push(...people.filter(person => ids.has(person.id)));
   return found;
@@ -46,7 +73,12 @@ async function staffWith(
 export async function recapGrid(
   db: Database,
   period: Period,
-  { only, cursor: start, limit, ...filter }: RecapFilter & { managerId?: string },
+  {
+    only,
+    cursor: start,
+    limit,
+    ...filter
+  }: RecapFilter & { managerId?: string },
   now: Instant,
 ): Promise<Page<RecapRow>> {
   const { company, range } = period;
@@ -57,11 +89,13 @@ export async function recapGrid(
     const { items, next } = chosen
       ? slicePage(chosen, { cursor, limit })
       : await staffPage(db.read, company.id, { ...scope, cursor, limit });
-    const rows = (await payrollDays(db, period, items, now)).map(({ person, days }) => ({
-      ...toPersonRow(company, person, date),
-      ...totalsOf(days),
-      days: days.map(toRecapDay),
-    }));
+    const rows = (await payrollDays(db, period, items, now)).map(
+      ({ person, days }) => ({
+        ...toPersonRow(company, person, date),
+        ...totalsOf(days),
+        days: days.map(toRecapDay),
+      }),
+    );
     return { items: rows, next };
   });
 }

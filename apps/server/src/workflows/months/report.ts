@@ -1,4 +1,8 @@
-import type { BranchTotals, ReportRow, ReportScope } from '@attendance/contract';
+import type {
+  BranchTotals,
+  ReportRow,
+  ReportScope,
+} from '@attendance/contract';
 import {
   addMonths,
   monthOf,
@@ -21,7 +25,11 @@ function monthsOf(company: Company, { from, to }: DateRange): Period[] {
   const { cutoffDay } = company.settings;
   const last = monthOf(to, cutoffDay);
   const parts: Period[] = [];
-  for (let month = monthOf(from, cutoffDay); month <= last; month = addMonths(month, 1)) {
+  for (
+    let month = monthOf(from, cutoffDay);
+    month <= last;
+    month = addMonths(month, 1)
+  ) {
     const whole = periodOf(company, month);
     const range = {
       from: from > whole.range.from ? from : whole.range.from,
@@ -42,7 +50,11 @@ export async function reportRows(
   await recountOutdatedDays(db, now);
   const months = monthsOf(company, during);
   const rows: ReportRow[] = [];
-  for await (const people of staffInTurns(db.read, company.id, { branchId, managerId, during })) {
+  for await (const people of staffInTurns(db.read, company.id, {
+    branchId,
+    managerId,
+    during,
+  })) {
     const lines: (PayrollLine & { at: string })[] = [];
     for (const part of months) {
       const date = listedOn(part, now);
@@ -55,7 +67,10 @@ export async function reportRows(
       line => line.person.id,
     );
     for (const { id: employeeId, fullName, employeeNumber } of people) {
-      for (const [at, own] of groupBy(linesOf.get(employeeId) ?? [], line => line.at)) {
+      for (const [at, own] of groupBy(
+        linesOf.get(employeeId) ?? [],
+        line => line.at,
+      )) {
         rows.push({
           employeeId,
           fullName,
@@ -86,6 +101,14 @@ export function totalsByBranch<Line>(
   });
 }
 
-export function reportBranches(company: Company, rows: readonly ReportRow[]): BranchTotals[] {
-  return totalsByBranch(company, rows, row => row.branchId, row => row);
+export function reportBranches(
+  company: Company,
+  rows: readonly ReportRow[],
+): BranchTotals[] {
+  return totalsByBranch(
+    company,
+    rows,
+    row => row.branchId,
+    row => row,
+  );
 }

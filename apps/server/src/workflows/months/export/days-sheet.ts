@@ -44,8 +44,20 @@ const STATUSES: Record<DayStatus, Wording> = {
 };
 
 /** These keep their columns, for sheets that look them up by position. Any other figure comes last. */
-const BESIDE_THE_TIMES: DayFigure[] = ['lateMinutes', 'earlyLeaveMinutes', 'workedMinutes', 'overtimeMinutes', 'leaveDays'];
-const TOLD_BY_OTHER_COLUMNS: DayFigure[] = ['scheduledDays', 'presentDays', 'lateDays', 'incompleteDays', 'reviewDays'];
+const BESIDE_THE_TIMES: DayFigure[] = [
+  'lateMinutes',
+  'earlyLeaveMinutes',
+  'workedMinutes',
+  'overtimeMinutes',
+  'leaveDays',
+];
+const TOLD_BY_OTHER_COLUMNS: DayFigure[] = [
+  'scheduledDays',
+  'presentDays',
+  'lateDays',
+  'incompleteDays',
+  'reviewDays',
+];
 
 interface DayLine extends Who {
   date: string;
@@ -55,9 +67,15 @@ interface DayLine extends Who {
   hours: ShiftHours | undefined;
 }
 
-async function* dayLines({ db, period, now }: PayrollMonth): AsyncGenerator<DayLine[]> {
+async function* dayLines({
+  db,
+  period,
+  now,
+}: PayrollMonth): AsyncGenerator<DayLine[]> {
   const { company } = period;
-  for await (const people of staffInTurns(db.read, company.id, { limit: PEOPLE_PER_TURN })) {
+  for await (const people of staffInTurns(db.read, company.id, {
+    limit: PEOPLE_PER_TURN,
+  })) {
     for (const { person, days } of await payrollDays(db, period, people, now)) {
       yield days.map(day => {
         const { date } = day;
@@ -84,7 +102,13 @@ function text(
   width: number,
   value: (line: DayLine) => string | null | undefined,
 ): Field<DayLine> {
-  return { key, kind: 'text', title, width, value: line => (line.day.employed && value(line)) || null };
+  return {
+    key,
+    kind: 'text',
+    title,
+    width,
+    value: line => (line.day.employed && value(line)) || null,
+  };
 }
 
 function time(key: 'firstIn' | 'lastOut', title: Wording): Field<DayLine> {
@@ -96,7 +120,10 @@ function time(key: 'firstIn' | 'lastOut', title: Wording): Field<DayLine> {
 function figures(wanted: (name: DayFigure) => boolean): Field<DayLine>[] {
   return DAY_FIGURES.filter(({ name }) => wanted(name))
     .map(figureField)
-    .map(field => ({ ...field, value: ({ day }) => (day.employed ? field.value(day) : null) }));
+    .map(field => ({
+      ...field,
+      value: ({ day }) => (day.employed ? field.value(day) : null),
+    }));
 }
 
 const hoursText = (hours?: ShiftHours | null): string | null =>
@@ -105,14 +132,24 @@ const hoursText = (hours?: ShiftHours | null): string | null =>
 export function daysSheet(source: PayrollMonth, reader: Reader): ExportSheet {
   const { branches } = source.period.company;
   const kindNames = new Map(
-    source.leave.map(({ kind, title }) => [kind, worded(reader, title[0], title)]),
+    source.leave.map(({ kind, title }) => [
+      kind,
+      worded(reader, title[0], title),
+    ]),
   );
   const fields: Field<DayLine>[] = [
     ...WHO,
     WORK_DATE,
-    text('branchName', BRANCH.title, 22, ({ day }) => branches.get(day.branchId)?.name),
+    text(
+      'branchName',
+      BRANCH.title,
+      22,
+      ({ day }) => branches.get(day.branchId)?.name,
+    ),
     text('shiftName', ['Shift', 'Shift'], 12, line => line.shiftName),
-    text('status', ['Status', 'Status'], 16, ({ day: { status } }) => worded(reader, status, STATUSES[status])),
+    text('status', ['Status', 'Status'], 16, ({ day: { status } }) =>
+      worded(reader, status, STATUSES[status]),
+    ),
     text('letter', ['Code', 'Kode'], 7, ({ day }) => recapLetter(day)),
     time('firstIn', ['In', 'Masuk']),
     time('lastOut', ['Out', 'Pulang']),
@@ -123,12 +160,20 @@ export function daysSheet(source: PayrollMonth, reader: Reader): ExportSheet {
     ),
     // In a workbook people go by the number and name; a program may have neither to join on.
     ...(reader === 'program' ? [EMPLOYEE_ID] : []),
-    text('shiftHours', ['Shift hours', 'Jam shift'], 13, ({ hours }) => hoursText(hours)),
-    text('shiftBreak', ['Break', 'Istirahat'], 13, ({ hours }) => hoursText(hours?.break)),
-    text('doubts', ['Doubts', 'Keraguan'], 30, ({ day }) =>
-      day.doubts.map(doubt => worded(reader, doubt, doubtSentences[doubt])).join(' '),
+    text('shiftHours', ['Shift hours', 'Jam shift'], 13, ({ hours }) =>
+      hoursText(hours),
     ),
-    ...figures(name => ![...BESIDE_THE_TIMES, ...TOLD_BY_OTHER_COLUMNS].includes(name)),
+    text('shiftBreak', ['Break', 'Istirahat'], 13, ({ hours }) =>
+      hoursText(hours?.break),
+    ),
+    text('doubts', ['Doubts', 'Keraguan'], 30, ({ day }) =>
+      day.doubts
+        .map(doubt => worded(reader, doubt, doubtSentences[doubt]))
+        .join(' '),
+    ),
+    ...figures(
+      name => ![...BESIDE_THE_TIMES, ...TOLD_BY_OTHER_COLUMNS].includes(name),
+    ),
   ];
   return sheetOf(reader, ['Days', 'Harian'], fields, dayLines(source));
 }

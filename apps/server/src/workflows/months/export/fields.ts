@@ -1,5 +1,10 @@
 import { say, type Wording } from '@attendance/contract';
-import { toHours, type DAY_FIGURES, type DayFigures, type Language } from '@attendance/rules';
+import {
+  toHours,
+  type DAY_FIGURES,
+  type DayFigures,
+  type Language,
+} from '@attendance/rules';
 import type {
   ExportCell,
   Column,
@@ -46,11 +51,28 @@ export const WHO: Field<Who>[] = [
   own('employeeNumber', 'text', ['Employee number', 'No. karyawan']),
   own('fullName', 'text', ['Name', 'Nama'], 28),
 ];
-export const EMPLOYEE_ID = own<Who>('employeeId', 'text', ['System id', 'Id sistem'], 38);
-export const BRANCH = own<{ branchName: string | null }>('branchName', 'text', ['Branch', 'Cabang'], 22);
-export const WORK_DATE = own<{ date: string }>('date', 'date', ['Work date', 'Tanggal kerja']);
+export const EMPLOYEE_ID = own<Who>(
+  'employeeId',
+  'text',
+  ['System id', 'Id sistem'],
+  38,
+);
+export const BRANCH = own<{ branchName: string | null }>(
+  'branchName',
+  'text',
+  ['Branch', 'Cabang'],
+  22,
+);
+export const WORK_DATE = own<{ date: string }>('date', 'date', [
+  'Work date',
+  'Tanggal kerja',
+]);
 
-export function figureField({ name, title, asHours }: (typeof DAY_FIGURES)[number]): Field<DayFigures> {
+export function figureField({
+  name,
+  title,
+  asHours,
+}: (typeof DAY_FIGURES)[number]): Field<DayFigures> {
   return {
     key: asHours ?? name,
     kind: 'number',

@@ -15,7 +15,9 @@ export interface ExportFile extends FileContent {
   name: string;
 }
 
-export async function asCsv(sheet: Omit<ExportSheet, 'name'>): Promise<FileContent> {
+export async function asCsv(
+  sheet: Omit<ExportSheet, 'name'>,
+): Promise<FileContent> {
   return { mime: CSV_MIME, content: await writeCsv(sheet) };
 }
 
@@ -24,12 +26,17 @@ export async function asWorkbook(sheets: ExportSheet[]): Promise<FileContent> {
 }
 
 /** A list as the API gives one. It is written a batch at a time, since the whole would hold up punches. */
-export async function asJson(batches: AsyncIterable<object[]>): Promise<FileContent> {
+export async function asJson(
+  batches: AsyncIterable<object[]>,
+): Promise<FileContent> {
   const parts = [Buffer.from('{"items":[')];
   for await (const batch of batches) {
     const items = JSON.stringify(batch).slice(1, -1);
     if (items) parts.push(Buffer.from(parts.length > 1 ? `,${items}` : items));
   }
   parts.push(Buffer.from('],"next":null}'));
-  return { mime: 'application/json; charset=utf-8', content: Buffer.concat(parts) };
+  return {
+    mime: 'application/json; charset=utf-8',
+    content: Buffer.concat(parts),
+  };
 }

@@ -111,7 +111,13 @@ function toItem(
   );
 }
 
-export async function* payrollItems(source: PayrollMonth): AsyncGenerator<PayrollItem[]> {
-  for await (const lines of figuresInTurns(source.db, source.period, source.now))
+export async function* payrollItems(
+  source: PayrollMonth,
+): AsyncGenerator<PayrollItem[]> {
+  for await (const lines of figuresInTurns(
+    source.db,
+    source.period,
+    source.now,
+  ))
     yield lines.map(line => toItem(source, line));
 }

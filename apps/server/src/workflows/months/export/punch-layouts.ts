@@ -54,7 +54,9 @@ export function punchSheet(
   const { company, range, lock } = period;
   const { titles, rows } = LAYOUTS[layout];
   async function* allRows(): AsyncGenerator<ExportCell[][]> {
-    for await (const people of staffInTurns(db.read, company.id, { limit: PEOPLE_PER_TURN })) {
+    for await (const people of staffInTurns(db.read, company.id, {
+      limit: PEOPLE_PER_TURN,
+    })) {
       for (const ledger of await loadLedgers(db.read, company, people, range)) {
         const timeline = timelineOf(ledger, lock?.closedAt ?? now);
         yield datesIn(range).flatMap(date =>

@@ -18,7 +18,12 @@ export async function exportReport(
   caller: Caller,
   company: Company,
   rows: ReportRow[],
-  { from, to, format, language }: DateRange & { format: ReportFormat; language: Language },
+  {
+    from,
+    to,
+    format,
+    language,
+  }: DateRange & { format: ReportFormat; language: Language },
 ): Promise<ExportFile> {
   const reader = format === 'csv' ? 'program' : language;
   const figures = DAY_FIGURES.map(figureField);
@@ -34,7 +39,9 @@ export async function exportReport(
     [BRANCH, ...figures],
     [reportBranches(company, rows)],
   );
-  const file = await (format === 'csv' ? asCsv(people) : asWorkbook([people, branches]));
+  const file = await (format === 'csv'
+    ? asCsv(people)
+    : asWorkbook([people, branches]));
   await db.write(ownScope(caller), tx =>
     audit(tx, caller, 'month.report', null, { from, to, format }),
   );

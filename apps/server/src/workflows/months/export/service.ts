@@ -1,4 +1,8 @@
-import { exportFileName, type ExportQuery, type PayrollItem } from '@attendance/contract';
+import {
+  exportFileName,
+  type ExportQuery,
+  type PayrollItem,
+} from '@attendance/contract';
 import type { Instant, Language } from '@attendance/rules';
 import {
   companyScope,
@@ -13,7 +17,13 @@ import { reloadUnchanged, type Period } from '../period';
 import { updateApiKey } from '../api-key-queries';
 import { updateLock } from '../queries';
 import { daysSheet } from './days-sheet';
-import { asCsv, asJson, asWorkbook, type ExportFile, type FileContent } from './files';
+import {
+  asCsv,
+  asJson,
+  asWorkbook,
+  type ExportFile,
+  type FileContent,
+} from './files';
 import { punchSheet } from './punch-layouts';
 import { overtimeSheet, summarySheet } from './sheets';
 import {

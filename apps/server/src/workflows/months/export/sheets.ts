@@ -8,7 +8,19 @@ import {
   type OvertimeDayType,
 } from '@attendance/rules';
 import type { ExportSheet } from '../../../platform/spreadsheets/write';
-import { BRANCH, EMPLOYEE_ID, WHO, WORK_DATE, figureField, own, sheetOf, worded, type Field, type Reader, type Who } from './fields';
+import {
+  BRANCH,
+  EMPLOYEE_ID,
+  WHO,
+  WORK_DATE,
+  figureField,
+  own,
+  sheetOf,
+  worded,
+  type Field,
+  type Reader,
+  type Who,
+} from './fields';
 import type { PayrollMonth } from './payroll-month';
 
 const WEIGHTED: Wording = ['Weighted overtime hours', 'Jam lembur berbobot'];
@@ -67,14 +79,23 @@ function rateFields<Line>(
 /** The columns that stand right after a figure's own. */
 const FOLLOWED_BY: Partial<Record<DayFigure, Field<PayrollItem>[]>> = {
   overtimeMinutes: [
-    own('workdayOvertimeHours', 'number', ['Workday overtime hours', 'Jam lembur hari kerja']),
-    own('restDayOvertimeHours', 'number', ['Rest-day overtime hours', 'Jam lembur hari libur']),
+    own('workdayOvertimeHours', 'number', [
+      'Workday overtime hours',
+      'Jam lembur hari kerja',
+    ]),
+    own('restDayOvertimeHours', 'number', [
+      'Rest-day overtime hours',
+      'Jam lembur hari libur',
+    ]),
     ...rateFields<PayrollItem>(item => item.overtime),
     own('weightedOvertimeHours', 'number', WEIGHTED),
   ],
   leaveDays: [
     own('paidLeaveDays', 'number', ['Paid leave days', 'Hari cuti dibayar']),
-    own('unpaidLeaveDays', 'number', ['Unpaid leave days', 'Hari cuti tidak dibayar']),
+    own('unpaidLeaveDays', 'number', [
+      'Unpaid leave days',
+      'Hari cuti tidak dibayar',
+    ]),
     EMPLOYEE_ID,
   ],
 };
@@ -99,7 +120,10 @@ export function summarySheet(
     own('from', 'date', ['From', 'Dari']),
     own('to', 'date', ['To', 'Sampai']),
     yesNo(reader, 'locked', ['Closed', 'Ditutup'], item => item.locked),
-    ...DAY_FIGURES.flatMap(figure => [figureField(figure), ...(FOLLOWED_BY[figure.name] ?? [])]),
+    ...DAY_FIGURES.flatMap(figure => [
+      figureField(figure),
+      ...(FOLLOWED_BY[figure.name] ?? []),
+    ]),
     // Last, so that a new kind moves no other column.
     ...kinds,
   ];
