@@ -102,3 +102,5 @@ export function useConversation(
     discard,
   };
 }
+
+export * from './people';

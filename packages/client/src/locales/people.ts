@@ -19,6 +19,7 @@ export const people = {
     defaultShiftId: ['Default shift', 'Shift tetap'],
     fieldWorker: ['Field worker', 'Pekerja lapangan'],
     workWeek: ['Work week', 'Hari kerja'],
+    leaveLeft: ['Leave left', 'Sisa cuti'],
     company: ['Company', 'Perusahaan'],
   },
   notSet: ['Not set', 'Belum diisi'],
@@ -219,6 +220,15 @@ export const people = {
     inactive: ['Inactive', 'Nonaktif'],
     notActivated: ['Not activated', 'Belum aktivasi'],
     account: ['Account', 'Akun'],
+    emailHint: [
+      'Optional. Without one, a login name is made.',
+      'Opsional. Jika kosong, nama login dibuatkan.',
+    ],
+    fieldWorkerHint: [
+      'Their field-duty punches count wherever they are, with no review. Fake GPS is still blocked.',
+      'Absen dinas lapangannya sah di mana pun tanpa ditinjau. GPS palsu tetap diblokir.',
+    ],
+    left: ['Left', 'Sudah keluar'],
     workWeekHint: [
       "With none chosen, the company's applies",
       'Jika kosong, mengikuti hari kerja perusahaan',
@@ -252,6 +262,55 @@ export const people = {
     reactivateText: [
       '{{name}} can sign in and clock again.',
       '{{name}} dapat masuk dan absen lagi.',
+    ],
+  },
+  effect: {
+    recounts: [
+      'This recounts days that are already worked. People: 1 ({{name}}). Days: {{days}}.',
+      'Perubahan ini menghitung ulang {{days}} hari yang sudah dikerjakan 1 karyawan ({{name}}).',
+    ],
+    drops: [
+      'These fall outside the employment of {{name}}, and no longer count: {{figures}}.',
+      'Yang berikut berada di luar masa kerja {{name}} dan tidak dihitung lagi: {{figures}}.',
+    ],
+    adds: [
+      'This adds absences for {{name}}: {{days}}.',
+      'Perubahan ini menambah {{days}} hari alpa untuk {{name}}.',
+    ],
+    rehireInstead: [
+      'If they were away and have come back, use Rehire in the back office instead.',
+      'Jika ia sempat berhenti lalu kembali, gunakan Pekerjakan kembali di back office.',
+    ],
+    workedDays: ['worked days ({{value}})', '{{value}} hari kerja'],
+    absentDays: ['absences ({{value}})', '{{value}} hari alpa'],
+    leaveDays: ['leave days ({{value}})', '{{value}} hari cuti'],
+    overtimeHours: ['overtime hours ({{value}})', '{{value}} jam lembur'],
+  },
+  balance: {
+    entry: {
+      allowance: ['Yearly allowance', 'Jatah tahunan'],
+      carried: ['Carried over from {{year}}', 'Sisa dari {{year}}'],
+      lapsed: ['Lapsed', 'Hangus'],
+      adjustment: ['Adjusted by {{name}}', 'Disesuaikan oleh {{name}}'],
+      used: ['Approved leave', 'Cuti disetujui'],
+      pending: ['Pending, not yet deducted', 'Menunggu, belum dipotong'],
+    },
+    prorated: ['For {{months}} of 12 months', 'Untuk {{months}} dari 12 bulan'],
+    carried: [
+      'Used first, until {{date}}',
+      'Dipakai lebih dulu, sampai {{date}}',
+    ],
+    lapsed: [
+      'Carried days not taken by {{date}}',
+      'Sisa tahun lalu yang tidak diambil sampai {{date}}',
+    ],
+    lapsing: [
+      'Carried days that lapse unless taken by {{date}}: {{days}}',
+      '{{days}} hari sisa tahun lalu hangus jika tidak diambil sampai {{date}}',
+    ],
+    waiting: [
+      'Annual leave can be taken from {{date}}',
+      'Cuti tahunan dapat diambil mulai {{date}}',
     ],
   },
   branches: {

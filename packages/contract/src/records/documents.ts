@@ -25,6 +25,7 @@ export const EmployeeDocument = z.object({
 export type EmployeeDocument = z.output<typeof EmployeeDocument>;
 
 export const DocumentFields = z.object({
+  id: Id.optional(),
   /** The file's own name, if left out. */
   name: optionalText(200),
   /** For HR alone: whose record the document joins. */

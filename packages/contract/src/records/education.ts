@@ -12,6 +12,7 @@ const Level = z.enum(EDUCATION_LEVELS);
 
 export const EducationFields = z
   .object({
+    id: Id.optional(),
     level: text(50)
       .overwrite(written => readEducationLevel(written) ?? written)
       .pipe(Level),

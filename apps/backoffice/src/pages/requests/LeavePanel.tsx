@@ -1,5 +1,6 @@
 import {
-  balanceEntryWords,
+  balanceLines,
+  balanceWarning,
   dayCount,
   useRead,
   useSchemaForm,
@@ -21,6 +22,7 @@ import {
   DataTable,
   Facts,
   FormDialog,
+  Note,
   NumberField,
   PersonCell,
   QueryState,
@@ -78,12 +80,12 @@ export default function LeavePanel({
                 dayCount(balance[name]),
               ])}
             />
+            {balanceWarning(balance) && (
+              <Note tone="warn">{balanceWarning(balance)}</Note>
+            )}
             <DataTable
               label={t('requests.balance.history')}
-              rows={balance.history.map(entry => ({
-                id: entry.id,
-                ...balanceEntryWords(entry),
-              }))}
+              rows={balanceLines(balance)}
               rowKey={entry => entry.id}
               empty={{ icon: TreePalm, title: t('common.none') }}
               columns={[

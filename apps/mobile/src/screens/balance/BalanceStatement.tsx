@@ -1,5 +1,5 @@
-import { balanceEntryWords, useRead } from '@attendance/client';
-import { balanceCalls, type BalanceEntry } from '@attendance/contract';
+import { balanceLines, useRead, type BalanceLine } from '@attendance/client';
+import { balanceCalls } from '@attendance/contract';
 import { dateAt, yearOf } from '@attendance/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +52,7 @@ export function BalanceStatement({ employeeId }: Props): ReactElement {
               />
             )}
             <Section title={t('requests.balance.history')} gap={0}>
-              {balance.history.map(entry => (
+              {balanceLines(balance).map(entry => (
                 <EntryRow key={entry.id} entry={entry} />
               ))}
             </Section>
@@ -70,9 +70,9 @@ export function BalanceStatement({ employeeId }: Props): ReactElement {
   );
 }
 
-function EntryRow({ entry }: { entry: BalanceEntry }): ReactElement {
+function EntryRow({ entry }: { entry: BalanceLine }): ReactElement {
   const navigation = useStack();
-  const { title, detail, days } = balanceEntryWords(entry);
+  const { title, detail, days } = entry;
   const isRequest = entry.kind === 'used' || entry.kind === 'pending';
   return (
     <Row
@@ -87,7 +87,7 @@ function EntryRow({ entry }: { entry: BalanceEntry }): ReactElement {
         <Text
           variant="title"
           color={
-            entry.kind === 'pending' ? 'warn' : entry.days > 0 ? 'good' : 'text'
+            entry.kind === 'pending' ? 'warn' : entry.adds ? 'good' : 'text'
           }
         >
           {days}

@@ -38,9 +38,13 @@ function educationRoutes(app: FastifyInstance): void {
     return slicePage(await educationOf(db.read, owner), query);
   });
 
-  route(app, educationCalls.create, ({ caller, body }) =>
-    db.write(ownScope(caller), tx => addEducation(tx, caller, body)),
-  );
+  route(app, educationCalls.create, async ({ caller, body, reply }) => {
+    const { entry, created } = await db.write(ownScope(caller), tx =>
+      addEducation(tx, caller, body),
+    );
+    if (!created) void reply.code(200);
+    return entry;
+  });
 
   route(app, educationCalls.update, ({ caller, params, body }) =>
     db.write(ownScope(caller), tx =>
@@ -61,9 +65,16 @@ function documentRoutes(app: FastifyInstance): void {
     return slicePage(await documentsOf(db.read, owner), query);
   });
 
-  route(app, documentCalls.upload, ({ caller, body, files }) =>
-    addDocument(app.services, caller, body, requiredFile(files.file)),
-  );
+  route(app, documentCalls.upload, async ({ caller, body, files, reply }) => {
+    const { document, created } = await addDocument(
+      app.services,
+      caller,
+      body,
+      requiredFile(files.file),
+    );
+    if (!created) void reply.code(200);
+    return document;
+  });
 
   route(app, documentCalls.remove, ({ caller, params }) =>
     removeDocument(db, caller, params.id),
@@ -111,11 +122,13 @@ function privacyRoutes(app: FastifyInstance): void {
     mapPage(await deletionPage(db.read, caller.companyId, query), toDeletion),
   );
 
-  route(app, privacyCalls.completeDeletion, ({ caller, params, now }) =>
-    db.write(companyScope(caller), tx =>
+  route(app, privacyCalls.completeDeletion, async ({ caller, params, now }) => {
+    const done = await db.write(companyScope(caller), tx =>
       completeDeletion(tx, caller, params.id, now),
-    ),
-  );
+    );
+    await db.forgetDeleted();
+    return done;
+  });
 }
 
 export function recordRoutes(app: FastifyInstance): void {

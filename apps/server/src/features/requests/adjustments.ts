@@ -14,7 +14,7 @@ import {
   type User,
   assertMay,
 } from '../../organisation/permissions/permissions';
-import { insertAdjustments } from '../../days/leave/queries';
+import { insertAdjustments } from '../../days/leave/balance-queries';
 import { balanceOf } from '../../days/leave/balance';
 
 export async function adjustBalance(
@@ -24,13 +24,13 @@ export async function adjustBalance(
   now: Instant,
 ): Promise<BalanceStatement> {
   const { companyId } = hr;
-  const { employeeId, year, days, reason } = fields;
+  const { id = randomUUID(), employeeId, year, days, reason } = fields;
   const owner = await loadPerson(tx, companyId, employeeId);
   await assertMay(tx, hr, 'leave.adjust', owner.person);
   const own = hr.id === employeeId;
   await insertAdjustments(tx, [
     {
-      id: randomUUID(),
+      id,
       companyId,
       employeeId,
       year,
@@ -48,13 +48,23 @@ export async function adjustBalance(
       { year, after: remaining },
       { field: 'days' },
     );
-  await audit(tx, hr, 'balance.adjust', employeeId, {
-    name: owner.person.fullName,
-    year,
-    days,
-    reason,
-    ...(own && { own }),
-  });
+  await audit(
+    tx,
+    hr,
+    'balance.adjust',
+    employeeId,
+    {
+      name: owner.person.fullName,
+      year,
+      days,
+      reason,
+      ...(own && { own }),
+    },
+    {
+      before: { leaveLeft: remaining - days },
+      after: { leaveLeft: remaining },
+    },
+  );
   await notify(tx, companyId, [employeeId], {
     code: 'balance_adjusted',
     values: { year, remaining },

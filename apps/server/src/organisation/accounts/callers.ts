@@ -81,7 +81,7 @@ export async function authorise(
   db: Database,
   request: FastifyRequest,
   access: Access,
-  catchUp: CatchUp = async () => undefined,
+  catchUp: CatchUp,
 ): Promise<Caller | PayrollCaller | undefined> {
   if (access === 'public') return undefined;
   const token = tokenOf(request) ?? '';

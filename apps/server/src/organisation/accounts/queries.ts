@@ -128,6 +128,25 @@ export async function setActiveDevice(
     .execute();
 }
 
+/** Keeps the devices that a person began to use last. A browser gets a new id whenever its storage is cleared. */
+export async function forgetOldPhones(
+  db: Db,
+  employeeId: string,
+  keep: number,
+): Promise<void> {
+  const newest = db
+    .selectFrom('knownPhones')
+    .select('deviceId')
+    .where('employeeId', '=', employeeId)
+    .orderBy('firstSeenAt', 'desc')
+    .limit(keep);
+  await db
+    .deleteFrom('knownPhones')
+    .where('employeeId', '=', employeeId)
+    .where('deviceId', 'not in', newest)
+    .execute();
+}
+
 export async function isKnownPhone(
   db: Db,
   employeeId: string,

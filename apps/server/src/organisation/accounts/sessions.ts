@@ -6,6 +6,7 @@ import { orNotFound } from '../../platform/refusal';
 import type { PersonRef } from '../people/queries';
 import {
   forgetFailures,
+  forgetOldPhones,
   insertSessions,
   liveSessions,
   markSessionEnded,
@@ -17,6 +18,7 @@ import { digest, newActivationCode, newSecret } from './secrets';
 import type { SessionEnd, SessionKind } from '../../platform/schema/accounts';
 
 const CODE_LIFE = 14 * DAY;
+const PHONES_REMEMBERED = 20;
 
 /** A person has one device, and one back-office session beside it. */
 const isDevice = (kind: SessionKind): boolean => kind !== 'office';
@@ -69,6 +71,7 @@ export async function startSession(
   if (isDevice(kind)) {
     await setActiveDevice(tx, employeeId, deviceId);
     await rememberPhones(tx, [{ employeeId, deviceId, firstSeenAt: now }]);
+    await forgetOldPhones(tx, employeeId, PHONES_REMEMBERED);
   }
   return token;
 }

@@ -67,6 +67,23 @@ export async function deleteOldEvents(
   return numDeletedRows > 0;
 }
 
+/** Deletes one batch of old notices, and tells whether there were any. */
+export async function deleteOldNotices(
+  db: Db,
+  before: number,
+): Promise<boolean> {
+  const old = db
+    .selectFrom('notices')
+    .select('id')
+    .where('at', '<', before)
+    .limit(500);
+  const { numDeletedRows } = await db
+    .deleteFrom('notices')
+    .where('id', 'in', old)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
 export function noticesOf(
   db: Db,
   employeeId: string,

@@ -13,6 +13,7 @@ export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
     terms,
     changesAt,
     movedOn,
+    importedLeaveLeft,
     passwordHash,
     ...fields
   } = row;

@@ -50,9 +50,6 @@ export const eventTables: TableSpecs = {
       read: 'int',
     },
     primaryKey: ['id'],
-    indexes: [
-      ['employeeId', 'at', 'id'],
-      ['employeeId', 'read'],
-    ],
+    indexes: [['employeeId', 'at', 'id'], ['employeeId', 'read'], ['at']],
   },
 };

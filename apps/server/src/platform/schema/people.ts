@@ -34,6 +34,8 @@ export interface PeopleTables {
     earlierPeriods: string;
     fieldWorker: Bit;
     annualLeaveDays: number;
+    /** The leave left that an import last gave, so that the same list does not give it again. */
+    importedLeaveLeft: number | null;
     phoneNumber: string | null;
     birthDate: string | null;
     nationalId: string | null;
@@ -74,6 +76,7 @@ export const peopleTables: TableSpecs = {
       movedOn: 'text?',
       earlierPeriods: 'text',
       fieldWorker: 'int',
+      importedLeaveLeft: 'real?',
     },
     primaryKey: ['id'],
     unique: [['email'], ['companyId', 'employeeNumber']],

@@ -30,7 +30,8 @@ import {
   type EmployeeRow,
 } from '../../organisation/people/queries';
 import type { Db } from '../../platform/database/database';
-import { conflict, orNotFound } from '../../platform/refusal';
+import { orNotFound } from '../../platform/refusal';
+import { idInUse } from '../../platform/repeats';
 import { bit } from '../../platform/schema/columns';
 import { checkEmployee } from './checks';
 import { assertDatesInOrder, type PersonChange } from './dating';
@@ -86,6 +87,7 @@ function toRow(companyId: string, employee: NewEmployee): EmployeeRow {
     activeDeviceId: null,
     changesAt: null,
     movedOn: null,
+    importedLeaveLeft: null,
     earlierPeriods: '[]',
     fieldWorker: bit(employee.fieldWorker ?? false),
   };
@@ -125,11 +127,7 @@ export async function hireEmployee(
   const code = repeatableCode(caller.secret, id);
   const account = await findAccount(tx, 'id', id);
   if (account) {
-    if (account.companyId !== companyId)
-      throw conflict(
-        ['That id is already in use', 'Id itu sudah dipakai'],
-        'id',
-      );
+    if (account.companyId !== companyId) throw idInUse();
     const spent = { activationCode: code, activationExpiresAt: toIso(now) };
     const [activation = spent] = account.passwordHash
       ? []

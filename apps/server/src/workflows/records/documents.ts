@@ -14,6 +14,7 @@ import type { Row } from '../../platform/schema/tables';
 import { discardFiles, keepFiles } from '../../organisation/files/queries';
 import { saveFile } from '../../organisation/files/service';
 import { Refusal, orNotFound } from '../../platform/refusal';
+import { isRepeat } from '../../platform/repeats';
 import type { Person } from '../../organisation/people/person';
 import type { PersonRef } from '../../organisation/people/queries';
 import type { Services } from '../../platform/services';
@@ -61,15 +62,19 @@ export async function addDocument(
   caller: Caller,
   fields: DocumentFields,
   upload: UploadedFile,
-): Promise<EmployeeDocument> {
+): Promise<{ document: EmployeeDocument; created: boolean }> {
   const { db } = services;
   const owner = await recordOwner(db.read, caller, fields.employeeId);
-  // Asked first as well, so that a refused file is never stored.
+  const { id = randomUUID() } = fields;
+  // Both are asked first as well, so that a file which is not wanted is never stored.
+  const earlier = await findRecord(db.read, 'documents', id);
+  if (isRepeat(earlier, owner.id))
+    return { document: toDocument(earlier), created: false };
   await assertRoomForOne(db.read, owner);
   const file = await saveFile(services, owner, 'document', upload);
   const { companyId, mime, sizeBytes } = file;
   const row = {
-    id: randomUUID(),
+    id,
     companyId,
     employeeId: owner.id,
     name: fields.name ?? file.name,
@@ -78,13 +83,16 @@ export async function addDocument(
     sizeBytes,
     uploadedAt: file.createdAt,
   };
-  await db.write(ownScope(owner), async tx => {
+  return db.write(ownScope(owner), async tx => {
+    const twin = await findRecord(tx, 'documents', id);
+    if (isRepeat(twin, owner.id))
+      return { document: toDocument(twin), created: false };
     await assertRoomForOne(tx, owner);
     await insertDocuments(tx, [row]);
     await keepFiles(tx, companyId, [file.id]);
     await logChange(tx, caller, owner, 'document.add');
+    return { document: toDocument(row), created: true };
   });
-  return toDocument(row);
 }
 
 export async function removeDocument(
@@ -92,8 +100,9 @@ export async function removeDocument(
   caller: Caller,
   id: string,
 ): Promise<void> {
+  const stored = await findRecord(db.read, 'documents', id);
   const document = orNotFound(
-    await findRecord(db.read, 'documents', caller.companyId, id),
+    stored?.companyId === caller.companyId ? stored : undefined,
   );
   const owner = await recordOwner(db.read, caller, document.employeeId);
   await db.write(ownScope(owner), async tx => {

@@ -7,9 +7,10 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../platform/database/database';
 import { Refusal, orNotFound } from '../../platform/refusal';
+import { isRepeat } from '../../platform/repeats';
 import type { PersonRef } from '../../organisation/people/queries';
 import { announceRecordChange } from './owner';
-import { deleteRecord, insertEducation, rowsOf } from './queries';
+import { deleteRecord, findRecord, insertEducation, rowsOf } from './queries';
 
 /** Latest first. */
 export async function educationOf(
@@ -26,8 +27,13 @@ export async function addEducation(
   tx: Db,
   owner: PersonRef,
   fields: EducationFields,
-  id: string = randomUUID(),
-): Promise<Education> {
+  id = fields.id ?? randomUUID(),
+): Promise<{ entry: Education; created: boolean }> {
+  const earlier = await findRecord(tx, 'education', id);
+  if (isRepeat(earlier, owner.id)) {
+    const { companyId, ...entry } = earlier;
+    return { entry, created: false };
+  }
   if ((await educationOf(tx, owner)).length >= MAX_EDUCATION_ENTRIES) {
     throw new Refusal(educationRefusals.education_limit, {
       limit: MAX_EDUCATION_ENTRIES,
@@ -37,7 +43,7 @@ export async function addEducation(
   const entry = { ...fields, id, employeeId: owner.id, major, endYear };
   await insertEducation(tx, [{ ...entry, companyId: owner.companyId }]);
   await announceRecordChange(tx, owner);
-  return entry;
+  return { entry, created: true };
 }
 
 export async function removeEducation(
@@ -61,5 +67,5 @@ export async function replaceEducation(
   fields: EducationFields,
 ): Promise<Education> {
   await removeEducation(tx, owner, id);
-  return addEducation(tx, owner, fields, id);
+  return (await addEducation(tx, owner, fields, id)).entry;
 }

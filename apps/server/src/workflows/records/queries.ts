@@ -50,17 +50,16 @@ export async function deleteRowsOf(
     .execute();
 }
 
+/** In any company, since an id is unique on the server. */
 export async function findRecord<Table extends keyof RecordTables>(
   db: Db,
   table: Table,
-  companyId: string,
   id: string,
 ): Promise<Row<Table> | undefined> {
   const row = await db
     .selectFrom<keyof RecordTables>(table)
     .selectAll()
     .where('id', '=', id)
-    .where('companyId', '=', companyId)
     .executeTakeFirst();
   return row as Row<Table> | undefined;
 }

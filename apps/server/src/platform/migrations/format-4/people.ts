@@ -16,6 +16,7 @@ const dateEmployees: Step = async tx => {
     movedOn: 'text?',
     earlierPeriods: ['text', '[]'],
     fieldWorker: ['int', 0],
+    importedLeaveLeft: 'real?',
   });
   await rewriteRows<OldEmployee>(tx, 'employees', ['id'], row => {
     const { managerId, annualLeaveDays } = row;
@@ -61,4 +62,8 @@ const linkAuditEntries: Step = async tx => {
   );
 };
 
-export const people: Step[] = [dateEmployees, linkAuditEntries];
+export const people: Step[] = [
+  dateEmployees,
+  linkAuditEntries,
+  tx => run(tx, 'create index "notices_at" on "notices" ("at")'),
+];
