@@ -71,6 +71,10 @@ export function valuesOf(fields: RequestFields, zone: Zone): FormValues {
         endTime: time(fields.outAt),
       };
     default:
+      return values;
+    case 'annual':
+    case 'sick':
+    case 'other':
       return {
         ...values,
         endDate: fields.end,

@@ -15,6 +15,7 @@ export const requests = {
   allStatuses: ['All statuses', 'Semua status'],
   filter: ['Filter', 'Saring'],
   when: ['When', 'Waktu'],
+  askedFor: ['First asked for', 'Semula diajukan'],
   submitted: ['Submitted', 'Diajukan'],
   status: {
     pending: ['Pending', 'Menunggu'],
@@ -22,6 +23,9 @@ export const requests = {
     rejected: ['Rejected', 'Ditolak'],
     cancelled: ['Cancelled', 'Dibatalkan'],
     revoked: ['Revoked', 'Dicabut'],
+    withdrawal: ['Withdrawn', 'Ditarik'],
+    sickness: ['Lapsed: sick', 'Gugur: sakit'],
+    leaving: ['Cancelled: left', 'Batal: keluar'],
     pendingAt: ['Pending at level {{level}}', 'Menunggu di tingkat {{level}}'],
   },
   form: {
@@ -48,7 +52,7 @@ export const requests = {
     ],
     reasonHint: ['10 to 500 characters', '10 sampai 500 karakter'],
     cost: ['Working days', 'Hari kerja'],
-    hours: ['Overtime', 'Lembur'],
+    hours: ['Length', 'Durasi'],
     deciders: ['Decided by', 'Diputuskan oleh'],
     previewOffline: [
       'You are offline. This will be kept as a draft, and sent when the connection returns.',
@@ -60,6 +64,109 @@ export const requests = {
     ],
     submit: ['Submit', 'Ajukan'],
     sent: ['Request submitted', 'Pengajuan terkirim'],
+  },
+  permit: {
+    hint: [
+      'For coming late, leaving early or stepping out. It costs no leave.',
+      'Untuk datang terlambat, pulang lebih awal, atau keluar sebentar. Tidak memotong cuti.',
+    ],
+  },
+  trip: {
+    zone: ['Time zone there', 'Zona waktu tujuan'],
+    mustClock: ['Clock in and out on the trip', 'Tetap absen selama dinas'],
+    clocking: ['Attendance', 'Kehadiran'],
+    clocks: [
+      'Clocks in and out, as field duty',
+      'Absen masuk dan pulang, sebagai tugas lapangan',
+    ],
+    noPunches: [
+      'Its working days are present, with no punches',
+      'Hari kerjanya dihitung hadir, tanpa absen',
+    ],
+  },
+  swap: {
+    colleague: ['Swap with', 'Tukar dengan'],
+    colleagueDate: ['Second date (optional)', 'Tanggal kedua (opsional)'],
+    colleagueDateHint: [
+      'The two exchange this date too, so that one shift pays back the other.',
+      'Tanggal ini ikut ditukar, sehingga satu shift dibalas dengan shift lain.',
+    ],
+    dayOff: ['Day off', 'Libur'],
+    inPlaceOf: [
+      '{{gets}}, in place of {{had}}',
+      '{{gets}}, menggantikan {{had}}',
+    ],
+    agree: ['Agree', 'Setuju'],
+    decline: ['Decline', 'Tolak'],
+  },
+  withdraw: {
+    action: ['Ask to withdraw', 'Ajukan penarikan'],
+    from: ['Withdraw from', 'Tarik mulai tanggal'],
+    message: [
+      'It stays approved until the withdrawal is approved too.',
+      'Pengajuan tetap berlaku sampai penarikannya disetujui.',
+    ],
+    shorten: ['Shorten', 'Perpendek'],
+    shortenMessage: [
+      'This date and the later ones are taken off at once. Annual leave goes back to the balance.',
+      'Tanggal ini dan sesudahnya langsung dihapus dari pengajuan. Cuti tahunan dikembalikan.',
+    ],
+    shortened: ['Dates withdrawn', 'Tanggal ditarik'],
+  },
+  entry: {
+    action: ['Enter for others', 'Ajukan untuk karyawan'],
+    forOne: ['Enter for {{name}}', 'Ajukan untuk {{name}}'],
+    people: ['People', 'Karyawan'],
+    peopleHint: [
+      'Search by name, number or department',
+      'Cari nama, nomor, atau departemen',
+    ],
+    addAll: ['Add all {{number}} found', 'Tambahkan semua ({{number}})'],
+    left: ['inactive', 'nonaktif'],
+    choosePeople: [
+      'Choose at least one person',
+      'Pilih setidaknya satu karyawan',
+    ],
+    shiftOf: ['Shift of {{name}}: {{times}}', 'Shift {{name}}: {{times}}'],
+    enteredBy: ['Entered by', 'Dibuat oleh'],
+    byFor: [
+      '{{name}}, for {{number}} people',
+      '{{name}}, untuk {{number}} karyawan',
+    ],
+    atOnce: ['Approved at once', 'Langsung disetujui'],
+    noneSaved: [
+      'Nothing is saved until this is mended',
+      'Tidak ada yang disimpan sebelum ini diperbaiki',
+    ],
+    leaveOut: ['Leave these out', 'Keluarkan dari daftar'],
+    approved: [
+      '{{number}} entered and approved',
+      '{{number}} dibuat dan disetujui',
+    ],
+    pending: [
+      '{{number}} entered, awaiting approval',
+      '{{number}} dibuat, menunggu persetujuan',
+    ],
+    several: ['{{number}} people', '{{number}} karyawan'],
+    open: ['See all {{number}}', 'Lihat semua ({{number}})'],
+    approveAll: ['Approve all {{number}}', 'Setujui semua ({{number}})'],
+    rejectAll: ['Reject all {{number}}', 'Tolak semua ({{number}})'],
+    rejectedMany: ['{{number}} rejected', '{{number}} ditolak'],
+  },
+  order: {
+    title: ['Overtime order', 'Surat Perintah Lembur'],
+    print: ['Print the order', 'Cetak surat perintah'],
+    number: ['Reference', 'Nomor'],
+    work: ['Work to be done', 'Pekerjaan'],
+    consent: [
+      'The employees below are asked to work overtime, and agree by signing.',
+      'Karyawan di bawah ini diperintahkan bekerja lembur, dan menyatakan setuju dengan menandatanganinya.',
+    ],
+    hours: ['Hours', 'Jam'],
+    signature: ['Signature', 'Tanda tangan'],
+    orderedBy: ['Ordered by', 'Diperintahkan oleh'],
+    approvedBy: ['Approved by', 'Disetujui oleh'],
+    notApproved: ['Not approved yet', 'Belum disetujui'],
   },
   attachment: {
     title: ['Attachment', 'Lampiran'],
@@ -162,6 +269,23 @@ export const requests = {
     overWeekCap: [
       'Over the legal cap of {{hours}} h a week',
       'Melebihi batas {{hours}} jam seminggu menurut peraturan',
+    ],
+    day: ['The day with this: {{list}}', 'Hari itu menjadi: {{list}}'],
+    workedMinutes: ['{{time}} worked', 'kerja {{time}}'],
+    lateMinutes: ['{{time}} late', 'terlambat {{time}}'],
+    earlyLeaveMinutes: ['left {{time}} early', 'pulang {{time}} lebih awal'],
+    givesBack: [
+      'Annual leave that goes back to the balance: {{days}}',
+      'Cuti tahunan yang dikembalikan: {{days}}',
+    ],
+    lapses: ['Overtime that lapses: {{hours}}', 'Lembur yang gugur: {{hours}}'],
+    costMayChange: [
+      'The roster does not reach all these dates yet, so the cost may change. A notice says so if it does.',
+      'Jadwal belum mencakup semua tanggal ini, jadi jumlah harinya bisa berubah. Jika berubah, ada notifikasi.',
+    ],
+    openDates: [
+      'Part of it lies in a closed month. A decision covers only {{dates}}.',
+      'Sebagian tanggalnya ada di periode yang sudah ditutup. Keputusan hanya berlaku untuk {{dates}}.',
     ],
     punches: ['Punches: {{list}}', 'Absen: {{list}}'],
     noPunches: ['No punches on that day', 'Tidak ada absen pada hari itu'],
@@ -316,8 +440,8 @@ export const requests = {
     ],
     pay: ['Pay', 'Upah'],
     maxDays: [
-      'Most working days per request',
-      'Hari kerja terbanyak per pengajuan',
+      'Most working days in a row',
+      'Hari kerja terbanyak berturut-turut',
     ],
     noLimit: ['No limit', 'Tanpa batas'],
     attachmentRequired: ['Needs an attachment', 'Wajib lampiran'],

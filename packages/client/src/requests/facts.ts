@@ -8,9 +8,10 @@ import {
 } from '@attendance/contract';
 import {
   OVERTIME_CAP_HOURS,
+  covers,
+  dateAt,
   formatInstant,
-  isLeave,
-  zoneLabel,
+  type Zone,
 } from '@attendance/rules';
 import { currentLanguage, i18n } from '../i18n';
 
@@ -23,22 +24,100 @@ export interface RequestFact {
 
 const MOST_COLLEAGUES = 4;
 
-export function impactFacts({
-  balances,
-  overtime,
-}: RequestImpact): RequestFact[] {
-  return [...balances.map(balanceFact), ...overtimeFacts(overtime)];
+/** A day this much longer than its shift is more likely a slip of the finger. */
+const LONG_DAY_MINUTES = 4 * 60;
+const USUAL_SHIFT_MINUTES = 9 * 60;
+
+export function impactFacts(impact: RequestImpact): RequestFact[] {
+  return [
+    ...(impact.day ? [dayFact(impact.day)] : []),
+    ...impact.balances.map(balanceFact),
+    ...overtimeFacts(impact.overtime),
+    ...sideEffectFacts(impact),
+  ];
 }
 
 export function briefingFacts(
   request: LeaveRequest,
   briefing: RequestBriefing,
 ): RequestFact[] {
-  if (!isLeave(request.type)) {
-    return [punchesFact(briefing.punches), ...impactFacts(briefing)];
-  }
-  const { othersOff } = briefing;
-  return [...impactFacts(briefing), ...(othersOff ? teamFacts(othersOff) : [])];
+  const { punches, othersOff } = briefing;
+  const timed = covers(request, 'extra hours', 'shift hours', 'punches');
+  return [
+    ...(timed ? [punchesFact(punches, request.workDate)] : []),
+    ...impactFacts(briefing),
+    ...(othersOff ? teamFacts(othersOff) : []),
+  ];
+}
+
+/** A time, with its date where that is not the work date. */
+function timeWords(at: string, zone: Zone, workDate: string | null): string {
+  const sameDay = dateAt(Date.parse(at), zone) === workDate;
+  const pattern = sameDay ? 'HH:mm z' : 'HH:mm z (D MMM)';
+  return formatInstant(at, zone, pattern, currentLanguage());
+}
+
+function dayFact(day: NonNullable<RequestImpact['day']>): RequestFact {
+  const length = (minutes: number): string =>
+    describeHours(minutes / 60, currentLanguage());
+  const { date, timeZone, firstIn, lastOut } = day;
+  const parts = [
+    firstIn &&
+      `${i18n.t('requests.facts.in')} ${timeWords(firstIn, timeZone, date)}`,
+    lastOut &&
+      `${i18n.t('requests.facts.out')} ${timeWords(lastOut, timeZone, date)}`,
+    ...(['workedMinutes', 'lateMinutes', 'earlyLeaveMinutes'] as const).map(
+      figure =>
+        day[figure] > 0 &&
+        i18n.t(`requests.facts.${figure}`, { time: length(day[figure]) }),
+    ),
+  ];
+  return {
+    about: 'punches',
+    text: i18n.t('requests.facts.day', {
+      list: parts.filter(Boolean).join(', '),
+    }),
+    warns:
+      day.workedMinutes >
+      (day.shiftMinutes ?? USUAL_SHIFT_MINUTES) + LONG_DAY_MINUTES,
+  };
+}
+
+function sideEffectFacts({
+  takesOver: { annualDays, overtimeHours },
+  costMayChange,
+  openDates,
+}: RequestImpact): RequestFact[] {
+  const language = currentLanguage();
+  const facts: (RequestFact | false | null)[] = [
+    annualDays > 0 && {
+      about: 'balance',
+      text: i18n.t('requests.facts.givesBack', {
+        days: describeDays(annualDays, language),
+      }),
+      warns: false,
+    },
+    overtimeHours > 0 && {
+      about: 'overtime',
+      text: i18n.t('requests.facts.lapses', {
+        hours: describeHours(overtimeHours, language),
+      }),
+      warns: true,
+    },
+    costMayChange && {
+      about: 'balance',
+      text: i18n.t('requests.facts.costMayChange'),
+      warns: true,
+    },
+    openDates && {
+      about: 'balance',
+      text: i18n.t('requests.facts.openDates', {
+        dates: describeDates(openDates, language),
+      }),
+      warns: true,
+    },
+  ];
+  return facts.flatMap(fact => fact || []);
 }
 
 function balanceFact(balance: RequestImpact['balances'][number]): RequestFact {
@@ -50,7 +129,7 @@ function balanceFact(balance: RequestImpact['balances'][number]): RequestFact {
     after: days(balance.after),
   };
   const parts = [
-    balance.cost > 0
+    balance.cost !== 0
       ? i18n.t('requests.facts.balance', values)
       : i18n.t('requests.facts.balanceNow', values),
     balance.pending > 0 &&
@@ -95,11 +174,14 @@ function overtimeFacts(load: RequestImpact['overtime']): RequestFact[] {
   ];
 }
 
-function punchesFact(punches: RequestBriefing['punches']): RequestFact {
+function punchesFact(
+  punches: RequestBriefing['punches'],
+  workDate: string | null,
+): RequestFact {
   const list = punches.map(({ type, at, timeZone, status }) => {
     const doubt =
       status === 'valid' ? '' : ` (${i18n.t(`common.punchStatus.${status}`)})`;
-    const time = `${formatInstant(at, timeZone, 'HH:mm')} ${zoneLabel(timeZone)}`;
+    const time = timeWords(at, timeZone, workDate);
     return `${i18n.t(`requests.facts.${type}`)} ${time}${doubt}`;
   });
   return {

@@ -1,3 +1,4 @@
 export * from './approvals';
 export * from './facts';
+export * from './form-values';
 export * from './labels';

@@ -2,17 +2,19 @@ import {
   describeAmount,
   describeDates,
   describeDays,
-  describePeriod,
-  periodOf,
+  describeRequest,
   say,
   type BalanceEntry,
   type ChainLevel,
   type LeaveKind,
   type LeaveRequest,
+  type NamedShift,
 } from '@attendance/contract';
 import {
   DAY,
+  formatDate,
   formatInstant,
+  zoneLabel,
   type RequestStatus,
   type Zone,
 } from '@attendance/rules';
@@ -40,19 +42,90 @@ export function requestWords(request: LeaveRequest): {
   status: RequestMark;
 } {
   const language = currentLanguage();
-  const { status, revocation, currentLevel: level } = request;
+  const { status, revocation, cancelledBy, currentLevel: level } = request;
+  const ending = cancelledBy ?? (revocation ? 'revoked' : 'cancelled');
   return {
     title: say(request.title, language),
-    period: describePeriod(periodOf(request), request.timeZone, language),
+    period: describeRequest(request, language),
     amount: describeAmount(request, language),
     status: {
       tone: REQUEST_TONES[status],
       label:
         status === 'pending'
           ? i18n.t('requests.status.pendingAt', { level })
-          : i18n.t(`requests.status.${revocation ? 'revoked' : status}`),
+          : i18n.t(
+              `requests.status.${status === 'cancelled' ? ending : status}`,
+            ),
     },
   };
+}
+
+export function namedShiftWords(shift: NamedShift, zone: Zone): string {
+  if (!shift) return i18n.t('requests.swap.dayOff');
+  const time = (at: string): string => formatInstant(at, zone, 'HH:mm');
+  return `${shift.name} ${time(shift.start)}–${time(shift.end)}`;
+}
+
+export interface RequestDetail {
+  label: string;
+  value: string;
+}
+
+/** What each of a swap's two people will work, date by date. */
+export function exchangeDetails(
+  exchanges: LeaveRequest['exchanges'],
+  names: { own: string; colleague: string },
+  zone: Zone,
+): RequestDetail[] {
+  return exchanges.flatMap(({ date, own, colleague }) => {
+    const line = (name: string, had: NamedShift, gets: NamedShift) => ({
+      label: `${name}, ${formatDate(date, 'ddd D MMM', currentLanguage())}`,
+      value: i18n.t('requests.swap.inPlaceOf', {
+        gets: namedShiftWords(gets, zone),
+        had: namedShiftWords(had, zone),
+      }),
+    });
+    return [
+      line(names.own, own, colleague),
+      line(names.colleague, colleague, own),
+    ];
+  });
+}
+
+/** What only some requests have, beside their title, period and amount. */
+export function requestDetails(request: LeaveRequest): RequestDetail[] {
+  const { timeZone, askedFor, entry, enteredByName: name } = request;
+  const names = {
+    own: request.employeeName,
+    colleague: request.colleagueName ?? '',
+  };
+  const details = exchangeDetails(request.exchanges, names, timeZone);
+  if (request.type === 'trip')
+    details.push(
+      { label: i18n.t('requests.trip.zone'), value: zoneLabel(timeZone) },
+      {
+        label: i18n.t('requests.trip.clocking'),
+        value: i18n.t(
+          `requests.trip.${request.mustClock ? 'clocks' : 'noPunches'}`,
+        ),
+      },
+    );
+  if (askedFor)
+    details.push({
+      label: i18n.t('requests.askedFor'),
+      value: describeDates(
+        { from: askedFor.start, to: askedFor.end },
+        currentLanguage(),
+      ),
+    });
+  if (name)
+    details.push({
+      label: i18n.t('requests.entry.enteredBy'),
+      value: entry
+        ? i18n.t('requests.entry.byFor', { name, number: entry.size })
+        : name,
+    });
+  return details;
 }
 
 /** Who decided a level, or who may. */

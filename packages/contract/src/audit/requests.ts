@@ -8,6 +8,22 @@ export const requestActions = {
       'Rejected a request of {{name}} at level {{level}}',
       'Menolak pengajuan {{name}} di tingkat {{level}}',
     ],
+    enter: [
+      'Entered a request for {{name}}',
+      'Membuat pengajuan untuk {{name}}',
+    ],
+    cancel: [
+      'Cancelled a request of {{name}}',
+      'Membatalkan pengajuan {{name}}',
+    ],
+    shorten: [
+      'Shortened a request of {{name}}',
+      'Memperpendek pengajuan {{name}}',
+    ],
+    restore: [
+      'Restored a request of {{name}}',
+      'Memulihkan pengajuan {{name}}',
+    ],
     reassign: [
       'Passed a request of {{name}} to {{approver}}',
       'Mengalihkan pengajuan {{name}} kepada {{approver}}',

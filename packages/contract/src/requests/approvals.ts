@@ -14,7 +14,13 @@ import {
 } from '../core/fields';
 import { RefusalBody } from '../core/refusals';
 import { Role } from '../people';
-import { Decision, LeaveRequest, RequestFilter, TeamLeave } from './request';
+import {
+  Decision,
+  LeaveRequest,
+  NameFilter,
+  RequestFilter,
+  TeamLeave,
+} from './request';
 
 export const OVERDUE_AFTER_MS = 2 * DAY;
 export const MAX_DECISIONS = 100;
@@ -38,6 +44,7 @@ export type ReassignFields = z.output<typeof ReassignFields>;
 
 export const DeputyFields = z
   .object({
+    id: Id.optional(),
     /** Only HR may name a deputy for someone else. */
     approverId: Id.optional(),
     deputyId: Id,
@@ -67,11 +74,21 @@ export const Deputy = z.object({
 });
 export type Deputy = z.output<typeof Deputy>;
 
-export const Approver = z.object({ id: Id, fullName: z.string(), role: Role });
+/** Someone to pick from a list, with enough to tell namesakes apart. */
+export const ListedPerson = z.object({
+  id: Id,
+  fullName: z.string(),
+  employeeNumber: z.string().nullable(),
+  jobTitle: z.string().nullable(),
+  department: z.string().nullable(),
+  branchName: z.string().nullable(),
+});
+export type ListedPerson = z.output<typeof ListedPerson>;
+
+export const Approver = ListedPerson.extend({ role: Role });
 export type Approver = z.output<typeof Approver>;
 
-export const ApproverFilter = Paging.extend({
-  search: z.string().trim().max(200).optional(),
+export const ApproverFilter = NameFilter.extend({
   role: z.enum(['approver', 'hr']).optional(),
 });
 export type ApproverFilter = z.output<typeof ApproverFilter>;
@@ -96,12 +113,13 @@ export const BulkOutcome = z.object({
 });
 export type BulkOutcome = z.output<typeof BulkOutcome>;
 
+// Any employee may have a swap to agree to, so the inbox and the decision are open to all.
 export const approvalCalls = endpoints({
   inbox: {
     method: 'GET',
     path: '/approvals',
     summary: 'Requests that await the caller, oldest first',
-    access: 'approver',
+    access: 'employee',
     query: Paging,
     response: CountedRequests,
     topics: ['request', 'people'],
@@ -110,7 +128,7 @@ export const approvalCalls = endpoints({
     method: 'GET',
     path: '/approvals/decided',
     summary: 'Requests that the caller has decided, latest first',
-    access: 'approver',
+    access: 'employee',
     query: Paging,
     response: pageOf(LeaveRequest),
     topics: ['request'],
@@ -120,7 +138,7 @@ export const approvalCalls = endpoints({
     path: '/requests/:id/decision',
     summary:
       'Approve or reject the waiting level. A rejection needs a comment.',
-    access: 'approver',
+    access: 'employee',
     params: ById,
     body: DecisionFields,
     response: LeaveRequest,
@@ -138,7 +156,8 @@ export const approvalCalls = endpoints({
   calendar: {
     method: 'GET',
     path: '/team/leave',
-    summary: "A calendar month's leave, of the caller's reports or the company",
+    summary:
+      "A calendar month's leave and trips, of the caller's reports or the company",
     access: 'approver',
     query: CalendarFilter,
     response: pageOf(TeamLeave),
@@ -208,7 +227,7 @@ export const approvalCalls = endpoints({
   revoke: {
     method: 'POST',
     path: '/admin/requests/:id/revoke',
-    summary: 'Cancel an approved request in an open month',
+    summary: 'Cancel an approved request, or its dates in open months',
     access: 'hr',
     params: ById,
     body: ReasonFields,

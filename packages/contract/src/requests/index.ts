@@ -6,3 +6,4 @@ export * from './kinds';
 export * from './notices';
 export * from './refusals';
 export * from './request';
+export * from './team';

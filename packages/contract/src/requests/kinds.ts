@@ -7,7 +7,7 @@ export const LeaveKindFields = z.object({
   name: text(100),
   indonesianName: optionalText(100),
   paid: z.boolean(),
-  /** The most working days in one request. */
+  /** The most working days in a row. */
   maxDays: z.int().min(1).max(366).nullable(),
   attachmentRequired: z.boolean(),
   /** An inactive kind is no longer offered. Its requests stay. */
@@ -39,7 +39,7 @@ export const leaveKindCalls = endpoints({
     path: '/admin/leave-kinds',
     summary: 'Add a kind of leave',
     access: 'hr',
-    body: LeaveKindFields,
+    body: LeaveKindFields.extend({ id: Id.optional() }),
     response: LeaveKind,
     creates: true,
   },

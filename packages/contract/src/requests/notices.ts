@@ -21,6 +21,38 @@ export const requestNotices = {
     '{{by}} revoked your approved request: {{title}}, {{period}}',
     '{{by}} mencabut persetujuan pengajuan Anda: {{title}}, {{period}}',
   ],
+  request_entered: [
+    '{{by}} entered a request for you, which awaits approval: {{title}}, {{period}}',
+    '{{by}} membuat pengajuan untuk Anda, kini menunggu persetujuan: {{title}}, {{period}}',
+  ],
+  request_entered_approved: [
+    '{{by}} entered and approved a request for you: {{title}}, {{period}}',
+    '{{by}} membuat dan menyetujui pengajuan untuk Anda: {{title}}, {{period}}',
+  ],
+  request_cancelled: [
+    '{{by}} cancelled your request: {{title}}, {{period}}',
+    '{{by}} membatalkan pengajuan Anda: {{title}}, {{period}}',
+  ],
+  request_lapsed: [
+    'Sick leave takes the place of your request: {{title}}, {{period}}',
+    'Pengajuan Anda gugur karena sakit: {{title}}, {{period}}',
+  ],
+  entry_waiting: [
+    '{{by}} needs your decision for {{number}} people: {{title}}, {{period}}',
+    '{{by}} menunggu keputusan Anda untuk {{number}} karyawan: {{title}}, {{period}}',
+  ],
+  swap_approved: [
+    'Your shift swap with {{name}} is approved, and your roster has changed: {{period}}',
+    'Tukar shift Anda dengan {{name}} disetujui, dan jadwal Anda berubah: {{period}}',
+  ],
+  swap_ended: [
+    'Your shift swap with {{name}} is off, so your own shifts stand: {{period}}',
+    'Tukar shift Anda dengan {{name}} batal, jadi shift Anda semula yang berlaku: {{period}}',
+  ],
+  leave_cost_changed: [
+    'Your leave of {{period}} now costs {{after}}, in place of {{before}}',
+    'Cuti Anda pada {{period}} kini dihitung {{after}}, bukan lagi {{before}}',
+  ],
   request_stuck: [
     'Nobody can decide the request of {{name}}: {{title}}, {{period}}',
     'Tidak ada yang dapat memutuskan pengajuan {{name}}: {{title}}, {{period}}',

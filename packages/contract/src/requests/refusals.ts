@@ -46,6 +46,26 @@ export const requestRefusals = refusals({
       'Jenis cuti ini paling lama {{limit}} hari kerja, sedangkan tanggal ini berisi {{days}} hari kerja',
     ],
   },
+  kind_limit_in_a_row: {
+    code: 'kind_limit',
+    wording: [
+      'The limit for this kind of leave is {{limit}} in working days. With the request next to it, this makes {{days}} in a row.',
+      'Jenis cuti ini paling lama {{limit}} hari kerja. Bersama pengajuan yang bersambung dengannya, jumlahnya menjadi {{days}} hari kerja berturut-turut.',
+    ],
+  },
+  outside_shift: {
+    code: 'no_working_days',
+    wording: [
+      'These hours lie outside the shift, so no permit is needed',
+      'Jam ini di luar shift, jadi tidak perlu izin',
+    ],
+  },
+  whole_shift: {
+    wording: [
+      'A permit excuses part of a shift. For the whole of it, ask for leave.',
+      'Izin ini hanya untuk sebagian shift. Untuk satu shift penuh, ajukan cuti.',
+    ],
+  },
   unknown_kind: {
     status: 400,
     code: 'invalid',
@@ -84,6 +104,21 @@ export const requestRefusals = refusals({
       'Jam pulang hari itu menjadi lebih awal dari jam masuknya. Periksa jamnya, atau koreksi keduanya.',
     ],
   },
+  correction_too_long: {
+    status: 400,
+    code: 'invalid',
+    wording: [
+      'That would make the day {{hours}} hours long. Check the date of each time.',
+      'Hari kerja itu menjadi {{hours}} jam. Periksa tanggal setiap jamnya.',
+    ],
+  },
+  sick_days_in_a_row: {
+    code: 'attachment_required',
+    wording: [
+      "With the sick leave next to it, this makes {{days}} working days in a row, which needs a doctor's note. Attach a photo or PDF.",
+      'Bersama sakit yang bersambung dengannya, jumlahnya menjadi {{days}} hari kerja berturut-turut, sehingga perlu surat keterangan dokter. Lampirkan foto atau PDF.',
+    ],
+  },
   attachment_required: {
     wording: [
       "Sick leave longer than 1 day needs a doctor's note. Attach a photo or PDF.",
@@ -111,6 +146,67 @@ export const requestRefusals = refusals({
     wording: [
       "That id belongs to someone else's request",
       'Id itu sudah dipakai pengajuan orang lain',
+    ],
+  },
+  not_your_request: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'This call takes only your own request. Managers and HR enter one for someone else with POST /team/requests.',
+      'Panggilan ini hanya untuk pengajuan Anda sendiri. Atasan dan HRD mengajukan untuk orang lain lewat POST /team/requests.',
+    ],
+  },
+  not_withdrawable: {
+    code: 'not_approved',
+    wording: [
+      'Only approved leave, trips, overtime, permits and corrections can be withdrawn',
+      'Yang dapat ditarik hanya cuti, dinas luar, lembur, izin, dan koreksi yang sudah disetujui',
+    ],
+  },
+  withdraws_nothing: {
+    code: 'no_working_days',
+    wording: [
+      'The request ends on {{date}}, so there is nothing to withdraw after it',
+      'Pengajuan itu berakhir pada {{date}}, jadi tidak ada yang dapat ditarik setelahnya',
+    ],
+  },
+  cannot_restore: {
+    wording: [
+      'The request has changed since this withdrawal. Enter its dates as a new request.',
+      'Pengajuannya sudah berubah sejak penarikan ini. Masukkan tanggalnya sebagai pengajuan baru.',
+    ],
+  },
+  not_a_colleague: {
+    status: 403,
+    code: 'forbidden',
+    wording: [
+      'Choose someone else who works at the same branch or under the same manager',
+      'Pilih rekan yang bekerja di cabang yang sama atau di bawah atasan yang sama',
+    ],
+  },
+  swap_changes_nothing: {
+    wording: [
+      'Both have the same shift then, so there is nothing to swap',
+      'Shift keduanya sama, jadi tidak ada yang perlu ditukar',
+    ],
+  },
+  swap_not_employed: {
+    code: 'no_working_days',
+    wording: [
+      '{{name}} is not on the roster on {{date}}',
+      '{{name}} tidak ada dalam jadwal pada {{date}}',
+    ],
+  },
+  swap_too_late: {
+    wording: [
+      'The day of {{name}} on {{date}} has begun, or has a punch or an approved request. Only HR can change it, on the roster.',
+      'Hari kerja {{name}} pada {{date}} sudah dimulai, atau sudah ada absen atau pengajuan yang disetujui. Hanya HRD yang dapat mengubahnya lewat jadwal.',
+    ],
+  },
+  shift_changed: {
+    wording: [
+      'The shift of {{name}} on {{date}} has changed since this swap was asked for. It must be asked for again.',
+      'Shift {{name}} pada {{date}} sudah berubah sejak tukar shift ini diajukan. Ajukan kembali.',
     ],
   },
   comment_required: {
@@ -154,8 +250,8 @@ export const requestRefusals = refusals({
   },
   cannot_take_level: {
     wording: [
-      'Choose an active approver who neither made nor decided this request. The last level needs an HR user.',
-      'Pilih penyetuju aktif yang bukan pengaju dan belum memutuskannya. Tingkat terakhir harus pengguna HRD.',
+      'Choose an active approver who is not on leave, and neither made nor decided this request. The last level needs an HR user.',
+      'Pilih penyetuju aktif yang tidak sedang cuti, bukan pengaju, dan belum memutuskannya. Tingkat terakhir harus pengguna HRD.',
     ],
   },
   cannot_deputise: {

@@ -14,7 +14,12 @@ import { DayView } from '../days';
 import { StoredFile } from '../files';
 import { Punch } from '../punches';
 import { LeaveBalance } from './balance';
-import { HalfDayChoice, RequestFields, RequestPeriod } from './fields';
+import {
+  HalfDayChoice,
+  RequestFields,
+  RequestPeriod,
+  WithdrawalFields,
+} from './fields';
 
 export const Decision = z.enum(['approved', 'rejected']);
 export type Decision = z.output<typeof Decision>;
@@ -40,23 +45,61 @@ export type ChainLevel = z.output<typeof ChainLevel>;
 
 const InBothLanguages = z.tuple([z.string(), z.string()]).readonly();
 
-export const LeaveRequest = z.object({
-  id: Id,
-  employeeId: Id,
-  employeeName: z.string(),
+/** What a stored request asks for, and when. */
+export const RequestTerms = z.object({
   type: z.enum(REQUEST_TYPES),
   kindId: Id.nullable(),
-  /** The type or the kind of leave, in English and Indonesian. */
-  title: InBothLanguages,
-  /** Dates for leave, and instants for overtime and corrections. */
+  /** Instants for overtime, permits and corrections, and dates for the rest. */
   start: z.string(),
   end: z.string(),
   halfDay: HalfDayChoice.nullable(),
-  /** Null for leave. */
+  /** The date on which hours or punch times count, or the owner's date of a swap. */
   workDate: DateText.nullable(),
   inAt: InstantText.nullable(),
   outAt: InstantText.nullable(),
+  /** The branch's, or a trip's own. */
   timeZone: TimeZone,
+  mustClock: z.boolean(),
+  colleagueId: Id.nullable(),
+  colleagueDate: DateText.nullable(),
+  /** The request whose dates a withdrawal gives up. */
+  withdrawsId: Id.nullable(),
+});
+export type RequestTerms = z.output<typeof RequestTerms>;
+
+/** A shift by its name and hours. Null is a day off. */
+export const NamedShift = z
+  .object({ name: z.string(), start: InstantText, end: InstantText })
+  .nullable();
+export type NamedShift = z.output<typeof NamedShift>;
+
+/** What each of the two has before a swap. Afterwards each has the other's. */
+const Exchanges = z.array(
+  z.object({ date: DateText, own: NamedShift, colleague: NamedShift }),
+);
+
+export const LeaveRequest = RequestTerms.extend({
+  id: Id,
+  employeeId: Id,
+  employeeName: z.string(),
+  /** The type or the kind of leave, in English and Indonesian. */
+  title: InBothLanguages,
+  /**
+   * How much of it the caller gets. An `outline` lacks the reason, the attachment and others' comments.
+   * A `decision` is the outline of what the caller once decided, with their decision as its status.
+   */
+  shown: z.enum(['whole', 'outline', 'decision']),
+  colleagueName: z.string().nullable(),
+  exchanges: Exchanges,
+  /** The dates first asked for, once some have been taken off. */
+  askedFor: z.object({ start: DateText, end: DateText }).nullable(),
+  /** What cancelled it, where neither its owner nor a revocation did. */
+  cancelledBy: z.enum(['withdrawal', 'sickness', 'leaving']).nullable(),
+  /** The manager or HR user who entered it for the employee. */
+  enteredBy: Id.nullable(),
+  enteredByName: z.string().nullable(),
+  /** Set when it was entered for several people at once, as an overtime order is. */
+  entry: z.object({ id: Id, size: z.number() }).nullable(),
   days: z.number(),
   hours: z.number(),
   reason: z.string(),
@@ -69,7 +112,7 @@ export const LeaveRequest = z.object({
   chain: z.array(ChainLevel),
   /** The decisions that an edit set aside. */
   earlierDecisions: z.array(ChainLevel),
-  /** Set when HR cancelled an approved request. */
+  /** Set when HR cancelled an approved request, or its dates in open months. */
   revocation: z
     .object({ byName: z.string(), reason: z.string(), at: InstantText })
     .nullable(),
@@ -77,9 +120,11 @@ export const LeaveRequest = z.object({
   /** Pending, with nobody who may decide it. */
   stuck: z.boolean(),
   createdAt: InstantText,
-  /** What the caller may do, a closed month aside. */
+  /** What the caller may do. */
   can: z.object({
     edit: z.boolean(),
+    cancel: z.boolean(),
+    withdraw: z.boolean(),
     decide: z.boolean(),
     reassign: z.boolean(),
     revoke: z.boolean(),
@@ -115,12 +160,32 @@ export const RequestImpact = z.object({
       overWeekCap: z.boolean(),
     })
     .nullable(),
+  /** The work date of a correction or a permit, as it stands with the request approved. */
+  day: DayView.pick({
+    date: true,
+    timeZone: true,
+    firstIn: true,
+    lastOut: true,
+    workedMinutes: true,
+    lateMinutes: true,
+    earlyLeaveMinutes: true,
+  })
+    .extend({ shiftMinutes: z.number().nullable() })
+    .nullable(),
+  /** The annual leave that goes back to the balance, and the overtime that lapses. */
+  takesOver: z.object({ annualDays: z.number(), overtimeHours: z.number() }),
+  /** Some of its dates are not on the roster yet. */
+  costMayChange: z.boolean(),
+  /** The dates that an approval would cover, where the rest lie in a closed month. */
+  openDates: z.object({ from: DateText, to: DateText }).nullable(),
 });
 export type RequestImpact = z.output<typeof RequestImpact>;
 
 export const RequestPreview = RequestImpact.extend({
   days: z.number(),
   hours: z.number(),
+  workDate: DateText.nullable(),
+  exchanges: Exchanges,
   attachmentRequired: z.boolean(),
   chain: z.array(ChainLevel),
 });
@@ -138,7 +203,7 @@ export const RequestBriefing = RequestImpact.extend({
       }),
     )
     .nullable(),
-  /** The original punches on the work date of overtime or a correction. */
+  /** The original punches on the work date of hours or a correction. */
   punches: z.array(
     Punch.pick({ type: true, at: true, timeZone: true, status: true }),
   ),
@@ -151,6 +216,18 @@ export const WorkDay = z.object({
   shift: z.object({ start: InstantText, end: InstantText }).nullable(),
 });
 export type WorkDay = z.output<typeof WorkDay>;
+
+export const Colleague = z.object({
+  id: Id,
+  fullName: z.string(),
+  shift: NamedShift,
+});
+export type Colleague = z.output<typeof Colleague>;
+
+export const NameFilter = Paging.extend({
+  search: z.string().trim().max(200).optional(),
+});
+export type NameFilter = z.output<typeof NameFilter>;
 
 export const RequestFilter = Paging.extend({
   status: z.enum(REQUEST_STATUSES).optional(),
@@ -171,7 +248,8 @@ export const requestCalls = endpoints({
   create: {
     method: 'POST',
     path: '/requests',
-    summary: 'Ask for leave, overtime or a correction',
+    summary:
+      'Ask for leave, overtime, a correction, a permit, a trip or a swap',
     access: 'employee',
     body: RequestFields,
     response: LeaveRequest,
@@ -191,11 +269,22 @@ export const requestCalls = endpoints({
   workDay: {
     method: 'GET',
     path: '/work-days/:date',
-    summary: "The caller's shift and recorded times on a date",
+    summary:
+      'The shift and recorded times on a date, of the caller or someone they may see',
     access: 'employee',
     params: z.object({ date: DateText }),
+    query: z.object({ employeeId: Id.optional() }),
     response: WorkDay,
     topics: ['punch', 'request', 'roster'],
+  },
+  colleagues: {
+    method: 'GET',
+    path: '/colleagues',
+    summary: 'Whom the caller may swap with, and the shift of each on a date',
+    access: 'employee',
+    query: NameFilter.extend({ date: DateText }),
+    response: pageOf(Colleague),
+    topics: ['roster', 'people'],
   },
   read: {
     method: 'GET',
@@ -227,9 +316,19 @@ export const requestCalls = endpoints({
   cancel: {
     method: 'POST',
     path: '/requests/:id/cancel',
-    summary: 'Withdraw a pending request',
+    summary: 'Cancel a pending request',
     access: 'employee',
     params: ById,
     response: LeaveRequest,
+  },
+  withdraw: {
+    method: 'POST',
+    path: '/requests/:id/withdraw',
+    summary: 'Ask to give up an approved request, or its dates from one day on',
+    access: 'employee',
+    params: ById,
+    body: WithdrawalFields,
+    response: LeaveRequest,
+    creates: true,
   },
 });

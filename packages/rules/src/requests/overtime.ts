@@ -1,10 +1,10 @@
-import { withoutActivity } from '../days/facts';
-import { planFor, type Schedule, type Span } from '../days/schedule';
-import { Timeline } from '../days/timeline';
+import { planFor, type DayPlan, type Schedule } from '../days/schedule';
 import { toHours } from '../days/totals';
 import {
+  HOUR,
   MINUTE,
   addDays,
+  dateAt,
   datesIn,
   inRange,
   isoWeekday,
@@ -13,7 +13,16 @@ import {
   type Instant,
   type LocalDate,
 } from '../time/calendar';
-import { overtimeSpan, spansOverlap, type Claim } from './claim';
+import type { Span } from '../time/spans';
+import { claimedSpan, spansOverlap, type Claim } from './claim';
+import { covers } from './types';
+
+export const ADJOINS_WITHIN = 2 * HOUR;
+
+/** A person's dates as they run, in a trip's zone where there is one. */
+export interface Plans {
+  planOn(date: LocalDate): DayPlan;
+}
 
 /** The caps of PP 35/2021. Hours above them draw a warning and still count. */
 export const OVERTIME_CAP_HOURS = { day: 4, week: 18 } as const;
@@ -27,19 +36,33 @@ export interface OvertimeLoad {
   overWeekCap: boolean;
 }
 
-/** Overtime belongs to the work date where it starts: after a night shift, that is yesterday. */
-export function overtimeDate(schedule: Schedule, start: Instant): LocalDate {
-  return new Timeline(withoutActivity(schedule), start).workDateAt(start);
+/** Below zero, it is their overlap. */
+export function gapBetween(a: Span, b: Span): number {
+  return Math.max(a.start, b.start) - Math.min(a.end, b.end);
+}
+
+/** Hours belong to the date of the shift that they overlap or adjoin, else to the date when they start. */
+export function workDateOfHours(plans: Plans, hours: Span): LocalDate {
+  const { zone } = plans.planOn(dateAt(hours.start, 'Asia/Makassar'));
+  const starts = dateAt(hours.start, zone);
+  let nearest = { date: starts, gap: ADJOINS_WITHIN + 1 };
+  for (const date of datesIn(widen({ from: starts, to: starts }, 1))) {
+    const { shift } = plans.planOn(date);
+    if (!shift) continue;
+    const gap = gapBetween(shift, hours);
+    if (gap < nearest.gap) nearest = { date, gap };
+  }
+  return nearest.date;
 }
 
 /** On a public holiday the whole shift is overtime, so it is no obstacle. */
 export function overlapsShift(
-  schedule: Schedule,
+  plans: Plans,
   date: LocalDate,
   span: Span,
 ): boolean {
   return datesIn(widen({ from: date, to: date }, 2))
-    .map(nearby => planFor(schedule, nearby))
+    .map(nearby => plans.planOn(nearby))
     .some(
       ({ shift, holiday }) => shift && !holiday && spansOverlap(shift, span),
     );
@@ -53,7 +76,7 @@ export function weekAround(date: LocalDate): DateRange {
 
 export function claimedHours(claims: readonly Claim[]): number {
   const minutes = claims
-    .map(overtimeSpan)
+    .map(claimedSpan)
     .map(span => (span ? Math.floor((span.end - span.start) / MINUTE) : 0));
   return toHours(minutes.reduce((sum, each) => sum + each, 0));
 }
@@ -64,7 +87,10 @@ export function overtimeLoad(
   date: LocalDate,
   claims: readonly Claim[],
 ): OvertimeLoad {
-  const week = claims.filter(claim => inRange(claim.from, weekAround(date)));
+  const week = claims.filter(
+    claim =>
+      covers(claim, 'extra hours') && inRange(claim.from, weekAround(date)),
+  );
   const dayHours = claimedHours(week.filter(claim => claim.from === date));
   const weekHours = claimedHours(week);
   return {

@@ -8,7 +8,8 @@ import {
   instantAt,
   leaveCosts,
   needsAttachment,
-  overtimeDate,
+  planFor,
+  workDateOfHours,
   overtimeLoad,
   startHistory,
   sumDays,
@@ -75,10 +76,12 @@ const correction = (
   startAt: inAt ? at(date, inAt) : null,
   endAt: outAt ? at(date, outAt) : null,
 });
+const plansOf = (own: Schedule) => ({ planOn: date => planFor(own, date) });
 const refusal = (claim: Claim, context: Partial<ClaimContext> = {}) =>
   claimRefusal(claim, {
     now: at('2027-03-02', '09:00'),
     schedule,
+    plans: plansOf(context.schedule ?? schedule),
     others: [],
     balances: [],
     ...context,
@@ -229,7 +232,11 @@ describe('overtime', () => {
 
   it("belongs to the night shift's date when it follows that shift", () => {
     const night = scheduleOf('night');
-    expect(overtimeDate(night, at('2027-04-01', '06:00'))).toBe('2027-03-31');
+    const hours = {
+      start: at('2027-04-01', '06:00'),
+      end: at('2027-04-01', '08:00'),
+    };
+    expect(workDateOfHours(plansOf(night), hours)).toBe('2027-03-31');
     expect(
       refusal(overtime('2027-04-01', '05:00', '07:00'), { schedule: night }),
     ).toBe('overlaps_shift');

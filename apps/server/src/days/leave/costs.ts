@@ -1,46 +1,116 @@
 import {
+  describeDates,
+  describeDays,
+  type Wording,
+} from '@attendance/contract';
+import {
+  drawsOnBalance,
   inRange,
+  isLeave,
+  leaveCosts,
   planFor,
   sumDays,
   yearsIn,
+  type DateRange,
   type Day,
+  type Language,
 } from '@attendance/rules';
-import type { Db } from '../../platform/database/database';
-import type { Ledger } from '../ledger';
-import type { ApprovedRequest } from '../queries';
+import type { Company } from '../../organisation/company/company';
 import {
   HR,
   notify,
   publish,
   watchersOf,
 } from '../../organisation/events/publish';
-import { requestsWithIds, changeRequest } from './queries';
-import { claimOf } from './claims';
-import { leaveTaken, balanceOf } from './balance';
+import type { Person } from '../../organisation/people/person';
+import type { Db } from '../../platform/database/database';
+import { orNotFound } from '../../platform/refusal';
 import type { Row } from '../../platform/schema/tables';
+import type { Ledger } from '../ledger';
+import { balanceOf, leaveTaken } from './balance';
+import { claimOf, scheduleOf } from './claims';
+import { changeRequest, requestsWithIds, standingRequestsOf } from './queries';
 
-/** Runs after days that approved leave covers have been stored again. It keeps each request's cost true. */
+/** Approved leave costs exactly what its stored days have taken. */
+export async function storedCostOf(
+  db: Db,
+  person: Person,
+  row: Row<'requests'>,
+): Promise<number> {
+  const taken = await leaveTaken(db, person, claimOf(row));
+  return sumDays(taken.filter(({ requestId }) => requestId === row.id));
+}
+
+/** Tells the owner of some leave if it no longer costs what they last saw. */
+export async function tellOfNewCost(
+  tx: Db,
+  row: Row<'requests'>,
+  cost: number,
+): Promise<void> {
+  if (!isLeave(row.type) || cost === row.days) return;
+  const inBoth = (words: (language: Language) => string): Wording => [
+    words('en'),
+    words('id'),
+  ];
+  await notify(tx, row.companyId, [row.employeeId], {
+    code: 'leave_cost_changed',
+    link: { to: 'request', id: row.id },
+    values: {
+      period: inBoth(language => describeDates(claimOf(row), language)),
+      before: inBoth(language => describeDays(row.days, language)),
+      after: inBoth(language => describeDays(cost, language)),
+    },
+  });
+}
+
+/** Runs after some people's roster has changed. Pending leave has no stored days, so no recount reaches it. */
+export async function repricePendingLeave(
+  tx: Db,
+  company: Company,
+  people: readonly Person[],
+  { from, to }: DateRange,
+): Promise<void> {
+  const ids = people.map(({ id }) => id);
+  if (ids.length === 0) return;
+  const slice = { companyId: company.id, ids, from, to };
+  for (const row of await standingRequestsOf(tx, slice)) {
+    if (row.status !== 'pending' || !isLeave(row.type)) continue;
+    const person = orNotFound(people.find(({ id }) => id === row.employeeId));
+    const schedule = await scheduleOf(tx, { company, person }, claimOf(row));
+    const days = sumDays(leaveCosts(schedule, claimOf(row)));
+    if (days === row.days) continue;
+    await tellOfNewCost(tx, row, days);
+    await changeRequest(tx, row, { days });
+  }
+}
+
+/** Runs after days have been stored again. It keeps the cost of the approved leave on them true. */
 export async function updateLeaveCosts(
   tx: Db,
   ledger: Ledger,
-  leave: ApprovedRequest[],
-  days: Day[],
+  ...rest: [Day[]] | [unknown, Day[]]
 ): Promise<void> {
+  const days = rest.at(-1) as Day[];
   const { company, person } = ledger;
+  const ids = ledger.requests
+    .filter(
+      ({ type, fromDate: from, toDate: to }) =>
+        isLeave(type) && days.some(day => inRange(day.date, { from, to })),
+    )
+    .map(({ id }) => id);
+  if (ids.length === 0) return;
   const dearerYears = new Set<number>();
-  for (const row of await requestsWithIds(tx, {
-    companyId: company.id,
-    ids: leave.map(({ id }) => id),
-  })) {
-    const taken = await leaveTaken(tx, person, claimOf(row));
-    const cost = sumDays(taken.filter(({ requestId }) => requestId === row.id));
+  for (const row of await requestsWithIds(tx, { companyId: company.id, ids })) {
+    if (row.status !== 'approved') continue;
+    const cost = await storedCostOf(tx, person, row);
     const givenBack = await tellOfWorkedDays(tx, ledger, row, days);
     if (cost === row.days && givenBack === row.givenBack) continue;
+    await tellOfNewCost(tx, row, cost);
     await changeRequest(tx, row, { days: cost, givenBack });
     await publish(tx, company.id, 'request', watchersOf(person), {
       id: row.id,
     });
-    if (row.type === 'annual' && cost > row.days)
+    if (drawsOnBalance(row.type) && cost > row.days)
       yearsIn(claimOf(row)).forEach(year => dearerYears.add(year));
   }
   for (const year of dearerYears) {

@@ -5,6 +5,7 @@ import {
   prepared,
 } from '../../platform/database/prepared';
 import { UNUSUAL_DAY } from '../indexes';
+import type { Slice } from '../queries';
 import type { Db } from '../../platform/database/database';
 import type { Row } from '../../platform/schema/tables';
 
@@ -55,11 +56,9 @@ export const requestsWithIds = prepared(
       .where(ofCompany('requests', companyId)),
 );
 
-export async function changeRequest(
-  tx: Db,
-  row: Row<'requests'>,
-  change: Partial<Row<'requests'>>,
-): Promise<Row<'requests'>> {
+export async function changeRequest<
+  Request extends Pick<Row<'requests'>, 'id' | 'companyId'>,
+>(tx: Db, row: Request, change: Partial<Row<'requests'>>): Promise<Request> {
   await tx
     .updateTable('requests')
     .set(change)
@@ -84,6 +83,20 @@ export const standingRequests = prepared(
       .selectFrom('requests')
       .selectAll()
       .where('employeeId', '=', employeeId)
+      .where('toDate', '>=', from)
+      .where('fromDate', '<=', to)
+      .where('status', 'in', ['pending', 'approved'])
+      .where(ofCompany('requests', companyId))
+      .orderBy('toDate'),
+);
+
+/** Some people's pending and approved requests that touch a range. */
+export const standingRequestsOf = prepared(
+  (db, { companyId, ids, from, to }: Slice) =>
+    db
+      .selectFrom('requests')
+      .selectAll()
+      .where('employeeId', 'in', ids)
       .where('toDate', '>=', from)
       .where('fromDate', '<=', to)
       .where('status', 'in', ['pending', 'approved'])

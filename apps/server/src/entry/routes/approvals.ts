@@ -1,23 +1,22 @@
-import {
-  OVERDUE_AFTER_MS,
-  approvalCalls,
-  type BulkOutcome,
-} from '@attendance/contract';
+import { OVERDUE_AFTER_MS, approvalCalls } from '@attendance/contract';
 import { dateAt } from '@attendance/rules';
 import type { FastifyInstance } from 'fastify';
 import { ownScope } from '../../organisation/accounts/callers';
-import { Refusal } from '../../platform/refusal';
 import { route } from '../http/route';
-import { decide, reassign, revoke } from '../../features/requests/decisions';
+import {
+  decide,
+  decideEach,
+  reassign,
+} from '../../features/requests/decisions';
+import { revoke } from '../../features/requests/revoking';
+import { rerouteForToday } from '../../features/requests/routing';
+import { approverPage } from '../../features/requests/team-queries';
 import {
   inboxOf,
   nameDeputy,
   removeDeputy,
 } from '../../features/requests/deputies';
-import {
-  approverPage,
-  deputyPage,
-} from '../../features/requests/deputy-queries';
+import { deputyPage } from '../../features/requests/deputy-queries';
 import {
   decidedPage,
   inboxPage,
@@ -30,14 +29,16 @@ import { limitedTo } from '../../organisation/permissions/permissions';
 export function approvalRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(app, approvalCalls.inbox, async ({ caller, query, now }) =>
-    viewPage(
+  route(app, approvalCalls.inbox, async ({ caller, query, now }) => {
+    await rerouteForToday(db, caller.companyId, now);
+    const inbox = await inboxOf(db.read, caller, now);
+    return viewPage(
       db.read,
       caller,
-      await inboxPage(db.read, await inboxOf(db.read, caller, now), query),
+      await inboxPage(db.read, inbox, query),
       now,
-    ),
-  );
+    );
+  });
 
   route(app, approvalCalls.decided, async ({ caller, query, now }) =>
     viewPage(db.read, caller, await decidedPage(db.read, caller, query), now),
@@ -52,19 +53,12 @@ export function approvalRoutes(app: FastifyInstance): void {
     ),
   );
 
-  route(app, approvalCalls.overdue, async ({ caller, query, now }) =>
-    viewPage(
-      db.read,
-      caller,
-      await overduePage(
-        db.read,
-        caller.companyId,
-        now - OVERDUE_AFTER_MS,
-        query,
-      ),
-      now,
-    ),
-  );
+  route(app, approvalCalls.overdue, async ({ caller, query, now }) => {
+    await rerouteForToday(db, caller.companyId, now);
+    const before = now - OVERDUE_AFTER_MS;
+    const page = await overduePage(db.read, caller.companyId, before, query);
+    return viewPage(db.read, caller, page, now);
+  });
 
   route(app, approvalCalls.decide, async ({ caller, params, body, now }) =>
     viewRequest(
@@ -79,17 +73,18 @@ export function approvalRoutes(app: FastifyInstance): void {
     app,
     approvalCalls.approveMany,
     async ({ caller, body, now, language }) => {
-      const outcome: BulkOutcome = { approved: [], refused: [] };
-      for (const { id, ...seen } of body.requests) {
-        try {
-          await decide(db, caller, id, { decision: 'approved', ...seen }, now);
-          outcome.approved.push(id);
-        } catch (error) {
-          if (!(error instanceof Refusal)) throw error;
-          outcome.refused.push({ ...error.bodyIn(language), id });
-        }
-      }
-      return outcome;
+      const decisions = body.requests.map(seen => ({
+        ...seen,
+        decision: 'approved' as const,
+      }));
+      const { decided, refused } = await decideEach(
+        db,
+        caller,
+        decisions,
+        now,
+        language,
+      );
+      return { approved: decided, refused };
     },
   );
 
@@ -126,11 +121,15 @@ export function approvalRoutes(app: FastifyInstance): void {
     ),
   );
 
-  route(app, approvalCalls.nameDeputy, ({ caller, body, now }) =>
-    db.write(ownScope(caller), tx => nameDeputy(tx, caller, body, now)),
-  );
+  route(app, approvalCalls.nameDeputy, async ({ caller, body, now, reply }) => {
+    const { deputy, created } = await db.write(ownScope(caller), tx =>
+      nameDeputy(tx, caller, body, now),
+    );
+    if (!created) void reply.code(200);
+    return deputy;
+  });
 
-  route(app, approvalCalls.removeDeputy, ({ caller, params }) =>
-    db.write(ownScope(caller), tx => removeDeputy(tx, caller, params.id)),
+  route(app, approvalCalls.removeDeputy, ({ caller, params, now }) =>
+    db.write(ownScope(caller), tx => removeDeputy(tx, caller, params.id, now)),
   );
 }

@@ -2,7 +2,7 @@ import { fileCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { forbidden, orNotFound } from '../../platform/refusal';
 import { download, route } from '../http/route';
-import { standsInChainOf } from '../../features/requests/hooks';
+import { mayReadAttachment } from '../../features/requests/attachments';
 import { findFile } from '../../organisation/files/queries';
 import { saveFile, toStoredFile } from '../../organisation/files/service';
 import { requiredFile } from '../../platform/uploads';
@@ -17,7 +17,7 @@ export function fileRoutes(app: FastifyInstance): void {
     ),
   );
 
-  route(app, fileCalls.download, async ({ caller, params, reply }) => {
+  route(app, fileCalls.download, async ({ caller, params, reply, now }) => {
     const { read } = services.db;
     const file = orNotFound(
       await findFile(read, caller.companyId, params.fileRef),
@@ -25,7 +25,7 @@ export function fileRoutes(app: FastifyInstance): void {
     const allowed =
       may(caller, 'record.handle', { id: file.ownerId }) ||
       (file.purpose === 'attachment' &&
-        (await standsInChainOf(read, caller, file)));
+        (await mayReadAttachment(read, caller, file, now)));
     if (!allowed) throw forbidden();
     return download(reply, {
       ...file,

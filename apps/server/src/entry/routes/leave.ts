@@ -11,7 +11,12 @@ import { readDays } from '../../days/read';
 import { route } from '../http/route';
 import { loadPerson } from '../../organisation/people/person';
 import { adjustBalance } from '../../features/requests/adjustments';
-import { leaveKinds, setKind, titleOf } from '../../features/requests/kinds';
+import {
+  addKind,
+  changeKind,
+  leaveKinds,
+  titleOf,
+} from '../../features/requests/kinds';
 import { teamLeavePage } from '../../features/requests/list-queries';
 import {
   limitedTo,
@@ -76,11 +81,17 @@ export function leaveRoutes(app: FastifyInstance): void {
     next: null,
   }));
 
-  route(app, leaveKindCalls.create, ({ caller, body }) =>
-    db.write(companyScope(caller), tx => setKind(tx, caller, body)),
-  );
+  route(app, leaveKindCalls.create, async ({ caller, body, reply }) => {
+    const { kind, created } = await db.write(companyScope(caller), tx =>
+      addKind(tx, caller, body),
+    );
+    if (!created) void reply.code(200);
+    return kind;
+  });
 
   route(app, leaveKindCalls.update, ({ caller, params, body }) =>
-    db.write(companyScope(caller), tx => setKind(tx, caller, body, params.id)),
+    db.write(companyScope(caller), tx =>
+      changeKind(tx, caller, params.id, body),
+    ),
   );
 }

@@ -1,14 +1,20 @@
-import { requestCalls } from '@attendance/contract';
+import {
+  requestCalls,
+  type LeaveRequest,
+  type RequestFields,
+} from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route, type Call } from '../http/route';
 import { openRequest } from '../../features/requests/access';
 import { approvalRoutes } from './approvals';
 import {
   briefingOn,
+  colleaguesOn,
   previewRequest,
   workDayOf,
 } from '../../features/requests/briefing';
 import { leaveRoutes } from './leave';
+import { teamRequestRoutes } from './requests-team';
 import { requestPage } from '../../features/requests/list-queries';
 import {
   cancelRequest,
@@ -32,18 +38,39 @@ export function requestRoutes(app: FastifyInstance): void {
     ),
   );
 
-  route(app, requestCalls.create, async ({ caller, body, now, reply }) => {
-    const { row, created } = await createRequest(db, caller, body, now);
+  async function create(
+    {
+      caller,
+      now,
+      reply,
+    }: Pick<Call<typeof requestCalls.create>, 'caller' | 'now' | 'reply'>,
+    fields: RequestFields,
+  ): Promise<LeaveRequest> {
+    const { row, created } = await createRequest(db, caller, fields, now);
     if (!created) void reply.code(200);
     return viewRequest(db.read, caller, row, now);
-  });
+  }
+
+  route(app, requestCalls.create, call => create(call, call.body));
+
+  route(app, requestCalls.withdraw, call =>
+    create(call, {
+      ...call.body,
+      type: 'withdrawal',
+      requestId: call.params.id,
+    }),
+  );
 
   route(app, requestCalls.preview, ({ caller, body, query, now }) =>
     previewRequest(db.read, caller, body, query.replaces, now),
   );
 
-  route(app, requestCalls.workDay, ({ caller, params, now }) =>
-    workDayOf(db, caller, params.date, now),
+  route(app, requestCalls.workDay, ({ caller, params, query, now }) =>
+    workDayOf(db, caller, query.employeeId ?? caller.id, params.date, now),
+  );
+
+  route(app, requestCalls.colleagues, ({ caller, query }) =>
+    colleaguesOn(db.read, caller, query),
   );
 
   route(app, requestCalls.read, async ({ caller, params, now }) => {
@@ -75,4 +102,5 @@ export function requestRoutes(app: FastifyInstance): void {
 
   approvalRoutes(app);
   leaveRoutes(app);
+  teamRequestRoutes(app);
 }

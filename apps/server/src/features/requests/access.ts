@@ -1,58 +1,55 @@
 import { requestRefusals } from '@attendance/contract';
 import type { Instant } from '@attendance/rules';
+import { claimOf } from '../../days/leave/claims';
 import { loadCompany } from '../../organisation/company/company';
+import type { User } from '../../organisation/permissions/permissions';
 import type { Database, Db } from '../../platform/database/database';
 import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
 import { Chains } from './chains';
+import type { Change } from './effects';
 import { findRequest, type RequestRow } from './queries';
-import type { User } from '../../organisation/permissions/permissions';
-import type { PersonInCompany } from '../../organisation/people/person';
-import { claimOf } from '../../days/leave/claims';
+import { openDatesOrRefuse } from './withdrawals';
 
 export type Transactions = Pick<Database, 'read' | 'write'>;
 
-export interface Opened {
-  row: RequestRow;
-  chains: Chains;
-  owner: PersonInCompany;
+/** For a caller whose own transaction has the whole company. */
+export function within(tx: Db): Transactions {
+  return { read: tx, write: (_, work) => work(tx) };
 }
 
-/** A request that the caller may read, or a 403 or 404. */
+/** A request that the user may read at least in outline, or a 403 or 404. */
 export async function openRequest(
   db: Db,
-  caller: User,
+  user: User,
   id: string,
   now: Instant,
-): Promise<Opened> {
-  const row = orNotFound(await findRequest(db, caller.companyId, id));
-  const company = await loadCompany(db, caller.companyId);
+): Promise<{ row: RequestRow; chains: Chains }> {
+  const row = orNotFound(await findRequest(db, user.companyId, id));
+  const company = await loadCompany(db, user.companyId);
   const chains = await Chains.load(db, company, [row], now);
-  if (!chains.mayRead(caller, row)) throw forbidden();
-  return {
-    row,
-    chains,
-    owner: { company, person: chains.person(row.employeeId) },
-  };
+  if (!chains.shownTo(user, row)) throw forbidden();
+  return { row, chains };
 }
 
 /**
- * Runs `work` on a request in an open month. The transaction has the owner's
- * records to itself, so of two racing changes the second sees the first.
+ * Runs `work` on a request that has dates in an open month. The transaction has the
+ * owner's records to itself, so of two racing changes the second sees the first.
  */
 export async function withRequest<Result>(
   db: Transactions,
-  caller: User,
+  author: User,
   id: string,
   now: Instant,
-  work: (tx: Db, opened: Opened) => Promise<Result>,
+  work: (change: Change, row: RequestRow) => Promise<Result>,
 ): Promise<Result> {
-  const { companyId, employeeId } = orNotFound(
-    await findRequest(db.read, caller.companyId, id),
+  const { companyId, employeeId, colleagueId } = orNotFound(
+    await findRequest(db.read, author.companyId, id),
   );
-  return db.write({ companyId, employeeIds: [employeeId] }, async tx => {
-    const opened = await openRequest(tx, caller, id, now);
-    opened.owner.company.assertOpen(claimOf(opened.row));
-    return work(tx, opened);
+  const employeeIds = colleagueId ? undefined : [employeeId];
+  return db.write({ companyId, employeeIds }, async tx => {
+    const { row, chains } = await openRequest(tx, author, id, now);
+    openDatesOrRefuse(chains.company, claimOf(row));
+    return work({ tx, author, chains, now }, row);
   });
 }
 

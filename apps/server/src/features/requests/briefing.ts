@@ -1,141 +1,116 @@
 import type {
+  Colleague,
+  NameFilter,
+  Page,
   RequestBriefing,
-  RequestImpact,
   RequestPeriod,
   RequestPreview,
   WorkDay,
 } from '@attendance/contract';
 import {
   claimedHours,
-  costIn,
-  isLeave,
-  leaveCosts,
-  needsAttachment,
-  overtimeLoad,
+  covers,
   planFor,
-  sumDays,
   toIso,
-  weekAround,
   type Instant,
   type LocalDate,
-  type RequestStatus,
 } from '@attendance/rules';
-import type { Caller } from '../../organisation/accounts/callers';
-import type { Database, Db } from '../../platform/database/database';
+import { claimOf, termsOf } from '../../days/leave/claims';
+import { loadLedger, loadSchedules, timelineOf } from '../../days/ledger';
 import { readDays, toDayView } from '../../days/read';
-import { orNotFound } from '../../platform/refusal';
 import {
+  loadPeople,
   loadPerson,
-  type PersonInCompany,
+  type Person,
 } from '../../organisation/people/person';
+import {
+  assertMay,
+  may,
+  type User,
+} from '../../organisation/permissions/permissions';
+import type { Database, Db } from '../../platform/database/database';
+import { mapPage } from '../../platform/database/paging';
+import { forbidden, orNotFound } from '../../platform/refusal';
 import { punchesOf } from '../clocking/punches/queries';
 import { toPunch } from '../clocking/punches/views';
 import { openRequest } from './access';
-import { assess, balancesFor, columnsOf, type Asked } from './checks';
+import { draftRequests, type Draft, type Drafted } from './drafts';
+import { dossierOn } from './effects';
+import { impactOf } from './impact';
 import { teamLeavePage } from './list-queries';
-import type { RequestRow } from './queries';
-import { newChain } from './service';
-import { may } from '../../organisation/permissions/permissions';
-import { standingRequests } from '../../days/leave/queries';
-import { claimOf, scheduleOf } from '../../days/leave/claims';
+import { findRequest, type RequestRow } from './queries';
+import { namedExchanges, toNamedShift } from './swaps';
+import { colleaguePage } from './team-queries';
 
 const MOST_COLLEAGUES = 100;
 
-async function impactOf(
-  db: Db,
-  owner: PersonInCompany,
-  asked: Asked,
-  status: RequestStatus,
-): Promise<RequestImpact> {
-  if (status === 'rejected' || status === 'cancelled')
-    return { balances: [], overtime: null };
-  const claim = claimOf(asked);
-  if (claim.type === 'overtime') {
-    const week = weekAround(claim.from);
-    const standing = await standingRequests(db, {
-      companyId: owner.company.id,
-      employeeId: owner.person.id,
-      ...week,
-    });
-    const claims = [
-      claim,
-      ...standing.filter(row => row.id !== asked.id).map(claimOf),
-    ];
-    return {
-      balances: [],
-      overtime: overtimeLoad(
-        await scheduleOf(db, owner, week),
-        claim.from,
-        claims,
-      ),
-    };
-  }
-  const costs =
-    status === 'pending'
-      ? leaveCosts(await scheduleOf(db, owner, claim), claim)
-      : [];
-  const balances = (await balancesFor(db, owner, asked)).map(balance => {
-    const cost = costIn(balance.year, costs);
-    return { ...balance, cost, after: balance.remaining - cost };
-  });
-  return { balances, overtime: null };
+export async function previewOf(
+  { chains, dossier }: Drafted,
+  { row, steps, attachmentDemand }: Draft,
+): Promise<RequestPreview> {
+  const owner = chains.person(row.employeeId);
+  return {
+    ...(await impactOf(dossier, owner, { ...row, status: 'pending' })),
+    days: row.days,
+    hours: claimedHours([claimOf(row)]),
+    workDate: termsOf(row, chains.zoneOf(row)).workDate,
+    exchanges: namedExchanges(chains.company, row),
+    attachmentRequired: attachmentDemand !== undefined,
+    chain: steps.map(step => chains.openLevel(step)),
+  };
 }
 
 /** What sending would do. It refuses as sending would, the attachment aside. */
 export async function previewRequest(
   db: Db,
-  caller: Caller,
-  period: RequestPeriod,
-  replaces: string | undefined,
+  user: User,
+  fields: RequestPeriod,
+  replacesId: string | undefined,
   now: Instant,
 ): Promise<RequestPreview> {
-  const owner = await loadPerson(db, caller.companyId, caller.id);
-  const asked = { id: replaces ?? '', ...(await columnsOf(db, owner, period)) };
-  const { costs, kind } = await assess(db, owner, asked, 'sending', now);
-  const { chains, steps } = await newChain(db, owner, now);
-  const days = sumDays(costs);
-  return {
-    ...(await impactOf(db, owner, asked, 'pending')),
-    days,
-    hours: claimedHours([claimOf(asked)]),
-    attachmentRequired: needsAttachment(period.type, days, kind),
-    chain: steps.map(step => chains.openLevel(step)),
-  };
+  const stored =
+    replacesId && (await findRequest(db, user.companyId, replacesId));
+  const replaces = stored && stored.employeeId === user.id ? stored : undefined;
+  const id = replaces?.id ?? '';
+  const submission = { id, employeeId: user.id, fields, replaces };
+  const drafted = await draftRequests(db, user, [submission], now);
+  if (drafted.refused[0]) throw drafted.refused[0].refusal;
+  return previewOf(drafted, orNotFound(drafted.drafts[0]));
 }
 
 export async function briefingOn(
   db: Db,
-  caller: Caller,
+  user: User,
   id: string,
   now: Instant,
 ): Promise<RequestBriefing> {
-  const { row, owner } = await openRequest(db, caller, id, now);
-  const impact = await impactOf(db, owner, row, row.status);
-  if (isLeave(row.type)) {
-    // A deputy or a higher manager may read this request, but not the rest of its team's.
-    const wanted =
-      row.status === 'pending' &&
-      caller.id !== row.employeeId &&
-      may(caller, 'attendance.read', owner.person);
-    return {
-      ...impact,
-      punches: [],
-      othersOff: wanted ? await othersOff(db, owner, row) : null,
-    };
-  }
-  const punches = (await punchesOf(db, owner.person, claimOf(row))).map(
-    punch => {
-      const { type, at, timeZone, status } = toPunch(owner.company, punch);
+  const { row, chains } = await openRequest(db, user, id, now);
+  if (chains.shownTo(user, row) !== 'whole') throw forbidden();
+  const owner = chains.person(row.employeeId);
+  const dossier = await dossierOn({ tx: db, chains, now }, row);
+  // A deputy or a higher manager may read this request, but not the rest of its team's.
+  const seesTeam =
+    covers(row, 'days off', 'days elsewhere') &&
+    row.status === 'pending' &&
+    user.id !== owner.id &&
+    may(user, 'attendance.read', owner);
+  const punches = covers(row, 'extra hours', 'shift hours', 'punches')
+    ? await punchesOf(db, owner, claimOf(row))
+    : [];
+  return {
+    ...(await impactOf(dossier, owner, row)),
+    othersOff: seesTeam ? await othersOff(db, owner, row) : null,
+    punches: punches.map(punch => {
+      const { type, at, timeZone, status } = toPunch(chains.company, punch);
       return { type, at, timeZone, status };
-    },
-  );
-  return { ...impact, punches, othersOff: null };
+    }),
+  };
 }
 
 /** The team is those under the same manager, or with no manager, the branch. */
 async function othersOff(
   db: Db,
-  { person }: PersonInCompany,
+  person: Person,
   row: RequestRow,
 ): Promise<RequestBriefing['othersOff']> {
   const { companyId, managerId, branchId } = person;
@@ -157,16 +132,44 @@ async function othersOff(
 
 export async function workDayOf(
   db: Database,
-  caller: Caller,
+  user: User,
+  employeeId: string,
   date: LocalDate,
   now: Instant,
 ): Promise<WorkDay> {
-  const owner = await loadPerson(db.read, caller.companyId, caller.id);
+  const { read } = db;
+  const { company, person } = await loadPerson(
+    read,
+    user.companyId,
+    employeeId,
+  );
+  await assertMay(read, user, 'attendance.read', person);
   const range = { from: date, to: date };
-  const [days] = await readDays(db, owner.company, [owner.person], range, now);
-  const { shift } = planFor(await scheduleOf(db.read, owner, range), date);
+  const [days] = await readDays(db, company, [person], range, now);
+  const ledger = await loadLedger(read, company, person, range);
+  const { shift } = timelineOf(ledger, now).planOn(date);
   return {
-    day: toDayView(owner.company, orNotFound(days?.[0])),
+    day: toDayView(company, orNotFound(days?.[0])),
     shift: shift && { start: toIso(shift.start), end: toIso(shift.end) },
   };
+}
+
+/** Whom the user may swap with: a name and a shift each, and nothing of their leave or attendance. */
+export async function colleaguesOn(
+  db: Db,
+  user: User,
+  { date, ...filter }: NameFilter & { date: LocalDate },
+): Promise<Page<Colleague>> {
+  const { company, person } = await loadPerson(db, user.companyId, user.id);
+  const page = await colleaguePage(db, person, filter);
+  const ids = page.items.map(({ id }) => id);
+  const people = await loadPeople(db, company.id, ids);
+  const range = { from: date, to: date };
+  const schedules = await loadSchedules(db, company, people, range);
+  return mapPage(page, ({ id }) => {
+    const index = people.findIndex(each => each.id === id);
+    const { shift } = planFor(orNotFound(schedules[index]), date);
+    const { fullName } = orNotFound(people[index]);
+    return { id, fullName, shift: toNamedShift(company, shift) };
+  });
 }

@@ -1,5 +1,7 @@
-import type { ChainLevel } from '@attendance/contract';
+import type { ChainLevel, DecisionFields } from '@attendance/contract';
 import {
+  approves,
+  covers,
   dateAt,
   inRange,
   stepsAhead,
@@ -10,6 +12,7 @@ import {
   type Instant,
   type Organisation,
   type StepsAhead,
+  type Zone,
 } from '@attendance/rules';
 import type { Company } from '../../organisation/company/company';
 import type { Db } from '../../platform/database/database';
@@ -18,12 +21,25 @@ import { activeHrIds } from '../../organisation/people/queries';
 import { orNotFound } from '../../platform/refusal';
 import { loadPeople, type Person } from '../../organisation/people/person';
 import { deputiesIn, type DeputyRow } from './deputy-queries';
-import { approvalsOf, type ApprovalRow, type RequestRow } from './queries';
+import { zoneOn } from '../../days/leave/claims';
+import type { NewRow } from '../../platform/schema/tables';
+import {
+  approvalsOf,
+  wholeDaysOff,
+  type ApprovalRow,
+  type RequestRow,
+} from './queries';
 import { type User, may } from '../../organisation/permissions/permissions';
 
 export type Chained = Pick<
   RequestRow,
-  'id' | 'employeeId' | 'revision' | 'reassigned' | 'revokedBy'
+  | 'id'
+  | 'employeeId'
+  | 'revision'
+  | 'reassigned'
+  | 'revokedBy'
+  | 'colleagueId'
+  | 'enteredBy'
 >;
 
 /** The owner, their manager and that manager's own. */
@@ -39,6 +55,7 @@ export class Chains {
     private readonly approvals: Map<string, ApprovalRow[]>,
     hrIds: string[],
     deputies: Map<string, DeputyRow[]>,
+    onLeave: Set<string>,
   ) {
     this.organisation = {
       approvalLevels: company.settings.approvalLevels,
@@ -51,6 +68,7 @@ export class Chains {
             role: person.role,
             managerId: person.managerId,
             active: person.status === 'active',
+            onLeave: onLeave.has(id),
           }
         );
       },
@@ -94,6 +112,8 @@ export class Chains {
       ...hrIds,
       ...rows.flatMap(row => [
         row.revokedBy,
+        row.enteredBy,
+        row.colleagueId,
         ...Object.values(reassignedIn(row)),
       ]),
       ...approvals.flatMap(approval => [
@@ -112,11 +132,18 @@ export class Chains {
       groupBy(approvals, row => row.requestId),
       hrIds,
       groupBy(inForce, row => row.approverId),
+      await approversOnLeave(db, company, people, now),
     );
   }
 
   person(id: string): Person {
     return orNotFound(this.people.get(id));
+  }
+
+  /** The zone of the branch where a request's owner works on its first date. */
+  zoneOf({ employeeId, fromDate }: RequestRow): Zone {
+    const { company } = this;
+    return zoneOn({ company, person: this.person(employeeId) }, fromDate);
   }
 
   /** Every decision on a request, in order, those before an edit included. */
@@ -138,23 +165,40 @@ export class Chains {
     return stepsAhead(this.organisation, this.progressOf(row));
   }
 
-  /** Those who have decided a request, or are to. They may read it, beside its owner and HR. */
+  /** Those who entered or decided a request as it now stands, or are to decide it. An edit leaves the earlier ones behind. */
   membersOf(row: RequestRow): (string | null)[] {
     return [
-      ...this.decisionsOn(row).flatMap(({ approverId, onBehalfOf }) => [
-        approverId,
-        onBehalfOf,
-      ]),
+      row.enteredBy,
+      ...this.decisionsOn(row)
+        .filter(({ revision }) => revision === row.revision)
+        .flatMap(({ approverId, onBehalfOf }) => [approverId, onBehalfOf]),
       ...(row.status === 'pending'
         ? this.stepsAhead(row).flatMap(step => step.deciderIds)
         : [row.endedWith]),
     ];
   }
 
-  mayRead(caller: User, row: RequestRow): boolean {
+  /** The owner, the chain and HR get the whole. A swap's colleague gets the outline, and so does a manager, of the days that a report is away. */
+  shownTo(user: User, row: RequestRow): 'whole' | 'outline' | undefined {
+    const owner = this.person(row.employeeId);
+    if (may(user, 'request.read', owner)) return 'whole';
+    if (user.id === row.colleagueId) return 'outline';
+    if (approves(user) && this.membersOf(row).includes(user.id)) return 'whole';
+    const onCalendar =
+      covers(row, 'days off', 'days elsewhere') &&
+      ['pending', 'approved'].includes(row.status);
+    return onCalendar && may(user, 'attendance.read', owner)
+      ? 'outline'
+      : undefined;
+  }
+
+  /** Beside the owner: whoever entered it, and HR where a colleague's silence would hold up the month. */
+  mayCancel(user: User, row: RequestRow): boolean {
+    const owner = this.person(row.employeeId);
     return (
-      may(caller, 'request.read', { id: row.employeeId }) ||
-      this.membersOf(row).includes(caller.id)
+      user.id === owner.id ||
+      (user.id === row.enteredBy && may(user, 'request.enter', owner)) ||
+      (row.waitingSeat === 'colleague' && may(user, 'request.oversee', owner))
     );
   }
 
@@ -201,9 +245,52 @@ export class Chains {
     };
   }
 
-  private nameOf(id: string | null): string | null {
+  nameOf(id: string | null): string | null {
     return id && this.person(id).fullName;
   }
+}
+
+export function approvalOf(
+  row: RequestRow,
+  { level, seat, approverId }: ChainStep,
+  decider: User,
+  { decision, comment = null }: DecisionFields,
+  at: Instant,
+): NewRow<'approvals'> {
+  return {
+    companyId: row.companyId,
+    requestId: row.id,
+    revision: row.revision,
+    level,
+    seat,
+    approverId: decider.id,
+    onBehalfOf: approverId === decider.id ? null : approverId,
+    decision,
+    comment,
+    decidedTerms: null,
+    at,
+  };
+}
+
+async function approversOnLeave(
+  db: Db,
+  company: Company,
+  people: ReadonlyMap<string, Person>,
+  now: Instant,
+): Promise<Set<string>> {
+  const today = company.today(now);
+  const around = widen({ from: today, to: today }, 1);
+  const approverIds = [...people.values()].filter(approves).map(({ id }) => id);
+  const away = new Set<string>();
+  for (const ids of chunksOf(approverIds)) {
+    const slice = { companyId: company.id, ids, ...around };
+    for (const { employeeId, ...dates } of await wholeDaysOff(db, slice)) {
+      const { branchId } = orNotFound(people.get(employeeId));
+      if (inRange(dateAt(now, company.zoneOf(branchId)), dates))
+        away.add(employeeId);
+    }
+  }
+  return away;
 }
 
 function reassignedIn({ reassigned }: Chained): ChainProgress['reassigned'] {

@@ -2,108 +2,117 @@ import {
   requestRefusals,
   type LeaveBalance,
   type LeaveKind,
-  type RequestPeriod,
 } from '@attendance/contract';
 import {
+  REQUEST_RULES,
   claimRefusal,
-  dateAt,
+  claimedSpan,
+  costIn,
+  covers,
   dayOn,
+  daysInARow,
+  drawsOnBalance,
+  isLeave,
   leaveCosts,
-  overtimeDate,
-  widen,
+  needsAttachment,
+  sumDays,
+  takesOver,
+  spansOverlap,
+  workingDaysOf,
   yearsIn,
   type Claim,
-  type DateCost,
-  type Day,
-  type Instant,
-  type Schedule,
+  type StandingClaim,
+  type Timeline,
 } from '@attendance/rules';
-import type { Db } from '../../platform/database/database';
-import { loadLedger, timelineOf } from '../../days/ledger';
-import { Refusal } from '../../platform/refusal';
-import { leaveKinds } from './kinds';
-import { standingRequests } from '../../days/leave/queries';
-import type { PersonInCompany } from '../../organisation/people/person';
-import {
-  type PeriodColumns,
-  claimOf,
-  scheduleOf,
-} from '../../days/leave/claims';
 import { balanceOf } from '../../days/leave/balance';
+import { claimOf, type PeriodColumns } from '../../days/leave/claims';
+import type { Person } from '../../organisation/people/person';
+import { Refusal } from '../../platform/refusal';
+import type { Dossier } from './dossier';
+import type { RequestRow } from './queries';
+import { assertSwappable } from './swaps';
 
 /** A request as it is stored, or would be. */
 export type Asked = PeriodColumns & { id: string };
 
-export interface Assessment {
-  costs: DateCost[];
-  kind: LeaveKind | undefined;
+type Other = StandingClaim & { row: RequestRow };
+
+function wasWorked(timeline: Timeline, claim: Claim): boolean {
+  const hours = claimedSpan(claim);
+  if (!hours) return false;
+  const { firstIn: start, lastOut: end } = dayOn(timeline, claim.from);
+  return start !== null && end !== null && spansOverlap({ start, end }, hours);
 }
 
-export async function columnsOf(
-  db: Db,
-  owner: PersonInCompany,
-  period: RequestPeriod,
-): Promise<PeriodColumns> {
-  const blank = {
-    type: period.type,
-    startAt: null,
-    endAt: null,
-    halfDay: null,
-    kindId: null,
-  };
-  const instant = (text: string | null | undefined): Instant | null =>
-    text ? Date.parse(text) : null;
-  switch (period.type) {
-    case 'overtime': {
-      const startAt = Date.parse(period.start);
-      const nearby = dateAt(
-        startAt,
-        owner.company.zoneOf(owner.person.branchId),
-      );
-      const date = overtimeDate(
-        await scheduleOf(db, owner, widen({ from: nearby, to: nearby }, 1)),
-        startAt,
-      );
-      return {
-        ...blank,
-        fromDate: date,
-        toDate: date,
-        startAt,
-        endAt: instant(period.end),
-      };
-    }
-    case 'correction':
-      return {
-        ...blank,
-        fromDate: period.workDate,
-        toDate: period.workDate,
-        startAt: instant(period.inAt),
-        endAt: instant(period.outAt),
-      };
-    default:
-      return {
-        ...blank,
-        fromDate: period.start,
-        toDate: period.end,
-        halfDay: period.halfDay ?? null,
-        kindId: period.type === 'other' ? (period.kindId ?? null) : null,
-      };
-  }
+function othersBeside(
+  dossier: Dossier,
+  person: Person,
+  { id }: Asked,
+): Other[] {
+  return dossier
+    .standingOf(person)
+    .filter(row => row.id !== id)
+    .map(row => {
+      const claim = claimOf(row);
+      const worked = wasWorked(dossier.timelineOf(person), claim);
+      return { ...claim, row, worked, approved: row.status === 'approved' };
+    });
+}
+
+/** The requests that give way to this one. */
+export function takenOverBy(
+  dossier: Dossier,
+  person: Person,
+  asked: Asked,
+): RequestRow[] {
+  if (!REQUEST_RULES[asked.type].takesOver) return [];
+  return othersBeside(dossier, person, asked)
+    .filter(other => takesOver(claimOf(asked), other))
+    .map(({ row }) => row);
+}
+
+/** The working days that a request asks for, or gives up. */
+export function daysAskedFor(
+  dossier: Dossier,
+  person: Person,
+  asked: Asked,
+): number {
+  return REQUEST_RULES[asked.withdrawsType ?? asked.type].sends === 'dates'
+    ? sumDays(workingDaysOf(dossier.ledgerOf(person).schedule, claimOf(asked)))
+    : 0;
 }
 
 /** The balances that annual leave draws on, without the request itself among the pending ones. */
 export async function balancesFor(
-  db: Db,
-  owner: PersonInCompany,
+  dossier: Dossier,
+  person: Person,
   asked: Asked,
 ): Promise<LeaveBalance[]> {
+  if (!drawsOnBalance(asked.withdrawsType ?? asked.type)) return [];
+  const ledger = dossier.ledgerOf(person);
   const balances: LeaveBalance[] = [];
-  for (const year of asked.type === 'annual' ? yearsIn(claimOf(asked)) : []) {
-    const { history, ...balance } = await balanceOf(db, owner, year, asked.id);
-    balances.push(balance);
+  for (const year of yearsIn(claimOf(asked))) {
+    const { history, ...balance } = await balanceOf(
+      dossier.db,
+      ledger,
+      year,
+      asked.id,
+    );
+    const unsaved = dossier
+      .standingOf(person)
+      .filter(({ id, type }) => drawsOnBalance(type) && id !== asked.id)
+      .filter(({ id }) => !history.some(entry => entry.id === id))
+      .flatMap(row => leaveCosts(ledger.schedule, claimOf(row)));
+    balances.push({
+      ...balance,
+      pending: balance.pending + costIn(year, unsaved),
+    });
   }
   return balances;
 }
+
+const kindOf = (dossier: Dossier, asked: Asked): LeaveKind | undefined =>
+  isLeave(asked.type) ? dossier.kind(asked.kindId) : undefined;
 
 /**
  * Refuses a request that breaks a rule. When it is sent it must fit beside the
@@ -111,60 +120,62 @@ export async function balancesFor(
  * shrunk, the first to be approved gets what is left.
  */
 export async function assess(
-  db: Db,
-  owner: PersonInCompany,
+  dossier: Dossier,
+  person: Person,
   asked: Asked,
   stage: 'sending' | 'approving',
-  now: Instant,
-): Promise<Assessment> {
-  const { company, person } = owner;
+): Promise<void> {
   const claim = claimOf(asked);
-  company.assertOpen(claim);
+  dossier.company.assertOpen(claim);
   const sending = stage === 'sending';
-  const kind = asked.kindId
-    ? (await leaveKinds(db, company.id)).find(({ id }) => id === asked.kindId)
-    : undefined;
-  if (asked.kindId && sending && !kind?.active)
+  const kind = kindOf(dossier, asked);
+  if (sending && isLeave(asked.type) && asked.kindId && !kind?.active)
     throw new Refusal(requestRefusals.unknown_kind, {}, { field: 'kindId' });
+  if (covers(asked, 'shifts')) assertSwappable(dossier, person, asked);
 
-  // Overtime can run into the work dates on either side of its own.
-  const standing = await standingRequests(db, {
-    companyId: company.id,
-    employeeId: person.id,
-    ...widen(claim, 2),
-  });
-  const balances = await balancesFor(db, owner, asked);
-  const { schedule, day } = await scheduleAndDay(db, owner, claim, now);
+  const timeline = dossier.timelineOf(person);
+  const balances = await balancesFor(dossier, person, asked);
   const refusal = claimRefusal(claim, {
-    now,
-    schedule,
+    now: dossier.now,
+    schedule: timeline.facts.schedule,
+    plans: timeline,
     kind,
-    day,
-    others: standing
-      .filter(
-        row => row.id !== asked.id && (sending || row.status === 'approved'),
-      )
-      .map(row => ({ ...claimOf(row), approved: row.status === 'approved' })),
+    beyondRoster: dossier.isBeyondRoster(person, claim.to),
+    day: covers(claim, 'punches') ? dayOn(timeline, claim.from) : undefined,
+    others: othersBeside(dossier, person, asked).filter(
+      other => sending || other.approved,
+    ),
     balances: sending
       ? balances
       : balances.map(balance => ({ ...balance, pending: 0 })),
   });
   if (refusal)
     throw new Refusal(requestRefusals[refusal.reason], refusal.values);
-  return { costs: leaveCosts(schedule, claim), kind };
 }
 
-async function scheduleAndDay(
-  db: Db,
-  owner: PersonInCompany,
-  claim: Claim,
-  now: Instant,
-): Promise<{ schedule: Schedule; day?: Day }> {
-  if (claim.type !== 'correction')
-    return { schedule: await scheduleOf(db, owner, claim) };
-  const ledger = await loadLedger(db, owner.company, owner.person, claim);
-  return {
-    schedule: ledger.schedule,
-    day: dayOn(timelineOf(ledger, now), claim.from),
-  };
+/** The refusal that a request meets if it comes with no attachment. */
+export function attachmentDemand(
+  dossier: Dossier,
+  person: Person,
+  asked: Asked,
+): Refusal | undefined {
+  if (!isLeave(asked.type)) return undefined;
+  const kind = kindOf(dossier, asked);
+  const days = daysInARow(
+    dossier.ledgerOf(person).schedule,
+    claimOf(asked),
+    othersBeside(dossier, person, asked),
+  );
+  if (!needsAttachment(asked.type, days, kind)) return undefined;
+  const alone = daysAskedFor(dossier, person, asked);
+  const reason = kind
+    ? 'kind_needs_attachment'
+    : needsAttachment(asked.type, alone)
+      ? 'attachment_required'
+      : 'sick_days_in_a_row';
+  return new Refusal(
+    requestRefusals[reason],
+    { days },
+    { field: 'attachmentRef' },
+  );
 }

@@ -1,116 +1,96 @@
 import {
+  commonRefusals,
   requestRefusals,
+  type BulkOutcome,
   type DecisionFields,
   type ReassignFields,
-  commonRefusals,
 } from '@attendance/contract';
 import {
+  covers,
   mayTakeSeat,
   stepsAhead,
-  sumDays,
-  type ChainProgress,
   type ChainStep,
   type Instant,
+  type Language,
 } from '@attendance/rules';
-import { audit } from '../../organisation/audit/audit';
-import type { Db } from '../../platform/database/database';
-import { recount } from '../../days/recount';
+import { claimOf } from '../../days/leave/claims';
+import { tellOfNewCost } from '../../days/leave/costs';
+import { changeRequest } from '../../days/leave/queries';
+import { auditAll } from '../../organisation/audit/audit';
+import type { User } from '../../organisation/permissions/permissions';
 import { Refusal, orNotFound } from '../../platform/refusal';
+import { giveWay } from '../../platform/tasks/give-way';
+import { assertPending, withRequest, type Transactions } from './access';
+import { auditChange, auditEntryOf } from './audit';
+import { Chains, approvalOf } from './chains';
+import { assess, daysAskedFor } from './checks';
 import {
-  assertPending,
-  withRequest,
-  type Opened,
-  type Transactions,
-} from './access';
-import { Chains } from './chains';
-import { assess } from './checks';
+  carryOut,
+  dossierOn,
+  narrowedTo,
+  recountFor,
+  type Change,
+} from './effects';
 import { findRequest, insertApprovals, type RequestRow } from './queries';
+import { assertSwappable } from './swaps';
 import {
-  askDeciders,
+  callToDecide,
   endedAs,
   notifyAbout,
   publishChange,
   waitingAt,
 } from './waiting';
-import {
-  type User,
-  assertMay,
-} from '../../organisation/permissions/permissions';
-import { changeRequest } from '../../days/leave/queries';
-import { claimOf } from '../../days/leave/claims';
-
-/** What the audit log says of the request. Its reason may be medical, and stays out. */
-function subjectOf({ row, owner }: Opened): object {
-  return {
-    name: owner.person.fullName,
-    type: row.type,
-    from: row.fromDate,
-    to: row.toDate,
-  };
-}
+import { openDatesOrRefuse } from './withdrawals';
 
 export function decide(
   db: Transactions,
-  caller: User,
+  user: User,
   id: string,
   fields: DecisionFields,
   now: Instant,
 ): Promise<RequestRow> {
-  return withRequest(db, caller, id, now, async (tx, opened) => {
-    const { row, chains } = opened;
+  return withRequest(db, user, id, now, async (change, row) => {
+    const { tx, chains } = change;
     const [step, ...later] = chains.stepsAhead(row);
-    assertMayDecide(caller, row, step, fields);
-    const { decision, comment = null } = fields;
-    const { level, seat } = step;
-    const onBehalfOf = step.approverId === caller.id ? null : step.approverId;
-    await insertApprovals(tx, [
-      {
-        companyId: row.companyId,
-        requestId: id,
-        revision: row.revision,
-        level,
-        seat,
-        approverId: caller.id,
-        onBehalfOf,
-        decision,
-        comment,
-        at: now,
-      },
-    ]);
-    await audit(
-      tx,
-      caller,
-      decision === 'approved' ? 'request.approve' : 'request.reject',
-      id,
-      { ...subjectOf(opened), level },
-    );
-
-    const changed =
-      decision === 'rejected'
-        ? await reject(tx, opened, caller.id)
-        : later.length > 0
-          ? await advance(tx, opened, { seat, approverId: caller.id }, now)
-          : await approveFinally(tx, opened, now);
+    assertMayDecide(user, row, step, fields);
+    await insertApprovals(tx, [approvalOf(row, step, user, fields, now)]);
+    const rejects = fields.decision === 'rejected';
+    const changed = rejects
+      ? await reject(change, row, user)
+      : later.length > 0
+        ? await advance(change, row, user, step)
+        : await approveFinally(change, row);
+    const action = rejects ? 'request.reject' : 'request.approve';
+    await auditChange(change, action, row, changed, { level: step.level });
     await publishChange(tx, chains, changed, row);
     return changed;
   });
 }
 
-function assertMayDecide(
-  caller: User,
-  row: RequestRow,
-  step: ChainStep,
-  { level, revision, decision, comment }: DecisionFields,
-): void {
-  assertPending(row);
-  if (
-    (level ?? step.level) !== step.level ||
-    (revision ?? row.revision) !== row.revision
-  ) {
-    throw new Refusal(requestRefusals.moved_on);
+/** Decides several requests, each on its own. A refused one does not stop the rest. */
+export async function decideEach(
+  db: Transactions,
+  user: User,
+  decisions: readonly (DecisionFields & { id: string })[],
+  now: Instant,
+  language: Language,
+): Promise<{ decided: string[]; refused: BulkOutcome['refused'] }> {
+  const decided: string[] = [];
+  const refused: BulkOutcome['refused'] = [];
+  for (const { id, ...fields } of decisions) {
+    try {
+      await decide(db, user, id, fields, now);
+      decided.push(id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refused.push({ ...error.bodyIn(language), id });
+    }
+    await giveWay();
   }
-  if (!step.deciderIds.includes(caller.id))
-    throw new Refusal(requestRefusals.not_your_level);
+  return { decided, refused };
+}
+
+export function assertReasoned({ decision, comment }: DecisionFields): void {
   if (decision === 'rejected' && !comment)
     throw new Refusal(
       requestRefusals.comment_required,
@@ -119,51 +99,99 @@ function assertMayDecide(
     );
 }
 
+function assertMayDecide(
+  user: User,
+  row: RequestRow,
+  step: ChainStep,
+  fields: DecisionFields,
+): void {
+  assertPending(row);
+  if (
+    (fields.level ?? step.level) !== step.level ||
+    (fields.revision ?? row.revision) !== row.revision
+  ) {
+    throw new Refusal(requestRefusals.moved_on);
+  }
+  if (!step.deciderIds.includes(user.id))
+    throw new Refusal(requestRefusals.not_your_level);
+  assertReasoned(fields);
+}
+
 async function reject(
-  tx: Db,
-  { row, chains }: Opened,
-  approverId: string,
+  change: Change,
+  row: RequestRow,
+  user: User,
 ): Promise<RequestRow> {
-  await notifyAbout(tx, chains, row, [row.employeeId], 'request_rejected', {
-    by: chains.person(approverId).fullName,
-  });
-  return changeRequest(tx, row, endedAs('rejected', row));
+  const { tx, chains } = change;
+  const rejected = await changeRequest(tx, row, endedAs('rejected', row));
+  await recountFor(change, [row]);
+  const values = { by: chains.person(user.id).fullName };
+  const colleague = [row.colleagueId].filter(id => id !== user.id);
+  await notifyAbout(
+    tx,
+    chains,
+    { row, to: [row.employeeId], code: 'request_rejected', values },
+    { row, to: colleague, code: 'swap_ended' },
+  );
+  return rejected;
 }
 
 async function advance(
-  tx: Db,
-  { row, chains }: Opened,
-  approval: ChainProgress['decided'][number],
-  now: Instant,
+  change: Change,
+  row: RequestRow,
+  user: User,
+  { seat }: ChainStep,
 ): Promise<RequestRow> {
+  const { tx, chains, now } = change;
+  // Nobody should agree to shifts that are no longer on the roster.
+  if (covers(row, 'shifts')) {
+    const owner = chains.person(row.employeeId);
+    assertSwappable(await dossierOn(change, row), owner, row);
+  }
   const progress = chains.progressOf(row);
   const [next] = stepsAhead(chains.organisation, {
     ...progress,
-    decided: [...progress.decided, approval],
+    decided: [...progress.decided, { seat, approverId: user.id }],
   });
-  await notifyAbout(tx, chains, row, [row.employeeId], 'request_advanced', {
-    by: chains.person(approval.approverId).fullName,
-    level: next.level,
-  });
-  await askDeciders(tx, chains, row, next);
+  const values = { by: chains.person(user.id).fullName, level: next.level };
+  await notifyAbout(
+    tx,
+    chains,
+    { row, to: [row.employeeId], code: 'request_advanced', values },
+    callToDecide(row, next),
+  );
   return changeRequest(tx, row, {
     ...waitingAt(row.companyId, next),
     waitingSince: now,
   });
 }
 
+/** A request that straddles a closed month is approved for its open dates. */
 async function approveFinally(
-  tx: Db,
-  { row, chains, owner }: Opened,
-  now: Instant,
+  change: Change,
+  pending: RequestRow,
 ): Promise<RequestRow> {
-  const { costs } = await assess(tx, owner, row, 'approving', now);
-  await changeRequest(tx, row, {
-    ...endedAs('approved', row),
-    days: sumDays(costs),
+  const { tx, chains } = change;
+  const owner = chains.person(pending.employeeId);
+  const open = covers(pending, 'shifts')
+    ? {}
+    : narrowedTo(pending, openDatesOrRefuse(chains.company, claimOf(pending)));
+  const asked = { ...pending, ...open };
+  const dossier = await dossierOn(change, asked);
+  await assess(dossier, owner, asked, 'approving');
+  const row = await changeRequest(tx, pending, {
+    ...open,
+    ...endedAs('approved', pending),
+    days: daysAskedFor(dossier, owner, asked),
   });
-  await recount(tx, owner.company, [owner.person], claimOf(row), now);
-  await notifyAbout(tx, chains, row, [row.employeeId], 'request_approved');
+  await carryOut(change, dossier, row);
+  await tellOfNewCost(tx, pending, row.days);
+  await recountFor(change, [row]);
+  await notifyAbout(tx, chains, {
+    row,
+    to: [row.employeeId],
+    code: 'request_approved',
+  });
   // The recount gives back any day that was worked after all.
   return orNotFound(await findRequest(tx, row.companyId, row.id));
 }
@@ -175,11 +203,11 @@ export function reassign(
   { approverId, reason }: ReassignFields,
   now: Instant,
 ): Promise<RequestRow> {
-  return withRequest(db, hr, id, now, async (tx, opened) => {
-    const { row, chains: before } = opened;
+  return withRequest(db, hr, id, now, async (change, row) => {
+    const { tx, chains: before } = change;
     assertPending(row);
     if (row.employeeId === hr.id) throw new Refusal(commonRefusals.own_record);
-    const [{ seat, level }] = before.stepsAhead(row);
+    const [{ seat, level, approverId: holderId }] = before.stepsAhead(row);
     const progress = before.progressOf(row);
     const reassigned = JSON.stringify({
       ...progress.reassigned,
@@ -204,47 +232,17 @@ export function reassign(
       reassigned,
       waitingSince: now,
     });
-    await audit(tx, hr, 'request.reassign', id, {
-      ...subjectOf(opened),
-      level,
-      approver: chains.person(approverId).fullName,
-      reason,
-    });
-    await askDeciders(tx, chains, changed, step);
+    const approver = chains.person(approverId).fullName;
+    const detail = { level, approver, reason };
+    await auditAll(tx, hr, [
+      {
+        ...auditEntryOf(change, 'request.reassign', row, changed, detail),
+        before: { approverId: holderId },
+        after: { approverId },
+      },
+    ]);
+    await notifyAbout(tx, chains, callToDecide(changed, step));
     await publishChange(tx, chains, changed, row);
-    return changed;
-  });
-}
-
-export function revoke(
-  db: Transactions,
-  hr: User,
-  id: string,
-  reason: string,
-  now: Instant,
-): Promise<RequestRow> {
-  return withRequest(db, hr, id, now, async (tx, opened) => {
-    const { row, chains, owner } = opened;
-    if (row.status !== 'approved')
-      throw new Refusal(requestRefusals.not_approved);
-    await assertMay(tx, hr, 'request.revoke', owner.person);
-    const own = hr.id === row.employeeId;
-    const changed = await changeRequest(tx, row, {
-      status: 'cancelled',
-      revokedBy: hr.id,
-      revokedAt: now,
-      revokeReason: reason,
-    });
-    await recount(tx, owner.company, [owner.person], claimOf(row), now);
-    await audit(tx, hr, 'request.revoke', id, {
-      ...subjectOf(opened),
-      reason,
-      ...(own && { own }),
-    });
-    await notifyAbout(tx, chains, row, [row.employeeId], 'request_revoked', {
-      by: chains.person(hr.id).fullName,
-    });
-    await publishChange(tx, chains, changed);
     return changed;
   });
 }

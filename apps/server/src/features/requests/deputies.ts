@@ -8,96 +8,136 @@ import { randomUUID } from 'node:crypto';
 import { audit } from '../../organisation/audit/audit';
 import type { Db } from '../../platform/database/database';
 import { HR, notify, publish } from '../../organisation/events/publish';
-import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
+import {
+  Refusal,
+  conflict,
+  forbidden,
+  orNotFound,
+} from '../../platform/refusal';
 import { loadPerson, type Person } from '../../organisation/people/person';
 import { deputiesAround, standsInNow } from './chains';
-import { deleteDeputy, insertDeputies } from './deputy-queries';
+import { deleteDeputy, findDeputy, insertDeputies } from './deputy-queries';
 import type { Inbox } from './list-queries';
+import { rerouteWaiting } from './routing';
 import { anyHrOf } from '../../platform/schema/requests';
-import { type User, may } from '../../organisation/permissions/permissions';
+import {
+  type User,
+  may,
+  mayForEveryone,
+} from '../../organisation/permissions/permissions';
 
 const isApprover = ({ role, status }: Person): boolean =>
   role === 'approver' && status === 'active';
 
-function assertMayName(caller: User, approverId: string): void {
-  if (!may(caller, 'deputy.name', { id: approverId })) throw forbidden();
+function assertMayName(user: User, approverId: string): void {
+  if (!may(user, 'deputy.name', { id: approverId })) throw forbidden();
 }
 
+/** The same id again gives the stored deputy. */
 export async function nameDeputy(
   tx: Db,
-  caller: User,
+  user: User,
   fields: DeputyFields,
   now: Instant,
-): Promise<Deputy> {
-  const { companyId } = caller;
-  const { approverId = caller.id, deputyId, from, to } = fields;
-  assertMayName(caller, approverId);
+): Promise<{ deputy: Deputy; created: boolean }> {
+  const { companyId } = user;
+  const { id = randomUUID() } = fields;
+  const stored = await findDeputy(tx, companyId, id);
+  const row = stored ?? {
+    id,
+    companyId,
+    approverId: fields.approverId ?? user.id,
+    deputyId: fields.deputyId,
+    fromDate: fields.from,
+    toDate: fields.to,
+  };
+  const { approverId, deputyId, fromDate: from, toDate: to } = row;
+  assertMayName(user, approverId);
   const { person: approver } = await loadPerson(tx, companyId, approverId);
-  const { person: deputy, company } = await loadPerson(tx, companyId, deputyId);
-  if (!isApprover(approver) || !isApprover(deputy) || approverId === deputyId) {
+  const { person, company } = await loadPerson(tx, companyId, deputyId);
+  const [name, deputyName] = [approver.fullName, person.fullName];
+  const deputy = {
+    id,
+    approverId,
+    approverName: name,
+    deputyId,
+    deputyName,
+    from,
+    to,
+  };
+  if (stored) return { deputy, created: false };
+
+  if (!isApprover(approver) || !isApprover(person) || approverId === deputyId) {
     throw new Refusal(
       requestRefusals.cannot_deputise,
       {},
       { field: 'deputyId' },
     );
   }
-  if (to < dateAt(now, company.zoneOf(deputy.branchId)))
+  if (to < dateAt(now, company.zoneOf(person.branchId)))
     throw new Refusal(requestRefusals.deputy_in_past, {}, { field: 'to' });
-
-  const id = randomUUID();
-  const name = approver.fullName;
-  await insertDeputies(tx, [
-    { id, companyId, approverId, deputyId, fromDate: from, toDate: to },
-  ]);
-  await audit(tx, caller, 'deputy.create', approverId, {
-    name,
-    deputy: deputy.fullName,
-    from,
-    to,
-  });
+  if ((await insertDeputies(tx, [row])).length === 0)
+    throw conflict(['That id is taken', 'Id itu sudah dipakai'], 'id');
+  await audit(
+    tx,
+    user,
+    'deputy.create',
+    approverId,
+    { name, deputy: deputyName, from, to },
+    { employeeIds: [approverId, deputyId], after: { deputyId } },
+  );
   await notify(tx, companyId, [deputyId], {
     code: 'deputy_named',
     values: { name, from, to },
     link: { to: 'approvals' },
   });
+  await rerouteWaiting(tx, company, now);
   await publish(tx, companyId, 'request', [approverId, deputyId, HR]);
-  return {
-    id,
-    approverId,
-    approverName: name,
-    deputyId,
-    deputyName: deputy.fullName,
-    from,
-    to,
-  };
+  return { deputy, created: true };
 }
 
 /** The approver or HR may end it, and the deputy may step down. */
 export async function removeDeputy(
   tx: Db,
-  caller: User,
+  user: User,
   id: string,
+  now: Instant,
 ): Promise<void> {
-  const { companyId, approverId, deputyId } = orNotFound(
-    await deleteDeputy(tx, caller.companyId, id),
+  const { companyId, approverId, deputyId, fromDate, toDate } = orNotFound(
+    await deleteDeputy(tx, user.companyId, id),
   );
-  if (caller.id !== deputyId) assertMayName(caller, approverId);
+  if (user.id !== deputyId) assertMayName(user, approverId);
   const { person: approver } = await loadPerson(tx, companyId, approverId);
-  const { person: deputy } = await loadPerson(tx, companyId, deputyId);
-  await audit(tx, caller, 'deputy.delete', approverId, {
-    name: approver.fullName,
-    deputy: deputy.fullName,
-  });
+  const { person, company } = await loadPerson(tx, companyId, deputyId);
+  await audit(
+    tx,
+    user,
+    'deputy.delete',
+    approverId,
+    {
+      name: approver.fullName,
+      deputy: person.fullName,
+      from: fromDate,
+      to: toDate,
+    },
+    {
+      employeeIds: [approverId, deputyId],
+      before: { deputyId },
+      after: { deputyId: null },
+    },
+  );
+  await rerouteWaiting(tx, company, now);
   await publish(tx, companyId, 'request', [approverId, deputyId, HR]);
 }
 
 /** Whose waiting levels the caller may decide now. Deputies are read by date, so that no timer has to start or end one. */
 export async function inboxOf(
   db: Db,
-  { id, companyId, role }: User,
+  user: User,
   now: Instant,
 ): Promise<Inbox> {
-  if (role === 'hr')
+  const { id, companyId } = user;
+  if (mayForEveryone(user, 'request.oversee'))
     return {
       companyId,
       deciderId: id,
@@ -105,7 +145,9 @@ export async function inboxOf(
       standsInFor: [],
     };
   const { company, person } = await loadPerson(db, companyId, id);
-  const deputies = await deputiesAround(db, company, now);
+  const deputies = isApprover(person)
+    ? await deputiesAround(db, company, now)
+    : [];
   const standsInFor = deputies
     .filter(
       row => row.deputyId === id && standsInNow(company, row, person, now),

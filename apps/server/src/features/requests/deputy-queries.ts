@@ -1,19 +1,29 @@
-import type {
-  Approver,
-  ApproverFilter,
-  Deputy,
-  Page,
-  Paging,
-} from '@attendance/contract';
+import type { Deputy, Page, Paging } from '@attendance/contract';
 import type { DateRange, LocalDate } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
-import { contains, mapPage, readPage } from '../../platform/database/paging';
+import { readPage } from '../../platform/database/paging';
 import { inserter, prepared } from '../../platform/database/prepared';
 import type { Row } from '../../platform/schema/tables';
 
 export type DeputyRow = Row<'deputies'>;
 
-export const insertDeputies = inserter('deputies');
+/** It gives back only the rows whose id was free. */
+export const insertDeputies = inserter('deputies', insert =>
+  insert.onConflict(conflict => conflict.doNothing()).returning('id'),
+);
+
+export function findDeputy(
+  db: Db,
+  companyId: string,
+  id: string,
+): Promise<DeputyRow | undefined> {
+  return db
+    .selectFrom('deputies')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
 
 export const deputiesIn = prepared(
   (db, { companyId, from, to }: DateRange & { companyId: string }) =>
@@ -38,6 +48,26 @@ export function deleteDeputy(
     .executeTakeFirst();
 }
 
+/** Ends with someone's last date the spells in which they are or have a deputy. */
+export async function endDeputiesAfter(
+  tx: Db,
+  { id, companyId }: { id: string; companyId: string },
+  lastDate: LocalDate,
+): Promise<void> {
+  await tx
+    .updateTable('deputies')
+    .set({ toDate: lastDate })
+    .where('companyId', '=', companyId)
+    .where('toDate', '>', lastDate)
+    .where(eb => eb('approverId', '=', id).or('deputyId', '=', id))
+    .execute();
+  await tx
+    .deleteFrom('deputies')
+    .where('companyId', '=', companyId)
+    .whereRef('fromDate', '>', 'toDate')
+    .execute();
+}
+
 /** The deputies that have not ended. With `involving`, only those who are or stand in for that person. */
 export function deputyPage(
   db: Db,
@@ -60,6 +90,8 @@ export function deputyPage(
       'toDate as to',
     ])
     .where('deputies.companyId', '=', companyId)
+    .where('approver.status', '=', 'active')
+    .where('deputy.status', '=', 'active')
     .where('toDate', '>=', today);
   if (involving)
     query = query.where(eb =>
@@ -70,23 +102,5 @@ export function deputyPage(
     ['from', 'id'],
     'asc',
     paging,
-  );
-}
-
-export async function approverPage(
-  db: Db,
-  companyId: string,
-  { search, role, ...paging }: ApproverFilter,
-): Promise<Page<Approver>> {
-  let query = db
-    .selectFrom('employees')
-    .select(['id', 'fullName', 'role', 'nameKey'])
-    .where('companyId', '=', companyId)
-    .where('role', 'in', role ? [role] : ['approver', 'hr'])
-    .where('status', '=', 'active');
-  if (search) query = query.where(contains('nameKey', search));
-  return mapPage(
-    await readPage(query, ['nameKey', 'id'], 'asc', paging),
-    ({ nameKey, ...approver }) => approver,
   );
 }

@@ -11,7 +11,7 @@ import { audit, type Author } from '../../organisation/audit/audit';
 import { bit } from '../../platform/schema/columns';
 import type { Db } from '../../platform/database/database';
 import { EVERYONE, publish } from '../../organisation/events/publish';
-import { Refusal, orNotFound } from '../../platform/refusal';
+import { Refusal, conflict, orNotFound } from '../../platform/refusal';
 import { saveKind, storedKinds } from './leave-queries';
 import type { RequestRow } from './queries';
 
@@ -84,45 +84,76 @@ export async function leaveKinds(
   return [...kinds.values()];
 }
 
+/** The kinds, read only if one of the requests names any. */
+export async function kindsNamedBy(
+  db: Db,
+  companyId: string,
+  rows: readonly RequestRow[],
+): Promise<LeaveKind[]> {
+  return rows.some(row => row.kindId) ? leaveKinds(db, companyId) : [];
+}
+
 export function titleOf(
-  { type, kindId }: Pick<RequestRow, 'type' | 'kindId'>,
+  {
+    type,
+    kindId,
+    withdrawsType,
+  }: Pick<RequestRow, 'type' | 'kindId'> & Partial<RequestRow>,
   kinds: readonly LeaveKind[],
 ): Wording {
   const kind = kinds.find(({ id }) => id === kindId);
-  return kind ? kindTitle(kind) : REQUEST_TITLES[type];
+  const title = kind ? kindTitle(kind) : REQUEST_TITLES[withdrawsType ?? type];
+  const [en, id] = REQUEST_TITLES[type];
+  return withdrawsType ? [`${en}: ${title[0]}`, `${id}: ${title[1]}`] : title;
 }
 
-/** Changes the kind with `id`, or adds one. */
-export async function setKind(
+async function storeKind(
   tx: Db,
-  actor: Author,
+  author: Author,
+  id: string,
   fields: LeaveKindFields,
-  id?: string,
+  before?: LeaveKind,
 ): Promise<LeaveKind> {
-  const { companyId } = actor;
-  const kinds = await leaveKinds(tx, companyId);
-  if (id) orNotFound(kinds.find(kind => kind.id === id));
-  else if (kinds.length >= MAX_KINDS)
-    throw new Refusal(requestRefusals.too_many_kinds, { limit: MAX_KINDS });
-  const kind = {
-    ...fields,
-    id: id ?? randomUUID(),
-    indonesianName: fields.indonesianName ?? null,
-  };
+  const { companyId } = author;
+  const after = { ...fields, indonesianName: fields.indonesianName ?? null };
   await saveKind(tx, {
-    ...kind,
+    ...after,
+    id,
     companyId,
-    paid: bit(kind.paid),
-    attachmentRequired: bit(kind.attachmentRequired),
-    active: bit(kind.active),
+    paid: bit(after.paid),
+    attachmentRequired: bit(after.attachmentRequired),
+    active: bit(after.active),
   });
-  await audit(
-    tx,
-    actor,
-    id ? 'leave_kind.change' : 'leave_kind.create',
-    kind.id,
-    fields,
-  );
+  const action = before ? 'leave_kind.change' : 'leave_kind.create';
+  await audit(tx, author, action, id, { name: after.name }, { before, after });
   await publish(tx, companyId, 'company', [EVERYONE]);
-  return kind;
+  return { ...after, id };
+}
+
+/** The same id again gives the stored kind. */
+export async function addKind(
+  tx: Db,
+  author: Author,
+  { id = randomUUID(), ...fields }: LeaveKindFields & { id?: string },
+): Promise<{ kind: LeaveKind; created: boolean }> {
+  const kinds = await leaveKinds(tx, author.companyId);
+  const stored = kinds.find(kind => kind.id === id);
+  if (stored) return { kind: stored, created: false };
+  // A day names its leave by the kind's id, or else by the type.
+  if (id in REQUEST_TITLES)
+    throw conflict(['That id is taken', 'Id itu sudah dipakai'], 'id');
+  if (kinds.length >= MAX_KINDS)
+    throw new Refusal(requestRefusals.too_many_kinds, { limit: MAX_KINDS });
+  return { kind: await storeKind(tx, author, id, fields), created: true };
+}
+
+export async function changeKind(
+  tx: Db,
+  author: Author,
+  id: string,
+  fields: LeaveKindFields,
+): Promise<LeaveKind> {
+  const kinds = await leaveKinds(tx, author.companyId);
+  const before = orNotFound(kinds.find(kind => kind.id === id));
+  return storeKind(tx, author, id, fields, before);
 }

@@ -1,8 +1,13 @@
 import type { CompanyRequestFilter, Page, Paging } from '@attendance/contract';
-import { LEAVE_TYPES, type DateRange, type Instant } from '@attendance/rules';
+import {
+  REQUEST_TYPES,
+  covers,
+  type DateRange,
+  type Instant,
+} from '@attendance/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../platform/database/database';
-import { readPage } from '../../platform/database/paging';
+import { mapPage, readPage } from '../../platform/database/paging';
 import { ofCompany } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/schema/tables';
 import type { PersonRef } from '../../organisation/people/queries';
@@ -10,8 +15,13 @@ import type { RequestRow } from './queries';
 import { NOBODY } from '../../platform/schema/requests';
 
 export type CountedPage = Page<RequestRow> & { total: number };
+/** With `setAside`, a request as it was when someone decided it, before an edit. */
+export type ListedRow = RequestRow & { setAside?: boolean };
 export type TeamLeaveRow = RequestRow & { employeeName: string };
 
+const AWAY_TYPES = REQUEST_TYPES.filter(type =>
+  covers({ type }, 'days off', 'days elsewhere'),
+);
 const BY_AGE = ['createdAt', 'id'];
 
 export function requestPage(
@@ -61,7 +71,9 @@ export function inboxPage(
     .selectFrom('requests')
     .where('waitingOn', 'in', [...own, ...standsInFor])
     .where(ofCompany('requests', companyId))
-    .where(eb => eb('waitingOn', 'in', own).or('waitingSeat', '!=', 'hr'))
+    .where(eb =>
+      eb('waitingOn', 'in', own).or('waitingSeat', 'in', ['manager', 'senior']),
+    )
     .where('employeeId', '!=', deciderId)
     .where(eb => {
       const decided = eb
@@ -72,8 +84,12 @@ export function inboxPage(
         .whereRef('requestId', '=', 'requests.id')
         .whereRef('approvals.revision', '=', 'requests.revision');
       // HR's seat ends a request, so someone who has held no other is spared a look-up for each row.
-      const asManager = decided.where('seat', 'in', ['manager', 'senior']);
-      return eb.not(eb.exists(asManager).and(eb.exists(decidedThis)));
+      const beforeHr = decided.where('seat', 'in', [
+        'colleague',
+        'manager',
+        'senior',
+      ]);
+      return eb.not(eb.exists(beforeHr).and(eb.exists(decidedThis)));
     });
   return oldestFirst(query, paging);
 }
@@ -92,27 +108,53 @@ export function overduePage(
   return oldestFirst(query, paging);
 }
 
-export function decidedPage(
+/** Each request once, as it stood at the approver's last decision on it. */
+export async function decidedPage(
   db: Db,
   approver: PersonRef,
   paging: Paging,
-): Promise<Page<RequestRow>> {
+): Promise<Page<ListedRow>> {
   const decided = db
     .selectFrom('approvals')
-    .innerJoin('requests', join =>
-      join
-        .onRef('requests.id', '=', 'requestId')
-        .onRef('requests.revision', '=', 'approvals.revision'),
-    )
+    .innerJoin('requests', 'requests.id', 'approvals.requestId')
     .selectAll('requests')
-    .select('approvals.id as approvalId')
-    .where('approverId', '=', approver.id)
-    .where(ofCompany('approvals', approver.companyId));
-  return readPage(
+    .select([
+      'approvals.id as approvalId',
+      'approvals.revision as decidedRevision',
+      'approvals.decidedTerms',
+    ])
+    .where('approvals.approverId', '=', approver.id)
+    .where(ofCompany('approvals', approver.companyId))
+    .where(eb => {
+      const decidedAgain = eb
+        .selectFrom('approvals as later')
+        .select('later.id')
+        .whereRef('later.requestId', '=', 'approvals.requestId')
+        .whereRef('later.revision', '>', 'approvals.revision')
+        .where(inner =>
+          inner(inner.cast('later.approverId', 'text'), '=', approver.id),
+        );
+      return eb('requests.revision', '=', eb.ref('approvals.revision')).or(
+        eb('approvals.decidedTerms', 'is not', null).and(
+          eb.not(eb.exists(decidedAgain)),
+        ),
+      );
+    });
+  const page = await readPage(
     db.selectFrom(decided.as('decided')).selectAll(),
     ['approvalId'],
     'desc',
     paging,
+  );
+  return mapPage(page, ({ decidedTerms, decidedRevision: revision, ...row }) =>
+    decidedTerms
+      ? {
+          ...row,
+          ...(JSON.parse(decidedTerms) as Partial<RequestRow>),
+          revision,
+          setAside: true,
+        }
+      : row,
   );
 }
 
@@ -136,7 +178,7 @@ export function teamLeavePage(
     .select(['fullName as employeeName', 'nameKey'])
     .where('toDate', '>=', from)
     .where('fromDate', '<=', to)
-    .where('type', 'in', LEAVE_TYPES)
+    .where('type', 'in', AWAY_TYPES)
     .where('requests.status', 'not in', ['rejected', 'cancelled'])
     .where(eb =>
       (managerId ?? branchId)

@@ -1,4 +1,4 @@
-import type { DateRange } from '@attendance/rules';
+import { LEAVE_TYPES, type DateRange, type LocalDate } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import {
   inserter,
@@ -7,6 +7,7 @@ import {
 } from '../../platform/database/prepared';
 import type { Row } from '../../platform/schema/tables';
 import type { FileRow } from '../../organisation/files/queries';
+import type { PersonRef } from '../../organisation/people/queries';
 import { requestsWithIds } from '../../days/leave/queries';
 
 export type RequestRow = Row<'requests'>;
@@ -48,6 +49,152 @@ export function pendingRequestsIn(
     .execute();
 }
 
+export async function pendingRequestIds(
+  db: Db,
+  companyId: string,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('requests')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('status', '=', 'pending')
+    .orderBy('createdAt')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function companiesWithPendingRequests(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom('companies')
+    .select('id')
+    .where(eb =>
+      eb.exists(
+        eb
+          .selectFrom('requests')
+          .select('requests.id')
+          .whereRef('companyId', '=', 'companies.id')
+          .where('status', '=', 'pending'),
+      ),
+    )
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Moves a request to another inbox, unless a decision got there first. */
+export async function moveWaiting(
+  tx: Db,
+  row: RequestRow,
+  waiting: Pick<RequestRow, 'waitingOn' | 'waitingSeat'>,
+): Promise<boolean> {
+  const moved = await tx
+    .updateTable('requests')
+    .set(waiting)
+    .where('id', '=', row.id)
+    .where('waitingOn', '=', row.waitingOn ?? '')
+    .where(ofCompany('requests', row.companyId))
+    .returning('id')
+    .execute();
+  return moved.length > 0;
+}
+
+export function requestsOfEntry(
+  db: Db,
+  companyId: string,
+  entryId: string,
+  status?: RequestRow['status'],
+): Promise<RequestRow[]> {
+  const query = db
+    .selectFrom('requests')
+    .selectAll()
+    .where('entryId', '=', entryId)
+    .where(ofCompany('requests', companyId));
+  return (status ? query.where('status', '=', status) : query).execute();
+}
+
+function requestsOf(db: Db, { id, companyId }: PersonRef) {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('employeeId', '=', id)
+    .where(ofCompany('requests', companyId));
+}
+
+/** The approved requests that sickness cancelled. */
+export function lapsedRequests(
+  db: Db,
+  person: PersonRef,
+  { from, to }: DateRange,
+): Promise<RequestRow[]> {
+  return requestsOf(db, person)
+    .where('toDate', '>=', from)
+    .where('fromDate', '<=', to)
+    .where('cancelledBy', '=', 'sickness')
+    .execute();
+}
+
+/** A person's pending requests, and their approved ones that end after a date. */
+export function requestsOutlasting(
+  db: Db,
+  person: PersonRef,
+  date: LocalDate,
+): Promise<RequestRow[]> {
+  return requestsOf(db, person)
+    .where(eb =>
+      eb('status', '=', 'pending').or(
+        eb('status', '=', 'approved').and('toDate', '>', date),
+      ),
+    )
+    .orderBy('fromDate')
+    .execute();
+}
+
+/** Some people's approved leave, without half days. */
+export const wholeDaysOff = prepared(
+  (db, { companyId, ids, from, to }: Ids & DateRange) =>
+    db
+      .selectFrom('requests')
+      .select(['employeeId', 'fromDate as from', 'toDate as to'])
+      .where('employeeId', 'in', ids)
+      .where('toDate', '>=', from)
+      .where('fromDate', '<=', to)
+      .where('status', '=', 'approved')
+      .where('type', 'in', LEAVE_TYPES)
+      .where('halfDay', 'is', null)
+      .where(ofCompany('requests', companyId)),
+);
+
+/** How many dates each person has on the roster from one date on, and the last of them. */
+export const rostersSince = prepared(
+  (db, { companyId, ids, from }: Ids & { from: LocalDate }) =>
+    db
+      .selectFrom('shiftAssignments')
+      .select(eb => [
+        'employeeId',
+        eb.fn.max('date').as('lastDate'),
+        eb.fn.countAll<number>().as('dates'),
+      ])
+      .where('employeeId', 'in', ids)
+      .where('date', '>=', from)
+      .where(ofCompany('shiftAssignments', companyId))
+      .groupBy('employeeId'),
+);
+export type RosterReach = Awaited<ReturnType<typeof rostersSince>>[number];
+
+/** Notes on a request's decisions what they were about, before an edit replaces it. */
+export async function keepDecidedTerms(
+  tx: Db,
+  { id, companyId, revision }: RequestRow,
+  terms: Partial<RequestRow>,
+): Promise<void> {
+  await tx
+    .updateTable('approvals')
+    .set({ decidedTerms: JSON.stringify(terms) })
+    .where('requestId', '=', id)
+    .where('revision', '=', revision)
+    .where(ofCompany('approvals', companyId))
+    .execute();
+}
+
 export const approvalsOf = prepared((db, { companyId, ids }: Ids) =>
   db
     .selectFrom('approvals')
@@ -75,6 +222,21 @@ export function requestsWithAttachment(
     .selectAll()
     .where('attachmentRef', '=', id)
     .where(ofCompany('requests', companyId))
+    .execute();
+}
+
+export async function handFileTo(
+  tx: Db,
+  { id, companyId }: Pick<FileRow, 'id' | 'companyId'>,
+  uploaderId: string,
+  ownerId: string,
+): Promise<void> {
+  await tx
+    .updateTable('files')
+    .set({ ownerId })
+    .where('id', '=', id)
+    .where('ownerId', '=', uploaderId)
+    .where(ofCompany('files', companyId))
     .execute();
 }
 

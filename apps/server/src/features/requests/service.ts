@@ -1,162 +1,124 @@
 import { requestRefusals, type RequestFields } from '@attendance/contract';
-import {
-  needsAttachment,
-  sumDays,
-  type ChainStep,
-  type Instant,
-  type StepsAhead,
-} from '@attendance/rules';
+import type { Instant } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
-import { ownScope } from '../../organisation/accounts/callers';
-import type { Db } from '../../platform/database/database';
-import { Refusal, forbidden } from '../../platform/refusal';
-import {
-  loadPerson,
-  type PersonInCompany,
-} from '../../organisation/people/person';
-import { assertPending, withRequest, type Transactions } from './access';
-import { claimAttachment, releaseAttachment } from './attachments';
-import { Chains, type Chained } from './chains';
-import { assess, columnsOf } from './checks';
-import { findRequest, insertRequests, type RequestRow } from './queries';
-import { askDeciders, endedAs, publishChange, waitingAt } from './waiting';
-import type { User } from '../../organisation/permissions/permissions';
+import { claimOf, periodColumnsOf } from '../../days/leave/claims';
 import { changeRequest } from '../../days/leave/queries';
-import { claimOf } from '../../days/leave/claims';
+import { ownScope } from '../../organisation/accounts/callers';
+import type { User } from '../../organisation/permissions/permissions';
+import type { Db } from '../../platform/database/database';
+import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
+import { assertPending, withRequest, type Transactions } from './access';
+import { claimAttachments, releaseAttachment } from './attachments';
+import { auditChange } from './audit';
+import { assertAccepted, draftRequests } from './drafts';
+import { recountFor } from './effects';
+import { enterRequests } from './entry';
+import { findRequest, keepDecidedTerms, type RequestRow } from './queries';
+import { callToDecide, endedAs, notifyAbout, publishChange } from './waiting';
 
-/** The whole chain of a request that nobody has decided yet, or `no_approver`. */
-export async function newChain(
-  db: Db,
-  { company, person }: PersonInCompany,
-  now: Instant,
-): Promise<{ chains: Chains; steps: StepsAhead }> {
-  const undecided: Chained = {
-    id: '',
-    employeeId: person.id,
-    revision: 0,
-    reassigned: null,
-    revokedBy: null,
-  };
-  const chains = await Chains.load(db, company, [undecided], now);
-  const steps = chains.stepsAhead(undecided);
-  if (steps[0].deciderIds.length === 0)
-    throw new Refusal(requestRefusals.no_approver);
-  return { chains, steps };
+interface Filed {
+  row: RequestRow;
+  created: boolean;
 }
 
-/** Checks what was sent, and gives the row that starts at level 1. */
-async function startRow(
-  tx: Db,
-  owner: PersonInCompany,
-  fields: RequestFields,
-  identity: Pick<RequestRow, 'id' | 'revision' | 'createdAt'>,
-  now: Instant,
-): Promise<{ row: RequestRow; chains: Chains; first: ChainStep }> {
-  const asked = { ...identity, ...(await columnsOf(tx, owner, fields)) };
-  const { costs, kind } = await assess(tx, owner, asked, 'sending', now);
-  const days = sumDays(costs);
-  const { reason, attachmentRef = null } = fields;
-  if (attachmentRef) {
-    await claimAttachment(tx, owner.person, attachmentRef);
-  } else if (needsAttachment(fields.type, days, kind)) {
+function assertOwn(user: User, { employeeId }: RequestFields): void {
+  if ((employeeId ?? user.id) !== user.id)
     throw new Refusal(
-      requestRefusals[kind ? 'kind_needs_attachment' : 'attachment_required'],
+      requestRefusals.not_your_request,
       {},
-      { field: 'attachmentRef' },
+      { field: 'employeeId' },
     );
-  }
-  const { chains, steps } = await newChain(tx, owner, now);
-  const row: RequestRow = {
-    ...asked,
-    ...waitingAt(owner.company.id, steps[0]),
-    companyId: owner.company.id,
-    employeeId: owner.person.id,
-    status: 'pending',
-    days,
-    reason,
-    attachmentRef,
-    askedAt: now,
-    waitingSince: now,
-    givenBack: null,
-    endedWith: null,
-    reassigned: null,
-    revokedBy: null,
-    revokedAt: null,
-    revokeReason: null,
-  };
-  return { row, chains, first: steps[0] };
 }
 
-/** Stores a request. The same id again gives the stored one, before any check. */
+/** Stores the user's own request. The same id again gives the stored one, before any check. */
+export async function fileOwnRequest(
+  tx: Db,
+  user: User,
+  fields: RequestFields,
+  now: Instant,
+): Promise<Filed> {
+  assertOwn(user, fields);
+  const { id = randomUUID() } = fields;
+  const submission = { id, employeeId: user.id, fields };
+  const [row] = await enterRequests(tx, user, [submission], now);
+  return {
+    row: row ?? orNotFound(await findRequest(tx, user.companyId, id)),
+    created: row !== undefined,
+  };
+}
+
 export function createRequest(
   db: Transactions,
-  caller: User,
+  user: User,
   fields: RequestFields,
   now: Instant,
-): Promise<{ row: RequestRow; created: boolean }> {
-  const { id = randomUUID() } = fields;
-  return db.write(ownScope(caller), async tx => {
-    const stored = await findRequest(tx, caller.companyId, id);
-    if (stored?.employeeId === caller.id)
-      return { row: stored, created: false };
-    const owner = await loadPerson(tx, caller.companyId, caller.id);
-    const { row, chains, first } = await startRow(
-      tx,
-      owner,
-      fields,
-      { id, revision: 1, createdAt: now },
-      now,
-    );
-    if ((await insertRequests(tx, [row])).length === 0)
-      throw new Refusal(requestRefusals.id_taken);
-    await askDeciders(tx, chains, row, first);
-    await publishChange(tx, chains, row);
-    return { row, created: true };
-  });
+): Promise<Filed> {
+  return db.write(ownScope(user), tx => fileOwnRequest(tx, user, fields, now));
 }
 
 export function editRequest(
   db: Transactions,
-  caller: User,
+  user: User,
   id: string,
   fields: RequestFields,
   now: Instant,
 ): Promise<RequestRow> {
-  return withRequest(
-    db,
-    caller,
-    id,
-    now,
-    async (tx, { row: before, chains, owner }) => {
-      if (before.employeeId !== caller.id) throw forbidden();
-      owner.company.assertOpen(claimOf(await columnsOf(tx, owner, fields)));
+  return withRequest(db, user, id, now, async (change, before) => {
+    const { tx } = change;
+    if (before.employeeId !== user.id) throw forbidden();
+    assertOwn(user, fields);
+    change.chains.company.assertOpen(claimOf(before));
+    const submission = { id, employeeId: user.id, fields, replaces: before };
+    const drafted = await draftRequests(tx, user, [submission], now);
+    // A closed month comes before every other rule, on the new dates too.
+    if (drafted.refused[0]?.refusal.kind.code !== 'month_locked')
       assertPending(before);
-      const identity = {
-        id,
-        revision: before.revision + 1,
-        createdAt: before.createdAt,
-      };
-      const { row, first } = await startRow(tx, owner, fields, identity, now);
-      await changeRequest(tx, before, row);
-      if (before.attachmentRef)
-        await releaseAttachment(tx, row.companyId, before.attachmentRef);
-      await askDeciders(tx, chains, row, first);
-      await publishChange(tx, chains, row, before);
-      return row;
-    },
-  );
+    assertAccepted(user, drafted);
+
+    const { chains } = drafted;
+    const { row, steps } = orNotFound(drafted.drafts[0]);
+    await claimAttachments(tx, user, [row]);
+    await changeRequest(tx, before, row);
+    await keepDecidedTerms(tx, before, {
+      ...periodColumnsOf(before),
+      days: before.days,
+    });
+    if (before.attachmentRef)
+      await releaseAttachment(tx, row.companyId, before.attachmentRef);
+    await recountFor(change, [before]);
+    await recountFor(change, [row]);
+    await notifyAbout(tx, chains, callToDecide(row, orNotFound(steps[0])));
+    await publishChange(tx, chains, row, before);
+    return row;
+  });
 }
 
 export function cancelRequest(
   db: Transactions,
-  caller: User,
+  user: User,
   id: string,
   now: Instant,
 ): Promise<RequestRow> {
-  return withRequest(db, caller, id, now, async (tx, { row, chains }) => {
-    if (row.employeeId !== caller.id) throw forbidden();
+  return withRequest(db, user, id, now, async (change, row) => {
+    const { tx, chains } = change;
+    if (!chains.mayCancel(user, row)) throw forbidden();
     assertPending(row);
     const cancelled = await changeRequest(tx, row, endedAs('cancelled', row));
+    await recountFor(change, [row]);
+    if (user.id !== row.employeeId) {
+      await auditChange(change, 'request.cancel', row, cancelled);
+      await notifyAbout(tx, chains, {
+        row,
+        to: [row.employeeId],
+        code: 'request_cancelled',
+        values: { by: chains.person(user.id).fullName },
+      });
+    }
+    await notifyAbout(tx, chains, {
+      row,
+      to: [row.colleagueId],
+      code: 'swap_ended',
+    });
     await publishChange(tx, chains, cancelled, row);
     return cancelled;
   });

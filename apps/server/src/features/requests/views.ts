@@ -8,24 +8,31 @@ import {
   claimedHours,
   isLeave,
   isSoleHr,
+  isWithdrawable,
   leaveCosts,
   spanOf,
   sumDays,
   toIso,
+  type ChainStep,
   type Instant,
 } from '@attendance/rules';
-import type { Caller } from '../../organisation/accounts/callers';
-import { loadCompany } from '../../organisation/company/company';
-import type { Db } from '../../platform/database/database';
+import { claimOf, termsOf } from '../../days/leave/claims';
 import { loadSchedules } from '../../days/ledger';
+import { loadCompany } from '../../organisation/company/company';
 import { toStoredFile } from '../../organisation/files/service';
+import { may, type User } from '../../organisation/permissions/permissions';
+import type { Db } from '../../platform/database/database';
+import { chunksOf } from '../../platform/database/prepared';
 import { orNotFound } from '../../platform/refusal';
+import { giveWay } from '../../platform/tasks/give-way';
 import { Chains } from './chains';
-import { zoneOn } from './claims';
-import { leaveKinds, titleOf } from './kinds';
+import { kindsNamedBy, titleOf } from './kinds';
+import type { ListedRow } from './list-queries';
 import { attachmentsWithIds, type RequestRow } from './queries';
-import { may } from '../../organisation/permissions/permissions';
-import { claimOf } from '../../days/leave/claims';
+import { namedExchanges } from './swaps';
+import { openDatesOf } from './withdrawals';
+
+const VIEWS_AT_ONCE = 256;
 
 interface Surroundings {
   chains: Chains;
@@ -34,49 +41,62 @@ interface Surroundings {
   pendingDays: Map<string, number>;
 }
 
-/** Requests as `caller` sees them, in a fixed number of queries. */
-async function viewAll(
+async function surroundingsOf(
   db: Db,
-  caller: Caller,
+  companyId: string,
   rows: RequestRow[],
   now: Instant,
-): Promise<LeaveRequest[]> {
-  if (rows.length === 0) return [];
-  const { companyId } = caller;
-  const chains = await Chains.load(
-    db,
-    await loadCompany(db, companyId),
-    rows,
-    now,
-  );
+): Promise<Surroundings> {
+  const company = await loadCompany(db, companyId);
+  const chains = await Chains.load(db, company, rows, now);
   const ids = rows.flatMap(row => row.attachmentRef ?? []);
   const files =
     ids.length > 0 ? await attachmentsWithIds(db, { companyId, ids }) : [];
-  const surroundings = {
+  return {
     chains,
-    kinds: rows.some(row => row.kindId) ? await leaveKinds(db, companyId) : [],
+    kinds: await kindsNamedBy(db, companyId, rows),
     attachments: new Map(files.map(file => [file.id, toStoredFile(file)])),
     pendingDays: await pendingDays(db, chains, rows),
   };
-  return rows.map(row => toView(caller, row, surroundings));
+}
+
+/** Requests as `user` sees them, in a fixed number of queries for a page. */
+export async function viewAll(
+  db: Db,
+  user: User,
+  rows: readonly ListedRow[],
+  now: Instant,
+): Promise<LeaveRequest[]> {
+  const views: LeaveRequest[] = [];
+  for (const chunk of chunksOf(rows, VIEWS_AT_ONCE)) {
+    if (views.length > 0) await giveWay();
+    const surroundings = await surroundingsOf(db, user.companyId, chunk, now);
+    for (const row of chunk) {
+      const whole = wholeView(user, row, surroundings);
+      const shown = !row.setAside && surroundings.chains.shownTo(user, row);
+      const cut = shown === 'outline' ? outlineOf : ownDecisionOn;
+      views.push(shown === 'whole' ? whole : cut(whole, user));
+    }
+  }
+  return views;
 }
 
 export async function viewRequest(
   db: Db,
-  caller: Caller,
+  user: User,
   row: RequestRow,
   now: Instant,
 ): Promise<LeaveRequest> {
-  return orNotFound((await viewAll(db, caller, [row], now))[0]);
+  return orNotFound((await viewAll(db, user, [row], now))[0]);
 }
 
 export async function viewPage<Rows extends Page<RequestRow>>(
   db: Db,
-  caller: Caller,
+  user: User,
   page: Rows,
   now: Instant,
 ): Promise<Omit<Rows, 'items'> & Page<LeaveRequest>> {
-  return { ...page, items: await viewAll(db, caller, page.items, now) };
+  return { ...page, items: await viewAll(db, user, page.items, now) };
 }
 
 /** Pending leave has no stored days, so its cost is read off today's roster. */
@@ -100,58 +120,63 @@ async function pendingDays(
   );
 }
 
-function timesOf(
+function actionsOpenTo(
+  user: User,
   row: RequestRow,
-): Pick<LeaveRequest, 'start' | 'end' | 'workDate' | 'inAt' | 'outAt'> {
-  const start = row.startAt === null ? null : toIso(row.startAt);
-  const end = row.endAt === null ? null : toIso(row.endAt);
-  const corrects = row.type === 'correction';
+  chains: Chains,
+  waiting: ChainStep | undefined,
+): LeaveRequest['can'] {
+  const person = chains.person(row.employeeId);
+  const own = user.id === person.id;
+  const pending = row.status === 'pending';
+  const undoable =
+    row.status === 'approved' &&
+    openDatesOf(chains.company, claimOf(row)) !== undefined;
+  const soleHr = isSoleHr(chains.organisation, user.id);
   return {
-    start: start ?? end ?? row.fromDate,
-    end: end ?? start ?? row.toDate,
-    workDate: isLeave(row.type) ? null : row.fromDate,
-    inAt: corrects ? start : null,
-    outAt: corrects ? end : null,
+    edit: pending && own && row.withdrawsId === null,
+    cancel: pending && chains.mayCancel(user, row),
+    withdraw: undoable && own && isWithdrawable(row.type),
+    decide: waiting?.deciderIds.includes(user.id) ?? false,
+    reassign:
+      pending &&
+      !own &&
+      waiting?.seat !== 'colleague' &&
+      may(user, 'request.oversee', person),
+    revoke: undoable && may(user, 'request.revoke', person, { soleHr }),
   };
 }
 
-function toView(
-  caller: Caller,
+function wholeView(
+  user: User,
   row: RequestRow,
   { chains, kinds, attachments, pendingDays }: Surroundings,
 ): LeaveRequest {
-  const {
-    id,
-    employeeId,
-    type,
-    kindId,
-    halfDay,
-    reason,
-    attachmentRef,
-    status,
-    revision,
-    revokedBy,
-  } = row;
-  const person = chains.person(employeeId);
-  const pending = status === 'pending';
-  const steps = pending ? chains.stepsAhead(row) : [];
+  const { id, employeeId, attachmentRef, status, revision, revokedBy } = row;
+  const { askedFrom, askedTo, entryId, entrySize } = row;
+  const steps = status === 'pending' ? chains.stepsAhead(row) : [];
   const decisions = chains.decisionsOn(row);
   const decided = decisions.filter(decision => decision.revision === revision);
-  const own = caller.id === employeeId;
-  const hr = may(caller, 'request.oversee', person);
   return {
     id,
     employeeId,
-    employeeName: person.fullName,
-    type,
-    kindId,
+    employeeName: chains.person(employeeId).fullName,
+    ...termsOf(row, chains.zoneOf(row)),
     title: titleOf(row, kinds),
-    ...timesOf(row),
-    halfDay,
-    timeZone: zoneOn({ company: chains.company, person }, row.fromDate),
+    shown: 'whole',
+    colleagueName: chains.nameOf(row.colleagueId),
+    exchanges: namedExchanges(chains.company, row),
+    askedFor: askedFrom && askedTo ? { start: askedFrom, end: askedTo } : null,
+    cancelledBy: row.cancelledBy,
+    enteredBy: row.enteredBy,
+    enteredByName: chains.nameOf(row.enteredBy),
+    entry:
+      entryId && entrySize && entrySize > 1
+        ? { id: entryId, size: entrySize }
+        : null,
     days: pendingDays.get(id) ?? row.days,
     hours: claimedHours([claimOf(row)]),
-    reason,
+    reason: row.reason,
     attachmentRef,
     attachment: attachments.get(attachmentRef ?? '') ?? null,
     status,
@@ -174,15 +199,50 @@ function toView(
     waitingSince: row.waitingSince === null ? null : toIso(row.waitingSince),
     stuck: steps[0]?.deciderIds.length === 0,
     createdAt: toIso(row.createdAt),
+    can: actionsOpenTo(user, row, chains, steps[0]),
+  };
+}
+
+/** Without anything that someone else wrote or attached. */
+function outlineOf(whole: LeaveRequest, user: User): LeaveRequest {
+  return {
+    ...whole,
+    shown: 'outline',
+    reason: '',
+    attachmentRef: null,
+    attachment: null,
+    entry: null,
+    chain: whole.chain.map(level =>
+      level.approverId === user.id ? level : { ...level, comment: null },
+    ),
+    earlierDecisions: [],
+    revocation: whole.revocation && { ...whole.revocation, reason: '' },
+  };
+}
+
+/** For someone who has left the chain: what they decided, and nothing that came later. */
+function ownDecisionOn(whole: LeaveRequest, user: User): LeaveRequest {
+  const chain = whole.chain.filter(
+    level => level.decision && level.approverId === user.id,
+  );
+  return {
+    ...outlineOf(whole, user),
+    shown: 'decision',
+    chain,
+    status: chain[0]?.decision ?? whole.status,
+    currentLevel: chain[0]?.level ?? 1,
+    askedFor: null,
+    cancelledBy: null,
+    revocation: null,
+    waitingSince: null,
+    stuck: false,
     can: {
-      edit: pending && own,
-      decide: steps[0]?.deciderIds.includes(caller.id) ?? false,
-      reassign: pending && hr && !own,
-      revoke:
-        status === 'approved' &&
-        may(caller, 'request.revoke', person, {
-          soleHr: isSoleHr(chains.organisation, caller.id),
-        }),
+      edit: false,
+      cancel: false,
+      withdraw: false,
+      decide: false,
+      reassign: false,
+      revoke: false,
     },
   };
 }

@@ -1,24 +1,30 @@
 import {
-  describePeriod,
+  describeRequest,
   type WordingValues,
   type requestNotices,
 } from '@attendance/contract';
 import type { ChainStep } from '@attendance/rules';
-import type { Db } from '../../platform/database/database';
+import { termsOf } from '../../days/leave/claims';
 import {
   HR,
-  notify,
-  publish,
+  notifyAll,
+  publishAll,
   watchersOf,
   type Audience,
 } from '../../organisation/events/publish';
-import type { Chains } from './chains';
-import { periodOfRow, zoneOn } from './claims';
-import { leaveKinds, titleOf } from './kinds';
-import type { RequestRow } from './queries';
+import type { Db } from '../../platform/database/database';
 import { NOBODY, anyHrOf } from '../../platform/schema/requests';
+import type { Chains } from './chains';
+import { kindsNamedBy, titleOf } from './kinds';
+import type { RequestRow } from './queries';
 
-type WaitingColumns = Pick<RequestRow, 'waitingOn' | 'waitingSeat'>;
+export type WaitingColumns = Pick<RequestRow, 'waitingOn' | 'waitingSeat'>;
+
+export const NOT_WAITING = {
+  waitingOn: null,
+  waitingSeat: null,
+  waitingSince: null,
+};
 
 export function waitingAt(
   companyId: string,
@@ -27,7 +33,7 @@ export function waitingAt(
   return {
     waitingSeat: seat,
     waitingOn:
-      approverId ?? (deciderIds.length > 0 ? anyHrOf(companyId) : NOBODY),
+      deciderIds.length > 0 ? (approverId ?? anyHrOf(companyId)) : NOBODY,
   };
 }
 
@@ -36,69 +42,89 @@ export function endedAs(
   status: RequestRow['status'],
   row: RequestRow,
 ): Partial<RequestRow> {
-  return {
-    status,
-    endedWith: row.waitingOn,
-    waitingOn: null,
-    waitingSeat: null,
-    waitingSince: null,
-  };
+  return { ...NOT_WAITING, status, endedWith: row.waitingOn ?? row.endedWith };
 }
 
-/** Sends a notice that names a request and leads to it. */
+/** A notice that names a request and leads to it. */
+export interface RequestNotice {
+  row: RequestRow;
+  to: Audience;
+  code: keyof typeof requestNotices;
+  values?: WordingValues;
+}
+
 export async function notifyAbout(
   tx: Db,
   chains: Chains,
-  row: RequestRow,
-  to: Audience,
-  code: keyof typeof requestNotices,
-  values: WordingValues = {},
+  ...notices: RequestNotice[]
 ): Promise<void> {
-  const person = chains.person(row.employeeId);
-  const zone = zoneOn({ company: chains.company, person }, row.fromDate);
-  const period = periodOfRow(row);
-  await notify(tx, row.companyId, to, {
-    code,
-    link: { to: 'request', id: row.id },
-    values: {
-      name: person.fullName,
-      title: titleOf(
-        row,
-        row.kindId ? await leaveKinds(tx, row.companyId) : [],
-      ),
-      period: [
-        describePeriod(period, zone, 'en'),
-        describePeriod(period, zone, 'id'),
-      ],
-      ...values,
-    },
-  });
+  const { id: companyId } = chains.company;
+  const rows = notices.map(({ row }) => row);
+  const kinds = await kindsNamedBy(tx, companyId, rows);
+  await notifyAll(
+    tx,
+    companyId,
+    notices.map(({ row, to, code, values }) => {
+      const terms = termsOf(row, chains.zoneOf(row));
+      return {
+        to,
+        notice: {
+          code,
+          link: { to: 'request', id: row.id },
+          values: {
+            name: chains.person(row.employeeId).fullName,
+            title: titleOf(row, kinds),
+            period: [
+              describeRequest(terms, 'en'),
+              describeRequest(terms, 'id'),
+            ],
+            ...values,
+          },
+        },
+      };
+    }),
+  );
 }
 
 /** Tells those who may decide the waiting level, or tells HR that nobody may. */
-export function askDeciders(
-  tx: Db,
-  chains: Chains,
+export function callToDecide(
   row: RequestRow,
   { deciderIds }: ChainStep,
-): Promise<void> {
+): RequestNotice {
   return deciderIds.length > 0
-    ? notifyAbout(tx, chains, row, deciderIds, 'request_waiting')
-    : notifyAbout(tx, chains, row, [HR], 'request_stuck');
+    ? { row, to: deciderIds, code: 'request_waiting' }
+    : { row, to: [HR], code: 'request_stuck' };
 }
 
-/** Refreshes the screens of everyone who could see any of these states of one request. */
+type States = [latest: RequestRow, ...earlier: RequestRow[]];
+
+/** Refreshes the screens of everyone who could see any of the states of each request. */
+export function publishChanges(
+  tx: Db,
+  chains: Chains,
+  requests: readonly States[],
+): Promise<void> {
+  return publishAll(
+    tx,
+    chains.company.id,
+    'request',
+    requests.map(states => {
+      const [{ id, status, employeeId }] = states;
+      return {
+        to: [
+          ...watchersOf(chains.person(employeeId)),
+          ...states.flatMap(row => [row.colleagueId, ...chains.membersOf(row)]),
+        ],
+        data: { id, status },
+      };
+    }),
+  );
+}
+
 export function publishChange(
   tx: Db,
   chains: Chains,
-  ...[row, ...other]: [RequestRow, ...RequestRow[]]
+  ...states: States
 ): Promise<void> {
-  const members = [row, ...other].flatMap(state => chains.membersOf(state));
-  return publish(
-    tx,
-    row.companyId,
-    'request',
-    [...watchersOf(chains.person(row.employeeId)), ...members],
-    { id: row.id, status: row.status },
-  );
+  return publishChanges(tx, chains, [states]);
 }

@@ -1,9 +1,10 @@
-import type { Decision } from '@attendance/contract';
+import type { Decision, LeaveRequest } from '@attendance/contract';
 import type {
   HalfDay,
   RequestStatus,
   RequestType,
   Seat,
+  Zone,
 } from '@attendance/rules';
 import type { Generated } from 'kysely';
 import type { Bit, TableSpecs } from './columns';
@@ -20,14 +21,30 @@ export interface RequestTables {
     employeeId: string;
     type: RequestType;
     status: RequestStatus;
-    /** Leave's first and last date. Overtime and corrections have their work date in both. */
+    /** Its first and last date. Hours and corrections have their work date in both. */
     fromDate: string;
     toDate: string;
-    /** Overtime's start and end, or a correction's in and out. */
+    /** The start and end of its hours, or a correction's in and out. */
     startAt: number | null;
     endAt: number | null;
     halfDay: HalfDay | null;
     kindId: string | null;
+    /** The zone of a trip, or of times that are asked for away from the person's branch. */
+    timeZone: Zone | null;
+    mustClock: Bit;
+    colleagueId: string | null;
+    /** JSON: the shifts that a swap's two people had when it was asked for, the owner's date first. */
+    exchanges: string | null;
+    withdrawsId: string | null;
+    withdrawsType: RequestType | null;
+    /** Its dates before some were taken off. */
+    askedFrom: string | null;
+    askedTo: string | null;
+    cancelledBy: LeaveRequest['cancelledBy'];
+    enteredBy: string | null;
+    /** The call that entered it, and for how many people. */
+    entryId: string | null;
+    entrySize: number | null;
     /** What leave cost when it was sent, and once approved, what its stored days add up to. */
     days: number;
     /** JSON: the dates of approved leave that were worked, which HR has been told of. */
@@ -62,6 +79,8 @@ export interface RequestTables {
     onBehalfOf: string | null;
     decision: Decision;
     comment: string | null;
+    /** JSON: the type and dates that were decided, once an edit has replaced them. */
+    decidedTerms: string | null;
     at: number;
   };
   deputies: {
@@ -109,6 +128,18 @@ export const requestTables: TableSpecs = {
       endAt: 'instant?',
       halfDay: 'text?',
       kindId: 'text?',
+      timeZone: 'text?',
+      mustClock: 'int',
+      colleagueId: 'text?',
+      exchanges: 'text?',
+      withdrawsId: 'text?',
+      withdrawsType: 'text?',
+      askedFrom: 'text?',
+      askedTo: 'text?',
+      cancelledBy: 'text?',
+      enteredBy: 'text?',
+      entryId: 'text?',
+      entrySize: 'int?',
       days: 'real',
       givenBack: 'text?',
       reason: 'text',
@@ -133,7 +164,11 @@ export const requestTables: TableSpecs = {
       ['companyId', 'status', 'createdAt', 'id'],
       ['companyId', 'toDate'],
     ],
-    sparseIndexes: [['waitingOn', 'createdAt', 'id'], ['attachmentRef']],
+    sparseIndexes: [
+      ['waitingOn', 'createdAt', 'id'],
+      ['attachmentRef'],
+      ['entryId'],
+    ],
   },
   approvals: {
     columns: {
@@ -147,6 +182,7 @@ export const requestTables: TableSpecs = {
       onBehalfOf: 'text?',
       decision: 'text',
       comment: 'text?',
+      decidedTerms: 'text?',
       at: 'instant',
     },
     unique: [

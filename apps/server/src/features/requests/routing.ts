@@ -1,0 +1,93 @@
+import { ZONES, dateAt, type Instant } from '@attendance/rules';
+import { requestsWithIds } from '../../days/leave/queries';
+import { loadCompany, type Company } from '../../organisation/company/company';
+import { publish } from '../../organisation/events/publish';
+import type { Database, Db } from '../../platform/database/database';
+import { chunksOf } from '../../platform/database/prepared';
+import { giveWay } from '../../platform/tasks/give-way';
+import { Chains } from './chains';
+import {
+  companiesWithPendingRequests,
+  moveWaiting,
+  pendingRequestIds,
+  type RequestRow,
+} from './queries';
+import {
+  callToDecide,
+  notifyAbout,
+  publishChanges,
+  waitingAt,
+  type RequestNotice,
+} from './waiting';
+
+const REQUESTS_PER_STEP = 256;
+
+async function reroute(
+  tx: Db,
+  company: Company,
+  ids: string[],
+  now: Instant,
+): Promise<void> {
+  const rows = await requestsWithIds(tx, { companyId: company.id, ids });
+  const chains = await Chains.load(tx, company, rows, now);
+  const calls: RequestNotice[] = [];
+  const relieved: RequestRow['waitingOn'][] = [];
+  for (const row of rows) {
+    const [step] = chains.stepsAhead(row);
+    const waiting = waitingAt(company.id, step);
+    const stays =
+      waiting.waitingOn === row.waitingOn &&
+      waiting.waitingSeat === row.waitingSeat;
+    if (stays || !(await moveWaiting(tx, row, waiting))) continue;
+    calls.push(callToDecide({ ...row, ...waiting }, step));
+    relieved.push(row.waitingOn);
+  }
+  if (calls.length === 0) return;
+  await notifyAbout(tx, chains, ...calls);
+  await publishChanges(
+    tx,
+    chains,
+    calls.map(({ row }) => [row]),
+  );
+  await publish(tx, company.id, 'request', relieved);
+}
+
+/** Moves each waiting level to whoever has it now. Call it after a role, status, manager, deputy or the number of levels has changed. */
+export async function rerouteWaiting(
+  tx: Db,
+  company: Company,
+  now: Instant,
+): Promise<void> {
+  for (const ids of chunksOf(await pendingRequestIds(tx, company.id)))
+    await reroute(tx, company, ids, now);
+}
+
+/** By company: the dates on which its waiting levels were last looked over. */
+const reroutedOn = new Map<string, string>();
+
+/** Leave and deputies begin and end at midnight, with no call. So an inbox looks the waiting levels over once a day before it is read. */
+export async function rerouteForToday(
+  db: Database,
+  companyId: string,
+  now: Instant,
+): Promise<void> {
+  const today = ZONES.map(zone => dateAt(now, zone)).join();
+  if (reroutedOn.get(companyId) === today) return;
+  const pending = await pendingRequestIds(db.read, companyId);
+  for (const ids of chunksOf(pending, REQUESTS_PER_STEP)) {
+    await db.write({ companyId }, async tx =>
+      reroute(tx, await loadCompany(tx, companyId), ids, now),
+    );
+    await giveWay();
+  }
+  reroutedOn.set(companyId, today);
+}
+
+/** Tells the new deciders also where nobody opens an inbox. */
+export async function rerouteEveryCompany(
+  db: Database,
+  now: Instant,
+): Promise<void> {
+  for (const companyId of await companiesWithPendingRequests(db.read))
+    await rerouteForToday(db, companyId, now);
+}

@@ -1,0 +1,168 @@
+// One form for many people, such as an overtime order.
+import {
+  requestRefusals,
+  type EntryPreview,
+  type TeamRequestFields,
+  type TeamRequestPeriod,
+} from '@attendance/contract';
+import type { Instant, Language } from '@attendance/rules';
+import { createHash, randomUUID } from 'node:crypto';
+import { loadCompany } from '../../organisation/company/company';
+import { may, type User } from '../../organisation/permissions/permissions';
+import type { Database, Db } from '../../platform/database/database';
+import { chunksOf, groupBy } from '../../platform/database/prepared';
+import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
+import { defineTask, runTask, untilTasksEnd } from '../../platform/tasks/tasks';
+import { previewOf } from './briefing';
+import { Chains } from './chains';
+import { naming, type Submission } from './drafts';
+import {
+  SUBMISSIONS_PER_STEP,
+  checkEntries,
+  draftInSteps,
+  enterRequests,
+} from './entry';
+import { requestsOfEntry, type RequestRow } from './queries';
+import { notifyAbout } from './waiting';
+
+interface Step {
+  author: User;
+  now: Instant;
+  submissions: Submission[];
+  /** Set on the last step. */
+  endsEntry?: string;
+}
+
+export const enterForTeamTask = defineTask(
+  'enter-requests',
+  async (tx, { author, now, submissions, endsEntry }: Step) => {
+    const rows = await enterRequests(tx, author, submissions, now);
+    if (endsEntry && rows.length > 0)
+      await callDecidersOf(tx, author, endsEntry, now);
+    return rows.length;
+  },
+);
+
+async function callDecidersOf(
+  tx: Db,
+  author: User,
+  entryId: string,
+  now: Instant,
+): Promise<void> {
+  const pending = (
+    await requestsOfEntry(tx, author.companyId, entryId, 'pending')
+  ).filter(row => row.enteredBy && (row.entrySize ?? 1) > 1);
+  const groups = [...groupBy(pending, row => row.waitingOn).values()];
+  for (const rows of groups) {
+    const row = orNotFound(rows[0]);
+    const company = await loadCompany(tx, author.companyId);
+    const chains = await Chains.load(tx, company, [row], now);
+    await notifyAbout(tx, chains, {
+      row,
+      to: chains.stepsAhead(row)[0].deciderIds,
+      code: 'entry_waiting',
+      values: { by: chains.person(author.id).fullName, number: rows.length },
+    });
+  }
+}
+
+/** Each request's id follows from the entry's, so that a repeat meets the ones that are stored. */
+function submissionsOf(
+  author: User,
+  entryId: string,
+  { employeeIds, ...fields }: TeamRequestPeriod,
+): Submission[] {
+  if (employeeIds.includes(author.id) && !may(author, 'request.enter', author))
+    throw forbidden();
+  const people = [...new Set(employeeIds)];
+  return people.map(employeeId => ({
+    id: createHash('sha256')
+      .update(`${employeeId} ${entryId}`)
+      .digest('hex')
+      .slice(0, 32),
+    employeeId,
+    fields,
+    entry: { id: entryId, size: people.length },
+  }));
+}
+
+export async function enterForTeam(
+  db: Database,
+  { id, companyId, role }: User,
+  fields: TeamRequestFields,
+  now: Instant,
+): Promise<{ rows: RequestRow[]; created: boolean }> {
+  const author = { id, companyId, role };
+  const { id: entryId = randomUUID() } = fields;
+  const submissions = submissionsOf(author, entryId, fields);
+  const earlier = await requestsOfEntry(db.read, companyId, entryId);
+  if (earlier.some(row => (row.enteredBy ?? row.employeeId) !== id))
+    throw new Refusal(requestRefusals.id_taken);
+
+  let created = false;
+  if (earlier.length > 0) {
+    await untilTasksEnd(db, companyId);
+  } else {
+    const chunks = chunksOf(submissions, SUBMISSIONS_PER_STEP);
+    if (chunks.length > 1)
+      await checkEntries(db.read, author, submissions, now);
+    const steps = chunks.map((chunk, index) => ({
+      author,
+      now,
+      submissions: chunk,
+      ...(index === chunks.length - 1 && { endsEntry: entryId }),
+    }));
+    const added = await runTask(db, enterForTeamTask, companyId, steps);
+    created = added.some(count => count > 0);
+  }
+  const order = new Map(submissions.map((each, index) => [each.id, index]));
+  const rows = await requestsOfEntry(db.read, companyId, entryId);
+  return {
+    rows: rows.sort((a, b) => (order.get(a.id) ?? 0) - (order.get(b.id) ?? 0)),
+    created,
+  };
+}
+
+export async function previewEntry(
+  db: Db,
+  author: User,
+  period: TeamRequestPeriod,
+  now: Instant,
+  language: Language,
+): Promise<EntryPreview> {
+  const submissions = submissionsOf(author, randomUUID(), period);
+  const preview: EntryPreview = { items: [], refused: [] };
+  for await (const drafted of draftInSteps(db, author, submissions, now)) {
+    const { chains } = drafted;
+    for (const draft of drafted.drafts) {
+      const { employeeId } = draft.row;
+      preview.items.push({
+        ...(await previewOf(drafted, draft)),
+        employeeId,
+        employeeName: chains.person(employeeId).fullName,
+      });
+    }
+    for (const refused of drafted.refused)
+      preview.refused.push({
+        ...naming(chains, refused).bodyIn(language),
+        employeeId: refused.employeeId,
+      });
+  }
+  return preview;
+}
+
+/** The requests of an entry that the user may read, or a 403 or 404. */
+export async function openEntry(
+  db: Db,
+  user: User,
+  entryId: string,
+  now: Instant,
+): Promise<{ rows: RequestRow[]; chains: Chains }> {
+  const all = await requestsOfEntry(db, user.companyId, entryId);
+  orNotFound(all[0]);
+  const company = await loadCompany(db, user.companyId);
+  const chains = await Chains.load(db, company, all, now);
+  const rows = all.filter(row => chains.shownTo(user, row) === 'whole');
+  if (rows.length === 0) throw forbidden();
+  return { rows, chains };
+}
