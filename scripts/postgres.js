@@ -19,7 +19,8 @@ const pgCtl = findProgram(['pg_ctl'], debianFolders);
 
 export const hasPostgres = pgCtl !== undefined;
 
-export async function startPostgres() {
+/** Without `sync` it outlives its own crash but not the machine's, which is enough for a test. */
+export async function startPostgres({ sync = true } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'postgres-'));
   // PostgreSQL refuses to run as root.
   const user =
@@ -32,7 +33,7 @@ export async function startPostgres() {
       ...user,
     });
   const port = await freePort();
-  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300`;
+  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=${sync}`;
   const start = () => run('start', '-l', join(folder, 'log'), '-o', settings);
   const crash = () => run('stop', '-m', 'immediate');
   run('initdb', '-o', '-U postgres -A trust -E UTF8 --no-sync');
