@@ -13,11 +13,10 @@ import type { JobList, RecurringJob } from '../platform/jobs/kinds';
 import type { Services } from '../platform/services';
 import { freezeMonth } from '../workflows/months/close';
 import { purgeOldSelfies } from '../workflows/months/retention';
-import { resumeTasks, type Task } from '../platform/tasks/tasks';
+import { resumeTasks } from '../platform/tasks/tasks';
 import { backUpIfDue } from '../workflows/backup/nightly';
 import { applyDueChanges } from '../workflows/people/standing';
-
-const TASKS: Task[] = [];
+import { rerouteEveryCompany } from '../features/requests/routing';
 
 const every = (
   everyMs: number,
@@ -35,11 +34,12 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
         freezeMonth(db, companyId, month),
     },
     recurring: {
-      'resume-tasks': every(10 * SECOND, now =>
-        resumeTasks(services, TASKS, now),
-      ),
+      'resume-tasks': every(10 * SECOND, now => resumeTasks(services, now)),
       'apply-due-changes': every(MINUTE, () => applyDueChanges(db)),
       'settle-days': every(MINUTE, now => recountOutdatedDays(db, now)),
+      'reroute-requests': every(10 * MINUTE, now =>
+        rerouteEveryCompany(db, now),
+      ),
       'watch-terminals': every(10 * MINUTE, now => tellOfSilence(db, now)),
       'purge-selfies': every(HOUR, now => purgeOldSelfies(services, now)),
       'back-up': every(10 * MINUTE, now => backUpIfDue(services, now)),

@@ -13,8 +13,8 @@ import { serverForFile } from '../support';
 
 const server = serverForFile();
 const quiet = { error: () => undefined };
-const resume = task =>
-  resumeTasks({ db: server.db, log: quiet }, [task], Date.now() + 60_000);
+const resume = () =>
+  resumeTasks({ db: server.db, log: quiet }, Date.now() + 60_000);
 
 function recorder(
   failure: (step: number) => Error | undefined = () => undefined,
@@ -49,7 +49,7 @@ test('a task that a fault cut short is finished later, each step once', async ()
   await expect(runTask(server.db, task, 'b', [1, 2, 3, 4])).rejects.toThrow(
     'full',
   );
-  await resume(task);
+  await resume();
   expect([ran, await tasksOf(server.db.read, 'b')]).toEqual([[1, 2, 3, 4], []]);
 });
 
@@ -60,7 +60,7 @@ test('neither a refusal nor a step that always fails keeps a task for ever', asy
   ]) {
     const { ran, task } = recorder(() => error);
     await expect(runTask(server.db, task, 'c', [1, 2])).rejects.toBe(error);
-    for (let count = 0; count < resumes; count++) await resume(task);
+    for (let count = 0; count < resumes; count++) await resume();
     expect([ran, await tasksOf(server.db.read, 'c')]).toEqual([[], []]);
   }
 });

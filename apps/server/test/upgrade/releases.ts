@@ -16,5 +16,10 @@ export async function backupOf(format: number) {
     mkdirSync(dirname(join(folder, name)), { recursive: true });
     writeFileSync(join(folder, name), bytes);
   }
-  return { folder, seen: JSON.parse(Buffer.from(seen).toString()) };
+  return {
+    folder,
+    seen: JSON.parse(Buffer.from(seen).toString(), (key, value) =>
+      key === 'exportedAt' ? undefined : value,
+    ),
+  };
 }

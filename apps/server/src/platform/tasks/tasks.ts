@@ -30,10 +30,14 @@ export interface Task<Step = never, Result = unknown> {
   run(tx: Db, step: Step, companyId: string): Promise<Result>;
 }
 
+const defined = new Map<string, Task>();
+
+/** Call it as its module loads, so that a server that has just started can finish what another began. */
 export function defineTask<Step, Result>(
   kind: string,
   run: Task<Step, Result>['run'],
 ): Task<Step, Result> {
+  defined.set(kind, { kind, run });
   return { kind, run };
 }
 
@@ -188,12 +192,11 @@ export async function untilTasksEnd(
 /** Finishes the tasks that a kill or a fault cut short. One that was not yet stored whole changed nothing, and is dropped. */
 export async function resumeTasks(
   { db, log }: Services,
-  tasks: readonly Task[],
   now: Instant,
 ): Promise<void> {
   for (const row of await tasksUntouchedSince(db.read, now - STALLED_AFTER)) {
     const { id, kind, ready, resumed, done, total } = row;
-    const task = tasks.find(each => each.kind === kind);
+    const task = defined.get(kind);
     if (task && ready && resumed < MOST_RESUMES) {
       await keepBooks(db, id, tx =>
         updateTask(tx, id, { resumed: resumed + 1 }),
