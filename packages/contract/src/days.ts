@@ -40,6 +40,10 @@ export const doubtSentences: Record<Doubt, Wording> = {
     'The break was not clocked, so the return from it is unknown.',
     'Istirahat tidak diabsen, jadi jam kembalinya tidak diketahui.',
   ],
+  night_before: [
+    'The punches begin in the small hours, so they may belong to the night before.',
+    'Absen dimulai dini hari, jadi mungkin milik malam sebelumnya.',
+  ],
 };
 
 const Hours = z.object({ start: TimeText, end: TimeText });

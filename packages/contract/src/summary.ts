@@ -4,17 +4,16 @@ import { DateText, Id, InstantText, MonthText } from './core/fields';
 import { DayView, Figures } from './days';
 import { Punch } from './punches';
 
-export const MonthTotals = z.object({
-  presentDays: z.number(),
-  lateMinutes: z.number(),
-  absentDays: z.number(),
-  leaveDays: z.number(),
-  overtimeHours: z.number(),
-  incompleteDays: z.number(),
-  reviewDays: z.number(),
-});
-
-export const TOTAL_NAMES = MonthTotals.keyof().options;
+/** The totals that every screen of a month shows. */
+export const TOTAL_NAMES = [
+  'presentDays',
+  'lateMinutes',
+  'absentDays',
+  'leaveDays',
+  'overtimeHours',
+  'incompleteDays',
+  'reviewDays',
+] as const;
 
 export const MonthSummary = z.object({
   id: Id,
@@ -22,14 +21,13 @@ export const MonthSummary = z.object({
   month: MonthText,
   from: DateText,
   to: DateText,
-  ...MonthTotals.shape,
+  ...Figures.shape,
   locked: z.boolean(),
   exportedAt: InstantText.nullable(),
 });
 export type MonthSummary = z.output<typeof MonthSummary>;
 
 export const Summary = MonthSummary.extend({
-  ...Figures.shape,
   days: z.array(DayView),
   punches: z.array(Punch),
 });

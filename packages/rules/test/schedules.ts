@@ -33,9 +33,12 @@ export function scheduleOf({
     calendar: {
       startsOn,
       workWeeks: startHistory({ days: workWeek }),
+      shifts: new Map(Object.entries(SHIFTS)),
       shiftTimes: id => startHistory(SHIFTS[id]),
       zoneOf: () => zone,
       holidayOn: date => (holidays.includes(date) ? 'Holiday' : undefined),
+      worksOnHolidays: () => false,
+      lockOn: () => undefined,
     },
     employment: {
       joinDate,

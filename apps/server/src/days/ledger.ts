@@ -1,10 +1,12 @@
 import {
   Timeline,
+  USUAL_WITHIN_DAYS,
+  factsOfRequests,
   widen,
-  withoutActivity,
   type DateRange,
   type Facts,
   type Instant,
+  type LocalDate,
   type Schedule,
 } from '@attendance/rules';
 import type { Company } from '../organisation/company/company';
@@ -13,12 +15,12 @@ import { groupBy } from '../platform/database/prepared';
 import { orNotFound } from '../platform/refusal';
 import type { Employed, Person } from '../organisation/people/person';
 import {
-  approvedRequestsIn,
-  assignmentsIn,
+  standingRequestsIn,
   punchesIn,
-  type ApprovedRequest,
+  type LedgerRequest,
   type LedgerPunch,
 } from './queries';
+import { rosterIn } from './roster-queries';
 
 /** A punch can move to the date before or after, whose window depends on its own neighbours. */
 const MARGIN_DAYS = 2;
@@ -28,16 +30,19 @@ export interface Ledger {
   company: Company;
   person: Person;
   schedule: Schedule;
+  /** The dates whose days it is enough to derive. */
+  reach: DateRange;
   /** Without the voided ones. */
   punches: LedgerPunch[];
-  requests: ApprovedRequest[];
+  /** The pending and the approved ones. */
+  requests: LedgerRequest[];
 }
 
 const byEmployee = <Row extends { employeeId: string }>(
   rows: Row[],
 ): Map<string, Row[]> => groupBy(rows, row => row.employeeId);
 
-/** The schedules of up to a few hundred people, good for `range`, in the order given. */
+/** The schedules of up to a few hundred people, good for `range` and a week on each side, in the order given. */
 export async function loadSchedules(
   db: Db,
   company: Company,
@@ -47,19 +52,21 @@ export async function loadSchedules(
   if (people.length === 0) return [];
   const ids = people.map(person => person.id);
   const rows = byEmployee(
-    await assignmentsIn(db, {
+    await rosterIn(db, {
       companyId: company.id,
       ids,
-      ...widen(range, MARGIN_DAYS),
+      ...widen(range, USUAL_WITHIN_DAYS),
     }),
   );
-  return people.map(person => ({
-    calendar: company,
-    employment: person,
-    assignments: new Map(
-      rows.get(person.id)?.map(row => [row.date, row.shiftId]),
-    ),
-  }));
+  return people.map(person => {
+    const assignments = new Map<LocalDate, string | null>();
+    let lentTo: Map<LocalDate, string> | undefined;
+    for (const row of rows.get(person.id) ?? []) {
+      if (row.lentTo) (lentTo ??= new Map()).set(row.date, row.lentTo);
+      else assignments.set(row.date, row.shiftId);
+    }
+    return { calendar: company, employment: person, assignments, lentTo };
+  });
 }
 
 /** The ledgers of up to a few hundred people, good for `range` and the date on each side of it. */
@@ -71,6 +78,7 @@ export async function loadLedgers(
 ): Promise<Ledger[]> {
   if (people.length === 0) return [];
   const around = widen(range, MARGIN_DAYS);
+  const reach = widen(range, 1);
   const slice = {
     companyId: company.id,
     ids: people.map(person => person.id),
@@ -78,11 +86,12 @@ export async function loadLedgers(
   };
   const schedules = await loadSchedules(db, company, people, around);
   const punches = byEmployee(await punchesIn(db, slice));
-  const requests = byEmployee(await approvedRequestsIn(db, slice));
+  const requests = byEmployee(await standingRequestsIn(db, slice));
   return people.map((person, index) => ({
     company,
     person,
     schedule: orNotFound(schedules[index]),
+    reach,
     punches: punches.get(person.id) ?? [],
     requests: requests.get(person.id) ?? [],
   }));
@@ -99,7 +108,8 @@ export async function loadLedger(
 
 function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
   return {
-    ...withoutActivity(schedule),
+    ...factsOfRequests(requests),
+    schedule,
     punches: punches.map(({ id, at, type, status, source, workDate }) => ({
       id,
       at,
@@ -107,30 +117,6 @@ function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
       flagged: status === 'flagged',
       lockedOn: company.lockOn(workDate) && workDate,
     })),
-    leave: requests
-      .filter(({ type }) => type !== 'overtime' && type !== 'correction')
-      .map(({ id, type, kindId, fromDate, toDate, halfDay }) => ({
-        requestId: id,
-        kind: type === 'other' ? (kindId ?? type) : type,
-        from: fromDate,
-        to: toDate,
-        half: halfDay,
-      })),
-    overtime: requests
-      .filter(({ type }) => type === 'overtime')
-      .map(({ fromDate, startAt, endAt }) => ({
-        date: fromDate,
-        start: startAt ?? 0,
-        end: endAt ?? 0,
-      })),
-    corrections: requests
-      .filter(({ type }) => type === 'correction')
-      .map(({ fromDate, startAt, endAt, askedAt }) => ({
-        date: fromDate,
-        inAt: startAt,
-        outAt: endAt,
-        askedAt,
-      })),
   };
 }
 

@@ -1,5 +1,5 @@
 import { FIGURE_NAMES, type DateRange } from '@attendance/rules';
-import type { Db } from '../platform/database/database';
+import { sql } from 'kysely';
 import { inserter, ofCompany, prepared } from '../platform/database/prepared';
 import type { Row } from '../platform/schema/tables';
 import { daysByPerson, workDateIn } from './indexes';
@@ -40,7 +40,7 @@ export const punchesIn = prepared((db, { companyId, ids, from, to }: Slice) =>
 );
 export type LedgerPunch = Awaited<ReturnType<typeof punchesIn>>[number];
 
-export const approvedRequestsIn = prepared(
+export const standingRequestsIn = prepared(
   (db, { companyId, ids, from, to }: Slice) =>
     db
       .selectFrom('requests')
@@ -48,6 +48,7 @@ export const approvedRequestsIn = prepared(
         'id',
         'employeeId',
         'type',
+        'status',
         'fromDate',
         'toDate',
         'startAt',
@@ -55,15 +56,17 @@ export const approvedRequestsIn = prepared(
         'halfDay',
         'kindId',
         'askedAt',
+        'timeZone',
+        'mustClock',
       ])
       .where('employeeId', 'in', ids)
       .where('toDate', '>=', from)
       .where('fromDate', '<=', to)
-      .where(eb => eb(eb.cast('status', 'text'), '=', 'approved'))
+      .where(eb => eb(eb.cast('status', 'text'), 'in', ['pending', 'approved']))
       .where(ofCompany('requests', companyId)),
 );
-export type ApprovedRequest = Awaited<
-  ReturnType<typeof approvedRequestsIn>
+export type LedgerRequest = Awaited<
+  ReturnType<typeof standingRequestsIn>
 >[number];
 
 export const daysIn = prepared((db, { companyId, ids, from, to }: Slice) =>
@@ -98,7 +101,10 @@ export const STORED_DAY = [
 ] as const;
 export type StoredDay = Pick<Row<'days'>, (typeof STORED_DAY)[number]>;
 
-/** A day that is stored again is no longer the one that HR marked as right. */
+const derivedOf = (table: string) =>
+  sql`(${sql.join(DERIVED.map(column => sql.ref(`${table}.${column}`)))})`;
+
+/** A day that has changed is no longer the one that HR marked as right. */
 export const saveDays = inserter('days', insert =>
   insert.onConflict(conflict =>
     conflict
@@ -110,7 +116,8 @@ export const saveDays = inserter('days', insert =>
             eb.ref(`excluded.${column}`),
           ]),
         ),
-      ),
+      )
+      .where(derivedOf('days'), 'is distinct from', derivedOf('excluded')),
   ),
 );
 
@@ -131,47 +138,6 @@ export const movePunch = prepared(
       .updateTable('punches')
       .set({ type: punch.type, workDate: punch.workDate, merged: punch.merged })
       .where('id', '=', punch.id),
-);
-
-/** Who has stored days in a range, and the last such date of each. */
-export function lastStoredDates(
-  db: Db,
-  companyId: string,
-  { from, to }: DateRange,
-  ids?: string[],
-): Promise<{ employeeId: string; last: string }[]> {
-  const days = ids
-    ? daysByPerson(db)
-        .where('employeeId', 'in', ids)
-        .where(ofCompany('days', companyId))
-    : db.selectFrom('days').where('companyId', '=', companyId);
-  return days
-    .select(eb => ['employeeId', eb.fn.max('date').as('last')])
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .groupBy('employeeId')
-    .execute();
-}
-
-export const daysChangedByTime = prepared((db, { now }: { now: number }) =>
-  db
-    .selectFrom('days')
-    .select(['companyId', 'employeeId', 'date'])
-    .where('changesAt', '<', now)
-    .where(eb =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('monthLocks')
-            .select('month')
-            .whereRef('monthLocks.companyId', '=', 'days.companyId')
-            .whereRef('fromDate', '<=', 'days.date')
-            .whereRef('toDate', '>=', 'days.date'),
-        ),
-      ),
-    )
-    .orderBy('changesAt')
-    .limit(256),
 );
 
 export const setConfirmed = prepared(

@@ -4,7 +4,6 @@ import {
   datesIn,
   dayOn,
   hoursOn,
-  spanOf,
   toIso,
   totalsOf,
   valueOn,
@@ -12,17 +11,16 @@ import {
   type DateRange,
   type Day,
   type Instant,
-  type LocalDate,
   type Zone,
 } from '@attendance/rules';
-import { loadCompany, type Company } from '../organisation/company/company';
+import type { Company } from '../organisation/company/company';
 import type { Database, Db } from '../platform/database/database';
 import { groupBy } from '../platform/database/prepared';
 import { orNotFound } from '../platform/refusal';
-import { loadPeople, type Person } from '../organisation/people/person';
+import type { Person } from '../organisation/people/person';
+import { finishRecounts, recountDays } from './catch-up';
 import { loadSchedules } from './ledger';
-import { daysChangedByTime, daysIn, type StoredDay } from './queries';
-import { recount } from './recount';
+import { daysIn } from './queries';
 import { toDay } from './rows';
 
 /**
@@ -63,34 +61,7 @@ async function storedDays(
   });
 }
 
-interface Outdated {
-  employeeId: string;
-  date: LocalDate;
-}
-
-function recountDays(
-  db: Database,
-  companyId: string,
-  days: Outdated[],
-  now: Instant,
-): Promise<void> {
-  const ids = [...new Set(days.map(day => day.employeeId))];
-  return db.write(
-    { companyId, employeeIds: ids.length === 1 ? ids : undefined },
-    async tx => {
-      const people = await loadPeople(tx, companyId, ids);
-      await recount(
-        tx,
-        await loadCompany(tx, companyId),
-        people,
-        spanOf(days.map(day => day.date)),
-        now,
-      );
-    },
-  );
-}
-
-/** `storedDays`, after recounting any day whose window has closed since it was stored. Not for use inside a transaction. */
+/** `storedDays`, after recounting any that are stale. Not for use inside a transaction. */
 export async function readDays(
   db: Database,
   company: Company,
@@ -98,6 +69,8 @@ export async function readDays(
   range: DateRange,
   now: Instant,
 ): Promise<Day[][]> {
+  const ids = people.map(person => person.id);
+  await finishRecounts(db, now, { companyId: company.id, range, ids });
   const days = await storedDays(db.read, company, people, range, now);
   const outdated = people.flatMap(({ id: employeeId }, index) =>
     orNotFound(days[index])
@@ -112,19 +85,7 @@ export async function readDays(
   return storedDays(db.read, company, people, range, now);
 }
 
-/** Recounts every stored day that time has changed, so that queries over the table are current. */
-export async function recountOutdatedDays(
-  db: Database,
-  now: Instant,
-): Promise<void> {
-  for (;;) {
-    const outdated = await daysChangedByTime(db.read, { now });
-    if (outdated.length === 0) return;
-    for (const [companyId, days] of groupBy(outdated, day => day.companyId)) {
-      await recountDays(db, companyId, days, now);
-    }
-  }
-}
+export { recountOutdatedDays } from './catch-up';
 
 /** The clock on which a day's times are shown. */
 export function zoneOfDay(

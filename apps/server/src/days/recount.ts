@@ -1,4 +1,6 @@
 import {
+  USUAL_WITHIN_DAYS,
+  addDays,
   datesIn,
   dayOn,
   inRange,
@@ -10,17 +12,29 @@ import {
   type Mark,
   type Timeline,
 } from '@attendance/rules';
+import { randomUUID } from 'node:crypto';
 import type { Company } from '../organisation/company/company';
 import { bit } from '../platform/schema/columns';
 import type { Db } from '../platform/database/database';
 import { chunksOf, groupBy } from '../platform/database/prepared';
 import type { Row } from '../platform/schema/tables';
 import { loadPeople, type Person } from '../organisation/people/person';
+import {
+  everyoneIn,
+  firstDaysIn,
+  firstDaysOf,
+  insertDueRecounts,
+} from './due-queries';
+import { redateOvertime } from './leave/overtime-dates';
 import { loadLedgers, timelineOf, type Ledger } from './ledger';
-import { daysIn, insertPunches, lastStoredDates, movePunch } from './queries';
+import { daysIn, insertPunches, movePunch } from './queries';
+import { isOrdinary } from './rows';
 import { storeDays, type RecountedDays } from './store';
 
 export const PEOPLE_PER_BATCH = 256;
+/** This many stored days are too many for one transaction, since punches wait behind it. */
+export const DAYS_PER_STEP = 1000;
+const PEOPLE_PER_STEP = 64;
 
 type Placement = Pick<Row<'punches'>, 'type' | 'workDate' | 'merged'>;
 /** A punch before the recount has given it its work date. A scan's type is ignored. */
@@ -34,12 +48,14 @@ const placementOf = ({ type, date, merged }: Mark): Placement => ({
   merged: bit(merged),
 });
 
-/** The dates that are stored: those with a punch or an approved request. */
+/** The dates that are stored: those with a punch or a request that bears on them. */
 function datesWithFacts({ marks, facts }: Timeline): Set<LocalDate> {
   return new Set([
     ...marks.map(mark => mark.date),
-    ...facts.overtime.map(overtime => overtime.date),
-    ...facts.leave.flatMap(datesIn),
+    ...[...facts.overtime, ...facts.pendingOvertime, ...facts.permits].map(
+      hours => hours.date,
+    ),
+    ...[...facts.leave, ...facts.trips].flatMap(datesIn),
   ]);
 }
 
@@ -70,11 +86,8 @@ async function movePunches(
   return touched;
 }
 
-/**
- * Derives people's days again after a fact dated in `range` has changed. Call it
- * in the transaction that changed the fact. Closed months stay as they are.
- */
-export async function recount(
+/** Derives people's days again, however many they are. Closed months stay as they are. */
+export async function recountNow(
   tx: Db,
   company: Company,
   people: readonly Person[],
@@ -92,6 +105,7 @@ export async function recount(
     );
     const counted: RecountedDays[] = [];
     for (const ledger of await loadLedgers(tx, company, batch, range)) {
+      await redateOvertime(tx, ledger, reach);
       const timeline = timelineOf(ledger, now);
       await movePunches(tx, ledger, timeline, reach);
       const dates = datesWithFacts(timeline);
@@ -109,7 +123,51 @@ export async function recount(
   }
 }
 
-/** Recounts after a change to the roster, for those who have stored days in `range`. */
+/** Leaves a recount due. Readers and a job work it off in small steps. */
+export async function recountLater(
+  tx: Db,
+  companyId: string,
+  ids: readonly string[],
+  { from, to }: DateRange,
+  perStep = PEOPLE_PER_STEP,
+): Promise<void> {
+  await insertDueRecounts(
+    tx,
+    // Neighbouring ids share the pages of each date.
+    chunksOf(ids.toSorted(), perStep).map(some => ({
+      id: randomUUID(),
+      companyId,
+      employeeIds: JSON.stringify(some),
+      fromDate: from,
+      toDate: to,
+    })),
+  );
+}
+
+/**
+ * Derives people's days again after a fact dated in `range` has changed. Call it
+ * in the transaction that changed the fact. A large recount is only left due.
+ */
+export async function recount(
+  tx: Db,
+  company: Company,
+  people: readonly Person[],
+  range: DateRange,
+  now: Instant,
+): Promise<void> {
+  const ids = people.map(person => person.id);
+  const dates = { companyId: company.id, ...widen(range, 1) };
+  const large =
+    ids.length > PEOPLE_PER_BATCH ||
+    (ids.length > 1 &&
+      (await firstDaysOf(tx, dates, DAYS_PER_STEP, ids)).length ===
+        DAYS_PER_STEP);
+  await (large
+    ? recountLater(tx, company.id, ids, range)
+    : recountNow(tx, company, people, range, now));
+}
+
+/** Recounts the stored days that a change to the roster in `range` can touch: everyone's, or some people's. */
 export async function recountStored(
   tx: Db,
   company: Company,
@@ -118,23 +176,29 @@ export async function recountStored(
   only?: readonly Person[],
 ): Promise<void> {
   const ids = only?.map(person => person.id);
-  const stored = await lastStoredDates(tx, company.id, widen(range, 1), ids);
-  if (stored.length === 0) return;
-  const people =
-    only ??
-    (await loadPeople(
+  if (ids?.length === 0) return;
+  // A person's roster also says which shifts are usual on the free dates around it.
+  const wider = ids ? widen(range, USUAL_WITHIN_DAYS + 1) : range;
+  if (ids && ids.length > PEOPLE_PER_BATCH)
+    return recountLater(tx, company.id, ids, wider);
+
+  const dates = { companyId: company.id, ...widen(range, 1) };
+  const days = await (ids
+    ? firstDaysOf(tx, dates, DAYS_PER_STEP, ids, wider)
+    : firstDaysIn(tx, dates, DAYS_PER_STEP));
+  if (days.length === 0) return;
+  const whose = [...new Set(days.map(day => day.employeeId))];
+  if (days.length === DAYS_PER_STEP || whose.length > PEOPLE_PER_BATCH)
+    return recountLater(
       tx,
       company.id,
-      stored.map(row => row.employeeId),
-    ));
-  const { to } = spanOf([range.from, ...stored.map(row => row.last)]);
-  await recount(
-    tx,
-    company,
-    people,
-    { from: range.from, to: to < range.to ? to : range.to },
-    now,
-  );
+      ids ?? (await everyoneIn(tx, company.id)),
+      wider,
+    );
+  const people =
+    only?.filter(({ id }) => whose.includes(id)) ??
+    (await loadPeople(tx, company.id, whose));
+  await recount(tx, company, people, spanOf(days.map(day => day.date)), now);
 }
 
 /** Recounts after a change that lasts from a date onward: everyone's days, or a few people's. */
@@ -146,6 +210,18 @@ export function recountFrom(
   only?: readonly Person[],
 ): Promise<void> {
   return recountStored(tx, company, { from, to: '2200-01-01' }, now, only);
+}
+
+/** A day that is not plainly right may read differently once the next date has punches, and any day once the date before has. */
+function neighboursOf(timeline: Timeline, dates: Set<LocalDate>): LocalDate[] {
+  const beside = (offset: number): LocalDate[] =>
+    [...dates]
+      .map(date => addDays(date, offset))
+      .filter(date => !dates.has(date) && timeline.marksOn(date).length > 0);
+  return [
+    ...beside(-1).filter(date => !isOrdinary(dayOn(timeline, date))),
+    ...beside(1),
+  ];
 }
 
 /**
@@ -179,6 +255,9 @@ export async function addPunches(
     const reach = widen(spanOf([...dates]), 1);
     for (const date of await movePunches(tx, ledger, timeline, reach))
       dates.add(date);
+    for (const date of neighboursOf(timeline, dates)) {
+      if (inRange(date, ledger.reach)) dates.add(date);
+    }
 
     const withFacts = datesWithFacts(timeline);
     const open = [...dates].filter(date => !ledger.company.lockOn(date));

@@ -1,4 +1,4 @@
-import { inRange, type Day, type LocalDate } from '@attendance/rules';
+import type { Day, LocalDate } from '@attendance/rules';
 import type { Db } from '../platform/database/database';
 import { toRow } from './rows';
 import type { Ledger } from './ledger';
@@ -32,12 +32,6 @@ export async function storeDays(
   for (const { ledger, days, emptied } of counted) {
     const { companyId, id } = ledger.person;
     for (const date of emptied) await deleteDay(tx, { companyId, id, date });
-    const leave = ledger.requests.filter(
-      ({ type, fromDate: from, toDate: to }) =>
-        type !== 'overtime' &&
-        type !== 'correction' &&
-        days.some(day => inRange(day.date, { from, to })),
-    );
-    if (leave.length > 0) await updateLeaveCosts(tx, ledger, leave, days);
+    await updateLeaveCosts(tx, ledger, days);
   }
 }

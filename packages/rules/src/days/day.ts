@@ -1,31 +1,21 @@
 import {
   MINUTE,
-  dateAt,
-  inRange,
-  instantAt,
   type Instant,
   type LocalDate,
   type Zone,
 } from '../time/calendar';
-import type { Facts, LeaveFact } from './facts';
+import { lengthOf, wholeMinutes, without, type Span } from '../time/spans';
+import { doubtsOn, type Doubt } from './doubts';
+import { dueSpans, earlyMinutesOf, lateMinutesOf, workingSpans } from './due';
+import { employedOn } from './employment';
+import { tripOn, withoutActivity, type Mark } from './facts';
 import type { DayFigures } from './figures';
-import type { Doubt } from './doubts';
-import { midpoint, wholeMinutes, type Span } from '../time/spans';
-import type { DayPlan } from './schedule';
-import type { Mark, Timeline } from './timeline';
+import { pairsOf } from './pairing';
+import { statusOn, type DayStatus } from './status';
+import { Timeline } from './timeline';
 
-export const DAY_STATUSES = [
-  'incomplete',
-  'review',
-  'present',
-  'leave',
-  'absent',
-  'off',
-  'holiday',
-  'working',
-  'upcoming',
-] as const;
-export type DayStatus = (typeof DAY_STATUSES)[number];
+/** Nobody clocks on the very minute that their overtime begins or ends. */
+const COVER_TOLERANCE = 15 * MINUTE;
 
 export interface LeaveTaken {
   requestId: string;
@@ -57,157 +47,132 @@ export interface Day extends DayFigures {
 
 /** The one place where punches, the roster and approved requests become a day. */
 export function dayOn(timeline: Timeline, date: LocalDate): Day {
-  const { facts, now } = timeline;
-  const plan = timeline.planOn(date);
-  const marks = countedMarks(timeline, date);
-  const leave = plan.working
-    ? facts.leave.filter(fact => inRange(date, fact))
-    : [];
-  const wholeDayOff = leave.length > 1 || leave[0]?.half === null;
-  const expected = wholeDayOff ? null : expectedHours(plan, leave[0]);
+  const { schedule } = timeline.facts;
+  // Work done before a deactivation that same day still counts.
+  const employed =
+    timeline.planOn(date).employed ||
+    (timeline.marksOn(date).length > 0 &&
+      employedOn(schedule.employment, date));
+  if (employed) return countDay(timeline, date);
+  const blank = countDay(
+    new Timeline(withoutActivity(schedule), timeline.now),
+    date,
+  );
+  return { ...blank, status: 'off', employed };
+}
 
+function countDay(timeline: Timeline, date: LocalDate): Day {
+  const { branchId, shift, working } = timeline.planOn(date);
+  const due = timeline.dueOn(date);
+  const trip = tripOn(timeline.facts, date);
+  const marks = timeline.marksOn(date);
   const [first, last] = [marks[0], marks.at(-1)];
-  const firstIn = first?.type === 'in' ? first : undefined;
-  const lastOut = last?.type === 'out' ? last : undefined;
-  const { status, until } = last
-    ? punchedStatus(firstIn, lastOut, timeline.closesAfter(last), now)
-    : unpunchedStatus(facts, plan, wholeDayOff, expected, now);
-  const graceMin = plan.shift?.graceMin ?? 0;
-  const givenBack = status === 'present' && wholeDayOff;
+  const lastOut = last?.type === 'out' ? last.at : null;
+  const worked = workedSpans(timeline, date);
+  const { status, until } = statusOn(timeline, date, worked);
+  const overtime = timeline.facts.overtime.filter(span => span.date === date);
+  const lateMinutes = due ? lateMinutesOf(due, marks) : 0;
 
-  const day = {
+  const leave = timeline
+    .leaveOn(date)
+    // Being present gives a full day back.
+    .filter(({ half }) => half !== null || status !== 'present')
+    .map(({ requestId, kind, half }) => ({
+      requestId,
+      kind,
+      days: half ? 0.5 : 1,
+    }));
+  const leaveDays = leave.reduce((sum, taken) => sum + taken.days, 0);
+
+  const punchesDecide =
+    last &&
+    status !== 'working' &&
+    status !== 'leave' &&
+    !(working && trip?.mustClock === false);
+  const doubts = punchesDecide ? doubtsOn(timeline, date) : [];
+  // Someone who is out for lunch has not had a short day.
+  const doubtedAfter =
+    doubts.length > 0 && due && timeline.now <= due.end ? due.end : null;
+
+  return {
     date,
     status,
-    branchId: plan.branchId,
-    shiftId: plan.shift?.id ?? null,
-    firstIn: firstIn?.at ?? null,
-    lastOut: lastOut?.at ?? null,
-    lateMinutes:
-      expected && firstIn
-        ? wholeMinutes(firstIn.at - expected.start - graceMin * MINUTE)
-        : 0,
-    earlyLeaveMinutes:
-      expected && lastOut ? wholeMinutes(expected.end - lastOut.at) : 0,
-    workedMinutes: wholeMinutes(
-      pairsOf(marks).reduce((sum, { start, end }) => sum + end - start, 0),
-    ),
-    overtimeMinutes: facts.overtime
-      .filter(span => span.date === date)
-      .reduce((sum, span) => sum + wholeMinutes(span.end - span.start), 0),
-    leave: leave
-      .filter(fact => !(givenBack && fact.half === null))
-      .map(({ requestId, kind, half }) => ({
-        requestId,
-        kind,
-        days: half ? 0.5 : 1,
-      })),
-    corrected: marks.some(mark => mark.punchId === null),
-    changesAt: until ?? null,
-  };
-  return {
-    ...day,
-    employed: plan.employed || last !== undefined,
-    tripZone: null,
-    uncoveredOvertime: [],
-    doubts: [],
-    confirmed: false,
-    scheduledDays: Number(plan.shift !== null),
+    employed: true,
+    branchId,
+    tripZone: trip?.zone ?? null,
+    shiftId: shift?.id ?? null,
+    firstIn: first?.type === 'in' ? first.at : null,
+    lastOut,
+    scheduledDays: Number(shift !== null),
     presentDays: Number(status === 'present'),
-    lateDays: Number(day.lateMinutes > 0),
-    absentDays: Number(status === 'absent'),
+    lateDays: Number(lateMinutes > 0),
+    lateMinutes,
+    earlyLeaveMinutes: due && lastOut ? earlyMinutesOf(due, lastOut) : 0,
+    absentDays: status === 'absent' ? 1 - leaveDays : 0,
     incompleteDays: Number(status === 'incomplete'),
     reviewDays: Number(status === 'review'),
-    leaveDays: day.leave.reduce((sum, taken) => sum + taken.days, 0),
-    tripDays: 0,
-    permitMinutes: 0,
+    workedMinutes: wholeMinutes(lengthOf(worked)),
+    overtimeMinutes: wholeMinutes(
+      lengthOf(timeline.outsideShifts(date, overtime)),
+    ),
+    leaveDays,
+    tripDays: trip && status === 'present' ? 1 - leaveDays : 0,
+    permitMinutes: due?.excused.length
+      ? wholeMinutes(lengthOf(workingSpans(due)) - lengthOf(dueSpans(due)))
+      : 0,
+    leave,
+    uncoveredOvertime: overtime
+      .filter(span => !isCovered(timeline, date, span))
+      .map(span => span.start),
+    doubts: doubtedAfter ? [] : doubts,
+    confirmed: false,
+    corrected: marks.some(mark => mark.punchId === null),
+    changesAt: until ?? doubtedAfter,
   };
 }
 
-interface Verdict {
-  status: DayStatus;
-  until?: Instant;
+const breaksOn = (timeline: Timeline, date: LocalDate): Span[] => {
+  const pause = timeline.planOn(date).shift?.break;
+  return pause ? [pause] : [];
+};
+
+/** A date's counted work: from each in to its out, less the shift's break. */
+export function workedSpans(
+  timeline: Timeline,
+  date: LocalDate,
+): readonly Span[] {
+  return without(pairsOf(timeline.marksOn(date)), breaksOn(timeline, date));
 }
 
-function punchedStatus(
-  firstIn: Mark | undefined,
-  lastOut: Mark | undefined,
-  closes: Instant,
-  now: Instant,
-): Verdict {
-  if (firstIn && lastOut) {
-    return {
-      status: firstIn.flagged || lastOut.flagged ? 'review' : 'present',
-    };
-  }
-  return now > closes
-    ? { status: 'incomplete' }
-    : { status: 'working', until: closes };
+/** When the person should be at work on a date: the shift, less its break, leave and permits. */
+export function expectedSpans(
+  timeline: Timeline,
+  date: LocalDate,
+): readonly Span[] {
+  return dueSpans(timeline.dueOn(date));
 }
 
-function unpunchedStatus(
-  facts: Facts,
-  plan: DayPlan,
-  wholeDayOff: boolean,
-  expected: Span | null,
-  now: Instant,
-): Verdict {
-  if (wholeDayOff) return { status: 'leave' };
-  if (!plan.working) return { status: plan.holiday ? 'holiday' : 'off' };
-  if (plan.date < facts.schedule.calendar.startsOn) return { status: 'off' };
-  if (plan.shift && expected) {
-    return now > plan.shift.end
-      ? { status: 'absent' }
-      : { status: 'upcoming', until: plan.shift.end };
-  }
-  return dateAt(now, plan.zone) > plan.date
-    ? { status: 'off' }
-    : {
-        status: 'upcoming',
-        until: instantAt(plan.date, '24:00', plan.zone) - 1,
-      };
+function isCovered(
+  timeline: Timeline,
+  date: LocalDate,
+  overtime: Span,
+): boolean {
+  const paid = timeline.outsideShifts(date, [overtime]);
+  const missing = lengthOf(
+    without(paid, [
+      ...workedSpans(timeline, date),
+      ...breaksOn(timeline, date),
+    ]),
+  );
+  return (
+    missing === 0 || (missing <= COVER_TOLERANCE && missing < lengthOf(paid))
+  );
 }
 
-/** Half a day of leave moves the expected start or end to the shift's midpoint. */
-function expectedHours({ shift }: DayPlan, leave?: LeaveFact): Span | null {
-  if (!shift) return null;
-  return {
-    start: leave?.half === 'first' ? midpoint(shift) : shift.start,
-    end: leave?.half === 'second' ? midpoint(shift) : shift.end,
-  };
-}
-
-/** A date's marks. A corrected in overrules what came before it, and a corrected out what came after. */
 export function countedMarks(
   timeline: Timeline,
   date: LocalDate,
 ): readonly Mark[] {
-  const marks = timeline.marksOn(date);
-  const { corrections } = timeline.facts;
-  const corrected = marks.filter(mark => mark.punchId === null);
-  if (corrected.length === 0) return marks;
-  const askedAt = Math.max(
-    ...corrections.filter(fact => fact.date === date).map(fact => fact.askedAt),
-  );
-  const overruled = (mark: Mark): boolean =>
-    mark.punchId !== null &&
-    mark.at <= askedAt &&
-    corrected.some(({ type, at }) =>
-      type === 'in' ? mark.at <= at : mark.at >= at,
-    );
-  return marks.filter(mark => !overruled(mark));
+  return timeline.marksOn(date);
 }
-
-/** The stretches from an in to an out. Of two ins in a row the first counts, and of two outs the last. */
-export function pairsOf(marks: readonly Mark[]): Span[] {
-  const pairs: Span[] = [];
-  let start: Instant | undefined;
-  marks.forEach((mark, index) => {
-    if (mark.type === 'in') {
-      start ??= mark.at;
-    } else if (start !== undefined && marks[index + 1]?.type !== 'out') {
-      pairs.push({ start, end: mark.at });
-      start = undefined;
-    }
-  });
-  return pairs;
-}
+export type { DayStatus };

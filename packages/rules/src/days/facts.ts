@@ -1,5 +1,11 @@
 import type { PunchType } from '../punches/checks';
-import type { DateRange, Instant, LocalDate, Zone } from '../time/calendar';
+import {
+  inRange,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+  type Zone,
+} from '../time/calendar';
 import type { Span } from '../time/spans';
 import type { Schedule } from './schedule';
 
@@ -12,6 +18,19 @@ export interface PunchFact {
   flagged: boolean;
   /** Set when a locked month holds the punch in place. */
   lockedOn?: LocalDate;
+}
+
+/** A punch or a corrected time, placed on its work date. */
+export interface Mark {
+  /** Null for a corrected time. */
+  punchId: string | null;
+  at: Instant;
+  date: LocalDate;
+  type: PunchType;
+  scanned: boolean;
+  flagged: boolean;
+  /** A scan that only repeats another punch. */
+  merged: boolean;
 }
 
 export type HalfDay = 'first' | 'second';
@@ -63,6 +82,13 @@ export interface RequestFacts {
 export interface Facts extends RequestFacts {
   schedule: Schedule;
   punches: readonly PunchFact[];
+}
+
+export function tripOn(
+  { trips }: Pick<Facts, 'trips'>,
+  date: LocalDate,
+): TripFact | undefined {
+  return trips.find(trip => inRange(date, trip));
 }
 
 export function withoutActivity(schedule: Schedule): Facts {

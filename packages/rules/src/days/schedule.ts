@@ -1,10 +1,4 @@
-import {
-  HOUR,
-  isoWeekday,
-  type Instant,
-  type LocalDate,
-  type Zone,
-} from '../time/calendar';
+import { isoWeekday, type LocalDate, type Zone } from '../time/calendar';
 import { valueOn, type History } from '../time/history';
 import type { Span } from '../time/spans';
 import { employedOn, type Employment } from './employment';
@@ -15,11 +9,15 @@ export type { Employment, Span };
 export interface CompanyCalendar {
   startsOn: LocalDate;
   workWeeks: History<{ days: number[] }>;
+  /** By id. */
+  shifts: ReadonlyMap<string, unknown>;
   shiftTimes(shiftId: string): History<ShiftTimes>;
   zoneOf(branchId: string): Zone;
   holidayOn(date: LocalDate, branchId: string): string | undefined;
   /** Where true, a holiday frees nobody from their work week. */
   worksOnHolidays?(branchId: string, date: LocalDate): boolean;
+  /** The closed month that holds a date. */
+  lockOn(date: LocalDate): object | undefined;
 }
 
 export interface Schedule {
@@ -44,18 +42,6 @@ export interface DayPlan {
   holiday: string | null;
   workWeek: number[];
 }
-
-/** The time in which punches belong to a work date. */
-export interface WorkWindow {
-  start: Instant;
-  opens: Instant;
-  closes: Instant;
-}
-
-const OPENS_BEFORE = 4 * HOUR;
-const CLOSES_AFTER = 6 * HOUR;
-/** Room to clock around approved overtime that outruns the shift's own window. */
-const OVERTIME_MARGIN = 2 * HOUR;
 
 /** What a date holds for one person: its assignment, else a holiday, else the work week. */
 export function planFor(
@@ -90,31 +76,4 @@ export function shiftOn(
   { date, zone }: Pick<DayPlan, 'date' | 'zone'>,
 ): PlannedShift {
   return plannedShift(id, valueOn(calendar.shiftTimes(id), date), date, zone);
-}
-
-/** A date's window. With no shift, its approved overtime serves as one; with neither, it has none. */
-export function windowFor(
-  { shift }: DayPlan,
-  next: DayPlan,
-  overtime: readonly Span[],
-  nextOvertime: readonly Span[] = [],
-): WorkWindow | null {
-  const first = shift ?? overtime[0];
-  if (!first) return null;
-  const whole = { start: first.start, end: first.end };
-  for (const { start, end } of overtime) {
-    whole.start = Math.min(whole.start, start);
-    whole.end = Math.max(whole.end, end);
-  }
-  const main = shift ?? whole;
-  const nextStart =
-    next.shift?.start ?? Math.min(...nextOvertime.map(span => span.start));
-  return {
-    start: main.start,
-    opens: Math.min(main.start - OPENS_BEFORE, whole.start - OVERTIME_MARGIN),
-    closes: Math.min(
-      Math.max(main.end + CLOSES_AFTER, whole.end + OVERTIME_MARGIN),
-      (whole.end + nextStart) / 2,
-    ),
-  };
 }

@@ -2,7 +2,9 @@ import { planFor, type Schedule } from '../days/schedule';
 import { toHours } from '../days/totals';
 import {
   addDays,
+  datesIn,
   inRange,
+  isoWeekday,
   type DateRange,
   type LocalDate,
 } from '../time/calendar';
@@ -96,10 +98,22 @@ export function overtimeDayType(
 ): OvertimeDayType {
   const plan = planFor(schedule, date);
   if (plan.working && plan.holiday === null) return 'workday';
-  if (plan.workWeek.length < 6) return 'rest_day_5';
+  if (plan.workWeek.length < 6 && rosteredDays(schedule, date) < 6)
+    return 'rest_day_5';
   return plan.holiday !== null && isShortestWorkday(schedule, date, month)
     ? 'holiday_on_short_day'
     : 'rest_day_6';
+}
+
+/** From Monday to Sunday. A holiday that frees a day of the work week does not shorten the week. */
+function rosteredDays(schedule: Schedule, date: LocalDate): number {
+  const monday = addDays(date, 1 - isoWeekday(date));
+  return datesIn({ from: monday, to: addDays(monday, 6) }).filter(each => {
+    const { working, employed, workWeek } = planFor(schedule, each);
+    const usual =
+      !schedule.assignments.has(each) && workWeek.includes(isoWeekday(each));
+    return working || (employed && usual);
+  }).length;
 }
 
 /**

@@ -9,6 +9,23 @@ export function midpoint({ start, end }: Span): Instant {
   return (start + end) / 2;
 }
 
+/** From the first start to the last end of some spans, and null if there is none. */
+export function hullOf(
+  first: Span | null,
+  others: readonly Span[],
+): Span | null {
+  return others.reduce<Span | null>(
+    (hull, span) =>
+      hull
+        ? {
+            start: Math.min(hull.start, span.start),
+            end: Math.max(hull.end, span.end),
+          }
+        : span,
+    first,
+  );
+}
+
 export function lengthOf(spans: readonly Span[]): number {
   return spans.reduce((sum, { start, end }) => sum + end - start, 0);
 }

@@ -14,6 +14,15 @@ export interface DayTables {
       /** Present, with everyday figures alone and no doubt: nearly every day, and one that needs only adding up. */
       ordinary: Bit;
     };
+  /** Some people's days that a large change has left to be recounted. */
+  dueRecounts: {
+    id: string;
+    companyId: string;
+    /** JSON. */
+    employeeIds: string;
+    fromDate: string;
+    toDate: string;
+  };
 }
 
 /** Bit 0 is the 1st. No payroll month holds a day number twice. */
@@ -53,5 +62,15 @@ export const dayTables: TableSpecs = {
       days_unusual: `("employeeId", "date") where "ordinary" = 0`,
     },
     sparseIndexes: [['changesAt']],
+  },
+  dueRecounts: {
+    columns: {
+      id: 'text',
+      companyId: 'text',
+      employeeIds: 'text',
+      fromDate: 'text',
+      toDate: 'text',
+    },
+    primaryKey: ['id'],
   },
 };

@@ -17,13 +17,16 @@ export async function readSummary(
 ): Promise<Summary> {
   const { company, range } = period;
   const [counted] = await payrollDays(db, period, [person], now);
-  const notYetJoined = { ...person, joinDate: addDays(range.to, 1) };
+  const notYetJoined = {
+    ...person,
+    joinDate: addDays(range.to, 1),
+    earlierPeriods: [],
+  };
   const days =
     counted?.days ??
     orNotFound((await readDays(db, company, [notYetJoined], range, now))[0]);
   const punches = await punchesOf(db.read, person, range);
   return {
-    ...totalsOf(days),
     ...toMonthSummary(period, person.id, totalsOf(days)),
     days: days.map(day => toDayView(company, day)),
     punches: punches.map(row => toPunch(company, row)),

@@ -1,3 +1,7 @@
+import { sql } from 'kysely';
+import { dialectOf } from '../../database/database';
+import { chunksOf, groupBy } from '../../database/prepared';
+import { createTables } from '../../schema/columns';
 import { addColumns, rewriteRows, run, type Step } from '../changes';
 
 const once = (condition: string): string =>
@@ -70,4 +74,37 @@ const widenFrozenFigures: Step = tx =>
     },
   );
 
-export const days: Step[] = [storeEveryFigure, widenFrozenFigures];
+/** The rules of counting have changed. A recount passes over closed months. */
+const recountOpenMonths: Step = async tx => {
+  await createTables(tx, dialectOf(tx), {
+    dueRecounts: {
+      columns: {
+        id: 'text',
+        companyId: 'text',
+        employeeIds: 'text',
+        fromDate: 'text',
+        toDate: 'text',
+      },
+      primaryKey: ['id'],
+    },
+  });
+  const { rows } = await sql<Record<'id' | 'companyId', string>>`
+    select "id", "companyId" from "employees" order by "id"`.execute(tx);
+  for (const [companyId, staff] of groupBy(rows, row => row.companyId)) {
+    for (const ids of chunksOf(
+      staff.map(row => row.id),
+      64,
+    )) {
+      await sql`insert into "dueRecounts" values
+        (${ids[0]}, ${companyId}, ${JSON.stringify(ids)}, '2000-01-01', '2200-01-01')`.execute(
+        tx,
+      );
+    }
+  }
+};
+
+export const days: Step[] = [
+  storeEveryFigure,
+  widenFrozenFigures,
+  recountOpenMonths,
+];

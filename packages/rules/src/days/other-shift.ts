@@ -1,0 +1,92 @@
+import {
+  HOUR,
+  MINUTE,
+  addDays,
+  type Instant,
+  type LocalDate,
+} from '../time/calendar';
+import { hullOf, type Span } from '../time/spans';
+import { dueSpans } from './due';
+import { shiftOn } from './schedule';
+import type { Timeline } from './timeline';
+import { FITS_WITHIN } from './usual-shifts';
+
+/** People come and go this far from their shift's times every day. */
+const ON_TIME = 30 * MINUTE;
+/** By how much another shift must be nearer, over both ends. */
+const FAR_BETTER = HOUR;
+
+const distanceTo = (at: Instant, from: Instant, to: Instant): number =>
+  Math.max(0, from - at, at - to);
+
+/** The company's shift that is nearest to one of some stays, and nearer than `within` over both ends. */
+function nearestShift(
+  timeline: Timeline,
+  date: LocalDate,
+  stays: readonly Span[],
+  within = Infinity,
+): string | undefined {
+  const { calendar } = timeline.facts.schedule;
+  const plan = timeline.planOn(date);
+  let best: string | undefined;
+  for (const id of calendar.shifts.keys()) {
+    if (id === plan.shift?.id) continue;
+    const shift = shiftOn(calendar, id, plan);
+    for (const { start, end } of stays) {
+      const offStart = Math.abs(start - shift.start);
+      const offEnd = Math.abs(end - shift.end);
+      if (
+        Math.max(offStart, offEnd) <= FITS_WITHIN &&
+        offStart + offEnd < within
+      )
+        [best, within] = [id, offStart + offEnd];
+    }
+  }
+  return best;
+}
+
+/** The shift that a rostered date's first and last punch fit far better than its own. */
+export function betterShift(
+  timeline: Timeline,
+  date: LocalDate,
+): string | undefined {
+  const marks = timeline.marksOn(date);
+  const [first, last] = [marks[0], marks.at(-1)];
+  const least = hullOf(null, dueSpans(timeline.dueOn(date)));
+  const most = hullOf(
+    timeline.planOn(date).shift,
+    timeline.askedOvertimeOn(date),
+  );
+  if (!first || !last || first === last || !least || !most) return undefined;
+  const offStart = distanceTo(first.at, most.start, least.start);
+  const offEnd = distanceTo(last.at, least.end, most.end);
+  const missed = Math.max(first.at - least.start, least.end - last.at);
+  // Off at one end alone is lateness or a long day, unless hours are missing there.
+  if (Math.min(offStart, offEnd) <= ON_TIME && missed <= FITS_WITHIN)
+    return undefined;
+  const stay = { start: first.at, end: last.at };
+  return nearestShift(timeline, date, [stay], offStart + offEnd - FAR_BETTER);
+}
+
+/** The night shift that fits one of a date's punches and one that fell to the next date. */
+export function nightAcross(
+  timeline: Timeline,
+  date: LocalDate,
+): string | undefined {
+  const next = addDays(date, 1);
+  const [own, following] = [timeline.windowOn(date), timeline.windowOn(next)];
+  const near = (at: Instant, time = Infinity): boolean =>
+    Math.abs(at - time) <= FITS_WITHIN;
+  const stays = timeline
+    .marksOn(date)
+    .flatMap(({ at: start }) =>
+      timeline.marksOn(next).map(({ at: end }) => ({ start, end })),
+    )
+    // Two punches that the roster accounts for need no other story.
+    .filter(
+      ({ start, end }) =>
+        !near(end, following?.start) ||
+        !(near(start, own?.start) || near(start, own?.end)),
+    );
+  return stays.length > 0 ? nearestShift(timeline, date, stays) : undefined;
+}

@@ -1,0 +1,110 @@
+import {
+  HOUR,
+  addDays,
+  datesIn,
+  widen,
+  type Instant,
+  type LocalDate,
+} from '../time/calendar';
+import { valueOn } from '../time/history';
+import type { Agenda } from './agenda';
+import { shiftOn, type Schedule } from './schedule';
+import type { WorkWindow } from './windows';
+
+/** A change to the roster can change the days this far from it. */
+export const USUAL_WITHIN_DAYS = 7;
+
+/** A punch this close to a shift's start or end fits it. */
+export const FITS_WITHIN = 2 * HOUR;
+const LATEST_DEPARTURE = 3 * HOUR;
+const SHORTEST_REST = 10 * HOUR;
+/** A scan this soon before a rostered shift is always that shift's. */
+const KEPT_FOR_ROSTER = HOUR;
+/** A shift that fits at both ends outranks one that fits the arrival, which outranks one that fits the departure. */
+const MISFIT = { arrival: 9 * HOUR, departure: 5 * HOUR };
+
+/** The window of a shift that someone worked on a date where the roster has none. */
+export interface UsualWindow extends WorkWindow {
+  date: LocalDate;
+  shiftId: string;
+}
+
+/** A person's default shift, and those that they are rostered on within a week of a date. */
+export function usualShiftIds(
+  { employment, assignments }: Schedule,
+  date: LocalDate,
+): string[] {
+  const ids = new Set([valueOn(employment.terms, date).defaultShiftId]);
+  if (assignments.size > 0) {
+    for (const each of datesIn(
+      widen({ from: date, to: date }, USUAL_WITHIN_DAYS),
+    ))
+      ids.add(assignments.get(each) ?? null);
+  }
+  return [...ids].filter(id => id !== null);
+}
+
+/** Whether a punch after midnight is the next day's arrival, to judge by the punch that follows it. */
+function beginsNextDay(
+  agenda: Agenda,
+  date: LocalDate,
+  at: Instant,
+  following: Instant,
+): boolean {
+  if (at <= agenda.endOf(date)) return false;
+  const next = agenda.windowOn(addDays(date, 1));
+  if (!next || following < next.opens) return following - at <= SHORTEST_REST;
+  const lacksArrival =
+    following > next.start + FITS_WITHIN && following <= next.closes;
+  return lacksArrival && at >= next.opens;
+}
+
+/** How far some punches, from the first on, are from a shift. Infinity if they cannot be its own. */
+function misfitOf(
+  agenda: Agenda,
+  { date, start, end, closes }: UsualWindow,
+  times: readonly Instant[],
+): number {
+  const [arrival = Infinity] = times;
+  const departure = times.findLast(at => at <= closes);
+  if (departure === undefined || departure > end + LATEST_DEPARTURE)
+    return Infinity;
+  const [offStart, offEnd] = [arrival - start, Math.abs(departure - end)];
+  if (offStart < -FITS_WITHIN || Math.min(offStart, offEnd) > FITS_WITHIN)
+    return Infinity;
+
+  const following = times.find(at => at > closes) ?? Infinity;
+  if (beginsNextDay(agenda, date, departure, following)) return Infinity;
+  return (
+    (offStart > FITS_WITHIN ? MISFIT.arrival : Math.abs(offStart)) +
+    (offEnd > FITS_WITHIN ? MISFIT.departure : offEnd)
+  );
+}
+
+/**
+ * The usual shift, on one of some free dates, that best fits the punches from the first of `times` on.
+ * With `wholly`, it must fit at both ends.
+ */
+export function usualWindowFor(
+  agenda: Agenda,
+  dates: readonly LocalDate[],
+  times: readonly Instant[],
+  wholly: boolean,
+): UsualWindow | undefined {
+  const { schedule } = agenda.facts;
+  let best: UsualWindow | undefined;
+  let least = wholly ? MISFIT.departure : Infinity;
+  for (const date of dates) {
+    for (const shiftId of usualShiftIds(schedule, date)) {
+      const shift = shiftOn(schedule.calendar, shiftId, agenda.planOn(date));
+      const own = agenda.windowAround({ date, shift });
+      if (!own) continue;
+      const nextStart = agenda.windowOn(addDays(date, 1))?.start ?? Infinity;
+      const closes = Math.min(own.closes, nextStart - KEPT_FOR_ROSTER);
+      const window = { ...own, closes, date, shiftId };
+      const misfit = misfitOf(agenda, window, times);
+      if (misfit < least) [best, least] = [window, misfit];
+    }
+  }
+  return best;
+}
