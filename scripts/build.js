@@ -1,4 +1,4 @@
-// Builds dist/: the server, the back office and the phone preview, or only those that are named.
+// Builds dist/: the server and its pages, or only the parts that are named.
 import { build } from 'esbuild';
 import { readFileSync, rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';

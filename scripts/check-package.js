@@ -94,6 +94,7 @@ try {
   await whileRunning(['serve', '--data', 'data'], async url => {
     await assertPage(`${url}/office/`);
     await assertPage(`${url}/me/`);
+    await assertPage(`${url}/kiosk/`);
     assert.equal((await fetch(`${url}/app/`)).status, 404);
     const activation = JSON.stringify({
       email,

@@ -40,6 +40,10 @@ export const operationCalls = endpoints({
     path: '/progress',
     summary: "How far the company's long changes have come",
     access: 'approver',
-    response: z.object({ done: z.number(), total: z.number() }),
+    response: z.object({
+      done: z.number(),
+      total: z.number(),
+      peopleToRecount: z.number(),
+    }),
   },
 });

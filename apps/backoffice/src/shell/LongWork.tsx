@@ -19,9 +19,12 @@ function Bar(): ReactNode {
     isFetchedAfterMount && data?.total
       ? Math.floor((100 * data.done) / data.total)
       : undefined;
+  const people = isFetchedAfterMount && data?.peopleToRecount;
   const label =
     percent === undefined
-      ? t('office.progress.working')
+      ? t(people ? 'office.progress.recounting' : 'office.progress.working', {
+          people,
+        })
       : t('office.progress.percent', { percent });
   return (
     <Affix

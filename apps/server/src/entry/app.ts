@@ -9,7 +9,12 @@ import { fileRoutes } from './routes/files';
 import { fraudRoutes } from './routes/fraud';
 import { createHttpServer, type HttpOptions } from './http/server';
 import { serveOpenApi } from './http/openapi';
-import { serveOffice, servePreview, serveSelfService } from './http/pages';
+import {
+  serveOffice,
+  servePreview,
+  serveSelfService,
+  servePage,
+} from './http/pages';
 import { acceptUploads } from './http/uploads';
 import { importRoutes } from './routes/imports';
 import { Jobs } from '../platform/jobs/jobs';
@@ -86,6 +91,7 @@ export async function buildApp(
   await app.register(scope =>
     serveSelfService(scope, join(pages, 'me'), options.data),
   );
+  await app.register(scope => servePage(scope, 'kiosk', join(pages, 'kiosk')));
   if (preview)
     await app.register(scope => servePreview(scope, join(pages, 'app')));
   return app;

@@ -1,5 +1,4 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@attendance/rules';
-import { recountOutdatedDays } from '../days/read';
 import type { FacePool } from '../features/clocking/faces/engine/pool';
 import { checkPendingSelfie } from '../features/clocking/faces/pending';
 import { findSameFace } from '../features/clocking/faces/same-face';
@@ -17,6 +16,7 @@ import { resumeTasks } from '../platform/tasks/tasks';
 import { backUpIfDue } from '../workflows/backup/nightly';
 import { applyDueChanges } from '../workflows/people/standing';
 import { rerouteEveryCompany } from '../features/requests/routing';
+import { recountOutdatedDays } from '../days/catch-up';
 
 const every = (
   everyMs: number,
@@ -36,7 +36,7 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
     recurring: {
       'resume-tasks': every(10 * SECOND, now => resumeTasks(services, now)),
       'apply-due-changes': every(MINUTE, () => applyDueChanges(db)),
-      'settle-days': every(MINUTE, now => recountOutdatedDays(db, now)),
+      'settle-days': every(5 * SECOND, now => recountOutdatedDays(db, now)),
       'reroute-requests': every(10 * MINUTE, now =>
         rerouteEveryCompany(db, now),
       ),

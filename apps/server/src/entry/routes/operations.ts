@@ -5,6 +5,7 @@ import { writeProbe } from '../../platform/database/probe';
 import { tasksOf } from '../../platform/tasks/queries';
 import { readBackupState } from '../../workflows/backup/nightly';
 import { route } from '../http/route';
+import { peopleToRecount } from '../../days/catch-up';
 
 export function operationRoutes(app: FastifyInstance): void {
   const { db } = app.services;
@@ -23,6 +24,10 @@ export function operationRoutes(app: FastifyInstance): void {
     const tasks = await tasksOf(db.read, caller.companyId);
     const sum = (key: 'done' | 'total'): number =>
       tasks.reduce((total, task) => total + task[key], 0);
-    return { done: sum('done'), total: sum('total') };
+    return {
+      done: sum('done'),
+      total: sum('total'),
+      peopleToRecount: await peopleToRecount(db.read, caller.companyId),
+    };
   });
 }

@@ -19,6 +19,10 @@ export const operations = {
   },
   progress: {
     working: ['Working', 'Memproses'],
+    recounting: [
+      'Recounting, people left: {{people}}',
+      'Menghitung ulang, sisa {{people}} orang',
+    ],
     percent: ['Saving, {{percent}}%', 'Menyimpan, {{percent}}%'],
   },
 } as const;
