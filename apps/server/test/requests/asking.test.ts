@@ -199,7 +199,7 @@ describe('a request', () => {
   it('cannot be made, moved, decided, cancelled or revoked in a closed month', async () => {
     const { employee, manager, hr, granted } = await newTeam(server);
     const approved = await granted(leave('2027-03-10'));
-    const march = await ask(employee, leave('2027-03-31', '2027-04-01'));
+    const march = await ask(employee, leave('2027-03-30', '2027-03-31'));
     const april = await ask(employee, leave('2027-04-12'));
     setTime('2027-04-02 13:00');
     await hr.call(monthCalls.close, {

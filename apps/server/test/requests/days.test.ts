@@ -18,17 +18,10 @@ import {
   overtime,
   read,
   tryDecide,
+  work,
 } from './team';
 
 const server = serverForFile();
-
-async function work(who, date: string, inAt: string, outAt?: string) {
-  setTime(`${date} ${inAt}`);
-  await who.clock('in');
-  if (!outAt) return;
-  setTime(`${date} ${outAt}`);
-  await who.clock('out');
-}
 
 describe('approved leave', () => {
   it('gives each date to its own month and year', async () => {

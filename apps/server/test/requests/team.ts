@@ -3,12 +3,14 @@ import {
   balanceCalls,
   companyCalls,
   fileCalls,
+  monthCalls,
   noticeCalls,
   noticeText,
   peopleCalls,
   requestCalls,
+  teamRequestCalls,
 } from '@attendance/contract';
-import { iso, newCompany, type Actor } from '../support/world';
+import { iso, newCompany, setTime, type Actor } from '../support/world';
 
 export const REASON = 'A family matter at home';
 export const PDF = Buffer.from(
@@ -28,6 +30,38 @@ export const overtime = (start: string, end: string) => ({
   end: iso(end),
   reason: REASON,
 });
+
+export const sick = (start: string, end = start, fields = {}) =>
+  leave(start, end, { type: 'sick', ...fields });
+
+export const tryEnter = (who: Actor, people, fields) =>
+  who.try(teamRequestCalls.enter, {
+    body: { ...fields, employeeIds: people.map(({ id }) => id) },
+  });
+export const enter = async (who: Actor, people, fields) =>
+  (
+    await who.call(teamRequestCalls.enter, {
+      body: { ...fields, employeeIds: people.map(({ id }) => id) },
+    })
+  ).items;
+export const tryRevoke = (who: Actor, { id }) =>
+  who.try(approvalCalls.revoke, {
+    params: { id },
+    body: { reason: 'By mistake' },
+  });
+
+export async function work(
+  who: Actor,
+  date: string,
+  inAt: string,
+  outAt?: string,
+) {
+  setTime(`${date} ${inAt}`);
+  await who.clock('in');
+  if (!outAt) return;
+  setTime(`${date} ${outAt}`);
+  await who.clock('out');
+}
 
 export const ask = (who: Actor, body) =>
   who.call(requestCalls.create, { body });
@@ -81,6 +115,15 @@ export async function newTeam(server, options = {}) {
       hr.call(peopleCalls.update, { params: { id }, body }),
     setLevels: (approvalLevels: number) =>
       hr.call(companyCalls.update, { body: { approvalLevels } }),
+    closeMarch: () =>
+      hr.call(monthCalls.close, {
+        params: { month: '2027-03' },
+        body: { override: true },
+      }),
+    dayOf: async (person, date: string) =>
+      (await company.summary(person, date.slice(0, 7))).days.find(
+        day => day.date === date,
+      ),
     /** Eka's request, approved at both levels. */
     async granted(body) {
       const request = await ask(employee, body);

@@ -91,6 +91,7 @@ export const requests = {
       'The two exchange this date too, so that one shift pays back the other.',
       'Tanggal ini ikut ditukar, sehingga satu shift dibalas dengan shift lain.',
     ],
+    other: ['The colleague', 'Rekan'],
     dayOff: ['Day off', 'Libur'],
     inPlaceOf: [
       '{{gets}}, in place of {{had}}',
@@ -111,15 +112,14 @@ export const requests = {
       'This date and the later ones are taken off at once. Annual leave goes back to the balance.',
       'Tanggal ini dan sesudahnya langsung dihapus dari pengajuan. Cuti tahunan dikembalikan.',
     ],
-    shortened: ['Dates withdrawn', 'Tanggal ditarik'],
   },
   entry: {
     action: ['Enter for others', 'Ajukan untuk karyawan'],
     forOne: ['Enter for {{name}}', 'Ajukan untuk {{name}}'],
     people: ['People', 'Karyawan'],
     peopleHint: [
-      'Search by name, number or department',
-      'Cari nama, nomor, atau departemen',
+      'Name, number, department or branch',
+      'Nama, nomor, departemen, atau cabang',
     ],
     addAll: ['Add all {{number}} found', 'Tambahkan semua ({{number}})'],
     left: ['inactive', 'nonaktif'],
@@ -162,6 +162,8 @@ export const requests = {
       'The employees below are asked to work overtime, and agree by signing.',
       'Karyawan di bawah ini diperintahkan bekerja lembur, dan menyatakan setuju dengan menandatanganinya.',
     ],
+    employeeNumber: ['Employee no.', 'No. karyawan'],
+    job: ['Job', 'Jabatan'],
     hours: ['Hours', 'Jam'],
     signature: ['Signature', 'Tanda tangan'],
     orderedBy: ['Ordered by', 'Diperintahkan oleh'],
@@ -413,12 +415,6 @@ export const requests = {
     ],
     year: ['Year', 'Tahun'],
     history: ['How it adds up', 'Rincian perhitungan'],
-    entry: {
-      allowance: ['Yearly allowance', 'Jatah tahunan'],
-      adjustment: ['Adjusted by {{name}}', 'Disesuaikan oleh {{name}}'],
-      used: ['Approved leave', 'Cuti disetujui'],
-      pending: ['Pending, not yet deducted', 'Menunggu, belum dipotong'],
-    },
     adjust: ['Adjust balance', 'Sesuaikan sisa cuti'],
     days: ['Days', 'Hari'],
     daysHint: [

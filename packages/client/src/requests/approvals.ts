@@ -30,6 +30,26 @@ export function bulkOutcomeWords({ approved, refused }: BulkOutcome): string {
     .join('; ');
 }
 
+/** What entering requests for others really did. */
+export function entryOutcomeWords(entered: readonly LeaveRequest[]): string {
+  return (['approved', 'pending'] as const)
+    .flatMap(status => {
+      const number = entered.filter(each => each.status === status).length;
+      return number > 0 ? i18n.t(`requests.entry.${status}`, { number }) : [];
+    })
+    .join('; ');
+}
+
+/** Of requests that were entered together, only the first, which stands for them all. */
+export function oncePerEntry(
+  requests: readonly LeaveRequest[],
+): LeaveRequest[] {
+  const seen = new Set<string>();
+  return requests.filter(
+    ({ entry }) => !entry || (!seen.has(entry.id) && seen.add(entry.id)),
+  );
+}
+
 /** A decision names the level and revision on screen, so that it never lands on something unseen. */
 export function decisionOn(
   { id, currentLevel: level, revision }: LeaveRequest,

@@ -111,6 +111,8 @@ export function requestInstants(
   values: RequestValues,
   { zone, workDay }: WallClock,
 ): { start: Instant | null; end: Instant | null } {
+  // A date input holds nothing while it is being typed.
+  if (!values.date) return { start: null, end: null };
   const { shift, day } = workDay ?? {};
   return instantsOn(values, {
     zone,
@@ -125,7 +127,7 @@ function uncheckedPeriod(values: RequestValues, clock: WallClock): object {
   const { type, date, endDate, colleagueId, colleagueDate } = values;
   const instants = requestInstants(values, clock);
   const [start, end] = [instants.start, instants.end].map(at =>
-    at === null || Number.isNaN(at) ? null : toIso(at),
+    at === null ? null : toIso(at),
   );
   const sent: Record<RequestShape, object> = {
     dates: {

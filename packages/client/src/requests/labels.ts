@@ -4,10 +4,10 @@ import {
   describeDays,
   describeRequest,
   say,
-  type BalanceEntry,
   type ChainLevel,
   type LeaveKind,
   type LeaveRequest,
+  type ListedPerson,
   type NamedShift,
 } from '@attendance/contract';
 import {
@@ -189,18 +189,16 @@ export function dayCount(days: number): string {
   return say(['{{days}}', '{{days}}'], currentLanguage(), { days });
 }
 
-export function balanceEntryWords(entry: BalanceEntry): {
-  title: string;
-  detail: string;
-  days: string;
-} {
-  const dates =
-    entry.kind !== 'allowance' && describeDates(entry, currentLanguage());
-  return {
-    title: i18n.t(`requests.balance.entry.${entry.kind}`, {
-      name: entry.byName,
-    }),
-    detail: [dates, entry.reason].filter(Boolean).join(' · '),
-    days: `${entry.days < 0 ? '−' : '+'}${dayCount(Math.abs(entry.days))}`,
-  };
+/** A name in a picker, with what tells namesakes apart. */
+export function listedPersonWords(
+  person: ListedPerson & { active?: boolean },
+): string {
+  return [
+    person.fullName,
+    person.employeeNumber ?? person.jobTitle,
+    person.branchName,
+    person.active === false && i18n.t('requests.entry.left'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -280,9 +280,10 @@ export const requestCalls = endpoints({
   colleagues: {
     method: 'GET',
     path: '/colleagues',
-    summary: 'Whom the caller may swap with, and the shift of each on a date',
+    summary:
+      'Whom the caller, or someone they enter for, may swap with, and the shift of each on a date',
     access: 'employee',
-    query: NameFilter.extend({ date: DateText }),
+    query: NameFilter.extend({ date: DateText, employeeId: Id.optional() }),
     response: pageOf(Colleague),
     topics: ['roster', 'people'],
   },

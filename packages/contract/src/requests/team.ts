@@ -58,7 +58,8 @@ export const teamRequestCalls = endpoints({
   entry: {
     method: 'GET',
     path: '/team/requests/:id',
-    summary: 'The requests that were entered together, by their `entry.id`',
+    summary:
+      'The requests that were entered together, by their `entry.id`, or one by its own id',
     access: 'approver',
     params: ById,
     response: EntrySheet,

@@ -3,7 +3,6 @@ import { employedIn } from '../days/employment';
 import type { Schedule } from '../days/schedule';
 import { DAY, HOUR, instantAt, type Instant } from '../time/calendar';
 import { daysInARow } from './adjoining';
-import { availableOf, costIn, shortYear, type YearBalance } from './balance';
 import {
   claimedSpan,
   claimsClash,
@@ -15,7 +14,7 @@ import {
   type StandingClaim,
 } from './claim';
 import { overlapsShift, type Plans } from './overtime';
-import { covers, drawsOnBalance, isLeave, type RequestType } from './types';
+import { covers, isLeave, type RequestType } from './types';
 
 /** What the company has set for one of its own kinds of leave. */
 export interface KindLimits {
@@ -29,8 +28,6 @@ export interface ClaimContext {
   plans: Plans;
   /** The person's other pending and approved requests. */
   others: readonly StandingClaim[];
-  /** The years that annual leave draws on, without the request itself. */
-  balances: readonly YearBalance[];
   kind?: KindLimits;
   /** A shift worker's roster does not reach all of its dates yet. */
   beyondRoster?: boolean;
@@ -51,8 +48,7 @@ export interface ClaimRefusal {
     | 'correction_date'
     | 'correction_order'
     | 'correction_too_long'
-    | 'overlap'
-    | 'balance';
+    | 'overlap';
   values?: Record<string, string | number>;
 }
 
@@ -76,8 +72,7 @@ export function claimRefusal(
     partOfShift(claim, context) ??
     correctsItsDay(claim, context) ??
     standsAlone(claim, context) ??
-    withinKindLimitInARow(claim, context) ??
-    fitsBalance(claim, context)
+    withinKindLimitInARow(claim, context)
   );
 }
 
@@ -174,22 +169,6 @@ const standsAlone: Check = (claim, { schedule, others }) => {
     clash && {
       reason: 'overlap',
       values: { date: clash.from > claim.from ? clash.from : claim.from },
-    }
-  );
-};
-
-const fitsBalance: Check = (claim, { schedule, balances }) => {
-  if (!drawsOnBalance(claim.type)) return undefined;
-  const costs = leaveCosts(schedule, claim);
-  const short = shortYear(balances, costs);
-  return (
-    short && {
-      reason: 'balance',
-      values: {
-        year: short.year,
-        days: costIn(short.year, costs),
-        available: Math.max(0, availableOf(short)),
-      },
     }
   );
 };

@@ -1,8 +1,11 @@
 import { useInboxCount, useOverdueCount } from '@attendance/client';
-import type { ReactNode } from 'react';
+import { Button } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, PageTabs, useMe } from '../../kit';
 import { Deputies } from './Deputies';
+import { EntryDialog } from './EntryDialog';
+import { OpenEntry } from './EntrySheetDialog';
 import { InboxTable } from './InboxTable';
 import { LeaveCalendar } from './LeaveCalendar';
 import { OpenRequest } from './RequestDialog';
@@ -10,6 +13,7 @@ import { AllRequests, DecidedRequests, OverdueRequests } from './RequestTables';
 
 export default function ApprovalsPage(): ReactNode {
   const { t } = useTranslation();
+  const [entering, setEntering] = useState(false);
   const lists =
     useMe().role === 'hr'
       ? [
@@ -37,7 +41,14 @@ export default function ApprovalsPage(): ReactNode {
           },
         ];
   return (
-    <Page title={t('requests.approvals.title')}>
+    <Page
+      title={t('requests.approvals.title')}
+      actions={
+        <Button variant="default" onClick={() => setEntering(true)}>
+          {t('requests.entry.action')}
+        </Button>
+      }
+    >
       <PageTabs
         tabs={[
           {
@@ -64,6 +75,8 @@ export default function ApprovalsPage(): ReactNode {
         ]}
       />
       <OpenRequest />
+      <OpenEntry />
+      {entering && <EntryDialog onClose={() => setEntering(false)} />}
     </Page>
   );
 }

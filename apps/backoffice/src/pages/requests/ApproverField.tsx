@@ -1,4 +1,4 @@
-import { usePages } from '@attendance/client';
+import { listedPersonWords, usePages } from '@attendance/client';
 import { MAX_PAGE, approvalCalls } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -24,8 +24,8 @@ export function ApproverField<Values extends FieldValues, Result>({
     value: person.id,
     label:
       person.role === 'hr'
-        ? `${person.fullName} (${t('common.role.hr')})`
-        : person.fullName,
+        ? `${listedPersonWords(person)} (${t('common.role.hr')})`
+        : listedPersonWords(person),
   }));
   return <SelectField searchable limit={50} data={data} {...props} />;
 }

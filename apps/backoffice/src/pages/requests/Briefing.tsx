@@ -4,20 +4,15 @@ import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-interface Props {
-  request: LeaveRequest;
-  size: 'xs' | 'sm';
-}
+type Size = 'xs' | 'sm';
 
-/** The balance, who else is off, the real punches and the overtime caps. */
-export function Briefing({ request, size }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { data, error } = useRead(requestCalls.briefing, {
-    params: { id: request.id },
-  });
-  const lines = data
-    ? briefingFacts(request, data)
-    : [{ text: error?.message ?? t('common.loading'), warns: false }];
+export function FactLines({
+  lines,
+  size,
+}: {
+  lines: { text: string; warns: boolean }[];
+  size: Size;
+}): ReactNode {
   return (
     <div>
       {lines.map(({ text, warns }, index) => (
@@ -27,4 +22,25 @@ export function Briefing({ request, size }: Props): ReactNode {
       ))}
     </div>
   );
+}
+
+/** The balance, who else is off, the real punches and the overtime caps. */
+export function Briefing({
+  request,
+  size,
+}: {
+  request: LeaveRequest;
+  size: Size;
+}): ReactNode {
+  const { t } = useTranslation();
+  const enabled = request.shown === 'whole';
+  const { data, error } = useRead(
+    requestCalls.briefing,
+    { params: { id: request.id } },
+    { enabled },
+  );
+  const lines = data
+    ? briefingFacts(request, data)
+    : [{ text: error?.message ?? t('common.loading'), warns: false }];
+  return enabled && <FactLines lines={lines} size={size} />;
 }

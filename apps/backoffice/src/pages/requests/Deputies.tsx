@@ -25,6 +25,7 @@ import {
   useFormat,
   useMe,
 } from '../../kit';
+import { useClientId } from '../../kit/useClientId';
 import { ApproverField } from './ApproverField';
 
 export function Deputies(): ReactNode {
@@ -103,6 +104,7 @@ function DeputyDialog({ onClose }: { onClose(): void }): ReactNode {
   const { today } = useFormat();
   const { id, role } = useMe();
   const form = useSchemaForm(DeputyFields, {
+    id: useClientId(),
     approverId: role === 'hr' ? '' : id,
     from: today,
     to: today,
@@ -131,7 +133,7 @@ function DeputyDialog({ onClose }: { onClose(): void }): ReactNode {
         role="approver"
         label={t('requests.deputies.deputy')}
       />
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <DateField
           form={form}
           name="from"

@@ -1,10 +1,12 @@
 import {
   bulkOutcomeWords,
+  oncePerEntry,
+  requestDetails,
   requestWords,
   useApprovalSelection,
   usePages,
 } from '@attendance/client';
-import { approvalCalls } from '@attendance/contract';
+import { approvalCalls, type LeaveRequest } from '@attendance/contract';
 import { Button, Checkbox, Text } from '@mantine/core';
 import { Inbox } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -12,26 +14,89 @@ import { useTranslation } from 'react-i18next';
 import {
   ErrorNote,
   PagedTable,
+  PersonCell,
   Toolbar,
   showDone,
   showFailure,
+  type Column,
 } from '../../kit';
-import { Briefing } from './Briefing';
-import { useOpenRequest, useRequestColumns } from './columns';
+import { Briefing, FactLines } from './Briefing';
+import {
+  useOpenEntry,
+  useOpenRequest,
+  useRequestColumns,
+  useStackedWhenNarrow,
+} from './columns';
 
+/** What awaits the user. Requests that were entered together take one row, and one decision. */
 export function InboxTable(): ReactNode {
   const { t } = useTranslation();
   const [, open] = useOpenRequest();
+  const [, openEntry] = useOpenEntry();
   const { employee, what, reason } = useRequestColumns();
   const inbox = usePages(approvalCalls.inbox, { query: { limit: 50 } });
-  const selection = useApprovalSelection(inbox.items, outcome => {
+  const singles = inbox.items.filter(({ entry }) => !entry);
+  const selection = useApprovalSelection(singles, outcome => {
     const message = bulkOutcomeWords(outcome);
     if (outcome.refused.length > 0) showFailure(new Error(message));
     else showDone(message);
   });
+
+  const who: Column<LeaveRequest> = {
+    ...employee,
+    cell: request =>
+      request.entry ? (
+        <PersonCell
+          name={t('requests.entry.several', { number: request.entry.size })}
+        />
+      ) : (
+        employee.cell(request)
+      ),
+  };
+  const facts: Column<LeaveRequest> = {
+    header: t('requests.facts.title'),
+    width: '32%',
+    cell: request => (
+      <>
+        <FactLines
+          size="xs"
+          lines={requestDetails(request).map(({ label, value }) => ({
+            text: `${label}: ${value}`,
+            warns: false,
+          }))}
+        />
+        {!request.entry && <Briefing request={request} size="xs" />}
+        <Text size="xs" c="red" role="status">
+          {selection.refusalOf(request)}
+        </Text>
+      </>
+    ),
+  };
+  const tick: Column<LeaveRequest> = {
+    header: t('requests.approvals.select'),
+    width: 64,
+    cell: request =>
+      !request.entry && (
+        <Checkbox
+          aria-label={t('requests.approvals.selectOne', {
+            name: request.employeeName,
+            period: requestWords(request).period,
+          })}
+          checked={selection.has(request)}
+          onChange={() => selection.toggle(request)}
+        />
+      ),
+  };
+  const columns = useStackedWhenNarrow([
+    who,
+    what,
+    { ...reason, width: '22%' },
+    facts,
+  ]);
+
   return (
     <>
-      {inbox.items.length > 0 && (
+      {singles.length > 0 && (
         <Toolbar>
           <Button
             disabled={selection.count === 0}
@@ -57,45 +122,15 @@ export function InboxTable(): ReactNode {
       <ErrorNote error={selection.error} />
       <PagedTable
         label={t('requests.approvals.waiting')}
-        query={inbox}
+        query={{ ...inbox, items: oncePerEntry(inbox.items) }}
         rowKey={request => request.id}
-        onOpen={request => open(request.id)}
+        onOpen={({ id, entry }) => (entry ? openEntry(entry.id) : open(id))}
         empty={{
           icon: Inbox,
           title: t('requests.approvals.empty'),
           hint: t('requests.approvals.emptyHint'),
         }}
-        columns={[
-          employee,
-          what,
-          { ...reason, width: '22%' },
-          {
-            header: t('requests.facts.title'),
-            width: '32%',
-            cell: request => (
-              <>
-                <Briefing request={request} size="xs" />
-                <Text size="xs" c="red" role="status">
-                  {selection.refusalOf(request)}
-                </Text>
-              </>
-            ),
-          },
-          {
-            header: t('requests.approvals.select'),
-            width: 64,
-            cell: request => (
-              <Checkbox
-                aria-label={t('requests.approvals.selectOne', {
-                  name: request.employeeName,
-                  period: requestWords(request).period,
-                })}
-                checked={selection.has(request)}
-                onChange={() => selection.toggle(request)}
-              />
-            ),
-          },
-        ]}
+        columns={[...columns, tick]}
       />
     </>
   );

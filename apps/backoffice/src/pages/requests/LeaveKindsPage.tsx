@@ -26,6 +26,7 @@ import {
   TextField,
   showDone,
 } from '../../kit';
+import { useClientId } from '../../kit/useClientId';
 
 const NEW_KIND: LeaveKindFields = {
   name: '',
@@ -109,6 +110,7 @@ function KindDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
+  const id = useClientId();
   const form = useSchemaForm(LeaveKindFields, kind ?? NEW_KIND);
   const create = useWrite(leaveKindCalls.create, {
     onSuccess: () => showDone(),
@@ -123,7 +125,7 @@ function KindDialog({
       onSubmit={body =>
         kind
           ? update.mutateAsync({ params: { id: kind.id }, body })
-          : create.mutateAsync({ body })
+          : create.mutateAsync({ body: { ...body, id } })
       }
       onClose={onClose}
     >

@@ -2,7 +2,9 @@ import {
   deciderName,
   levelMark,
   momentWords,
+  requestDetails,
   requestWords,
+  useJustAppeared,
   useRead,
 } from '@attendance/client';
 import {
@@ -10,26 +12,32 @@ import {
   type ChainLevel,
   type LeaveRequest,
 } from '@attendance/contract';
+import { covers } from '@attendance/rules';
 import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Actions, Dialog, Facts, Note, QueryState, fileUrl } from '../../kit';
 import {
   ApproveDialog,
+  CancelDialog,
   ReassignDialog,
   RejectDialog,
   RevokeDialog,
+  ShortenDialog,
 } from './action-dialogs';
 import { Briefing } from './Briefing';
-import { MarkBadge, useOpenRequest } from './columns';
+import { MarkBadge, useOpenEntry, useOpenRequest } from './columns';
 
 const ACTION_DIALOGS = {
   approve: ApproveDialog,
   reject: RejectDialog,
   reassign: ReassignDialog,
   revoke: RevokeDialog,
+  shorten: ShortenDialog,
+  cancel: CancelDialog,
 };
 type Action = keyof typeof ACTION_DIALOGS;
+type Fact = [label: string, value: ReactNode];
 
 /** The request that the address names. */
 export function OpenRequest(): ReactNode {
@@ -72,7 +80,7 @@ function RequestDialog({
           <>
             <Details request={request} />
             <ActionButtons
-              can={request.can}
+              request={request}
               onChoose={action => setActing({ action, request })}
             />
           </>
@@ -95,6 +103,10 @@ function Details({ request }: { request: LeaveRequest }): ReactNode {
       {attachment.name}
     </Anchor>
   );
+  const written: Fact[] = [
+    [t('common.reason'), request.reason],
+    [t('requests.attachment.title'), link],
+  ];
   return (
     <>
       <Group gap="xs">
@@ -108,8 +120,11 @@ function Details({ request }: { request: LeaveRequest }): ReactNode {
             t('requests.submitted'),
             momentWords(request.createdAt, request.timeZone),
           ],
-          [t('common.reason'), request.reason],
-          [t('requests.attachment.title'), link],
+          ...requestDetails(request).map<Fact>(({ label, value }) => [
+            label,
+            value,
+          ]),
+          ...(request.shown === 'whole' ? written : []),
         ]}
       />
       <Briefing request={request} size="sm" />
@@ -179,23 +194,51 @@ function Levels({
 }
 
 function ActionButtons({
-  can,
+  request,
   onChoose,
 }: {
-  can: LeaveRequest['can'];
+  request: LeaveRequest;
   onChoose(action: Action): void;
 }): ReactNode {
   const { t } = useTranslation();
+  const [, openRequest] = useOpenRequest();
+  const [, openEntry] = useOpenEntry();
+  const { id, can, entry, status, revision, currentLevel } = request;
+  const justAppeared = useJustAppeared(
+    [id, status, revision, currentLevel].join(),
+  );
   const button = (action: Action, label: string): ReactNode => (
     <Button
       variant={action === 'approve' ? undefined : 'default'}
+      disabled={justAppeared}
       onClick={() => onChoose(action)}
     >
       {label}
     </Button>
   );
+  const hasOrder = covers(request, 'extra hours') && status === 'approved';
+  const hasSeveralDates =
+    covers(request, 'days off', 'days elsewhere') &&
+    request.start < request.end;
   return (
     <Actions>
+      {(entry ?? hasOrder) && (
+        <Button
+          variant="default"
+          onClick={() => {
+            openRequest(null);
+            openEntry(entry?.id ?? id);
+          }}
+        >
+          {entry
+            ? t('requests.entry.open', { number: entry.size })
+            : t('requests.order.title')}
+        </Button>
+      )}
+      {can.cancel && button('cancel', t('requests.cancel.action'))}
+      {can.revoke &&
+        hasSeveralDates &&
+        button('shorten', t('requests.withdraw.shorten'))}
       {can.revoke && button('revoke', t('requests.admin.revoke'))}
       {can.reassign && button('reassign', t('requests.admin.reassign'))}
       {can.decide && button('reject', t('requests.approvals.reject'))}

@@ -11,7 +11,11 @@ import {
   Toolbar,
   useUrlState,
 } from '../../kit';
-import { useOpenRequest, useRequestColumns } from './columns';
+import {
+  useOpenRequest,
+  useRequestColumns,
+  useStackedWhenNarrow,
+} from './columns';
 
 interface Props {
   label: string;
@@ -25,9 +29,9 @@ function RequestTable({ label, emptyTitle, query }: Props): ReactNode {
     <PagedTable
       label={label}
       query={query}
-      columns={Object.values(useRequestColumns())}
+      columns={useStackedWhenNarrow(Object.values(useRequestColumns()))}
       rowKey={request => request.id}
-      onOpen={request => open(request.id)}
+      onOpen={({ id, shown }) => shown !== 'decision' && open(id)}
       empty={{ icon: ClipboardList, title: emptyTitle }}
     />
   );

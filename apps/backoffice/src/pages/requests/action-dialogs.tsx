@@ -1,13 +1,30 @@
-import { decisionOn, useSchemaForm, useWrite } from '@attendance/client';
 import {
+  decisionOn,
+  entryOutcomeWords,
+  useSchemaForm,
+  useWrite,
+} from '@attendance/client';
+import {
+  DateText,
   DecisionFields,
   ReassignFields,
+  WithdrawalFields,
   approvalCalls,
+  requestCalls,
+  teamRequestCalls,
   type LeaveRequest,
 } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDialog, ReasonDialog, TextAreaField, showDone } from '../../kit';
+import {
+  ConfirmDialog,
+  DateField,
+  FormDialog,
+  ReasonDialog,
+  TextAreaField,
+  showDone,
+} from '../../kit';
+import { useClientId } from '../../kit/useClientId';
 import { ApproverField } from './ApproverField';
 
 interface Props {
@@ -134,5 +151,78 @@ export function RevokeDialog({
     >
       {t('requests.admin.revokeMessage')}
     </ReasonDialog>
+  );
+}
+
+export function CancelDialog({
+  request: { id },
+  onDone,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const cancel = useWrite(
+    requestCalls.cancel,
+    finishWith(t('requests.cancel.done'), onDone),
+  );
+  return (
+    <ConfirmDialog
+      danger
+      title={t('requests.cancel.question')}
+      action={t('requests.cancel.action')}
+      onConfirm={() => cancel.mutateAsync({ params: { id } })}
+      onClose={onClose}
+    >
+      {t('requests.cancel.message')}
+    </ConfirmDialog>
+  );
+}
+
+/** HR enters a withdrawal for someone who came back early. */
+export function ShortenDialog({ request, onDone, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(WithdrawalFields.extend({ from: DateText }), {
+    id: useClientId(),
+    from: request.end,
+    reason: '',
+  });
+  const enter = useWrite(teamRequestCalls.enter, {
+    onSuccess({ items }) {
+      showDone(entryOutcomeWords(items));
+      onDone();
+    },
+  });
+  const title = t('requests.withdraw.shorten');
+  return (
+    <FormDialog
+      title={title}
+      action={title}
+      form={form}
+      onSubmit={fields =>
+        enter.mutateAsync({
+          body: {
+            ...fields,
+            type: 'withdrawal',
+            requestId: request.id,
+            employeeIds: [request.employeeId],
+          },
+        })
+      }
+      onClose={onClose}
+    >
+      <div>{t('requests.withdraw.shortenMessage')}</div>
+      <DateField
+        form={form}
+        name="from"
+        label={t('requests.withdraw.from')}
+        min={request.start}
+        max={request.end}
+      />
+      <TextAreaField
+        form={form}
+        name="reason"
+        label={t('common.reason')}
+        description={t('requests.form.reasonHint')}
+      />
+    </FormDialog>
   );
 }

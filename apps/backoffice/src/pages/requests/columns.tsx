@@ -5,7 +5,8 @@ import {
   type RequestMark,
 } from '@attendance/client';
 import type { LeaveRequest } from '@attendance/contract';
-import { Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonCell, StatusBadge, useUrlState, type Column } from '../../kit';
@@ -21,6 +22,29 @@ export function MarkBadge({ label, tone }: RequestMark): ReactNode {
 /** The request whose dialog is open. It lives in the address, so that a notice can link to it. */
 export function useOpenRequest(): ReturnType<typeof useUrlState> {
   return useUrlState('request');
+}
+
+/** The same for requests that were entered together. */
+export function useOpenEntry(): ReturnType<typeof useUrlState> {
+  return useUrlState('entry');
+}
+
+/** On a phone, a row's cells stand under each other in one column. */
+export function useStackedWhenNarrow(
+  columns: Column<LeaveRequest>[],
+): Column<LeaveRequest>[] {
+  const { t } = useTranslation();
+  const narrow = useMediaQuery('(max-width: 48em)', undefined, {
+    getInitialValueInEffect: false,
+  });
+  const cell = (request: LeaveRequest): ReactNode => (
+    <Stack gap={4}>
+      {columns.map(column => (
+        <div key={column.header}>{column.cell(request)}</div>
+      ))}
+    </Stack>
+  );
+  return narrow ? [{ header: t('requests.detail'), cell }] : columns;
 }
 
 export function useRequestColumns(): Record<

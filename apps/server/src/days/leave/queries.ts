@@ -1,9 +1,5 @@
 import type { DateRange } from '@attendance/rules';
-import {
-  inserter,
-  ofCompany,
-  prepared,
-} from '../../platform/database/prepared';
+import { ofCompany, prepared } from '../../platform/database/prepared';
 import { UNUSUAL_DAY } from '../indexes';
 import type { Slice } from '../queries';
 import type { Db } from '../../platform/database/database';
@@ -13,26 +9,6 @@ interface Whose {
   companyId: string;
   employeeId: string;
 }
-
-export const insertAdjustments = inserter('leaveAdjustments');
-
-export const adjustmentsOf = prepared(
-  (db, { companyId, employeeId, year }: Whose & { year: number }) =>
-    db
-      .selectFrom('leaveAdjustments')
-      .innerJoin('employees', 'employees.id', 'byId')
-      .select([
-        'leaveAdjustments.id',
-        'days',
-        'reason',
-        'at',
-        'fullName as byName',
-      ])
-      .where('employeeId', '=', employeeId)
-      .where('year', '=', year)
-      .where(ofCompany('leaveAdjustments', companyId))
-      .orderBy('at'),
-);
 
 export const daysWithLeave = prepared(
   (db, { companyId, employeeId, from, to }: Whose & DateRange) =>

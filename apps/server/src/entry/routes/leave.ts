@@ -1,16 +1,9 @@
-import {
-  approvalCalls,
-  balanceCalls,
-  leaveKindCalls,
-} from '@attendance/contract';
-import { dateAt, monthRange, yearOf, yearRange } from '@attendance/rules';
+import { approvalCalls, leaveKindCalls } from '@attendance/contract';
+import { monthRange } from '@attendance/rules';
 import type { FastifyInstance } from 'fastify';
 import { companyScope } from '../../organisation/accounts/callers';
 import { mapPage } from '../../platform/database/paging';
-import { readDays } from '../../days/read';
 import { route } from '../http/route';
-import { loadPerson } from '../../organisation/people/person';
-import { adjustBalance } from '../../features/requests/adjustments';
 import {
   addKind,
   changeKind,
@@ -18,36 +11,13 @@ import {
   titleOf,
 } from '../../features/requests/kinds';
 import { teamLeavePage } from '../../features/requests/list-queries';
-import {
-  limitedTo,
-  assertMay,
-} from '../../organisation/permissions/permissions';
-import { balanceOf } from '../../days/leave/balance';
+import { limitedTo } from '../../organisation/permissions/permissions';
+import { balanceRoutes } from './balance';
 
 export function leaveRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(app, balanceCalls.read, async ({ caller, query, now }) => {
-    const owner = await loadPerson(
-      db.read,
-      caller.companyId,
-      query.employeeId ?? caller.id,
-    );
-    const { company, person } = owner;
-    await assertMay(db.read, caller, 'attendance.read', person);
-    const year =
-      query.year ?? yearOf(dateAt(now, company.zoneOf(person.branchId)));
-    // A window that has closed since can turn a day of leave into a worked one.
-    await readDays(db, company, [person], yearRange(year), now);
-    return balanceOf(db.read, owner, year);
-  });
-
-  route(app, balanceCalls.adjust, ({ caller, body, now }) =>
-    db.write(
-      { companyId: caller.companyId, employeeIds: [body.employeeId] },
-      tx => adjustBalance(tx, caller, body, now),
-    ),
-  );
+  balanceRoutes(app);
 
   route(app, approvalCalls.calendar, async ({ caller, query }) => {
     const { companyId } = caller;

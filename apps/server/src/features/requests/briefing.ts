@@ -158,9 +158,14 @@ export async function workDayOf(
 export async function colleaguesOn(
   db: Db,
   user: User,
-  { date, ...filter }: NameFilter & { date: LocalDate },
+  {
+    date,
+    employeeId = user.id,
+    ...filter
+  }: NameFilter & { date: LocalDate; employeeId?: string },
 ): Promise<Page<Colleague>> {
-  const { company, person } = await loadPerson(db, user.companyId, user.id);
+  const { company, person } = await loadPerson(db, user.companyId, employeeId);
+  await assertMay(db, user, 'attendance.read', person);
   const page = await colleaguePage(db, person, filter);
   const ids = page.items.map(({ id }) => id);
   const people = await loadPeople(db, company.id, ids);

@@ -1,13 +1,12 @@
 import {
   requestRefusals,
-  type LeaveBalance,
+  LeaveBalance,
   type LeaveKind,
 } from '@attendance/contract';
 import {
   REQUEST_RULES,
   claimRefusal,
   claimedSpan,
-  costIn,
   covers,
   dayOn,
   daysInARow,
@@ -24,7 +23,7 @@ import {
   type StandingClaim,
   type Timeline,
 } from '@attendance/rules';
-import { balanceOf } from '../../days/leave/balance';
+import { assertLeaveFits, balanceOf } from '../../days/leave/balance';
 import { claimOf, type PeriodColumns } from '../../days/leave/claims';
 import type { Person } from '../../organisation/people/person';
 import { Refusal } from '../../platform/refusal';
@@ -89,25 +88,12 @@ export async function balancesFor(
   asked: Asked,
 ): Promise<LeaveBalance[]> {
   if (!drawsOnBalance(asked.withdrawsType ?? asked.type)) return [];
-  const ledger = dossier.ledgerOf(person);
+  const owner = dossier.ledgerOf(person);
   const balances: LeaveBalance[] = [];
-  for (const year of yearsIn(claimOf(asked))) {
-    const { history, ...balance } = await balanceOf(
-      dossier.db,
-      ledger,
-      year,
-      asked.id,
+  for (const year of yearsIn(claimOf(asked)))
+    balances.push(
+      LeaveBalance.parse(await balanceOf(dossier.db, owner, year, asked.id)),
     );
-    const unsaved = dossier
-      .standingOf(person)
-      .filter(({ id, type }) => drawsOnBalance(type) && id !== asked.id)
-      .filter(({ id }) => !history.some(entry => entry.id === id))
-      .flatMap(row => leaveCosts(ledger.schedule, claimOf(row)));
-    balances.push({
-      ...balance,
-      pending: balance.pending + costIn(year, unsaved),
-    });
-  }
   return balances;
 }
 
@@ -134,7 +120,6 @@ export async function assess(
   if (covers(asked, 'shifts')) assertSwappable(dossier, person, asked);
 
   const timeline = dossier.timelineOf(person);
-  const balances = await balancesFor(dossier, person, asked);
   const refusal = claimRefusal(claim, {
     now: dossier.now,
     schedule: timeline.facts.schedule,
@@ -145,12 +130,21 @@ export async function assess(
     others: othersBeside(dossier, person, asked).filter(
       other => sending || other.approved,
     ),
-    balances: sending
-      ? balances
-      : balances.map(balance => ({ ...balance, pending: 0 })),
   });
   if (refusal)
     throw new Refusal(requestRefusals[refusal.reason], refusal.values);
+
+  if (!drawsOnBalance(asked.type)) return;
+  const owner = dossier.ledgerOf(person);
+  const costs = [...dossier.unsavedOf(person), asked]
+    .filter(({ type }) => drawsOnBalance(type))
+    .flatMap(each => leaveCosts(owner.schedule, claimOf(each)));
+  await assertLeaveFits(
+    dossier.db,
+    owner,
+    { id: asked.id, costs },
+    { besidePending: sending },
+  );
 }
 
 /** The refusal that a request meets if it comes with no attachment. */

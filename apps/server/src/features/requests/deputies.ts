@@ -8,12 +8,8 @@ import { randomUUID } from 'node:crypto';
 import { audit } from '../../organisation/audit/audit';
 import type { Db } from '../../platform/database/database';
 import { HR, notify, publish } from '../../organisation/events/publish';
-import {
-  Refusal,
-  conflict,
-  forbidden,
-  orNotFound,
-} from '../../platform/refusal';
+import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
+import { idInUse } from '../../platform/repeats';
 import { loadPerson, type Person } from '../../organisation/people/person';
 import { deputiesAround, standsInNow } from './chains';
 import { deleteDeputy, findDeputy, insertDeputies } from './deputy-queries';
@@ -76,8 +72,7 @@ export async function nameDeputy(
   }
   if (to < dateAt(now, company.zoneOf(person.branchId)))
     throw new Refusal(requestRefusals.deputy_in_past, {}, { field: 'to' });
-  if ((await insertDeputies(tx, [row])).length === 0)
-    throw conflict(['That id is taken', 'Id itu sudah dipakai'], 'id');
+  if ((await insertDeputies(tx, [row])).length === 0) throw idInUse();
   await audit(
     tx,
     user,

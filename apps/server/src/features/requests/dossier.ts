@@ -65,6 +65,7 @@ function datesAround(period: RequestPeriod): DateRange | undefined {
 
 /** What is on file that bears on some requests, read in a fixed number of queries. */
 export class Dossier {
+  private readonly unsaved: RequestRow[] = [];
   private readonly timelines = new Map<string, Timeline>();
 
   private constructor(
@@ -163,17 +164,18 @@ export class Dossier {
   }
 
   /** A person's pending and approved requests around the dates. */
-  standingOf({ id }: Person): readonly RequestRow[] {
-    return this.contents.standing.get(id) ?? [];
+  standingOf(person: Person): RequestRow[] {
+    const stored = this.contents.standing.get(person.id) ?? [];
+    return [...stored, ...this.unsavedOf(person)];
   }
 
   /** Lets the checks that follow see a request that is not stored yet. */
   add(row: RequestRow): void {
-    const { standing } = this.contents;
-    standing.set(row.employeeId, [
-      ...(standing.get(row.employeeId) ?? []),
-      row,
-    ]);
+    this.unsaved.push(row);
+  }
+
+  unsavedOf({ id }: Person): RequestRow[] {
+    return this.unsaved.filter(row => row.employeeId === id);
   }
 
   /** The request that a withdrawal names. */

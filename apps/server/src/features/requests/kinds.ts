@@ -11,7 +11,8 @@ import { audit, type Author } from '../../organisation/audit/audit';
 import { bit } from '../../platform/schema/columns';
 import type { Db } from '../../platform/database/database';
 import { EVERYONE, publish } from '../../organisation/events/publish';
-import { Refusal, conflict, orNotFound } from '../../platform/refusal';
+import { Refusal, orNotFound } from '../../platform/refusal';
+import { idInUse } from '../../platform/repeats';
 import { saveKind, storedKinds } from './leave-queries';
 import type { RequestRow } from './queries';
 
@@ -140,8 +141,7 @@ export async function addKind(
   const stored = kinds.find(kind => kind.id === id);
   if (stored) return { kind: stored, created: false };
   // A day names its leave by the kind's id, or else by the type.
-  if (id in REQUEST_TITLES)
-    throw conflict(['That id is taken', 'Id itu sudah dipakai'], 'id');
+  if (id in REQUEST_TITLES) throw idInUse();
   if (kinds.length >= MAX_KINDS)
     throw new Refusal(requestRefusals.too_many_kinds, { limit: MAX_KINDS });
   return { kind: await storeKind(tx, author, id, fields), created: true };

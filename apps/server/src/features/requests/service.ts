@@ -1,5 +1,5 @@
 import { requestRefusals, type RequestFields } from '@attendance/contract';
-import type { Instant } from '@attendance/rules';
+import { sends, type Instant } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { claimOf, periodColumnsOf } from '../../days/leave/claims';
 import { changeRequest } from '../../days/leave/queries';
@@ -7,6 +7,7 @@ import { ownScope } from '../../organisation/accounts/callers';
 import type { User } from '../../organisation/permissions/permissions';
 import type { Db } from '../../platform/database/database';
 import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
+import { idInUse } from '../../platform/repeats';
 import { assertPending, withRequest, type Transactions } from './access';
 import { claimAttachments, releaseAttachment } from './attachments';
 import { auditChange } from './audit';
@@ -41,10 +42,11 @@ export async function fileOwnRequest(
   const { id = randomUUID() } = fields;
   const submission = { id, employeeId: user.id, fields };
   const [row] = await enterRequests(tx, user, [submission], now);
-  return {
-    row: row ?? orNotFound(await findRequest(tx, user.companyId, id)),
-    created: row !== undefined,
-  };
+  if (row) return { row, created: true };
+  const stored = orNotFound(await findRequest(tx, user.companyId, id));
+  if (sends(fields, 'request') && stored.withdrawsId !== fields.requestId)
+    throw idInUse();
+  return { row: stored, created: false };
 }
 
 export function createRequest(

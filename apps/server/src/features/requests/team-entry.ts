@@ -22,7 +22,7 @@ import {
   draftInSteps,
   enterRequests,
 } from './entry';
-import { requestsOfEntry, type RequestRow } from './queries';
+import { findRequest, requestsOfEntry, type RequestRow } from './queries';
 import { notifyAbout } from './waiting';
 
 interface Step {
@@ -159,7 +159,8 @@ export async function openEntry(
   now: Instant,
 ): Promise<{ rows: RequestRow[]; chains: Chains }> {
   const all = await requestsOfEntry(db, user.companyId, entryId);
-  orNotFound(all[0]);
+  if (all.length === 0)
+    all.push(orNotFound(await findRequest(db, user.companyId, entryId)));
   const company = await loadCompany(db, user.companyId);
   const chains = await Chains.load(db, company, all, now);
   const rows = all.filter(row => chains.shownTo(user, row) === 'whole');

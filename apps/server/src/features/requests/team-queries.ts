@@ -26,7 +26,7 @@ function members(db: Db, companyId: string, search?: string) {
       'branches.name as branchName',
     ])
     .where('employees.companyId', '=', companyId);
-  const columns = ['nameKey', 'employeeNumber', 'department'];
+  const columns = ['nameKey', 'employeeNumber', 'department', 'branches.name'];
   return search
     ? query.where(eb => eb.or(columns.map(column => contains(column, search))))
     : query;
