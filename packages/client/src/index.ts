@@ -7,6 +7,7 @@ export * from './i18n';
 export * from './just-appeared';
 export * from './live';
 export * from './months';
+export * from './new-id';
 export * from './people';
 export * from './requests';
 export * from './roster';

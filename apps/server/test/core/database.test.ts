@@ -15,7 +15,7 @@ import {
   punchesOf,
 } from '../../src/features/clocking/punches/queries';
 import { rowsOf } from '../../src/workflows/records/queries';
-import { daysWithLeave } from '../../src/features/requests/leave-queries';
+import { daysWithLeave } from '../../src/days/leave/queries';
 import { DATABASE_FILE, openStorage } from '../../src/platform/storage';
 import { temporaryFolder } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
