@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { AuditFilter, AuditLogEntry } from './audit/log';
 import { endpoints } from './core/endpoint';
 import {
   ById,
   DateText,
   Id,
-  InstantText,
   Latitude,
   Longitude,
   Paging,
@@ -56,7 +56,11 @@ export const CompanySettings = z.object({
   leavePolicy: LeavePolicySettings,
 });
 
-export const Company = CompanySettings.extend({ id: Id });
+/** `workWeek` is today's. */
+export const Company = CompanySettings.extend({
+  id: Id,
+  plannedWorkWeeks: z.array(z.object({ from: DateText, days: WorkWeek })),
+});
 export type Company = z.output<typeof Company>;
 
 export const SettingsChange = CompanySettings.extend({
@@ -85,18 +89,7 @@ export const Branch = BranchFields.extend({
 });
 export type Branch = z.output<typeof Branch>;
 
-export const AuditEntry = z.object({
-  id: z.number(),
-  at: InstantText,
-  actorId: Id.nullable(),
-  actorName: z.string().nullable(),
-  action: z.string(),
-  subjectId: z.string().nullable(),
-  /** Set when the subject is an employee. */
-  subjectName: z.string().nullable(),
-  detail: z.record(z.string(), z.unknown()),
-});
-export type AuditEntry = z.output<typeof AuditEntry>;
+export type AuditEntry = AuditLogEntry;
 
 export const companyCalls = endpoints({
   read: {
@@ -115,6 +108,14 @@ export const companyCalls = endpoints({
     body: SettingsChange,
     response: Company,
   },
+  cancelWorkWeek: {
+    method: 'DELETE',
+    path: '/admin/company/work-weeks/:date',
+    summary: 'Cancel the work week that is planned from a date',
+    access: 'hr',
+    params: z.object({ date: DateText }),
+    response: Company,
+  },
   branches: {
     method: 'GET',
     path: '/admin/branches',
@@ -129,7 +130,7 @@ export const companyCalls = endpoints({
     path: '/admin/branches',
     summary: 'Add a branch',
     access: 'hr',
-    body: BranchFields.extend({ id: z.uuid().optional() }),
+    body: BranchFields.extend({ id: Id.optional() }),
     response: Branch,
     creates: true,
   },
@@ -147,7 +148,7 @@ export const companyCalls = endpoints({
     path: '/admin/audit',
     summary: 'The audit log, newest first',
     access: 'hr',
-    query: Paging.extend({ subjectId: Id.optional() }),
-    response: pageOf(AuditEntry),
+    query: AuditFilter,
+    response: pageOf(AuditLogEntry),
   },
 });

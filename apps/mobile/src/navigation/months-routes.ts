@@ -8,6 +8,8 @@ import {
   SummaryScreen,
 } from '../screens/attendance/SummaryScreen';
 import { TeamTodayScreen } from '../screens/attendance/TeamTodayScreen';
+import { useReminders } from '../scheduling/useReminders';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import type { Area } from './area';
 
 declare module './routes' {
@@ -15,6 +17,7 @@ declare module './routes' {
     TeamToday: undefined;
     MemberSummary: { employeeId: string; fullName: string };
     Shifts: undefined;
+    Schedule: { date?: string } | undefined;
     MonthClose: undefined;
   }
 }
@@ -24,9 +27,11 @@ export const monthsArea: Area = {
     TeamToday: TeamTodayScreen,
     MemberSummary: MemberSummaryScreen,
     Shifts: ShiftsScreen,
+    Schedule: ScheduleScreen,
     MonthClose: MonthCloseScreen,
   },
   tabs: { Summary: SummaryScreen },
+  background: [useReminders],
   homeTiles: [
     {
       icon: Users,

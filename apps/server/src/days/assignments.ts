@@ -9,12 +9,18 @@ import {
   type Schedule,
 } from '@attendance/rules';
 import type { Company } from '../organisation/company/company';
-import { notify, publish, watchersOf } from '../organisation/events/publish';
+import {
+  notifyAll,
+  publish,
+  watchersOf,
+  type NewNotice,
+} from '../organisation/events/publish';
 import { loadPeople } from '../organisation/people/person';
 import type { Db } from '../platform/database/database';
 import { chunksOf, groupBy } from '../platform/database/prepared';
 import { orNotFound } from '../platform/refusal';
 import type { Row } from '../platform/schema/tables';
+import { repricePendingLeave } from './leave/costs';
 import { loadSchedules } from './ledger';
 import { PEOPLE_PER_BATCH, recountStored } from './recount';
 import {
@@ -58,27 +64,13 @@ export function changedComingDates(
   });
 }
 
-async function tellOfChanges(
-  tx: Db,
-  companyId: string,
-  changes: readonly { id: string; dates: LocalDate[] }[],
-): Promise<void> {
-  const spans = changes
-    .filter(({ dates }) => dates.length > 0)
-    .map(({ id, dates }) => ({ id, ...spanOf(dates) }));
-  for (const alike of groupBy(spans, ({ from, to }) => from + to).values()) {
-    const { from, to } = orNotFound(alike[0]);
-    await notify(
-      tx,
-      companyId,
-      alike.map(({ id }) => id),
-      {
-        code: from === to ? 'schedule_day_changed' : 'schedule_changed',
-        values: { from, to },
-        link: { to: 'summary', id: from },
-      },
-    );
-  }
+function noticeOf(dates: readonly LocalDate[]): NewNotice {
+  const { from, to } = spanOf(dates);
+  return {
+    code: from === to ? 'schedule_day_changed' : 'schedule_changed',
+    values: { from, to },
+    link: { to: 'schedule', id: from },
+  };
 }
 
 /**
@@ -106,18 +98,19 @@ export async function storeAssignments(
       people.flatMap(({ id }) => entriesOf.get(id) ?? []),
     );
     await recountStored(tx, company, range, now, people);
+    await repricePendingLeave(tx, company, people, range);
     await publish(tx, company.id, 'roster', people.flatMap(watchersOf));
     if (!tell) continue;
     const after = await loadSchedules(tx, company, people, range);
-    const changes = people.map(({ id }, index) => ({
-      id,
-      dates: changedComingDates(
+    const notices = people.flatMap(({ id }, index) => {
+      const dates = changedComingDates(
         orNotFound(before[index]),
         orNotFound(after[index]),
         datesOf(id),
         now,
-      ),
-    }));
-    await tellOfChanges(tx, company.id, changes);
+      );
+      return dates.length > 0 ? { to: [id], notice: noticeOf(dates) } : [];
+    });
+    await notifyAll(tx, company.id, notices);
   }
 }

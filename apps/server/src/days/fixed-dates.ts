@@ -1,5 +1,6 @@
 import {
   hasBegun,
+  isWithdrawable,
   planFor,
   withEntries,
   type Instant,
@@ -23,7 +24,13 @@ export function whyFixed(
   if (plans.some(plan => hasBegun(plan, now))) return 'begun';
   if (punches.some(punch => punch.workDate === date)) return 'punch';
   if (
-    requests.some(({ fromDate, toDate }) => fromDate <= date && date <= toDate)
+    requests.some(
+      ({ status, type, fromDate, toDate }) =>
+        status === 'approved' &&
+        isWithdrawable(type) &&
+        fromDate <= date &&
+        date <= toDate,
+    )
   )
     return 'request';
   return undefined;

@@ -68,6 +68,29 @@ test('a branch needs a radius of 50 to 1000 m, an Indonesian zone and a name of 
   });
 });
 
+test('a leave policy is changed part by part, and the audit log has each old value', async () => {
+  const { hr } = await newCompany(server);
+  const change = async leavePolicy =>
+    (await hr.call(companyCalls.update, { body: { leavePolicy } })).leavePolicy;
+  await change({ carryOverDays: 6, carryOverUntil: '03-31' });
+  expect(await change({ prorate: true })).toEqual({
+    waitingMonths: 0,
+    prorate: true,
+    carryOverDays: 6,
+    carryOverUntil: '03-31',
+  });
+  expect((await hr.call(companyCalls.audit)).items[0]).toMatchObject({
+    action: 'company.change',
+    actorName: 'Hana HR',
+    changes: [{ field: 'prorate', from: false, to: true }],
+  });
+  await expect(change({ carryOverUntil: '02-29' })).rejects.toThrow('MM-DD');
+  expect(await change(null)).toMatchObject({
+    prorate: false,
+    carryOverDays: 0,
+  });
+});
+
 test("the audit log names who changed what, and holds no personal field's value", async () => {
   const { hr, add } = await newCompany(server);
   const { id } = await add({ fullName: 'Sari' });

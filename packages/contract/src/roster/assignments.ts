@@ -1,10 +1,21 @@
 import { daysBetween } from '@attendance/rules';
 import { z } from 'zod';
 import { endpoints } from '../core/endpoint';
-import { DateText, Id, Paging, pageOf, saying } from '../core/fields';
+import {
+  DateText,
+  Flag,
+  Id,
+  InstantText,
+  TimeZone,
+  pageOf,
+  saying,
+} from '../core/fields';
+import { refusals } from '../core/refusals';
 
-/** People times dates in one call. */
+/** People times dates in one call that lists what it stored. */
 export const MAX_ASSIGNMENTS = 50_000;
+/** The same for a call that only counts: two months for 10,000 people. */
+export const MAX_ROSTER_CELLS = 620_000;
 
 export const ShiftAssignment = z.object({
   id: Id,
@@ -21,29 +32,33 @@ export const PeopleOnDates = z.object({
   employeeIds: EmployeeIds,
   dates: z.array(DateText).min(1).max(366),
 });
+export type PeopleOnDates = z.output<typeof PeopleOnDates>;
 
 export const Assignment = PeopleOnDates.extend({
   shiftId: Id.nullable(),
-  /** Leaves out the dates that are a holiday for the person. */
+  /** Leaves alone the holidays on which the person's branch is closed. */
   keepHolidays: z.boolean().optional(),
 });
 export type Assignment = z.output<typeof Assignment>;
 
-/** For an object with `from` and `to`: the dates run forward, over a limited stretch. */
-const spanningAtMost = (days: number) =>
-  z.refine<{ from: string; to: string }>(
-    ({ from, to }) => to >= from && daysBetween(from, to) < days,
-    saying(
-      [
-        `End on or after the start, within ${days} days`,
-        `Akhiri pada atau setelah tanggal mulai, dalam ${days} hari`,
-      ],
-      ['to'],
-    ),
-  );
+/** Null brings the people back to their own branch. */
+export const Lending = PeopleOnDates.extend({ branchId: Id.nullable() });
+export type Lending = z.output<typeof Lending>;
 
+/** Dates that run forward, over a limited stretch. */
 export const spanOfAtMost = (days: number) =>
-  z.object({ from: DateText, to: DateText }).check(spanningAtMost(days));
+  z
+    .object({ from: DateText, to: DateText })
+    .refine(
+      ({ from, to }) => to >= from && daysBetween(from, to) < days,
+      saying(
+        [
+          `End on or after the start, within ${days} days`,
+          `Akhiri pada atau setelah tanggal mulai, dalam ${days} hari`,
+        ],
+        ['to'],
+      ),
+    );
 
 export const DateSpan = spanOfAtMost(366);
 
@@ -59,90 +74,100 @@ export const WeekCopy = FilledSpan.safeExtend({
 });
 export type WeekCopy = z.output<typeof WeekCopy>;
 
-export const RotationFields = FilledSpan.safeExtend({
-  crews: z.array(EmployeeIds).min(1).max(12),
-  steps: z
-    .array(z.object({ shiftId: Id.nullable(), days: z.int().min(1).max(31) }))
-    .min(1)
-    .max(62),
-  offsetDays: z.int().min(0).max(366).nullable().optional(),
+/** What every change of the roster takes in its query. */
+export const FillOptions = z.object({
+  preview: Flag.optional(),
+  /** For a manager: leave out the dates that only HR may change, where they would refuse the whole. */
+  skipFixed: Flag.optional(),
 });
-export type RotationFields = z.output<typeof RotationFields>;
+export type FillOptions = z.output<typeof FillOptions>;
 
+export const SKIP_CAUSES = ['holiday', 'notEmployed', 'fixed'] as const;
+
+/** What a change did, or would do. It counts dates of people. */
 export const RosterChange = z.object({
   assigned: z.number(),
   cleared: z.number(),
+  skipped: z.record(z.enum(SKIP_CAUSES), z.number()),
+  /** The days that have begun, and are counted again under another shift. */
+  recounted: z.object({ people: z.number(), days: z.number() }),
+  /** The first 100 approved overtimes that a new shift overlaps. Those hours count as the shift alone. */
+  overtime: z.array(
+    z.object({
+      employeeId: Id,
+      fullName: z.string(),
+      start: InstantText,
+      end: InstantText,
+      timeZone: TimeZone,
+    }),
+  ),
 });
 export type RosterChange = z.output<typeof RosterChange>;
 
-export const PeopleFilter = Paging.extend({
-  search: z.string().trim().max(200).optional(),
-  branchId: Id.optional(),
-});
-export type PeopleFilter = z.output<typeof PeopleFilter>;
+const hrOnly = { status: 403, code: 'forbidden' };
 
-export const ListedEmployee = z.object({
-  employeeId: Id,
-  fullName: z.string(),
-  employeeNumber: z.string().nullable(),
-  branchName: z.string().nullable(),
+export const rosterRefusals = refusals({
+  date_begun: {
+    ...hrOnly,
+    wording: [
+      "{{name}}'s shift on {{date}} has begun, or would have, so only HR can change that date",
+      'Shift {{name}} pada {{date}} sudah atau seharusnya sudah dimulai, jadi hanya HRD yang dapat mengubah tanggal itu',
+    ],
+  },
+  date_punch: {
+    ...hrOnly,
+    wording: [
+      '{{name}} has clocked on {{date}}, so only HR can change that date',
+      '{{name}} sudah absen pada {{date}}, jadi hanya HRD yang dapat mengubah tanggal itu',
+    ],
+  },
+  date_request: {
+    ...hrOnly,
+    wording: [
+      '{{name}} has an approved request on {{date}}, so only HR can change that date',
+      '{{name}} memiliki pengajuan yang disetujui pada {{date}}, jadi hanya HRD yang dapat mengubah tanggal itu',
+    ],
+  },
+  shift_retired: {
+    wording: [
+      'The shift {{name}} is retired',
+      'Shift {{name}} sudah tidak dipakai',
+    ],
+  },
 });
-export type ListedEmployee = z.output<typeof ListedEmployee>;
 
-export const RosterCell = z.object({
-  date: DateText,
-  shiftId: Id.nullable(),
-  working: z.boolean(),
-  /** False where the date follows the work week and the default shift. */
-  assigned: z.boolean(),
-  holiday: z.string().nullable(),
-});
-export type RosterCell = z.output<typeof RosterCell>;
-
-export const RosterRow = ListedEmployee.extend({ days: z.array(RosterCell) });
-export type RosterRow = z.output<typeof RosterRow>;
+const filling = {
+  method: 'POST',
+  access: 'approver',
+  query: FillOptions,
+  response: RosterChange,
+} as const;
 
 export const assignmentCalls = endpoints({
   assign: {
-    method: 'POST',
+    ...filling,
     path: '/admin/shift-assignments',
     summary: 'Give people a shift, or a day off, on some dates',
-    access: 'hr',
     body: Assignment,
-    response: pageOf(ShiftAssignment),
+    response: pageOf(ShiftAssignment).extend(RosterChange.shape),
     creates: true,
   },
   clear: {
-    method: 'POST',
+    ...filling,
     path: '/admin/shift-assignments/clear',
     summary: 'Remove assignments, so that the dates follow the work week again',
-    access: 'hr',
     body: PeopleOnDates,
-    response: RosterChange,
   },
   copyWeek: {
-    method: 'POST',
+    ...filling,
     path: '/admin/shift-assignments/copy-week',
     summary: "Repeat one week's assignments over other dates",
-    access: 'hr',
     body: WeekCopy,
-    response: RosterChange,
   },
-  rotate: {
-    method: 'POST',
-    path: '/admin/shift-assignments/rotate',
-    summary: 'Put crews on a repeating cycle of shifts and days off',
-    access: 'hr',
-    body: RotationFields,
-    response: RosterChange,
-  },
-  grid: {
-    method: 'GET',
-    path: '/admin/roster',
-    summary: 'What each date holds for each person, for up to 62 days',
-    access: 'hr',
-    query: PeopleFilter.extend(DateSpan.shape).check(spanningAtMost(62)),
-    response: pageOf(RosterRow),
-    topics: ['roster', 'people', 'company'],
+  lend: {
+    ...filling,
+    path: '/admin/shift-assignments/lend',
+    summary: 'Lend people to another branch on some dates, or take them back',
+    body: Lending,
   },
 });

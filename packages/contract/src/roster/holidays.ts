@@ -57,7 +57,7 @@ export const holidayCalls = endpoints({
     path: '/admin/holidays',
     summary: 'Add a holiday, for the company or one branch',
     access: 'hr',
-    body: HolidayFields.extend({ id: z.uuid().optional() }),
+    body: HolidayFields.extend({ id: Id.optional() }),
     response: Holiday,
     creates: true,
   },

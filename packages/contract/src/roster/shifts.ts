@@ -70,7 +70,7 @@ const ShiftLabel = z.object({
 });
 
 export const ShiftFields = ShiftTimesFields.safeExtend({
-  id: z.uuid().optional(),
+  id: Id.optional(),
   ...ShiftLabel.shape,
 });
 export type ShiftFields = z.output<typeof ShiftFields>;
@@ -140,6 +140,15 @@ export const shiftCalls = endpoints({
     access: 'hr',
     params: ById,
     body: ShiftChange,
+    response: ListedShift,
+  },
+  cancelPlannedTimes: {
+    method: 'DELETE',
+    path: '/admin/shifts/:id/planned/:from',
+    summary:
+      'Cancel the times that are planned from a date, and the return from them',
+    access: 'hr',
+    params: ById.extend({ from: DateText }),
     response: ListedShift,
   },
 });

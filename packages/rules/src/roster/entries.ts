@@ -26,7 +26,7 @@ export function sameDuty(a: DayPlan, b: DayPlan): boolean {
 
 /** One person's schedule as their entries would leave it. */
 export function withEntries(
-  schedule: Schedule & { lentTo?: ReadonlyMap<LocalDate, string> },
+  schedule: Schedule,
   entries: readonly RosterEntry[],
 ): Schedule {
   const assignments = new Map(schedule.assignments);
@@ -37,8 +37,7 @@ export function withEntries(
     else if (entry.lentTo) lentTo.set(entry.date, entry.lentTo);
     else lentTo.delete(entry.date);
   }
-  const changed = { ...schedule, assignments, lentTo };
-  return changed;
+  return { ...schedule, assignments, lentTo };
 }
 
 /** A working day with no shift begins at midnight. A day off can take a shift until it is over. */

@@ -1,3 +1,5 @@
+export * from './clock-times';
 export * from './entries';
 export * from './hours';
+export * from './plans';
 export * from './zones';

@@ -1,7 +1,8 @@
-import { useSchemaForm, useWrite } from '@attendance/client';
-import { BranchFields, companyCalls, type Branch } from '@attendance/contract';
+import { useBranchEditor } from '@attendance/client';
+import type { Branch } from '@attendance/contract';
 import { ZONES, zoneLabel } from '@attendance/rules';
 import { SimpleGrid, Text } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import type { ClipboardEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +11,6 @@ import {
   NumberField,
   SelectField,
   TextField,
-  changedValues,
   showDone,
 } from '../../kit';
 
@@ -25,16 +25,12 @@ export function BranchDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(
-    BranchFields,
-    branch ?? { name: '', radiusM: 100, timeZone: 'Asia/Jakarta' },
-  );
-  const create = useWrite(companyCalls.createBranch, {
+  const editor = useBranchEditor(branch, {
+    timeZone: 'Asia/Jakarta',
+    newId: randomId,
     onSuccess: () => showDone(),
   });
-  const update = useWrite(companyCalls.updateBranch, {
-    onSuccess: () => showDone(),
-  });
+  const { form } = editor;
 
   function pasteBoth(event: ClipboardEvent): void {
     const [, lat, lng] =
@@ -49,16 +45,8 @@ export function BranchDialog({
   return (
     <FormDialog
       title={t(branch ? 'people.branches.edit' : 'people.branches.add')}
-      form={form}
+      {...editor}
       onClose={onClose}
-      onSubmit={body =>
-        branch
-          ? update.mutateAsync({
-              params: { id: branch.id },
-              body: changedValues(form, body),
-            })
-          : create.mutateAsync({ body })
-      }
     >
       <TextField
         form={form}
@@ -103,6 +91,12 @@ export function BranchDialog({
           }))}
         />
       </SimpleGrid>
+      <CheckField
+        form={form}
+        name="worksOnHolidays"
+        label={t('roster.branch.worksOnHolidays')}
+        description={t('roster.branch.worksOnHolidaysHint')}
+      />
       {branch && (
         <CheckField
           form={form}

@@ -1,4 +1,4 @@
-import { usePages } from '@attendance/client';
+import { usePages, zoneMisfitText } from '@attendance/client';
 import { MAX_PAGE, companyCalls, type Branch } from '@attendance/contract';
 import { zoneLabel } from '@attendance/rules';
 import { Anchor, Button } from '@mantine/core';
@@ -38,11 +38,27 @@ export default function BranchesPage(): ReactNode {
         columns={[
           {
             header: t('common.name'),
-            cell: ({ name }) => <PersonCell name={name} />,
+            cell: ({ name, worksOnHolidays }) => (
+              <PersonCell
+                name={name}
+                details={
+                  worksOnHolidays ? [t('roster.branch.worksOnHolidays')] : []
+                }
+              />
+            ),
           },
           {
             header: t('people.branches.timeZone'),
-            cell: ({ timeZone }) => zoneLabel(timeZone),
+            cell: branch => (
+              <>
+                {zoneLabel(branch.timeZone)}{' '}
+                {zoneMisfitText(branch) && (
+                  <StatusBadge tone="warn">
+                    {t('roster.branch.checkZone')}
+                  </StatusBadge>
+                )}
+              </>
+            ),
           },
           {
             header: t('office.branches.position'),

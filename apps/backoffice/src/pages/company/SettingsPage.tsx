@@ -1,11 +1,16 @@
-import { useRead, useSchemaForm, useWrite } from '@attendance/client';
+import {
+  settingsQuestion,
+  useRead,
+  useSchemaForm,
+  useWrite,
+} from '@attendance/client';
 import {
   CompanySettings,
   DateText,
   companyCalls,
   type Company,
 } from '@attendance/contract';
-import { Box, Button, Radio, SimpleGrid, Stack } from '@mantine/core';
+import { Button, Radio, SimpleGrid, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -23,13 +28,17 @@ import {
   useBinding,
   useFormat,
 } from '../../kit';
+import { PlannedChange } from '../roster/PlannedChange';
+import { BackupsSection } from './BackupsSection';
+import { LeavePolicySection } from './LeavePolicySection';
 
 const Settings = CompanySettings.extend({ from: DateText });
 const LEVELS = ['one', 'two', 'three'] as const;
 
 function SettingsForm({ company }: { company: Company }): ReactNode {
   const { t } = useTranslation();
-  const { today } = useFormat();
+  const { today, weekday } = useFormat();
+  const cancelWeek = useWrite(companyCalls.cancelWorkWeek);
   const form = useSchemaForm(Settings, { ...company, from: today });
   const levels = useBinding(form, 'approvalLevels', 0);
   const { isSubmitting, dirtyFields } = form.formState;
@@ -42,6 +51,9 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
   return (
     <Form
       form={form}
+      question={values =>
+        settingsQuestion(company, changedValues(form, values), today)
+      }
       onSubmit={values =>
         update.mutateAsync({ body: changedValues(form, values) })
       }
@@ -85,6 +97,14 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
             description={t('office.employees.fromHint')}
           />
         )}
+        {company.plannedWorkWeeks.map(({ from, days }) => (
+          <PlannedChange
+            key={from}
+            from={from}
+            what={days.map(weekday).join(', ')}
+            onCancel={() => cancelWeek.mutateAsync({ params: { date: from } })}
+          />
+        ))}
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <DateField
             form={form}
@@ -101,6 +121,7 @@ function SettingsForm({ company }: { company: Company }): ReactNode {
           />
         </SimpleGrid>
       </Section>
+      <LeavePolicySection form={form} />
       <Section title={t('office.settings.selfies')}>
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <NumberField
@@ -127,11 +148,12 @@ export default function SettingsPage(): ReactNode {
   const company = useRead(companyCalls.read);
   return (
     <Page title={t('people.settings.title')}>
-      <Box maw={820}>
+      <Stack maw={820}>
         <QueryState query={company}>
           {data => <SettingsForm company={data} />}
         </QueryState>
-      </Box>
+        <BackupsSection />
+      </Stack>
     </Page>
   );
 }

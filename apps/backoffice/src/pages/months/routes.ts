@@ -12,7 +12,7 @@ export const monthsArea: Area = {
   pages: [
     {
       path: '/roster',
-      access: 'hr',
+      access: 'approver',
       Page: lazy(() => import('../roster/RosterPage')),
       menu: { label: 'roster.title', icon: CalendarRange, group: 'schedule' },
     },

@@ -1,4 +1,4 @@
-import { useRead, useWrite } from '@attendance/client';
+import { useJustAppeared, useRead, useWrite } from '@attendance/client';
 import { rosterCalls } from '@attendance/contract';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -9,7 +9,9 @@ import {
   showDone,
   showFailure,
   useFormat,
+  useQuestion,
 } from '../../kit';
+import { holidayQuestion } from './holiday-question';
 
 export function HolidayOffers({ year }: { year: number }): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +21,14 @@ export function HolidayOffers({ year }: { year: number }): ReactNode {
   const create = useWrite(rosterCalls.createHoliday, {
     onSuccess: () => showDone(),
   });
+  const [questionDialog, ask] = useQuestion();
+  const justMoved = useJustAppeared(String(offers?.length));
+
+  async function take(body: { date: string; name: string }): Promise<void> {
+    const question = await holidayQuestion(body);
+    if (!question || (await ask(question))) await create.mutateAsync({ body });
+  }
+
   if (!offers?.length) return null;
   return (
     <Section title={t('roster.offers')} subtitle={t('roster.offersHint')}>
@@ -45,13 +55,8 @@ export function HolidayOffers({ year }: { year: number }): ReactNode {
               <Button
                 size="xs"
                 variant="default"
-                disabled={create.isPending}
-                onClick={() =>
-                  create.mutate(
-                    { body: { date, name } },
-                    { onError: showFailure },
-                  )
-                }
+                disabled={create.isPending || justMoved}
+                onClick={() => void take({ date, name }).catch(showFailure)}
               >
                 {t('roster.takeOffer')}
               </Button>
@@ -59,6 +64,7 @@ export function HolidayOffers({ year }: { year: number }): ReactNode {
           },
         ]}
       />
+      {questionDialog}
     </Section>
   );
 }

@@ -1,6 +1,12 @@
 import { usePages, useSchemaForm, useWrite } from '@attendance/client';
-import { HolidayFields, rosterCalls, type Holiday } from '@attendance/contract';
+import {
+  HolidayFields,
+  Id,
+  rosterCalls,
+  type Holiday,
+} from '@attendance/contract';
 import { Button } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +19,13 @@ import {
   Page,
   PagedTable,
   TextField,
+  changedValues,
   showDone,
   useBranches,
   useFormat,
   useUrlState,
 } from '../../kit';
+import { holidayQuestion } from './holiday-question';
 import { HolidayOffers } from './HolidayOffers';
 import { Stepper } from './Stepper';
 
@@ -75,7 +83,7 @@ export default function HolidaysPage(): ReactNode {
             cell: holiday => (
               <IconButton
                 icon={Trash2}
-                label={t('roster.deleteHoliday', { name: holiday.name })}
+                label={t('roster.deleteNamed', { name: holiday.name })}
                 onClick={() => setDeleting(holiday)}
               />
             ),
@@ -89,8 +97,9 @@ export default function HolidaysPage(): ReactNode {
       {deleting && (
         <ConfirmDialog
           danger
-          title={t('roster.deleteHoliday', { name: deleting.name })}
+          title={t('roster.deleteNamed', { name: deleting.name })}
           action={t('common.delete')}
+          question={() => holidayQuestion(deleting)}
           onConfirm={() => remove.mutateAsync({ params: { id: deleting.id } })}
           onClose={() => setDeleting(undefined)}
         >
@@ -103,6 +112,8 @@ export default function HolidaysPage(): ReactNode {
   );
 }
 
+const HolidayForm = HolidayFields.extend({ id: Id });
+
 function HolidayDialog({
   holiday,
   onClose,
@@ -112,8 +123,8 @@ function HolidayDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(
-    HolidayFields,
-    holiday ?? { name: '', branchId: null },
+    HolidayForm,
+    holiday ?? { id: randomId(), name: '', branchId: null },
   );
   const onSuccess = (): void => showDone();
   const create = useWrite(rosterCalls.createHoliday, { onSuccess });
@@ -122,9 +133,13 @@ function HolidayDialog({
     <FormDialog
       title={t(holiday ? 'roster.editHoliday' : 'roster.newHoliday')}
       form={form}
+      question={values => holidayQuestion(values, holiday)}
       onSubmit={body =>
         holiday
-          ? update.mutateAsync({ params: { id: holiday.id }, body })
+          ? update.mutateAsync({
+              params: { id: holiday.id },
+              body: changedValues(form, body),
+            })
           : create.mutateAsync({ body })
       }
       onClose={onClose}

@@ -6,34 +6,49 @@ import {
 } from '@attendance/contract';
 import { addDays, isoWeekday } from '@attendance/rules';
 import { Button, Group, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, Toolbar, useFormat, useUrlState } from '../../kit';
-import { AssignDialog, CopyWeekDialog, DayAssignDialog } from './fill-dialogs';
+import {
+  Page,
+  PageTabs,
+  Toolbar,
+  useFormat,
+  useMe,
+  useUrlState,
+} from '../../kit';
+import { DayDialog } from './DayDialog';
+import { AssignDialog, CopyWeekDialog, LendDialog } from './fill-dialogs';
 import { HolidayWarning } from './HolidayWarning';
-import { PeopleFilters } from './PeopleFilters';
+import { PeopleFilters, usePeopleFilter } from './PeopleFilters';
 import { RosterGrid } from './RosterGrid';
 import { RotationDialog } from './RotationDialog';
+import { RotationsTab } from './RotationsTab';
+import { SheetMenu } from './SheetMenu';
 import { Stepper } from './Stepper';
 import { useSelection } from './useSelection';
 
-const DAYS_SHOWN = 14;
 const FILLS = {
+  assign: AssignDialog,
   copyWeek: CopyWeekDialog,
   rotation: RotationDialog,
-  assign: AssignDialog,
+  lend: LendDialog,
 };
 type Fill = keyof typeof FILLS;
 
-export default function RosterPage(): ReactNode {
+function WeeksTab(): ReactNode {
   const { t } = useTranslation();
   const { today } = useFormat();
+  const narrow = useMediaQuery('(max-width: 47.99em)', undefined, {
+    getInitialValueInEffect: false,
+  });
   const [chosenFrom, setFrom] = useUrlState('from');
   const from =
     DateText.safeParse(chosenFrom).data ??
     addDays(today, 1 - isoWeekday(today));
-  const range = { from, to: addDays(from, DAYS_SHOWN - 1) };
-  const selection = useSelection(range);
+  const range = { from, to: addDays(from, narrow ? 6 : 13) };
+  const view = { ...usePeopleFilter(), ...range };
+  const selection = useSelection(view);
   const number = selection.people.length;
   const [fill, setFill] = useState<Fill>();
   const [opened, open] = useState<{
@@ -41,46 +56,46 @@ export default function RosterPage(): ReactNode {
     cell: RosterCell;
   }>();
   const FillDialog = fill && FILLS[fill];
+  const size = narrow ? 'xs' : 'sm';
   return (
-    <Page
-      title={t('roster.title')}
-      subtitle={t('roster.gridHint')}
-      actions={
+    <>
+      {useMe().role === 'hr' && <HolidayWarning date={range.to} />}
+      <Group justify="space-between" gap="xs">
         <Stepper unit="Week" onStep={step => setFrom(addDays(from, 7 * step))}>
           {periodText(range)}
         </Stepper>
-      }
-    >
-      <HolidayWarning date={range.to} />
-      <Group justify="space-between" gap="xs">
         <Toolbar>
           <PeopleFilters />
-          <Button
-            variant="default"
-            loading={selection.loading}
-            onClick={number ? selection.clear : selection.selectAll}
-          >
-            {t(number ? 'roster.selectNone' : 'roster.selectAll')}
-          </Button>
-          <Text size="sm" c="dimmed" my="auto" aria-live="polite">
-            {number > 0 && t('roster.selected', { number })}
-          </Text>
+          <SheetMenu view={view} narrow={narrow} />
         </Toolbar>
-        <Group gap="xs">
-          {(Object.keys(FILLS) as Fill[]).map(name => (
-            <Button
-              key={name}
-              variant={name === 'assign' ? 'filled' : 'default'}
-              disabled={number === 0}
-              onClick={() => setFill(name)}
-            >
-              {t(`roster.${name}`)}
-            </Button>
-          ))}
-        </Group>
+      </Group>
+      <Group gap={narrow ? 6 : 'xs'}>
+        <Button
+          size={size}
+          variant="default"
+          loading={selection.loading}
+          onClick={number ? selection.clear : selection.selectAll}
+        >
+          {t(number ? 'roster.selectNone' : 'roster.selectAll')}
+        </Button>
+        {(Object.keys(FILLS) as Fill[]).map(name => (
+          <Button
+            key={name}
+            size={size}
+            variant={name === 'assign' ? 'filled' : 'default'}
+            disabled={number === 0}
+            onClick={() => setFill(name)}
+          >
+            {t(`roster.${name}`)}
+          </Button>
+        ))}
+        <Text size={size} c="dimmed" aria-live="polite">
+          {number > 0 && t('roster.selected', { number })}
+        </Text>
       </Group>
       <RosterGrid
-        range={range}
+        view={view}
+        narrow={narrow}
         selection={selection}
         onOpen={(person, cell) => open({ person, cell })}
       />
@@ -91,9 +106,25 @@ export default function RosterPage(): ReactNode {
           onClose={() => setFill(undefined)}
         />
       )}
-      {opened && (
-        <DayAssignDialog {...opened} onClose={() => open(undefined)} />
-      )}
+      {opened && <DayDialog {...opened} onClose={() => open(undefined)} />}
+    </>
+  );
+}
+
+export default function RosterPage(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('roster.title')} subtitle={t('roster.gridHint')}>
+      <PageTabs
+        tabs={[
+          { id: 'weeks', label: t('roster.weeks'), content: <WeeksTab /> },
+          {
+            id: 'rotations',
+            label: t('roster.rotations'),
+            content: <RotationsTab />,
+          },
+        ]}
+      />
     </Page>
   );
 }

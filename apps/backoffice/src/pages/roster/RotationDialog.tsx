@@ -1,28 +1,22 @@
-import { useSchemaForm, useShifts, useWrite } from '@attendance/client';
+import { call, useFill, useSchemaForm, useShifts } from '@attendance/client';
 import {
+  MAX_CREWS,
   RotationFields,
   rosterCalls,
   type ListedEmployee,
   type Shift,
 } from '@attendance/contract';
 import { addDays } from '@attendance/rules';
-import {
-  Fieldset,
-  Group,
-  NumberInput,
-  ScrollArea,
-  SimpleGrid,
-  Stack,
-} from '@mantine/core';
+import { Fieldset, Group, NumberInput, SimpleGrid, Stack } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormDialog, MultiSelectField, NumberField } from '../../kit';
-import { SpanFields, idsOf, showSaved, type FillProps } from './fill-dialogs';
+import { FormDialog, NumberField, TextField } from '../../kit';
+import { CrewPickers } from './CrewPickers';
+import { SpanFields, idsOf, showOutcome, type FillProps } from './fill-dialogs';
 import { RotationPreview } from './RotationPreview';
 import { RotationSteps } from './RotationSteps';
-
-const MOST_CREWS = 12;
 
 /** Equal crews, in the order of the roster. */
 function split(people: ListedEmployee[], count: number): string[][] {
@@ -49,8 +43,10 @@ export function RotationDialog({
   onClose,
 }: FillProps): ReactNode {
   const { t } = useTranslation();
-  const shifts = likelyShifts(useShifts());
+  const shifts = likelyShifts(useShifts().filter(shift => shift.active));
   const form = useSchemaForm(RotationFields, {
+    id: randomId(),
+    name: `${t('roster.rotation')} ${people[0]?.branchName ?? ''}`,
     from: range.from,
     to: addDays(range.from, 41),
     keepHolidays: true,
@@ -61,19 +57,20 @@ export function RotationDialog({
     ]),
   });
   const crews = useWatch({ control: form.control, name: 'crews' });
-  const rotate = useWrite(rosterCalls.rotate, { onSuccess: showSaved });
-  const mostCrews = Math.min(MOST_CREWS, people.length);
-  const free = (crew: number): ListedEmployee[] => {
-    const taken = new Set(crews.filter((_, other) => other !== crew).flat());
-    return people.filter(person => !taken.has(person.employeeId));
-  };
+  const fill = useFill<RotationFields>(
+    (body, query, options) =>
+      call(rosterCalls.rotate, { query, body }, options),
+    showOutcome,
+  );
+  const mostCrews = Math.min(MAX_CREWS, people.length);
+  const { errors } = form.formState;
   return (
     <FormDialog
       title={t('roster.rotation')}
       action={t('roster.applyRotation')}
       size={980}
       form={form}
-      onSubmit={body => rotate.mutateAsync({ body })}
+      {...fill}
       onClose={onClose}
     >
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
@@ -81,6 +78,12 @@ export function RotationDialog({
           <RotationSteps form={form} />
         </Fieldset>
         <Stack gap="xs">
+          <TextField
+            form={form}
+            name="name"
+            label={t('common.name')}
+            description={t('roster.rotationNameHint')}
+          />
           <SpanFields form={form} />
           <Group grow align="flex-start">
             <NumberInput
@@ -103,21 +106,14 @@ export function RotationDialog({
               placeholder={t('roster.offsetEven')}
             />
           </Group>
-          <ScrollArea.Autosize mah={260}>
-            {crews.map((_, crew) => (
-              <MultiSelectField
-                key={crew}
-                form={form}
-                name={`crews.${crew}`}
-                label={t('roster.crew', { number: crew + 1 })}
-                limit={50}
-                data={free(crew).map(person => ({
-                  value: person.employeeId,
-                  label: person.fullName,
-                }))}
-              />
-            ))}
-          </ScrollArea.Autosize>
+          <CrewPickers
+            crews={crews}
+            people={people}
+            errorOf={crew => errors.crews?.[crew]?.message}
+            onChange={next =>
+              form.setValue('crews', next, { shouldDirty: true })
+            }
+          />
         </Stack>
       </SimpleGrid>
       <RotationPreview form={form} />

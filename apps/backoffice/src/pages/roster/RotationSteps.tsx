@@ -1,5 +1,5 @@
-import { DAY_OFF, useShiftChoices } from '@attendance/client';
-import type { RotationFields } from '@attendance/contract';
+import { useShiftChoices } from '@attendance/client';
+import { DAY_OFF, type RotationFields } from '@attendance/contract';
 import { Button, Group, Input, Stack, Text } from '@mantine/core';
 import { X } from 'lucide-react';
 import type { ReactNode } from 'react';

@@ -1,24 +1,22 @@
-import { shiftHours, usePages, useShiftEditor } from '@attendance/client';
-import { rosterCalls, type Shift } from '@attendance/contract';
-import { Button, Group } from '@mantine/core';
+import { shiftLines, usePages, useWrite } from '@attendance/client';
+import { rosterCalls, type ListedShift } from '@attendance/contract';
+import { Button } from '@mantine/core';
 import { Clock } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  DateField,
-  FormDialog,
-  NumberField,
-  Page,
-  PagedTable,
-  TextField,
-  showDone,
-  useFormat,
-} from '../../kit';
+import { Page, PagedTable, StatusBadge } from '../../kit';
+import { PlannedChange } from './PlannedChange';
+import { ShiftDialog } from './ShiftDialog';
+import { ShiftName } from './ShiftName';
 
 export default function ShiftsPage(): ReactNode {
   const { t } = useTranslation();
-  const [editing, edit] = useState<{ shift?: Shift }>();
+  const [editing, edit] = useState<{ shift?: ListedShift }>();
   const shifts = usePages(rosterCalls.shifts);
+  const cancel = useWrite(rosterCalls.cancelPlannedTimes);
+  const retiredLast = shifts.items.toSorted(
+    (a, b) => Number(b.active) - Number(a.active),
+  );
   return (
     <Page
       title={t('roster.shifts')}
@@ -26,7 +24,7 @@ export default function ShiftsPage(): ReactNode {
     >
       <PagedTable
         label={t('roster.shifts')}
-        query={shifts}
+        query={{ ...shifts, items: retiredLast }}
         rowKey={shift => shift.id}
         onOpen={shift => edit({ shift })}
         empty={{
@@ -35,69 +33,50 @@ export default function ShiftsPage(): ReactNode {
           hint: t('roster.noShiftsHint'),
         }}
         columns={[
-          { header: t('common.name'), cell: shift => shift.name },
-          { header: t('roster.hours'), cell: shiftHours },
+          {
+            header: t('common.name'),
+            cell: shift => (
+              <>
+                <ShiftName shift={shift} />{' '}
+                {!shift.active && (
+                  <StatusBadge tone="muted">{t('roster.retired')}</StatusBadge>
+                )}
+              </>
+            ),
+          },
+          { header: t('roster.code'), cell: shift => shift.code },
+          {
+            header: t('roster.hours'),
+            cell: shift =>
+              shiftLines(shift).map(line => <div key={line}>{line}</div>),
+          },
           {
             header: t('roster.grace'),
             align: 'right',
             cell: shift => shift.graceMin,
           },
+          {
+            header: t('roster.planned'),
+            cell: ({ id, planned, graceMin }) =>
+              planned.map(plan => (
+                <PlannedChange
+                  key={plan.from}
+                  from={plan.from}
+                  what={[
+                    ...shiftLines(plan),
+                    ...(plan.graceMin === graceMin
+                      ? []
+                      : [t('roster.graceOf', { minutes: plan.graceMin })]),
+                  ].join('; ')}
+                  onCancel={() =>
+                    cancel.mutateAsync({ params: { id, from: plan.from } })
+                  }
+                />
+              )),
+          },
         ]}
       />
       {editing && <ShiftDialog {...editing} onClose={() => edit(undefined)} />}
     </Page>
-  );
-}
-
-function ShiftDialog({
-  shift,
-  onClose,
-}: {
-  shift?: Shift;
-  onClose(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { form, save } = useShiftEditor(shift, useFormat().today, () =>
-    showDone(),
-  );
-  return (
-    <FormDialog
-      title={t(shift ? 'roster.editShift' : 'roster.newShift')}
-      form={form}
-      onSubmit={save}
-      onClose={onClose}
-    >
-      <TextField
-        form={form}
-        name="name"
-        label={t('common.name')}
-        data-autofocus
-      />
-      <Group grow align="flex-start">
-        <TextField
-          form={form}
-          name="start"
-          type="time"
-          label={t('roster.start')}
-        />
-        <TextField
-          form={form}
-          name="end"
-          type="time"
-          label={t('roster.end')}
-          description={t('roster.endHint')}
-          inputWrapperOrder={['label', 'input', 'description', 'error']}
-        />
-      </Group>
-      <NumberField form={form} name="graceMin" label={t('roster.grace')} />
-      {shift && (
-        <DateField
-          form={form}
-          name="from"
-          label={t('roster.appliesFrom')}
-          description={t('roster.appliesFromHint')}
-        />
-      )}
-    </FormDialog>
   );
 }

@@ -1,19 +1,21 @@
 import {
-  DAY_OFF,
-  USUAL_SCHEDULE,
-  i18n,
+  call,
+  outcomeText,
   useAssignmentEditor,
+  useFill,
+  useRead,
   useSchemaForm,
-  useWrite,
 } from '@attendance/client';
 import {
+  DateSpan,
+  Id,
   WeekCopy,
   rosterCalls,
   type ListedEmployee,
-  type RosterCell,
+  type RosterChange,
 } from '@attendance/contract';
-import { addDays, isoWeekday, type DateRange } from '@attendance/rules';
-import { Group, Text } from '@mantine/core';
+import { addDays, datesIn, type DateRange } from '@attendance/rules';
+import { SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,10 +23,10 @@ import {
   CheckField,
   DateField,
   FormDialog,
-  Note,
   SelectField,
   WeekdaysField,
   showDone,
+  showFailure,
   useFormat,
 } from '../../kit';
 
@@ -35,7 +37,16 @@ export interface FillProps {
   onClose(): void;
 }
 
-export const showSaved = (): void => showDone(i18n.t('roster.saved'));
+const OWN_BRANCH = 'own';
+const LendingForm = DateSpan.safeExtend({ branchId: Id });
+
+export function showOutcome(outcome: RosterChange): void {
+  const allSkipped =
+    outcome.assigned + outcome.cleared === 0 &&
+    Object.values(outcome.skipped).some(Boolean);
+  if (allSkipped) showFailure(new Error(outcomeText(outcome)));
+  else showDone(outcomeText(outcome));
+}
 
 export const idsOf = (people: ListedEmployee[]): string[] =>
   people.map(person => person.employeeId);
@@ -48,7 +59,7 @@ export function SpanFields<Values extends DateRange, Result>({
   const { t } = useTranslation();
   return (
     <>
-      <Group grow align="flex-start">
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <DateField
           form={form}
           name={'from' as Path<Values>}
@@ -59,19 +70,21 @@ export function SpanFields<Values extends DateRange, Result>({
           name={'to' as Path<Values>}
           label={t('roster.to')}
         />
-      </Group>
-      <CheckField
-        form={form}
-        name={'keepHolidays' as Path<Values>}
-        label={t('roster.keepHolidays')}
-      />
+      </SimpleGrid>
+      {'keepHolidays' in form.getValues() && (
+        <CheckField
+          form={form}
+          name={'keepHolidays' as Path<Values>}
+          label={t('roster.keepHolidays')}
+        />
+      )}
     </>
   );
 }
 
 export function AssignDialog({ people, range, onClose }: FillProps): ReactNode {
   const { t } = useTranslation();
-  const { form, save, choices } = useAssignmentEditor(
+  const { form, choices, ...fill } = useAssignmentEditor(
     {
       ...range,
       employeeIds: idsOf(people),
@@ -79,14 +92,14 @@ export function AssignDialog({ people, range, onClose }: FillProps): ReactNode {
       weekdays: [1, 2, 3, 4, 5],
       keepHolidays: true,
     },
-    showSaved,
+    showOutcome,
   );
   return (
     <FormDialog
       title={t('roster.assign')}
       size="lg"
       form={form}
-      onSubmit={save}
+      {...fill}
       onClose={onClose}
     >
       <Text c="dimmed">{t('roster.selected', { number: people.length })}</Text>
@@ -102,43 +115,45 @@ export function AssignDialog({ people, range, onClose }: FillProps): ReactNode {
   );
 }
 
-interface DayProps {
-  person: ListedEmployee;
-  cell: RosterCell;
-  onClose(): void;
-}
-
-export function DayAssignDialog({
-  person,
-  cell,
-  onClose,
-}: DayProps): ReactNode {
+export function LendDialog({ people, range, onClose }: FillProps): ReactNode {
   const { t } = useTranslation();
-  const { date, holiday } = cell;
-  const { form, save, choices } = useAssignmentEditor(
-    {
-      from: date,
-      to: date,
-      employeeIds: [person.employeeId],
-      shift: cell.assigned ? (cell.shiftId ?? DAY_OFF) : USUAL_SCHEDULE,
-      weekdays: [isoWeekday(date)],
-      keepHolidays: false,
+  const tomorrow = addDays(useFormat().today, 1);
+  const from = range.from > tomorrow ? range.from : tomorrow;
+  const form = useSchemaForm(LendingForm, { from, to: from, branchId: '' });
+  const branches = useRead(rosterCalls.branches).data?.items ?? [];
+  const fill = useFill<DateRange & { branchId: string }>(
+    ({ branchId, ...span }, query, options) => {
+      const body = {
+        employeeIds: idsOf(people),
+        dates: datesIn(span),
+        branchId: branchId === OWN_BRANCH ? null : branchId,
+      };
+      return call(rosterCalls.lend, { query, body }, options);
     },
-    showSaved,
+    showOutcome,
   );
-  const title = `${person.fullName}, ${useFormat().date(date, 'ddd D MMM')}`;
   return (
-    <FormDialog title={title} form={form} onSubmit={save} onClose={onClose}>
-      {holiday && (
-        <Note tone="info">{t('roster.holidayWork', { holiday })}</Note>
-      )}
+    <FormDialog
+      title={t('roster.lendTitle')}
+      form={form}
+      {...fill}
+      onClose={onClose}
+    >
+      <Text c="dimmed">
+        {t('roster.selected', { number: people.length })}.{' '}
+        {t('roster.lendHint')}
+      </Text>
       <SelectField
         form={form}
-        name="shift"
-        label={t('roster.shift')}
-        data={choices}
-        data-autofocus
+        name="branchId"
+        label={t('common.branch')}
+        searchable
+        data={[
+          ...branches.map(({ id, name }) => ({ value: id, label: name })),
+          { value: OWN_BRANCH, label: t('roster.ownBranch') },
+        ]}
       />
+      <SpanFields form={form} />
     </FormDialog>
   );
 }
@@ -151,17 +166,22 @@ export function CopyWeekDialog({
   const { t } = useTranslation();
   const form = useSchemaForm(WeekCopy, {
     employeeIds: idsOf(people),
-    weekStart: range.from,
-    from: addDays(range.from, 7),
+    // The last week on show is filled from the one before it.
+    weekStart: addDays(range.to, -13),
+    from: addDays(range.to, -6),
     to: range.to,
     keepHolidays: true,
   });
-  const copy = useWrite(rosterCalls.copyWeek, { onSuccess: showSaved });
+  const fill = useFill<WeekCopy>(
+    (body, query, options) =>
+      call(rosterCalls.copyWeek, { query, body }, options),
+    showOutcome,
+  );
   return (
     <FormDialog
       title={t('roster.copyWeek')}
       form={form}
-      onSubmit={body => copy.mutateAsync({ body })}
+      {...fill}
       onClose={onClose}
     >
       <Text c="dimmed">{t('roster.copyWeekHint')}</Text>

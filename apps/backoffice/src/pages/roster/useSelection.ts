@@ -3,12 +3,11 @@ import {
   MAX_PAGE,
   rosterCalls,
   type ListedEmployee,
+  type RosterView,
 } from '@attendance/contract';
-import type { DateRange } from '@attendance/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showFailure } from '../../kit';
-import { usePeopleFilter } from './PeopleFilters';
 
 export interface Selection {
   people: ListedEmployee[];
@@ -20,17 +19,23 @@ export interface Selection {
   loading: boolean;
 }
 
-/** The people ticked in the roster. They stay ticked while the filters change. */
-export function useSelection(range: DateRange): Selection {
-  const filter = usePeopleFilter();
-  const [chosen, choose] = useState(new Map<string, ListedEmployee>());
+/** The people ticked in the roster. Another filter or week clears it, so that no action reaches someone who is hidden. */
+export function useSelection(view: RosterView): Selection {
+  const shown = JSON.stringify(view);
+  const [ticked, setTicked] = useState({
+    shown,
+    people: new Map<string, ListedEmployee>(),
+  });
+  const choose = (people = new Map<string, ListedEmployee>()): void =>
+    setTicked({ shown, people });
+  if (ticked.shown !== shown) choose();
   const everyone = useMutation({
     async mutationFn() {
-      const all = new Map(chosen);
+      const all = new Map<string, ListedEmployee>();
       let cursor: string | undefined;
       do {
-        const page = await call(rosterCalls.grid, {
-          query: { ...filter, ...range, cursor, limit: MAX_PAGE },
+        const page = await call(rosterCalls.people, {
+          query: { ...view, cursor, limit: MAX_PAGE },
         });
         for (const person of page.items) all.set(person.employeeId, person);
         cursor = page.next ?? undefined;
@@ -40,14 +45,14 @@ export function useSelection(range: DateRange): Selection {
     onError: showFailure,
   });
   return {
-    people: [...chosen.values()],
-    has: person => chosen.has(person.employeeId),
+    people: [...ticked.people.values()],
+    has: person => ticked.people.has(person.employeeId),
     toggle(person) {
-      const next = new Map(chosen);
+      const next = new Map(ticked.people);
       if (!next.delete(person.employeeId)) next.set(person.employeeId, person);
       choose(next);
     },
-    clear: () => choose(new Map()),
+    clear: () => choose(),
     selectAll: () => everyone.mutate(),
     loading: everyone.isPending,
   };

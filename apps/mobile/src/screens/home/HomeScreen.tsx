@@ -14,6 +14,7 @@ import { HomeTiles } from './HomeTiles';
 import { LastPunchCard } from './LastPunchCard';
 import { ShiftCard } from './ShiftCard';
 import { HEADER_HEIGHT, StatusHeader } from './StatusHeader';
+import { WeekCard } from './WeekCard';
 
 const PROMPTS = AREAS.flatMap(area => area.homePrompts ?? []);
 const CARDS = AREAS.flatMap(area => area.homeCards ?? []);
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactElement {
             )}
           </QueryState>
           <HomeTiles />
+          <WeekCard />
           {CARDS.map((Extra, index) => (
             <Extra key={index} />
           ))}

@@ -1,4 +1,4 @@
-import { useLanguage } from '@attendance/client';
+import { breakText, useLanguage } from '@attendance/client';
 import type { Today } from '@attendance/contract';
 import {
   dateAt,
@@ -51,10 +51,13 @@ export function ShiftCard({ today }: { today: Today }): ReactElement {
             : (today.holiday ?? t('home.shift.none'))}
           {shift && (
             <Text variant="label" color="muted">
-              {zoneLabel(day.timeZone)}
+              {shift.start === shift.end
+                ? t('roster.allDay', { hours: zoneLabel(day.timeZone) })
+                : zoneLabel(day.timeZone)}
             </Text>
           )}
         </Text>
+        {shift?.break && <Text color="muted">{breakText(shift)}</Text>}
         <Text color="muted">{branch?.name ?? t('home.shift.noBranch')}</Text>
       </Stack>
       {shift && day.firstIn && (

@@ -1,29 +1,29 @@
-import { companyCalls, type AuditEntry } from '@attendance/contract';
-import { toIso } from '@attendance/rules';
+import { companyCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { companyScope } from '../../organisation/accounts/callers';
-import { mapPage, slicePage } from '../../platform/database/paging';
-import { route } from '../http/route';
+import { readAuditLog } from '../../organisation/audit/log';
 import { loadCompany } from '../../organisation/company/company';
-import { auditPage } from '../../organisation/company/queries';
+import { slicePage } from '../../platform/database/paging';
+import { addBranch, changeBranch } from '../../workflows/settings/branches';
 import {
-  addBranch,
-  changeBranch,
+  cancelWorkWeek,
   changeSettings,
 } from '../../workflows/settings/service';
+import { route } from '../http/route';
 
 export function companyRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(
-    app,
-    companyCalls.read,
-    async ({ caller }) =>
-      (await loadCompany(db.read, caller.companyId)).settings,
+  route(app, companyCalls.read, async ({ caller, now }) =>
+    (await loadCompany(db.read, caller.companyId)).settingsAt(now),
   );
 
   route(app, companyCalls.update, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => changeSettings(tx, caller, body, now)),
+    changeSettings(db, caller, body, now),
+  );
+
+  route(app, companyCalls.cancelWorkWeek, ({ caller, params, now }) =>
+    cancelWorkWeek(db, caller, params.date, now),
   );
 
   route(app, companyCalls.branches, async ({ caller, query }) => {
@@ -31,24 +31,19 @@ export function companyRoutes(app: FastifyInstance): void {
     return slicePage([...branches.values()], query);
   });
 
-  route(app, companyCalls.createBranch, ({ caller, body }) =>
-    db.write(companyScope(caller), tx => addBranch(tx, caller, body)),
+  route(app, companyCalls.createBranch, ({ caller, body, reply }) =>
+    db.write(companyScope(caller), async tx => {
+      const { branches } = await loadCompany(tx, caller.companyId);
+      if (branches.has(body.id ?? '')) void reply.code(200);
+      return addBranch(tx, caller, body);
+    }),
   );
 
   route(app, companyCalls.updateBranch, ({ caller, params, body, now }) =>
-    db.write(companyScope(caller), tx =>
-      changeBranch(tx, caller, params.id, body, now),
-    ),
+    changeBranch(db, caller, params.id, body, now),
   );
 
-  route(app, companyCalls.audit, async ({ caller, query }) =>
-    mapPage(
-      await auditPage(db.read, caller.companyId, query),
-      ({ companyId, ...row }) => ({
-        ...row,
-        at: toIso(row.at),
-        detail: JSON.parse(row.detail) as AuditEntry['detail'],
-      }),
-    ),
+  route(app, companyCalls.audit, ({ caller, query }) =>
+    readAuditLog(db.read, caller.companyId, query),
   );
 }

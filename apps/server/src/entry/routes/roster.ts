@@ -1,118 +1,140 @@
-import { rosterCalls, type RosterChange } from '@attendance/contract';
+import { rosterCalls, type FillOptions, type Page } from '@attendance/contract';
+import type { Instant } from '@attendance/rules';
 import type { FastifyInstance } from 'fastify';
-import { companyScope } from '../../organisation/accounts/callers';
-import { loadCompany } from '../../organisation/company/company';
-import { mapPage, slicePage } from '../../platform/database/paging';
-import { route } from '../http/route';
 import {
   assignShift,
   clearAssignments,
   copyWeek,
-  rotateCrews,
-  type Filled,
+  lendPeople,
 } from '../../features/roster/assignments';
-import { rosterGrid } from '../../features/roster/grid';
+import type { Rostering } from '../../features/roster/fill';
 import {
-  addHoliday,
-  changeHoliday,
-  holidayAdvice,
-  holidaysOf,
-  removeHoliday,
-} from '../../features/roster/holidays';
+  rosterGrid,
+  rosterHeadcount,
+  rosterPeople,
+} from '../../features/roster/grid';
 import {
-  addShift,
-  changeShift,
-  listedShift,
-} from '../../features/roster/shifts';
+  changeRotation,
+  forgetRotation,
+  listRotations,
+  rotateCrews,
+} from '../../features/roster/rotations';
+import { readSchedule } from '../../features/roster/schedule';
+import { exportRoster } from '../../features/roster/sheet/export';
+import { importRoster } from '../../features/roster/sheet/import';
+import { reconsiderHeldScans } from '../../features/terminals/reconsider';
+import { companyScope, type Caller } from '../../organisation/accounts/callers';
+import { loadCompany } from '../../organisation/company/company';
+import { XLSX_MIME } from '../../platform/spreadsheets/write';
+import { requiredFile } from '../../platform/uploads';
+import { download, route } from '../http/route';
+import { shiftAndHolidayRoutes } from './shifts';
 
-const counted = ({ assigned, cleared }: Filled): RosterChange => ({
-  assigned: assigned.length,
-  cleared,
-});
+const whole = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
 
 export function rosterRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(app, rosterCalls.shifts, async ({ caller, query, now }) => {
-    const company = await loadCompany(db.read, caller.companyId);
-    return mapPage(slicePage([...company.shifts.keys()], query), id =>
-      listedShift(company, id, now),
+  async function rostering(
+    { caller: user, now }: { caller: Caller; now: Instant },
+    options?: FillOptions,
+  ): Promise<Rostering> {
+    return {
+      db,
+      user,
+      now,
+      company: await loadCompany(db.read, user.companyId),
+      ...options,
+    };
+  }
+
+  shiftAndHolidayRoutes(app);
+
+  route(app, rosterCalls.schedule, async ({ caller, query, now }) =>
+    whole(await readSchedule(db.read, caller, query, now)),
+  );
+
+  route(app, rosterCalls.grid, async call =>
+    rosterGrid(await rostering(call), call.query),
+  );
+
+  route(app, rosterCalls.people, async call =>
+    rosterPeople(await rostering(call), call.query),
+  );
+
+  route(app, rosterCalls.headcount, async call =>
+    whole(await rosterHeadcount(await rostering(call), call.query)),
+  );
+
+  route(app, rosterCalls.branches, async ({ caller }) => {
+    const { branches } = await loadCompany(db.read, caller.companyId);
+    return whole(
+      [...branches.values()].flatMap(({ id, name, active }) =>
+        active ? { id, name } : [],
+      ),
     );
   });
 
-  route(app, rosterCalls.createShift, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => addShift(tx, caller, body, now)),
-  );
-
-  route(app, rosterCalls.updateShift, ({ caller, params, body, now }) =>
-    db.write(companyScope(caller), tx =>
-      changeShift(tx, caller, params.id, body, now),
-    ),
-  );
-
-  route(app, rosterCalls.assign, async ({ caller, body, now }) => {
-    const { assigned } = await db.write(companyScope(caller), tx =>
-      assignShift(tx, caller, body, now),
-    );
-    const items = assigned.map(({ employeeId, date, shiftId }) => ({
-      id: `${employeeId}_${date}`,
-      employeeId,
-      date,
-      shiftId,
-    }));
-    return { items, next: null };
+  route(app, rosterCalls.assign, async call => {
+    if (call.query.preview) void call.reply.code(200);
+    return assignShift(await rostering(call, call.query), call.body);
   });
 
-  route(app, rosterCalls.clear, ({ caller, body, now }) =>
-    db
-      .write(companyScope(caller), tx =>
-        clearAssignments(tx, caller, body, now),
-      )
-      .then(counted),
+  route(app, rosterCalls.clear, async call =>
+    clearAssignments(await rostering(call, call.query), call.body),
   );
 
-  route(app, rosterCalls.copyWeek, ({ caller, body, now }) =>
-    db
-      .write(companyScope(caller), tx => copyWeek(tx, caller, body, now))
-      .then(counted),
+  route(app, rosterCalls.copyWeek, async call =>
+    copyWeek(await rostering(call, call.query), call.body),
   );
 
-  route(app, rosterCalls.rotate, ({ caller, body, now }) =>
-    db
-      .write(companyScope(caller), tx => rotateCrews(tx, caller, body, now))
-      .then(counted),
+  route(app, rosterCalls.lend, async call => {
+    const { caller, query, body, now } = call;
+    const outcome = await lendPeople(await rostering(call, query), body);
+    // They may have scanned at the other branch already, where nobody knew their PIN.
+    if (!query.preview && outcome.assigned > 0)
+      await db.write(companyScope(caller), async tx =>
+        reconsiderHeldScans(tx, await loadCompany(tx, caller.companyId), now),
+      );
+    return outcome;
+  });
+
+  route(app, rosterCalls.rotate, async call =>
+    rotateCrews(await rostering(call, call.query), call.body),
   );
 
-  route(app, rosterCalls.grid, async ({ caller, query }) =>
-    rosterGrid(db.read, await loadCompany(db.read, caller.companyId), query),
+  route(app, rosterCalls.rotations, async call =>
+    whole(await listRotations(await rostering(call))),
   );
 
-  route(app, rosterCalls.holidayAdvice, async ({ caller, query }) =>
-    holidayAdvice(await loadCompany(db.read, caller.companyId), query.year),
-  );
-
-  route(app, rosterCalls.holidays, async ({ caller, query }) =>
-    slicePage(
-      holidaysOf(await loadCompany(db.read, caller.companyId), query.year),
-      query,
+  route(app, rosterCalls.updateRotation, async call =>
+    changeRotation(
+      await rostering(call, call.query),
+      call.params.id,
+      call.body,
     ),
   );
 
-  route(app, rosterCalls.createHoliday, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx =>
-      addHoliday(tx, caller, { branchId: null, ...body }, now),
+  route(app, rosterCalls.deleteRotation, async call =>
+    forgetRotation(await rostering(call), call.params.id),
+  );
+
+  route(app, rosterCalls.import, async call =>
+    importRoster(
+      await rostering(call, call.query),
+      requiredFile(call.files.file).bytes,
+      call.body,
+      call.language,
     ),
   );
 
-  route(app, rosterCalls.updateHoliday, ({ caller, params, body, now }) =>
-    db.write(companyScope(caller), tx =>
-      changeHoliday(tx, caller, params.id, body, now),
-    ),
-  );
-
-  route(app, rosterCalls.deleteHoliday, ({ caller, params, now }) =>
-    db.write(companyScope(caller), tx =>
-      removeHoliday(tx, caller, params.id, now),
-    ),
-  );
+  route(app, rosterCalls.export, async call => {
+    const { query, language, reply } = call;
+    const content = await exportRoster(await rostering(call), query, language);
+    return download(reply, {
+      name: `roster-${query.from}.xlsx`,
+      mime: XLSX_MIME,
+      content,
+    });
+  });
 }

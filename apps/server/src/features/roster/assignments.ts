@@ -1,181 +1,97 @@
 import {
   MAX_ASSIGNMENTS,
   type Assignment,
-  type RotationFields,
+  type Lending,
+  type Page,
+  type PeopleOnDates,
+  type RosterChange,
+  type ShiftAssignment,
   type WeekCopy,
-  type AuditAction,
 } from '@attendance/contract';
-import {
-  addDays,
-  datesIn,
-  rotationShift,
-  sameWeekdayIn,
-  spanOf,
-  valueOn,
-  type Instant,
-  type LocalDate,
-} from '@attendance/rules';
-import { audit, type Author } from '../../organisation/audit/audit';
-import { loadCompany, type Company } from '../../organisation/company/company';
-import type { Db } from '../../platform/database/database';
-import { chunksOf, groupBy } from '../../platform/database/prepared';
-import type { Row } from '../../platform/schema/tables';
-import { assignmentsIn } from '../../days/queries';
-import { PEOPLE_PER_BATCH, recountStored } from '../../days/recount';
-import { EVERYONE, publish } from '../../organisation/events/publish';
-import { orNotFound, invalid, tooLarge } from '../../platform/refusal';
-import { loadPeople, type Person } from '../../organisation/people/person';
-import { deleteAssignments, saveAssignments } from './queries';
-
-/** A shift's id, null for a day off, or undefined for no assignment. */
-type Choice = (
-  employeeId: string,
-  date: LocalDate,
-) => string | null | undefined;
-
-interface Fill {
-  employeeIds: readonly string[];
-  dates: readonly LocalDate[];
-  keepHolidays?: boolean;
-}
-
-interface Target extends Fill {
-  company: Company;
-  people: Person[];
-}
-
-export interface Filled {
-  assigned: Row<'shiftAssignments'>[];
-  cleared: number;
-}
-
-async function checkedTarget(
-  tx: Db,
-  { companyId }: Author,
-  fill: Fill,
-): Promise<Target> {
-  const dates = [...new Set(fill.dates)];
-  const ids = [...new Set(fill.employeeIds)];
-  const company = await loadCompany(tx, companyId);
-  company.assertOpen(...dates);
-  if (ids.length * dates.length > MAX_ASSIGNMENTS) {
-    throw tooLarge([
-      `${MAX_ASSIGNMENTS} people times dates at once`,
-      `${MAX_ASSIGNMENTS} karyawan kali tanggal sekaligus`,
-    ]);
-  }
-  const people = await loadPeople(tx, companyId, ids);
-  orNotFound(people[ids.length - 1]);
-  return { ...fill, dates, company, people };
-}
-
-/** Gives each person on each date what `choose` says, and recounts the days that this touches. */
-async function fillRoster(
-  tx: Db,
-  actor: Author,
-  { company, people, dates, keepHolidays }: Target,
-  {
-    action,
-    choose,
-    detail,
-  }: { action: AuditAction; choose: Choice; detail?: object },
-  now: Instant,
-): Promise<Filled> {
-  const companyId = company.id;
-  const range = spanOf(dates);
-  const filled: Filled = { assigned: [], cleared: 0 };
-  for (const batch of chunksOf(people, PEOPLE_PER_BATCH)) {
-    const rows: Filled['assigned'] = [];
-    for (const date of dates) {
-      const ids: string[] = [];
-      for (const { id, terms } of batch) {
-        const keptFree =
-          keepHolidays &&
-          company.holidayOn(date, valueOn(terms, date).branchId);
-        const shiftId = keptFree ? undefined : choose(id, date);
-        if (shiftId === undefined) ids.push(id);
-        else rows.push({ companyId, employeeId: id, date, shiftId });
-      }
-      if (ids.length > 0)
-        filled.cleared += (
-          await deleteAssignments(tx, { companyId, ids, date })
-        ).length;
-    }
-    await saveAssignments(tx, rows);
-    await recountStored(tx, company, range, now, batch);
-    filled.assigned = filled.assigned.concat(rows);
-  }
-  const only = people.length === 1 ? people[0] : undefined;
-  await audit(tx, actor, action, only?.id ?? null, {
-    people: people.length,
-    name: only?.fullName,
-    ...range,
-    ...detail,
-  });
-  await publish(tx, companyId, 'roster', [EVERYONE]);
-  return filled;
-}
+import { addDays, datesIn, sameWeekdayIn, valueOn } from '@attendance/rules';
+import { rosterIn } from '../../days/roster-queries';
+import { chunksOf } from '../../platform/database/prepared';
+import { invalid, orNotFound } from '../../platform/refusal';
+import { giveWay } from '../../platform/tasks/give-way';
+import { assertInUse, fillRoster, loadRostered, type Rostering } from './fill';
 
 export async function assignShift(
-  tx: Db,
-  actor: Author,
-  fields: Assignment,
-  now: Instant,
-): Promise<Filled> {
-  const { shiftId } = fields;
-  const target = await checkedTarget(tx, actor, fields);
-  const detail = {
-    shift: shiftId && orNotFound(target.company.shifts.get(shiftId)).name,
-  };
-  return fillRoster(
-    tx,
-    actor,
-    target,
-    { action: 'roster.assign', choose: () => shiftId, detail },
-    now,
-  );
+  rostering: Rostering,
+  { shiftId, ...fields }: Assignment,
+): Promise<RosterChange & Page<ShiftAssignment>> {
+  rostering.company.assertOpen(...fields.dates);
+  assertInUse(rostering.company, shiftId);
+  const items: ShiftAssignment[] = [];
+  const outcome = await fillRoster(rostering, {
+    ...fields,
+    action: 'roster.assign',
+    mostCells: MAX_ASSIGNMENTS,
+    choose: () => ({ shiftId }),
+    onEntries: (_, entries) =>
+      items.push(
+        ...entries.map(({ employeeId, date }) => ({
+          id: `${employeeId}_${date}`,
+          employeeId,
+          date,
+          shiftId,
+        })),
+      ),
+  });
+  return { ...outcome, items, next: null };
 }
 
-export async function clearAssignments(
-  tx: Db,
-  actor: Author,
-  fields: Fill,
-  now: Instant,
-): Promise<Filled> {
-  const target = await checkedTarget(tx, actor, fields);
-  return fillRoster(
-    tx,
-    actor,
-    target,
-    { action: 'roster.clear', choose: () => undefined },
-    now,
-  );
+export function clearAssignments(
+  rostering: Rostering,
+  fields: PeopleOnDates,
+): Promise<RosterChange> {
+  rostering.company.assertOpen(...fields.dates);
+  return fillRoster(rostering, {
+    ...fields,
+    action: 'roster.clear',
+    choose: () => ({ usual: true }),
+  });
+}
+
+export function lendPeople(
+  rostering: Rostering,
+  { branchId, ...fields }: Lending,
+): Promise<RosterChange> {
+  const { company } = rostering;
+  company.assertOpen(...fields.dates);
+  if (branchId && !orNotFound(company.branches.get(branchId)).active)
+    throw invalid('branchId', [
+      'That branch is not active',
+      'Cabang itu tidak aktif',
+    ]);
+  return fillRoster(rostering, {
+    ...fields,
+    action: 'roster.lend',
+    choose: ({ terms }, { date }) => ({
+      lentTo: valueOn(terms, date).branchId === branchId ? null : branchId,
+    }),
+  });
 }
 
 export async function copyWeek(
-  tx: Db,
-  actor: Author,
-  fields: WeekCopy,
-  now: Instant,
-): Promise<Filled> {
-  const { weekStart } = fields;
-  const target = await checkedTarget(tx, actor, {
-    ...fields,
-    dates: datesIn(fields),
-  });
+  rostering: Rostering,
+  { weekStart, ...fields }: WeekCopy,
+): Promise<RosterChange> {
+  const { db, company } = rostering;
+  company.assertOpen(fields);
   const week = {
-    companyId: actor.companyId,
+    companyId: company.id,
     from: weekStart,
     to: addDays(weekStart, 6),
   };
-  const source = new Map<
-    string,
-    { date: LocalDate; shiftId: string | null }[]
-  >();
-  for (const ids of chunksOf(target.people.map(person => person.id))) {
-    const rows = await assignmentsIn(tx, { ...week, ids });
-    for (const [id, own] of groupBy(rows, row => row.employeeId))
-      source.set(id, own);
+  const source = new Map<string, string | null>();
+  for (const ids of chunksOf([...new Set(fields.employeeIds)])) {
+    await loadRostered(rostering, ids);
+    for (const { employeeId, date, shiftId, lentTo } of await rosterIn(
+      db.read,
+      { ...week, ids },
+    ))
+      if (lentTo === null) source.set(employeeId + date, shiftId);
+    await giveWay();
   }
   if (source.size === 0) {
     throw invalid('weekStart', [
@@ -183,51 +99,13 @@ export async function copyWeek(
       'Karyawan ini tidak memiliki jadwal khusus pada minggu itu',
     ]);
   }
-  const choose: Choice = (id, date) => {
-    const copied = sameWeekdayIn(weekStart, date);
-    return source.get(id)?.find(row => row.date === copied)?.shiftId;
-  };
-  return fillRoster(
-    tx,
-    actor,
-    target,
-    { action: 'roster.copy_week', choose, detail: { weekStart } },
-    now,
-  );
-}
-
-export async function rotateCrews(
-  tx: Db,
-  actor: Author,
-  fields: RotationFields,
-  now: Instant,
-): Promise<Filled> {
-  const { crews, steps } = fields;
-  const employeeIds = crews.flat();
-  const target = await checkedTarget(tx, actor, {
+  return fillRoster(rostering, {
     ...fields,
-    employeeIds,
+    action: 'roster.copy_week',
     dates: datesIn(fields),
+    choose({ id }, { date }) {
+      const shiftId = source.get(id + sameWeekdayIn(weekStart, date));
+      return shiftId === undefined ? { usual: true } : { shiftId };
+    },
   });
-  if (target.people.length < employeeIds.length) {
-    throw invalid('crews', [
-      'Someone is listed twice',
-      'Ada karyawan yang tercantum dua kali',
-    ]);
-  }
-  for (const { shiftId } of steps)
-    if (shiftId) orNotFound(target.company.shifts.get(shiftId));
-  const rotation = { ...fields, crewCount: crews.length };
-  const crewOf = new Map(
-    crews.flatMap((ids, crew) => ids.map(id => [id, crew])),
-  );
-  const choose: Choice = (id, date) =>
-    rotationShift(rotation, orNotFound(crewOf.get(id)), date);
-  return fillRoster(
-    tx,
-    actor,
-    target,
-    { action: 'roster.rotate', choose, detail: { crews: crews.length } },
-    now,
-  );
 }

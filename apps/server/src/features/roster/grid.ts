@@ -1,23 +1,42 @@
-import type {
-  Page,
-  PeopleFilter,
-  ListedEmployee,
-  RosterRow,
+import {
+  MAX_PAGE,
+  type Headcount,
+  type ListedEmployee,
+  type Page,
+  type Paging,
+  type RosterCell,
+  type RosterRow,
+  type RosterView,
 } from '@attendance/contract';
 import {
+  atBranchDuring,
   datesIn,
   employedIn,
+  hoursOn,
   planFor,
   valueOn,
-  type DateRange,
+  type DayPlan,
   type LocalDate,
 } from '@attendance/rules';
+import { whyFixed } from '../../days/fixed-dates';
+import { loadLedgers, loadSchedules } from '../../days/ledger';
 import type { Company } from '../../organisation/company/company';
-import type { Db } from '../../platform/database/database';
-import { loadSchedules } from '../../days/ledger';
-import { orNotFound } from '../../platform/refusal';
-import type { Person } from '../../organisation/people/person';
+import { loadPeople, type Person } from '../../organisation/people/person';
 import { staffPage } from '../../organisation/people/staff-queries';
+import {
+  limitedTo,
+  may,
+  mayForEveryone,
+} from '../../organisation/permissions/permissions';
+import { mapPage } from '../../platform/database/paging';
+import { orNotFound } from '../../platform/refusal';
+import { giveWay } from '../../platform/tasks/give-way';
+import type { Rostering } from './fill';
+import { idsLentTo } from './queries';
+import { loadTimeAway } from './time-away';
+
+/** How many dates of people a long read takes between two pauses. */
+const CELLS_PER_TURN = 7000;
 
 export function toPersonRow(
   company: Company,
@@ -40,34 +59,155 @@ export async function firstFilledPage<Item>(
   return page;
 }
 
-export function rosterGrid(
-  db: Db,
-  company: Company,
-  query: PeopleFilter & DateRange,
-): Promise<Page<RosterRow>> {
-  const range = { from: query.from, to: query.to };
-  const dates = datesIn(range);
-  return firstFilledPage(query.cursor, async cursor => {
-    const { items, next } = await staffPage(db, company.id, {
-      ...query,
+/** Those of other branches who are lent to the one on show. */
+async function visitors(
+  { db, user }: Rostering,
+  view: RosterView,
+): Promise<Person[]> {
+  const { branchId, search = '' } = view;
+  if (!branchId) return [];
+  const lent = await loadPeople(
+    db.read,
+    user.companyId,
+    await idsLentTo(db.read, user.companyId, branchId, view),
+  );
+  return lent
+    .filter(
+      person =>
+        may(user, 'roster.plan', person) &&
+        !atBranchDuring(person.terms, branchId, view),
+    )
+    .filter(({ fullName, employeeNumber }) =>
+      [fullName, employeeNumber].some(text =>
+        text?.toLowerCase().includes(search.toLowerCase()),
+      ),
+    )
+    .sort((a, b) => a.fullName.localeCompare(b.fullName));
+}
+
+function peopleOnShow(
+  rostering: Rostering,
+  view: RosterView & Paging,
+): Promise<Page<Person>> {
+  const { db, user } = rostering;
+  const managerId = limitedTo(user, 'roster.plan');
+  return firstFilledPage(view.cursor, async cursor => {
+    const { items, next } = await staffPage(db.read, user.companyId, {
+      ...view,
       cursor,
+      managerId,
+      during: view,
     });
-    const people = items.filter(person => employedIn(person, range));
-    const schedules = await loadSchedules(db, company, people, range);
-    const rows = people.map((person, index) => {
-      const schedule = orNotFound(schedules[index]);
-      const days = dates.map(date => {
-        const { shift, working, holiday } = planFor(schedule, date);
-        return {
-          date,
-          shiftId: shift?.id ?? null,
-          working,
-          assigned: schedule.assignments.has(date),
-          holiday,
-        };
-      });
-      return { ...toPersonRow(company, person, range.to), days };
-    });
-    return { items: rows, next };
+    const people = next
+      ? items
+      : [...items, ...(await visitors(rostering, view))];
+    return { items: people.filter(person => employedIn(person, view)), next };
   });
+}
+
+export async function rosterPeople(
+  rostering: Rostering,
+  view: RosterView & Paging,
+): Promise<Page<ListedEmployee>> {
+  return mapPage(await peopleOnShow(rostering, view), person =>
+    toPersonRow(rostering.company, person, view.to),
+  );
+}
+
+export async function rosterGrid(
+  rostering: Rostering,
+  view: RosterView & Paging,
+): Promise<Page<RosterRow>> {
+  const { db, user, company, now } = rostering;
+  const { items: people, next } = await peopleOnShow(rostering, view);
+  const schedules = await loadSchedules(db.read, company, people, view);
+  const awayOn = await loadTimeAway(db.read, company.id, people, view);
+  const ledgers = mayForEveryone(user, 'roster.mend')
+    ? []
+    : await loadLedgers(db.read, company, people, view);
+  const items = people.map((person, index) => {
+    const [schedule, ledger] = [orNotFound(schedules[index]), ledgers[index]];
+    const days = datesIn(view).map((date): RosterCell => {
+      const plan = planFor(schedule, date);
+      const { employed, shift, working, holiday } = plan;
+      const host = company.branches.get(schedule.lentTo?.get(date) ?? '');
+      return {
+        date,
+        employed,
+        shiftId: shift?.id ?? null,
+        hours:
+          shift && hoursOn(valueOn(company.shiftTimes(shift.id), date), date),
+        working,
+        assigned: schedule.assignments.has(date),
+        holiday,
+        lentTo: host ? { id: host.id, name: host.name } : null,
+        leave: awayOn(person.id, plan),
+        fixed: Boolean(
+          ledger &&
+          whyFixed(ledger, { employeeId: person.id, date, shiftId: null }, now),
+        ),
+      };
+    });
+    return { ...toPersonRow(company, person, view.to), days };
+  });
+  return { items, next };
+}
+
+/** Everyone on show with their plans, a few at a time, with other calls in between. */
+export async function* plansOnShow(
+  rostering: Rostering,
+  view: RosterView,
+): AsyncGenerator<{ person: Person; plans: DayPlan[] }[]> {
+  const dates = datesIn(view);
+  const limit = Math.min(MAX_PAGE, Math.ceil(CELLS_PER_TURN / dates.length));
+  for (let cursor: string | undefined; ; await giveWay()) {
+    const { items, next } = await peopleOnShow(rostering, {
+      ...view,
+      cursor,
+      limit,
+    });
+    const schedules = await loadSchedules(
+      rostering.db.read,
+      rostering.company,
+      items,
+      view,
+    );
+    yield items.map((person, index) => ({
+      person,
+      plans: dates.map(date => planFor(orNotFound(schedules[index]), date)),
+    }));
+    if (!next) return;
+    cursor = next;
+  }
+}
+
+export async function rosterHeadcount(
+  rostering: Rostering,
+  view: RosterView,
+): Promise<Headcount[]> {
+  const { db, company } = rostering;
+  const counts = new Map(
+    [...company.shifts.keys()].map(id => [id, datesIn(view).map(() => 0)]),
+  );
+  for await (const rows of plansOnShow(rostering, view)) {
+    const awayOn = await loadTimeAway(
+      db.read,
+      company.id,
+      rows.map(row => row.person),
+      view,
+    );
+    for (const { person, plans } of rows) {
+      for (const [day, plan] of plans.entries()) {
+        const people = plan.shift && counts.get(plan.shift.id);
+        if (!people || plan.branchId !== (view.branchId ?? plan.branchId))
+          continue;
+        const away = awayOn(person.id, plan);
+        if (away?.status !== 'approved' || away.halfDay)
+          people[day] = (people[day] ?? 0) + 1;
+      }
+    }
+  }
+  return [...counts]
+    .filter(([, people]) => people.some(Boolean))
+    .map(([shiftId, people]) => ({ shiftId, people }));
 }

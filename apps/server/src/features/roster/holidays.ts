@@ -1,16 +1,11 @@
 import type { Holiday, HolidayAdvice } from '@attendance/contract';
-import type { Instant } from '@attendance/rules';
+import type { DateRange, Instant } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { audit, type Author } from '../../organisation/audit/audit';
-import {
-  loadCompany,
-  reviseCompany,
-  type Company,
-} from '../../organisation/company/company';
-import type { Db } from '../../platform/database/database';
-import { recountStored } from '../../days/recount';
-import { EVERYONE, publish } from '../../organisation/events/publish';
+import type { Company } from '../../organisation/company/company';
+import type { Database, Db } from '../../platform/database/database';
 import { conflict, orNotFound } from '../../platform/refusal';
+import { assertIdFree, changeCalendar, type Created } from './calendar';
 import { DECREED_DATES } from './national-holidays';
 import { deleteHoliday, insertHolidays } from './queries';
 
@@ -58,79 +53,87 @@ function checkHoliday(
     );
 }
 
-/** Takes out `old` and puts in `fresh`, then recounts the dates of both. */
+/** Takes out `old` and puts in `fresh`, and gives the dates of both. */
 async function replaceHoliday(
   tx: Db,
-  before: Company,
+  author: Author,
+  company: Company,
   { old, fresh }: { old?: Holiday; fresh?: Holiday },
-  now: Instant,
-): Promise<void> {
+): Promise<DateRange[]> {
   const dates = new Set([old, fresh].flatMap(holiday => holiday?.date ?? []));
-  before.assertOpen(...dates);
-  if (old) await deleteHoliday(tx, before.id, old.id);
+  company.assertOpen(...dates);
+  if (old) await deleteHoliday(tx, company.id, old.id);
   if (fresh) {
-    checkHoliday(before, fresh);
-    await insertHolidays(tx, [{ ...fresh, companyId: before.id }]);
+    checkHoliday(company, fresh);
+    await assertIdFree(tx, 'holidays', fresh.id);
+    await insertHolidays(tx, [{ ...fresh, companyId: company.id }]);
   }
-  const company = await reviseCompany(tx, before.id);
-  for (const date of dates)
-    await recountStored(tx, company, { from: date, to: date }, now);
-  await publish(tx, company.id, 'roster', [EVERYONE]);
+  const { id, date, name, branchId } = orNotFound(fresh ?? old);
+  const verb = !old ? 'create' : fresh ? 'change' : 'delete';
+  const after = fresh ? { date, name, branchId } : { date: null };
+  await audit(
+    tx,
+    author,
+    `holiday.${verb}`,
+    id,
+    { date, name },
+    { before: old, after },
+  );
+  return [...dates].map(each => ({ from: each, to: each }));
 }
 
 const holidayById = (company: Company, id: string): Holiday =>
   orNotFound(holidaysOf(company).find(holiday => holiday.id === id));
 
 export async function addHoliday(
-  tx: Db,
-  actor: Author,
-  fields: Omit<Holiday, 'id'>,
+  db: Database,
+  author: Author,
+  fields: Pick<Holiday, 'date' | 'name'> & Partial<Holiday>,
   now: Instant,
-): Promise<Holiday> {
-  const fresh = { ...fields, id: randomUUID() };
-  await replaceHoliday(
-    tx,
-    await loadCompany(tx, actor.companyId),
-    { fresh },
+): Promise<Created<Holiday>> {
+  const fresh = { id: randomUUID(), branchId: null, ...fields };
+  let created = false;
+  const company = await changeCalendar(
+    db,
+    author.companyId,
     now,
+    async (tx, before) => {
+      created = !before.holidays.some(({ id }) => id === fresh.id);
+      return created ? replaceHoliday(tx, author, before, { fresh }) : [];
+    },
   );
-  await audit(tx, actor, 'holiday.create', fresh.id, {
-    date: fresh.date,
-    name: fresh.name,
-  });
-  return fresh;
+  return { entity: holidayById(company, fresh.id), created };
 }
 
 export async function changeHoliday(
-  tx: Db,
-  actor: Author,
+  db: Database,
+  author: Author,
   id: string,
   change: Partial<Holiday>,
   now: Instant,
 ): Promise<Holiday> {
-  const company = await loadCompany(tx, actor.companyId);
-  const old = holidayById(company, id);
-  const fresh = { ...old, ...change };
-  await replaceHoliday(tx, company, { old, fresh }, now);
-  await audit(tx, actor, 'holiday.change', id, {
-    date: fresh.date,
-    name: fresh.name,
-    oldDate: old.date,
-  });
-  return fresh;
+  const company = await changeCalendar(
+    db,
+    author.companyId,
+    now,
+    (tx, before) => {
+      const old = holidayById(before, id);
+      return replaceHoliday(tx, author, before, {
+        old,
+        fresh: { ...old, ...change },
+      });
+    },
+  );
+  return holidayById(company, id);
 }
 
 export async function removeHoliday(
-  tx: Db,
-  actor: Author,
+  db: Database,
+  author: Author,
   id: string,
   now: Instant,
 ): Promise<void> {
-  const company = await loadCompany(tx, actor.companyId);
-  const old = holidayById(company, id);
-  await replaceHoliday(tx, company, { old }, now);
-  await audit(tx, actor, 'holiday.delete', id, {
-    date: old.date,
-    name: old.name,
-  });
+  await changeCalendar(db, author.companyId, now, (tx, before) =>
+    replaceHoliday(tx, author, before, { old: holidayById(before, id) }),
+  );
 }

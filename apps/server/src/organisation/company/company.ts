@@ -9,8 +9,9 @@ import {
 import {
   addDays,
   dateAt,
-  isoWeekday,
+  hoursOn,
   latestValue,
+  plannedAfter,
   valueOn,
   type CompanyCalendar,
   type DateRange,
@@ -50,7 +51,7 @@ const byName = (a: { name: string }, b: { name: string }): number =>
 /** A company's settings, branches, shifts, holidays and month locks, as one unchanging snapshot. */
 export class Company implements CompanyCalendar {
   readonly id: string;
-  readonly settings: Settings;
+  readonly settings: Omit<Settings, 'workWeek' | 'plannedWorkWeeks'>;
   readonly startsOn: LocalDate;
   readonly workWeeks: History<{ days: number[] }>;
   readonly branches: ReadonlyMap<string, Branch>;
@@ -68,7 +69,6 @@ export class Company implements CompanyCalendar {
     this.settings = {
       ...settings,
       leavePolicy: JSON.parse(company.leavePolicy) as LeavePolicySettings,
-      workWeek: latestValue(this.workWeeks).days,
     };
     this.branches = new Map(
       branches.sort(byName).map(({ holidayWork, ...row }) => {
@@ -104,6 +104,15 @@ export class Company implements CompanyCalendar {
     }
   }
 
+  settingsAt(now: Instant): Settings {
+    const today = this.today(now);
+    return {
+      ...this.settings,
+      workWeek: valueOn(this.workWeeks, today).days,
+      plannedWorkWeeks: plannedAfter(this.workWeeks, today),
+    };
+  }
+
   shiftTimes(shiftId: string): History<ShiftTimesFields> {
     return orNotFound(this.shifts.get(shiftId)).times;
   }
@@ -111,9 +120,13 @@ export class Company implements CompanyCalendar {
   /** A shift with the hours that it has on a date. */
   shift(id: string, date: LocalDate): Shift {
     const { active, times, ...label } = orNotFound(this.shifts.get(id));
-    const { from, weekdays, ...usual } = valueOn(times, date);
-    const own = weekdays[String(isoWeekday(date)) as keyof typeof weekdays];
-    return { ...label, companyId: this.id, ...usual, ...own };
+    const current = valueOn(times, date);
+    return {
+      ...label,
+      ...hoursOn(current, date),
+      graceMin: current.graceMin,
+      companyId: this.id,
+    };
   }
 
   zoneOf(branchId: string | null): Zone {

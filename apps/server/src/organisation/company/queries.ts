@@ -1,14 +1,11 @@
-import type { Page, Paging } from '@attendance/contract';
 import type { Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../platform/database/database';
-import { readPage } from '../../platform/database/paging';
 import { inserter, prepared } from '../../platform/database/prepared';
 import type { Row, Tables } from '../../platform/schema/tables';
 
 export const insertCompanies = inserter('companies');
 export const insertBranches = inserter('branches');
-export const insertAuditEntries = inserter('auditLog');
 
 export const revisionOf = prepared((db, { id }: { id: string }) =>
   db.selectFrom('companies').select('revision').where('id', '=', id),
@@ -86,31 +83,17 @@ export async function updateBranch(
     .execute();
 }
 
-export function auditPage(
+/** Ids come from clients, so one that is new to a company may still be another's. */
+export async function isIdTaken(
   db: Db,
-  companyId: string,
-  { subjectId, ...paging }: Paging & { subjectId?: string },
-): Promise<
-  Page<
-    Row<'auditLog'> & { actorName: string | null; subjectName: string | null }
-  >
-> {
-  const query = db
-    .selectFrom('auditLog')
-    .leftJoin('employees', 'employees.id', 'auditLog.actorId')
-    .leftJoin('employees as subject', join =>
-      join
-        .onRef('subject.id', '=', 'auditLog.subjectId')
-        .onRef('subject.companyId', '=', 'auditLog.companyId'),
-    )
-    .selectAll('auditLog')
-    .select([
-      'employees.fullName as actorName',
-      'subject.fullName as subjectName',
-    ])
-    .where('auditLog.companyId', '=', companyId)
-    .$if(subjectId !== undefined, q =>
-      q.where('subjectId', '=', subjectId ?? ''),
-    );
-  return readPage(query, ['auditLog.id'], 'desc', paging);
+  table: 'branches' | 'shifts' | 'holidays' | 'rotations',
+  id: string,
+): Promise<boolean> {
+  return (
+    (await db
+      .selectFrom(table)
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst()) !== undefined
+  );
 }

@@ -1,165 +1,147 @@
 import {
   NO_LEAVE_POLICY,
-  type Branch,
   type Company as Settings,
-  type Parsed,
-  type companyCalls,
+  type SettingsChange,
 } from '@attendance/contract';
 import {
-  changedFrom,
-  spanOf,
   addDays,
-  startHistory,
+  plannedAfter,
+  replanned,
+  spanOf,
+  valueOn,
+  withoutPlan,
   type Instant,
+  type LocalDate,
 } from '@attendance/rules';
-import { randomUUID } from 'node:crypto';
-import { bit } from '../../platform/schema/columns';
-import type { Db } from '../../platform/database/database';
-import { recountFrom } from '../../days/recount';
-import { EVERYONE, publish } from '../../organisation/events/publish';
-import { conflict, orNotFound } from '../../platform/refusal';
-import { placeUnplacedEmployees } from '../../organisation/people/queries';
-import { onOrganisationChanged } from '../../features/requests/hooks';
-import { onHoldsMayLift } from '../../features/terminals/hooks';
+import { isDeepStrictEqual } from 'node:util';
+import { rerouteWaiting } from '../../features/requests/routing';
+import { changeCalendar, onwardFrom } from '../../features/roster/calendar';
+import { reconsiderHeldScans } from '../../features/terminals/reconsider';
 import { audit, type Author } from '../../organisation/audit/audit';
-import {
-  loadCompany,
-  reviseCompany,
-  type Company,
-} from '../../organisation/company/company';
-import {
-  insertBranches,
-  updateBranch,
-} from '../../organisation/company/queries';
+import { reviseCompany } from '../../organisation/company/company';
+import { updateCompany } from '../../organisation/company/queries';
+import { EVERYONE, publish } from '../../organisation/events/publish';
+import type { Database } from '../../platform/database/database';
+import { conflict, orNotFound } from '../../platform/refusal';
 
-type BodyOf<Name extends keyof typeof companyCalls> = Parsed<
-  (typeof companyCalls)[Name],
-  'body'
->;
+export { addBranch } from './branches';
+
+const WEEK_PARTS = [['days']] as const;
 
 export async function changeSettings(
-  tx: Db,
-  actor: Author,
-  change: BodyOf<'update'>,
+  db: Database,
+  author: Author,
+  change: SettingsChange,
   now: Instant,
 ): Promise<Settings> {
-  const before = await loadCompany(tx, actor.companyId);
-  const { workWeek, leavePolicy, from: given, ...settings } = change;
-  const changes = (key: keyof Settings & keyof typeof change): boolean =>
-    change[key] !== undefined &&
-    String(change[key]) !== String(before.settings[key]);
+  const changed = await changeCalendar(
+    db,
+    author.companyId,
+    now,
+    async (tx, before) => {
+      const {
+        workWeek,
+        leavePolicy: policy,
+        from: given,
+        ...settings
+      } = change;
+      const changes = (key: keyof typeof settings): boolean =>
+        settings[key] !== undefined && settings[key] !== before.settings[key];
 
-  if (changes('cutoffDay') && before.locks.length > 0) {
-    throw conflict(
-      [
-        'The cut-off day cannot change once a month is closed',
-        'Tanggal tutup buku tidak dapat diubah setelah ada periode yang ditutup',
-      ],
-      'cutoffDay',
-    );
-  }
-  if (changes('startsOn')) {
-    const { from, to } = spanOf([before.startsOn, change.startsOn ?? '']);
-    before.assertOpen({ from, to: addDays(to, -1) });
-  }
-  const newWeek =
-    workWeek && (changes('workWeek') || given)
-      ? before.changeDate(given, now)
-      : undefined;
-  const company = await reviseCompany(tx, before.id, {
-    ...settings,
-    leavePolicy: JSON.stringify(
-      leavePolicy === null
-        ? NO_LEAVE_POLICY
-        : { ...before.settings.leavePolicy, ...leavePolicy },
-    ),
-    ...(newWeek && {
-      workWeeks: JSON.stringify(
-        changedFrom(before.workWeeks, newWeek, { days: workWeek }),
-      ),
-    }),
-  });
+      if (changes('cutoffDay') && before.locks.length > 0) {
+        throw conflict(
+          [
+            'The cut-off day cannot change once a month is closed',
+            'Tanggal tutup buku tidak dapat diubah setelah ada periode yang ditutup',
+          ],
+          'cutoffDay',
+        );
+      }
+      const starts = spanOf([
+        before.startsOn,
+        settings.startsOn ?? before.startsOn,
+      ]);
+      const touched = changes('startsOn')
+        ? [{ from: starts.from, to: addDays(starts.to, -1) }]
+        : [];
+      before.assertOpen(...touched);
 
-  if (newWeek) await recountFrom(tx, company, newWeek, now);
-  if (changes('startsOn')) {
-    await recountFrom(
-      tx,
-      company,
-      spanOf([before.startsOn, company.startsOn]).from,
-      now,
-    );
-    await onHoldsMayLift(tx, company, now);
-  }
-  if (changes('approvalLevels')) await onOrganisationChanged(tx, company, now);
-  await audit(tx, actor, 'company.change', company.id, change);
-  await publish(tx, company.id, 'company', [EVERYONE]);
-  return company.settings;
-}
+      const from = before.changeDate(workWeek && given, now);
+      const workWeeks = workWeek
+        ? replanned(
+            before.workWeeks,
+            { days: workWeek },
+            { from, today: before.today(now) },
+            WEEK_PARTS,
+          )
+        : before.workWeeks;
+      const newWeek = !isDeepStrictEqual(workWeeks, before.workWeeks);
+      const leavePolicy =
+        policy === null
+          ? NO_LEAVE_POLICY
+          : { ...before.settings.leavePolicy, ...policy };
+      const company = await reviseCompany(tx, before.id, {
+        ...settings,
+        leavePolicy: JSON.stringify(leavePolicy),
+        workWeeks: JSON.stringify(workWeeks),
+      });
 
-const toRow = ({ worksOnHolidays: works, ...branch }: Branch) => ({
-  ...branch,
-  active: bit(branch.active),
-  holidayWork: JSON.stringify(startHistory({ works })),
-});
-
-function assertNameFree(company: Company, { id, name }: Branch): void {
-  const taken = [...company.branches.values()].some(
-    other => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+      if (changes('startsOn')) await reconsiderHeldScans(tx, company, now);
+      if (changes('approvalLevels')) await rerouteWaiting(tx, company, now);
+      await audit(tx, author, 'company.change', company.id, change, {
+        before: {
+          ...before.settings,
+          ...before.settings.leavePolicy,
+          workWeek: valueOn(before.workWeeks, from).days,
+        },
+        after: {
+          ...settings,
+          ...leavePolicy,
+          ...(newWeek && { workWeek, from }),
+        },
+      });
+      await publish(tx, company.id, 'company', [EVERYONE]);
+      return newWeek ? [...touched, onwardFrom(from)] : touched;
+    },
   );
-  if (taken) {
-    throw conflict(
-      ['A branch with that name exists', 'Cabang dengan nama itu sudah ada'],
-      'name',
-    );
-  }
+  return changed.settingsAt(now);
 }
 
-export async function addBranch(
-  tx: Db,
-  actor: Author,
-  fields: BodyOf<'createBranch'>,
-): Promise<Branch> {
-  const { companyId } = actor;
-  const branch = {
-    active: true,
-    worksOnHolidays: false,
-    ...fields,
-    id: randomUUID(),
-    companyId,
-  };
-  assertNameFree(await loadCompany(tx, companyId), branch);
-  await insertBranches(tx, [toRow(branch)]);
-  // The first HR user is created before any branch, and joins the first.
-  const terms = startHistory({
-    branchId: branch.id,
-    defaultShiftId: null,
-    workWeek: null,
-    active: true,
-  });
-  await placeUnplacedEmployees(tx, companyId, branch.id, JSON.stringify(terms));
-  await reviseCompany(tx, companyId);
-  await audit(tx, actor, 'branch.create', branch.id, fields);
-  await publish(tx, companyId, 'company', [EVERYONE]);
-  return branch;
-}
-
-export async function changeBranch(
-  tx: Db,
-  actor: Author,
-  id: string,
-  change: BodyOf<'updateBranch'>,
+export async function cancelWorkWeek(
+  db: Database,
+  author: Author,
+  from: LocalDate,
   now: Instant,
-): Promise<Branch> {
-  const before = await loadCompany(tx, actor.companyId);
-  const old = orNotFound(before.branches.get(id));
-  const branch = { ...old, ...change };
-  assertNameFree(before, branch);
-  await updateBranch(tx, toRow(branch));
-  const company = await reviseCompany(tx, before.id);
-  // A branch does not move between zones, so a new zone mends a mistake, in every open month.
-  if (branch.timeZone !== old.timeZone)
-    await recountFrom(tx, company, company.startsOn, now);
-  await audit(tx, actor, 'branch.change', id, change);
-  await publish(tx, company.id, 'company', [EVERYONE]);
-  return branch;
+): Promise<Settings> {
+  const company = await changeCalendar(
+    db,
+    author.companyId,
+    now,
+    async (tx, before) => {
+      const plan = orNotFound(
+        plannedAfter(before.workWeeks, before.today(now)).find(
+          each => each.from === from,
+        ),
+      );
+      before.assertOpen(onwardFrom(from));
+      const workWeeks = withoutPlan(before.workWeeks, from, WEEK_PARTS);
+      await updateCompany(tx, before.id, {
+        workWeeks: JSON.stringify(workWeeks),
+      });
+      await audit(
+        tx,
+        author,
+        'company.change',
+        before.id,
+        {},
+        {
+          before: { workWeek: plan.days },
+          after: { workWeek: valueOn(workWeeks, from).days, from },
+        },
+      );
+      await publish(tx, before.id, 'company', [EVERYONE]);
+      return [onwardFrom(from)];
+    },
+  );
+  return company.settingsAt(now);
 }

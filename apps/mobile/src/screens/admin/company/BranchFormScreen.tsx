@@ -1,5 +1,4 @@
-import { useSchemaForm, useWrite } from '@attendance/client';
-import { BranchFields, companyCalls } from '@attendance/contract';
+import { useBranchEditor } from '@attendance/client';
 import { ZONES, sameZone, zoneLabel, type Fix } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import type { ScreenProps } from '../../../navigation/routes';
 import { deviceTimeZone } from '../../../services/device';
+import { newId } from '../../../services/ids';
 import { MyLocationButton } from './MyLocationButton';
 
 /** Six decimals are about 10 cm. */
@@ -27,18 +27,16 @@ export function BranchFormScreen({
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const branch = route.params?.branch;
-  const form = useSchemaForm(
-    BranchFields,
-    branch ?? { name: '', radiusM: 100, timeZone, active: true },
-  );
-  const { control, setValue } = form;
-  const leave = useUnsavedGuard(form.formState.isDirty);
-  const onSuccess = (): void => {
-    toast(t('common.saved'));
-    leave();
-  };
-  const create = useWrite(companyCalls.createBranch, { onSuccess });
-  const update = useWrite(companyCalls.updateBranch, { onSuccess });
+  const editor = useBranchEditor(branch, {
+    timeZone,
+    newId,
+    onSuccess() {
+      toast(t('common.saved'));
+      leave();
+    },
+  });
+  const { control, setValue, formState } = editor.form;
+  const leave = useUnsavedGuard(formState.isDirty);
 
   function standHere({ lat, lng }: Fix): void {
     const typed = { shouldDirty: true, shouldValidate: true };
@@ -51,16 +49,7 @@ export function BranchFormScreen({
   return (
     <Page
       title={t(branch ? 'people.branches.edit' : 'people.branches.add')}
-      footer={
-        <SaveButton
-          form={form}
-          onSave={body =>
-            branch
-              ? update.mutateAsync({ params: { id: branch.id }, body })
-              : create.mutateAsync({ body })
-          }
-        />
-      }
+      footer={<SaveButton {...editor} onSave={editor.onSubmit} />}
     >
       <TextField
         control={control}
@@ -96,6 +85,12 @@ export function BranchFormScreen({
         name="timeZone"
         label={t('people.branches.timeZone')}
         options={ZONES.map(value => ({ value, label: zoneLabel(value) }))}
+      />
+      <SwitchField
+        control={control}
+        name="worksOnHolidays"
+        label={t('roster.branch.worksOnHolidays')}
+        hint={t('roster.branch.worksOnHolidaysHint')}
       />
       <SwitchField
         control={control}

@@ -1,4 +1,9 @@
-import { useRead, useSchemaForm, useWrite } from '@attendance/client';
+import {
+  settingsQuestion,
+  useRead,
+  useSchemaForm,
+  useWrite,
+} from '@attendance/client';
 import {
   CompanySettings,
   companyCalls,
@@ -17,6 +22,7 @@ import {
 } from '../../../components';
 import { SaveButton } from '../../../components/buttons/SaveButton';
 import { WorkWeekField } from '../../../components/inputs/WorkWeekField';
+import { useCalendar } from '../../../hooks/useCalendar';
 import { useChanges } from '../../../hooks/useChanges';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 
@@ -38,6 +44,7 @@ function SettingsForm({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(CompanySettings, company);
   const { control } = form;
+  const { today } = useCalendar();
   const changesIn = useChanges(form);
   const leave = useUnsavedGuard(form.formState.isDirty);
   const update = useWrite(companyCalls.update, {
@@ -52,6 +59,9 @@ function SettingsForm({ company }: { company: Company }): ReactElement {
       footer={
         <SaveButton
           form={form}
+          question={values =>
+            settingsQuestion(company, changesIn(values), today)
+          }
           onSave={values => update.mutateAsync({ body: changesIn(values) })}
         />
       }

@@ -1,5 +1,5 @@
-import { shiftHours, usePages, useRead } from '@attendance/client';
-import { rosterCalls, type Shift } from '@attendance/contract';
+import { shiftLines, usePages, useRead } from '@attendance/client';
+import { rosterCalls, type ListedShift } from '@attendance/contract';
 import { addDays } from '@attendance/rules';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  Chip,
   IconButton,
   Page,
   PagedList,
@@ -22,7 +23,7 @@ const PLANNING_DAYS = 31;
 
 export function ShiftsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [editing, edit] = useState<{ shift?: Shift }>();
+  const [editing, edit] = useState<{ shift?: ListedShift }>();
   const [assigning, setAssigning] = useState(false);
   const year = Number(addDays(useCalendar().today, PLANNING_DAYS).slice(0, 4));
   const advice = useRead(rosterCalls.holidayAdvice, { query: { year } });
@@ -64,7 +65,17 @@ export function ShiftsScreen(): ReactElement {
           <Row
             icon={Clock}
             title={shift.name}
-            subtitle={`${shiftHours(shift)} · ${t('roster.graceOf', { minutes: shift.graceMin })}`}
+            subtitle={[
+              ...shiftLines(shift),
+              t('roster.graceOf', { minutes: shift.graceMin }),
+            ].join(' · ')}
+            trailing={
+              shift.active && shift.planned.length === 0 ? undefined : (
+                <Chip
+                  label={t(shift.active ? 'roster.planned' : 'roster.retired')}
+                />
+              )
+            }
             onPress={() => edit({ shift })}
           />
         )}
