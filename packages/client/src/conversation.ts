@@ -102,5 +102,3 @@ export function useConversation(
     discard,
   };
 }
-
-export * from './people';

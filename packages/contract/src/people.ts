@@ -95,7 +95,11 @@ export const EmployeeFields = PersonalFields.extend({
 export type EmployeeFields = z.output<typeof EmployeeFields>;
 
 export const NewEmployeeFields = EmployeeFields.extend({
-  id: z.uuid().optional(),
+  /** A UUID, with or without its dashes. */
+  id: z
+    .string()
+    .regex(/^[\da-f-]{32,36}$/)
+    .optional(),
 });
 export type NewEmployeeFields = z.output<typeof NewEmployeeFields>;
 

@@ -6,7 +6,7 @@ import {
   type Branch,
   type Employee,
 } from '@attendance/contract';
-import type { SelectProps } from '@mantine/core';
+import { Text, type SelectProps } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -76,6 +76,8 @@ const labelOf = ({ fullName, employeeNumber, email }: Employee): string =>
 type EmployeePickerProps = PickerProps & {
   /** Offer only approvers and HR. */
   managersOnly?: boolean;
+  /** Also offer those who have left or are deactivated. */
+  leaversToo?: boolean;
 };
 
 /** Searches on the server, so it suits a company of any size. For HR. */
@@ -83,6 +85,7 @@ export function EmployeePicker({
   value = null,
   onChange,
   managersOnly,
+  leaversToo,
   ...props
 }: EmployeePickerProps): ReactNode {
   const { t } = useTranslation();
@@ -101,21 +104,37 @@ export function EmployeePicker({
       query: {
         search,
         managers: managersOnly,
-        status: 'active',
+        status: leaversToo ? undefined : 'active',
         limit: SUGGESTIONS,
       },
     },
     { keepLast: true },
   );
   const found = [chosen ?? [], matches?.items ?? []].flat();
-  const options = new Map(found.map(person => [person.id, labelOf(person)]));
+  const options = new Map(found.map(person => [person.id, person]));
   return (
     <Choice
       searchable
       placeholder={t('office.kit.findEmployee')}
       aria-label={props.label ? undefined : t('common.employee')}
       {...props}
-      data={[...options].map(([id, label]) => ({ value: id, label }))}
+      data={[...options].map(([id, person]) => ({
+        value: id,
+        label: labelOf(person),
+      }))}
+      renderOption={({ option }) => {
+        const { jobTitle, branchName, left } = options.get(option.value) ?? {};
+        return (
+          <div>
+            {option.label}
+            <Text size="xs" aria-hidden>
+              {[jobTitle, branchName, left && t('people.employees.left')]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </div>
+        );
+      }}
       filter={({ options: all }) => all}
       onSearchChange={setTyped}
       value={value}

@@ -1,4 +1,4 @@
-import { usePages } from '@attendance/client';
+import { identityOf, usePages } from '@attendance/client';
 import {
   MAX_PAGE,
   companyCalls,
@@ -24,9 +24,7 @@ export function useEmployeeOptions(
   const items = pages.items.map(person => ({
     value: person.id,
     label: person.fullName,
-    detail: [person.employeeNumber, person.jobTitle, person.branchName]
-      .filter(Boolean)
-      .join(' · '),
+    detail: identityOf(person),
   }));
   return { ...pages, items };
 }

@@ -2,7 +2,7 @@ import { apiKeyCalls } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { tableSpecs } from '../../src/platform/schema/tables';
-import { Actor, newCompany, serverForFile } from '../support';
+import { Actor, newCompany, serverForFile, setTime } from '../support';
 import { operationsOf, perform } from './operations';
 import { ATTENDANCE, PRIVATE, companyWithRecords } from './records';
 import { listed } from './areas';
@@ -106,6 +106,33 @@ test('a stranger gets 401 from every other route, with or without a made-up toke
         )
         .toBe(401);
     }
+  }
+});
+
+test('an HR user whose last working date is over gets 401 from every route', async () => {
+  const { hire, companyId } = await newCompany(server);
+  const leaver = await hire({ role: 'hr', leaveDate: '2027-03-01' });
+  setTime('2027-03-02 08:00');
+  for (const operation of guarded()) {
+    // Each route is the first to be called since the date.
+    await server.db.write({ companyId }, async tx => {
+      await tx
+        .updateTable('employees')
+        .set({ status: 'active', changesAt: 0 })
+        .where('id', '=', leaver.id)
+        .execute();
+      await tx
+        .updateTable('sessions')
+        .set({ endedBy: null })
+        .where('employeeId', '=', leaver.id)
+        .execute();
+    });
+    expect
+      .soft(
+        (await perform(leaver, operation, () => undefined)).status,
+        operation.name,
+      )
+      .toBe(401);
   }
 });
 

@@ -228,6 +228,10 @@ export const people = {
       'Their field-duty punches count wherever they are, with no review. Fake GPS is still blocked.',
       'Absen dinas lapangannya sah di mana pun tanpa ditinjau. GPS palsu tetap diblokir.',
     ],
+    leftHint: [
+      '{{name}} has left. You can rehire them in the back office.',
+      '{{name}} sudah keluar. Pekerjakan kembali lewat back office.',
+    ],
     left: ['Left', 'Sudah keluar'],
     workWeekHint: [
       "With none chosen, the company's applies",
@@ -258,6 +262,11 @@ export const people = {
       '{{name}} is signed out at once and cannot sign in. The records stay.',
       '{{name}} langsung dikeluarkan dan tidak dapat masuk lagi. Datanya tetap tersimpan.',
     ],
+    undoRehire: ['Take back the rehire', 'Batalkan penerimaan kembali'],
+    undoRehireText: [
+      '{{name}} counts as having left again, and the days since the rehire no longer count.',
+      '{{name}} kembali dianggap sudah keluar, dan hari-hari sejak ia kembali tidak dihitung lagi.',
+    ],
     reactivate: ['Reactivate', 'Aktifkan kembali'],
     reactivateText: [
       '{{name}} can sign in and clock again.',
@@ -266,25 +275,32 @@ export const people = {
   },
   effect: {
     recounts: [
-      'This recounts days that are already worked. People: 1 ({{name}}). Days: {{days}}.',
-      'Perubahan ini menghitung ulang {{days}} hari yang sudah dikerjakan 1 karyawan ({{name}}).',
+      'This recounts {{days}} of 1 person, {{name}}.',
+      'Perubahan ini menghitung ulang {{days}} milik 1 karyawan, {{name}}.',
     ],
     drops: [
       'These fall outside the employment of {{name}}, and no longer count: {{figures}}.',
       'Yang berikut berada di luar masa kerja {{name}} dan tidak dihitung lagi: {{figures}}.',
     ],
     adds: [
-      'This adds absences for {{name}}: {{days}}.',
-      'Perubahan ini menambah {{days}} hari alpa untuk {{name}}.',
+      'This adds {{days}} for {{name}}.',
+      'Perubahan ini menambah {{days}} untuk {{name}}.',
     ],
     rehireInstead: [
       'If they were away and have come back, use Rehire in the back office instead.',
       'Jika ia sempat berhenti lalu kembali, gunakan Pekerjakan kembali di back office.',
     ],
-    workedDays: ['worked days ({{value}})', '{{value}} hari kerja'],
-    absentDays: ['absences ({{value}})', '{{value}} hari alpa'],
-    leaveDays: ['leave days ({{value}})', '{{value}} hari cuti'],
-    overtimeHours: ['overtime hours ({{value}})', '{{value}} jam lembur'],
+    workedDays_one: ['{{value}} worked day', '{{value}} hari kerja'],
+    workedDays_other: ['{{value}} worked days', '{{value}} hari kerja'],
+    absentDays_one: ['{{value}} absence', '{{value}} hari alpa'],
+    absentDays_other: ['{{value}} absences', '{{value}} hari alpa'],
+    leaveDays_one: ['{{value}} day of leave', '{{value}} hari cuti'],
+    leaveDays_other: ['{{value}} days of leave', '{{value}} hari cuti'],
+    overtimeHours_one: ['{{value}} hour of overtime', '{{value}} jam lembur'],
+    overtimeHours_other: [
+      '{{value}} hours of overtime',
+      '{{value}} jam lembur',
+    ],
   },
   balance: {
     entry: {

@@ -8,13 +8,14 @@ import { call } from '../http';
 import { i18n } from '../i18n';
 import { dayCount } from '../requests';
 
+const amount = (figure: keyof ChangeEffect['dropped'], count: number): string =>
+  i18n.t(`people.effect.${figure}`, { count, value: dayCount(count) });
+
 /** The figures that a change drops, as a list in words. It is empty when there are none. */
 export function droppedWords(dropped: ChangeEffect['dropped']): string {
   return (['workedDays', 'absentDays', 'leaveDays', 'overtimeHours'] as const)
     .filter(figure => dropped[figure] > 0)
-    .map(figure =>
-      i18n.t(`people.effect.${figure}`, { value: dayCount(dropped[figure]) }),
-    )
+    .map(figure => amount(figure, dropped[figure]))
     .join(', ');
 }
 
@@ -31,10 +32,16 @@ export async function changeQuestion(
   const figures = droppedWords(effect.dropped);
   const sentences = [
     recountedDays > 0 &&
-      i18n.t('people.effect.recounts', { name, days: recountedDays }),
+      i18n.t('people.effect.recounts', {
+        name,
+        days: amount('workedDays', recountedDays),
+      }),
     figures && i18n.t('people.effect.drops', { name, figures }),
     addedAbsences > 0 &&
-      i18n.t('people.effect.adds', { name, days: dayCount(addedAbsences) }),
+      i18n.t('people.effect.adds', {
+        name,
+        days: amount('absentDays', addedAbsences),
+      }),
     addedAbsences > 0 &&
       change.leaveDate !== undefined &&
       i18n.t('people.effect.rehireInstead'),

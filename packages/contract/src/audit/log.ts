@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { Id, InstantText, Paging } from '../core/fields';
 
-/** One field's old and new value. Both are null once a personal field has been `erased`. */
+/** One field's old and new value. A personal field's are `withheld`, and both null. */
 export const AuditChange = z.object({
   field: z.string(),
   from: z.unknown(),
   to: z.unknown(),
-  erased: z.boolean().optional(),
+  withheld: z.boolean().optional(),
 });
 export type AuditChange = z.output<typeof AuditChange>;
 

@@ -22,6 +22,60 @@ export const CellRemark = z.object({
 });
 export type CellRemark = z.output<typeof CellRemark>;
 
+/** What a column can fill: an employee's field, or their leave left this year. */
+export const ImportField = z.enum([
+  'fullName',
+  'email',
+  'branchId',
+  'joinDate',
+  'employeeNumber',
+  'role',
+  'managerId',
+  'jobTitle',
+  'department',
+  'defaultShiftId',
+  'annualLeaveDays',
+  'leaveLeft',
+  'phoneNumber',
+  'nationalId',
+  'birthDate',
+  'address',
+  'leaveDate',
+]);
+export type ImportField = z.output<typeof ImportField>;
+
+/** One of the file's columns, counted from 0, and what it is read as. */
+export const ImportColumn = z.object({
+  index: z.number(),
+  heading: z.string(),
+  field: ImportField.nullable(),
+});
+export type ImportColumn = z.output<typeof ImportColumn>;
+
+/** What a refused file comes with. `needs` names the options that would mend some of the errors. */
+export const ImportFaults = z.object({
+  errors: z.array(CellRemark),
+  needs: z.array(z.enum(['branchId', 'joinDate'])),
+  columns: z.array(ImportColumn),
+});
+export type ImportFaults = z.output<typeof ImportFaults>;
+
+const COLUMN_CHOICE = `\\d{1,3}:(${ImportField.options.join('|')})?`;
+
+export const ImportOptions = z.object({
+  preview: Flag.optional(),
+  /** These two serve where a new person's row has none. */
+  branchId: Id.optional(),
+  joinDate: DateText.optional(),
+  /** What columns are, in place of what their headings say: `2:jobTitle,5:` also leaves column 5 out. */
+  columns: z
+    .string()
+    .max(4000)
+    .regex(new RegExp(`^${COLUMN_CHOICE}(,${COLUMN_CHOICE})*$`))
+    .optional(),
+});
+export type ImportOptions = z.output<typeof ImportOptions>;
+
 export const ImportedRow = z.object({
   row: z.number(),
   action: z.enum(['create', 'update']),
@@ -37,6 +91,8 @@ export const ImportedRow = z.object({
   joinDate: DateText,
   birthDate: DateText.nullable(),
   managerName: z.string().nullable(),
+  /** The leave left that the row sets, if it does. */
+  leaveLeft: z.number().nullable(),
   /** Only for someone whom this call has just created. */
   activationCode: z.string().optional(),
   activationExpiresAt: InstantText.optional(),
@@ -49,13 +105,22 @@ export const EmployeeImport = z.object({
   updated: z.number(),
   rows: z.array(ImportedRow),
   warnings: z.array(CellRemark),
+  columns: z.array(ImportColumn),
   /** Headings that name nothing that we keep. */
   ignoredColumns: z.array(z.string()),
 });
 export type EmployeeImport = z.output<typeof EmployeeImport>;
 
 export const importRefusals = refusals({
-  /** It comes with `errors`, a list of `CellRemark`. */
+  staff_changed: {
+    status: 409,
+    code: 'conflict',
+    wording: [
+      'Someone was added while this file was being saved. Import it again.',
+      'Ada karyawan yang ditambahkan saat berkas ini disimpan. Impor sekali lagi.',
+    ],
+  },
+  /** It comes with the fields of `ImportFaults`. */
   import_errors: {
     wording: [
       'Nothing was saved. Problems found in the file: {{count}}.',
@@ -71,7 +136,7 @@ export const importCalls = endpoints({
     summary:
       'Add and update employees from xlsx, xls or CSV, all or nothing. A 422 lists `errors` by row and column.',
     access: 'hr',
-    query: z.object({ preview: Flag.optional() }),
+    query: ImportOptions,
     upload: { files: { file: 1 }, maxBytes: 2 * MAX_FILE_BYTES },
     response: EmployeeImport,
   },

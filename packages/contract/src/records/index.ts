@@ -1,5 +1,6 @@
 export * from './documents';
 export * from './education';
 export * from './employment';
+export * from './leaving';
 export * from './notices';
 export * from './privacy';

@@ -103,7 +103,3 @@ export const balanceCalls = endpoints({
     creates: true,
   },
 });
-
-export type BalanceEntry = StatementEntry & {
-  kind: 'allowance' | 'adjustment' | 'used' | 'pending';
-};

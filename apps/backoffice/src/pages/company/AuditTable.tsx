@@ -1,22 +1,21 @@
 import { usePages } from '@attendance/client';
-import { companyCalls } from '@attendance/contract';
+import { companyCalls, type AuditFilter } from '@attendance/contract';
+import { Text } from '@mantine/core';
 import { ScrollText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedTable, PersonCell, useFormat } from '../../kit';
+import { useAuditValues } from './useAuditValues';
 import { useAuditWords } from './useAuditWords';
 
-export function AuditTable({
-  subjectId,
-}: {
-  subjectId: string | undefined;
-}): ReactNode {
+export function AuditTable(filter: Partial<AuditFilter>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const inWords = useAuditWords();
+  const valuesOf = useAuditValues();
   const entries = usePages(
     companyCalls.audit,
-    { query: { subjectId } },
+    { query: filter },
     { staleTime: 0 },
   );
   return (
@@ -38,7 +37,16 @@ export function AuditTable({
         },
         {
           header: t('office.audit.what'),
-          cell: entry => <PersonCell {...inWords(entry)} />,
+          cell: entry => (
+            <>
+              <PersonCell {...inWords(entry)} />
+              {valuesOf(entry).map(line => (
+                <Text key={line} size="sm">
+                  {line}
+                </Text>
+              ))}
+            </>
+          ),
         },
       ]}
     />

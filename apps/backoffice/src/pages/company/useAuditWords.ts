@@ -1,4 +1,4 @@
-import { DateText, MonthText, type AuditEntry } from '@attendance/contract';
+import { DateText, MonthText, type AuditLogEntry } from '@attendance/contract';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useBranches, useFormat } from '../../kit';
@@ -18,7 +18,7 @@ const PHRASED = [
 ] as const;
 
 /** An entry as a sentence, and the details to show under it. */
-export function useAuditWords(): (entry: AuditEntry) => {
+export function useAuditWords(): (entry: AuditLogEntry) => {
   name: string;
   details: (string | undefined)[];
 } {
@@ -27,14 +27,14 @@ export function useAuditWords(): (entry: AuditEntry) => {
   const fieldNames = useFieldNames();
   const branches = useBranches();
 
-  function dates({ date, from = date, to }: AuditEntry['detail']): string {
+  function dates({ date, from = date, to }: AuditLogEntry['detail']): string {
     const known = [from, to].flatMap(
       value => DateText.safeParse(value).data ?? [],
     );
     return [...new Set(known)].map(value => format.date(value)).join(' – ');
   }
 
-  return ({ action, subjectId, subjectName, detail }) => {
+  return ({ action, subjectId, subjectName, detail, changes }) => {
     const { fields, names, name: given, ...rest } = detail;
     const month = MonthText.safeParse(detail.month).data;
     const branch = branches.find(({ id }) => id === subjectId);
@@ -50,6 +50,8 @@ export function useAuditWords(): (entry: AuditEntry) => {
         replace: { ...detail, name, month: month && format.month(month) },
       }),
       details: [
+        // An entry that an earlier release wrote names its fields, and has no values.
+        changes.length === 0 &&
         /^(company|branch|employee|shift)\.change$/.test(action)
           ? fieldNames(changed.filter(field => field !== 'from'))
           : undefined,

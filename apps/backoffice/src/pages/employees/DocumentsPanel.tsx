@@ -1,4 +1,4 @@
-import { usePages, useWrite } from '@attendance/client';
+import { useNewId, usePages, useWrite } from '@attendance/client';
 import {
   documentCalls,
   type Employee,
@@ -34,6 +34,10 @@ export function DocumentsPanel({
     onProgress: setProgress,
     onSuccess: () => showDone(),
   });
+  const visit = useNewId();
+  // The same file, dropped again after an answer was lost, is stored once.
+  const idOf = ({ name, size, lastModified }: File): string =>
+    [visit, size, lastModified, name.replace(/\W/g, '').slice(-40)].join('-');
   const remove = useWrite(documentCalls.remove);
   return (
     <>
@@ -83,7 +87,10 @@ export function DocumentsPanel({
         busy={upload.isPending}
         progress={progress}
         onFile={file =>
-          upload.mutate({ body: { employeeId }, files: { file } })
+          upload.mutate({
+            body: { id: idOf(file), employeeId },
+            files: { file },
+          })
         }
       />
       {doomed && (

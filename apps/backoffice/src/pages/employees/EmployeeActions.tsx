@@ -1,5 +1,6 @@
 import { useWrite } from '@attendance/client';
 import {
+  employmentCalls,
   faceCalls,
   peopleCalls,
   type ActivationSlip,
@@ -11,9 +12,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, showDone, useMe } from '../../kit';
 import { EditEmployeeDialog } from './EmployeeDialogs';
+import { LeavingDialog } from './LeavingDialog';
+import { RehireDialog } from './RehireDialog';
 import { SlipsDialog } from './SlipDialogs';
 
-type Action = 'resetAccess' | 'resetFace' | 'deactivate' | 'reactivate';
+type Action =
+  'resetAccess' | 'resetFace' | 'deactivate' | 'reactivate' | 'undoRehire';
 
 export function EmployeeActions({
   employee,
@@ -22,7 +26,7 @@ export function EmployeeActions({
 }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const [editing, setEditing] = useState(false);
+  const [dialog, setDialog] = useState<'edit' | 'leaving' | 'rehire'>();
   const [action, setAction] = useState<Action>();
   const [photoOnly, setPhotoOnly] = useState(false);
   const [slip, setSlip] = useState<ActivationSlip>();
@@ -33,7 +37,11 @@ export function EmployeeActions({
     onSuccess: code =>
       setSlip({ ...employee, ...code, employeeId: employee.id }),
   });
+  const undoRehire = useWrite(employmentCalls.undoRehire, {
+    onSuccess: () => showDone(),
+  });
   const perform: Record<Action, () => Promise<unknown>> = {
+    undoRehire: () => undoRehire.mutateAsync({ params }),
     resetAccess: () => resetAccess.mutateAsync({ params }),
     resetFace: () => resetFace.mutateAsync({ params, body: { photoOnly } }),
     deactivate: () =>
@@ -41,44 +49,59 @@ export function EmployeeActions({
     reactivate: () =>
       update.mutateAsync({ params, body: { status: 'active' } }),
   };
-  // Resetting one's own access would end the session before the code could be read.
-  const whileActive: Action[] =
-    employee.id === me.id
-      ? ['resetFace']
-      : ['resetAccess', 'resetFace', 'deactivate'];
-  const offered: Action[] =
-    employee.status === 'active' ? whileActive : ['reactivate'];
+  const active = employee.status === 'active';
+  const colleague = employee.id !== me.id;
+  const possible: Record<Action, boolean> = {
+    resetAccess: active && colleague,
+    resetFace: active,
+    undoRehire: employee.earlierPeriods.length > 0 && !employee.left,
+    deactivate: active && colleague,
+    reactivate: !active && !employee.left,
+  };
+  const offered = (Object.keys(possible) as Action[]).filter(
+    name => possible[name],
+  );
+  const turn = employee.left ? 'rehire' : 'leaving';
+  const close = (): void => setDialog(undefined);
   return (
     <>
-      <Menu position="bottom-end">
-        <Menu.Target>
-          <Button variant="default" rightSection={<ChevronDown size={16} />}>
-            {t('people.employees.account')}
-          </Button>
-        </Menu.Target>
-        <Menu.Dropdown>
-          {offered.map(name => (
-            <Menu.Item
-              key={name}
-              c={name === 'deactivate' ? 'red' : undefined}
-              onClick={() => setAction(name)}
-            >
-              {t(`people.employees.${name}`)}
-            </Menu.Item>
-          ))}
-        </Menu.Dropdown>
-      </Menu>
+      {offered.length > 0 && (
+        <Menu position="bottom-end">
+          <Menu.Target>
+            <Button variant="default" rightSection={<ChevronDown size={16} />}>
+              {t('people.employees.account')}
+            </Button>
+          </Menu.Target>
+          <Menu.Dropdown>
+            {offered.map(name => (
+              <Menu.Item
+                key={name}
+                c={name === 'deactivate' ? 'red' : undefined}
+                onClick={() => setAction(name)}
+              >
+                {t(`people.employees.${name}`)}
+              </Menu.Item>
+            ))}
+          </Menu.Dropdown>
+        </Menu>
+      )}
+      <Button variant="default" onClick={() => setDialog(turn)}>
+        {t(`office.${turn}.title`)}
+      </Button>
       <Button
         leftSection={<Pencil size={16} />}
-        onClick={() => setEditing(true)}
+        onClick={() => setDialog('edit')}
       >
         {t('common.edit')}
       </Button>
-      {editing && (
-        <EditEmployeeDialog
-          employee={employee}
-          onClose={() => setEditing(false)}
-        />
+      {dialog === 'edit' && (
+        <EditEmployeeDialog employee={employee} onClose={close} />
+      )}
+      {dialog === 'leaving' && (
+        <LeavingDialog employee={employee} onClose={close} />
+      )}
+      {dialog === 'rehire' && (
+        <RehireDialog employee={employee} onRehired={setSlip} onClose={close} />
       )}
       {action && (
         <ConfirmDialog
@@ -100,7 +123,7 @@ export function EmployeeActions({
           )}
         </ConfirmDialog>
       )}
-      {slip && !action && (
+      {slip && !action && !dialog && (
         <SlipsDialog slips={[slip]} onClose={() => setSlip(undefined)} />
       )}
     </>

@@ -1,10 +1,7 @@
-import { usePages } from '@attendance/client';
 import {
   DateText,
-  EmployeeFields,
-  MAX_PAGE,
-  Role,
-  rosterCalls,
+  NewEmployeeFields,
+  type EmployeeFields,
 } from '@attendance/contract';
 import { nikContradictsBirthDate } from '@attendance/rules';
 import { Divider, SimpleGrid } from '@mantine/core';
@@ -14,20 +11,20 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
   BranchField,
+  CheckField,
   DateField,
   EmployeeField,
   MultiSelectField,
   Note,
   NumberField,
-  SelectField,
   TextAreaField,
   TextField,
   WeekdaysField,
   useBranches,
-  useEveryItem,
 } from '../../kit';
+import { DefaultShiftField, RoleField } from './JobFields';
 
-export const EmployeeForm = EmployeeFields.extend({
+export const EmployeeForm = NewEmployeeFields.extend({
   from: DateText.optional(),
 });
 type Form = UseFormReturn<
@@ -54,12 +51,16 @@ function FieldGroup({
   );
 }
 
-export function EmployeeFormFields({ form }: { form: Form }): ReactNode {
+/** The children stand under the job's fields. */
+export function EmployeeFormFields({
+  form,
+  children,
+}: {
+  form: Form;
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const branches = useBranches();
-  const shifts = useEveryItem<typeof rosterCalls.shifts>(
-    usePages(rosterCalls.shifts, { query: { limit: MAX_PAGE } }),
-  );
   const [nationalId, birthDate] = useWatch({
     control: form.control,
     name: ['nationalId', 'birthDate'],
@@ -69,25 +70,16 @@ export function EmployeeFormFields({ form }: { form: Form }): ReactNode {
     name,
     label: t(`people.field.${name}`),
   });
-  const asOptions = (items: { id: string; name: string }[]) =>
-    items.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
       <FieldGroup label={t('people.employees.account')}>
         <TextField {...field('fullName')} required data-autofocus />
         <TextField
           {...field('email')}
-          required
           type="email"
-          description={t('office.employees.emailHint')}
+          description={t('people.employees.emailHint')}
         />
-        <SelectField
-          {...field('role')}
-          data={Role.options.map(value => ({
-            value,
-            label: t(`common.role.${value}`),
-          }))}
-        />
+        <RoleField {...field('role')} />
       </FieldGroup>
       <FieldGroup label={t('people.profile.job')}>
         <BranchField {...field('branchId')} required />
@@ -96,23 +88,23 @@ export function EmployeeFormFields({ form }: { form: Form }): ReactNode {
         <TextField {...field('jobTitle')} />
         <TextField {...field('department')} />
         <EmployeeField {...field('managerId')} managersOnly clearable />
-        <SelectField
-          {...field('defaultShiftId')}
-          clearable
-          placeholder={t('common.none')}
-          data={asOptions(shifts)}
-        />
+        <DefaultShiftField {...field('defaultShiftId')} />
         <NumberField {...field('annualLeaveDays')} allowDecimal={false} />
         <DateField {...field('leaveDate')} />
       </FieldGroup>
       <MultiSelectField
         {...field('extraBranchIds')}
-        data={asOptions(branches)}
+        data={branches.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <WeekdaysField
         {...field('workWeek')}
         description={t('people.employees.workWeekHint')}
       />
+      <CheckField
+        {...field('fieldWorker')}
+        description={t('people.employees.fieldWorkerHint')}
+      />
+      {children}
       <FieldGroup label={t('people.profile.personal')}>
         <TextField {...field('phoneNumber')} type="tel" />
         <DateField {...field('birthDate')} />

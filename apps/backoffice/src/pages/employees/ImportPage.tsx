@@ -1,5 +1,9 @@
 import { call, useWrite } from '@attendance/client';
-import { CellRemark, importCalls } from '@attendance/contract';
+import {
+  ImportFaults,
+  importCalls,
+  type EmployeeImport,
+} from '@attendance/contract';
 import { Button, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +16,47 @@ import {
   useFormat,
 } from '../../kit';
 import { ImportDone } from './ImportDone';
+import { ImportQuestions, type Answers } from './ImportQuestions';
 import { ImportPreview, RemarkTable } from './ImportTables';
+
+/** A file with what the server last said of it, which stays on show while it is asked again. */
+interface Reading {
+  file: File;
+  answers: Answers;
+  outcome?: EmployeeImport;
+  faults?: ImportFaults;
+}
 
 export default function ImportPage(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [file, setFile] = useState<File>();
+  const [reading, setReading] = useState<Reading>();
   const [progress, setProgress] = useState(0);
   const send = useWrite(importCalls.employees, { onProgress: setProgress });
-  const { data: outcome, error } = send;
-  const errors = CellRemark.array().safeParse(error?.refusal.errors).data;
+  const { outcome, faults } = reading ?? {};
+  const waiting = Boolean(faults?.needs.length);
 
-  function start(chosen: File, preview: boolean): void {
-    setFile(chosen);
+  function read(file: File, answers: Answers, preview = true): void {
+    const columns =
+      Object.entries(answers.columns ?? {})
+        .map(choice => choice.join(':'))
+        .join() || undefined;
     setProgress(0);
-    send.mutate({ query: { preview }, files: { file: chosen } });
+    send.mutate(
+      { query: { ...answers, columns, preview }, files: { file } },
+      {
+        onSuccess: result => setReading({ file, answers, outcome: result }),
+        onError({ refusal }) {
+          const found = ImportFaults.safeParse(refusal).data;
+          if (found) setReading({ file, answers, faults: found });
+        },
+      },
+    );
+  }
+
+  function startOver(): void {
+    send.reset();
+    setReading(undefined);
   }
 
   return (
@@ -43,42 +73,65 @@ export default function ImportPage(): ReactNode {
         </DownloadButton>
       }
     >
-      {!outcome && (
+      {!outcome && !waiting && (
         <FileDrop
           hint={t('office.import.drop')}
           accept=".xlsx,.xls,.csv,.tsv,.txt"
           busy={send.isPending}
           progress={progress}
-          onFile={chosen => start(chosen, true)}
+          onFile={file => {
+            startOver();
+            read(file, {});
+          }}
         />
       )}
-      <ErrorNote error={error} />
-      {errors && (
-        <RemarkTable label={t('office.import.problems')} remarks={errors} />
+      {!(waiting && send.error?.status === 422) && (
+        <ErrorNote error={send.error} />
       )}
-      {file && outcome?.preview && (
+      {reading && outcome?.preview !== false && (
         <Section
-          title={file.name}
+          title={reading.file.name}
           subtitle={
             <Text inherit role="status">
-              {t('office.import.previewCounts', {
-                created: format.number(outcome.created),
-                updated: format.number(outcome.updated),
-              })}
+              {waiting && t('office.import.questions')}
+              {outcome &&
+                t('office.import.previewCounts', {
+                  created: format.number(outcome.created),
+                  updated: format.number(outcome.updated),
+                })}
             </Text>
           }
           actions={
             <>
-              <Button variant="default" onClick={() => send.reset()}>
+              <Button variant="default" onClick={startOver}>
                 {t('office.import.otherFile')}
               </Button>
-              <Button onClick={() => start(file, false)}>
+              <Button
+                disabled={!outcome}
+                loading={send.isPending}
+                onClick={() => read(reading.file, reading.answers, false)}
+              >
                 {t('office.import.save')}
               </Button>
             </>
           }
         >
-          <ImportPreview outcome={outcome} />
+          <ImportQuestions
+            needs={faults?.needs ?? []}
+            columns={(outcome ?? faults)?.columns ?? []}
+            answers={reading.answers}
+            onAnswer={answers => {
+              setReading({ ...reading, answers });
+              read(reading.file, answers);
+            }}
+          />
+          {faults && !waiting && (
+            <RemarkTable
+              label={t('office.import.problems')}
+              remarks={faults.errors}
+            />
+          )}
+          {outcome && <ImportPreview outcome={outcome} />}
         </Section>
       )}
       {outcome?.preview === false && <ImportDone outcome={outcome} />}

@@ -117,6 +117,12 @@ export function ImportPreview({
           },
           { header: t('people.field.managerId'), cell: row => row.managerName },
           {
+            header: t('people.field.leaveLeft'),
+            align: 'right',
+            cell: ({ leaveLeft }) =>
+              leaveLeft !== null && format.number(leaveLeft),
+          },
+          {
             header: t('office.import.effect'),
             cell: row => <Effect {...row} />,
           },

@@ -17,6 +17,12 @@
   font-size: 13px;
 }
 
+.qr {
+  float: right;
+  width: 112px;
+  margin: -4px -6px 0 4px;
+}
+
 .slip p {
   margin: 0;
 }
@@ -37,10 +43,15 @@
 .slip dd {
   margin: 0;
   font-weight: 500;
+  overflow-wrap: anywhere;
 }
 
 .slip .code {
   font-size: 22px;
   font-weight: 700;
   letter-spacing: 0.08em;
+}
+
+.sheet .slip dl {
+  grid-template-columns: minmax(0, 1fr);
 }

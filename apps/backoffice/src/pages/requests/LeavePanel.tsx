@@ -1,4 +1,5 @@
 import {
+  useNewId,
   balanceLines,
   balanceWarning,
   dayCount,
@@ -126,7 +127,11 @@ function AdjustmentDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(AdjustmentFields, { ...whose, reason: '' });
+  const form = useSchemaForm(AdjustmentFields, {
+    ...whose,
+    id: useNewId(),
+    reason: '',
+  });
   const adjust = useWrite(balanceCalls.adjust, { onSuccess: () => showDone() });
   return (
     <FormDialog

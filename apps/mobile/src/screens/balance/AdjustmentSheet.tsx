@@ -1,4 +1,4 @@
-import { useSchemaForm, useWrite } from '@attendance/client';
+import { useNewId, useSchemaForm, useWrite } from '@attendance/client';
 import { AdjustmentFields, balanceCalls } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ export function AdjustmentSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(AdjustmentFields, {
+    id: useNewId(),
     employeeId,
     year,
     reason: '',

@@ -1,4 +1,4 @@
-import { useSchemaForm, useWrite } from '@attendance/client';
+import { useNewId, useSchemaForm, useWrite } from '@attendance/client';
 import {
   EducationFields,
   educationCalls,
@@ -24,9 +24,10 @@ interface Props {
 
 export function EducationSheet({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const newId = useNewId();
   const form = useSchemaForm(
     EducationFields,
-    entry ?? { level: '', institution: '', major: '' },
+    entry ?? { id: newId, level: '', institution: '', major: '' },
   );
   const { control } = form;
   const create = useWrite(educationCalls.create, { onSuccess: onClose });

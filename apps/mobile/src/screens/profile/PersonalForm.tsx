@@ -14,6 +14,7 @@ import {
   PersonalInputs,
   personalValuesOf,
 } from '../../components/inputs/PersonalInputs';
+import { useChanges } from '../../hooks/useChanges';
 
 interface Props {
   employee: Employee;
@@ -24,6 +25,7 @@ export function PersonalForm({ employee, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(PersonalFields, personalValuesOf(employee));
   const { isDirty } = form.formState;
+  const changesIn = useChanges(form);
   const update = useWrite(peopleCalls.updateProfile, {
     onSuccess() {
       toast(t('common.saved'));
@@ -42,7 +44,10 @@ export function PersonalForm({ employee, onDone }: Props): ReactElement {
         <IconButton icon={X} label={t('common.cancel')} onPress={cancel} />
       }
       footer={
-        <SaveButton form={form} onSave={body => update.mutateAsync({ body })} />
+        <SaveButton
+          form={form}
+          onSave={values => update.mutateAsync({ body: changesIn(values) })}
+        />
       }
     >
       <FormProvider {...form}>

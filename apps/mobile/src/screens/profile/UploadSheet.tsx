@@ -1,4 +1,4 @@
-import { useWrite } from '@attendance/client';
+import { useNewId, useWrite } from '@attendance/client';
 import { documentCalls } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,7 @@ interface Props {
 /** Names a picked file and sends it. After a failure it stays, so that one tap tries again. */
 export function UploadSheet({ file, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const id = useNewId();
   const [name, setName] = useState(file.name);
   const [progress, setProgress] = useState(0);
   const upload = useWrite(documentCalls.upload, {
@@ -37,7 +38,7 @@ export function UploadSheet({ file, onClose }: Props): ReactElement {
   function send(): void {
     setProgress(0);
     toUpload(file).then(
-      ready => upload.mutate({ body: { name }, files: { file: ready } }),
+      ready => upload.mutate({ body: { id, name }, files: { file: ready } }),
       () => toast(t('requests.attachment.failed'), 'bad'),
     );
   }

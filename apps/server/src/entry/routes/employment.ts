@@ -1,10 +1,11 @@
-import { employmentCalls } from '@attendance/contract';
+import { employmentCalls, leavingCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { companyScope } from '../../organisation/accounts/callers';
 import { loadPerson } from '../../organisation/people/person';
 import { readEmployee } from '../../organisation/people/views';
 import { plannedFor, replan } from '../../workflows/people/editing';
 import { effectOf } from '../../workflows/people/effect';
+import { leavingBriefing, recordLeaving } from '../../workflows/people/leaving';
 import { rehire, undoRehire } from '../../workflows/people/rehire';
 import { route } from '../http/route';
 
@@ -29,6 +30,17 @@ export function employmentRoutes(app: FastifyInstance): void {
     db.write(companyScope(caller), tx =>
       replan(tx, caller, params, undefined, now),
     ),
+  );
+
+  route(app, leavingCalls.briefing, ({ caller, params, query, now }) =>
+    leavingBriefing(db.read, caller, params.id, query.lastDate, now),
+  );
+
+  route(app, leavingCalls.record, ({ caller, params: { id }, body, now }) =>
+    db.write(companyScope(caller), async tx => {
+      await recordLeaving(tx, caller, id, body, now);
+      return readEmployee(tx, caller.companyId, id);
+    }),
   );
 
   route(app, employmentCalls.rehire, ({ caller, params: { id }, body, now }) =>

@@ -1,6 +1,5 @@
 import { importCalls, setupCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
-import { companyScope } from '../../organisation/accounts/callers';
 import { loadCompany } from '../../organisation/company/company';
 import { download, route } from '../http/route';
 import { XLSX_MIME } from '../../platform/spreadsheets/write';
@@ -15,7 +14,7 @@ export function importRoutes(app: FastifyInstance): void {
 
   route(app, importCalls.employees, ({ caller, files, query, language, now }) =>
     importEmployees(db, caller, requiredFile(files.file), {
-      preview: query.preview ?? false,
+      ...query,
       language,
       now,
     }),
@@ -34,10 +33,8 @@ export function importRoutes(app: FastifyInstance): void {
     });
   });
 
-  route(app, setupCalls.issueSlips, ({ caller, body }) =>
-    db.write(companyScope(caller), async tx => ({
-      items: await issueSlips(tx, caller, body.branchId),
-      next: null,
-    })),
-  );
+  route(app, setupCalls.issueSlips, async ({ caller, body }) => ({
+    items: await issueSlips(db, caller, body.branchId),
+    next: null,
+  }));
 }

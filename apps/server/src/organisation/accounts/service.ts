@@ -7,6 +7,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Database, Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
 import { readEmployee } from '../people/views';
+import type { User } from '../permissions/permissions';
 import type { Caller } from './callers';
 import {
   findAccount,
@@ -140,6 +141,25 @@ export function signIn(
         employee: await readEmployee(tx, holder.companyId, holder.id),
       };
     },
+  );
+}
+
+/** Whose login and password these are, under the sign-in throttle. It starts no session. */
+export function identify(
+  db: Database,
+  { email, password }: Credentials,
+  address: string,
+): Promise<User> {
+  return guarded(
+    db,
+    { email, address },
+    accountRefusals.no_account,
+    account => passwordFits(account, password),
+    async (_tx, { employeeId: id, companyId, role }) => ({
+      id,
+      companyId,
+      role,
+    }),
   );
 }
 

@@ -1,4 +1,8 @@
-import type { AuditAction, AuditChange } from '@attendance/contract';
+import {
+  PersonalFields,
+  type AuditAction,
+  type AuditChange,
+} from '@attendance/contract';
 import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../platform/database/database';
 import { insertAuditEntries, insertAuditPeople } from './queries';
@@ -24,6 +28,7 @@ export interface NewAuditEntry extends AuditTrail {
   detail?: object;
 }
 
+/** The log outlives an erasure, so it says that a personal field was changed, and never from what or to what. */
 function changesIn({ before = {}, after = {} }: AuditTrail): AuditChange[] {
   return Object.entries(after)
     .filter(([, to]) => to !== undefined)
@@ -32,10 +37,15 @@ function changesIn({ before = {}, after = {} }: AuditTrail): AuditChange[] {
       from: (before as Record<string, unknown>)[field] ?? null,
       to,
     }))
-    .filter(({ from, to }) => !isDeepStrictEqual(from, to));
+    .filter(({ from, to }) => !isDeepStrictEqual(from, to))
+    .map(change =>
+      change.field in PersonalFields.shape
+        ? { ...change, from: null, to: null, withheld: true }
+        : change,
+    );
 }
 
-/** Adds to the audit log, from which nothing is deleted but erased personal values. */
+/** Adds to the audit log, which nothing changes or deletes. */
 export async function auditAll(
   tx: Db,
   { companyId, id: actorId }: Author,

@@ -1,5 +1,4 @@
 import {
-  PersonalFields,
   auditSentences,
   type AuditChange,
   type AuditFilter,
@@ -11,13 +10,7 @@ import type { Db } from '../../platform/database/database';
 import { mapPage } from '../../platform/database/paging';
 import type { Row } from '../../platform/schema/tables';
 import { loadCompany } from '../company/company';
-import type { PersonRef } from '../people/queries';
-import {
-  auditEntriesAbout,
-  auditPage,
-  namesIn,
-  replaceAuditDetail,
-} from './queries';
+import { auditPage, namesIn } from './queries';
 
 export function contentOf(
   row: Row<'auditLog'>,
@@ -79,27 +72,4 @@ export async function readAuditLog(
     subjectName: people.get(entry.subjectId ?? '') ?? null,
     names: Object.fromEntries(idsIn(entry.changes).flatMap(named)),
   }));
-}
-
-/** The log goes on saying that a personal field was changed, but no longer from what or to what. */
-export async function erasePersonalValues(
-  tx: Db,
-  person: PersonRef,
-): Promise<void> {
-  const isPersonal = ({ field }: AuditChange): boolean =>
-    field in PersonalFields.shape;
-  for (const row of await auditEntriesAbout(tx, person)) {
-    const { detail, changes } = contentOf(row);
-    if (row.subjectId !== person.id || !changes.some(isPersonal)) continue;
-    const kept = changes.map(change =>
-      isPersonal(change)
-        ? { field: change.field, from: null, to: null, erased: true }
-        : change,
-    );
-    await replaceAuditDetail(
-      tx,
-      row,
-      JSON.stringify({ ...detail, changes: kept }),
-    );
-  }
 }

@@ -52,19 +52,6 @@ export function auditPage(
   return readPage(query.selectAll(), ['id'], 'desc', paging);
 }
 
-export async function replaceAuditDetail(
-  tx: Db,
-  { id, companyId }: Row<'auditLog'>,
-  detail: string,
-): Promise<void> {
-  await tx
-    .updateTable('auditLog')
-    .set({ detail })
-    .where('companyId', '=', companyId)
-    .where('id', '=', id)
-    .execute();
-}
-
 /** The names of those of the ids that are in a table. */
 export async function namesIn(
   db: Db,

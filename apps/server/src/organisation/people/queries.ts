@@ -135,7 +135,6 @@ export async function placeUnplacedEmployees(
   db: Db,
   companyId: string,
   branchId: string,
-  _terms?: string,
 ): Promise<void> {
   await db
     .updateTable('employees')
@@ -176,6 +175,15 @@ export async function takenEmails(
       taken.add(email);
   }
   return taken;
+}
+
+export async function emailsAt(db: Db, domain: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select('email')
+    .where('email', 'like', `%@${domain}`)
+    .execute();
+  return rows.map(row => row.email);
 }
 
 /** A colleague whose number is the same to a terminal. */

@@ -71,14 +71,20 @@ export function tidy({ text }: UploadedCell): string {
   return NOTHING.test(plain) ? '' : plain;
 }
 
-/** The exact name wins; otherwise letter case, spaces and punctuation do not count. */
+export const BRANCH_WORD =
+  /^(kantor cabang|cabang|cab|outlet|gerai|toko|kantor|pabrik|lokasi|branch|store)\b/i;
+
+/** The exact name wins; otherwise letter case, spaces and punctuation do not count, and then nor does a leading "Outlet". */
 function byName(
   all: readonly Named[],
   unknown: Wording,
 ): (name: string) => Reading {
+  const bare = (name: string): string =>
+    headerKey(name.replace(BRANCH_WORD, '') || name);
   const alike = groupBy(all, ({ name }) => headerKey(name));
+  const akin = groupBy(all, ({ name }) => bare(name));
   return name => {
-    const close = alike.get(headerKey(name)) ?? [];
+    const close = alike.get(headerKey(name)) ?? akin.get(bare(name)) ?? [];
     const exact = close.filter(item => item.name === name);
     const [match, other] = exact.length > 0 ? exact : close;
     if (!match) return { fault: unknown };
@@ -123,6 +129,14 @@ export function cellReader({
       case 'annualLeaveDays': {
         const days = /^(\d+)([.,]00?)?( ?(hari|days?))?$/i.exec(text)?.[1];
         return days ? { value: Number(days) } : { fault: faults.bad_days };
+      }
+      case 'leaveLeft': {
+        const days = /^(\d{1,3}([.,][05]0?)?)( ?(hari|hr|days?))?$/i.exec(
+          text,
+        )?.[1];
+        return days
+          ? { value: Number(days.replace(',', '.')) }
+          : { fault: faults.bad_leave_left };
       }
       case 'phoneNumber': {
         const number = normalisePhone(text);

@@ -1,15 +1,23 @@
 import { peopleRefusals } from '@attendance/contract';
-import type { Instant } from '@attendance/rules';
-import type { Company } from '../../organisation/company/company';
-import type { Db } from '../../platform/database/database';
-import { groupBy } from '../../platform/database/prepared';
-import { Refusal, orNotFound } from '../../platform/refusal';
+import { pinKey, type Instant } from '@attendance/rules';
 import { toPerson } from '../../organisation/people/person';
+import { takenEmails } from '../../organisation/people/queries';
+import {
+  assertMay,
+  type User,
+} from '../../organisation/permissions/permissions';
+import type { Db } from '../../platform/database/database';
+import { chunksOf, groupBy } from '../../platform/database/prepared';
+import { orNotFound } from '../../platform/refusal';
+import { giveWay } from '../../platform/tasks/give-way';
+import { numberClash } from '../people/checks';
 import { redate } from '../people/dating';
 import { faults } from './faults';
-import type { Member, Plan } from './plan';
-import { takenEmails } from '../../organisation/people/queries';
+import { inTurns } from './in-turns';
+import type { Entry, Member, Plan } from './plan';
 import type { Remarks } from './remarks';
+
+type Check = (entry: Entry) => void;
 
 /** Everyone who would be above themselves. Each person is visited once, however long the chain. */
 function inLoops(members: Map<string, Member>): Set<string> {
@@ -28,92 +36,144 @@ function inLoops(members: Map<string, Member>): Set<string> {
   return looped;
 }
 
+function numbersAreFree({ staff }: Plan, remarks: Remarks): Check {
+  const holders = new Map(staff.map(person => [person.numberKey, person]));
+  const firstRows = new Map<string, number>();
+  return ({ row, changes: { employeeNumber }, repeated }) => {
+    if (!employeeNumber || repeated) return;
+    const key = pinKey(employeeNumber);
+    const holder = holders.get(key);
+    const earlier = firstRows.get(key);
+    if (holder)
+      remarks.refused(
+        row,
+        'employeeNumber',
+        numberClash(employeeNumber, holder),
+      );
+    else if (earlier)
+      remarks.error(row, 'employeeNumber', faults.repeated_number, {
+        row: earlier,
+      });
+    else firstRows.set(key, row);
+  };
+}
+
 /** The rules on managers and HR, judged on the company as the whole file would leave it. */
-export function checkOrganisation(
-  { entries, members }: Plan,
-  remarks: Remarks,
-): void {
+function organisationHolds({ members }: Plan, remarks: Remarks): Check {
   const looped = inLoops(members);
-  const teams = groupBy(
-    [...members.values()].filter(({ status }) => status === 'active'),
-    member => member.managerId,
+  const active = [...members.values()].filter(
+    ({ status }) => status === 'active',
   );
-  const hrRemains = [...members.values()].some(
-    ({ role, status, leaveDate }) =>
-      role === 'hr' && status === 'active' && !leaveDate,
+  const teams = groupBy(active, member => member.managerId);
+  const hrRemains = active.some(
+    ({ role, leaveDate }) => role === 'hr' && !leaveDate,
   );
-  for (const { id, row, before, changes } of entries) {
+  return ({ id, row, before, changes }) => {
     const manager = members.get(changes.managerId ?? '');
+    const name = manager?.fullName ?? '';
     if (manager && looped.has(id)) {
       remarks.error(row, 'managerId', peopleRefusals.manager_loop.wording);
     } else if (manager?.role === 'employee') {
-      remarks.error(row, 'managerId', faults.manager_role, {
-        name: manager.fullName ?? '',
+      remarks.error(row, 'managerId', faults.manager_role, { name });
+    } else if (manager?.status === 'inactive' && manager.leaveDate) {
+      remarks.error(row, 'managerId', peopleRefusals.manager_left.wording, {
+        name,
+        date: manager.leaveDate,
       });
     }
-    if (!hrRemains && before?.role === 'hr' && before.status === 'active') {
+    if (
+      !hrRemains &&
+      before?.role === 'hr' &&
+      (changes.role ?? changes.leaveDate)
+    )
       remarks.error(
         row,
-        changes.leaveDate ? 'leaveDate' : 'role',
+        changes.role ? 'role' : 'leaveDate',
         peopleRefusals.last_hr.wording,
       );
-    }
     const reports = teams.get(id)?.length;
-    if (before && changes.role === 'employee' && reports) {
+    if (before && changes.role === 'employee' && reports)
       remarks.error(row, 'role', peopleRefusals.has_reports.wording, {
         name: before.fullName,
         reports,
       });
-    }
-  }
+  };
 }
 
-/** Another company on this server may hold a new person's email. */
-export async function checkEmails(
-  db: Db,
-  { entries }: Plan,
-  remarks: Remarks,
-): Promise<void> {
-  const hires = entries.flatMap(
-    ({ row, before, repeated, changes: { email } }) =>
-      email && !before && !repeated ? [{ row, email }] : [],
-  );
-  const taken = await takenEmails(
-    db,
-    hires.map(({ email }) => email),
-  );
-  for (const { row, email } of hires) {
-    if (taken.has(email))
-      remarks.error(row, 'email', peopleRefusals.email_taken.wording);
-  }
+function placesAreInUse({ company }: Plan, remarks: Remarks): Check {
+  return ({ row, changes }) => {
+    const chosen = {
+      branchId: company.branches.get(changes.branchId ?? ''),
+      defaultShiftId: company.shifts.get(changes.defaultShiftId ?? ''),
+    };
+    for (const field of ['branchId', 'defaultShiftId'] as const) {
+      const { active = true, name = '' } = chosen[field] ?? {};
+      if (!active && !changes.leaveDate)
+        remarks.error(row, field, faults.not_in_use, { value: name });
+    }
+  };
 }
 
 /** Employment must end after it starts, and its dates cannot move within a closed month. */
-export function checkDates(
-  company: Company,
-  { entries, members }: Plan,
-  now: Instant,
+function datesFit(
+  { company, members }: Plan,
   remarks: Remarks,
-): void {
-  for (const { id, row, before, changes } of entries) {
+  now: Instant,
+): Check {
+  return ({ id, row, before, changes }) => {
     const { joinDate, leaveDate } = orNotFound(members.get(id));
-    if (joinDate && leaveDate && leaveDate < joinDate) {
-      remarks.error(
-        row,
-        changes.leaveDate ? 'leaveDate' : 'joinDate',
-        faults.leaves_before_joining,
-        { joinDate, leaveDate },
-      );
-      continue;
+    const field = changes.leaveDate ? 'leaveDate' : 'joinDate';
+    if (joinDate && leaveDate && leaveDate < joinDate)
+      return remarks.error(row, field, faults.leaves_before_joining, {
+        joinDate,
+        leaveDate,
+      });
+    if (!before || !changes[field]) return;
+    try {
+      redate(company, toPerson(before), { joinDate, leaveDate }, now);
+    } catch (error) {
+      remarks.refused(row, field, error);
     }
-    for (const field of ['joinDate', 'leaveDate'] as const) {
-      if (!before || !changes[field]) continue;
-      try {
-        redate(company, toPerson(before), { [field]: changes[field] }, now);
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        remarks.error(row, field, error.kind.wording, error.values);
-      }
+  };
+}
+
+/** Notes everything that would stop a row from being saved. */
+export async function checkPlan(
+  db: Db,
+  user: User,
+  plan: Plan,
+  remarks: Remarks,
+  now: Instant,
+): Promise<void> {
+  for (const check of [
+    numbersAreFree,
+    organisationHolds,
+    placesAreInUse,
+    datesFit,
+  ])
+    await inTurns(plan.entries, check(plan, remarks, now));
+
+  // Another company on this server may hold an email.
+  const renamed = plan.entries.filter(
+    ({ repeated, changes }) => changes.email && !repeated,
+  );
+  for (const chunk of chunksOf(renamed)) {
+    const taken = await takenEmails(
+      db,
+      chunk.map(({ changes }) => changes.email ?? ''),
+    );
+    for (const { row, changes } of chunk) {
+      if (taken.has(changes.email ?? ''))
+        remarks.error(row, 'email', peopleRefusals.email_taken.wording);
     }
+    await giveWay();
+  }
+
+  const own = plan.entries.find(({ id }) => id === user.id);
+  if (own && (own.leaveLeft ?? own.changes.annualLeaveDays) !== undefined) {
+    const field = own.leaveLeft === undefined ? 'annualLeaveDays' : 'leaveLeft';
+    await assertMay(db, user, 'leave.adjust', user).catch((error: unknown) =>
+      remarks.refused(own.row, field, error),
+    );
   }
 }

@@ -1,4 +1,4 @@
-import type { Wording } from '@attendance/contract';
+import { ImportField, type Wording } from '@attendance/contract';
 
 interface ColumnGuide {
   title: Wording;
@@ -23,22 +23,22 @@ export const COLUMNS = {
     title: ['Email', 'Email'],
     also: 'Email Kantor, Email Kerja, Work email, Alamat Email, Email address, Email Karyawan, Surel',
     help: [
-      'Required. The login name. A known email updates that person.',
-      'Wajib. Dipakai untuk masuk. Email yang sudah terdaftar memperbarui datanya.',
+      'The login name. Without one, a name is made. A known email updates that person.',
+      'Dipakai untuk masuk. Jika kosong, nama login dibuatkan. Email yang sudah terdaftar memperbarui datanya.',
     ],
   },
   branchId: {
     title: ['Branch', 'Cabang'],
     also: 'Nama Cabang, Branch name, Kantor Cabang, Outlet, Toko, Lokasi Kerja, Penempatan',
     help: [
-      'Required. The name of a branch that you have added.',
-      'Wajib. Nama cabang yang sudah Anda tambahkan.',
+      'The name of a branch that you have added. Where it is empty, the import asks for one.',
+      'Nama cabang yang sudah Anda tambahkan. Jika kosong, akan ditanyakan saat impor.',
     ],
   },
   joinDate: {
     title: ['Join date', 'Tanggal Masuk'],
     also: 'Tgl Masuk, Tanggal Masuk Kerja, Tanggal Bergabung, Tgl Bergabung, Mulai Kerja, TMT, Joining date, Date of joining, Hire date, Start date',
-    help: [`Required. ${DAY_FIRST[0]}`, `Wajib. ${DAY_FIRST[1]}`],
+    help: DAY_FIRST,
   },
   employeeNumber: {
     title: ['Employee number', 'No. Karyawan'],
@@ -58,10 +58,10 @@ export const COLUMNS = {
   },
   managerId: {
     title: ['Manager', 'Atasan'],
-    also: 'Email Atasan, Manager email, No Atasan, Nomor Atasan, No Karyawan Atasan, NIK Atasan, Manager number, Manager ID, Atasan Langsung, Direct manager, Manajer, Reports to',
+    also: 'Email Atasan, Manager email, No Atasan, Nomor Atasan, No Karyawan Atasan, NIK Atasan, Manager number, Manager ID, Atasan Langsung, Nama Atasan, Manager name, Direct manager, Manajer, Reports to',
     help: [
-      'The email or employee number of an approver or HR user, in this file or already added',
-      'Email atau no. karyawan milik penyetuju atau HRD, di berkas ini atau yang sudah terdaftar',
+      'The name, email or employee number of an approver or HR user, in this file or already added',
+      'Nama, email, atau no. karyawan milik penyetuju atau HRD, di berkas ini atau yang sudah terdaftar',
     ],
   },
   jobTitle: {
@@ -90,9 +90,17 @@ export const COLUMNS = {
       'Jumlah hari per tahun. Bawaannya 12.',
     ],
   },
+  leaveLeft: {
+    title: ['Leave left', 'Sisa Cuti'],
+    also: 'Sisa Cuti Tahunan, Sisa Cuti (hari), Saldo Cuti, Sisa Hak Cuti, Leave balance, Remaining leave',
+    help: [
+      'Whole or half days of annual leave left this year',
+      'Sisa cuti tahunan tahun ini, dalam hari penuh atau setengah',
+    ],
+  },
   phoneNumber: {
     title: ['Phone number', 'No. HP'],
-    also: 'Nomor HP, HP, No Handphone, Nomor Telepon, No Telepon, No Telp, Telepon, Telp, No WA, WhatsApp, Phone, Mobile, Mobile phone',
+    also: 'Nomor HP, HP, No Handphone, Nomor Telepon, No Telepon, No Telp, Telepon, Telp, No HP/WA, HP/WA, No WA/HP, No Telp/HP, Telp/HP, No HP/Telp, No Telp/WA, No WA, Nomor WA, WA, No WhatsApp, WhatsApp, Phone, Mobile, Mobile phone',
     help: [
       '0812-3456-7890 or +62 812 3456 7890',
       '0812-3456-7890 atau +62 812 3456 7890',
@@ -121,17 +129,10 @@ export const COLUMNS = {
     also: 'Tgl Keluar, Tanggal Berhenti, Tanggal Resign, Leave date, Resign date',
     help: DAY_FIRST,
   },
-} as const satisfies Record<string, ColumnGuide>;
+} as const satisfies Record<Field, ColumnGuide>;
 
-/** Each column is named for the employee field that it fills. */
-export type Field = keyof typeof COLUMNS;
-export const FIELDS = Object.keys(COLUMNS) as Field[];
-export const REQUIRED_FIELDS: readonly Field[] = [
-  'fullName',
-  'email',
-  'branchId',
-  'joinDate',
-];
+export type Field = ImportField;
+export const FIELDS = ImportField.options;
 export const DATE_FIELDS: readonly Field[] = [
   'joinDate',
   'birthDate',

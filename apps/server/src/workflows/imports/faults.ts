@@ -68,8 +68,40 @@ export const faults = {
     'Ada lebih dari satu yang bernama "{{value}}". Ganti dahulu nama salah satunya.',
   ],
   unknown_manager: [
-    'Nobody has the email or employee number "{{value}}".',
-    'Tidak ada karyawan dengan email atau no. karyawan "{{value}}".',
+    'Nobody has the name, email or employee number "{{value}}".',
+    'Tidak ada karyawan dengan nama, email, atau no. karyawan "{{value}}".',
+  ],
+  several_managers: [
+    'More than one person is named "{{value}}". Give the employee number or email instead.',
+    'Ada lebih dari satu orang bernama "{{value}}". Tulis no. karyawan atau emailnya.',
+  ],
+  made_approver: [
+    '{{name}} is named as a manager, and so gets the role Approver.',
+    '{{name}} disebut sebagai atasan, sehingga diberi peran Penyetuju.',
+  ],
+  repeated_person: [
+    'Row {{row}} has this name and nothing to tell the two apart. Remove one, or give each an employee number.',
+    'Nama ini juga ada di baris {{row}} tanpa pembeda. Hapus salah satu, atau beri masing-masing no. karyawan.',
+  ],
+  namesake: [
+    'This may or may not be the {{name}} who signs in as {{email}}. If so, put that in an Email column. If not, give this row an employee number.',
+    'Tidak jelas apakah ini {{name}} yang masuk sebagai {{email}}. Jika ya, tulis itu di kolom Email. Jika bukan, beri baris ini no. karyawan.',
+  ],
+  bad_leave_left: [
+    '"{{value}}" is not a number of whole or half days, such as 7 or 4.5.',
+    '"{{value}}" bukan jumlah hari penuh atau setengah, misalnya 7 atau 4,5.',
+  ],
+  leave_left_kept: [
+    'Leave left that is the same as in an earlier import was not set again, so leave taken since still counts.',
+    'Sisa cuti yang sama dengan impor sebelumnya tidak diisi ulang, sehingga cuti yang diambil sejak itu tetap terhitung.',
+  ],
+  not_in_use: [
+    '"{{value}}" is no longer in use. Choose another, or make it active again.',
+    '"{{value}}" sudah tidak dipakai. Pilih yang lain, atau aktifkan kembali.',
+  ],
+  other_sheet: [
+    'Another sheet also has a column of names. It was not read.',
+    'Lembar lain juga memiliki kolom nama. Lembar itu tidak dibaca.',
   ],
   repeated_email: [
     'Row {{row}} has this email too.',

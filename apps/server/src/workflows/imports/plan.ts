@@ -1,12 +1,20 @@
-import { peopleRefusals, type EmployeeFields } from '@attendance/contract';
-import { latestValue, pinKey } from '@attendance/rules';
+import type { EmployeeFields, ImportOptions } from '@attendance/contract';
+import { pinKey, type Instant } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
-import { groupBy } from '../../platform/database/prepared';
+import type { Company } from '../../organisation/company/company';
+import { presentTerms } from '../../organisation/people/dated-terms';
 import { toPerson } from '../../organisation/people/person';
 import type { EmployeeRow } from '../../organisation/people/queries';
+import type { Db } from '../../platform/database/database';
+import { loginNamer } from '../people/login-names';
+import { COLUMNS } from './columns';
 import { faults } from './faults';
+import { inTurns } from './in-turns';
+import { matchRows, repeatedRows } from './matching';
+import { allEmployees } from './queries';
 import type { Remarks } from './remarks';
 import type { FileRow } from './rows';
+import type { EmployeeTable } from './table';
 
 type Fields = Partial<EmployeeFields>;
 
@@ -14,38 +22,44 @@ type Fields = Partial<EmployeeFields>;
 export interface Entry {
   row: number;
   id: string;
-  /** The stored employee, when the email is known. */
+  /** The stored employee, when the row is one. */
   before: EmployeeRow | undefined;
-  /** Whether an earlier row has this email. */
+  /** Whether an earlier row stands for this person. */
   repeated: boolean;
   /** What differs from the stored employee: for someone new, everything. */
   changes: Fields;
   manager: string | undefined;
+  leaveLeft: number | undefined;
 }
 
 /** A person as they will stand once the file is saved. */
 export type Member = Pick<EmployeeRow, 'id' | 'role' | 'status'> &
-  Partial<
-    Pick<
-      EmployeeRow,
-      | 'email'
-      | 'fullName'
-      | 'employeeNumber'
-      | 'managerId'
-      | 'branchId'
-      | 'joinDate'
-      | 'leaveDate'
-      | 'birthDate'
-    >
-  >;
+  Pick<
+    Fields,
+    | 'email'
+    | 'fullName'
+    | 'employeeNumber'
+    | 'managerId'
+    | 'joinDate'
+    | 'leaveDate'
+    | 'birthDate'
+  > & { branchId?: string | null };
 
 export interface Plan {
+  company: Company;
+  /** Everyone who is stored, as they were read. */
+  staff: EmployeeRow[];
   entries: Entry[];
   members: Map<string, Member>;
 }
 
-function differences(fields: Fields, before: EmployeeRow): Fields {
-  const { defaultShiftId } = latestValue(toPerson(before).terms);
+function differences(
+  company: Company,
+  fields: Fields,
+  before: EmployeeRow,
+  now: Instant,
+): Fields {
+  const { defaultShiftId } = presentTerms(company, toPerson(before), now).terms;
   const stored: Record<string, unknown> = { ...before, defaultShiftId };
   const differs = ([name, value]: [string, unknown]): boolean =>
     // A round trip through Excel drops leading zeros, which makes no new number.
@@ -55,95 +69,97 @@ function differences(fields: Fields, before: EmployeeRow): Fields {
   return Object.fromEntries(Object.entries(fields).filter(differs));
 }
 
-function toEntries(
-  rows: FileRow[],
-  stored: EmployeeRow[],
+/** Gives a new person the branch and join date that HR gave for all, and notes where one is still lacking. */
+function completer(
+  table: EmployeeTable,
+  options: ImportOptions,
   remarks: Remarks,
-): Entry[] {
-  const byEmail = new Map(stored.map(person => [person.email, person]));
-  const firstRows = new Map<string, number>();
-  return rows.map(({ number: row, fields, manager }) => {
-    const email = fields.email ?? '';
-    const earlier = firstRows.get(email);
-    if (earlier)
-      remarks.error(row, 'email', faults.repeated_email, { row: earlier });
-    else if (email) firstRows.set(email, row);
-    const before = earlier ? undefined : byEmail.get(email);
-    const changes = before ? differences(fields, before) : { ...fields };
-    return {
-      row,
-      id: before?.id ?? randomUUID(),
-      before,
-      repeated: Boolean(earlier),
-      changes,
-      manager,
-    };
-  });
+): (row: FileRow) => Fields {
+  const noted = new Set<unknown>();
+  const isNews = (cause: unknown): boolean =>
+    !noted.has(cause) && Boolean(noted.add(cause));
+  return ({ number, fields, faulty, section }) => {
+    const whole = { ...fields };
+    for (const field of ['branchId', 'joinDate'] as const) {
+      if (fields[field] || faulty.includes(field)) continue;
+      const given = (whole[field] = options[field]);
+      if (!given) remarks.needs.add(field);
+      if (field === 'branchId' && section) {
+        if (isNews(section))
+          remarks[given ? 'warn' : 'error'](
+            section.row,
+            field,
+            faults.unknown_branch,
+            { value: section.heading },
+          );
+      } else if (!given && field in table.columns) {
+        remarks.error(number, field, faults.required);
+      } else if (!given && isNews(field)) {
+        remarks.error(table.header.number, field, faults.missing_column, {
+          column: COLUMNS[field].title,
+        });
+      }
+    }
+    return whole;
+  };
 }
 
-function checkNumbers(
-  entries: Entry[],
-  stored: EmployeeRow[],
+/** Matches rows with the staff, and works out what each would add or change. */
+export async function planImport(
+  db: Db,
+  company: Company,
+  { table, rows }: { table: EmployeeTable; rows: FileRow[] },
+  options: ImportOptions & { now: Instant },
   remarks: Remarks,
-): void {
-  const taken = new Set(stored.map(person => person.numberKey));
-  const firstRows = new Map<string, number>();
-  for (const { row, changes, repeated } of entries) {
-    if (!changes.employeeNumber || repeated) continue;
-    const key = pinKey(changes.employeeNumber);
-    const earlier = firstRows.get(key);
-    if (taken.has(key))
-      remarks.error(row, 'employeeNumber', peopleRefusals.number_taken.wording);
-    else if (earlier)
-      remarks.error(row, 'employeeNumber', faults.repeated_number, {
-        row: earlier,
-      });
-    else firstRows.set(key, row);
-  }
-}
-
-/** A manager may stand anywhere in the file, or only in the company. */
-function linkManagers({ entries, members }: Plan, remarks: Remarks): void {
-  const byEmail = groupBy(members.values(), member => member.email);
-  const byNumber = groupBy(
-    members.values(),
-    ({ employeeNumber }) => employeeNumber && pinKey(employeeNumber),
+): Promise<Plan> {
+  const staff = await allEmployees(db, company.id);
+  const repeated = await repeatedRows(rows, remarks);
+  const matches = await matchRows(
+    rows.filter(row => !repeated.has(row)),
+    staff,
+    remarks,
   );
-  for (const { id, row, changes, manager: named } of entries) {
-    const member = members.get(id);
-    if (!named || !member) continue;
-    const [manager] =
-      byEmail.get(named.toLowerCase()) ?? byNumber.get(pinKey(named)) ?? [];
-    if (!manager)
-      remarks.error(row, 'managerId', faults.unknown_manager, {
-        value: named.slice(0, 60),
-      });
-    else if (manager.id !== member.managerId)
-      member.managerId = changes.managerId = manager.id;
-  }
-}
-
-/** Matches rows with stored employees by email, and notes the clashes between them. */
-export function planImport(
-  rows: FileRow[],
-  stored: EmployeeRow[],
-  remarks: Remarks,
-): Plan {
-  const entries = toEntries(rows, stored, remarks);
+  const loginFor = await loginNamer(
+    db,
+    company,
+    rows.flatMap(row => row.fields.email ?? []),
+  );
+  const complete = completer(table, options, remarks);
   const members = new Map<string, Member>(
-    stored.map(person => [person.id, person]),
+    staff.map(person => [person.id, person]),
   );
-  for (const { id, before, changes } of entries) {
+  const givenBefore = (row: FileRow): boolean =>
+    row.leaveLeft === (matches.get(row)?.importedLeaveLeft ?? NaN);
+
+  const entries = await inTurns(rows, (row): Entry => {
+    const { number, fields, manager } = row;
+    const before = matches.get(row);
+    const id = before?.id ?? randomUUID();
+    const changes = before
+      ? differences(company, fields, before, options.now)
+      : {
+          ...complete(row),
+          email: fields.email ?? loginFor(fields.fullName ?? ''),
+        };
     members.set(id, {
       id,
       role: 'employee',
       status: 'active',
       ...before,
       ...changes,
-      email: changes.email ?? before?.email,
     });
-  }
-  checkNumbers(entries, stored, remarks);
-  linkManagers({ entries, members }, remarks);
-  return { entries, members };
+    const leaveLeft = givenBefore(row) ? undefined : row.leaveLeft;
+    return {
+      row: number,
+      id,
+      before,
+      repeated: repeated.has(row),
+      changes,
+      manager,
+      leaveLeft,
+    };
+  });
+  const stale = rows.find(givenBefore);
+  if (stale) remarks.warn(stale.number, 'leaveLeft', faults.leave_left_kept);
+  return { company, staff, entries, members };
 }

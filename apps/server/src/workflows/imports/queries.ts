@@ -1,15 +1,38 @@
 import type { Db } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
+import { giveWay } from '../../platform/tasks/give-way';
 import type { Row } from '../../platform/schema/tables';
 
-export function allEmployees(
+export async function allEmployees(
   db: Db,
   companyId: string,
 ): Promise<Row<'employees'>[]> {
-  return db
+  const query = db
     .selectFrom('employees')
     .selectAll()
+    .where('companyId', '=', companyId);
+  const all: Row<'employees'>[] = [];
+  for (let cursor: string | undefined; ; await giveWay()) {
+    const { items, next } = await readPage(query, ['nameKey', 'id'], 'asc', {
+      cursor,
+      limit: 1000,
+    });
+    all.push(...items);
+    if (!next) return all;
+    cursor = next;
+  }
+}
+
+export async function countEmployees(
+  db: Db,
+  companyId: string,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('employees')
+    .select(eb => eb.fn.countAll<number>().as('count'))
     .where('companyId', '=', companyId)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 type Unactivated = Pick<

@@ -3,6 +3,8 @@ import {
   importRefusals,
   say,
   type CellRemark,
+  type ImportColumn,
+  type ImportFaults,
   type Wording,
   type WordingValues,
 } from '@attendance/contract';
@@ -13,8 +15,8 @@ import { COLUMNS, type Field } from './columns';
 /** Collects everything that is wrong with a file, so that HR can mend it in one go. */
 export class Remarks {
   readonly warnings: CellRemark[] = [];
-  /** The headings as the file spells them. */
-  headings: Partial<Record<Field, string>> = {};
+  readonly needs = new Set<ImportFaults['needs'][number]>();
+  columns: ImportColumn[] = [];
   private readonly errors: CellRemark[] = [];
   private errorCount = 0;
 
@@ -28,6 +30,12 @@ export class Remarks {
   ): void {
     this.errorCount += 1;
     this.keep(this.errors, row, field, say(wording, this.language, values));
+  }
+
+  /** Notes what a rule has refused. Any other error is thrown on. */
+  refused(row: number, field: Field, error: unknown): void {
+    if (!(error instanceof Refusal)) throw error;
+    this.error(row, field, error.kind.wording, error.values);
   }
 
   warn(
@@ -44,7 +52,7 @@ export class Remarks {
     return new Refusal(
       importRefusals.import_errors,
       { count: this.errorCount },
-      { errors },
+      { errors, needs: [...this.needs], columns: this.columns },
     );
   }
 
@@ -59,7 +67,8 @@ export class Remarks {
     message: string,
   ): void {
     const column =
-      this.headings[field] ?? say(COLUMNS[field].title, this.language);
+      this.columns.find(each => each.field === field)?.heading ??
+      say(COLUMNS[field].title, this.language);
     if (list.length < MAX_IMPORT_ERRORS) list.push({ row, column, message });
   }
 }

@@ -1,13 +1,16 @@
 import { EmployeeFields, explainIssue } from '@attendance/contract';
 import { nikContradictsBirthDate } from '@attendance/rules';
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunksOf } from '../../platform/database/prepared';
 import { cellAt } from '../../platform/spreadsheets/header';
-import type { UploadedRow } from '../../platform/spreadsheets/sheet';
+import {
+  EMPTY_CELL,
+  type UploadedRow,
+} from '../../platform/spreadsheets/sheet';
 import { cellReader, tidy, type Lookups } from './cells';
-import { FIELDS, REQUIRED_FIELDS, type Field } from './columns';
+import { FIELDS, type Field } from './columns';
 import { warnOfDateOrder, type DateSeen } from './date-order';
 import { faults } from './faults';
+import { inTurns } from './in-turns';
+import { layoutReader, type Section } from './layout';
 import type { Remarks } from './remarks';
 import type { EmployeeTable } from './table';
 
@@ -15,12 +18,15 @@ import type { EmployeeTable } from './table';
 export interface FileRow {
   number: number;
   fields: Partial<EmployeeFields>;
-  /** The manager's email or employee number. */
+  /** The manager's name, email or employee number. */
   manager: string | undefined;
+  leaveLeft: number | undefined;
+  section: Section | undefined;
+  /** The fields whose cells are at fault. */
+  faulty: Field[];
 }
 
 const GivenFields = EmployeeFields.partial();
-const FOOTER = /^(#|(grand |sub ?)?total\b|jumlah\b|catatan\b|notes?\b)/i;
 
 /** Reads every row, and notes what is wrong with each cell on its own. */
 export async function readRows(
@@ -35,20 +41,22 @@ export async function readRows(
     (table.columns[b] ?? 0) > (table.columns[a] ?? 0) ? b : a,
   );
   const dates: DateSeen[] = [];
+  const place = layoutReader(
+    table,
+    text => {
+      const reading = readCell('branchId', EMPTY_CELL, text);
+      return 'value' in reading ? String(reading.value) : undefined;
+    },
+    remarks,
+  );
 
   function readRow(row: UploadedRow): FileRow | undefined {
     const { number, cells } = row;
     const textOf = (field: Field): string =>
       tidy(cellAt(row, table.columns[field]));
-    // Sheets come with their rows numbered beyond the last person.
-    if (!fields.some(textOf)) return undefined;
-    const opening = cells.find(cell => cell.text)?.text ?? '';
-    if (FOOTER.test(opening) && !textOf('email').includes('@')) {
-      remarks.warn(number, 'fullName', faults.not_a_person, {
-        value: opening.slice(0, 60),
-      });
-      return undefined;
-    }
+    const placed = place(row);
+    if (!placed) return undefined;
+    const { section } = placed;
     // A stray separator shifts every later cell, so such a row cannot be trusted.
     if (
       cells.length > table.header.cells.length &&
@@ -58,11 +66,11 @@ export async function readRows(
     }
 
     const given: Partial<Record<Field, string | number>> = {};
+    if (section?.branchId) given.branchId = section.branchId;
     for (const field of fields) {
       const text = textOf(field);
       if (!text) {
-        if (REQUIRED_FIELDS.includes(field))
-          remarks.error(number, field, faults.required);
+        if (field === 'fullName') remarks.error(number, field, faults.required);
         continue;
       }
       const cell = cellAt(row, table.columns[field]);
@@ -78,11 +86,14 @@ export async function readRows(
       if (reading.written)
         dates.push({ row: number, field, cell, ...reading.written });
     }
-    const { managerId: manager, ...own } = given;
+    const { managerId: manager, leaveLeft, ...own } = given;
     return {
       number,
       fields: checked(number, own),
       manager: manager?.toString(),
+      leaveLeft: leaveLeft as number | undefined,
+      section,
+      faulty: fields.filter(field => !(field in given) && textOf(field)),
     };
   }
 
@@ -113,12 +124,9 @@ export async function readRows(
     return GivenFields.parse(given);
   }
 
-  const rows: FileRow[] = [];
-  for (const chunk of chunksOf(table.rows, 250)) {
-    rows.push(...chunk.flatMap(row => readRow(row) ?? []));
-    // Clocking must carry on meanwhile.
-    await nextTurn();
-  }
+  const rows = (await inTurns(table.rows, readRow)).filter(
+    row => row !== undefined,
+  );
   if (rows.length === 0)
     remarks.error(table.header.number, 'fullName', faults.no_rows);
   warnOfDateOrder(dates, remarks);

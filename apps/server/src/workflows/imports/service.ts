@@ -3,31 +3,34 @@ import {
   type Activation,
   type EmployeeImport,
   type ImportedRow,
+  type ImportOptions,
 } from '@attendance/contract';
-import type { Instant, Language } from '@attendance/rules';
-import { companyScope } from '../../organisation/accounts/callers';
-import type { Author } from '../../organisation/audit/audit';
-import { loadCompany, type Company } from '../../organisation/company/company';
-import type { Database, Db } from '../../platform/database/database';
+import type { Instant, Language, LocalDate } from '@attendance/rules';
+import { loadCompany } from '../../organisation/company/company';
+import type { User } from '../../organisation/permissions/permissions';
+import type { Database } from '../../platform/database/database';
 import { orNotFound } from '../../platform/refusal';
 import { readSheets } from '../../platform/spreadsheets/read';
+import { untilTasksEnd } from '../../platform/tasks/tasks';
+import type { UploadedFile } from '../../platform/uploads';
+import { assertReferencesExist } from '../people/checks';
 import { lookupsOf } from './cells';
-import { checkDates, checkEmails, checkOrganisation } from './checks';
+import { checkPlan } from './checks';
+import { inTurns } from './in-turns';
+import { linkManagers } from './managers';
 import { planImport, type Entry, type Plan } from './plan';
-import { allEmployees } from './queries';
 import { Remarks } from './remarks';
 import { readRows } from './rows';
 import { savePlan } from './save';
 import { findEmployeeTable } from './table';
-import type { UploadedFile } from '../../platform/uploads';
 
 /** Room for titles, and for the other sheets of a workbook. */
 const SPARE_ROWS = 1000;
 
 function toImportedRow(
-  company: Company,
-  { members }: Plan,
+  { company, members }: Plan,
   entry: Entry,
+  today: LocalDate,
   activation?: Activation,
 ): ImportedRow {
   const { id, row, before, changes } = entry;
@@ -35,64 +38,57 @@ function toImportedRow(
   return {
     row,
     action: before ? 'update' : 'create',
-    changes: before ? Object.keys(changes) : [],
+    changes: before
+      ? Object.keys(changes).concat(
+          entry.leaveLeft === undefined ? [] : 'leaveLeft',
+        )
+      : [],
     employeeId: before || activation ? id : null,
     fullName: orNotFound(person.fullName),
     email: orNotFound(person.email),
     employeeNumber: person.employeeNumber ?? null,
     role: person.role,
-    branchName: orNotFound(company.branches.get(person.branchId ?? '')).name,
+    branchName: company.branches.get(person.branchId ?? '')?.name ?? '',
     joinDate: orNotFound(person.joinDate),
     birthDate: person.birthDate ?? null,
     managerName: members.get(person.managerId ?? '')?.fullName ?? null,
-    ...activation,
+    leaveLeft: entry.leaveLeft ?? null,
+    ...((person.leaveDate ?? today) >= today && activation),
   };
 }
 
 /** Reads a file of employees and, unless it is a preview, saves all of it or none. */
 export async function importEmployees(
   db: Database,
-  actor: Author,
+  user: User,
   file: UploadedFile,
-  {
-    preview,
-    language,
-    now,
-  }: { preview: boolean; language: Language; now: Instant },
+  options: ImportOptions & { language: Language; now: Instant },
 ): Promise<EmployeeImport> {
+  const { preview = false, branchId, language, now } = options;
+  const company = await loadCompany(db.read, user.companyId);
+  assertReferencesExist(company, { branchId });
   const remarks = new Remarks(language);
-  const table = findEmployeeTable(
-    await readSheets(file.bytes, MAX_IMPORT_ROWS + SPARE_ROWS),
+  const sheets = await readSheets(file.bytes, MAX_IMPORT_ROWS + SPARE_ROWS);
+  const table = findEmployeeTable(sheets, remarks, options.columns);
+  const rows = await readRows(table, lookupsOf(company, now), remarks);
+
+  await untilTasksEnd(db, company.id);
+  const plan = await planImport(
+    db.read,
+    company,
+    { table, rows },
+    options,
     remarks,
   );
-  const rows = await readRows(
-    table,
-    lookupsOf(await loadCompany(db.read, actor.companyId), now),
-    remarks,
+  await linkManagers(plan, remarks);
+  await checkPlan(db.read, user, plan, remarks, now);
+  remarks.refuseIfAny();
+
+  const codes = preview ? undefined : await savePlan(db, user, plan, file.name);
+  const today = company.today(now);
+  const imported = await inTurns(plan.entries, entry =>
+    toImportedRow(plan, entry, today, codes?.get(entry.id)),
   );
-
-  async function checkAndSave(handle: Db): Promise<ImportedRow[]> {
-    const company = await loadCompany(handle, actor.companyId);
-    const plan = planImport(
-      rows,
-      await allEmployees(handle, company.id),
-      remarks,
-    );
-    await checkEmails(handle, plan, remarks);
-    checkOrganisation(plan, remarks);
-    checkDates(company, plan, now, remarks);
-    remarks.refuseIfAny();
-    const codes = preview
-      ? undefined
-      : await savePlan(handle, actor, company, plan, file.name, now);
-    return plan.entries.map(entry =>
-      toImportedRow(company, plan, entry, codes?.get(entry.id)),
-    );
-  }
-
-  const imported = await (preview
-    ? checkAndSave(db.read)
-    : db.write(companyScope(actor), checkAndSave));
   const created = imported.filter(row => row.action === 'create').length;
   return {
     preview,
@@ -100,6 +96,7 @@ export async function importEmployees(
     updated: imported.length - created,
     rows: imported,
     warnings: remarks.warnings.toSorted((a, b) => a.row - b.row),
+    columns: remarks.columns,
     ignoredColumns: table.ignoredColumns,
   };
 }

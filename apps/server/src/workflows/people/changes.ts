@@ -71,13 +71,14 @@ function trailOf(
         ),
       };
     });
-  if (!email && Object.keys(fields).length === 0) return cancelled;
+  const given = { ...fields, ...(email && { email }) };
+  if (Object.keys(given).length === 0) return cancelled;
   return cancelled.concat({
     action: action ?? 'employee.change',
     subjectId: row.id,
-    detail: { name, from },
+    detail: { name, from, fields: Object.keys(given) },
     before: { ...row, ...before, ...valueOn(before.terms, from ?? today) },
-    after: { ...fields, email: email ?? undefined },
+    after: given,
   });
 }
 

@@ -24,7 +24,7 @@ import {
   holderOfNumber,
 } from '../../organisation/people/queries';
 
-function assertReferencesExist(
+export function assertReferencesExist(
   company: Company,
   fields: Partial<EmployeeFields>,
 ): void {

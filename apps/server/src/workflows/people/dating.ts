@@ -92,13 +92,12 @@ export function redate(
   for (const key of [...SCHEDULE_TERMS, 'managerId'] as const) {
     const value = change[key];
     if (value === undefined) continue;
-    // A new manager changes no figure, so a month closed early does not put it off.
+    // A new manager changes no figure, so no closed month stands in its way.
     const from = change.from ?? (key === 'managerId' ? today : firstOpen);
     const changed = withTerm(terms, key, value, { from, today });
     if (isDeepStrictEqual(termsChanges(changed), termsChanges(terms))) continue;
-    company.changeDate(change.from, now);
     terms = changed;
-    if (key !== 'managerId') rescheduled.push(from);
+    if (key !== 'managerId') rescheduled.push(company.changeDate(from, now));
   }
   if (change.annualLeaveDays !== undefined) {
     const { from } = yearRange(yearOf(change.from ?? today));

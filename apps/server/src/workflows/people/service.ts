@@ -12,7 +12,7 @@ import {
   type JobTerms,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
-import { onOrganisationChanged as rerouteWaiting } from '../../features/requests/hooks';
+import { rerouteWaiting } from '../../features/requests/routing';
 import { reconsiderHeldScans } from '../../features/terminals/reconsider';
 import type { Caller } from '../../organisation/accounts/callers';
 import { findAccount } from '../../organisation/accounts/queries';
@@ -21,7 +21,7 @@ import {
   issueCodes,
   type CodeHolder,
 } from '../../organisation/accounts/sessions';
-import { audit } from '../../organisation/audit/audit';
+import { auditAll, type Author } from '../../organisation/audit/audit';
 import { loadCompany, type Company } from '../../organisation/company/company';
 import { HR, publish } from '../../organisation/events/publish';
 import { toPerson } from '../../organisation/people/person';
@@ -34,8 +34,7 @@ import { orNotFound } from '../../platform/refusal';
 import { idInUse } from '../../platform/repeats';
 import { bit } from '../../platform/schema/columns';
 import { checkEmployee } from './checks';
-import { assertDatesInOrder, type PersonChange } from './dating';
-import { changeEmployee as editEmployee } from './editing';
+import { assertDatesInOrder } from './dating';
 import { loginNamer } from './login-names';
 import { standingOf } from './standing';
 
@@ -116,6 +115,33 @@ export async function addEmployees(
   );
 }
 
+export function auditHires(
+  tx: Db,
+  author: Author,
+  hires: readonly NewEmployee[],
+): Promise<void> {
+  return auditAll(
+    tx,
+    author,
+    hires.map(
+      ({
+        id,
+        fullName: name,
+        role,
+        branchId,
+        managerId,
+        joinDate,
+        annualLeaveDays,
+      }) => ({
+        action: 'employee.create',
+        subjectId: id,
+        detail: { name },
+        after: { role, branchId, managerId, joinDate, annualLeaveDays },
+      }),
+    ),
+  );
+}
+
 /** A repeat with the same id adds nobody, and gives the same code. */
 export async function hireEmployee(
   tx: Db,
@@ -139,35 +165,10 @@ export async function hireEmployee(
   assertDatesInOrder(fields);
   await checkEmployee(tx, company, id, fields, company.today(now));
   const email =
-    fields.email ?? (await loginNamer(tx, company)(fields.fullName));
-  const [activation] = await addEmployees(tx, company, [
-    { ...fields, id, email, code },
-  ]);
+    fields.email ?? (await loginNamer(tx, company))(fields.fullName);
+  const hire = { ...fields, id, email, code };
+  const [activation] = await addEmployees(tx, company, [hire]);
   if (fields.employeeNumber) await reconsiderHeldScans(tx, company, now);
-  const {
-    fullName: name,
-    role,
-    branchId,
-    managerId,
-    joinDate,
-    annualLeaveDays,
-  } = fields;
-  await audit(
-    tx,
-    caller,
-    'employee.create',
-    id,
-    { name },
-    { after: { role, branchId, managerId, joinDate, annualLeaveDays } },
-  );
+  await auditHires(tx, caller, [hire]);
   return { id, activation: orNotFound(activation), created: true };
 }
-
-export const changeEmployee = (
-  tx: Db,
-  author: { id: string; companyId: string },
-  id: string,
-  change: PersonChange,
-  now: Instant,
-): Promise<unknown> =>
-  editEmployee(tx, { ...author, role: 'hr' }, id, change, now);

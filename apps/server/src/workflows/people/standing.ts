@@ -8,7 +8,7 @@ import {
   type Instant,
 } from '@attendance/rules';
 import { loadLedger, timelineOf } from '../../days/ledger';
-import { onOrganisationChanged as rerouteWaiting } from '../../features/requests/hooks';
+import { rerouteWaiting } from '../../features/requests/routing';
 import { endSessions } from '../../organisation/accounts/sessions';
 import { loadCompany, type Company } from '../../organisation/company/company';
 import { HR, publish } from '../../organisation/events/publish';

@@ -1,5 +1,4 @@
 import type { Db } from '../../platform/database/database';
-import { erasePersonalValues } from '../../organisation/audit/log';
 import { HR, publish } from '../../organisation/events/publish';
 import { eraseFaceData } from '../../features/clocking/faces/erasure';
 import { discardFiles, fileIdsOf } from '../../organisation/files/queries';
@@ -29,7 +28,6 @@ export async function erasePersonalData(
     address: null,
   });
   for (const table of ERASED_TABLES) await deleteRowsOf(tx, table, owner);
-  await erasePersonalValues(tx, owner);
   await eraseFaceData(tx, owner);
   await detachAll(tx, owner.companyId, owner.id);
   // By owner, so that an upload which no record has claimed goes too.

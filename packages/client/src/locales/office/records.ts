@@ -3,19 +3,25 @@ export const records = {
   employees: {
     allRoles: ['All roles', 'Semua peran'],
     anyStatus: ['Any status', 'Semua status'],
-    emailHint: [
-      'A login name; it need not receive mail.',
-      'Dipakai untuk masuk; tidak harus aktif.',
-    ],
     companyWeek: ["Same as the company's", 'Mengikuti perusahaan'],
     from: [
-      'The new branch, shift or work week applies from',
-      'Cabang, shift, atau hari kerja baru berlaku mulai',
+      'The new branch, manager, shift or work week applies from',
+      'Cabang, atasan, shift, atau hari kerja baru berlaku mulai',
     ],
     fromHint: [
-      'Earlier days stay as they were.',
-      'Hari-hari sebelumnya tidak berubah.',
+      'Earlier days stay as they were. A later date plans the change.',
+      'Hari-hari sebelumnya tidak berubah. Tanggal mendatang menjadikannya rencana.',
     ],
+    allowanceFrom: [
+      'The new allowance applies from the year of',
+      'Jatah baru berlaku mulai tahun dari',
+    ],
+    allowanceHint: [
+      'The new allowance is for all of {{year}}, and the years after it.',
+      'Jatah baru berlaku untuk seluruh tahun {{year}} dan seterusnya.',
+    ],
+    leavesOn: ['Leaves {{date}}', 'Keluar {{date}}'],
+    earlierPeriods: ['Employed before', 'Masa kerja sebelumnya'],
     record: ['Record', 'Data'],
     history: ['History', 'Riwayat'],
     phone: ['Phone app', 'Aplikasi ponsel'],
@@ -44,6 +50,77 @@ export const records = {
       'Berkas akan dihapus, juga bagi karyawan.',
     ],
   },
+  planned: {
+    title: ['Planned changes', 'Rencana perubahan'],
+    from: ['From', 'Mulai'],
+    edit: ['Change the plan for {{date}}', 'Ubah rencana {{date}}'],
+    cancel: ['Cancel the plan for {{date}}', 'Batalkan rencana {{date}}'],
+    cancelAction: ['Cancel the plan', 'Batalkan rencana'],
+    cancelText: [
+      'This will not happen: {{change}}',
+      'Perubahan ini tidak jadi berlaku: {{change}}',
+    ],
+    saved: ['Planned for {{date}}', 'Direncanakan untuk {{date}}'],
+  },
+  leaving: {
+    title: ['Record leaving', 'Catat keluar'],
+    lastDateHint: [
+      'Access ends with this date, or with its night shift',
+      'Akses berakhir setelah tanggal ini, atau setelah shift malamnya',
+    ],
+    successor_one: [
+      'Who takes over their {{count}} report',
+      'Atasan baru untuk {{count}} bawahannya',
+    ],
+    successor_other: [
+      'Who takes over their {{count}} reports',
+      'Atasan baru untuk {{count}} bawahannya',
+    ],
+    nobody: [
+      'Nobody: their requests go to HR',
+      'Tidak ada: pengajuan langsung ke HRD',
+    ],
+    requests: [
+      'Pending and future requests',
+      'Pengajuan yang menunggu dan mendatang',
+    ],
+    requestsHint: [
+      'Whatever lies after the last date is cancelled.',
+      'Semua yang jatuh setelah tanggal keluar dibatalkan.',
+    ],
+    cancelPending: [
+      'Also cancel pending requests for earlier dates',
+      'Batalkan juga pengajuan menunggu untuk tanggal sebelumnya',
+    ],
+    leaveLeft: [
+      'Days of annual leave left, for the final pay',
+      'Sisa hari cuti tahunan, untuk gaji terakhir',
+    ],
+    pins: ['Terminal PINs', 'PIN mesin absensi'],
+    removePins: [
+      'Remove them from the terminals after the last date',
+      'Hapus dari mesin setelah tanggal keluar',
+    ],
+    byHand: ['delete it at the terminal', 'hapus langsung di mesin'],
+    keys: ['API keys', 'Kunci API'],
+    revokeKeys: ['Revoke them now', 'Cabut sekarang'],
+    revokeKeysHint: [
+      'If not, they become yours, and payroll software goes on working with them.',
+      'Jika tidak, kunci menjadi milik Anda dan tetap dapat dipakai aplikasi penggajian.',
+    ],
+    done: [
+      'The last working date of {{name}} is {{date}}',
+      'Tanggal keluar {{name}}: {{date}}',
+    ],
+  },
+  rehire: {
+    title: ['Rehire', 'Pekerjakan kembali'],
+    intro: [
+      '{{name}} keeps their history. The time away counts for nothing, and they get a new activation code.',
+      'Riwayat {{name}} tetap tersimpan. Masa berhentinya tidak dihitung, dan ia mendapat kode aktivasi baru.',
+    ],
+    from: ['First day back', 'Hari pertama kembali'],
+  },
   slips: {
     title: ['Activation slips', 'Slip aktivasi'],
     intro: [
@@ -69,17 +146,21 @@ export const records = {
     ],
     print: ['Print', 'Cetak'],
     server: ['Server', 'Server'],
+    qr: [
+      'QR code for the server and the login',
+      'Kode QR untuk server dan nama login',
+    ],
     steps: [
-      'In the attendance app, enter this code and choose a password. It works once, until {{until}}. Keep it to yourself.',
-      'Masukkan kode ini di aplikasi absensi, lalu buat kata sandi. Berlaku satu kali, sampai {{until}}. Jangan berikan kepada orang lain.',
+      'Scan the QR code or open the attendance app, enter this code and choose a password. It works once, until {{until}}. Keep it to yourself.',
+      'Pindai kode QR atau buka aplikasi absensi, masukkan kode ini, lalu buat kata sandi. Berlaku satu kali, sampai {{until}}. Jangan berikan kepada orang lain.',
     ],
   },
   import: {
     open: ['Import', 'Impor'],
     title: ['Import employees', 'Impor karyawan'],
     intro: [
-      'The file needs a name, email, branch and join date for each person. A known email updates that person, and an empty cell changes nothing.',
-      'Berkas harus memuat nama, email, cabang, dan tanggal masuk tiap karyawan. Email yang sudah terdaftar memperbarui datanya, dan sel kosong tidak mengubah apa pun.',
+      'Use the staff list that you already keep: it needs only names. People who are already here are updated, and an empty cell changes nothing.',
+      'Gunakan daftar karyawan yang sudah ada: cukup berisi nama. Karyawan yang sudah terdaftar diperbarui, dan sel kosong tidak mengubah apa pun.',
     ],
     template: ['Download the template', 'Unduh templat'],
     templateName: ['employees.xlsx', 'karyawan.xlsx'],
@@ -98,6 +179,21 @@ export const records = {
       'These columns are not imported: {{columns}}',
       'Kolom berikut tidak diimpor: {{columns}}',
     ],
+    questions: [
+      'A few things are not in the file',
+      'Beberapa hal tidak ada di berkas',
+    ],
+    branchId: [
+      'Branch for new people who have none',
+      'Cabang untuk karyawan baru yang belum diisi',
+    ],
+    joinDate: [
+      'Join date for new people who have none',
+      'Tanggal masuk untuk karyawan baru yang belum diisi',
+    ],
+    columns: ['What the columns are', 'Arti tiap kolom'],
+    showColumns: ['Say what the columns are', 'Tentukan arti kolom'],
+    notImported: ['Not imported', 'Tidak diimpor'],
     row: ['Row', 'Baris'],
     column: ['Column', 'Kolom'],
     effect: ['Result', 'Hasil'],

@@ -7,7 +7,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Section, confirm, type Glyph } from '../../../components';
+import { Banner, Row, Section, confirm, type Glyph } from '../../../components';
+import { useMe } from '../../../hooks/useMe';
 import { ActivationDialog } from './ActivationDialog';
 
 /** What HR does to an account at once, apart from saving the form. */
@@ -24,6 +25,12 @@ export function AccountRows({
   const resetAccess = useWrite(peopleCalls.resetAccess);
   const resetFace = useWrite(faceCalls.reset);
 
+  const colleague = useMe().id !== employee.id;
+
+  if (employee.left)
+    return (
+      <Banner tone="warn" message={t('people.employees.leftHint', named)} />
+    );
   return (
     <Section title={t('people.employees.account')} gap={0}>
       {employee.status === 'inactive' ? (
@@ -38,17 +45,19 @@ export function AccountRows({
         />
       ) : (
         <>
-          <ActionRow
-            icon={KeyRound}
-            title={t('people.employees.resetAccess')}
-            subtitle={
-              employee.activated
-                ? undefined
-                : t('people.employees.notActivated')
-            }
-            message={t('people.employees.resetAccessText', named)}
-            action={() => resetAccess.mutateAsync({ params })}
-          />
+          {colleague && (
+            <ActionRow
+              icon={KeyRound}
+              title={t('people.employees.resetAccess')}
+              subtitle={
+                employee.activated
+                  ? undefined
+                  : t('people.employees.notActivated')
+              }
+              message={t('people.employees.resetAccessText', named)}
+              action={() => resetAccess.mutateAsync({ params })}
+            />
+          )}
           <ActionRow
             icon={ScanFace}
             title={t('people.employees.resetFace')}
@@ -66,15 +75,17 @@ export function AccountRows({
               }
             />
           )}
-          <ActionRow
-            danger
-            icon={UserX}
-            title={t('people.employees.deactivate')}
-            message={t('people.employees.deactivateText', named)}
-            action={() =>
-              update.mutateAsync({ params, body: { status: 'inactive' } })
-            }
-          />
+          {colleague && (
+            <ActionRow
+              danger
+              icon={UserX}
+              title={t('people.employees.deactivate')}
+              message={t('people.employees.deactivateText', named)}
+              action={() =>
+                update.mutateAsync({ params, body: { status: 'inactive' } })
+              }
+            />
+          )}
         </>
       )}
       {resetAccess.data && (

@@ -37,6 +37,9 @@ export function ActivationDialog({
       })}
       onClose={onClose}
     >
+      <Text selectable center>
+        {employee.email}
+      </Text>
       <Text
         selectable
         center

@@ -1,7 +1,12 @@
-import { useSchemaForm, useWrite } from '@attendance/client';
+import {
+  useNewId,
+  changeQuestion,
+  useSchemaForm,
+  useWrite,
+} from '@attendance/client';
 import {
   DEFAULT_LEAVE_DAYS,
-  EmployeeFields,
+  NewEmployeeFields,
   Role,
   peopleCalls,
   type Employee,
@@ -36,7 +41,8 @@ export function EmployeeForm({
 }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const form = useSchemaForm(EmployeeFields, {
+  const form = useSchemaForm(NewEmployeeFields, {
+    id: useNewId(),
     fullName: '',
     email: '',
     role: 'employee',
@@ -57,7 +63,7 @@ export function EmployeeForm({
     },
   });
 
-  const save = (values: EmployeeFields): Promise<unknown> =>
+  const save = (values: NewEmployeeFields): Promise<unknown> =>
     employee
       ? update.mutateAsync({
           params: { id: employee.id },
@@ -68,7 +74,17 @@ export function EmployeeForm({
   return (
     <Page
       title={t(employee ? 'people.employees.edit' : 'people.employees.add')}
-      footer={<SaveButton form={form} onSave={save} />}
+      footer={
+        <SaveButton
+          form={form}
+          question={
+            employee &&
+            ((values: NewEmployeeFields) =>
+              changeQuestion(employee, changesIn(values)))
+          }
+          onSave={save}
+        />
+      }
     >
       <FormProvider {...form}>
         <TextField
@@ -81,6 +97,7 @@ export function EmployeeForm({
           control={control}
           name="email"
           label={t('people.field.email')}
+          hint={employee ? undefined : t('people.employees.emailHint')}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,4 +1,4 @@
-import { usePages } from '@attendance/client';
+import { identityOf, usePages } from '@attendance/client';
 import {
   MAX_PAGE,
   peopleCalls,
@@ -27,10 +27,10 @@ function useManagerOptions(search: string): ListQuery<Option> {
     { query: { search, status: 'active', managers: true, limit: 50 } },
     { keepLast: true },
   );
-  const items = pages.items.map(({ id, fullName, branchName }) => ({
-    value: id,
-    label: fullName,
-    detail: branchName,
+  const items = pages.items.map(person => ({
+    value: person.id,
+    label: person.fullName,
+    detail: identityOf(person),
   }));
   return { ...pages, items };
 }
@@ -38,7 +38,10 @@ function useManagerOptions(search: string): ListQuery<Option> {
 function useShiftOptions(search: string): ListQuery<Option> {
   const pages = usePages(rosterCalls.shifts, { query: { limit: MAX_PAGE } });
   const items = pages.items
-    .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))
+    .filter(
+      ({ active, name }) =>
+        active && name.toLowerCase().includes(search.toLowerCase()),
+    )
     .map(({ id, name, start, end }) => ({
       value: id,
       label: name,
@@ -55,6 +58,7 @@ export function JobInputs({ employee }: { employee?: Employee }): ReactElement {
   const names = {
     [employee?.branchId ?? '']: employee?.branchName,
     [employee?.managerId ?? '']: employee?.managerName,
+    [employee?.defaultShiftId ?? '']: employee?.defaultShiftName,
   };
   return (
     <>
@@ -101,6 +105,7 @@ export function JobInputs({ employee }: { employee?: Employee }): ReactElement {
         name="defaultShiftId"
         label={t('people.field.defaultShiftId')}
         source={useShiftOptions}
+        names={names}
         placeholder={none}
         clearable
       />
