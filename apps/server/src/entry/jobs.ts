@@ -5,7 +5,6 @@ import { findSameFace } from '../features/clocking/faces/same-face';
 import { tellOfSilence } from '../features/terminals/contact';
 import { SESSION_IDLE } from '../organisation/accounts/callers';
 import { sweepAccounts } from '../organisation/accounts/queries';
-import { deleteOldEvents } from '../organisation/events/queries';
 import { sweepFiles } from '../organisation/files/service';
 import { SYSTEM } from '../platform/database/database';
 import type { JobList, RecurringJob } from '../platform/jobs/kinds';
@@ -17,6 +16,7 @@ import { backUpIfDue } from '../workflows/backup/nightly';
 import { applyDueChanges } from '../workflows/people/standing';
 import { rerouteEveryCompany } from '../features/requests/routing';
 import { recountOutdatedDays } from '../days/catch-up';
+import { sweepEvents } from '../organisation/events/sweep';
 
 const every = (
   everyMs: number,
@@ -49,11 +49,7 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
           sweepAccounts(tx, now - DAY, now - SESSION_IDLE.phone),
         ),
       ),
-      'sweep-events': every(HOUR, async now => {
-        while (
-          await db.write(SYSTEM, tx => deleteOldEvents(tx, now - 3 * DAY))
-        );
-      }),
+      'sweep-events': every(HOUR, now => sweepEvents(db, now)),
     },
   };
 }
