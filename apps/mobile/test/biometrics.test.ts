@@ -20,11 +20,13 @@ test.each([
   expect(await biometricKind()).toBe(kind);
 });
 
-test('the public key is remembered for as long as the phone holds its private half', async () => {
-  native.createKeys.mockResolvedValue({ publicKey: 'MIIB' });
+test('the public key and its attestation are remembered for as long as the phone holds its private half', async () => {
+  const attestation = isAndroid ? ['bGVhZg==', 'cm9vdA=='] : undefined;
+  const key = { publicKey: 'MIIB', attestation: attestation ?? [] };
+  native.createKeys.mockResolvedValue({ publicKey: 'MIIB', attestation });
   native.biometricKeysExist.mockResolvedValue({ keysExist: true });
-  expect(await createKey()).toBe('MIIB');
-  expect(await currentKey()).toBe('MIIB');
+  expect(await createKey()).toEqual(key);
+  expect(await currentKey()).toEqual(key);
   native.biometricKeysExist.mockResolvedValue({ keysExist: false });
   expect(await currentKey()).toBeNull();
 });
@@ -57,16 +59,27 @@ test('a dismissed prompt is a cancel', async () => {
 test.each(
   isAndroid
     ? [
-        ['Error signing payload: Key permanently invalidated', 'invalidated'],
-        ['Terlalu banyak upaya. Coba lagi nanti.', 'failed'],
+        [
+          'Error signing payload: Key permanently invalidated',
+          '',
+          'invalidated',
+        ],
+        ['Terlalu banyak upaya. Coba lagi nanti.', '', 'failed'],
       ]
     : [
-        ['storage_error', 'invalidated'],
-        ['signature_error', 'failed'],
+        ['storage_error', 'Key not found: error item not found', 'invalidated'],
+        ['storage_error', 'Key not found: -128', 'cancelled'],
+        [
+          'storage_error',
+          'Key not found: error item authentication failed',
+          'failed',
+        ],
+        ['storage_error', 'Key not found: -25308', 'failed'],
+        ['signature_error', 'Signature error: (null)', 'failed'],
       ],
-)('the rejection "%s" means %s', async (code, status) => {
+)('the rejection "%s" "%s" means %s', async (code, message, status) => {
   native.createSignature.mockRejectedValue(
-    Object.assign(new Error(), { code }),
+    Object.assign(new Error(message), { code }),
   );
   expect(await sign('a|b', prompt)).toEqual({ status });
 });

@@ -100,3 +100,42 @@ test('neither a mocked fix nor an impossible jump becomes the previous fix', () 
   expect(trail({ ...jakarta, at: 7000 }, false).previousFix).toBe(jakarta);
   expect(trail(jakarta, false).previousFix.at).toBe(7000);
 });
+
+describe('a fix that is 20 km off', () => {
+  const branch = at => ({ lat: -6.2, lng: 106.8, accuracyM: 10, at });
+  const wild = at => ({ ...branch(at), lat: -6.38 });
+
+  test('gives way, if it came alone, to two that agree, and is reported while it matters', () => {
+    const trail = createTrail();
+    trail(branch(-86_400_000), false);
+    trail(branch(-86_390_000), false);
+    trail(wild(0), false);
+    expect(trail(branch(3000), false)).toMatchObject({
+      undecided: true,
+      firstFixWrong: false,
+    });
+    expect(trail(branch(6000), false)).toMatchObject({
+      previousFix: branch(3000),
+      undecided: false,
+      firstFixWrong: true,
+    });
+    expect(trail(branch(60_000), false).firstFixWrong).toBe(true);
+    expect(trail(branch(600_000), false).firstFixWrong).toBe(false);
+  });
+
+  test('stays the baseline once a second one has agreed with it', () => {
+    const trail = createTrail();
+    [wild(0), wild(2000), branch(4000)].forEach(fix => trail(fix, false));
+    expect(trail(branch(6000), false)).toMatchObject({
+      previousFix: wild(2000),
+      undecided: false,
+    });
+  });
+
+  test('does not give way to mocked ones', () => {
+    const trail = createTrail();
+    trail(wild(0), false);
+    trail(branch(2000), true);
+    expect(trail(branch(4000), false).previousFix).toEqual(wild(0));
+  });
+});

@@ -3,6 +3,7 @@ import {
   zoneLabel,
   type Fix,
   type PunchAttempt,
+  type Zone,
 } from '@attendance/rules';
 import { z } from 'zod';
 import { Branch } from './company';
@@ -61,8 +62,27 @@ export const NewPunch = SentFix.extend({
   note: optionalText(500),
   previousFix: SentFix.nullable().optional(),
   hints: z.array(z.string().max(50)).max(20).optional(),
+  /** Lets an out be stored on a day with no in. It is filed as a correction, under the punch's id. */
+  correction: z.object({ inAt: InstantText, reason: z.string() }).optional(),
 });
 export type NewPunch = z.output<typeof NewPunch>;
+
+export const NewKey = z.object({
+  publicKey: z.string().min(1).max(2000),
+  /** Android's certificates for the key as base64 DER, its own first. */
+  attestation: z.array(z.string().max(12_000)).max(8).optional(),
+});
+export type NewKey = z.output<typeof NewKey>;
+
+const Proof = z.object({
+  /** The key that this phone has registered for this person. */
+  publicKey: z.string().nullable(),
+  /** False while punches from this phone or key are flagged `new_device`. */
+  trusted: z.boolean(),
+  /** Whether a matching selfie makes them trusted. If not, HR must accept a punch. */
+  selfieVouches: z.boolean(),
+  face: FaceState,
+});
 
 const SIGNED_FIELDS = [
   'challenge',
@@ -121,8 +141,14 @@ export const Today = z.object({
   next: PunchType,
   /** What the sequence accepts now. It holds `next`. */
   allowed: z.array(PunchType),
+  /** The shift is mostly over with no punch, so an out may come with a `correction`. */
+  missedIn: z.boolean(),
   workDate: DateText,
   monthLocked: z.boolean(),
+  employed: z.boolean(),
+  tripZone: TimeZone.nullable(),
+  /** Why field duty needs no review on this date, if it needs none. */
+  placeApprovedBy: z.enum(['trip', 'field_worker']).nullable(),
   shift: Shift.extend({
     startsAt: InstantText,
     endsAt: InstantText,
@@ -136,13 +162,7 @@ export const Today = z.object({
   lastPunch: Punch.nullable(),
   challenge: z.string(),
   turn: Turn,
-  proof: z.object({
-    /** The key that this phone has registered for this person. */
-    publicKey: z.string().nullable(),
-    /** False while punches from this phone or key are flagged `new_device`. */
-    trusted: z.boolean(),
-    face: FaceState,
-  }),
+  proof: Proof,
 });
 export type Today = z.output<typeof Today>;
 
@@ -153,6 +173,12 @@ export const punchRefusals = refusals({
       'Periode ini sudah ditutup, jadi absen dihentikan. Hubungi HRD.',
     ],
   },
+  not_employed: {
+    wording: [
+      'This date is outside your employment, so a punch would not count. If that is wrong, ask HR to check your first and last working dates.',
+      'Tanggal ini di luar masa kerja Anda, jadi absen tidak akan dihitung. Jika keliru, minta HRD memeriksa tanggal masuk dan tanggal kerja terakhir Anda.',
+    ],
+  },
   mock: {
     wording: [
       'Location could not be verified',
@@ -161,8 +187,15 @@ export const punchRefusals = refusals({
   },
   timezone: {
     wording: [
-      "Your phone's time zone is {{deviceTz}}, but this branch uses {{branchTz}}. Turn on the automatic time zone in your phone's settings.",
-      'Zona waktu ponsel Anda {{deviceTz}}, sedangkan cabang ini memakai {{branchTz}}. Aktifkan zona waktu otomatis di pengaturan ponsel.',
+      "Your phone's time zone is {{deviceTz}}, but this branch uses {{branchTz}}. Choose the branch's zone in your phone's settings, or ask for a trip if you work in another zone.",
+      'Zona waktu ponsel Anda {{deviceTz}}, sedangkan cabang ini memakai {{branchTz}}. Pilih zona cabang di pengaturan ponsel, atau ajukan dinas luar jika Anda bekerja di zona lain.',
+    ],
+  },
+  trip_zone: {
+    code: 'timezone',
+    wording: [
+      "Your phone's time zone is {{deviceTz}}, but your trip uses {{tripTz}}. Choose the trip's zone in your phone's settings.",
+      'Zona waktu ponsel Anda {{deviceTz}}, sedangkan dinas luar Anda memakai {{tripTz}}. Pilih zona itu di pengaturan ponsel.',
     ],
   },
   clock_skew: {
@@ -202,6 +235,20 @@ export const punchRefusals = refusals({
       'Sidik jari atau wajah Anda tidak dapat diverifikasi. Coba lagi, atau gunakan selfie.',
     ],
   },
+  lapsed: {
+    code: 'bad_proof',
+    wording: [
+      'That took too long, and was not saved. Try again.',
+      'Prosesnya terlalu lama, jadi absen belum tersimpan. Coba lagi.',
+    ],
+  },
+  selfie_lapsed: {
+    code: 'bad_proof',
+    wording: [
+      'The photos waited too long, and were not saved. Take them again.',
+      'Foto terlalu lama tidak dikirim, jadi absen belum tersimpan. Ambil foto lagi.',
+    ],
+  },
   no_branch: {
     wording: [
       'You have no active branch. Ask HR to give you one.',
@@ -213,11 +260,13 @@ export const punchRefusals = refusals({
 /** The values that a punch refusal's wording needs, on the server and on the phone. */
 export function punchRefusalValues(
   attempt: PunchAttempt,
-  branch: Branch,
+  { branch, tripZone }: { branch: Branch; tripZone: Zone | null },
 ): WordingValues {
+  const named = (zone: Zone): string => `${zone} (${zoneLabel(zone)})`;
   return {
     deviceTz: attempt.deviceTz,
-    branchTz: `${branch.timeZone} (${zoneLabel(branch.timeZone)})`,
+    branchTz: named(branch.timeZone),
+    tripTz: named(tripZone ?? branch.timeZone),
     next:
       attempt.type === 'in'
         ? ['Clock Out', 'Absen pulang']
@@ -248,6 +297,7 @@ export function toAttempt(punch: SentPunch): PunchAttempt {
     mockDetected: punch.mockDetected,
     fieldDuty: punch.fieldDuty,
     note: punch.note,
+    correctsIn: punch.correction !== undefined,
   };
 }
 
@@ -265,8 +315,8 @@ export const punchCalls = endpoints({
     path: '/device/key',
     summary: "Register this phone's biometric key (base64 DER SPKI, RSA-2048)",
     access: 'phone',
-    body: z.object({ publicKey: z.string().min(1).max(2000) }),
-    response: z.object({ trusted: z.boolean() }),
+    body: NewKey,
+    response: Proof,
   },
   create: {
     method: 'POST',

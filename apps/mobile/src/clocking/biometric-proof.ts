@@ -24,12 +24,10 @@ export async function registerKey(
   proof: Proof,
   { renew = false } = {},
 ): Promise<boolean> {
-  const publicKey = (renew ? null : await currentKey()) ?? (await createKey());
-  if (publicKey === proof.publicKey) return false;
-  const { trusted } = await call(punchCalls.registerKey, {
-    body: { publicKey },
-  });
-  return !needsVouching(proof) && needsVouching({ ...proof, trusted });
+  const key = (renew ? null : await currentKey()) ?? (await createKey());
+  if (key.publicKey === proof.publicKey) return false;
+  const registered = await call(punchCalls.registerKey, { body: key });
+  return !needsVouching(proof) && needsVouching(registered);
 }
 
 /** Signs with the phone's key, replacing one that a new finger has killed. It rejects only with a `CallError`. */

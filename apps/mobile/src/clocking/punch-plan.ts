@@ -8,6 +8,7 @@ import {
   type NewPunch,
   type RefusalBody,
   type Today,
+  type WordingValues,
 } from '@attendance/contract';
 import { currentLanguage } from '@attendance/client';
 import {
@@ -29,6 +30,7 @@ export interface PunchPlan {
   reading: LocationReading;
   fieldDuty: boolean;
   note: string;
+  correction?: NewPunch['correction'];
 }
 
 function toSentFix({
@@ -53,6 +55,7 @@ export function toNewPunch(
     note: plan.fieldDuty ? note : null,
     mockDetected: reading.mocked,
     previousFix: reading.previousFix && toSentFix(reading.previousFix),
+    hints: reading.firstFixWrong ? ['first_fix_wrong'] : [],
     deviceTime: toIso(deviceNow()),
     deviceTz: deviceTimeZone(),
   };
@@ -64,6 +67,14 @@ export function branchAt(
   { branch, extraBranches }: Today,
 ): Branch | null {
   return branch && point ? branchFor(point, branch, extraBranches) : branch;
+}
+
+export function refusalOf(
+  reason: keyof typeof punchRefusals,
+  values?: WordingValues,
+): RefusalBody {
+  const { code, detail, wording } = punchRefusals[reason];
+  return { code, detail, message: say(wording, currentLanguage(), values) };
 }
 
 /** The refusal that the server would give, so that nobody proves themselves in vain. */
@@ -78,7 +89,8 @@ export function foreseeRefusal(
     ? refusalFor(attempt, { ...today, branch, serverTime: attempt.deviceTime })
     : 'no_branch';
   if (!reason) return undefined;
-  const { code, detail, wording } = punchRefusals[reason];
-  const values = branch ? punchRefusalValues(attempt, branch) : {};
-  return { code, detail, message: say(wording, currentLanguage(), values) };
+  const values = branch
+    ? punchRefusalValues(attempt, { ...today, branch })
+    : {};
+  return refusalOf(reason, values);
 }

@@ -1,6 +1,6 @@
 import { CallError, i18n } from '@attendance/client';
 import type { NewPunch, Today } from '@attendance/contract';
-import { MINUTE, type PunchType } from '@attendance/rules';
+import { MINUTE } from '@attendance/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -16,7 +16,7 @@ import { useToday } from './useToday';
 
 const OLDEST_CHALLENGE = 3 * MINUTE;
 
-type Intent = Pick<PunchPlan, 'fieldDuty' | 'note'> & { type: PunchType };
+export type Intent = Omit<PunchPlan, 'id' | 'reading'>;
 
 export interface Clocking {
   today: ReturnType<typeof useToday>;

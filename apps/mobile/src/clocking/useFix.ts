@@ -26,13 +26,18 @@ export interface CurrentFix extends Outcome {
   refresh(): void;
 }
 
+export async function readSureLocation(): Promise<LocationReading> {
+  const reading = await readLocation();
+  return reading.undecided ? readLocation() : reading;
+}
+
 async function locate(): Promise<Outcome> {
   const held = await checkLocationPermission();
   const permission =
     held === 'granted' ? held : await requestLocationPermission();
   if (permission === 'approximate') return { problem: permission };
   if (permission !== 'granted') return { problem: 'denied' };
-  return { reading: await readLocation() };
+  return { reading: await readSureLocation() };
 }
 
 /** Reads the location when the screen comes into view, and whenever the person asks. */

@@ -24,9 +24,8 @@ export interface MethodChoice {
   countFailure(): number;
 }
 
-/** A matching selfie ends the review of a new phone or key, if a face was enrolled before it. */
-export function needsVouching({ trusted, face }: Today['proof']): boolean {
-  return !trusted && face === 'enrolled';
+export function needsVouching(proof: Today['proof']): boolean {
+  return !proof.trusted && proof.selfieVouches;
 }
 
 export function useMethod(today: Today | undefined): MethodChoice {

@@ -1,18 +1,31 @@
 import { CallError, currentLanguage, i18n } from '@attendance/client';
 import type { NewPunch, Punch, RefusalBody } from '@attendance/contract';
-import { MAX_FIX_AGE, SECOND, formatInstant } from '@attendance/rules';
+import {
+  CHALLENGE_LIFE,
+  MAX_FIX_AGE,
+  SECOND,
+  formatInstant,
+} from '@attendance/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toast } from '../components/modals/overlays';
 import { useStack } from '../navigation/routes';
 import { deviceHints, deviceNow } from '../services/device';
-import { readLocation } from '../services/location';
-import { toNewPunch, type PunchPlan } from './punch-plan';
+import { refusalOf, toNewPunch, type PunchPlan } from './punch-plan';
 import { sendPunch, type SelfieFrames } from './send-punch';
+import { readSureLocation } from './useFix';
 import { showPunch } from './useToday';
 
 const BLOCKING = ['mock', 'timezone', 'month_locked', 'no_branch'] as const;
 const LONGEST_FIX_AGE = MAX_FIX_AGE - 5 * SECOND;
+/** Leaves time for a new fix and the upload. */
+const LONGEST_CHALLENGE_AGE = CHALLENGE_LIFE - 30 * SECOND;
+
+/** The one that came with the `turn` that a selfie's frames show. */
+interface Challenge {
+  text: string;
+  receivedAt: number;
+}
 
 /** What the screen must show, or nothing when the person has been taken to Home or to the blocked page. */
 export type PunchFailure = RefusalBody | undefined;
@@ -21,10 +34,9 @@ export interface Punching {
   /** `asking` is the question to the server after a punch got no answer. */
   phase: 'idle' | 'sending' | 'asking';
   send(punch: NewPunch): Promise<PunchFailure>;
-  /** `challenge` is the one that came with the `turn` that the frames show. */
   sendSelfie(
     plan: PunchPlan,
-    challenge: string,
+    challenge: Challenge,
     frames: SelfieFrames,
   ): Promise<PunchFailure>;
   refuse(refusal: RefusalBody): PunchFailure;
@@ -37,7 +49,7 @@ export function usePunch(): Punching {
   const queries = useQueryClient();
   const [phase, setPhase] = useState<Punching['phase']>('idle');
 
-  async function finish(punch: Punch): Promise<void> {
+  async function finish(punch: Punch, corrected = false): Promise<void> {
     await showPunch(queries, punch);
     const time = formatInstant(
       punch.at,
@@ -46,10 +58,12 @@ export function usePunch(): Punching {
       currentLanguage(),
     );
     const flagged = punch.status === 'flagged';
+    const saved = i18n.t(
+      `clock.${flagged ? 'savedForReview' : 'saved'}.${punch.type}`,
+      { time },
+    );
     toast(
-      i18n.t(`clock.${flagged ? 'savedForReview' : 'saved'}.${punch.type}`, {
-        time,
-      }),
+      corrected ? i18n.t('clock.missedIn.saved', { saved }) : saved,
       flagged ? 'warn' : 'good',
     );
     navigation.popTo('Tabs', { screen: 'Home' });
@@ -67,8 +81,10 @@ export function usePunch(): Punching {
   ): Promise<PunchFailure> {
     setPhase('sending');
     try {
-      const body = { ...punch, hints: await deviceHints() };
-      await finish(await sendPunch(body, frames, () => setPhase('asking')));
+      const hints = [...(punch.hints ?? []), ...(await deviceHints())];
+      const body = { ...punch, hints };
+      const saved = await sendPunch(body, frames, () => setPhase('asking'));
+      await finish(saved, punch.correction !== undefined);
       return undefined;
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
@@ -82,16 +98,23 @@ export function usePunch(): Punching {
 
   async function sendSelfie(
     plan: PunchPlan,
-    challenge: string,
+    challenge: Challenge,
     frames: SelfieFrames,
   ): Promise<PunchFailure> {
+    if (Date.now() - challenge.receivedAt > LONGEST_CHALLENGE_AGE) {
+      await queries.invalidateQueries();
+      return refusalOf('selfie_lapsed');
+    }
     setPhase('sending');
     // Posing can outlast a fix, and the photos should not be lost to that.
     const aged = deviceNow() - plan.reading.fix.at > LONGEST_FIX_AGE;
     const reading = aged
-      ? await readLocation().catch(() => plan.reading)
+      ? await readSureLocation().catch(() => plan.reading)
       : plan.reading;
-    return send(toNewPunch({ ...plan, reading }, 'selfie', challenge), frames);
+    return send(
+      toNewPunch({ ...plan, reading }, 'selfie', challenge.text),
+      frames,
+    );
   }
 
   return { phase, send, sendSelfie, refuse, finish };

@@ -27,7 +27,14 @@ export async function showPunch(
   await queries.cancelQueries({ queryKey });
   queries.setQueryData<Today>(
     queryKey,
-    today => today && { ...today, next, allowed: [next], lastPunch: punch },
+    today =>
+      today && {
+        ...today,
+        next,
+        allowed: [next],
+        missedIn: false,
+        lastPunch: punch,
+      },
   );
   void queries.invalidateQueries();
 }

@@ -11,6 +11,16 @@ declare module './routes' {
 
 export const fraudArea: Area = {
   screens: { FlaggedPunches: FlaggedPunchesScreen },
+  homeTiles: [
+    {
+      icon: Flag,
+      title: 'fraud.title',
+      route: 'FlaggedPunches',
+      roles: ['approver'],
+      order: 25,
+      useCount: useFlaggedCount,
+    },
+  ],
   adminRows: [
     {
       section: 'review',

@@ -165,7 +165,7 @@ describe('proof', () => {
     expect(outcome(await sari.tryClock('in', { challenge }))).toBe('valid');
     setTime('2027-03-01 08:06');
     expect(outcome(await sari.tryClock('out', { challenge }))).toBe(
-      '422 bad_proof',
+      '422 bad_proof lapsed',
     );
   });
 

@@ -16,6 +16,7 @@ import {
   patient,
   portrait,
   reasonsSeenBy,
+  review,
   selfieOf,
   trySelfie,
 } from './support';
@@ -102,6 +103,24 @@ describe('enrolment', () => {
     expect(await again()).toBe(409);
     await hr.call(faceCalls.reset, { params });
     expect(await again()).toBe(201);
+  });
+
+  it('ends with a deletion request only for someone who had consented', async () => {
+    const { sari, hr, hire, companyId } = await atWork();
+    const [never, photoOnly] = [await hire(), await hire()];
+    await enrol(sari);
+    await hr.call(faceCalls.reset, {
+      params: { id: photoOnly.id },
+      body: { photoOnly: true },
+    });
+    const states = [];
+    for (const person of [sari, never, photoOnly]) {
+      await server.db.write({ companyId }, tx =>
+        eraseFaceData(tx, { id: person.id, companyId }),
+      );
+      states.push((await person.call(faceCalls.read)).state);
+    }
+    expect(states).toEqual(['withdrawn', 'none', 'photo_only']);
   });
 
   it('can be waived by HR, and those selfies make no template and vouch for no phone', async () => {
@@ -232,6 +251,7 @@ describe('a selfie punch', () => {
     expect((await next.call(punchCalls.today)).proof).toEqual({
       publicKey: null,
       trusted: false,
+      selfieVouches: true,
       face: 'enrolled',
     });
     expect(outcome(await trySelfie(next, 'out'))).toBe('valid');
@@ -243,7 +263,56 @@ describe('a selfie punch', () => {
     await sari.registerKey();
     const next = await onAnotherPhone(sari);
     await enrol(next);
+    expect(await next.registerKey()).toMatchObject({
+      trusted: false,
+      selfieVouches: false,
+    });
     expect(outcome(await trySelfie(next, 'in'))).toBe('flagged new_device');
+  });
+
+  it('that fails in the dark or behind a mask is told so, and the third is still saved', async () => {
+    const { sari, hr } = await atWork();
+    await enrol(sari);
+    const mask = Buffer.from(
+      '<svg width="480" height="640"><rect x="140" y="335" width="200" height="130" rx="50" fill="#9cc7e4"/></svg>',
+    );
+    const masked = image => image.composite([{ input: mask }]);
+    const fail = async edit => {
+      const front = await edit(sharp(await portrait(COLLEAGUE)))
+        .jpeg()
+        .toBuffer();
+      return outcome(await trySelfie(sari, 'in', { front }));
+    };
+    expect([
+      await fail(image => image.linear(0.25, 0)),
+      await fail(masked),
+      await fail(masked),
+    ]).toEqual([
+      '422 face_check too_dark',
+      '422 face_check masked',
+      'flagged face_check',
+    ]);
+    expect(await casesOf(hr)).toMatchObject([{ faceFault: 'masked' }]);
+  });
+
+  it('teaches the template only from a trusted phone, and a void takes the lesson back', async () => {
+    const { sari, hr } = await atWork();
+    await enrol(sari);
+    const next = await onAnotherPhone(sari);
+    const learned = async () =>
+      (
+        await server.db.read
+          .selectFrom('faces')
+          .select('learned')
+          .where('employeeId', '=', sari.id)
+          .executeTakeFirst()
+      ).learned;
+    await trySelfie(next, 'in');
+    expect(await learned()).toBeNull();
+    const { body: punch } = await trySelfie(next, 'out');
+    expect(await learned()).not.toBeNull();
+    await review(hr, punch, 'void', 'Someone else');
+    expect(await learned()).toBeNull();
   });
 
   it('refuses hostile images and goes on working', async () => {

@@ -92,3 +92,9 @@ export const closeMarch = (hr: Actor) =>
     params: { month: '2027-03' },
     body: { override: true, stopClocking: true },
   });
+
+export const undo = (reviewer: Actor, { id }) =>
+  reviewer.try(reviewCalls.undo, { params: { id } });
+
+export const queueOf = async (reviewer: Actor, query = {}) =>
+  (await reviewer.call(reviewCalls.queue, { query })).items;

@@ -44,11 +44,19 @@ export function momentOf({
 /** The reasons for a flag, then what the reviewer should know before deciding. */
 export function findingsOf(punch: PunchCase): string[] {
   const names = punch.sharedWith.map(person => person.fullName).join(', ');
+  const newPhone = punch.flags.includes('new_device');
   return [
     ...reasonsFor(punch, currentLanguage()),
     ...(names ? [i18n.t('fraud.sharedWith', { names })] : []),
-    ...(punch.flags.includes('new_device')
-      ? [i18n.t('fraud.trustsPhone')]
+    ...(newPhone && punch.keyAttested !== null
+      ? [
+          i18n.t(
+            punch.keyAttested ? 'fraud.key.attested' : 'fraud.key.unattested',
+          ),
+        ]
+      : []),
+    ...(newPhone && punch.status !== 'voided'
+      ? [i18n.t(`fraud.trust.${punch.status}`)]
       : []),
   ];
 }
@@ -98,5 +106,15 @@ export function pairPhotos({ kind, people }: Pair): LabelledPhoto[] {
       fileRef: person.photoRef,
       label: person.fullName,
     })),
+  );
+}
+
+/** For a punch whose `mayReview` is false. */
+export function whyNotReviewable(
+  { employeeId }: PunchCase,
+  userId: string,
+): string {
+  return i18n.t(
+    employeeId === userId ? 'fraud.ownPunch' : 'fraud.decidedByOther',
   );
 }

@@ -10,6 +10,10 @@ const NOTE_THE_TIME = [
   'Note the time at which you came or left.',
   'Catat jam Anda datang atau pulang.',
 ] as const;
+const WRONG_ZONE = [
+  'The time zone does not match',
+  'Zona waktu tidak sesuai',
+] as const;
 
 export const clock = {
   title: ['Clock', 'Absen'],
@@ -36,11 +40,46 @@ export const clock = {
   },
   fieldDuty: {
     label: ['Field duty', 'Dinas luar'],
-    hint: ['Working away from the branch', 'Bekerja di luar cabang'],
+    hint: {
+      reviewed: ['Working away from the branch', 'Bekerja di luar cabang'],
+      trip: ['Approved for your trip', 'Perjalanan Anda sudah disetujui'],
+      field_worker: [
+        'Approved for you on any day',
+        'Disetujui untuk Anda setiap hari',
+      ],
+    },
     mark: ['Mark Field duty', 'Tandai Dinas luar'],
     note: ['Note for HR', 'Keterangan untuk HRD'],
     example: ['Where you are, and why', 'Di mana Anda, dan untuk apa'],
     noteMissing: ['Field duty needs a note', 'Dinas luar perlu keterangan'],
+  },
+  missedIn: {
+    action: ['Going home? Clock Out', 'Mau pulang? Absen pulang'],
+    title: ['You have not clocked in', 'Anda belum absen masuk'],
+    explanation: [
+      'Your out is saved now. The time at which you came goes to your approver as a correction.',
+      'Absen pulang disimpan sekarang. Jam datang Anda diajukan ke atasan sebagai koreksi.',
+    ],
+    time: ['When did you come?', 'Jam berapa Anda datang?'],
+    usualReason: ['Forgot to clock in', 'Lupa absen masuk'],
+    saved: [
+      '{{saved}}. Your in awaits approval.',
+      '{{saved}}. Jam masuk menunggu persetujuan.',
+    ],
+  },
+  untrusted: {
+    title: [
+      'This phone or fingerprint is new',
+      'Ponsel atau sidik jari ini baru',
+    ],
+    onlyHr: [
+      'Your punches are saved, and reviewed until HR has accepted one.',
+      'Absen Anda tetap tersimpan, dan ditinjau sampai HRD menerima salah satunya.',
+    ],
+    selfieOrHr: [
+      'Your punches are reviewed until you clock with one selfie, or HR accepts one.',
+      'Absen Anda ditinjau sampai Anda absen sekali dengan selfie, atau HRD menerima salah satunya.',
+    ],
   },
   prompt: {
     in: ['Confirm to clock in', 'Konfirmasi absen masuk'],
@@ -153,6 +192,7 @@ export const clock = {
     ],
   },
   requestCorrection: ['Request a correction', 'Ajukan koreksi absen'],
+  requestTrip: ['Ask for a trip', 'Ajukan dinas luar'],
   blocked: {
     title: ['Punch not saved', 'Absen tidak tersimpan'],
     askHr: ['Message HR', 'Kirim pesan ke HRD'],
@@ -175,12 +215,21 @@ export const clock = {
       ],
     },
     timezone: {
-      headline: ['The time zone does not match', 'Zona waktu tidak sesuai'],
+      headline: WRONG_ZONE,
       first: OPEN_DATE_SETTINGS,
       second: [
-        "Set the zone automatically, or choose the branch's.",
-        'Atur zona secara otomatis, atau pilih zona cabang.',
+        "Choose the branch's zone, then try again.",
+        'Pilih zona cabang, lalu coba lagi.',
       ],
+      third: [
+        'Working in another zone? An approved trip lets you clock there.',
+        'Bekerja di zona lain? Dengan dinas luar yang disetujui, Anda bisa absen di sana.',
+      ],
+    },
+    trip_zone: {
+      headline: WRONG_ZONE,
+      first: OPEN_DATE_SETTINGS,
+      second: ["Choose the trip's zone.", 'Pilih zona dinas luar Anda.'],
       third: COME_BACK,
     },
     clock_skew: {

@@ -10,6 +10,7 @@ export const fraud = {
   ],
   tabs: {
     flagged: ['To review', 'Antrean'],
+    decided: ['Decided', 'Diputuskan'],
     blocked: ['Blocked', 'Diblokir'],
     signals: ['Signals', 'Sinyal'],
     pairs: ['Shared', 'Berbagi'],
@@ -19,6 +20,12 @@ export const fraud = {
     'Field duty, new phones and failed selfies will appear here.',
     'Dinas luar, ponsel baru, dan selfie yang gagal akan muncul di sini.',
   ],
+  noneDecided: ['No decisions yet', 'Belum ada keputusan'],
+  noneDecidedHint: [
+    'Accepted and voided punches are listed here, so that a decision can be changed or undone.',
+    'Absen yang diterima atau dibatalkan tercantum di sini, agar keputusannya dapat diubah atau diurungkan.',
+  ],
+  undo: ['Undo', 'Urungkan'],
   accept: ['Accept', 'Terima'],
   void: ['Void', 'Batalkan absen'],
   acceptMany: ['Accept {{n}}', 'Terima {{n}}'],
@@ -30,6 +37,7 @@ export const fraud = {
     'Absen yang dibatalkan tidak dihitung. Karyawan diberi tahu alasan Anda dan dapat mengajukan koreksi.',
   ],
   done: {
+    undo: ['The decision is undone', 'Keputusan diurungkan'],
     accept_one: ['1 punch accepted', '1 absen diterima'],
     accept_other: ['{{count}} punches accepted', '{{count}} absen diterima'],
     void_one: ['1 punch voided', '1 absen dibatalkan'],
@@ -42,6 +50,10 @@ export const fraud = {
   ownPunch: [
     'This is your own punch, so another HR user must review it.',
     'Ini absen Anda sendiri, jadi harus ditinjau pengguna HRD lain.',
+  ],
+  decidedByOther: [
+    'Someone else decided this punch, so only HR can change that.',
+    'Absen ini diputuskan orang lain, jadi hanya HRD yang dapat mengubahnya.',
   ],
   select: ['Select {{name}}, {{when}}', 'Pilih {{name}}, {{when}}'],
   selectColumn: ['Select', 'Pilih'],
@@ -61,10 +73,48 @@ export const fraud = {
     'Petunjuk lemah, yang juga muncul pada ponsel jujur',
   ],
   sharedWith: ['Also used by {{names}}', 'Juga dipakai oleh {{names}}'],
-  trustsPhone: [
-    'Accepting also trusts this phone from now on.',
-    'Dengan menerima, ponsel ini dipercaya untuk seterusnya.',
-  ],
+  trust: {
+    flagged: [
+      'Accepting also trusts this phone from now on.',
+      'Dengan menerima, ponsel ini dipercaya untuk seterusnya.',
+    ],
+    valid: [
+      'Voiding or undoing also ends the trust that this accept gave to the phone. Its punches since then stay as they are.',
+      'Membatalkan atau mengurungkan juga mencabut kepercayaan yang diberikan pada ponsel ini. Absen sesudahnya tidak berubah.',
+    ],
+  },
+  key: {
+    attested: [
+      "Android vouches that this is the company's app on a real phone.",
+      'Android menjamin bahwa ini aplikasi perusahaan di ponsel sungguhan.',
+    ],
+    unattested: [
+      'Nothing shows that this is a real phone. iPhones and some Android phones cannot show it.',
+      'Tidak ada bukti bahwa ini ponsel sungguhan. iPhone dan sebagian ponsel Android memang tidak dapat membuktikannya.',
+    ],
+  },
+  faces: {
+    title: ['Faces to confirm', 'Wajah perlu dikonfirmasi'],
+    hint: [
+      'Check that each photo shows the person named. Until then their selfies are flagged.',
+      'Pastikan tiap foto memang orang yang disebut. Sampai saat itu, selfie mereka ditandai.',
+    ],
+    by: [
+      'Enrolled at a kiosk by {{name}}',
+      'Didaftarkan di kios oleh {{name}}',
+    ],
+    confirm: ['It is them', 'Benar orangnya'],
+    confirmed: [
+      'The face of {{name}} is confirmed',
+      'Wajah {{name}} sudah dikonfirmasi',
+    ],
+    reject: ['Erase', 'Hapus'],
+    rejectTitle: ['Erase the face of {{name}}?', 'Hapus wajah {{name}}?'],
+    rejectHint: [
+      'The right face can then be enrolled. Punches made with this one stay flagged for you to review.',
+      'Setelah itu wajah yang benar dapat didaftarkan. Absen dengan wajah ini tetap ditandai untuk Anda tinjau.',
+    ],
+  },
   note: ["Employee's note", 'Keterangan karyawan'],
   photos: {
     selfieRef: ['Selfie', 'Selfie'],

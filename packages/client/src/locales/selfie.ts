@@ -122,8 +122,8 @@ export const selfie = {
     what: {
       title: ['What is kept', 'Yang disimpan'],
       text: [
-        'Your photos, and a template: numbers that describe your face. This is biometric data.',
-        'Foto Anda dan templat wajah, yaitu angka-angka yang menggambarkan wajah Anda. Ini termasuk data biometrik.',
+        'Your photos, and a template: numbers that describe your face, which later selfies refine. This is biometric data.',
+        'Foto Anda dan templat wajah, yaitu angka-angka yang menggambarkan wajah Anda dan disempurnakan oleh selfie berikutnya. Ini termasuk data biometrik.',
       ],
     },
     why: {
@@ -156,6 +156,16 @@ export const selfie = {
     },
     agree: ['I agree', 'Saya setuju'],
     decline: ['Not now', 'Nanti saja'],
+  },
+  erasure: {
+    own: [
+      'This also withdraws your face consent. You then cannot clock with a selfie until HR lets you enrol again.',
+      'Persetujuan data wajah Anda ikut ditarik. Setelah itu Anda tidak bisa absen dengan selfie sampai HRD mengizinkan Anda mendaftar lagi.',
+    ],
+    other: [
+      'This also erases their enrolled face. They then cannot clock with a selfie until you reset it and they enrol again.',
+      'Wajah terdaftarnya ikut dihapus. Setelah itu ia tidak bisa absen dengan selfie sampai Anda mengatur ulang dan ia mendaftar lagi.',
+    ],
   },
   withdraw: {
     action: ['Withdraw consent', 'Tarik persetujuan'],

@@ -23,11 +23,12 @@ export const clockingActions = {
     ],
   },
   punch: {
-    accept: [
-      'Accepted a flagged punch of {{name}}',
-      'Menerima absen {{name}} yang perlu ditinjau',
-    ],
+    accept: ['Accepted a punch of {{name}}', 'Menerima absen {{name}}'],
     void: ['Voided a punch of {{name}}', 'Membatalkan absen {{name}}'],
+    undo: [
+      'Took back the decision on a punch of {{name}}',
+      'Mengurungkan keputusan atas absen {{name}}',
+    ],
     accept_remaining: [
       'Accepted the remaining flagged punches by closing the month: {{count}}',
       'Menerima {{count}} absen yang belum ditinjau saat menutup periode',

@@ -7,6 +7,8 @@ import {
   Id,
   InstantText,
   MAX_FILE_BYTES,
+  Paging,
+  pageOf,
   saying,
 } from '../core/fields';
 import { refusals, type RefusalKind } from '../core/refusals';
@@ -25,6 +27,16 @@ export const Enrolment = z.object({
   awaitsHr: z.boolean(),
 });
 export type Enrolment = z.output<typeof Enrolment>;
+
+/** A face that a manager enrolled at a kiosk. */
+export const FaceToConfirm = z.object({
+  employeeId: Id,
+  employeeName: z.string(),
+  enrolledByName: z.string(),
+  consentAt: InstantText,
+  photoRef: Id,
+});
+export type FaceToConfirm = z.output<typeof FaceToConfirm>;
 
 const code = 'face_check';
 
@@ -63,6 +75,20 @@ export const faceCheckRefusals: Record<FaceFault, RefusalKind> = refusals({
     wording: [
       'The face does not match the enrolled one. Hold the phone at eye level, in even light, with nothing covering your face.',
       'Wajah tidak cocok dengan yang terdaftar. Pegang ponsel sejajar mata, di cahaya yang rata, tanpa penutup wajah.',
+    ],
+  },
+  masked: {
+    code,
+    wording: [
+      'Your mouth and nose seem covered. Take off your mask for the photo.',
+      'Mulut dan hidung Anda tampak tertutup. Lepas masker saat difoto.',
+    ],
+  },
+  too_dark: {
+    code,
+    wording: [
+      'It is too dark to see your face. Turn on a light, or face a window or lamp.',
+      'Wajah Anda terlalu gelap. Nyalakan lampu, atau menghadaplah ke arah cahaya.',
     ],
   },
   no_turn: {
@@ -172,6 +198,25 @@ export const faceCalls = endpoints({
     params: ById,
     response: Enrolment,
     topics: ['people'],
+  },
+  toConfirm: {
+    method: 'GET',
+    path: '/admin/fraud/faces',
+    summary:
+      "The faces that managers enrolled, and that await HR's confirmation",
+    access: 'hr',
+    query: Paging,
+    response: pageOf(FaceToConfirm),
+    topics: ['people'],
+  },
+  confirm: {
+    method: 'POST',
+    path: '/admin/employees/:id/face/confirm',
+    summary:
+      "Confirm a manager's enrolment, which clears the punches that were flagged for it alone",
+    access: 'hr',
+    params: ById,
+    response: Enrolment,
   },
   reset: {
     method: 'POST',

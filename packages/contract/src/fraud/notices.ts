@@ -9,6 +9,10 @@ export const fraudNotices = {
     'Your punch of {{date}} at {{time}} was voided: {{reason}}. If you did work, ask for a correction.',
     'Absen Anda tanggal {{date}} pukul {{time}} dibatalkan: {{reason}}. Jika Anda memang bekerja, ajukan koreksi absen.',
   ],
+  punch_review_undone: [
+    'The decision on your punch of {{date}} at {{time}} was taken back.',
+    'Keputusan atas absen Anda tanggal {{date}} pukul {{time}} diurungkan.',
+  ],
   selfie_failed: [
     'Your selfie of {{date}} at {{time}} did not pass the face check. The punch is saved, and HR will review it.',
     'Selfie Anda tanggal {{date}} pukul {{time}} tidak lolos pemeriksaan wajah. Absen tetap tersimpan dan akan ditinjau HRD.',

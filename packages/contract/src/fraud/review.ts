@@ -5,6 +5,7 @@ import { endpoints } from '../core/endpoint';
 import {
   ById,
   DateText,
+  Flag,
   Id,
   MAX_PAGE,
   Paging,
@@ -33,7 +34,9 @@ export const PunchCase = Punch.extend({
   enrolledRef: Id.nullable(),
   /** Who else had clocked with this phone or key. */
   sharedWith: z.array(NamedPerson),
-  /** False for the caller's own punch, while another HR user could review it. */
+  /** Whether Android vouched for the key that signed it. Null where there is nothing to say. */
+  keyAttested: z.boolean().nullable(),
+  /** False for HR's own punch while a colleague could review it, and for a manager once HR has decided. */
   mayReview: z.boolean(),
 });
 export type PunchCase = z.output<typeof PunchCase>;
@@ -47,10 +50,19 @@ export const PunchFilter = Paging.extend({
 });
 export type PunchFilter = z.output<typeof PunchFilter>;
 
+export const QueueFilter = PunchFilter.omit({
+  status: true,
+  from: true,
+  to: true,
+}).extend({ decided: Flag.optional() });
+export type QueueFilter = z.output<typeof QueueFilter>;
+
 export const Review = z
   .object({
     decision: z.enum(['accept', 'void']),
     reason: optionalText(500),
+    /** The status that the reviewer saw. With it, a decision that someone else made meanwhile stands. */
+    ifStatus: PunchStatus.optional(),
   })
   .refine(
     review => review.decision === 'accept' || Boolean(review.reason),
@@ -72,8 +84,16 @@ export const reviewRefusals = refusals({
     status: 403,
     code: 'forbidden',
     wording: [
-      'Another HR user must review your own punch',
-      'Absen Anda sendiri harus ditinjau pengguna HRD lain',
+      'Someone else must review your own punch',
+      'Absen Anda sendiri harus ditinjau orang lain',
+    ],
+  },
+  not_reviewed: {
+    status: 409,
+    code: 'conflict',
+    wording: [
+      'This punch has no decision to take back',
+      'Absen ini tidak memiliki keputusan yang dapat diurungkan',
     ],
   },
   already_reviewed: {
@@ -96,13 +116,33 @@ export const reviewCalls = endpoints({
     response: pageOf(PunchCase),
     topics: ['punch', 'people'],
   },
+  queue: {
+    method: 'GET',
+    path: '/team/punches',
+    summary:
+      "The flagged punches that await the caller, or with `decided` the latest decisions. A manager gets their own people's that are flagged for the place alone.",
+    access: 'approver',
+    query: QueueFilter,
+    response: pageOf(PunchCase),
+    topics: ['punch', 'people'],
+  },
   review: {
     method: 'POST',
     path: '/admin/punches/:id/review',
-    summary: 'Accept a flagged punch, or void a punch with a reason',
-    access: 'hr',
+    summary:
+      'Accept a flagged punch, or void a punch with a reason. The opposite decision replaces an earlier one.',
+    access: 'approver',
     params: ById,
     body: Review,
+    response: Punch,
+  },
+  undo: {
+    method: 'DELETE',
+    path: '/admin/punches/:id/review',
+    summary:
+      'Take a decision back, with the trust that an accept gave to the phone',
+    access: 'approver',
+    params: ById,
     response: Punch,
   },
   reviewMany: {
@@ -110,7 +150,7 @@ export const reviewCalls = endpoints({
     path: '/admin/punches/review',
     summary:
       'Decide many flagged punches at once. Those that cannot be decided are skipped and listed.',
-    access: 'hr',
+    access: 'approver',
     body: Review.safeExtend({ ids: z.array(Id).min(1).max(MAX_PAGE) }),
     response: ReviewOutcome,
   },

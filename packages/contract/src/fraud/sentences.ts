@@ -45,6 +45,34 @@ const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
     'The phone and its location both look unusual.',
     'Ponsel dan lokasinya sama-sama tampak tidak wajar.',
   ],
+  key_unverified: [
+    "The phone's key came with certificates that Google has not signed.",
+    'Kunci ponsel disertai sertifikat yang tidak ditandatangani Google.',
+  ],
+  key_not_in_hardware: [
+    "The phone's key is not in secure hardware, as on an emulator or a very old phone.",
+    'Kunci ponsel tidak tersimpan di cip keamanan, seperti pada emulator atau ponsel yang sangat lama.',
+  ],
+  key_without_biometrics: [
+    "The phone's key works without a fingerprint or face.",
+    'Kunci ponsel dapat dipakai tanpa sidik jari atau wajah.',
+  ],
+  wrong_package: [
+    "The phone's key was made by another app than the company's.",
+    'Kunci ponsel dibuat oleh aplikasi lain, bukan aplikasi perusahaan.',
+  ],
+  bootloader_unlocked: [
+    "The phone's bootloader is unlocked, or its system has been replaced.",
+    'Bootloader ponsel tidak terkunci, atau sistemnya sudah diganti.',
+  ],
+  first_fix_often_wrong: [
+    'On several days the phone first showed a place far away, and then this one.',
+    'Sudah beberapa hari ponsel mula-mula menunjukkan tempat yang jauh, lalu tempat ini.',
+  ],
+  first_fix_wrong: [
+    'The phone first showed a place far away, and then this one.',
+    'Ponsel mula-mula menunjukkan tempat yang jauh, lalu tempat ini.',
+  ],
   rooted: ['The phone appears to be rooted.', 'Ponsel tampaknya di-root.'],
   developer_options: [
     'Developer options are on.',
@@ -95,6 +123,14 @@ const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
   no_match: [
     'The face does not match the enrolled one.',
     'Wajah tidak cocok dengan yang terdaftar.',
+  ],
+  masked: [
+    'The mouth and nose seem covered, as by a mask.',
+    'Mulut dan hidung tampak tertutup, seperti oleh masker.',
+  ],
+  too_dark: [
+    'The photo is too dark to recognise the face.',
+    'Foto terlalu gelap untuk mengenali wajah.',
   ],
   no_turn: [
     'The head did not turn, as with a printed photo.',

@@ -77,8 +77,8 @@ export const signalCalls = endpoints({
   waiting: {
     method: 'GET',
     path: '/admin/fraud/waiting',
-    summary: 'How many flagged punches await review',
-    access: 'hr',
+    summary: 'How many flagged punches await the caller',
+    access: 'approver',
     response: z.object({ count: z.number() }),
     topics: ['punch'],
   },

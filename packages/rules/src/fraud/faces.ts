@@ -1,8 +1,11 @@
-import { AVERAGE_FACE } from './average-face';
+import {
+  faceDistance,
+  matches,
+  meanFace,
+  type Comparison,
+  type Descriptor,
+} from './likeness';
 import type { FaceFault } from './signals';
-
-/** 128 numbers that stand for a face. Two faces are alike when theirs lie close together. */
-export type Descriptor = readonly number[];
 
 export interface SeenFace {
   /** How far the nose lies to the image's right, in outer-eye widths. */
@@ -11,14 +14,10 @@ export interface SeenFace {
   descriptor: Descriptor | null;
   /** Whether another face of a similar size is in the photo. */
   accompanied: boolean;
+  /** A guess, which only ever explains a failure and never causes one. */
+  obscured?: 'too_dark' | 'masked';
 }
 
-export const DEFAULT_MATCH_DISTANCE = 0.42;
-/** What that default allows of each of the two measures in `unlikeness`. */
-const PLAIN_LIMIT = 0.45;
-const DIRECTION_LIMIT = 0.98;
-/** Everyone is compared with everyone, so the one-to-one threshold would pair up strangers. */
-const SAME_FACE_DISTANCE = 0.28;
 /** A turn alone moves one person's descriptor by about 0.5. */
 const TURNED_DISTANCE = 0.65;
 /** Photos of one enrolment are seconds apart, or at worst from different occasions. */
@@ -27,45 +26,7 @@ const ENROLMENT_DISTANCE = 0.6;
 const MIN_TURN = 0.2;
 const MAX_FRONTAL_OFFSET = 0.25;
 
-export function faceDistance(a: Descriptor, b: Descriptor): number {
-  let sum = 0;
-  for (let i = 0; i < a.length; i++) sum += ((a[i] ?? 0) - (b[i] ?? 0)) ** 2;
-  return Math.sqrt(sum);
-}
-
-/** Where a face lies from the average one, as a direction of length 1. */
-function directionOf(face: Descriptor): Descriptor {
-  const length = faceDistance(face, AVERAGE_FACE);
-  return face.map((value, i) => (value - (AVERAGE_FACE[i] ?? 0)) / length);
-}
-
-/**
- * How unlike two frontal faces are, on the scale of `DEFAULT_MATCH_DISTANCE`. The net packs Asian faces
- * close together, so they must also differ from the average Asian face in the same direction.
- */
-export function unlikeness(a: Descriptor, b: Descriptor): number {
-  const byDistance = faceDistance(a, b) / PLAIN_LIMIT;
-  const byDirection =
-    faceDistance(directionOf(a), directionOf(b)) / DIRECTION_LIMIT;
-  return DEFAULT_MATCH_DISTANCE * Math.max(byDistance, byDirection);
-}
-
-/** The plain distance comes first, since it rules out nearly everyone for little work. */
-export function sameFace(a: Descriptor, b: Descriptor): boolean {
-  return (
-    faceDistance(a, b) < PLAIN_LIMIT && unlikeness(a, b) < SAME_FACE_DISTANCE
-  );
-}
-
-export function meanFace(descriptors: readonly Descriptor[]): Descriptor {
-  return (descriptors[0] ?? []).map(
-    (_, i) =>
-      descriptors.reduce((sum, one) => sum + (one[i] ?? 0), 0) /
-      descriptors.length,
-  );
-}
-
-function isFrontal(face: SeenFace): boolean {
+export function isFrontal(face: SeenFace): boolean {
   return Math.abs(face.noseOffset) <= MAX_FRONTAL_OFFSET;
 }
 
@@ -86,35 +47,45 @@ function apart(
   return a !== null && b !== null && faceDistance(a, b) >= limit;
 }
 
-export interface SelfieEvidence {
+export interface SelfieEvidence extends Omit<Comparison, 'template'> {
   front: SeenFace | null;
   turned: SeenFace | null;
   /** The side of the image that the nose must point to. */
   turn: 'left' | 'right';
   template: Descriptor | null;
-  matchDistance: number;
   reused: boolean;
 }
 
-/** The first check that a selfie fails. */
-export function selfieFault(selfie: SelfieEvidence): FaceFault | undefined {
-  const { front, turned } = selfie;
-  if (!front || !turned) return 'no_face';
-  if (front.accompanied || turned.accompanied) return 'many_faces';
+function poseOrLikenessFault(
+  front: SeenFace,
+  turned: SeenFace,
+  selfie: SelfieEvidence,
+): FaceFault | undefined {
+  const { template } = selfie;
   if (!isFrontal(front)) return 'not_frontal';
-  const unlike =
-    front.descriptor && selfie.template
-      ? unlikeness(front.descriptor, selfie.template)
-      : 0;
-  if (unlike >= selfie.matchDistance) return 'no_match';
+  if (
+    front.descriptor &&
+    template &&
+    !matches(front.descriptor, { ...selfie, template })
+  )
+    return 'no_match';
   const side = selfie.turn === 'right' ? 1 : -1;
   const movement = side * (turned.noseOffset - front.noseOffset);
   if (movement <= -MIN_TURN) return 'wrong_turn';
   if (movement < MIN_TURN) return 'no_turn';
-  const strange = [front.descriptor, selfie.template].every(known =>
+  const strange = [front.descriptor, template].every(known =>
     apart(known, turned.descriptor, TURNED_DISTANCE),
   );
-  if (strange) return 'other_face';
+  return strange ? 'other_face' : undefined;
+}
+
+/** The first check that a selfie fails, or the mask or darkness that is the likely cause. */
+export function selfieFault(selfie: SelfieEvidence): FaceFault | undefined {
+  const { front, turned } = selfie;
+  if (!front || !turned) return 'no_face';
+  if (front.accompanied || turned.accompanied) return 'many_faces';
+  const fault = poseOrLikenessFault(front, turned, selfie);
+  if (fault) return front.obscured ?? fault;
   return selfie.reused ? 'reused' : undefined;
 }
 

@@ -1,3 +1,5 @@
 export * from './faces';
 export * from './hints';
 export * from './signals';
+export * from './review';
+export * from './likeness';

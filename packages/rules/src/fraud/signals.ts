@@ -1,7 +1,20 @@
-/** Why a stored punch waits for HR. */
+/** What is wrong with a fix that field duty may excuse. */
+export const PLACE_FLAGS = ['low_accuracy', 'outside_radius'] as const;
+
+/** What Android's attestation can show to be wrong with a phone's key. */
+export const KEY_FAULTS = [
+  'key_unverified',
+  'key_not_in_hardware',
+  'key_without_biometrics',
+  'wrong_package',
+  'bootloader_unlocked',
+] as const;
+export type KeyFault = (typeof KEY_FAULTS)[number];
+
+/** Why a stored punch waits for review. */
 export const PUNCH_FLAGS = [
-  'outside_radius',
-  'low_accuracy',
+  ...PLACE_FLAGS,
+  ...KEY_FAULTS,
   'new_device',
   'shared_device',
   'face_check',
@@ -9,6 +22,7 @@ export const PUNCH_FLAGS = [
   'no_template',
   'enrolment_unconfirmed',
   'hints',
+  'first_fix_often_wrong',
 ] as const;
 export type PunchFlag = (typeof PUNCH_FLAGS)[number];
 
@@ -21,11 +35,12 @@ export const DEVICE_HINTS = [
 ] as const;
 export type DeviceHint = (typeof DEVICE_HINTS)[number];
 
-/** What the server notices about a position. */
+/** What is odd about a position. The phone reports the last, and the server notices the others. */
 export const LOCATION_HINTS = [
   'on_branch_pin',
   'same_spot_daily',
   'same_spot_as_colleague',
+  'first_fix_wrong',
 ] as const;
 export type LocationHint = (typeof LOCATION_HINTS)[number];
 export type Hint = DeviceHint | LocationHint;
@@ -36,6 +51,8 @@ export const FACE_FAULTS = [
   'many_faces',
   'not_frontal',
   'no_match',
+  'masked',
+  'too_dark',
   'no_turn',
   'wrong_turn',
   'other_face',

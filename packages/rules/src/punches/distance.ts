@@ -38,10 +38,18 @@ export function pointNorthOf(origin: Point, metres: number): Point {
   };
 }
 
+const jumpM = (from: Fix, to: Fix): number =>
+  distanceM(from, to) - from.accuracyM - to.accuracyM;
+
+export function fixesAgree(a: Fix, b: Fix): boolean {
+  return jumpM(a, b) < MIN_JUMP_M;
+}
+
 export function movedTooFast(from: Fix, to: Fix): boolean {
-  const jumpM = distanceM(from, to) - from.accuracyM - to.accuracyM;
   const hours = Math.abs(to.at - from.at) / HOUR;
-  return jumpM >= MIN_JUMP_M && jumpM > MAX_SPEED_M_PER_HOUR * hours;
+  return (
+    !fixesAgree(from, to) && jumpM(from, to) > MAX_SPEED_M_PER_HOUR * hours
+  );
 }
 
 /** The nearest branch whose radius holds the point, else the employee's own. */

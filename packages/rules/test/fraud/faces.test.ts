@@ -12,6 +12,7 @@ const honest = {
   turned: face(0.5, -0.4),
   turn: 'left',
   template: [0, 0],
+  colleagues: [],
   matchDistance: 0.42,
   reused: false,
 };
@@ -23,7 +24,16 @@ describe('a selfie', () => {
     ['no_face', { turned: null }],
     ['many_faces', { front: face(0.1, 0, true) }],
     ['not_frontal', { front: face(0.1, 0.4), turned: face(0.1, 0) }],
-    ['no_match', { front: face(0.46) }],
+    ['no_match', { front: face(0.48) }],
+    ['masked', { front: { ...face(0.48), obscured: 'masked' } }],
+    [
+      'too_dark',
+      {
+        front: { ...face(0.1), obscured: 'too_dark' },
+        turned: face(0.8, -0.4),
+      },
+    ],
+    [undefined, { front: { ...face(0.1), obscured: 'masked' } }],
     ['no_turn', { turned: face(0.1, -0.19) }],
     ['no_turn', { front: face(0.1, -0.2), turned: face(0.1, -0.3) }],
     ['wrong_turn', { turn: 'right' }],

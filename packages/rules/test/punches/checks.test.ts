@@ -34,6 +34,7 @@ const context = {
   serverTime: now,
   branch,
   monthLocked: false,
+  employed: true,
   allowed: ['in'],
 };
 

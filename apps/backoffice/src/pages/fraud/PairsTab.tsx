@@ -1,4 +1,9 @@
-import { pairPhotos, usePages, useWrite } from '@attendance/client';
+import {
+  pairPhotos,
+  useJustAppeared,
+  usePages,
+  useWrite,
+} from '@attendance/client';
 import { signalCalls } from '@attendance/contract';
 import { Anchor, Button, Stack } from '@mantine/core';
 import { Users } from 'lucide-react';
@@ -11,10 +16,14 @@ import { Photos } from './Photos';
 export function PairsTab(): ReactNode {
   const { t } = useTranslation();
   const allow = useWrite(signalCalls.allowPair);
+  const pairs = usePages(signalCalls.pairs);
+  const unseen = useJustAppeared(
+    pairs.items.map(({ id, allowed }) => `${id} ${allowed}`).join(),
+  );
   return (
     <PagedTable
       label={t('fraud.pairs.title')}
-      query={usePages(signalCalls.pairs)}
+      query={pairs}
       rowKey={pair => pair.id}
       empty={{
         icon: Users,
@@ -63,6 +72,7 @@ export function PairsTab(): ReactNode {
             <Button
               size="xs"
               variant="default"
+              disabled={unseen || allow.isPending}
               onClick={() =>
                 allow.mutate(
                   { params: { id }, body: { allowed: !allowed } },

@@ -5,6 +5,7 @@ import { ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedTable, PersonCell } from '../../kit';
+import { PunchBadge } from './CasePanel';
 
 interface Props {
   queue: ReviewQueue;
@@ -18,15 +19,15 @@ export function QueueTable({ queue, current, onOpen }: Props): ReactNode {
   return (
     <PagedTable
       label={t('fraud.title')}
-      query={queue.flagged}
+      query={queue.punches}
       rowKey={punch => punch.id}
       currentKey={current?.id}
       onOpen={onOpen}
       maxHeight="max(360px, 100dvh - 290px)"
       empty={{
         icon: ShieldCheck,
-        title: t('fraud.empty'),
-        hint: t('fraud.emptyHint'),
+        title: t(queue.decided ? 'fraud.noneDecided' : 'fraud.empty'),
+        hint: t(queue.decided ? 'fraud.noneDecidedHint' : 'fraud.emptyHint'),
       }}
       columns={[
         {
@@ -42,26 +43,34 @@ export function QueueTable({ queue, current, onOpen }: Props): ReactNode {
             <Text size="sm">{reasonsFor(punch, language).join(' ')}</Text>
           ),
         },
-        {
-          header: t('fraud.selectColumn'),
-          hideHeader: true,
-          width: 52,
-          cell: punch => (
-            <Checkbox
-              radius={4}
-              styles={{ input: { borderColor: 'var(--mantine-color-dimmed)' } }}
-              aria-label={t('fraud.select', {
-                name: punch.employeeName,
-                when: momentOf(punch),
-              })}
-              disabled={!punch.mayReview}
-              checked={queue.selected.includes(punch)}
-              onChange={() => queue.toggle(punch)}
-              // Shortcuts are ignored while an input has the focus.
-              onMouseUp={event => event.currentTarget.blur()}
-            />
-          ),
-        },
+        queue.decided
+          ? {
+              header: t('common.status'),
+              width: 120,
+              cell: punch => <PunchBadge punch={punch} />,
+            }
+          : {
+              header: t('fraud.selectColumn'),
+              hideHeader: true,
+              width: 52,
+              cell: punch => (
+                <Checkbox
+                  radius={4}
+                  styles={{
+                    input: { borderColor: 'var(--mantine-color-dimmed)' },
+                  }}
+                  aria-label={t('fraud.select', {
+                    name: punch.employeeName,
+                    when: momentOf(punch),
+                  })}
+                  disabled={!punch.mayReview}
+                  checked={queue.selected.includes(punch)}
+                  onChange={() => queue.toggle(punch)}
+                  // Shortcuts are ignored while an input has the focus.
+                  onMouseUp={event => event.currentTarget.blur()}
+                />
+              ),
+            },
       ]}
     />
   );

@@ -1,5 +1,4 @@
 import { useReviewQueue } from '@attendance/client';
-import type { PunchCase, Review } from '@attendance/contract';
 import { Box, Button, Flex, Group, Kbd, Text } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
@@ -7,87 +6,77 @@ import { useTranslation } from 'react-i18next';
 import {
   BranchPicker,
   EmployeePicker,
-  ReasonDialog,
   Toolbar,
-  showDone,
-  showFailure,
+  useMe,
   useUrlState,
 } from '../../kit';
+import { mayOpen } from '../area';
 import { CasePanel } from './CasePanel';
+import { FacesToConfirm } from './FacesToConfirm';
 import { QueueTable } from './QueueTable';
+import { DecisionButtons } from './ReviewButtons';
 
 const KEYS = { move: ['J', 'K'], select: ['X'], accept: ['A'], void: ['V'] };
 
-export function ReviewTab(): ReactNode {
+export function ReviewTab({
+  decided = false,
+}: {
+  decided?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
+  const forHr = mayOpen(useMe(), 'hr');
   const [branchId, setBranchId] = useUrlState('branch');
   const [employeeId, setEmployeeId] = useUrlState('employee');
-  const queue = useReviewQueue({ branchId, employeeId });
-  const { selected, flagged } = queue;
-  const [voiding, setVoiding] = useState<PunchCase[]>();
+  const queue = useReviewQueue({ decided, branchId, employeeId });
+  const {
+    selected,
+    punches: { items },
+  } = queue;
   // Followed by id, so that a punch arriving above cannot slip under the next key press.
   const [cursor, setCursor] = useState({ id: '', index: 0 });
-  const found = flagged.items.findIndex(punch => punch.id === cursor.id);
-  const index =
-    found >= 0 ? found : Math.min(cursor.index, flagged.items.length - 1);
-  const current = flagged.items[index];
+  const found = items.findIndex(punch => punch.id === cursor.id);
+  const index = found >= 0 ? found : Math.min(cursor.index, items.length - 1);
+  const current = items[index];
   if (current && (current.id !== cursor.id || index !== cursor.index))
     setCursor({ id: current.id, index });
 
   function moveTo(next: number): void {
-    const punch = flagged.items[next];
+    const punch = items[next];
     if (punch) setCursor({ id: punch.id, index: next });
   }
-  async function decide(punches: PunchCase[], review: Review): Promise<void> {
-    showDone(await queue.decide(punches, review));
-  }
-  function accept(punches: PunchCase[]): void {
-    if (!queue.busy) decide(punches, { decision: 'accept' }).catch(showFailure);
-  }
+  useHotkeys([
+    ['j', () => moveTo(index + 1)],
+    ['k', () => moveTo(index - 1)],
+    ['x', () => current && queue.toggle(current)],
+  ]);
 
-  const targets =
-    selected.length > 0 ? selected : current?.mayReview ? [current] : [];
-  // A key held down must not decide punches that nobody has seen.
-  const once =
-    (act: (punches: PunchCase[]) => void) => (event: KeyboardEvent) => {
-      if (!event.repeat && targets.length > 0) act(targets);
-    };
-  useHotkeys(
-    voiding
-      ? []
-      : [
-          ['j', () => moveTo(index + 1)],
-          ['k', () => moveTo(index - 1)],
-          ['x', () => current && queue.toggle(current)],
-          ['a', once(accept)],
-          ['v', once(setVoiding)],
-        ],
-  );
-
-  const n = selected.length;
+  const selecting = selected.length > 0;
   return (
     <>
+      {forHr && !decided && <FacesToConfirm />}
       <Toolbar>
-        <BranchPicker value={branchId} onChange={setBranchId} />
-        <EmployeePicker
-          placeholder={t('fraud.everyone')}
-          value={employeeId}
-          onChange={setEmployeeId}
-        />
-        {flagged.items.length > 1 && (
+        {forHr && (
+          <>
+            <BranchPicker value={branchId} onChange={setBranchId} />
+            <EmployeePicker
+              placeholder={t('fraud.everyone')}
+              value={employeeId}
+              onChange={setEmployeeId}
+            />
+          </>
+        )}
+        {!decided && items.length > 1 && (
           <Button variant="default" onClick={queue.toggleAll}>
-            {t(n > 0 ? 'fraud.selectNone' : 'fraud.selectAll')}
+            {t(selecting ? 'fraud.selectNone' : 'fraud.selectAll')}
           </Button>
         )}
-        {n > 0 && (
-          <>
-            <Button variant="default" onClick={() => setVoiding(selected)}>
-              {t('fraud.voidMany', { n })}
-            </Button>
-            <Button loading={queue.busy} onClick={() => accept(selected)}>
-              {t('fraud.acceptMany', { n })}
-            </Button>
-          </>
+        {selecting && (
+          <DecisionButtons
+            punches={selected}
+            reviewing={queue}
+            counted
+            hotkeys
+          />
         )}
       </Toolbar>
       <Flex
@@ -99,10 +88,10 @@ export function ReviewTab(): ReactNode {
           <QueueTable
             queue={queue}
             current={current}
-            onOpen={punch => moveTo(flagged.items.indexOf(punch))}
+            onOpen={punch => moveTo(items.indexOf(punch))}
           />
-          {current && (
-            <Group gap="md" mt="xs">
+          {current && !decided && (
+            <Group gap="md" mt="xs" visibleFrom="md">
               {(['move', 'select', 'accept', 'void'] as const).map(action => (
                 <Text key={action} size="xs" c="dimmed">
                   {KEYS[action].map(key => (
@@ -121,36 +110,19 @@ export function ReviewTab(): ReactNode {
             <CasePanel
               punch={current}
               actions={
-                n === 0 &&
+                !selecting &&
                 current.mayReview && (
-                  <>
-                    <Button
-                      variant="default"
-                      onClick={() => setVoiding([current])}
-                    >
-                      {t('fraud.void')}
-                    </Button>
-                    <Button onClick={() => accept([current])}>
-                      {t('fraud.accept')}
-                    </Button>
-                  </>
+                  <DecisionButtons
+                    punches={[current]}
+                    reviewing={queue}
+                    hotkeys
+                  />
                 )
               }
             />
           </Box>
         )}
       </Flex>
-      {voiding && (
-        <ReasonDialog
-          title={t('fraud.voidTitle', { count: voiding.length })}
-          action={t('fraud.void')}
-          danger
-          onConfirm={reason => decide(voiding, { decision: 'void', reason })}
-          onClose={() => setVoiding(undefined)}
-        >
-          {t('fraud.voidHint')}
-        </ReasonDialog>
-      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ export const fraudArea: Area = {
   pages: [
     {
       path: '/flagged',
-      access: 'hr',
+      access: 'approver',
       Page: lazy(() => import('./FlaggedPage')),
       menu: {
         label: 'fraud.title',

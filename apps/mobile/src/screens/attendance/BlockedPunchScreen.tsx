@@ -1,4 +1,5 @@
 import type { RefusalBody } from '@attendance/contract';
+import type { RequestType } from '@attendance/rules';
 import Building from 'lucide-react-native/icons/building';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Globe from 'lucide-react-native/icons/globe';
@@ -16,6 +17,7 @@ import { makeStyles, radii } from '../../themes/theme';
 const ICONS = {
   mock: MapPinX,
   timezone: Globe,
+  trip_zone: Globe,
   clock_skew: ClockAlert,
   month_locked: Lock,
   no_branch: Building,
@@ -25,7 +27,7 @@ const SHORT_SCREEN = 700;
 const STEPS = ['first', 'second', 'third'] as const;
 
 function causeOf({ code, detail }: RefusalBody): keyof typeof ICONS {
-  return (detail === 'clock_skew' ? detail : code) as keyof typeof ICONS;
+  return (detail && detail in ICONS ? detail : code) as keyof typeof ICONS;
 }
 
 export function BlockedPunchScreen({
@@ -40,6 +42,12 @@ export function BlockedPunchScreen({
   const cause = causeOf(refusal);
   // Nothing on the phone mends these two, and a correction would be refused as well.
   const needsHr = cause === 'month_locked' || cause === 'no_branch';
+
+  function askFor(type: RequestType): void {
+    navigation.popTo('Tabs');
+    navigation.navigate('NewRequest', { type, workDate });
+  }
+
   return (
     <Page
       title={t('clock.blocked.title')}
@@ -49,6 +57,13 @@ export function BlockedPunchScreen({
             label={t('common.retry')}
             onPress={() => navigation.popTo('Clock')}
           />
+          {cause === 'timezone' && (
+            <Button
+              variant="link"
+              label={t('clock.requestTrip')}
+              onPress={() => askFor('trip')}
+            />
+          )}
           {needsHr ? (
             <Button
               variant="link"
@@ -59,13 +74,7 @@ export function BlockedPunchScreen({
             <Button
               variant="link"
               label={t('clock.requestCorrection')}
-              onPress={() => {
-                navigation.popTo('Tabs');
-                navigation.navigate('NewRequest', {
-                  type: 'correction',
-                  workDate,
-                });
-              }}
+              onPress={() => askFor('correction')}
             />
           )}
         </>

@@ -72,7 +72,19 @@ export function ClockNotice({
       />
     );
   }
-  if (!methods.steered) return null;
+  if (!methods.steered) {
+    return today.data?.proof.trusted === false ? (
+      <Banner
+        tone="warn"
+        title={t('clock.untrusted.title')}
+        message={t(
+          today.data.proof.selfieVouches
+            ? 'clock.untrusted.selfieOrHr'
+            : 'clock.untrusted.onlyHr',
+        )}
+      />
+    ) : null;
+  }
   return (
     <Banner
       tone="warn"

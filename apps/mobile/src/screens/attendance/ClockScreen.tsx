@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { branchAt } from '../../clocking/punch-plan';
-import { useClocking } from '../../clocking/useClocking';
+import { useClocking, type Intent } from '../../clocking/useClocking';
 import { Button, Input, Page, SwitchInput } from '../../components';
 import { METHOD_ICONS } from '../../constants/methods';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
@@ -14,6 +14,7 @@ import { ClockMap } from './ClockMap';
 import { ClockNotice } from './ClockNotice';
 import { FixFacts } from './FixFacts';
 import { MethodPicker } from './MethodPicker';
+import { MissedInSheet } from './MissedInSheet';
 
 const MAX_NOTE = 500;
 
@@ -23,6 +24,8 @@ export function ClockScreen(): ReactElement {
   const clocking = useClocking();
   const [fieldDuty, setFieldDuty] = useState(false);
   const [note, setNote] = useState('');
+  const [goingHome, setGoingHome] = useState(false);
+  const [entered, setEntered] = useState<Intent['correction']>();
   const [tried, setTried] = useState(false);
   useUnsavedGuard(useIsFocused() && fieldDuty && note !== '' && !clocking.busy);
 
@@ -44,9 +47,9 @@ export function ClockScreen(): ReactElement {
     setFieldDuty(on);
   }
 
-  function clock(type: PunchType): void {
+  function clock(type: PunchType, correction?: Intent['correction']): void {
     setTried(noteMissing);
-    if (!noteMissing) clocking.clock({ type, fieldDuty, note });
+    if (!noteMissing) clocking.clock({ type, fieldDuty, note, correction });
   }
 
   return (
@@ -65,6 +68,14 @@ export function ClockScreen(): ReactElement {
             {...{ busy, disabled }}
             onPress={() => next && clock(next)}
           />
+          {today.data?.missedIn && (
+            <Button
+              variant="secondary"
+              label={t('clock.missedIn.action')}
+              disabled={busy || disabled}
+              onPress={() => setGoingHome(true)}
+            />
+          )}
           {other && (
             <Button
               variant="link"
@@ -86,7 +97,12 @@ export function ClockScreen(): ReactElement {
         }}
       />
       <View style={styles.panel}>
-        <FixFacts branch={branch} fix={fix} faults={faults} />
+        <FixFacts
+          branch={branch}
+          fix={fix}
+          faults={faults}
+          tripZone={today.data?.tripZone ?? null}
+        />
         <MethodPicker
           {...methods}
           choose={method => {
@@ -96,7 +112,9 @@ export function ClockScreen(): ReactElement {
         />
         <SwitchInput
           label={t('clock.fieldDuty.label')}
-          hint={t('clock.fieldDuty.hint')}
+          hint={t(
+            `clock.fieldDuty.hint.${today.data?.placeApprovedBy ?? 'reviewed'}`,
+          )}
           icon={Briefcase}
           value={fieldDuty}
           onChange={markFieldDuty}
@@ -117,6 +135,18 @@ export function ClockScreen(): ReactElement {
           />
         )}
       </View>
+      {goingHome && today.data && (
+        <MissedInSheet
+          today={today.data}
+          entered={entered}
+          onClose={() => setGoingHome(false)}
+          onClockOut={correction => {
+            setGoingHome(false);
+            setEntered(correction);
+            clock('out', correction);
+          }}
+        />
+      )}
     </Page>
   );
 }

@@ -1,6 +1,11 @@
 import { useLanguage } from '@attendance/client';
 import type { Branch } from '@attendance/contract';
-import { distanceM, sameZone, type locationFaults } from '@attendance/rules';
+import {
+  distanceM,
+  inRightZone,
+  type Zone,
+  type locationFaults,
+} from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +17,7 @@ import type { Tone } from '../../themes/theme';
 
 interface Props {
   branch: Branch | null | undefined;
+  tripZone: Zone | null;
   fix: CurrentFix;
   faults: ReturnType<typeof locationFaults> | undefined;
 }
@@ -36,7 +42,7 @@ const VERDICT_TONES: Record<ReturnType<typeof verdictOn>, Tone> = {
 export function FixFacts(props: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { branch, fix, faults } = props;
+  const { branch, tripZone, fix, faults } = props;
   const position = fix.reading?.fix;
   const verdict = verdictOn(props);
   const zone = deviceTimeZone();
@@ -85,7 +91,13 @@ export function FixFacts(props: Props): ReactElement {
         <Fact
           label={t('clock.timeZone')}
           value={zone}
-          wrong={Boolean(branch && !sameZone(zone, branch.timeZone))}
+          wrong={Boolean(
+            branch &&
+            !inRightZone(
+              { deviceTz: zone, fix: position },
+              { branch, tripZone },
+            ),
+          )}
         />
       </Stack>
     </>

@@ -21,7 +21,13 @@ export function SelfieScreen({
 
   if (today?.proof.face === 'none') return <EnrolmentSteps />;
   if (today && today.proof.face !== 'withdrawn') {
-    return <SelfiePunch plan={route.params.plan} today={today} />;
+    return (
+      <SelfiePunch
+        plan={route.params.plan}
+        today={today}
+        receivedAt={query.dataUpdatedAt}
+      />
+    );
   }
   return (
     <Page title={t('selfie.title')}>
@@ -43,9 +49,10 @@ export function SelfieScreen({
 interface Props {
   plan: PunchPlan;
   today: Today;
+  receivedAt: number;
 }
 
-function SelfiePunch({ plan, today }: Props): ReactElement {
+function SelfiePunch({ plan, today, receivedAt }: Props): ReactElement {
   const { t } = useTranslation();
   const { phase, sendSelfie } = usePunch();
   return (
@@ -59,7 +66,11 @@ function SelfiePunch({ plan, today }: Props): ReactElement {
         send: async ([front, turned]) =>
           front &&
           turned &&
-          sendSelfie(plan, today.challenge, { front, turned }),
+          sendSelfie(
+            plan,
+            { text: today.challenge, receivedAt },
+            { front, turned },
+          ),
       }}
     />
   );

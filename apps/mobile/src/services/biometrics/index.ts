@@ -1,3 +1,4 @@
+import type { NewKey } from '@attendance/contract';
 import ReactNativeBiometrics from 'react-native-biometrics';
 import { persistStorage } from '../storage';
 import type { BiometricKind, BiometricPrompt, SignResult } from './types';
@@ -7,8 +8,9 @@ export type * from './types';
 /** A PIN is something that a colleague can be told. */
 const biometrics = new ReactNativeBiometrics({ allowDeviceCredentials: false });
 
-/** The library gives the public key only once, as it makes it. */
+/** The library gives these only once, as it makes the key. */
 const PUBLIC_KEY = 'biometric-public-key';
+const ATTESTATION = 'biometric-attestation';
 
 const KINDS = {
   TouchID: 'fingerprint',
@@ -17,10 +19,19 @@ const KINDS = {
 } as const;
 
 /**
- * The library's own codes for a key that cannot be loaded, on Android and on
- * iOS. Android's other codes are the system's translated texts.
+ * By the library's own words: its code on Android, and its message on iOS, where it calls every
+ * keychain error "Key not found". Android's other codes are the system's translated texts.
  */
-const KEY_UNUSABLE = /^(Error signing payload|storage_error)/;
+function outcomeOf({
+  code = '',
+  message,
+}: Error & { code?: string }): SignResult {
+  if (message === 'Key not found: -128') return { status: 'cancelled' };
+  const keyGone =
+    code.startsWith('Error signing payload') ||
+    message === 'Key not found: error item not found';
+  return { status: keyGone ? 'invalidated' : 'failed' };
+}
 
 export async function biometricKind(): Promise<BiometricKind | null> {
   const sensor = await biometrics.isSensorAvailable().catch(() => null);
@@ -29,16 +40,23 @@ export async function biometricKind(): Promise<BiometricKind | null> {
     : null;
 }
 
-export async function currentKey(): Promise<string | null> {
+export async function currentKey(): Promise<NewKey | null> {
   const { keysExist } = await biometrics.biometricKeysExist();
-  return keysExist ? persistStorage.getItem(PUBLIC_KEY) : null;
+  const publicKey = keysExist && (await persistStorage.getItem(PUBLIC_KEY));
+  if (!publicKey) return null;
+  const attestation = JSON.parse(
+    (await persistStorage.getItem(ATTESTATION)) ?? '[]',
+  );
+  return { publicKey, attestation };
 }
 
-export async function createKey(): Promise<string> {
+/** `attestation` comes from our patch to the library, on an Android phone that can attest. */
+export async function createKey(): Promise<NewKey> {
   await persistStorage.removeItem(PUBLIC_KEY);
-  const { publicKey } = await biometrics.createKeys();
+  const { publicKey, attestation = [] }: NewKey = await biometrics.createKeys();
+  await persistStorage.setItem(ATTESTATION, JSON.stringify(attestation));
   await persistStorage.setItem(PUBLIC_KEY, publicKey);
-  return publicKey;
+  return { publicKey, attestation };
 }
 
 export async function sign(
@@ -55,7 +73,6 @@ export async function sign(
       ? { status: 'signed', signature }
       : { status: 'cancelled' };
   } catch (error) {
-    const { code = '' } = error as { code?: string };
-    return { status: KEY_UNUSABLE.test(code) ? 'invalidated' : 'failed' };
+    return outcomeOf(error as Error);
   }
 }

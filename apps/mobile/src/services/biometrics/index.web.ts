@@ -1,3 +1,4 @@
+import type { NewKey } from '@attendance/contract';
 import { simulatedDevice } from '../../../preview/device/state';
 import { persistStorage } from '../storage';
 import type { BiometricKind, BiometricPrompt, SignResult } from './types';
@@ -34,11 +35,12 @@ export async function biometricKind(): Promise<BiometricKind | null> {
   return biometric === 'none' ? null : biometric;
 }
 
-export async function currentKey(): Promise<string | null> {
-  return (await storedKey())?.publicKey ?? null;
+export async function currentKey(): Promise<NewKey | null> {
+  const key = await storedKey();
+  return key && { publicKey: key.publicKey };
 }
 
-export async function createKey(): Promise<string> {
+export async function createKey(): Promise<NewKey> {
   const pair = await crypto.subtle.generateKey(RSA, true, ['sign', 'verify']);
   const key: StoredKey = {
     publicKey: toBase64(await crypto.subtle.exportKey('spki', pair.publicKey)),
@@ -46,7 +48,7 @@ export async function createKey(): Promise<string> {
     fingers: simulatedDevice.get().fingers,
   };
   await persistStorage.setItem(KEY, JSON.stringify(key));
-  return key.publicKey;
+  return { publicKey: key.publicKey };
 }
 
 export async function sign(

@@ -7,13 +7,39 @@ import { listCases } from '../../features/clocking/fraud/cases';
 import { readOverview } from '../../features/clocking/fraud/overview';
 import { allowPair, listPairs } from '../../features/clocking/fraud/pairs';
 import { reviewMany, reviewOne } from '../../features/clocking/fraud/review';
-import { countFlagged } from '../../features/clocking/fraud/review-queries';
+import {
+  countFlagged,
+  punchPage,
+  queuePage,
+  type Reviewer,
+} from '../../features/clocking/fraud/review-queries';
+import {
+  limitedTo,
+  type User,
+} from '../../organisation/permissions/permissions';
+
+const reachOf = (user: User): Reviewer => ({
+  companyId: user.companyId,
+  managerId: limitedTo(user, 'punch.review_place'),
+});
 
 export function fraudRoutes(app: FastifyInstance): void {
   const { db } = app.services;
 
-  route(app, reviewCalls.punches, ({ caller, query }) =>
-    listCases(db.read, caller, query),
+  route(app, reviewCalls.punches, async ({ caller, query }) =>
+    listCases(
+      db.read,
+      caller,
+      await punchPage(db.read, caller.companyId, query),
+    ),
+  );
+
+  route(app, reviewCalls.queue, async ({ caller, query }) =>
+    listCases(
+      db.read,
+      caller,
+      await queuePage(db.read, reachOf(caller), query),
+    ),
   );
 
   route(app, reviewCalls.review, ({ caller, params, body, now }) =>
@@ -22,14 +48,18 @@ export function fraudRoutes(app: FastifyInstance): void {
     ),
   );
 
-  route(app, reviewCalls.reviewMany, ({ caller, body, now }) =>
+  route(app, reviewCalls.undo, ({ caller, params, now }) =>
     db.write(companyScope(caller), tx =>
-      reviewMany(tx, caller, body.ids, body, now),
+      reviewOne(tx, caller, params.id, { decision: 'undo' }, now),
     ),
   );
 
+  route(app, reviewCalls.reviewMany, ({ caller, body, now }) =>
+    reviewMany(db, caller, body.ids, body, now),
+  );
+
   route(app, signalCalls.waiting, ({ caller }) =>
-    countFlagged(db.read, caller.companyId),
+    countFlagged(db.read, reachOf(caller)),
   );
 
   route(app, signalCalls.attempts, ({ caller, query }) =>

@@ -1,19 +1,42 @@
-import { punchCalls } from '@attendance/contract';
+import { RequestFields, punchCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { ownScope } from '../../organisation/accounts/callers';
 import { clockWithSelfie } from '../../features/clocking/faces/app-selfie';
 import { keepAttempt } from '../../features/clocking/fraud/attempts';
-import { isTrusted, registerKey } from '../../features/clocking/fraud/phones';
+import { registerKey } from '../../features/clocking/fraud/phones';
+import { proofOf } from '../../features/clocking/fraud/trust';
+import { fileOwnRequest } from '../../features/requests/service';
+import { parseInput } from '../http/input';
 import { orNotFound } from '../../platform/refusal';
 import { route } from '../http/route';
 import { loadPerson } from '../../organisation/people/person';
-import { Blocked } from '../../features/clocking/punches/admission';
+import {
+  Blocked,
+  type Arrival,
+} from '../../features/clocking/punches/admission';
 import { punchesWithIds } from '../../features/clocking/punches/queries';
 import { PunchQueue } from '../../features/clocking/punches/queue';
-import { parseKey } from '../../features/clocking/punches/signature';
+import { examineKey } from '../../features/clocking/punches/signature';
 import { readToday } from '../../features/clocking/punches/today';
 import { toPunch } from '../../features/clocking/punches/views';
 import { assertMay } from '../../organisation/permissions/permissions';
+
+/** An out with no in is stored together with its correction, or not at all. */
+function withCorrection(arrival: Arrival): Arrival {
+  const { caller, sent, now } = arrival;
+  if (!sent.correction) return arrival;
+  const fields = { ...sent.correction, id: sent.id, type: 'correction' };
+  return {
+    ...arrival,
+    alongside: (tx, workDate) =>
+      fileOwnRequest(
+        tx,
+        caller,
+        parseInput(RequestFields, { ...fields, workDate }),
+        now,
+      ),
+  };
+}
 
 export function punchRoutes(app: FastifyInstance): void {
   const { db } = app.services;
@@ -26,15 +49,15 @@ export function punchRoutes(app: FastifyInstance): void {
   });
 
   route(app, punchCalls.registerKey, async ({ caller, body, now }) => {
-    const key = parseKey(body.publicKey);
-    const phone = await db.write(ownScope(caller), tx =>
-      registerKey(tx, caller, key, now),
-    );
-    return { trusted: isTrusted(phone, true) };
+    const key = await examineKey(body, now);
+    return db.write(ownScope(caller), async tx => {
+      await registerKey(tx, caller, key, now);
+      return proofOf(tx, caller);
+    });
   });
 
   route(app, punchCalls.create, async ({ caller, body, files, now, reply }) => {
-    const arrival = { caller, sent: body, now };
+    const arrival = withCorrection({ caller, sent: body, now });
     try {
       const { punch, repeated } = await (body.method === 'selfie'
         ? clockWithSelfie(app.services, app.faces, arrival, files)

@@ -13,9 +13,16 @@ export interface FraudTables {
     bareKey: string | null;
     keyHash: string | null;
     keyTrusted: Bit;
+    /** The accepted punch on which each trust rests, if it rests on one. */
+    trustedBy: string | null;
+    keyTrustedBy: string | null;
     keyAt: number | null;
+    /** Whether the key came with Android's attestation, and what that showed to be wrong. */
+    keyAttested: Bit;
+    keyFaults: string | null;
     /** The last punch, to within a week. */
     clockedAt: number | null;
+    /** What HR's accepts have stopped this phone from being flagged for. */
     acceptedHints: string | null;
   };
   /** What a reviewer needs beyond the punch. An ordinary fingerprint punch has no row. */
@@ -32,6 +39,7 @@ export interface FraudTables {
     keyHash: string | null;
     turnedRef: string | null;
     faceFault: FaceFault | null;
+    reviewerId: string | null;
   };
   attempts: {
     id: string;
@@ -78,6 +86,10 @@ export const fraudTables: TableSpecs = {
       keyAt: 'instant?',
       clockedAt: 'instant?',
       acceptedHints: 'text?',
+      trustedBy: 'text?',
+      keyTrustedBy: 'text?',
+      keyAttested: 'int',
+      keyFaults: 'text?',
     },
     primaryKey: ['employeeId', 'deviceId'],
     indexes: [['deviceId'], ['keyHash']],
@@ -95,9 +107,13 @@ export const fraudTables: TableSpecs = {
       keyHash: 'text?',
       turnedRef: 'text?',
       faceFault: 'text?',
+      reviewerId: 'text?',
     },
     primaryKey: ['punchId'],
-    indexes: [['companyId', 'signal', 'at']],
+    indexes: [
+      ['companyId', 'signal', 'at'],
+      ['employeeId', 'at', 'signal'],
+    ],
   },
   attempts: {
     columns: {

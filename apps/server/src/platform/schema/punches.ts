@@ -75,6 +75,8 @@ export const punchTables: TableSpecs = {
     },
     sparseIndexes: [['lat', 'lng', 'companyId', 'at']],
     writtenIndexes: {
+      punches_reviewed:
+        '("companyId", "reviewedAt", "id") where "reviewedAt" is not null',
       punches_unreviewed:
         '("companyId", "workDate") where "flags" is not null and "reviewedAt" is null',
     },

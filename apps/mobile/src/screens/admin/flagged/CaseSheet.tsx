@@ -5,6 +5,7 @@ import {
   placeOf,
   useLanguage,
   useRecentPunches,
+  whyNotReviewable,
   type ReviewQueue,
 } from '@attendance/client';
 import { signalSentence, type PunchCase } from '@attendance/contract';
@@ -23,6 +24,7 @@ import {
   Text,
 } from '../../../components';
 import { PUNCH_TONES } from '../../../constants/tones';
+import { useMe } from '../../../hooks/useMe';
 import { radii } from '../../../themes/theme';
 import { DecisionButtons } from './DecisionButtons';
 import { PhotoRow } from './PhotoRow';
@@ -33,11 +35,12 @@ interface Props {
   onClose(): void;
 }
 
-/** All that is known about one flagged punch, over the decision. */
+/** All that is known about one punch, over the decision. */
 export function CaseSheet({ punch, queue, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const recent = useRecentPunches(punch.employeeId);
+  const me = useMe();
+  const findings = findingsOf(punch).join('\n');
   const place = placeOf(punch);
   return (
     <BottomSheet
@@ -47,7 +50,7 @@ export function CaseSheet({ punch, queue, onClose }: Props): ReactElement {
         punch.mayReview ? (
           <DecisionButtons queue={queue} punches={[punch]} />
         ) : (
-          <Text color="muted">{t('fraud.ownPunch')}</Text>
+          <Text color="muted">{whyNotReviewable(punch, me.id)}</Text>
         )
       }
     >
@@ -55,11 +58,12 @@ export function CaseSheet({ punch, queue, onClose }: Props): ReactElement {
         {t(`common.punchType.${punch.type}`)} · {momentOf(punch)} ·{' '}
         {t(`common.method.${punch.method}`)}
       </Text>
-      <Banner
-        tone="warn"
-        title={t('fraud.why')}
-        message={findingsOf(punch).join('\n')}
-      />
+      {findings ? (
+        <Banner tone="warn" title={t('fraud.why')} message={findings} />
+      ) : null}
+      {punch.reviewReason ? (
+        <Detail label={t('common.reason')} value={punch.reviewReason} />
+      ) : null}
       {punch.note ? (
         <Detail label={t('fraud.note')} value={punch.note} />
       ) : null}
@@ -84,26 +88,34 @@ export function CaseSheet({ punch, queue, onClose }: Props): ReactElement {
             .join('\n')}
         />
       )}
-      <Section title={t('fraud.history')} gap={0}>
-        <QueryState query={recent}>
-          {({ items }) =>
-            items.map(earlier => (
-              <Row
-                key={earlier.id}
-                title={momentOf(earlier)}
-                subtitle={`${t(`common.punchType.${earlier.type}`)} · ${t(`common.method.${earlier.method}`)}`}
-                trailing={
-                  <Chip
-                    label={t(`common.punchStatus.${earlier.status}`)}
-                    tone={PUNCH_TONES[earlier.status]}
-                  />
-                }
-              />
-            ))
-          }
-        </QueryState>
-      </Section>
+      {me.role === 'hr' && <RecentPunches employeeId={punch.employeeId} />}
     </BottomSheet>
+  );
+}
+
+function RecentPunches({ employeeId }: { employeeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const recent = useRecentPunches(employeeId);
+  return (
+    <Section title={t('fraud.history')} gap={0}>
+      <QueryState query={recent}>
+        {({ items }) =>
+          items.map(earlier => (
+            <Row
+              key={earlier.id}
+              title={momentOf(earlier)}
+              subtitle={`${t(`common.punchType.${earlier.type}`)} · ${t(`common.method.${earlier.method}`)}`}
+              trailing={
+                <Chip
+                  label={t(`common.punchStatus.${earlier.status}`)}
+                  tone={PUNCH_TONES[earlier.status]}
+                />
+              }
+            />
+          ))
+        }
+      </QueryState>
+    </Section>
   );
 }
 

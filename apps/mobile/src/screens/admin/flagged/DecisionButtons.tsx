@@ -1,9 +1,16 @@
-import type { ReviewQueue } from '@attendance/client';
-import type { PunchCase, Review } from '@attendance/contract';
+import { reviewChoices, type ReviewQueue } from '@attendance/client';
+import type { PunchCase } from '@attendance/contract';
+import type { ReviewStep } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Stack, prompt, toast } from '../../../components';
+
+const VARIANTS = {
+  undo: 'secondary',
+  void: 'danger',
+  accept: undefined,
+} as const;
 
 interface Props {
   queue: ReviewQueue;
@@ -18,43 +25,38 @@ export function DecisionButtons({
   counted,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const n = punches.length;
-  const decide = async (review: Review): Promise<void> =>
-    toast(await queue.decide(punches, review));
+  const decide = async (step: ReviewStep, reason?: string): Promise<void> =>
+    toast(await queue.decide(punches, step, reason));
 
-  function accept(): void {
-    decide({ decision: 'accept' }).catch((error: Error) =>
-      toast(error.message, 'bad'),
-    );
-  }
-
-  function askWhy(): void {
+  function take(step: ReviewStep): void {
+    if (step !== 'void') {
+      decide(step).catch((error: Error) => toast(error.message, 'bad'));
+      return;
+    }
     void prompt({
-      title: t('fraud.voidTitle', { count: n }),
+      title: t('fraud.voidTitle', { count: punches.length }),
       message: t('fraud.voidHint'),
       label: t('common.reason'),
       confirmLabel: t('fraud.void'),
       danger: true,
-      action: reason => decide({ decision: 'void', reason }),
+      action: reason => decide('void', reason),
     });
   }
 
   return (
     <Stack row>
-      <Button
-        compact
-        variant="danger"
-        label={counted ? t('fraud.voidMany', { n }) : t('fraud.void')}
-        onPress={askWhy}
-        style={styles.half}
-      />
-      <Button
-        compact
-        label={counted ? t('fraud.acceptMany', { n }) : t('fraud.accept')}
-        busy={queue.busy}
-        onPress={accept}
-        style={styles.half}
-      />
+      {reviewChoices(punches, counted).map(({ step, label }) => (
+        <Button
+          key={step}
+          compact
+          variant={VARIANTS[step]}
+          label={label}
+          decides={punches.map(({ id, status }) => id + status).join()}
+          disabled={queue.busy}
+          onPress={() => take(step)}
+          style={styles.half}
+        />
+      ))}
     </Stack>
   );
 }

@@ -5,7 +5,8 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Stack, Text, Touchable } from '../../../components';
+import { Card, Chip, Icon, Stack, Text, Touchable } from '../../../components';
+import { PUNCH_TONES } from '../../../constants/tones';
 import { radii, sizes } from '../../../themes/theme';
 
 interface Props {
@@ -25,13 +26,19 @@ export function FlaggedCard({
   const language = useLanguage();
   const when = momentOf(punch);
   return (
-    <Card tone="warn">
+    <Card tone={PUNCH_TONES[punch.status]}>
       <Stack row gap={4}>
         <Touchable onPress={onOpen} radius={radii.chip} style={styles.words}>
           <Text variant="title">{punch.employeeName}</Text>
           <Text variant="caption" color="muted">
             {t(`common.punchType.${punch.type}`)} · {when}
           </Text>
+          {punch.status !== 'flagged' && (
+            <Chip
+              label={t(`common.punchStatus.${punch.status}`)}
+              tone={PUNCH_TONES[punch.status]}
+            />
+          )}
           {reasonsFor(punch, language).map(reason => (
             <Text key={reason} color="warn">
               {reason}
@@ -39,7 +46,7 @@ export function FlaggedCard({
           ))}
           {punch.note ? <Text numberOfLines={2}>“{punch.note}”</Text> : null}
         </Touchable>
-        {punch.mayReview && (
+        {punch.mayReview && punch.status === 'flagged' && (
           <Touchable
             role="checkbox"
             aria-checked={selected}

@@ -1,4 +1,5 @@
 import type { ReviewQueue } from '@attendance/client';
+import type { PunchCase } from '@attendance/contract';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +14,21 @@ interface Props {
 
 export function FlaggedList({ queue, header }: Props): ReactElement {
   const { t } = useTranslation();
-  const [openId, setOpenId] = useState<string>();
-  const { flagged, selected } = queue;
-  // A punch that has been decided, here or by someone else, leaves the list and so closes its sheet.
-  const open = flagged.items.find(punch => punch.id === openId);
+  const [opened, setOpened] = useState<PunchCase>();
+  const { punches, decided, selected } = queue;
+  // A punch that has been decided, here or by someone else, closes its sheet.
+  const open = punches.items.find(
+    ({ id, status }) => id === opened?.id && status === opened.status,
+  );
+  if (opened && !open) setOpened(undefined);
   return (
     <>
       <PagedList
-        query={flagged}
+        query={punches}
         header={
           <>
             {header}
-            {flagged.items.length > 1 && (
+            {!decided && punches.items.length > 1 && (
               <Button
                 variant="link"
                 label={t(
@@ -37,15 +41,15 @@ export function FlaggedList({ queue, header }: Props): ReactElement {
         }
         empty={{
           icon: ShieldCheck,
-          title: t('fraud.empty'),
-          message: t('fraud.emptyHint'),
+          title: t(decided ? 'fraud.noneDecided' : 'fraud.empty'),
+          message: t(decided ? 'fraud.noneDecidedHint' : 'fraud.emptyHint'),
         }}
         renderItem={punch => (
           <FlaggedCard
             punch={punch}
             selected={selected.includes(punch)}
             onToggle={() => queue.toggle(punch)}
-            onOpen={() => setOpenId(punch.id)}
+            onOpen={() => setOpened(punch)}
           />
         )}
       />
@@ -53,7 +57,7 @@ export function FlaggedList({ queue, header }: Props): ReactElement {
         <CaseSheet
           punch={open}
           queue={queue}
-          onClose={() => setOpenId(undefined)}
+          onClose={() => setOpened(undefined)}
         />
       )}
     </>

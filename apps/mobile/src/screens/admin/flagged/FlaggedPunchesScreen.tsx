@@ -1,22 +1,29 @@
 import { useReviewQueue } from '@attendance/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, SegmentedTabs } from '../../../components';
+import { FilterChips, Page } from '../../../components';
+import { useMe } from '../../../hooks/useMe';
 import { AttemptList } from './AttemptList';
 import { DecisionButtons } from './DecisionButtons';
 import { FlaggedList } from './FlaggedList';
 import { PairList } from './PairList';
 import { SignalRanking } from './SignalRanking';
 
-const TABS = ['flagged', 'blocked', 'signals', 'pairs'] as const;
+const REVIEW_TABS = ['flagged', 'decided'] as const;
+const TABS = [...REVIEW_TABS, 'blocked', 'signals', 'pairs'] as const;
 
 export function FlaggedPunchesScreen(): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('flagged');
-  const queue = useReviewQueue();
+  const queue = useReviewQueue({ decided: tab === 'decided' });
+  const offered = useMe().role === 'hr' ? TABS : REVIEW_TABS;
   const tabs = (
-    <SegmentedTabs
-      options={TABS.map(value => ({ value, label: t(`fraud.tabs.${value}`) }))}
+    <FilterChips
+      label={t('fraud.title')}
+      options={offered.map(value => ({
+        value,
+        label: t(`fraud.tabs.${value}`),
+      }))}
       value={tab}
       onChange={setTab}
     />
@@ -33,7 +40,9 @@ export function FlaggedPunchesScreen(): ReactElement {
         )
       }
     >
-      {tab === 'flagged' && <FlaggedList queue={queue} header={tabs} />}
+      {(tab === 'flagged' || tab === 'decided') && (
+        <FlaggedList queue={queue} header={tabs} />
+      )}
       {tab === 'blocked' && <AttemptList header={tabs} />}
       {tab === 'signals' && <SignalRanking header={tabs} />}
       {tab === 'pairs' && <PairList header={tabs} />}

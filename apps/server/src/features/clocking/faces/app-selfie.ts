@@ -4,7 +4,8 @@ import type { Db } from '../../../platform/database/database';
 import { Refusal, orNotFound } from '../../../platform/refusal';
 import type { Services } from '../../../platform/services';
 import { savePhones } from '../fraud/phone-queries';
-import { phoneOf, vouchedFor } from '../fraud/phones';
+import { phoneOf } from '../fraud/phones';
+import { vouchedFor } from '../fraud/trust';
 import { admit, type Arrival, type Clocked } from '../punches/admission';
 import { turnFor } from '../punches/challenge';
 import { storePunches } from '../punches/service';
@@ -17,7 +18,7 @@ import {
   type CheckedSelfie,
   type SelfieFiles,
 } from './selfie';
-import { takesSelfies } from './verdict';
+import { learnFrom, takesSelfies } from './verdict';
 
 async function faceFor(
   db: Db,
@@ -48,11 +49,20 @@ async function conclude(
   if (selfie instanceof Refusal) return selfie;
 
   const phones = await phoneOf(tx, caller);
-  const phone = checked.verdict?.matched
+  const matched = checked.verdict?.matched;
+  const phone = matched
     ? vouchedFor(phones, face, phones.phone.keyHash)
     : phones.phone;
   await savePhones(tx, [phone]);
-  return orNotFound((await storePunches(tx, [{ admitted, phone, selfie }]))[0]);
+  const [clocked] = await storePunches(tx, [{ admitted, phone, selfie }]);
+  if (matched && phones.phone.trusted && clocked?.punch.status === 'valid')
+    await learnFrom(
+      tx,
+      face,
+      matched,
+      admitted.ledger.company.settings.faceMatchDistance,
+    );
+  return orNotFound(clocked);
 }
 
 export async function clockWithSelfie(

@@ -26,6 +26,7 @@ import {
 import { loadPerson, type Person } from '../../../organisation/people/person';
 import type { PersonRef } from '../../../organisation/people/queries';
 import type { Services } from '../../../platform/services';
+import { rereadColleagues } from './colleagues';
 import type { FacePool } from './engine/pool';
 import { eraseTemplate } from './erasure';
 import { faceOf, saveFace, type Face } from './queries';
@@ -87,7 +88,7 @@ async function enrol(
     })),
   );
 
-  return services.db.write(ownScope(owner), async tx => {
+  await services.db.write(ownScope(owner), async tx => {
     await assertMayEnrol(tx, owner);
     await keepAsUsed(tx, owner, saved);
     await saveFace(tx, {
@@ -103,8 +104,9 @@ async function enrol(
     await publish(tx, companyId, 'people', [employeeId, HR], {
       id: employeeId,
     });
-    return readEnrolment(tx, owner);
   });
+  rereadColleagues();
+  return readEnrolment(services.db.read, owner);
 }
 
 export function enrolOnPhone(
@@ -158,7 +160,14 @@ export async function withdrawConsent(
 ): Promise<Enrolment> {
   if ((await readEnrolment(tx, caller)).state === 'enrolled') {
     await eraseTemplate(tx, caller, 'withdrawn');
-    await audit(tx, caller, 'face.withdraw', caller.id);
+    await audit(
+      tx,
+      caller,
+      'face.withdraw',
+      caller.id,
+      {},
+      { before: { face: 'enrolled' }, after: { face: 'withdrawn' } },
+    );
   }
   return readEnrolment(tx, caller);
 }
@@ -170,10 +179,17 @@ export async function resetFace(
   photoOnly: boolean,
 ): Promise<Enrolment> {
   const { person } = await loadPerson(tx, caller.companyId, id);
-  await eraseTemplate(tx, person, photoOnly ? 'photo_only' : 'none');
-  await audit(tx, caller, photoOnly ? 'face.photo_only' : 'face.reset', id, {
-    name: person.fullName,
-  });
+  const before = await readEnrolment(tx, person);
+  const face = photoOnly ? 'photo_only' : 'none';
+  await eraseTemplate(tx, person, face);
+  await audit(
+    tx,
+    caller,
+    photoOnly ? 'face.photo_only' : 'face.reset',
+    id,
+    { name: person.fullName },
+    { before: { face: before.state }, after: { face } },
+  );
   await notify(tx, caller.companyId, [id], {
     code: photoOnly ? 'face_photo_only' : 'face_reset',
   });

@@ -3,8 +3,9 @@ import { loadCompany } from '../../../organisation/company/company';
 import type { Db } from '../../../platform/database/database';
 import { signalIn } from '../fraud/evidence';
 import { savePhones } from '../fraud/phone-queries';
-import { isTrusted, phoneOf, vouchedFor } from '../fraud/phones';
-import { changePunches, tellOwner } from '../fraud/review';
+import { phoneOf } from '../fraud/phones';
+import { isTrusted, vouchedFor } from '../fraud/trust';
+import { changePunches, tellOwners } from '../punches/changes';
 import { evidenceOf, updateEvidence } from '../fraud/review-queries';
 import { enqueue } from '../../../platform/jobs/jobs';
 import { punchesWithIds } from '../punches/queries';
@@ -61,7 +62,7 @@ async function applyVerdict(
   }
   if (!verdict || verdict.fault) {
     flags.push('face_check');
-    await tellOwner(tx, company, punch, 'selfie_failed');
+    await tellOwners(tx, company, [punch], 'selfie_failed');
   }
   if (verdict && punch.selfieRef && takesSelfies(face)) {
     await setPrints(tx, company.id, [punch.selfieRef], verdict.print);

@@ -1,5 +1,7 @@
+import type { Page, Paging } from '@attendance/contract';
 import type { DateRange } from '@attendance/rules';
 import type { Db } from '../../../platform/database/database';
+import { readPage } from '../../../platform/database/paging';
 import {
   chunksOf,
   inserter,
@@ -43,6 +45,19 @@ export async function saveFace(
     .execute();
 }
 
+export function facesAwaitingHr(
+  db: Db,
+  companyId: string,
+  paging: Paging,
+): Promise<Page<Face>> {
+  const waiting = db
+    .selectFrom('faces')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('awaitsHr', '=', 1);
+  return readPage(waiting, ['consentAt', 'employeeId'], 'asc', paging);
+}
+
 export async function enrolledPhotos(
   db: Db,
   companyId: string,
@@ -60,16 +75,43 @@ export async function enrolledPhotos(
 
 export function templatesAfter(
   db: Db,
-  companyId: string,
+  { companyId, branchId }: { companyId: string; branchId?: string },
   after: string,
-): Promise<Pick<Face, 'employeeId' | 'template'>[]> {
+): Promise<Pick<Face, 'employeeId' | 'template' | 'learned'>[]> {
   return db
     .selectFrom('faces')
-    .select(['employeeId', 'template'])
+    .select(['employeeId', 'template', 'learned'])
     .where('companyId', '=', companyId)
     .where('employeeId', '>', after)
+    .$if(branchId !== undefined, query =>
+      query.where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom('employees')
+            .select('id')
+            .whereRef('id', '=', 'faces.employeeId')
+            .where('branchId', '=', branchId ?? '')
+            .where('status', '=', 'active'),
+        ),
+      ),
+    )
     .orderBy('employeeId')
     .limit(500)
+    .execute();
+}
+
+/** Null goes back to the enrolled face. */
+export async function setLearned(
+  tx: Db,
+  companyId: string,
+  employeeIds: string[],
+  learned: string | null,
+): Promise<void> {
+  if (employeeIds.length === 0) return;
+  await tx
+    .updateTable('faces')
+    .set({ learned })
+    .where('employeeId', 'in', employeeIds)
+    .where(ofCompany('faces', companyId))
     .execute();
 }
 

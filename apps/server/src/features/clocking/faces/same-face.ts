@@ -1,4 +1,4 @@
-import { sameFace, type Descriptor, type Instant } from '@attendance/rules';
+import { sameFace, type Instant } from '@attendance/rules';
 import { ownScope } from '../../../organisation/accounts/callers';
 import type { Database, Db } from '../../../platform/database/database';
 import { HR, notify, publish } from '../../../organisation/events/publish';
@@ -6,8 +6,8 @@ import { namesOf } from '../fraud/names';
 import { notePairs } from '../fraud/pairs';
 import { enqueue } from '../../../platform/jobs/jobs';
 import type { PersonRef } from '../../../organisation/people/queries';
-import { faceOf, templatesAfter } from './queries';
-import { unpackTemplate } from './template';
+import { faceOf } from './queries';
+import { currentTemplate, templatesOf } from './template';
 
 /** One face under many names is plain to see from the first few. */
 const MOST_PAIRS = 10;
@@ -24,42 +24,18 @@ export function searchLater(
   });
 }
 
-async function lookalikes(
-  db: Db,
-  owner: PersonRef,
-  own: Descriptor,
-): Promise<string[]> {
-  const ids: string[] = [];
-  let after: string | undefined = '';
-  while (after !== undefined && ids.length < MOST_PAIRS) {
-    const faces = await templatesAfter(db, owner.companyId, after);
-    for (const { employeeId, template } of faces) {
-      if (
-        template &&
-        employeeId !== owner.id &&
-        sameFace(own, unpackTemplate(template))
-      )
-        ids.push(employeeId);
-    }
-    after = faces.at(-1)?.employeeId;
-    await new Promise(setImmediate);
-  }
-  return ids.slice(0, MOST_PAIRS);
-}
-
 /** Shows HR who else has enrolled this person's face. It blocks nobody, since twins do work together. */
 export async function findSameFace(
   db: Database,
   owner: PersonRef,
 ): Promise<void> {
   const { id, companyId } = owner;
-  const [face] = await faceOf(db.read, owner);
-  if (!face?.template) return;
-  const others = await lookalikes(
-    db.read,
-    owner,
-    unpackTemplate(face.template),
-  );
+  const own = currentTemplate((await faceOf(db.read, owner))[0]);
+  if (!own) return;
+  const others = (await templatesOf(db.read, { companyId }))
+    .filter(other => other.employeeId !== id && sameFace(own, other.template))
+    .slice(0, MOST_PAIRS)
+    .map(other => other.employeeId);
   if (others.length === 0) return;
   await db.write(ownScope(owner), async tx => {
     const named = await namesOf(tx, companyId, [id, ...others]);

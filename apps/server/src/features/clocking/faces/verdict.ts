@@ -1,11 +1,17 @@
 import type { Turn } from '@attendance/contract';
-import { selfieFault, type FaceFault } from '@attendance/rules';
+import {
+  learnedFrom,
+  selfieFault,
+  type Descriptor,
+  type FaceFault,
+} from '@attendance/rules';
 import type { PersonRef } from '../../../organisation/people/queries';
 import type { Db } from '../../../platform/database/database';
+import { colleaguesOf } from './colleagues';
 import type { FacePool } from './engine/pool';
 import { isCopy, shortlist, type Print } from './engine/reuse';
-import { detailOf, hashesOf, type Face } from './queries';
-import { unpackTemplate } from './template';
+import { detailOf, hashesOf, setLearned, type Face } from './queries';
+import { currentTemplate, packTemplate, unpackTemplate } from './template';
 
 export interface Selfie {
   owner: PersonRef;
@@ -19,8 +25,8 @@ export interface Selfie {
 
 export interface Verdict {
   fault: FaceFault | null;
-  /** Every check passed against a template, so this selfie can vouch for a phone. */
-  matched: boolean;
+  /** The frontal face, if every check passed against a template. Such a selfie can vouch for a phone. */
+  matched: Descriptor | null;
   print: Print | null;
 }
 
@@ -51,17 +57,49 @@ export async function judge(
   pool: FacePool,
   selfie: Selfie,
 ): Promise<Verdict> {
-  const { owner, face, turn, matchDistance } = selfie;
-  const template = face?.template ? unpackTemplate(face.template) : null;
+  const { owner, branchId, turn, matchDistance } = selfie;
+  const template = currentTemplate(selfie.face);
   const describe = template !== null;
-  const [front = null, turned = null] = await pool.read([
-    { photo: selfie.front, describe, print: true },
-    { photo: selfie.turned, describe, print: false },
+  const [[front = null, turned = null], colleagues] = await Promise.all([
+    pool.read([
+      { photo: selfie.front, describe, print: true },
+      { photo: selfie.turned, describe, print: false },
+    ]),
+    describe ? colleaguesOf(db, owner, branchId) : [],
   ]);
   const print = front?.print ?? null;
   const reused = print !== null && (await copiesEarlier(db, owner, print));
   const fault =
-    selfieFault({ front, turned, turn, template, matchDistance, reused }) ??
-    null;
-  return { fault, matched: describe && !fault, print };
+    selfieFault({
+      front,
+      turned,
+      turn,
+      template,
+      colleagues,
+      matchDistance,
+      reused,
+    }) ?? null;
+  return { fault, matched: fault ? null : (front?.descriptor ?? null), print };
+}
+
+/** Call it only for a selfie from a phone that was trusted before it. */
+export async function learnFrom(
+  tx: Db,
+  face: Face,
+  matched: Descriptor,
+  matchDistance: number,
+): Promise<void> {
+  const template = currentTemplate(face);
+  if (!template || !face.template) return;
+  const learned = learnedFrom(matched, unpackTemplate(face.template), {
+    template,
+    matchDistance,
+  });
+  if (learned)
+    await setLearned(
+      tx,
+      face.companyId,
+      [face.employeeId],
+      packTemplate(learned),
+    );
 }

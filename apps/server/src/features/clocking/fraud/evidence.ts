@@ -1,4 +1,4 @@
-import type { FaceFault, PunchFlag } from '@attendance/rules';
+import { PLACE_FLAGS, type FaceFault, type PunchFlag } from '@attendance/rules';
 import { bit, type Bit } from '../../../platform/schema/columns';
 import type { Db } from '../../../platform/database/database';
 import type { PunchRow } from '../punches/queries';
@@ -6,10 +6,11 @@ import { joinCodes } from '../punches/views';
 import { insertEvidence } from './review-queries';
 import type { Weighed } from './weighing';
 
-/** Field duty is declared and a queue is the server's own doing, so neither counts against anyone. */
+/** Field duty is declared, and the rest is the company's own doing, so none counts against anyone. */
 const INNOCENT: string[] = [
-  'outside_radius',
-  'low_accuracy',
+  ...PLACE_FLAGS,
+  'no_template',
+  'enrolment_unconfirmed',
   'face_pending',
 ] satisfies PunchFlag[];
 
@@ -43,6 +44,7 @@ export async function saveEvidence(
       keyHash: found.keyHash,
       turnedRef: selfie?.turnedRef ?? null,
       faceFault: selfie?.faceFault ?? null,
+      reviewerId: null,
     },
   ]);
 }

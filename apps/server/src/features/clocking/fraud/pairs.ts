@@ -75,14 +75,25 @@ export async function allowPair(
   allowed: boolean,
 ): Promise<void> {
   const { companyId } = caller;
-  const { kind, firstId, secondId } = orNotFound(
+  const { kind, firstId, secondId, ...before } = orNotFound(
     (await pairsByIds(tx, companyId, [id]))[0],
   );
   const named = await namesOf(tx, companyId, [firstId, secondId]);
   await setPairAllowed(tx, companyId, id, bit(allowed));
-  await audit(tx, caller, allowed ? 'pair.allow' : 'pair.disallow', firstId, {
-    kind,
-    names: [firstId, secondId].map(one => named(one).fullName),
-  });
+  await audit(
+    tx,
+    caller,
+    allowed ? 'pair.allow' : 'pair.disallow',
+    firstId,
+    {
+      kind,
+      names: [firstId, secondId].map(one => named(one).fullName),
+    },
+    {
+      employeeIds: [firstId, secondId],
+      before: { allowed: before.allowed === 1 },
+      after: { allowed },
+    },
+  );
   await publish(tx, companyId, 'punch', [HR]);
 }

@@ -28,7 +28,11 @@ const CHANGING = [
   'bareKey',
   'keyHash',
   'keyTrusted',
+  'trustedBy',
+  'keyTrustedBy',
   'keyAt',
+  'keyAttested',
+  'keyFaults',
   'clockedAt',
   'acceptedHints',
 ] as const;

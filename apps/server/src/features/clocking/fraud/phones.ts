@@ -39,7 +39,11 @@ export async function phonesOf(
       bareKey: null,
       keyHash: null,
       keyTrusted: bit(false),
+      trustedBy: null,
+      keyTrustedBy: null,
       keyAt: null,
+      keyAttested: bit(false),
+      keyFaults: null,
       clockedAt: null,
       acceptedHints: null,
     };
@@ -51,45 +55,18 @@ export async function phoneOf(db: Db, user: PhoneUser): Promise<Phones> {
   return orNotFound((await phonesOf(db, user.companyId, [user]))[0]);
 }
 
-/** `signing` also asks about the key, which a selfie does not use. */
-export function isTrusted(phone: Phone, signing: boolean): boolean {
-  const keyFine = !signing || phone.keyHash === null || phone.keyTrusted === 1;
-  return phone.trusted === 1 && keyFine;
-}
-
-/** Trusts a phone, and its key if that is still `keyHash`: a key made since has been vouched for by nobody. */
-export function withTrust(phone: Phone, keyHash: string | null): Phone {
-  const sameKey = keyHash !== null && keyHash === phone.keyHash;
-  return { ...phone, trusted: 1, keyTrusted: sameKey ? 1 : phone.keyTrusted };
-}
-
-/** A person's first key is trusted. A later one means a new phone or a new finger. */
+/** A person's first key is trusted. A later one means a new phone or a new finger. A known key keeps its standing. */
 export async function registerKey(
   tx: Db,
   user: PhoneUser,
   key: PhoneKey,
   now: Instant,
-): Promise<Phone> {
+): Promise<void> {
   const { phone, known } = await phoneOf(tx, user);
-  const first = known.every(one => one.keyHash === null);
-  const registered =
+  const keyTrusted = bit(known.every(one => one.keyHash === null));
+  await savePhones(tx, [
     phone.keyHash === key.keyHash
-      ? { ...phone, ...key }
-      : { ...phone, ...key, keyTrusted: bit(first), keyAt: now };
-  await savePhones(tx, [registered]);
-  return registered;
-}
-
-/** What a matching selfie proves, given the phone and time at which the face was enrolled. */
-export function vouchedFor(
-  { phone, known }: Phones,
-  enrolment: { deviceId: string | null; consentAt: Instant | null },
-  keyHash: string | null,
-): Phone {
-  const enrolledOn = known.find(one => one.deviceId === enrolment.deviceId);
-  if (!enrolledOn?.trusted) return phone;
-  // Whoever added a finger to this phone must not vouch for it with a face enrolled afterwards.
-  const earlier =
-    enrolledOn !== phone || (enrolment.consentAt ?? 0) <= (phone.keyAt ?? 0);
-  return withTrust(phone, earlier ? keyHash : null);
+      ? { ...phone, publicKey: key.publicKey }
+      : { ...phone, ...key, keyTrusted, keyTrustedBy: null, keyAt: now },
+  ]);
 }

@@ -1,5 +1,10 @@
-import { PunchStatus, type Page, type PunchFilter } from '@attendance/contract';
-import { DAY, type DateRange } from '@attendance/rules';
+import {
+  PunchStatus,
+  type Page,
+  type PunchFilter,
+  type QueueFilter,
+} from '@attendance/contract';
+import { DAY, PLACE_FLAGS, type DateRange } from '@attendance/rules';
 import type { Db } from '../../../platform/database/database';
 import { readPage } from '../../../platform/database/paging';
 import {
@@ -9,6 +14,7 @@ import {
 } from '../../../platform/database/prepared';
 import type { Row } from '../../../platform/schema/tables';
 import { workDateIn } from '../../../days/indexes';
+import type { PersonRef } from '../../../organisation/people/queries';
 import type { PunchRow } from '../punches/queries';
 
 export type Evidence = Row<'evidence'>;
@@ -34,7 +40,9 @@ export async function updateEvidence(
   tx: Db,
   companyId: string,
   punchIds: readonly string[],
-  change: Partial<Pick<Evidence, 'signal' | 'faceFault' | 'turnedRef'>>,
+  change: Partial<
+    Pick<Evidence, 'signal' | 'faceFault' | 'turnedRef' | 'reviewerId'>
+  >,
 ): Promise<void> {
   for (const chunk of chunksOf(punchIds)) {
     await tx
@@ -98,11 +106,60 @@ export function punchesByIds(
     .execute();
 }
 
-const flagged = (db: Db, companyId: string) =>
-  db
-    .selectFrom('punches')
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'flagged');
+/** The accepted punches of some people, in the order of their accepts. */
+export function acceptsOf(
+  db: Db,
+  companyId: string,
+  employeeIds: string[],
+): Promise<
+  (Pick<PunchRow, 'id' | 'employeeId' | 'deviceId' | 'flags'> &
+    Pick<Evidence, 'hints' | 'keyHash'>)[]
+> {
+  return db
+    .selectFrom('evidence')
+    .innerJoin('punches', 'punches.id', 'evidence.punchId')
+    .select([
+      'id',
+      'evidence.employeeId',
+      'deviceId',
+      'flags',
+      'hints',
+      'keyHash',
+    ])
+    .where('evidence.employeeId', 'in', employeeIds)
+    .where('signal', '=', 1)
+    .where('status', '=', 'valid')
+    .where('reviewedAt', 'is not', null)
+    .where(ofCompany('evidence', companyId))
+    .orderBy('reviewedAt')
+    .execute();
+}
+
+/** A person's punches since an instant that have evidence. */
+export function punchesWithEvidence(
+  db: Db,
+  { id, companyId }: PersonRef,
+  since: number,
+): Promise<
+  (Pick<PunchRow, 'id' | 'employeeId' | 'workDate' | 'status' | 'flags'> &
+    Pick<Evidence, 'hints'>)[]
+> {
+  return db
+    .selectFrom('evidence')
+    .innerJoin('punches', 'punches.id', 'evidence.punchId')
+    .select([
+      'id',
+      'evidence.employeeId',
+      'workDate',
+      'status',
+      'flags',
+      'hints',
+    ])
+    .where('evidence.employeeId', '=', id)
+    .where('evidence.at', '>=', since)
+    .where(ofCompany('evidence', companyId))
+    .execute();
+}
 
 /** The punches with flags that nobody has decided: those that wait, and those that a close let pass. */
 export function unreviewedIn(
@@ -121,11 +178,53 @@ export function unreviewedIn(
     .execute();
 }
 
+/** HR's reach, or with `managerId` a manager's. */
+export interface Reviewer {
+  companyId: string;
+  managerId: string | undefined;
+}
+
+function punchesFor(db: Db, { companyId, managerId }: Reviewer) {
+  const all = db.selectFrom('punches').where('companyId', '=', companyId);
+  if (!managerId) return all;
+  const reports = db
+    .selectFrom('employees')
+    .select('id')
+    .where('managerId', '=', managerId);
+  return all
+    .where('flags', 'in', [...PLACE_FLAGS, PLACE_FLAGS.join(' ')])
+    .where('employeeId', 'in', reports);
+}
+
+export function queuePage(
+  db: Db,
+  reviewer: Reviewer,
+  { decided, employeeId, branchId, ...paging }: QueueFilter,
+): Promise<Page<PunchRow>> {
+  let query = punchesFor(db, reviewer).selectAll();
+  if (employeeId) query = query.where('employeeId', '=', employeeId);
+  if (branchId) query = query.where('branchId', '=', branchId);
+  return decided
+    ? readPage(
+        query.where('reviewedAt', 'is not', null),
+        ['reviewedAt', 'id'],
+        'desc',
+        paging,
+      )
+    : readPage(
+        query.where('status', '=', 'flagged'),
+        ['at', 'id'],
+        'desc',
+        paging,
+      );
+}
+
 export function countFlagged(
   db: Db,
-  companyId: string,
+  reviewer: Reviewer,
 ): Promise<{ count: number }> {
-  return flagged(db, companyId)
+  return punchesFor(db, reviewer)
+    .where('status', '=', 'flagged')
     .select(eb => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
 }

@@ -2,224 +2,190 @@ import {
   commonRefusals,
   reviewRefusals,
   type AuditAction,
-  type NoticeCode,
   type Punch,
   type RefusalKind,
   type Review,
   type ReviewOutcome,
 } from '@attendance/contract';
 import {
-  formatInstant,
-  hintCombinations,
-  spanOf,
+  flaggedForPlaceAlone,
+  reviewSteps,
+  statusAfter,
   type DateRange,
   type Instant,
+  type ReviewStep,
 } from '@attendance/rules';
-import type { Caller } from '../../../organisation/accounts/callers';
-import { audit, type Author } from '../../../organisation/audit/audit';
+import {
+  audit,
+  auditAll,
+  type Author,
+} from '../../../organisation/audit/audit';
 import {
   loadCompany,
   type Company,
 } from '../../../organisation/company/company';
-import type { Db } from '../../../platform/database/database';
-import { groupBy } from '../../../platform/database/prepared';
-import { recount } from '../../../days/recount';
-import {
-  notify,
-  publishAll,
-  watchersOf,
-} from '../../../organisation/events/publish';
+import type { User } from '../../../organisation/permissions/permissions';
+import type { Database, Db } from '../../../platform/database/database';
+import { chunksOf, groupBy } from '../../../platform/database/prepared';
 import { Refusal, orNotFound } from '../../../platform/refusal';
-import { loadPeople } from '../../../organisation/people/person';
-import { updatePunches, type PunchRow } from '../punches/queries';
-import { joinCodes, splitCodes, toPunch } from '../punches/views';
-import { namesOf } from './names';
-import { savePhones } from './phone-queries';
-import { phoneOf, withTrust } from './phones';
-import {
-  evidenceOf,
-  punchesByIds,
-  unreviewedIn,
-  type Evidence,
-} from './review-queries';
-import { hasSoleHr, may } from '../../../organisation/permissions/permissions';
+import { defineTask, runTask } from '../../../platform/tasks/tasks';
+import { setLearned } from '../faces/queries';
+import { changePunches, tellOwners } from '../punches/changes';
+import { toPunch } from '../punches/views';
+import { loadCases, type Case } from './cases';
+import { punchesByIds, unreviewedIn, updateEvidence } from './review-queries';
+import { applyAccepts } from './trust';
 
-/** Changes punches, recounts the days that rest on them and tells those who watch. */
-export async function changePunches(
-  tx: Db,
-  company: Company,
-  punches: readonly Pick<PunchRow, 'id' | 'employeeId' | 'workDate'>[],
-  change: Parameters<typeof updatePunches>[3],
-  now: Instant,
-): Promise<void> {
-  if (punches.length === 0) return;
-  await updatePunches(
-    tx,
-    company.id,
-    punches.map(punch => punch.id),
-    change,
-  );
-  const byPerson = groupBy(punches, punch => punch.employeeId);
-  const people = await loadPeople(tx, company.id, [...byPerson.keys()]);
-  const dates = spanOf(punches.map(punch => punch.workDate));
-  await recount(tx, company, people, dates, now);
-  await publishAll(
-    tx,
-    company.id,
-    'punch',
-    people.map(person => ({
-      to: watchersOf(person),
-      data: {
-        id: byPerson.get(person.id)?.[0]?.id,
-        employeeId: person.id,
-        status: change.status,
-      },
-    })),
-  );
-}
+const PUNCHES_PER_STEP = 64;
 
-export function tellOwner(
-  tx: Db,
-  company: Company,
-  punch: PunchRow,
-  code: NoticeCode,
-  reason = '',
-): Promise<void> {
-  const time = formatInstant(
-    punch.at,
-    company.zoneOf(punch.branchId),
-    'HH:mm z',
-  );
-  return notify(tx, company.id, [punch.employeeId], {
-    code,
-    values: { date: punch.workDate, time, reason: reason.replace(/\.$/, '') },
-    link: { to: 'summary', id: punch.workDate },
-  });
-}
+const NOTICES = {
+  accept: 'punch_accepted',
+  void: 'punch_voided',
+  undo: 'punch_review_undone',
+} as const;
 
-/** An accepted punch settles its phone, and its combination of hints, for the punches to come. */
-async function learnFrom(
-  tx: Db,
-  punch: PunchRow,
-  evidence: Evidence | undefined,
-): Promise<void> {
-  const flags = splitCodes(punch.flags);
-  if (!flags.includes('new_device') && !flags.includes('hints')) return;
-  const { phone } = await phoneOf(tx, { ...punch, id: punch.employeeId });
-  const accepted = new Set([
-    ...splitCodes(phone.acceptedHints),
-    ...hintCombinations(splitCodes(evidence?.hints)),
-  ]);
-  const settled = flags.includes('new_device')
-    ? withTrust(phone, evidence?.keyHash ?? null)
-    : phone;
-  await savePhones(tx, [
-    { ...settled, acceptedHints: joinCodes([...accepted]) },
-  ]);
+type Decision = Omit<Review, 'decision'> & { decision: ReviewStep };
+
+interface Deciding extends Decision {
+  reviewer: User;
+  ids: string[];
+  now: Instant;
 }
 
 function obstacleTo(
-  { decision }: Review,
-  punch: PunchRow,
+  { reviewer, decision, ifStatus }: Deciding,
+  { punch, mayReview }: Case,
   company: Company,
-  notOwn: string | null,
 ): RefusalKind | undefined {
+  if (!mayReview) {
+    return punch.employeeId === reviewer.id
+      ? reviewRefusals.own_punch
+      : commonRefusals.forbidden;
+  }
   if (company.lockOn(punch.workDate)) return commonRefusals.month_locked;
-  if (punch.employeeId === notOwn) return reviewRefusals.own_punch;
-  // A valid punch that nobody has looked at may still turn out to be false.
-  const open =
-    punch.status === 'flagged' ||
-    (decision === 'void' &&
-      punch.status === 'valid' &&
-      punch.reviewedAt === null);
-  return open ? undefined : reviewRefusals.already_reviewed;
+  const asSeen = (ifStatus ?? punch.status) === punch.status;
+  if (asSeen && reviewSteps(punch).includes(decision)) return undefined;
+  return reviewRefusals[
+    decision === 'undo' ? 'not_reviewed' : 'already_reviewed'
+  ];
 }
 
 /** Decides those of the punches that can be decided, and says why not for each of the others. */
 async function decide(
   tx: Db,
-  caller: Caller,
-  ids: string[],
-  review: Review,
-  now: Instant,
+  deciding: Deciding,
 ): Promise<Map<string, RefusalKind | undefined>> {
-  const company = await loadCompany(tx, caller.companyId);
-  const soleHr = await hasSoleHr(tx, company.id);
-  const notOwn = may(caller, 'punch.review', caller, { soleHr })
-    ? null
-    : caller.id;
+  const { reviewer, ids, decision, now } = deciding;
+  const company = await loadCompany(tx, reviewer.companyId);
   const obstacles = new Map<string, RefusalKind | undefined>(
     ids.map(id => [id, commonRefusals.not_found]),
   );
-  const asked = await punchesByIds(tx, company.id, ids);
-  for (const punch of asked)
-    obstacles.set(punch.id, obstacleTo(review, punch, company, notOwn));
-  const punches = asked.filter(punch => !obstacles.get(punch.id));
-
-  const accepted = review.decision === 'accept';
-  const reason = review.reason ?? undefined;
-  await changePunches(
+  const asked = await loadCases(
     tx,
     company,
-    punches,
-    {
-      status: accepted ? 'valid' : 'voided',
-      reviewedAt: now,
-      reviewReason: reason ?? null,
-    },
-    now,
+    reviewer,
+    await punchesByIds(tx, company.id, ids),
   );
-  const evidence = await evidenceOf(tx, company.id, ids);
-  const named = await namesOf(
+  for (const one of asked)
+    obstacles.set(one.punch.id, obstacleTo(deciding, one, company));
+  const cases = asked.filter(({ punch }) => !obstacles.get(punch.id));
+  const rowsOf = (some: Case[]) => some.map(({ row }) => row);
+
+  const undoing = decision === 'undo';
+  const reason = deciding.reason ?? undefined;
+  const review = {
+    reviewedAt: undoing ? null : now,
+    reviewReason: reason ?? null,
+  };
+  for (const [status, some] of groupBy(cases, ({ punch }) =>
+    statusAfter(decision, punch),
+  ))
+    await changePunches(tx, company, rowsOf(some), { status, ...review }, now);
+  await updateEvidence(
     tx,
     company.id,
-    punches.map(punch => punch.employeeId),
+    cases.map(({ punch }) => punch.id),
+    {
+      reviewerId: undoing ? null : reviewer.id,
+    },
   );
-  for (const punch of punches) {
-    if (accepted) await learnFrom(tx, punch, evidence.get(punch.id));
-    await tellOwner(
+  await applyAccepts(
+    tx,
+    company.id,
+    rowsOf(cases.filter(({ punch }) => !flaggedForPlaceAlone(punch.flags))),
+  );
+  // A selfie or a phone that is doubted now may have taught the template.
+  if (decision !== 'accept')
+    await setLearned(
       tx,
-      company,
-      punch,
-      accepted ? 'punch_accepted' : 'punch_voided',
-      reason,
+      company.id,
+      cases.map(({ owner }) => owner.id),
+      null,
     );
-    await audit(tx, caller, `punch.${review.decision}`, punch.id, {
-      name: named(punch.employeeId).fullName,
-      date: punch.workDate,
-      flags: splitCodes(punch.flags),
-      reason,
-      ...(punch.employeeId === caller.id && { ownPunch: true }),
-    });
-  }
+  await tellOwners(tx, company, rowsOf(cases), NOTICES[decision], reason);
+  await auditAll(
+    tx,
+    reviewer,
+    cases.map(({ punch, owner }) => ({
+      action: `punch.${decision}`,
+      subjectId: punch.id,
+      employeeIds: [owner.id],
+      before: { status: punch.status },
+      after: { status: statusAfter(decision, punch) },
+      detail: {
+        name: owner.fullName,
+        date: punch.workDate,
+        flags: punch.flags,
+        reason,
+        ...(owner.id === reviewer.id && { ownPunch: true }),
+      },
+    })),
+  );
   return obstacles;
 }
 
 export async function reviewOne(
   tx: Db,
-  caller: Caller,
+  reviewer: User,
   id: string,
-  review: Review,
+  decision: Decision,
   now: Instant,
 ): Promise<Punch> {
-  const obstacle = (await decide(tx, caller, [id], review, now)).get(id);
+  const { companyId } = reviewer;
+  const obstacles = await decide(tx, { ...decision, reviewer, ids: [id], now });
+  const obstacle = obstacles.get(id);
   if (obstacle) throw new Refusal(obstacle);
-  const [punch] = await punchesByIds(tx, caller.companyId, [id]);
-  return toPunch(await loadCompany(tx, caller.companyId), orNotFound(punch));
+  const [punch] = await punchesByIds(tx, companyId, [id]);
+  return toPunch(await loadCompany(tx, companyId), orNotFound(punch));
 }
 
+export const reviewTask = defineTask('review-punches', decide);
+
 export async function reviewMany(
-  tx: Db,
-  caller: Caller,
-  ids: string[],
-  review: Review,
+  db: Database,
+  { id, companyId, role }: User,
+  punchIds: string[],
+  { decision, reason, ifStatus }: Review,
   now: Instant,
 ): Promise<ReviewOutcome> {
-  const outcomes = [...(await decide(tx, caller, ids, review, now))];
+  const reviewer = { id, companyId, role };
+  const steps = chunksOf([...new Set(punchIds)], PUNCHES_PER_STEP).map(ids => ({
+    reviewer,
+    ids,
+    decision,
+    reason,
+    ifStatus,
+    now,
+  }));
+  const outcomes = (await runTask(db, reviewTask, companyId, steps)).flatMap(
+    step => [...step],
+  );
   return {
-    reviewed: outcomes.flatMap(([id, obstacle]) => (obstacle ? [] : [id])),
-    skipped: outcomes.flatMap(([id, obstacle]) =>
-      obstacle ? [{ id, code: obstacle.code }] : [],
+    reviewed: outcomes.flatMap(([punchId, obstacle]) =>
+      obstacle ? [] : [punchId],
+    ),
+    skipped: outcomes.flatMap(([punchId, obstacle]) =>
+      obstacle ? [{ id: punchId, code: obstacle.code }] : [],
     ),
   };
 }

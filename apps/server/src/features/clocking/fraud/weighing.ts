@@ -4,8 +4,10 @@ import {
   hintsFlag,
   locationFaults,
   locationHints,
+  recurs,
   type FaceFault,
   type Hint,
+  type KeyFault,
   type PunchFlag,
 } from '@attendance/rules';
 import type { Db } from '../../../platform/database/database';
@@ -19,11 +21,12 @@ import {
   savePhoneUse,
   type Phone,
 } from './phone-queries';
-import { isTrusted } from './phones';
+import { punchesWithEvidence } from './review-queries';
+import { isTrusted } from './trust';
 
 /** A phone that its earlier owner gave up this long ago is no longer shared. */
 const SHARED_WITHIN = 45 * DAY;
-const SAME_SPOT_WITHIN = 30 * DAY;
+const RECURS_WITHIN = 30 * DAY;
 /** A phone's use is written at most this often, to keep a write off every punch. */
 const NOTE_USE_EVERY = 7 * DAY;
 
@@ -67,43 +70,68 @@ async function unallowedSharers(
 }
 
 /** `ahead` are the punches before it in its batch, which are not stored yet. */
+async function spotHints(
+  tx: Db,
+  { ledger, sent: { lat, lng }, branch, workDate, now }: Admitted,
+  ahead: readonly Proven[],
+): Promise<Hint[]> {
+  const { id: employeeId, companyId } = ledger.person;
+  const since = now - RECURS_WITHIN;
+  const sameSpot = await punchesAtSpot(tx, { companyId, lat, lng, since });
+  for (const { admitted: other } of ahead) {
+    if (other.sent.lat === lat && other.sent.lng === lng)
+      sameSpot.push({
+        employeeId: other.ledger.person.id,
+        workDate: other.workDate,
+      });
+  }
+  return locationHints({ lat, lng, employeeId, workDate }, branch, sameSpot);
+}
+
+async function firstFixOftenWrong(
+  tx: Db,
+  { ledger, workDate, now }: Admitted,
+): Promise<boolean> {
+  const earlier = await punchesWithEvidence(
+    tx,
+    ledger.person,
+    now - RECURS_WITHIN,
+  );
+  return recurs(
+    workDate,
+    earlier.filter(({ hints }) =>
+      splitCodes(hints).includes('first_fix_wrong'),
+    ),
+  );
+}
+
 async function weighOne(
   tx: Db,
   { admitted, phone, selfie }: Proven,
   sharedWith: string[],
   ahead: readonly Proven[],
 ): Promise<Weighed> {
-  const { sent, attempt, branch, workDate, now } = admitted;
-  const { companyId, employeeId } = phone;
-  const flags: PunchFlag[] = [
-    ...locationFaults(attempt.fix, branch),
+  const { sent, attempt, branch, placeApproved } = admitted;
+  const found: PunchFlag[] = [
+    ...(placeApproved ? [] : locationFaults(attempt.fix, branch)),
     ...(selfie?.flags ?? []),
+    ...(splitCodes(phone.keyFaults) as KeyFault[]),
   ];
-  if (!isTrusted(phone, sent.method !== 'selfie')) flags.push('new_device');
-  if (sharedWith.length > 0) flags.push('shared_device');
-
+  if (!isTrusted(phone, !selfie)) found.push('new_device');
+  if (sharedWith.length > 0) found.push('shared_device');
   const hints = deviceHints(sent.hints);
-  // Alone, a location hint changes nothing and nobody reads it, so most punches skip the search.
-  if (hints.length > 0 || flags.length > 0) {
-    const { lat, lng } = sent;
-    const sameSpot = await punchesAtSpot(tx, {
-      companyId,
-      lat,
-      lng,
-      since: now - SAME_SPOT_WITHIN,
-    });
-    for (const { admitted: other } of ahead) {
-      if (other.sent.lat === lat && other.sent.lng === lng)
-        sameSpot.push({
-          employeeId: other.ledger.person.id,
-          workDate: other.workDate,
-        });
-    }
-    hints.push(
-      ...locationHints({ lat, lng, employeeId, workDate }, branch, sameSpot),
-    );
+  if (sent.hints?.includes('first_fix_wrong')) {
+    hints.push('first_fix_wrong');
+    if (await firstFixOftenWrong(tx, admitted))
+      found.push('first_fix_often_wrong');
   }
-  if (hintsFlag(hints, splitCodes(phone.acceptedHints))) flags.push('hints');
+  const accepted = splitCodes(phone.acceptedHints);
+  const flags = found.filter(flag => !accepted.includes(flag));
+
+  // Alone, a location hint changes nothing and nobody reads it, so most punches skip the search.
+  if (hints.length > 0 || flags.length > 0)
+    hints.push(...(await spotHints(tx, admitted, ahead)));
+  if (hintsFlag(hints, accepted)) flags.push('hints');
   return { flags, hints, sharedWith, keyHash: phone.keyHash };
 }
 

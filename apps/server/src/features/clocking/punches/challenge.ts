@@ -1,32 +1,33 @@
 import type { Turn } from '@attendance/contract';
-import { MINUTE, type Instant } from '@attendance/rules';
+import { CHALLENGE_LIFE, type Instant } from '@attendance/rules';
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import type { Caller } from '../../../organisation/accounts/callers';
 
-const LIFE = 5 * MINUTE;
+/** A session or a kiosk. */
+interface Holder {
+  secret: string;
+}
 
-/** A challenge is its own time, signed with the session's secret, so nothing is stored. */
-export function issueChallenge(
-  { secret }: Pick<Caller, 'secret'>,
-  now: Instant,
-): string {
+/** A challenge is its own time, signed with its holder's secret, so nothing is stored. */
+export function issueChallenge({ secret }: Holder, now: Instant): string {
   return `${now}.${createHmac('sha256', secret).update(String(now)).digest('hex').slice(0, 32)}`;
 }
 
+export function wasIssuedTo(holder: Holder, challenge: string): boolean {
+  const sent = Buffer.from(challenge);
+  const expected = Buffer.from(
+    issueChallenge(holder, Number.parseInt(challenge)),
+  );
+  return sent.length === expected.length && timingSafeEqual(sent, expected);
+}
+
 export function challengeHolds(
-  caller: Caller,
+  holder: Holder,
   challenge: string,
   now: Instant,
 ): boolean {
-  const issuedAt = Number.parseInt(challenge);
-  const [sent, expected] = [
-    Buffer.from(challenge),
-    Buffer.from(issueChallenge(caller, issuedAt)),
-  ];
   return (
-    Math.abs(now - issuedAt) <= LIFE &&
-    sent.length === expected.length &&
-    timingSafeEqual(sent, expected)
+    Math.abs(now - Number.parseInt(challenge)) <= CHALLENGE_LIFE &&
+    wasIssuedTo(holder, challenge)
   );
 }
 

@@ -1,11 +1,15 @@
-import type { Branch } from '@attendance/contract';
+import type { Today } from '@attendance/contract';
 import {
   dateAt,
+  employedOn,
+  tripOn,
   valueOn,
   type Fix,
   type Instant,
   type LocalDate,
+  type Timeline,
 } from '@attendance/rules';
+import type { Ledger } from '../../../days/ledger';
 import type { Company } from '../../../organisation/company/company';
 import type { Person } from '../../../organisation/people/person';
 import type { PunchRow } from './queries';
@@ -18,19 +22,58 @@ export function todayOf(
   return dateAt(now, company.zoneOf(person.branchId));
 }
 
-/** The active branches where a person may clock on a date, their own first. */
-export function branchesOf(
-  company: Company,
-  person: Person,
-  date: LocalDate,
-): Branch[] {
-  const ids = new Set([
+/** What the rules know of a person's next punch. The server judges by it, and the phone foresees by it. */
+export type ClockingTerms = Pick<
+  Today,
+  | 'next'
+  | 'allowed'
+  | 'missedIn'
+  | 'workDate'
+  | 'monthLocked'
+  | 'employed'
+  | 'tripZone'
+  | 'placeApprovedBy'
+  | 'branch'
+  | 'extraBranches'
+>;
+
+export function clockingTerms(
+  { company, person, requests }: Ledger,
+  timeline: Timeline,
+): ClockingTerms {
+  const { date, ...sequence } = timeline.clockState();
+  // Whoever has asked for a forgotten in need not wait for the answer to go home.
+  const inIsAskedFor =
+    timeline.marksOn(date).length === 0 &&
+    requests.some(
+      ({ type, fromDate, startAt }) =>
+        type === 'correction' && fromDate === date && startAt !== null,
+    );
+  const trip = tripOn(timeline.facts, date);
+  const branchIds = new Set([
+    timeline.planOn(date).branchId,
+    // Someone who is lent may still be called back to their own.
     valueOn(person.terms, date).branchId,
     ...person.extraBranchIds,
   ]);
-  return [...ids]
+  const [branch = null, ...extraBranches] = [...branchIds]
     .flatMap(id => company.branches.get(id) ?? [])
-    .filter(branch => branch.active);
+    .filter(({ active }) => active);
+  return {
+    ...sequence,
+    ...(inIsAskedFor && {
+      next: 'out',
+      allowed: ['out', 'in'],
+      missedIn: false,
+    }),
+    workDate: date,
+    monthLocked: company.lockOn(date) !== undefined,
+    employed: employedOn(person, date),
+    tripZone: trip?.zone ?? null,
+    placeApprovedBy: trip ? 'trip' : person.fieldWorker ? 'field_worker' : null,
+    branch,
+    extraBranches,
+  };
 }
 
 /** Where a punch was made. A terminal scan stands at its branch. */

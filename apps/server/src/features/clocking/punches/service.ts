@@ -73,6 +73,8 @@ export async function storePunches(
   }
   const now = Math.max(...punches.map(({ admitted }) => admitted.now));
   const rows = await addPunches(tx, additions, now);
+  for (const { admitted } of punches)
+    if (admitted.alongside) await admitted.alongside(tx, admitted.workDate);
   await publishAll(tx, company.id, 'punch', events);
   return rows.map(row => ({ punch: toPunch(company, row), repeated: false }));
 }

@@ -1,5 +1,8 @@
-import { signedText, type NewPunch } from '@attendance/contract';
+import { signedText, type NewKey, type NewPunch } from '@attendance/contract';
+import type { Instant } from '@attendance/rules';
 import { createPublicKey, hash, verify, type KeyObject } from 'node:crypto';
+import { bit, type Bit } from '../../../platform/schema/columns';
+import { joinCodes } from './views';
 import { invalid } from '../../../platform/refusal';
 
 export interface PhoneKey {
@@ -9,6 +12,8 @@ export interface PhoneKey {
   bareKey: string;
   /** The same for every spelling of one key. */
   keyHash: string;
+  keyAttested: Bit;
+  keyFaults: string | null;
 }
 
 function readKey(base64: string, type: 'spki' | 'pkcs1'): KeyObject {
@@ -19,19 +24,14 @@ function readKey(base64: string, type: 'spki' | 'pkcs1'): KeyObject {
   });
 }
 
-/** The key, or a 400. */
-export function parseKey(publicKey: string): PhoneKey {
+function readRsaKey(publicKey: string): KeyObject {
   try {
     const key = readKey(publicKey, 'spki');
     if (
       key.asymmetricKeyType === 'rsa' &&
       key.asymmetricKeyDetails?.modulusLength === 2048
-    ) {
-      const bareKey = key
-        .export({ format: 'der', type: 'pkcs1' })
-        .toString('base64');
-      return { publicKey, bareKey, keyHash: hash('sha256', bareKey, 'base64') };
-    }
+    )
+      return key;
   } catch {
     // Refused below, like a key of the wrong kind.
   }
@@ -39,6 +39,31 @@ export function parseKey(publicKey: string): PhoneKey {
     'Send an RSA-2048 key as base64 DER SPKI',
     'Kirim kunci RSA-2048 sebagai base64 DER SPKI',
   ]);
+}
+
+/** The key and what its attestation says of it, or a 400. No attestation is ever refused. */
+export async function examineKey(
+  { publicKey, attestation }: NewKey,
+  now: Instant,
+): Promise<PhoneKey> {
+  const key = readRsaKey(publicKey);
+  const bareKey = key
+    .export({ format: 'der', type: 'pkcs1' })
+    .toString('base64');
+  // Loaded on first use, which keeps the server's start quick.
+  const faults = attestation?.length
+    ? (await import('../fraud/attestation')).attestedFaults(attestation, {
+        key,
+        now,
+      })
+    : undefined;
+  return {
+    publicKey,
+    bareKey,
+    keyHash: hash('sha256', bareKey, 'base64'),
+    keyAttested: bit(faults !== undefined),
+    keyFaults: joinCodes(faults ?? []),
+  };
 }
 
 export function signatureHolds(punch: NewPunch, bareKey: string): boolean {

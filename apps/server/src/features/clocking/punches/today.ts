@@ -3,7 +3,6 @@ import {
   addDays,
   datesIn,
   dayOn,
-  planFor,
   toIso,
   type Instant,
 } from '@attendance/rules';
@@ -11,11 +10,10 @@ import type { Caller } from '../../../organisation/accounts/callers';
 import type { Db } from '../../../platform/database/database';
 import { loadLedger, timelineOf } from '../../../days/ledger';
 import { toDayView } from '../../../days/read';
-import { faceOf } from '../faces/queries';
-import { isTrusted, phoneOf } from '../fraud/phones';
+import { proofOf } from '../fraud/trust';
 import { loadPerson } from '../../../organisation/people/person';
 import { issueChallenge, turnFor } from './challenge';
-import { branchesOf, todayOf } from './context';
+import { clockingTerms, todayOf } from './context';
 import { lastPunchOf } from './queries';
 import { toPunch } from './views';
 
@@ -32,23 +30,18 @@ export async function readToday(
   const recent = { from: addDays(today, -RECENT_DAYS), to: today };
   const ledger = await loadLedger(db, company, person, recent);
   const timeline = timelineOf(ledger, now);
-  const { next, allowed, date } = timeline.clockState();
-  const { shift, holiday } = planFor(ledger.schedule, date);
-  const [branch, ...extraBranches] = branchesOf(company, person, date);
+  const terms = clockingTerms(ledger, timeline);
+  const date = terms.workDate;
+  const { shift, holiday } = timeline.planOn(date);
   const [last] = await lastPunchOf(db, {
     id: person.id,
     companyId: company.id,
   });
   const lastType = timeline.marks.find(mark => mark.punchId === last?.id)?.type;
-  const { phone } = await phoneOf(db, caller);
-  const [face] = await faceOf(db, { id: person.id, companyId: company.id });
   const challenge = issueChallenge(caller, now);
   return {
     serverTime: toIso(now),
-    next,
-    allowed,
-    workDate: date,
-    monthLocked: company.lockOn(date) !== undefined,
+    ...terms,
     shift: shift && {
       ...company.shift(shift.id, date),
       startsAt: toIso(shift.start),
@@ -61,17 +54,11 @@ export async function readToday(
       .filter(day => day.status === 'incomplete' && !company.lockOn(day.date))
       .map(day => toDayView(company, day))
       .reverse(),
-    branch: branch ?? null,
-    extraBranches,
     lastPunch: last
       ? toPunch(company, { ...last, type: lastType ?? last.type })
       : null,
     challenge,
     turn: turnFor(challenge),
-    proof: {
-      publicKey: phone.publicKey,
-      trusted: isTrusted(phone, true),
-      face: face?.state ?? 'none',
-    },
+    proof: await proofOf(db, caller),
   };
 }

@@ -1,5 +1,5 @@
 import type { Punch } from '@attendance/contract';
-import { toIso } from '@attendance/rules';
+import { ZONES, sameZone, toIso, type Zone } from '@attendance/rules';
 import type { Company } from '../../../organisation/company/company';
 import type { PunchRow } from './queries';
 
@@ -9,6 +9,13 @@ export const joinCodes = (codes: readonly string[]): string | null =>
 export const splitCodes = (codes: string | null | undefined): string[] =>
   codes?.split(' ') ?? [];
 
+/** On field duty the phone's zone has passed the check, and may be a trip's. */
+export function zoneOfPunch(company: Company, row: PunchRow): Zone {
+  const away =
+    row.fieldDuty && ZONES.find(zone => sameZone(row.deviceTz, zone));
+  return away || company.zoneOf(row.branchId);
+}
+
 export function toPunch(company: Company, row: PunchRow): Punch {
   return {
     id: row.id,
@@ -17,7 +24,7 @@ export function toPunch(company: Company, row: PunchRow): Punch {
     type: row.type,
     at: toIso(row.at),
     workDate: row.workDate,
-    timeZone: company.zoneOf(row.branchId),
+    timeZone: zoneOfPunch(company, row),
     deviceTime: toIso(row.deviceTime),
     serverTime: toIso(row.serverTime),
     lat: row.lat,

@@ -2,6 +2,7 @@ import type { SeenFace } from '@attendance/rules';
 import sharp from 'sharp';
 import { alignFace, noseOffsetOf } from './geometry';
 import { loadModels, type FoundFace } from './models';
+import { obscuredBy } from './obscured';
 import { PRINT_SIZE, printOf, type Print } from './reuse';
 
 export interface PhotoTask {
@@ -37,12 +38,12 @@ async function readFace(task: PhotoTask): Promise<ReadFace | null> {
     .filter(face => face.size > largest * BYSTANDER_SHARE)
     .sort((a, b) => offCentre(a) - offCentre(b));
   if (!main) return null;
+  const aligned = alignFace(image, main.mesh, 150, 0.25);
   return {
     noseOffset: noseOffsetOf(main.mesh),
     accompanied: second !== undefined,
-    descriptor: task.describe
-      ? models.describe(alignFace(image, main.mesh, 150, 0.25))
-      : null,
+    obscured: obscuredBy(aligned),
+    descriptor: task.describe ? models.describe(aligned) : null,
     print: task.print
       ? printOf(alignFace(image, main.mesh, PRINT_SIZE, 0.1))
       : null,
