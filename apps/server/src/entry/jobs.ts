@@ -17,6 +17,7 @@ import { applyDueChanges } from '../workflows/people/standing';
 import { rerouteEveryCompany } from '../features/requests/routing';
 import { recountOutdatedDays } from '../days/catch-up';
 import { sweepEvents } from '../organisation/events/sweep';
+import { pruneSignals } from '../features/clocking/fraud/pruning';
 
 const every = (
   everyMs: number,
@@ -43,6 +44,7 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
       'watch-terminals': every(10 * MINUTE, now => tellOfSilence(db, now)),
       'purge-selfies': every(HOUR, now => purgeOldSelfies(services, now)),
       'back-up': every(10 * MINUTE, now => backUpIfDue(services, now)),
+      'prune-signals': every(HOUR, now => pruneSignals(db, now)),
       'sweep-files': every(MINUTE, () => sweepFiles(services)),
       'sweep-accounts': every(HOUR, now =>
         db.write(SYSTEM, tx =>
