@@ -133,6 +133,7 @@ export const requests = {
       '{{name}}, for {{number}} people',
       '{{name}}, untuk {{number}} karyawan',
     ],
+    goesTo: ['Goes on to {{name}}', 'Diteruskan kepada {{name}}'],
     atOnce: ['Approved at once', 'Langsung disetujui'],
     noneSaved: [
       'Nothing is saved until this is mended',

@@ -57,10 +57,17 @@ export function instantsOn(
     start: start + days * DAY,
     end: until + days * DAY,
   });
-  const reach = covers(typed, 'shift hours') ? -1 : ADJOINS_WITHIN;
+  const gapOf = (hours: Span): number => gapBetween(shift, hours);
+  // Only a shift that starts around midnight is preceded by the evening before its date.
+  const early =
+    shift.start - instantAt(typed.date, '00:00', zone) <= ADJOINS_WITHIN;
+  const choices = (early ? [0, 1, -1] : [0, 1]).map(onDay);
+  const within = choices.find(hours => gapOf(hours) < 0);
+  const beside = choices.find(
+    hours => gapOf(hours) >= 0 && gapOf(hours) <= ADJOINS_WITHIN,
+  );
   return (
-    [0, 1, -1].map(onDay).find(hours => gapBetween(shift, hours) <= reach) ??
-    onDay(0)
+    (covers(typed, 'shift hours') ? within : (beside ?? within)) ?? onDay(0)
   );
 }
 

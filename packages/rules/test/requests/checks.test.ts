@@ -11,45 +11,15 @@ import {
   planFor,
   workDateOfHours,
   overtimeLoad,
-  startHistory,
   sumDays,
   type Claim,
   type ClaimContext,
   type Schedule,
 } from '../../src';
+import { scheduleOf } from '../schedules';
 
-const SHIFTS = {
-  day: { start: '08:00', end: '17:00', graceMin: 10 },
-  night: { start: '22:00', end: '06:00', graceMin: 10 },
-};
-
-function scheduleOf(
-  shift: keyof typeof SHIFTS,
-  rostered: string[] = [],
-): Schedule {
-  return {
-    calendar: {
-      startsOn: '2027-01-01',
-      workWeeks: startHistory({ days: [1, 2, 3, 4, 5] }),
-      shiftTimes: () => startHistory(SHIFTS[shift]),
-      zoneOf: () => 'Asia/Jakarta',
-      holidayOn: date => (date === '2027-08-17' ? 'Kemerdekaan' : undefined),
-    },
-    employment: {
-      joinDate: '2027-01-01',
-      leaveDate: null,
-      terms: startHistory({
-        branchId: 'b',
-        defaultShiftId: shift,
-        workWeek: null,
-        active: true,
-      }),
-    },
-    assignments: new Map(rostered.map(date => [date, shift])),
-  };
-}
-
-const schedule = scheduleOf('day');
+const holidays = ['2027-08-17'];
+const schedule = scheduleOf({ holidays, joinDate: '2027-01-01' });
 const at = (date: string, time: string) =>
   instantAt(date, time, 'Asia/Jakarta');
 const leave = (from: string, to = from, half: Claim['half'] = null): Claim => ({
@@ -217,14 +187,17 @@ describe('overtime', () => {
   });
 
   it('may cover a shift that is rostered on a public holiday', () => {
-    const rostered = scheduleOf('day', ['2027-08-17']);
+    const rostered = scheduleOf({
+      holidays,
+      assignments: { '2027-08-17': 'day' },
+    });
     expect(
       refusal(overtime('2027-08-17', '08:00', '17:00'), { schedule: rostered }),
     ).toBeUndefined();
   });
 
   it("belongs to the night shift's date when it follows that shift", () => {
-    const night = scheduleOf('night');
+    const night = scheduleOf({ shift: 'night' });
     const hours = {
       start: at('2027-04-01', '06:00'),
       end: at('2027-04-01', '08:00'),

@@ -1,6 +1,7 @@
 import {
   useLanguage,
   usePages,
+  useNewId,
   useSchemaForm,
   useWrite,
 } from '@attendance/client';
@@ -25,7 +26,6 @@ import {
   useFormat,
   useMe,
 } from '../../kit';
-import { useClientId } from '../../kit/useClientId';
 import { ApproverField } from './ApproverField';
 
 export function Deputies(): ReactNode {
@@ -104,7 +104,7 @@ function DeputyDialog({ onClose }: { onClose(): void }): ReactNode {
   const { today } = useFormat();
   const { id, role } = useMe();
   const form = useSchemaForm(DeputyFields, {
-    id: useClientId(),
+    id: useNewId(),
     approverId: role === 'hr' ? '' : id,
     from: today,
     to: today,

@@ -5,6 +5,7 @@ import {
   requestSchema,
   useLanguage,
   useRead,
+  useNewId,
   useSchemaForm,
   useWrite,
   type WallClock,
@@ -34,7 +35,6 @@ import {
   useFormat,
   useMe,
 } from '../../kit';
-import { useClientId } from '../../kit/useClientId';
 import { EntryPreviewNote } from './EntryPreviewNote';
 import { PeoplePicker, type Chosen } from './PeoplePicker';
 import { PeriodFields } from './PeriodFields';
@@ -58,7 +58,7 @@ export function EntryDialog({
   const language = useLanguage();
   const { today } = useFormat();
   const { timeZone } = useMe();
-  const id = useClientId();
+  const id = useNewId();
   const [people, setPeople] = useState(given ?? []);
   const employeeIds = people.map(person => person.id);
   const [first] = people;

@@ -1,6 +1,7 @@
 import {
   useLanguage,
   useRead,
+  useNewId,
   useSchemaForm,
   useWrite,
 } from '@attendance/client';
@@ -26,7 +27,6 @@ import {
   TextField,
   showDone,
 } from '../../kit';
-import { useClientId } from '../../kit/useClientId';
 
 const NEW_KIND: LeaveKindFields = {
   name: '',
@@ -110,7 +110,7 @@ function KindDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const id = useClientId();
+  const id = useNewId();
   const form = useSchemaForm(LeaveKindFields, kind ?? NEW_KIND);
   const create = useWrite(leaveKindCalls.create, {
     onSuccess: () => showDone(),

@@ -1,6 +1,7 @@
 import {
   decisionOn,
   entryOutcomeWords,
+  useNewId,
   useSchemaForm,
   useWrite,
 } from '@attendance/client';
@@ -24,7 +25,6 @@ import {
   TextAreaField,
   showDone,
 } from '../../kit';
-import { useClientId } from '../../kit/useClientId';
 import { ApproverField } from './ApproverField';
 
 interface Props {
@@ -181,7 +181,7 @@ export function CancelDialog({
 export function ShortenDialog({ request, onDone, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(WithdrawalFields.extend({ from: DateText }), {
-    id: useClientId(),
+    id: useNewId(),
     from: request.end,
     reason: '',
   });

@@ -88,20 +88,20 @@ export async function repricePendingLeave(
 export async function updateLeaveCosts(
   tx: Db,
   ledger: Ledger,
-  ...rest: [Day[]] | [unknown, Day[]]
+  days: Day[],
 ): Promise<void> {
-  const days = rest.at(-1) as Day[];
   const { company, person } = ledger;
   const ids = ledger.requests
     .filter(
-      ({ type, fromDate: from, toDate: to }) =>
-        isLeave(type) && days.some(day => inRange(day.date, { from, to })),
+      ({ type, status, fromDate: from, toDate: to }) =>
+        status === 'approved' &&
+        isLeave(type) &&
+        days.some(day => inRange(day.date, { from, to })),
     )
     .map(({ id }) => id);
   if (ids.length === 0) return;
   const dearerYears = new Set<number>();
   for (const row of await requestsWithIds(tx, { companyId: company.id, ids })) {
-    if (row.status !== 'approved') continue;
     const cost = await storedCostOf(tx, person, row);
     const givenBack = await tellOfWorkedDays(tx, ledger, row, days);
     if (cost === row.days && givenBack === row.givenBack) continue;

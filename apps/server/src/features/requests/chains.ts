@@ -154,6 +154,7 @@ export class Chains {
   progressOf(row: Chained): ChainProgress {
     return {
       ownerId: row.employeeId,
+      colleagueId: row.colleagueId,
       decided: this.decisionsOn(row).filter(
         ({ revision }) => revision === row.revision,
       ),

@@ -14,7 +14,7 @@ import { loadPerson, type Person } from '../../organisation/people/person';
 import { deputiesAround, standsInNow } from './chains';
 import { deleteDeputy, findDeputy, insertDeputies } from './deputy-queries';
 import type { Inbox } from './list-queries';
-import { rerouteWaiting } from './routing';
+import { rerouteAround } from './routing';
 import { anyHrOf } from '../../platform/schema/requests';
 import {
   type User,
@@ -86,7 +86,7 @@ export async function nameDeputy(
     values: { name, from, to },
     link: { to: 'approvals' },
   });
-  await rerouteWaiting(tx, company, now);
+  await rerouteAround(tx, company, [approverId], now);
   await publish(tx, companyId, 'request', [approverId, deputyId, HR]);
   return { deputy, created: true };
 }
@@ -121,7 +121,7 @@ export async function removeDeputy(
       after: { deputyId: null },
     },
   );
-  await rerouteWaiting(tx, company, now);
+  await rerouteAround(tx, company, [approverId], now);
   await publish(tx, companyId, 'request', [approverId, deputyId, HR]);
 }
 

@@ -12,7 +12,6 @@ import {
   inRange,
   isLeave,
   sharedDates,
-  spanOf,
   sumDays,
   widen,
   workingDaysOf,
@@ -22,16 +21,17 @@ import {
 import { claimOf, scheduleOf, termsOf } from '../../days/leave/claims';
 import { storedCostOf } from '../../days/leave/costs';
 import { changeRequest, standingRequestsOf } from '../../days/leave/queries';
-import { recount } from '../../days/recount';
+import { recountNow } from '../../days/recount';
 import type { Author } from '../../organisation/audit/audit';
 import type { Db } from '../../platform/database/database';
-import { Refusal } from '../../platform/refusal';
+import { groupBy } from '../../platform/database/prepared';
+import { Refusal, orNotFound } from '../../platform/refusal';
 import { auditChange } from './audit';
 import type { Chains } from './chains';
 import { assess, takenOverBy } from './checks';
 import { Dossier } from './dossier';
 import { lapsedRequests, type RequestRow } from './queries';
-import { rerouteWaiting } from './routing';
+import { rerouteAround } from './routing';
 import { swapShifts } from './swaps';
 import { endedAs, notifyAbout, publishChange } from './waiting';
 
@@ -64,14 +64,30 @@ export async function recountFor(
   );
   if (counted.length === 0) return;
   const { company } = chains;
-  const owners = new Set(counted.map(row => chains.person(row.employeeId)));
-  const dates = spanOf(counted.flatMap(row => [row.fromDate, row.toDate]));
-  await recount(tx, company, [...owners], dates, now);
-  const takesAnApproverAway = (row: RequestRow): boolean =>
-    isLeave(row.type) &&
-    approves(chains.person(row.employeeId)) &&
-    inRange(company.today(now), widen(claimOf(row), 1));
-  if (counted.some(takesAnApproverAway)) await rerouteWaiting(tx, company, now);
+  // Never left due, since the next request's balance is read off the stored days.
+  for (const rows of groupBy(
+    counted,
+    row => row.fromDate + row.toDate,
+  ).values()) {
+    const owners = new Set(rows.map(row => chains.person(row.employeeId)));
+    await recountNow(
+      tx,
+      company,
+      [...owners],
+      claimOf(orNotFound(rows[0])),
+      now,
+    );
+  }
+  const approversAway = counted
+    .filter(
+      row =>
+        isLeave(row.type) &&
+        approves(chains.person(row.employeeId)) &&
+        inRange(company.today(now), widen(claimOf(row), 1)),
+    )
+    .map(row => row.employeeId);
+  if (approversAway.length > 0)
+    await rerouteAround(tx, company, approversAway, now);
 }
 
 /** Changes the other records that a request changes once it is approved. */

@@ -40,9 +40,9 @@ export async function impactOf(
   const claim = claimOf(row);
   const { schedule } = dossier.ledgerOf(person);
   const pending = row.status === 'pending';
-  const days = pending ? workingDaysOf(schedule, claim) : [];
-  const others = dossier.standingOf(person).filter(({ id }) => id !== row.id);
   const open = openDatesOf(dossier.company, claim);
+  const days = pending ? workingDaysOf(schedule, { ...claim, ...open }) : [];
+  const others = dossier.standingOf(person).filter(({ id }) => id !== row.id);
   return {
     balances: (await balancesFor(dossier, person, row)).map(balance => {
       const asked = costIn(balance.year, days);

@@ -49,54 +49,6 @@ export function pendingRequestsIn(
     .execute();
 }
 
-export async function pendingRequestIds(
-  db: Db,
-  companyId: string,
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('requests')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('status', '=', 'pending')
-    .orderBy('createdAt')
-    .execute();
-  return rows.map(({ id }) => id);
-}
-
-export async function companiesWithPendingRequests(db: Db): Promise<string[]> {
-  const rows = await db
-    .selectFrom('companies')
-    .select('id')
-    .where(eb =>
-      eb.exists(
-        eb
-          .selectFrom('requests')
-          .select('requests.id')
-          .whereRef('companyId', '=', 'companies.id')
-          .where('status', '=', 'pending'),
-      ),
-    )
-    .execute();
-  return rows.map(({ id }) => id);
-}
-
-/** Moves a request to another inbox, unless a decision got there first. */
-export async function moveWaiting(
-  tx: Db,
-  row: RequestRow,
-  waiting: Pick<RequestRow, 'waitingOn' | 'waitingSeat'>,
-): Promise<boolean> {
-  const moved = await tx
-    .updateTable('requests')
-    .set(waiting)
-    .where('id', '=', row.id)
-    .where('waitingOn', '=', row.waitingOn ?? '')
-    .where(ofCompany('requests', row.companyId))
-    .returning('id')
-    .execute();
-  return moved.length > 0;
-}
-
 export function requestsOfEntry(
   db: Db,
   companyId: string,

@@ -5,13 +5,12 @@ import { publish } from '../../organisation/events/publish';
 import type { Database, Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
 import { giveWay } from '../../platform/tasks/give-way';
-import { Chains } from './chains';
+import { Chains, deputiesAround } from './chains';
 import {
   companiesWithPendingRequests,
   moveWaiting,
   pendingRequestIds,
-  type RequestRow,
-} from './queries';
+} from './routing-queries';
 import {
   callToDecide,
   notifyAbout,
@@ -31,7 +30,7 @@ async function reroute(
   const rows = await requestsWithIds(tx, { companyId: company.id, ids });
   const chains = await Chains.load(tx, company, rows, now);
   const calls: RequestNotice[] = [];
-  const relieved: RequestRow['waitingOn'][] = [];
+  const relieved: (string | null)[] = [];
   for (const row of rows) {
     const [step] = chains.stepsAhead(row);
     const waiting = waitingAt(company.id, step);
@@ -52,13 +51,28 @@ async function reroute(
   await publish(tx, company.id, 'request', relieved);
 }
 
-/** Moves each waiting level to whoever has it now. Call it after a role, status, manager, deputy or the number of levels has changed. */
+/** Moves each waiting level to whoever has it now. Call it after a role, status, manager or the number of levels has changed. */
 export async function rerouteWaiting(
   tx: Db,
   company: Company,
   now: Instant,
 ): Promise<void> {
   for (const ids of chunksOf(await pendingRequestIds(tx, company.id)))
+    await reroute(tx, company, ids, now);
+}
+
+/** The same after some approvers' leave or deputies have changed, for the requests that can come to them. */
+export async function rerouteAround(
+  tx: Db,
+  company: Company,
+  approverIds: readonly string[],
+  now: Instant,
+): Promise<void> {
+  const standInFor = (await deputiesAround(tx, company, now))
+    .filter(row => approverIds.includes(row.deputyId))
+    .map(row => row.approverId);
+  const under = [...approverIds, ...standInFor];
+  for (const ids of chunksOf(await pendingRequestIds(tx, company.id, under)))
     await reroute(tx, company, ids, now);
 }
 

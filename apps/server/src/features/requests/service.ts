@@ -87,8 +87,7 @@ export function editRequest(
     });
     if (before.attachmentRef)
       await releaseAttachment(tx, row.companyId, before.attachmentRef);
-    await recountFor(change, [before]);
-    await recountFor(change, [row]);
+    await recountFor(change, [before, row]);
     await notifyAbout(tx, chains, callToDecide(row, orNotFound(steps[0])));
     await publishChange(tx, chains, row, before);
     return row;

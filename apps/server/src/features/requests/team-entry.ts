@@ -5,8 +5,14 @@ import {
   type TeamRequestFields,
   type TeamRequestPeriod,
 } from '@attendance/contract';
-import type { Instant, Language } from '@attendance/rules';
+import {
+  daysBetween,
+  sends,
+  type Instant,
+  type Language,
+} from '@attendance/rules';
 import { createHash, randomUUID } from 'node:crypto';
+import { DAYS_PER_STEP } from '../../days/recount';
 import { loadCompany } from '../../organisation/company/company';
 import { may, type User } from '../../organisation/permissions/permissions';
 import type { Database, Db } from '../../platform/database/database';
@@ -33,7 +39,7 @@ interface Step {
   endsEntry?: string;
 }
 
-export const enterForTeamTask = defineTask(
+const enterForTeamTask = defineTask(
   'enter-requests',
   async (tx, { author, now, submissions, endsEntry }: Step) => {
     const rows = await enterRequests(tx, author, submissions, now);
@@ -86,6 +92,14 @@ function submissionsOf(
   }));
 }
 
+/** A long request stores many days for each person. */
+function peoplePerStep(period: TeamRequestPeriod): number {
+  const dates = sends(period, 'dates')
+    ? daysBetween(period.start, period.end) + 1
+    : 1;
+  return Math.min(SUBMISSIONS_PER_STEP, Math.ceil(DAYS_PER_STEP / dates));
+}
+
 export async function enterForTeam(
   db: Database,
   { id, companyId, role }: User,
@@ -103,7 +117,7 @@ export async function enterForTeam(
   if (earlier.length > 0) {
     await untilTasksEnd(db, companyId);
   } else {
-    const chunks = chunksOf(submissions, SUBMISSIONS_PER_STEP);
+    const chunks = chunksOf(submissions, peoplePerStep(fields));
     if (chunks.length > 1)
       await checkEntries(db.read, author, submissions, now);
     const steps = chunks.map((chunk, index) => ({
