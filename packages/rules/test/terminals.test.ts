@@ -55,18 +55,24 @@ it('a number matches where its holder worked that day or works now, and a collea
   const terms = startHistory({ branchId: 'a', active: true });
   const moved = {
     terms: changedFrom(terms, '2027-03-10', { branchId: 'b' }),
+    joinDate: '2027-01-01',
     leaveDate: null,
     extraBranchIds: ['c'],
   };
-  const matches = (branch: string, date: string) =>
-    matchByNumber([moved], branch, date) === moved;
+  const matches = (branch: string, date: string, today = '2027-03-20') =>
+    matchByNumber([moved], branch, date, today) === moved;
   expect(
     ['a', 'b', 'c', 'd'].map(branch => matches(branch, '2027-03-09')),
   ).toEqual([true, true, true, false]);
   expect(matches('a', '2027-03-10')).toBe(false);
+  expect(matches('b', '2027-03-09', '2027-03-09')).toBe(false);
   const leaver = { ...moved, leaveDate: '2027-03-01' };
-  expect(matchByNumber([leaver, moved], 'a', '2027-03-02')).toBe(moved);
-  expect(matchByNumber([leaver, moved], 'a', '2027-03-01')).toBeUndefined();
+  expect(matchByNumber([leaver, moved], 'a', '2027-03-02', '2027-03-02')).toBe(
+    moved,
+  );
+  expect(
+    matchByNumber([leaver, moved], 'a', '2027-03-01', '2027-03-02'),
+  ).toBeUndefined();
 });
 
 it('a terminal may owe scans until it has called, or its file has been imported, after the period', () => {

@@ -3,11 +3,11 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { cellAt, findTable } from '../../src/platform/spreadsheets/header';
-import { readSheets } from '../../src/platform/spreadsheets/read';
+import { parseSheets } from '../../src/platform/spreadsheets/parse';
 import { lostDigits, lostLetters } from '../../src/platform/spreadsheets/sheet';
 
 const read = async (file: string | Uint8Array, maxRows = 100) =>
-  (await readSheets(Buffer.from(file), maxRows))[0];
+  parseSheets(Buffer.from(file), maxRows)[0];
 const texts = async (file: string | Uint8Array) =>
   (await read(file)).map(row => [row.number, ...row.cells.map(c => c.text)]);
 const refusalOf = (file: string | Uint8Array, maxRows?: number) =>
@@ -90,12 +90,29 @@ describe('a workbook', () => {
     ]);
   });
 
+  it('gives its few rows among a great many empty ones', async () => {
+    const empty = Array.from({ length: 200_000 }, (_, n) =>
+      n % 2
+        ? `<row r="${n + 2}" ht="15"/>`
+        : `<row r="${n + 2}"><c r="XFD${n + 2}" s="0"/></row>`,
+    );
+    const filled = (row: number) =>
+      `<row r="${row}"><c r="A${row}"><v>7</v></c></row>`;
+    expect(
+      await texts(
+        await withSheetData(filled(1) + empty.join('') + filled(2e9)),
+      ),
+    ).toEqual([
+      [1, '7'],
+      [2e9, '7'],
+    ]);
+  });
+
   it('is refused when it would unpack or spread beyond the limits', async () => {
     const cellIn = (address: string, row: number) =>
       withSheetData(
         `<row r="${row}"><c r="${address}${row}"><v>1</v></c></row>`,
       );
-    expect(await refusalOf(await cellIn('A', 2e9))).toBe('too_many_rows');
     expect(await refusalOf(await cellIn('XFD', 1))).toBe('too_many_columns');
     const padded = zipSync(
       { 'a.xml': new Uint8Array(101 << 20) },

@@ -30,7 +30,7 @@ it.each(['biff2', 'biff5', 'biff8'])(
       ],
       bookType,
     );
-    const { scans, rejected } = await readScanFile(file, {
+    const { scans, rejected } = readScanFile(file, {
       zone: 'Asia/Jakarta',
       serial: 'OURS',
       otherSerials: [],

@@ -29,7 +29,7 @@ async function commanded(fields = {}) {
   };
 }
 
-it("names go out under each person's own PIN, as text, and keep an administrator's rank", async () => {
+it("names go out under each person's own PIN, as text, and with no rank but the one that the terminal has told", async () => {
   const { terminal, add, order, poll } = await commanded();
   await add({ fullName: 'Ali\tPri=14\nC:9:CLEAR DATA', employeeNumber: '008' });
   await terminal.map(
@@ -44,8 +44,8 @@ it("names go out under each person's own PIN, as text, and keep an administrator
   });
   await order({ kind: 'send_people' });
   expect(Object.values(await poll())).toEqual([
-    'DATA UPDATE USERINFO PIN=8\tName=Ali Pri=14 C:9:CLEAR DAT\tPri=0',
-    'DATA UPDATE USERINFO PIN=30\tName=Joko\tPri=0',
+    'DATA UPDATE USERINFO PIN=8\tName=Ali Pri=14 C:9:CLEAR DAT',
+    'DATA UPDATE USERINFO PIN=30\tName=Joko',
     'DATA UPDATE USERINFO PIN=7\tName=Sari\tPri=14',
   ]);
 });

@@ -43,6 +43,8 @@ const LAYOUTS = {
     'Department\tName\tNo.\tDate/Time\tStatus\tLocation ID\tID Number\tVerifyCode\tCardNo\nDapur\tSari\t302\t01/03/2027 07:28:00\tC/In\t1\t\tFP\t\nDapur\tSari\t302\t13/03/2027 17:05:00\tC/Out\t1\t\tFP\t\n',
   'a report with a row for each day':
     'No. ID\tNama\tTanggal\tScan Masuk\tScan Pulang\n302\tSari\t01/03/2027\t07.28\t\n302\tSari\t02/03/2027\t\t-\n302\tSari\t13/03/2027\t\t17:05\n',
+  'a report with numbered scans':
+    'PIN\tNama\tTanggal\tScan 1\tScan 2\tScan 3\n302\tSari\t01-03-2027\t07:28:00\t\t\n302\tSari\t13-03-2027\t\t\t17:05:00\n',
 };
 
 describe.each(Object.entries(RESAVED))('saved %s', (_, resave) => {
@@ -67,6 +69,145 @@ describe.each(Object.entries(RESAVED))('saved %s', (_, resave) => {
       expect(reading.rejected).toEqual([]);
     },
   );
+});
+
+describe('a report', () => {
+  const STANDARD = [
+    'Lap. Detail Absensi',
+    'Waktu Absen;;2027-02-27 ~ 2027-03-02',
+    '27;28;1;2',
+    'ID:;;7;Nama:;;Sari;Dept.:;Toko',
+    '07:3817:33;;21:55;06:0221:58',
+    'ID:;;8;Nama:;;Joko',
+    'ID:;;9;Nama:;;;Dept.:;Toko',
+    ';08:01',
+  ].join('\n');
+  const page = (label: string, pin: number, ...days: string[]) =>
+    [
+      `${label};${pin}`,
+      `Nama;Orang ${pin}`,
+      'Tanggal;Jam Masuk;Jam Pulang;Scan Masuk;Scan Keluar',
+      ...days,
+      'Oleh:;ADMIN',
+    ].join('\n');
+
+  it.each([
+    STANDARD,
+    STANDARD.replace(
+      '2027-02-27 ~ 2027-03-02',
+      '02/27/2027~03/02/2027',
+    ).replaceAll('Nama', 'Name'),
+  ])("of the standard kind runs over a month's end", async file => {
+    const reading = await read(file);
+    expect(keys(reading)).toEqual([
+      '7 2027-02-27 07:38:00',
+      '7 2027-02-27 17:33:00',
+      '7 2027-03-01 21:55:00',
+      '7 2027-03-02 06:02:00',
+      '7 2027-03-02 21:58:00',
+      '9 2027-02-28 08:01:00',
+    ]);
+    expect(new Set(reading.users.map(user => user.name))).toEqual(
+      new Set(['Sari']),
+    );
+    expect(reading.rejected).toEqual([]);
+  });
+
+  it("with a page for each person gives their scans, and names the shift's hours as left out", async () => {
+    const reading = await read(
+      `${page('No. ID', 41, '13/03/2027;07:30;16:00;07:18;16:05')}\n${page('No, ID', 42, '13/03/2027;07:30;16:00;;', '14/03/2027;07:30;16:00;;16:04')}`,
+    );
+    expect(keys(reading)).toEqual([
+      '41 2027-03-13 07:18:00',
+      '41 2027-03-13 16:05:00',
+      '42 2027-03-14 16:04:00',
+    ]);
+    expect(reading).toMatchObject({
+      rejected: [],
+      otherTimes: [
+        { place: 'Jam Masuk', times: 3 },
+        { place: 'Jam Pulang', times: 3 },
+      ],
+    });
+  });
+
+  it('never gives a page whose PIN is unreadable to the person before', async () => {
+    const day = '13/03/2027;;;07:18;';
+    const reading = await read(
+      `${page('No. ID', 41, day)}\n${page('Nomor', 42, day)}`,
+    );
+    expect(keys(reading)).toEqual(['41 2027-03-13 07:18:00']);
+    expect(reading.rejected).toMatchObject([{ row: 9, code: 'bad_pin' }]);
+  });
+
+  it.skipIf(samplesMissing).each([
+    ['report-standard.xls', { 7: 12, 12: 4 }, '10-28 07:38', '11-03 17:00'],
+    ['report-daily-detail.xls', { 41: 7, 42: 5 }, '10-28 07:02', '11-02 16:12'],
+    ['day-rows-no-header.xls', { 5: 4 }, '11-13 07:00', '11-14 18:10'],
+  ])(
+    `such as %s gives its scans (${NEEDS_SAMPLES})`,
+    async (name, counts, first, last) => {
+      const { scans, rejected } = await read(sample(`../sheets/${name}`));
+      const times = scans.map(scan => scan.wallTime).sort();
+      const found = {};
+      for (const { pin } of scans) found[pin] = (found[pin] ?? 0) + 1;
+      expect([found, times[0], times.at(-1), rejected]).toEqual([
+        counts,
+        `2026-${first}:00`,
+        `2026-${last}:00`,
+        [],
+      ]);
+    },
+  );
+});
+
+it('day rows with no header give an in and an out, and a bare date is no scan', async () => {
+  const file = await workbook([
+    [5, new Date('2027-03-12')],
+    [5, new Date('2027-03-13'), '22:00:00', '06:00:00'],
+    [5, new Date('2027-03-15'), null, '18:10'],
+  ]);
+  const reading = await read(file);
+  expect(keys(reading)).toEqual([
+    '5 2027-03-13 22:00:00',
+    '5 2027-03-14 06:00:00',
+    '5 2027-03-15 18:10:00',
+  ]);
+  expect(reading.rejected).toEqual([]);
+});
+
+it.each([
+  ['unnamed_times', [[5, '13/03/2027', '07:00', '18:00', '11:00']]],
+  [
+    'no_scans',
+    [
+      ['PIN', 'Tanggal', 'Jam Masuk'],
+      [5, new Date('2027-03-13'), '07:00'],
+    ],
+  ],
+])('times that may be no scans are refused as %s', async (detail, rows) => {
+  await expect(read(await workbook(rows))).rejects.toMatchObject({
+    kind: { detail },
+  });
+});
+
+it('a time added to any row of any layout is a scan, or is reported', async () => {
+  for (const layout of Object.values(LAYOUTS)) {
+    const separator = layout.includes('\t') ? '\t' : ',';
+    const lines = layout.trimEnd().split('\n');
+    for (const [at, line] of lines.entries()) {
+      const reading = await read(
+        lines.with(at, `${line}${separator}19:41`).join('\n'),
+      );
+      expect(keys(reading)).toEqual(expect.arrayContaining(TWO_SCANS));
+      expect(
+        JSON.stringify([
+          reading.scans.map(scan => scan.wallTime),
+          reading.rejected,
+        ]),
+      ).toContain('19:41');
+    }
+  }
 });
 
 it('a workbook is read from its date cells, on every sheet', async () => {

@@ -41,7 +41,10 @@ it('a preview tells what the import will do, and saves nothing', async () => {
     await terminal.pins('all'),
     await terminal.log(),
   ]).toEqual([[], [], []]);
-  expect(await terminal.upload(FILE)).toEqual(preview);
+  expect(await terminal.upload(FILE)).toEqual({
+    ...preview,
+    importId: expect.any(String),
+  });
   expect(await punches()).toEqual(['03-01 in 07:50', '03-01 out 17:00']);
   expect((await terminal.read()).status).toBe('files');
 });

@@ -2,7 +2,10 @@ import { isPin } from '@attendance/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readFingerspot } from '../../src/features/terminals/readers/fingerspot';
-import { readGeneric } from '../../src/features/terminals/readers/generic';
+import {
+  itemsOf,
+  readGeneric,
+} from '../../src/features/terminals/readers/generic';
 import { readHikvision } from '../../src/features/terminals/readers/hikvision';
 import {
   linesOf,
@@ -29,7 +32,7 @@ const attlog = (body: Buffer) => readAttlog(linesOf(body), WIB);
 const operlog = (body: Buffer) => readOperlog(linesOf(body), WIB);
 const fingerspot = (body: Buffer) => readFingerspot('realtime_glog', body, WIB);
 const hikvision = (body: Buffer) => readHikvision(body, WIB);
-const generic = (body: Buffer) => readGeneric(body, WIB);
+const generic = (body: Buffer) => readGeneric(itemsOf(body) ?? [], WIB);
 const json = (value: unknown) => Buffer.from(JSON.stringify(value));
 
 const MESSAGES = [
@@ -144,6 +147,15 @@ describe('Hikvision', () => {
       hikvision(hikvisionEvent('/', '1042', ISO, code).payload),
     ).toMatchObject({ scans: [], rejected: [] });
   });
+
+  it.each([2, 156, 159, 179, 181, 190])(
+    'takes sub-event %i for a scan',
+    code => {
+      expect(
+        hikvision(hikvisionEvent('/', '1042', ISO, code).payload).scans,
+      ).toMatchObject([SCAN]);
+    },
+  );
 
   it('finds the event behind a picture', () => {
     const picture = Buffer.from(

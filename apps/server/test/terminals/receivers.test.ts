@@ -172,7 +172,13 @@ it('Fingerspot is acknowledged by headers and an empty body, on any path', async
     expect(await terminal.send(request)).toMatchObject({
       statusCode: 200,
       body: '',
-      headers: { response_code: 'OK', trans_id: '1' },
+      headers: {
+        response_code:
+          request.headers.request_code === 'receive_cmd'
+            ? 'ERROR_NO_CMD'
+            : 'OK',
+        trans_id: '1',
+      },
     });
   }
   expect(await punches()).toEqual(['03-01 in 07:50', '03-01 out 17:00']);
@@ -422,6 +428,29 @@ describe('problems from the field', () => {
       expect(reply.statusCode).toBe(200);
     }
     expect(await punches()).toEqual(['03-01 in 07:50', '03-01 out 17:00']);
+  });
+
+  it('an unknown Hikvision event that names an employee is shown to HR, and not counted', async () => {
+    const { terminal, hr, punches } = await siteInTheEvening({
+      kind: 'hikvision',
+    });
+    for (const time of ['07:50', '17:00'])
+      await terminal.send(
+        hikvisionEvent(
+          terminal.pushPath,
+          '7',
+          `2027-03-01T${time}:00+07:00`,
+          250,
+        ),
+      );
+    expect(await punches()).toEqual([]);
+    expect(await terminal.log()).toMatchObject([
+      { code: 'unknown_event', text: 'PIN 7, 2027-03-01T17:00:00+07:00, #250' },
+      { code: 'unknown_event' },
+    ]);
+    expect((await hr.call(noticeCalls.list)).items).toMatchObject([
+      { code: 'terminal_unknown_event' },
+    ]);
   });
 
   it('a terminal that is online but delivers nothing shows contact, scans and rejects apart', async () => {

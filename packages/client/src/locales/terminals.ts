@@ -29,6 +29,11 @@ export const terminals = {
     "Optional. A terminal sends its whole history, and earlier scans are held. Without a date, the company's start date applies.",
     'Opsional. Mesin mengirim seluruh riwayatnya, dan scan yang lebih lama ditahan. Jika kosong, tanggal mulai perusahaan yang berlaku.',
   ],
+  movedOn: ['Moved there on', 'Dipindahkan ke sana pada'],
+  movedOnHint: [
+    "Leave it empty if it stood there all along. Its scans in open months are then read again, on that branch's clock and for its people.",
+    'Kosongkan jika mesin memang di sana sejak awal. Scan di periode yang masih terbuka lalu dibaca ulang, menurut jam dan karyawan cabang itu.',
+  ],
   active: ['In use', 'Sedang dipakai'],
   activeHint: [
     'When off, it is treated as unregistered and keeps its scans to itself.',
@@ -336,6 +341,14 @@ export const terminals = {
         'Rejected: unreadable message',
         'Ditolak: pesan tidak terbaca',
       ],
+      unused_time: [
+        'Not used: a time outside the scan columns',
+        'Tidak dipakai: jam di luar kolom scan',
+      ],
+      unknown_event: [
+        'Not counted: unknown kind of event',
+        'Tidak dihitung: jenis kejadian tidak dikenal',
+      ],
       clock_set: ['Clock set', 'Jam diubah'],
       wrong_clock: [
         'Scan with an impossible date',
@@ -365,8 +378,8 @@ export const terminals = {
       'Pilih mesinnya, lalu berkasnya',
     ],
     hint: [
-      'attlog.dat, a GLog file, or a Fingerspot or Solution export as text, CSV or Excel. Up to 20 MB. You see a preview first.',
-      'attlog.dat, berkas GLog, atau ekspor Fingerspot atau Solution berupa teks, CSV, atau Excel. Maksimal 20 MB. Pratinjau ditampilkan lebih dulu.',
+      'attlog.dat, a GLog file, a standard or daily report, or a Fingerspot or Solution export as text, CSV or Excel. Up to 20 MB. You see a preview first.',
+      'attlog.dat, berkas GLog, laporan standar atau harian, atau ekspor Fingerspot atau Solution berupa teks, CSV, atau Excel. Maksimal 20 MB. Pratinjau ditampilkan lebih dulu.',
     ],
     preview: ['Nothing is saved yet.', 'Belum ada yang disimpan.'],
     dates: ['Dates', 'Rentang tanggal'],
@@ -389,8 +402,24 @@ export const terminals = {
       'Scan dari mesin {{serial}} tidak disertakan: {{scans}}. Impor berkas ini di mesin itu juga.',
     ],
     rejected: [
-      'Rows that could not be read: {{rejected}}',
-      'Baris yang tidak terbaca: {{rejected}}',
+      'Rows or times that will not be imported: {{rejected}}',
+      'Baris atau jam yang tidak akan diimpor: {{rejected}}',
+    ],
+    otherTimes: [
+      'These times are shift hours or summaries, and are left out: {{places}}.',
+      'Jam berikut adalah jam kerja atau ringkasan, jadi tidak diimpor: {{places}}.',
+    ],
+    past: ['Earlier imports', 'Impor sebelumnya'],
+    file: ['File', 'Berkas'],
+    undo: ['Undo import', 'Batalkan impor'],
+    undoTitle: ['Undo the import of {{file}}?', 'Batalkan impor {{file}}?'],
+    undoHint: [
+      'Its scans are removed from {{terminal}}, and their days are counted again. Scans that the terminal sent itself, or that another file holds, stay.',
+      'Scan dari berkas ini dihapus dari {{terminal}}, dan harinya dihitung ulang. Scan yang dikirim mesin sendiri, atau yang ada di berkas lain, tetap ada.',
+    ],
+    undone: [
+      'Import undone. Scans removed: {{removed}}.',
+      'Impor dibatalkan. Scan dihapus: {{removed}}.',
     ],
     row: ['Row {{row}}', 'Baris {{row}}'],
     save: ['Import {{count}} scans', 'Impor {{count}} scan'],

@@ -3,3 +3,5 @@ export * from './issues';
 export * from './pins';
 export * from './setup';
 export * from './summary';
+export * from './form';
+export * from '../ids';

@@ -119,12 +119,3 @@ export function describeCaller(
     draft: { kind, serial: caller.masked ? '' : serial },
   };
 }
-
-/** What a terminal's form opens with. */
-export function terminalDraft(
-  known: Partial<TerminalFields> = {},
-): TerminalFields {
-  const { name = '', branchId = '', serial = '', kind = 'zkteco' } = known;
-  const { startsOn = null, active = true } = known;
-  return { name, branchId, serial, kind, startsOn, active };
-}

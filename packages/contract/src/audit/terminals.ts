@@ -26,6 +26,10 @@ export const terminalActions = {
       'Imported a file for the terminal {{name}}. New scans: {{added}}',
       'Mengimpor berkas mesin {{name}}: {{added}} scan baru',
     ],
+    undo_import: [
+      'Undid an import for the terminal {{name}}. Scans removed: {{count}}',
+      'Membatalkan impor mesin {{name}}: {{count}} scan dihapus',
+    ],
     map_pin: [
       'Set who has PIN {{pin}} on the terminal {{name}}',
       'Menetapkan pemilik PIN {{pin}} di mesin {{name}}',

@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { endpoints } from '../core/endpoint';
-import { ById, InstantText, Paging, pageOf, text } from '../core/fields';
-import { MAX_SCAN_FILE_BYTES, ScanImport, ScanImportOptions } from './imports';
+import { ById, Id, InstantText, Paging, pageOf } from '../core/fields';
 import {
+  MAX_SCAN_FILE_BYTES,
+  PastImport,
+  ScanImport,
+  ScanImportOptions,
+} from './imports';
+import {
+  AddressDecision,
   HeldScan,
   HeldScanDecision,
   HeldScanFilter,
@@ -12,10 +18,11 @@ import {
 } from './scans';
 import {
   NewCommand,
+  NewTerminal,
   Terminal,
+  TerminalChange,
   TerminalCommand,
   TerminalDetail,
-  TerminalFields,
   TerminalLogEntry,
   UnregisteredTerminal,
 } from './terminal';
@@ -40,7 +47,7 @@ export const terminalCalls = endpoints({
     path: '/admin/terminals',
     summary: 'Register a terminal',
     access: 'hr',
-    body: TerminalFields,
+    body: NewTerminal,
     response: TerminalDetail,
     creates: true,
   },
@@ -61,8 +68,9 @@ export const terminalCalls = endpoints({
     ...acts,
     method: 'PATCH',
     path: '/admin/terminals/:id',
-    summary: 'Change a terminal, or switch it off',
-    body: TerminalFields.partial(),
+    summary:
+      'Change a terminal, or switch it off. A new branch re-reads its scans in open months.',
+    body: TerminalChange,
     response: TerminalDetail,
   },
   renewSecret: {
@@ -81,10 +89,7 @@ export const terminalCalls = endpoints({
     path: '/admin/terminals/:id/addresses',
     summary:
       'Trust an address or its range and apply its scans, or forget it and set them aside',
-    body: z.object({
-      address: text(100),
-      action: z.enum(['trust', 'trust_range', 'forget']),
-    }),
+    body: AddressDecision,
     response: Settled,
   },
   log: {
@@ -121,6 +126,21 @@ export const terminalCalls = endpoints({
     query: ScanImportOptions,
     upload: { files: { file: 1 }, maxBytes: MAX_SCAN_FILE_BYTES },
     response: ScanImport,
+  },
+  imports: {
+    ...reads,
+    path: '/admin/terminal-imports',
+    summary: "The last year's imports, newest first",
+    query: Paging.extend({ terminalId: Id.optional() }),
+    response: pageOf(PastImport),
+  },
+  undoImport: {
+    method: 'DELETE',
+    path: '/admin/terminal-imports/:importId',
+    summary: 'Remove the scans that only this import brought',
+    access: 'hr',
+    params: z.object({ importId: Id }),
+    response: z.object({ removed: z.number() }),
   },
   pins: {
     ...reads,

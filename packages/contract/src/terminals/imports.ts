@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { DateText, Flag, Id } from '../core/fields';
+import { DateText, Flag, Id, InstantText } from '../core/fields';
 import { refusals } from '../core/refusals';
+import { REJECTION_CODES } from './terminal';
 
 export const MAX_SCAN_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_SCAN_FILE_ROWS = 200_000;
@@ -15,6 +16,8 @@ export const ScanImportOptions = z.object({
 export type ScanImportOptions = z.output<typeof ScanImportOptions>;
 
 export const ScanImport = z.object({
+  /** What undoes it. A preview has none. */
+  importId: Id.nullable(),
   /** Rows read. */
   scans: z.number(),
   /** New scans, held ones included. */
@@ -36,17 +39,33 @@ export const ScanImport = z.object({
   ),
   /** Rows that name another terminal's serial number, and were left out. */
   otherTerminals: z.array(z.object({ serial: z.string(), scans: z.number() })),
+  /** Times that are no scans, such as a shift's hours, by the heading or sheet that holds them. */
+  otherTimes: z.array(z.object({ place: z.string(), times: z.number() })),
+  /** Rows that could not be read, and times that nothing explains. */
   rejected: z.number(),
-  /** The first 50 rows that could not be read. */
+  /** The first 50 of them. */
   rejectedRows: z.array(
     z.object({
       row: z.number(),
-      code: z.enum(['bad_pin', 'bad_time', 'bad_message']),
+      code: z.enum(REJECTION_CODES),
       text: z.string(),
     }),
   ),
 });
 export type ScanImport = z.output<typeof ScanImport>;
+
+export const PastImport = z.object({
+  importId: Id,
+  terminalId: Id,
+  terminalName: z.string(),
+  fileName: z.string(),
+  scans: z.number(),
+  added: z.number(),
+  from: DateText.nullable(),
+  to: DateText.nullable(),
+  at: InstantText,
+});
+export type PastImport = z.output<typeof PastImport>;
 
 const invalid = { status: 400, code: 'invalid' };
 
@@ -70,6 +89,13 @@ export const scanFileRefusals = refusals({
     wording: [
       'Excel seems to have swapped days and months: row {{row}} is now dated {{text}}. Export the file again, without opening it in Excel. If its dates are right, save it as CSV.',
       'Excel tampaknya menukar tanggal dan bulan: baris {{row}} kini bertanggal {{text}}. Ekspor ulang berkasnya tanpa membukanya di Excel. Jika tanggalnya benar, simpan sebagai CSV.',
+    ],
+  },
+  unnamed_times: {
+    ...invalid,
+    wording: [
+      'Row {{row}} has several times, and no header says which are scans. Add one above them: PIN, Tanggal, Scan Masuk, Scan Pulang.',
+      'Baris {{row}} memuat beberapa jam, tanpa judul kolom yang menunjukkan mana yang scan. Tambahkan di atasnya: PIN, Tanggal, Scan Masuk, Scan Pulang.',
     ],
   },
   ruined_pin: {

@@ -1,6 +1,13 @@
 import { HOLDS, isPin } from '@attendance/rules';
 import { z } from 'zod';
-import { DateText, Id, InstantText, Paging, saying } from '../core/fields';
+import {
+  DateText,
+  Id,
+  InstantText,
+  Paging,
+  saying,
+  text,
+} from '../core/fields';
 
 export const Pin = z
   .string()
@@ -85,3 +92,9 @@ export const HeldScanDecision = z.object({
   ids: z.array(z.int()).min(1).max(500).optional(),
 });
 export type HeldScanDecision = z.output<typeof HeldScanDecision>;
+
+export const AddressDecision = z.object({
+  address: text(100),
+  action: z.enum(['trust', 'trust_range', 'forget']),
+});
+export type AddressDecision = z.output<typeof AddressDecision>;

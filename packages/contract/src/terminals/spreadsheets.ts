@@ -40,8 +40,8 @@ export const sheetRefusals = refusals({
   heavy_workbook: {
     ...invalid,
     wording: [
-      'This .xls is too large to read, or is damaged. Open it and save it as .xlsx or CSV.',
-      'Berkas .xls ini terlalu besar untuk dibaca, atau rusak. Buka, lalu simpan sebagai .xlsx atau CSV.',
+      'This file is too large to read, or is damaged. Open it and save it as CSV, or split it.',
+      'Berkas ini terlalu besar untuk dibaca, atau rusak. Buka, lalu simpan sebagai CSV, atau pecah.',
     ],
   },
   open_quote: {

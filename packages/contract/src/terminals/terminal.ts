@@ -29,6 +29,15 @@ export const TerminalFields = z.object({
 });
 export type TerminalFields = z.output<typeof TerminalFields>;
 
+export const NewTerminal = TerminalFields.extend({ id: Id.optional() });
+export type NewTerminal = z.output<typeof NewTerminal>;
+
+export const TerminalChange = TerminalFields.partial().extend({
+  /** The day on which it was moved to `branchId`. Without it, it has stood there all along. */
+  from: DateText.optional(),
+});
+export type TerminalChange = z.output<typeof TerminalChange>;
+
 export const Terminal = z.object({
   ...TerminalFields.shape,
   id: Id,
@@ -78,10 +87,18 @@ export const UnregisteredTerminal = z.object({
 });
 export type UnregisteredTerminal = z.output<typeof UnregisteredTerminal>;
 
-export const TERMINAL_LOG_CODES = [
+/** Why something that a terminal sent, or a file held, did not become a scan. */
+export const REJECTION_CODES = [
   'bad_pin',
   'bad_time',
   'bad_message',
+  'unused_time',
+  'unknown_event',
+] as const;
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+export const TERMINAL_LOG_CODES = [
+  ...REJECTION_CODES,
   'clock_set',
   'wrong_clock',
   'wrong_zone',

@@ -1,6 +1,6 @@
-import type { Employment } from '../days/schedule';
+import { employedOn, type Employment } from '../days/employment';
 import type { LocalDate } from '../time/calendar';
-import { latestValue, valueOn } from '../time/history';
+import { valueOn } from '../time/history';
 
 /** Letters and digits, with the punctuation that employee numbers have. Nothing that could end a command's field. */
 export function isPin(text: string): boolean {
@@ -15,27 +15,37 @@ export function pinKey(text: string): string {
 
 interface Posted extends Employment {
   extraBranchIds: readonly string[];
+  /** The dates on which they are lent, where those matter. */
+  lendings?: readonly { date: LocalDate; branchId: string }[];
 }
 
-export function hasLeft(
-  { leaveDate, terms }: Employment,
+/** A newcomer joins later. Between two periods of employment, someone is a leaver. */
+export function employmentOn(
+  person: Employment,
   date: LocalDate,
-): boolean {
-  return (
-    (leaveDate !== null && date > leaveDate) || !valueOn(terms, date).active
-  );
+): 'employee' | 'newcomer' | 'leaver' {
+  if (date < (person.earlierPeriods?.[0]?.from ?? person.joinDate))
+    return 'newcomer';
+  return employedOn(person, date) && valueOn(person.terms, date).active
+    ? 'employee'
+    : 'leaver';
 }
 
-/** Today's branch counts for earlier dates too, so that mending a wrong branch mends its held scans. */
+export function hasLeft(person: Employment, date: LocalDate): boolean {
+  return employmentOn(person, date) === 'leaver';
+}
+
+/** Today's branch counts for earlier dates too, so that mending a wrong branch mends its held scans. A planned one waits. */
 export function worksAt(
-  { terms, extraBranchIds }: Posted,
+  { terms, extraBranchIds, lendings = [] }: Posted,
   branchId: string,
   date: LocalDate,
+  today: LocalDate = date,
 ): boolean {
-  const own = [valueOn(terms, date), latestValue(terms)];
   return (
-    own.some(each => each.branchId === branchId) ||
-    extraBranchIds.includes(branchId)
+    [date, today].some(day => valueOn(terms, day).branchId === branchId) ||
+    extraBranchIds.includes(branchId) ||
+    lendings.some(lent => lent.date === date && lent.branchId === branchId)
   );
 }
 
@@ -44,8 +54,9 @@ export function matchByNumber<Person extends Posted>(
   holders: readonly Person[],
   branchId: string,
   date: LocalDate,
+  today: LocalDate,
 ): Person | undefined {
-  const here = holders.filter(person => worksAt(person, branchId, date));
+  const here = holders.filter(person => worksAt(person, branchId, date, today));
   const employed = here.filter(person => !hasLeft(person, date));
   const candidates = employed.length > 0 ? employed : here;
   return candidates.length === 1 ? candidates[0] : undefined;

@@ -16,6 +16,7 @@ import {
   useUrlState,
 } from '../../kit';
 import { ImportPreview } from './ImportPreview';
+import { PastImports } from './PastImports';
 
 /** A file has no serial number of its own, so HR says which terminal it is from. */
 export function ImportAnywhere(): ReactNode {
@@ -46,11 +47,14 @@ export function ImportAnywhere(): ReactNode {
             {id ? (
               <ImportPanel key={id} terminalId={id} />
             ) : (
-              <EmptyState
-                icon={FileUp}
-                title={t('terminals.import.pickFirst')}
-                hint={t('terminals.import.hint')}
-              />
+              <>
+                <EmptyState
+                  icon={FileUp}
+                  title={t('terminals.import.pickFirst')}
+                  hint={t('terminals.import.hint')}
+                />
+                <PastImports />
+              </>
             )}
           </>
         )
@@ -101,6 +105,7 @@ export function ImportPanel({
           busy={preview.isPending}
           progress={progress}
         />
+        <PastImports terminalId={id} onUndone={save.reset} />
       </>
     );
   }

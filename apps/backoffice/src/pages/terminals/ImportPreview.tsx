@@ -60,6 +60,15 @@ export function ImportPreview({ result, onDateOrder }: Props): ReactNode {
           {t('terminals.import.other', other)}
         </Note>
       ))}
+      {result.otherTimes.length > 0 && (
+        <Note tone="info">
+          {t('terminals.import.otherTimes', {
+            places: result.otherTimes
+              .map(({ place, times }) => `${place} (${number(times)})`)
+              .join(', '),
+          })}
+        </Note>
+      )}
       {rejected > 0 && (
         <Note tone="bad" title={t('terminals.import.rejected', { rejected })}>
           <List size="sm">

@@ -1,5 +1,5 @@
-import { terminalDraft, useSchemaForm, useWrite } from '@attendance/client';
-import { TerminalFields, terminalCalls } from '@attendance/contract';
+import { useTerminalForm } from '@attendance/client';
+import type { TerminalFields } from '@attendance/contract';
 import { TERMINAL_KINDS } from '@attendance/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,22 +24,14 @@ interface Props {
 export function TerminalDialog({ id, draft, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const form = useSchemaForm(TerminalFields, terminalDraft(draft));
-  const create = useWrite(terminalCalls.create, {
-    onSuccess: added => navigate(`/terminals/${added.id}`),
-  });
-  const update = useWrite(terminalCalls.update, {
-    onSuccess: () => showDone(),
-  });
+  const { form, changesBranch, save } = useTerminalForm(id, draft, saved =>
+    id ? showDone() : navigate(`/terminals/${saved.id}`),
+  );
   return (
     <FormDialog
       title={t(id ? 'terminals.edit' : 'terminals.add')}
       form={form}
-      onSubmit={body =>
-        id
-          ? update.mutateAsync({ params: { id }, body })
-          : create.mutateAsync({ body })
-      }
+      onSubmit={save.mutateAsync}
       onClose={onClose}
     >
       <TextField
@@ -49,6 +41,14 @@ export function TerminalDialog({ id, draft, onClose }: Props): ReactNode {
         data-autofocus
       />
       <BranchField form={form} name="branchId" label={t('common.branch')} />
+      {changesBranch && (
+        <DateField
+          form={form}
+          name="from"
+          label={t('terminals.movedOn')}
+          description={t('terminals.movedOnHint')}
+        />
+      )}
       <SelectField
         form={form}
         name="kind"

@@ -8,12 +8,9 @@ import type { Database } from '../../platform/database/database';
 import {
   handOverCommands,
   recordResults,
-} from '../../features/terminals/commands';
-import {
-  heartbeat,
-  receive,
-  type Contact,
-} from '../../features/terminals/contact';
+} from '../../features/terminals/polls';
+import { heartbeat, type Contact } from '../../features/terminals/contact';
+import { receiveLines } from '../../features/terminals/pushes';
 import {
   linesOf,
   readAttlog,
@@ -82,10 +79,11 @@ async function upload(
     return 'OK';
   }
   const lines = linesOf(body);
-  await receive(
+  await receiveLines(
     db,
     contact,
-    (table === 'ATTLOG' ? readAttlog : readOperlog)(lines, contact.zone),
+    lines,
+    table === 'ATTLOG' ? readAttlog : readOperlog,
   );
   // Rejects and repeats count too: given less, a terminal sends the batch for ever.
   return `OK: ${lines.length}`;
@@ -111,6 +109,6 @@ export async function answerIclock(
   if (path === 'getrequest' && trusted)
     return (await handOverCommands(db, terminal, now)) || 'OK';
   if (path === 'devicecmd' && trusted)
-    await recordResults(db, terminal, readCommandResults(body));
+    await recordResults(db, terminal, readCommandResults(body), now);
   return 'OK';
 }

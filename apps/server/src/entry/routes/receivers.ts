@@ -2,16 +2,15 @@ import { terminalRefusals } from '@attendance/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, orNotFound } from '../../platform/refusal';
 import {
-  receive,
   recognise,
   recogniseSerial,
   secretKey,
   type Contact,
 } from '../../features/terminals/contact';
 import { ICLOCK_PATHS, answerIclock } from './iclock';
-import { countsOf } from '../../features/terminals/intake';
+import { receive, receiveLines } from '../../features/terminals/pushes';
 import { readFingerspot } from '../../features/terminals/readers/fingerspot';
-import { readGeneric } from '../../features/terminals/readers/generic';
+import { itemsOf, readGeneric } from '../../features/terminals/readers/generic';
 import { readHikvision } from '../../features/terminals/readers/hikvision';
 
 declare module 'fastify' {
@@ -101,7 +100,9 @@ export function terminalReceivers(app: FastifyInstance): void {
       readFingerspot(String(code), bodyOf(request), contact.zone),
     );
     if (transaction !== undefined) void reply.header('trans_id', transaction);
-    return reply.header('response_code', 'OK').send();
+    // To a poll, OK would announce a command, and none is ever sent.
+    const answer = code === 'receive_cmd' ? 'ERROR_NO_CMD' : 'OK';
+    return reply.header('response_code', answer).send();
   });
 
   const bySecret = onlyFor(async ({ params: { secret = '' }, ip }) =>
@@ -113,8 +114,8 @@ export function terminalReceivers(app: FastifyInstance): void {
       await receive(db, contact, readHikvision(bodyOf(request), contact.zone));
       return reply.type('text/plain').send('OK');
     }
-    const reading = readGeneric(bodyOf(request), contact.zone);
-    if (!reading) throw new Refusal(terminalRefusals.bad_push);
-    return countsOf(reading, await receive(db, contact, reading));
+    const items = itemsOf(bodyOf(request));
+    if (!items) throw new Refusal(terminalRefusals.bad_push);
+    return receiveLines(db, contact, items, readGeneric);
   });
 }

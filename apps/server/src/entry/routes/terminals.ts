@@ -1,5 +1,5 @@
 import { terminalCalls } from '@attendance/contract';
-import { toIso } from '@attendance/rules';
+import { toIso, type Instant } from '@attendance/rules';
 import type { FastifyInstance } from 'fastify';
 import { companyScope, type Caller } from '../../organisation/accounts/callers';
 import { loadCompany } from '../../organisation/company/company';
@@ -8,27 +8,32 @@ import { mapPage } from '../../platform/database/paging';
 import { orNotFound } from '../../platform/refusal';
 import { route } from '../http/route';
 import { pageOfCommands } from '../../features/terminals/command-queries';
-import { queueCommand, toCommand } from '../../features/terminals/commands';
+import { queueCommand } from '../../features/terminals/commands';
+import { pageOfHeldScans } from '../../features/terminals/held-queries';
 import {
   decideAddress,
   decideHeld,
   toHeldScan,
 } from '../../features/terminals/holds';
-import { importScans } from '../../features/terminals/importing';
+import { pageOfImports } from '../../features/terminals/import-queries';
+import { importScans, toPastImport } from '../../features/terminals/importing';
 import { pageOfLog } from '../../features/terminals/log-queries';
-import { listPins, mapPins } from '../../features/terminals/pins';
+import { mapPins } from '../../features/terminals/map-pins';
+import { listPins } from '../../features/terminals/pins';
+import { toCommand } from '../../features/terminals/polls';
 import {
   findTerminal,
   pageOfTerminals,
   type TerminalRow,
 } from '../../features/terminals/queries';
-import { pageOfHeldScans } from '../../features/terminals/scan-queries';
 import {
   changeTerminal,
   clearClockWarning,
   registerTerminal,
   renewSecret,
 } from '../../features/terminals/service';
+import { loadSite, type Site } from '../../features/terminals/site';
+import { undoImport } from '../../features/terminals/undo-import';
 import {
   listCallers,
   toDetail,
@@ -39,6 +44,7 @@ import { requiredFile } from '../../platform/uploads';
 interface Aimed {
   caller: Caller;
   params: { id: string };
+  now: Instant;
 }
 
 async function terminalOf(
@@ -52,6 +58,11 @@ async function terminalOf(
 
 export function terminalRoutes(app: FastifyInstance): void {
   const { db } = app.services;
+  const siteOf = ({
+    caller: { companyId },
+    params: { id },
+    now,
+  }: Aimed): Promise<Site> => loadSite(db.read, { companyId, id }, now);
   const change = <Result>(
     call: Aimed,
     work: (tx: Db, terminal: TerminalRow) => Promise<Result>,
@@ -74,12 +85,23 @@ export function terminalRoutes(app: FastifyInstance): void {
     next: null,
   }));
 
-  route(app, terminalCalls.create, async ({ caller, body, request, now }) => {
-    const terminal = await db.write(companyScope(caller), tx =>
-      registerTerminal(tx, caller, body, now),
-    );
-    return toDetail(db.read, terminal, request, now);
-  });
+  route(
+    app,
+    terminalCalls.create,
+    async ({ caller, body, request, reply, now }) => {
+      const terminal = await db.write(companyScope(caller), async tx => {
+        const stored =
+          body.id &&
+          (await findTerminal(tx, {
+            companyId: caller.companyId,
+            id: body.id,
+          }));
+        if (stored) void reply.code(200);
+        return stored || registerTerminal(tx, caller, body, now);
+      });
+      return toDetail(db.read, terminal, request, now);
+    },
+  );
 
   route(app, terminalCalls.read, async call =>
     toDetail(db.read, await terminalOf(db.read, call), call.request, call.now),
@@ -106,22 +128,16 @@ export function terminalRoutes(app: FastifyInstance): void {
     ),
   );
 
-  route(app, terminalCalls.decideAddress, call =>
-    change(call, (tx, terminal) =>
-      decideAddress(tx, call.caller, terminal, call.body, call.now),
-    ),
+  route(app, terminalCalls.decideAddress, async call =>
+    decideAddress(db, call.caller, await siteOf(call), call.body),
   );
 
-  route(app, terminalCalls.decideHeld, call =>
-    change(call, (tx, terminal) =>
-      decideHeld(tx, call.caller, terminal, call.body, call.now),
-    ),
+  route(app, terminalCalls.decideHeld, async call =>
+    decideHeld(db, call.caller, await siteOf(call), call.body),
   );
 
-  route(app, terminalCalls.command, call =>
-    change(call, (tx, terminal) =>
-      queueCommand(tx, call.caller, terminal, call.body, call.now),
-    ),
+  route(app, terminalCalls.command, async call =>
+    queueCommand(db, call.caller, await siteOf(call), call.body),
   );
 
   route(app, terminalCalls.commands, async call =>
@@ -149,24 +165,33 @@ export function terminalRoutes(app: FastifyInstance): void {
     }));
   });
 
-  route(app, terminalCalls.import, async call => {
-    const { caller, files, query, now } = call;
-    return importScans(
+  route(app, terminalCalls.import, async call =>
+    importScans(
       db,
-      caller,
-      await terminalOf(db.read, call),
-      requiredFile(files.file).bytes,
-      query,
-      now,
-    );
-  });
+      call.caller,
+      await siteOf(call),
+      requiredFile(call.files.file),
+      call.query,
+    ),
+  );
+
+  route(app, terminalCalls.imports, async ({ caller, query }) =>
+    mapPage(
+      await pageOfImports(db.read, caller.companyId, query),
+      toPastImport,
+    ),
+  );
+
+  route(app, terminalCalls.undoImport, ({ caller, params, now }) =>
+    undoImport(db, caller, params.importId, now),
+  );
 
   route(app, terminalCalls.pins, async ({ caller, query, now }) =>
     listPins(db.read, await loadCompany(db.read, caller.companyId), query, now),
   );
 
   route(app, terminalCalls.mapPins, ({ caller, body, now }) =>
-    db.write(companyScope(caller), tx => mapPins(tx, caller, body.items, now)),
+    mapPins(db, caller, body.items, now),
   );
 
   route(app, terminalCalls.heldScans, async ({ caller, query }) =>

@@ -28,10 +28,12 @@ export const dueCommands = prepared((db, args: TerminalRef & { now: number }) =>
 export function unsentCommands(
   db: Db,
   terminal: TerminalRef,
+  texts: string[],
 ): Promise<CommandRow[]> {
   return commandsOf(db, terminal)
     .where('dueAt', 'is not', null)
     .where('tries', '=', 0)
+    .where('text', 'in', texts)
     .execute();
 }
 

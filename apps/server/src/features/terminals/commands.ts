@@ -1,16 +1,10 @@
+import { terminalRefusals, type NewCommand } from '@attendance/contract';
 import {
-  terminalRefusals,
-  type NewCommand,
-  type TerminalCommand,
-} from '@attendance/contract';
-import {
-  MINUTE,
   addDays,
   hasLeft,
   instantAt,
   isPin,
   pinKey,
-  toIso,
   worksAt,
   type Instant,
   type LocalDate,
@@ -18,29 +12,28 @@ import {
 import { audit, type Author } from '../../organisation/audit/audit';
 import { loadCompany } from '../../organisation/company/company';
 import type { Database, Db } from '../../platform/database/database';
-import { groupBy } from '../../platform/database/prepared';
+import { chunksOf, groupBy } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
-import { everyone, type Person } from '../../organisation/people/person';
+import { giveWay } from '../../platform/tasks/give-way';
+import { defineTask, runTask } from '../../platform/tasks/tasks';
+import {
+  everyone,
+  loadPeople,
+  type Person,
+} from '../../organisation/people/person';
 import { terminalChanged } from './apply';
 import {
-  dueCommands,
   insertCommands,
   unsentCommands,
-  updateCommand,
   type CommandRow,
 } from './command-queries';
-import { PinBook } from './pin-book';
-import { allPins, pinsOfPerson } from './pin-queries';
-import type { TerminalRef, TerminalRow } from './queries';
+import { PINS_PER_STEP, PinBook } from './pin-book';
+import { pinsOfPeople, pinsOfPerson } from './pin-queries';
+import type { TerminalRef } from './queries';
 import { plainText } from './readers/reading';
-import type { CommandResult } from './readers/zkteco';
-import { heldScansOf } from './scan-queries';
+import { loadSite, type Site } from './site';
 
 const MAX_NAME_LENGTH = 24;
-const MAX_TRIES = 3;
-const RETRY_AFTER = 10 * MINUTE;
-const MAX_RESULTS = 200;
-const NO_SUCH_USER = -10;
 const DELETE_USER = 'DATA DELETE USERINFO PIN=';
 
 type Draft = Pick<CommandRow, 'subject' | 'text'>;
@@ -50,27 +43,23 @@ interface Drafts {
   skipped?: string[];
 }
 
-async function sendPeople(
-  tx: Db,
-  terminal: TerminalRow,
-  today: LocalDate,
-): Promise<Drafts> {
-  const staff: Person[] = [];
-  for await (const batch of everyone(tx, terminal.companyId)) {
-    staff.push(
-      ...batch.filter(
-        person =>
-          person.status === 'active' &&
-          !hasLeft(person, today) &&
-          worksAt(person, terminal.branchId, today),
-      ),
-    );
-  }
-  const known = await allPins(tx, terminal);
+/** Someone whose return is already recorded keeps their fingers on the terminal. */
+const isGone = (person: Person, today: LocalDate): boolean =>
+  hasLeft(person, person.joinDate > today ? person.joinDate : today) ||
+  (person.status === 'inactive' && person.joinDate <= today);
+
+async function sendPeople(tx: Db, site: Site, ids: string[]): Promise<Drafts> {
+  if (ids.length === 0) return { commands: [] };
+  const { company, terminal, now } = site;
+  const today = company.today(now);
+  const staff = (await loadPeople(tx, company.id, ids)).sort(
+    (a, b) => ids.indexOf(a.id) - ids.indexOf(b.id),
+  );
+  const known = await pinsOfPeople(tx, terminal, ids);
   const owned = groupBy(known, row => row.employeeId);
   const numberOf = (person: Person): string =>
     pinKey(person.employeeNumber ?? '');
-  const book = await PinBook.load(tx, terminal, [
+  const book = await PinBook.load(tx, site, [
     ...known.map(row => row.pin),
     ...staff.map(numberOf),
   ]);
@@ -88,12 +77,14 @@ async function sendPeople(
       continue;
     }
     book.note(pin, { removed: 0 });
-    book.rematch(pin, today);
+    book.rematch(pin);
     const { spelling = pin, privilege } = book.find(pin) ?? {};
     const name = plainText(person.fullName, MAX_NAME_LENGTH);
+    // Sending 0 for a rank that is not known would demote the terminal's administrator.
+    const rank = privilege == null ? '' : `\tPri=${privilege}`;
     drafts.commands.push({
       subject: `${name} (${spelling})`,
-      text: `DATA UPDATE USERINFO PIN=${spelling}\tName=${name}\tPri=${privilege ?? 0}`,
+      text: `DATA UPDATE USERINFO PIN=${spelling}\tName=${name}${rank}`,
     });
   }
   await book.save(tx);
@@ -106,31 +97,29 @@ const removal = ({ fullName }: Person, spelling: string): Draft => ({
 });
 
 /** The command that deletes a PIN, if that is a leaver's and has gone to nobody else. */
-function removalOf(
+export function removalOf(
   book: PinBook,
   pin: string,
   today: LocalDate,
 ): Draft | undefined {
   const owner = book.ownerOn(pin, today);
   const row = book.find(pin);
-  const gone =
-    typeof owner === 'object' &&
-    (owner.status === 'inactive' || hasLeft(owner, today));
+  const gone = typeof owner === 'object' && isGone(owner, today);
   if (!gone || row?.employeeId !== owner.id) return undefined;
   return removal(owner, row.spelling);
 }
 
-const pinRemovedBy = ({ text }: CommandRow): string =>
+export const pinRemovedBy = ({ text }: CommandRow): string =>
   pinKey(text.slice(DELETE_USER.length));
 
 async function removeLeavers(
   tx: Db,
-  terminal: TerminalRow,
+  site: Site,
   asked: string[],
-  today: LocalDate,
 ): Promise<Drafts> {
+  const today = site.company.today(site.now);
   const pins = [...new Set(asked.map(pinKey))];
-  const book = await PinBook.load(tx, terminal, pins);
+  const book = await PinBook.load(tx, site, pins);
   const commands = pins.map(pin => {
     const command = removalOf(book, pin, today);
     if (!command) throw new Refusal(terminalRefusals.not_a_leaver, { pin });
@@ -139,17 +128,26 @@ async function removeLeavers(
   return { commands };
 }
 
+interface CommandStep {
+  terminalId: string;
+  now: Instant;
+  command: NewCommand;
+  /** Some of those whose names are sent. */
+  staff: string[];
+  /** On the first step. */
+  actor?: Author;
+}
+
 async function draft(
   tx: Db,
-  terminal: TerminalRow,
-  command: NewCommand,
-  today: LocalDate,
+  site: Site,
+  { command, staff }: CommandStep,
 ): Promise<Drafts> {
   switch (command.kind) {
     case 'send_people':
-      return sendPeople(tx, terminal, today);
+      return sendPeople(tx, site, staff);
     case 'remove_leavers':
-      return removeLeavers(tx, terminal, command.pins, today);
+      return removeLeavers(tx, site, command.pins);
     case 'ask_people':
       return { commands: [{ subject: '', text: 'DATA QUERY USERINFO' }] };
     case 'resend': {
@@ -168,9 +166,16 @@ async function enqueue(
   now: Instant,
   dueAt: Instant = 0,
 ): Promise<void> {
+  if (commands.length === 0) return;
   const { companyId, id: terminalId } = terminal;
   const waiting = new Set(
-    (await unsentCommands(tx, terminal))
+    (
+      await unsentCommands(
+        tx,
+        terminal,
+        commands.map(each => each.text),
+      )
+    )
       .filter(row => row.dueAt === dueAt)
       .map(row => row.text),
   );
@@ -192,21 +197,59 @@ async function enqueue(
   await terminalChanged(tx, terminal);
 }
 
+export const queueCommandsTask = defineTask(
+  'queue-commands',
+  async (tx, step: CommandStep, companyId) => {
+    const { terminalId: id, now, command, actor } = step;
+    const site = await loadSite(tx, { companyId, id }, now);
+    const { commands, skipped = [] } = await draft(tx, site, step);
+    await enqueue(tx, site.terminal, command.kind, commands, now);
+    if (actor)
+      await audit(tx, actor, 'terminal.command', id, {
+        name: site.terminal.name,
+        ...command,
+      });
+    return { queued: commands.length, skipped };
+  },
+);
+
+async function staffAt(
+  db: Db,
+  { company, terminal, now }: Site,
+): Promise<string[]> {
+  const today = company.today(now);
+  const ids: string[] = [];
+  for await (const batch of everyone(db, company.id)) {
+    for (const person of batch) {
+      if (!isGone(person, today) && worksAt(person, terminal.branchId, today))
+        ids.push(person.id);
+    }
+    await giveWay();
+  }
+  return ids;
+}
+
 export async function queueCommand(
-  tx: Db,
-  actor: Author,
-  terminal: TerminalRow,
+  db: Database,
+  { companyId, id }: Author,
+  site: Site,
   command: NewCommand,
-  now: Instant,
 ): Promise<{ queued: number; skipped: string[] }> {
+  const { terminal, now } = site;
   if (terminal.kind !== 'zkteco')
     throw new Refusal(terminalRefusals.no_commands);
-  const { companyId, id: terminalId, name } = terminal;
-  const today = (await loadCompany(tx, companyId)).today(now);
-  const { commands, skipped = [] } = await draft(tx, terminal, command, today);
-  await enqueue(tx, terminal, command.kind, commands, now);
-  await audit(tx, actor, 'terminal.command', terminalId, { name, ...command });
-  return { queued: commands.length, skipped };
+  const named =
+    command.kind === 'send_people' ? await staffAt(db.read, site) : [];
+  const [first = [], ...rest] = chunksOf(named, PINS_PER_STEP);
+  const step = { terminalId: terminal.id, now, command };
+  const results = await runTask(db, queueCommandsTask, companyId, [
+    { ...step, staff: first, actor: { companyId, id } },
+    ...rest.map(staff => ({ ...step, staff })),
+  ]);
+  return {
+    queued: results.reduce((sum, each) => sum + each.queued, 0),
+    skipped: results.flatMap(each => each.skipped),
+  };
 }
 
 /** Has a leaver's PINs taken off their terminals once their last shift is over. It gives how many. */
@@ -240,88 +283,4 @@ export async function removeLeaversPins(
     });
   }
   return pins.length;
-}
-
-/** A removal can wait for days, and must not delete the fingers of someone who has been given the PIN since. */
-async function overtakenRemovals(
-  tx: Db,
-  terminal: TerminalRow,
-  due: CommandRow[],
-  now: Instant,
-): Promise<CommandRow[]> {
-  const removals = due.filter(command => command.kind === 'remove_leavers');
-  if (removals.length === 0) return [];
-  const pins = removals.map(pinRemovedBy);
-  const book = await PinBook.load(tx, terminal, pins);
-  const today = (await loadCompany(tx, terminal.companyId)).today(now);
-  const held = await heldScansOf(tx, terminal, { holds: ['left'], pins });
-  return removals.filter(command => {
-    const pin = pinRemovedBy(command);
-    const usedSince = held.some(
-      scan => scan.pin === pin && scan.receivedAt > command.createdAt,
-    );
-    return usedSince || !removalOf(book, pin, today);
-  });
-}
-
-/** The lines for a poll's reply. A reply can be lost, so a command with no result is handed over again. */
-export async function handOverCommands(
-  db: Database,
-  terminal: TerminalRow,
-  now: Instant,
-): Promise<string> {
-  const { companyId, id } = terminal;
-  if ((await dueCommands(db.read, { companyId, id, now })).length === 0)
-    return '';
-  return db.write({ companyId }, async tx => {
-    const due = await dueCommands(tx, { companyId, id, now });
-    const overtaken = await overtakenRemovals(tx, terminal, due, now);
-    for (const command of overtaken)
-      await updateCommand(tx, terminal, command.id, { dueAt: null });
-    const sent = due.filter(command => !overtaken.includes(command));
-    for (const command of sent) {
-      const tries = command.tries + 1;
-      await updateCommand(tx, terminal, command.id, {
-        tries,
-        dueAt: tries < MAX_TRIES ? now + RETRY_AFTER : null,
-      });
-    }
-    await terminalChanged(tx, terminal);
-    return sent.map(command => `C:${command.id}:${command.text}\n`).join('');
-  });
-}
-
-const succeeded = ({ kind, result }: CommandRow): boolean =>
-  result !== null &&
-  (result >= 0 || (kind === 'remove_leavers' && result === NO_SUCH_USER));
-
-export async function recordResults(
-  db: Database,
-  terminal: TerminalRow,
-  results: CommandResult[],
-): Promise<void> {
-  await db.write({ companyId: terminal.companyId }, async tx => {
-    const removed: string[] = [];
-    for (const { id, result } of results.slice(0, MAX_RESULTS)) {
-      const command = await updateCommand(tx, terminal, id, {
-        result,
-        dueAt: null,
-      });
-      if (command?.kind === 'remove_leavers' && succeeded(command))
-        removed.push(pinRemovedBy(command));
-    }
-    const book = await PinBook.load(tx, terminal, removed);
-    for (const pin of removed) book.note(pin, { removed: 1 });
-    await book.save(tx);
-    await terminalChanged(tx, terminal);
-  });
-}
-
-export function toCommand(row: CommandRow): TerminalCommand {
-  const { id, kind, subject, result } = row;
-  const unsent = row.dueAt === null ? 'cancelled' : 'waiting';
-  const unanswered = row.tries === 0 ? unsent : 'sent';
-  const status =
-    result === null ? unanswered : succeeded(row) ? 'done' : 'failed';
-  return { id, kind, subject, result, status, createdAt: toIso(row.createdAt) };
 }

@@ -16,12 +16,11 @@ import {
   type Database,
   type Db,
 } from '../../platform/database/database';
-import { HR, notify, publish } from '../../organisation/events/publish';
+import { HR, publish } from '../../organisation/events/publish';
 import { orNotFound } from '../../platform/refusal';
 import { allCompanyIds } from '../../organisation/company/queries';
 import { awaitingTrust, isTrusted, normalAddress } from './addresses';
-import { terminalChanged } from './apply';
-import { takeIn, type Intake } from './intake';
+import { tellHr, terminalChanged } from './apply';
 import {
   addressesOf,
   findCalling,
@@ -32,7 +31,6 @@ import {
   updateTerminal,
   type TerminalRow,
 } from './queries';
-import type { Reading } from './readers/reading';
 
 /** Terminals poll every few seconds, and a write for each poll would only wear the disk. */
 const NOTE_CONTACT_EVERY = MINUTE;
@@ -105,7 +103,7 @@ export async function recogniseSerial(
 }
 
 /** Records the call. The first address is trusted; any other is put to HR, and given back. */
-async function admit(
+export async function admit(
   tx: Db,
   terminal: TerminalRow,
   { address, now }: Contact,
@@ -125,12 +123,7 @@ async function admit(
     ]);
     await terminalChanged(tx, terminal);
     if (!first && awaitingTrust(known).length < MAX_ADDRESS_NOTICES) {
-      const values = { terminal: terminal.name, address };
-      await notify(tx, companyId, [HR], {
-        code: 'terminal_new_address',
-        values,
-        link: { to: 'terminals', id },
-      });
+      await tellHr(tx, terminal, 'terminal_new_address', { address });
     }
   }
   return trusted ? null : address;
@@ -156,43 +149,16 @@ export async function heartbeat(
   return untrusted === null;
 }
 
-/** Stores what a terminal sent. Acknowledge it only after this has resolved. */
-export async function receive(
-  db: Database,
-  contact: Contact,
-  reading: Reading,
-): Promise<Intake> {
-  const { terminal, now } = contact;
-  const { scans, rejected, users, events } = reading;
-  if ([scans, rejected, users, events].every(list => list.length === 0)) {
-    await heartbeat(db, contact);
-    return { added: 0, held: 0 };
-  }
-  return takeIn(db, {
-    terminal,
-    reading,
-    now,
-    pushed: true,
-    admit: (tx, current) => admit(tx, current, contact),
-  });
-}
-
 /** Shops switch terminals off overnight, so HR is told only after a whole day. The list shows silence sooner. */
 export async function tellOfSilence(db: Database, now: Instant): Promise<void> {
   for (const terminal of await quietTerminals(db.read, now - DAY)) {
     if (terminalStatus(terminal, now) !== 'silent') continue;
-    const { companyId, id, name, branchId, lastContactAt } = terminal;
+    const { companyId, branchId, lastContactAt } = terminal;
     await db.write({ companyId }, async tx => {
       const zone = (await loadCompany(tx, companyId)).zoneOf(branchId);
-      const values = {
-        terminal: name,
-        date: dateAt(lastContactAt ?? now, zone),
-      };
       await updateTerminal(tx, terminal, { silenceTold: 1 });
-      await notify(tx, companyId, [HR], {
-        code: 'terminal_silent',
-        values,
-        link: { to: 'terminals', id },
+      await tellHr(tx, terminal, 'terminal_silent', {
+        date: dateAt(lastContactAt ?? now, zone),
       });
     });
   }

@@ -1,12 +1,11 @@
 import {
   addDays,
-  hasLeft,
   holdFor,
   spanOf,
+  employmentOn,
   type Hold,
   type Instant,
   type LocalDate,
-  type ScanStanding,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import type { Company } from '../../organisation/company/company';
@@ -17,7 +16,9 @@ import { PEOPLE_PER_BATCH, type UnplacedPunch } from '../../days/recount';
 import type { Person } from '../../organisation/people/person';
 import type { PinHolder, PinBook } from './pin-book';
 import type { TerminalRow } from './queries';
+import { dateOf } from './readers/steps';
 import type { NewScan } from './scan-queries';
+import type { Site } from './site';
 
 export interface Verdicts {
   /** The scans, each now with a hold or the id of its punch. */
@@ -29,12 +30,9 @@ interface Candidate {
   scan: NewScan;
   person: Person;
   holdOn(date: LocalDate): Hold | null;
-  /** It lies beside a closed month, the start date or a last day, so its work date decides. */
+  /** It lies beside a closed month, the start date, a move or a last day, so its work date decides. */
   borderline: boolean;
 }
-
-export const dateOf = (scan: { wallTime: string }): LocalDate =>
-  scan.wallTime.slice(0, 10);
 
 export function firstDateFor(
   company: Company,
@@ -43,15 +41,8 @@ export function firstDateFor(
   return startsOn && startsOn > company.startsOn ? startsOn : company.startsOn;
 }
 
-function standingOf(owner: PinHolder, date: LocalDate): ScanStanding['owner'] {
-  if (typeof owner === 'string') return owner;
-  if (date < owner.joinDate) return 'newcomer';
-  return hasLeft(owner, date) ? 'leaver' : 'employee';
-}
-
 function holdOf(
-  company: Company,
-  terminal: TerminalRow,
+  { company, terminal }: Site,
   scan: NewScan,
   owner: PinHolder,
   date: LocalDate,
@@ -60,7 +51,7 @@ function holdOf(
     fromUntrustedAddress: scan.address !== null,
     ahead: scan.ahead === 1,
     date,
-    owner: standingOf(owner, date),
+    owner: typeof owner === 'string' ? owner : employmentOn(owner, date),
     startsOn: firstDateFor(company, terminal),
     monthLocked: company.lockOn(date) !== undefined,
   });
@@ -98,6 +89,7 @@ function toPunch(company: Company, { scan, person }: Candidate): UnplacedPunch {
     deviceId: scan.terminalId,
     reviewedAt: null,
     reviewReason: null,
+    ...(scan.selfie && (JSON.parse(scan.selfie) as Partial<UnplacedPunch>)),
   };
 }
 
@@ -139,13 +131,14 @@ function judgeOwn(
   const punches: UnplacedPunch[] = [];
   for (const { candidate, punch } of trials) {
     const { scan, person, holdOn } = candidate;
-    const workDate = workDates?.get(punch.id);
-    const hold = workDate === undefined ? null : holdOn(workDate);
+    const hold = workDates
+      ? holdOn(workDates.get(punch.id) ?? dateOf(scan))
+      : null;
     if (!hold) punches.push(punch);
     verdicts.scans.push({
       ...scan,
       hold,
-      employeeId: person.id,
+      employeeId: hold === 'unknown_pin' ? null : person.id,
       punchId: hold ? null : punch.id,
     });
   }
@@ -155,18 +148,21 @@ function judgeOwn(
 /** Decides which scans become punches and why the rest are held. It writes nothing. */
 export async function judge(
   db: Db,
-  company: Company,
+  site: Site,
   book: PinBook,
   scans: readonly NewScan[],
-  now: Instant,
 ): Promise<Verdicts> {
+  const { company, now } = site;
   const verdicts: Verdicts = { scans: [], additions: [] };
   const candidates: Candidate[] = [];
   for (const scan of scans) {
     const date = dateOf(scan);
-    const owner = book.ownerOn(scan.pin, date, scan.branchId);
+    const thatDay = book.ownerOf(scan);
+    // A last night at a branch ends on a date when the number no longer matches there.
+    const owner =
+      thatDay === 'unknown' ? book.ownerOf(scan, addDays(date, -1)) : thatDay;
     const holdOn = (day: LocalDate): Hold | null =>
-      holdOf(company, book.terminal, scan, owner, day);
+      holdOf(site, scan, day < date ? owner : thatDay, day);
     const hold = holdOn(date);
     const person = typeof owner === 'object' ? owner : undefined;
     const borderline = [-1, 1].some(

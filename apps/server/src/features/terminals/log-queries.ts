@@ -1,4 +1,9 @@
-import type { Page, Paging, TerminalLogCode } from '@attendance/contract';
+import {
+  REJECTION_CODES,
+  type Page,
+  type Paging,
+  type TerminalLogCode,
+} from '@attendance/contract';
 import type { Db } from '../../platform/database/database';
 import { readPage } from '../../platform/database/paging';
 import { inserter } from '../../platform/database/prepared';
@@ -6,7 +11,6 @@ import type { Row } from '../../platform/schema/tables';
 import type { TerminalRef } from './queries';
 
 export const LOG_ENTRIES_KEPT = 1000;
-const REJECTIONS: TerminalLogCode[] = ['bad_pin', 'bad_time', 'bad_message'];
 
 /** Gives back the entries that were new. */
 export const insertLogEntries = inserter('terminalLog', insert =>
@@ -33,6 +37,20 @@ export async function trimLog(tx: Db, terminal: TerminalRef): Promise<void> {
     .execute();
 }
 
+export async function loggedSince(
+  db: Db,
+  terminal: TerminalRef,
+  code: TerminalLogCode,
+  since: number,
+): Promise<boolean> {
+  const entry = await logOf(db, terminal)
+    .select('id')
+    .where('code', '=', code)
+    .where('receivedAt', '>', since)
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
 export function pageOfLog(
   db: Db,
   terminal: TerminalRef,
@@ -51,7 +69,7 @@ export function rejectionCounts(
     .select(({ fn }) => ['terminalId', fn.countAll<number>().as('lines')])
     .where('companyId', '=', companyId)
     .where('terminalId', 'in', ids)
-    .where('code', 'in', REJECTIONS)
+    .where('code', 'in', REJECTION_CODES)
     .groupBy('terminalId')
     .execute();
 }

@@ -1,4 +1,5 @@
 import {
+  addDays,
   changedFrom,
   latestValue,
   matchByNumber,
@@ -14,10 +15,16 @@ import { loadPeople, type Person } from '../../organisation/people/person';
 import {
   findPins,
   holdersOfNumbers,
+  lendingsTo,
   savePins,
   type PinRow,
 } from './pin-queries';
 import type { TerminalRow } from './queries';
+import { dateOf } from './readers/steps';
+import type { NewScan } from './scan-queries';
+import type { Site } from './site';
+
+export const PINS_PER_STEP = 128;
 
 export type PinHolder = Person | 'nobody' | 'unknown';
 
@@ -32,7 +39,8 @@ export class PinBook {
   private readonly holders: Map<string, Person[]>;
 
   private constructor(
-    readonly terminal: TerminalRow,
+    private readonly terminal: TerminalRow,
+    private readonly today: LocalDate,
     private readonly rows: Map<string, PinRow>,
     private readonly choices: Map<string, Choices>,
     private readonly people: Map<string, Person>,
@@ -44,10 +52,11 @@ export class PinBook {
 
   static async load(
     db: Db,
-    terminal: TerminalRow,
+    { company, terminal, now }: Site,
     keys: Iterable<string>,
+    known: string[] = [],
   ): Promise<PinBook> {
-    const { companyId, id } = terminal;
+    const { companyId, id, branchId } = terminal;
     const pins = [...new Set(keys)];
     const rows: PinRow[] = [];
     for (const some of chunksOf(pins))
@@ -64,12 +73,43 @@ export class PinBook {
       const holders = await holdersOfNumbers(db, { companyId, pins: some });
       ids.push(...holders.map(holder => holder.id));
     }
-    const people = await loadPeople(db, companyId, ids);
+    const people = await loadPeople(db, companyId, [...ids, ...known]);
+    const visitors = people.filter(
+      person =>
+        person.branchId !== branchId &&
+        byNumber.includes(pinKey(person.employeeNumber ?? '')),
+    );
+    for (const some of chunksOf(visitors)) {
+      const lent = await lendingsTo(db, {
+        companyId,
+        branchId,
+        ids: some.map(person => person.id),
+      });
+      for (const person of some)
+        Object.assign(person, {
+          lendings: lent.filter(row => row.employeeId === person.id),
+        });
+    }
     return new PinBook(
       terminal,
+      company.today(now),
       new Map(rows.map(row => [row.pin, row])),
       choices,
       new Map(people.map(person => [person.id, person])),
+    );
+  }
+
+  static forScans(
+    db: Db,
+    site: Site,
+    scans: readonly NewScan[],
+  ): Promise<PinBook> {
+    const seen = scans.flatMap(scan => (scan.selfie && scan.employeeId) || []);
+    return PinBook.load(
+      db,
+      site,
+      scans.map(scan => scan.pin),
+      seen,
     );
   }
 
@@ -87,9 +127,21 @@ export class PinBook {
     if (owner === NOBODY) return 'nobody';
     const person =
       owner === BY_NUMBER
-        ? matchByNumber(this.holders.get(pin) ?? [], branchId, date)
+        ? matchByNumber(this.holders.get(pin) ?? [], branchId, date, this.today)
         : this.people.get(owner);
     return person ?? 'unknown';
+  }
+
+  /** A kiosk's scan is theirs whose face was checked, whoever has that number later. */
+  ownerOf(scan: NewScan, date = dateOf(scan)): PinHolder {
+    const seen = scan.selfie && this.people.get(scan.employeeId ?? '');
+    return seen || this.ownerOn(scan.pin, date, scan.branchId);
+  }
+
+  /** The owner on a date, or else on the day before, whose night shift may end on it. */
+  ownerAround(pin: string, date: LocalDate): PinHolder {
+    const owner = this.ownerOn(pin, date);
+    return owner === 'unknown' ? this.ownerOn(pin, addDays(date, -1)) : owner;
   }
 
   /** Records facts about a PIN, which it adds if it is new. */
@@ -110,6 +162,8 @@ export class PinBook {
         firstScanOn: null,
         lastScanOn: null,
         removed: 0,
+        importNumber: null,
+        earlierName: null,
       };
       this.rows.set(pin, row);
       this.changed.add(row);
@@ -128,11 +182,11 @@ export class PinBook {
     });
   }
 
-  /** Records whom a PIN that HR has not mapped matches, as of its last scan or else `today`. */
-  rematch(pin: string, today: LocalDate): void {
+  /** Records whom a PIN that HR has not mapped matches, as of its last scan or else today. */
+  rematch(pin: string): void {
     const row = this.rows.get(pin);
     if (row?.owners) return;
-    const owner = this.ownerOn(pin, row?.lastScanOn ?? today);
+    const owner = this.ownerAround(pin, row?.lastScanOn ?? this.today);
     this.note(
       pin,
       typeof owner === 'object'

@@ -28,6 +28,8 @@ const CHANGING = [
   'firstScanOn',
   'lastScanOn',
   'removed',
+  'importNumber',
+  'earlierName',
 ] as const;
 
 export const savePins = inserter('terminalPins', insert =>
@@ -53,9 +55,39 @@ export const findPins = prepared((db, args: TerminalRef & { pins: string[] }) =>
   pinsOf(db, args).where('pin', 'in', args.pins),
 );
 
-export function allPins(db: Db, terminal: TerminalRef): Promise<PinRow[]> {
-  return pinsOf(db, terminal).execute();
+export function pinsOfPeople(
+  db: Db,
+  terminal: TerminalRef,
+  ids: string[],
+): Promise<PinRow[]> {
+  return pinsOf(db, terminal).where('employeeId', 'in', ids).execute();
 }
+
+/** Of these PINs, deletes those that came from a file and of which nothing is known any more. */
+export async function deleteBarePins(
+  tx: Db,
+  { companyId, id }: TerminalRef,
+  pins: string[],
+): Promise<void> {
+  await tx
+    .deleteFrom('terminalPins')
+    .where('terminalId', '=', id)
+    .where(ofCompany('terminalPins', companyId))
+    .where('pin', 'in', pins)
+    .where('importNumber', 'is not', null)
+    .where(eb => eb.and({ owners: null, name: null, lastScanOn: null }))
+    .execute();
+}
+
+export const lendingsTo = prepared(
+  (db, args: { companyId: string; branchId: string; ids: string[] }) =>
+    db
+      .selectFrom('lendings')
+      .selectAll()
+      .where('employeeId', 'in', args.ids)
+      .where('branchId', '=', args.branchId)
+      .where(ofCompany('lendings', args.companyId)),
+);
 
 export const holdersOfNumbers = prepared(
   (db, { companyId, pins }: { companyId: string; pins: string[] }) =>
@@ -66,7 +98,7 @@ export const holdersOfNumbers = prepared(
       .where('numberKey', 'in', pins),
 );
 
-/** The unconfirmed PINs that some employee's number now equals. */
+/** The unconfirmed PINs that an employee's number equals, but for those that match them already and hold no scan. */
 export function matchablePins(
   db: Db,
   companyId: string,
@@ -82,7 +114,12 @@ export function matchablePins(
           .selectFrom('employees')
           .select('id')
           .where('employees.companyId', '=', companyId)
-          .whereRef('numberKey', '=', 'terminalPins.pin'),
+          .whereRef('numberKey', '=', 'terminalPins.pin')
+          .where(
+            sql<SqlBool>`("employees"."id" <> coalesce("terminalPins"."employeeId", '') or exists (
+              select 1 from "scans" where "hold" = 'unknown_pin' and "scans"."companyId" = ${companyId}
+              and "scans"."terminalId" = "terminalPins"."terminalId" and "scans"."pin" = "terminalPins"."pin"))`,
+          ),
       ),
     )
     .execute();
@@ -129,6 +166,7 @@ export function pageOfPins(
   if (filter.show === 'leavers') {
     query = query
       .where('removed', '=', 0)
+      .where('joinDate', '<=', today)
       .where(eb =>
         eb.or([
           eb('employees.status', '=', 'inactive'),

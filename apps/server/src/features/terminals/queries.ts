@@ -10,7 +10,11 @@ export type AddressRow = Row<'terminalAddresses'>;
 
 const CALLERS_KEPT = 200;
 
-export const insertTerminals = inserter('terminals');
+export const insertTerminals = inserter('terminals', insert =>
+  insert
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id'),
+);
 
 const terminalsOf = (db: Db, companyId: string) =>
   db.selectFrom('terminals').selectAll().where('companyId', '=', companyId);

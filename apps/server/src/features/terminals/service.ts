@@ -1,15 +1,20 @@
 import {
   terminalRefusals,
-  type TerminalFields,
+  type NewTerminal,
+  type TerminalChange,
   type AuditAction,
 } from '@attendance/contract';
-import type { Instant } from '@attendance/rules';
+import { changedFrom, latestValue, type Instant } from '@attendance/rules';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { audit, type Author } from '../../organisation/audit/audit';
+import {
+  audit,
+  type AuditTrail,
+  type Author,
+} from '../../organisation/audit/audit';
 import { loadCompany } from '../../organisation/company/company';
 import { bit } from '../../platform/schema/columns';
 import type { Db } from '../../platform/database/database';
-import { Refusal, invalid } from '../../platform/refusal';
+import { Refusal, invalid, orNotFound } from '../../platform/refusal';
 import { terminalChanged } from './apply';
 import { hasSecret, secretKey, serialKey } from './contact';
 import { reconsiderHeldScans } from './reconsider';
@@ -20,6 +25,8 @@ import {
   updateTerminal,
   type TerminalRow,
 } from './queries';
+import { rereadScans } from './reread';
+import { branchesOf } from './site';
 
 /** In hexadecimal, since an installer may have to type it. */
 const newSecret = (): string => randomBytes(16).toString('hex');
@@ -47,12 +54,12 @@ async function checked(tx: Db, terminal: TerminalRow): Promise<TerminalRow> {
 export async function registerTerminal(
   tx: Db,
   actor: Author,
-  fields: TerminalFields,
+  { id = randomUUID(), ...fields }: NewTerminal,
   now: Instant,
 ): Promise<TerminalRow> {
   const terminal = await checked(tx, {
     ...fields,
-    id: randomUUID(),
+    id,
     companyId: actor.companyId,
     active: bit(fields.active ?? true),
     startsOn: fields.startsOn ?? null,
@@ -64,11 +71,19 @@ export async function registerTerminal(
     lastImportAt: null,
     clockWarningAt: null,
     silenceTold: 0,
+    branches: null,
+    pairableUntil: null,
   });
-  await insertTerminals(tx, [terminal]);
-  await audit(tx, actor, 'terminal.create', terminal.id, {
-    name: terminal.name,
-  });
+  // The caller has looked for a repeat, so a taken id is another company's.
+  orNotFound((await insertTerminals(tx, [terminal]))[0]);
+  await audit(
+    tx,
+    actor,
+    'terminal.create',
+    terminal.id,
+    { name: terminal.name },
+    { after: fields },
+  );
   await terminalChanged(tx, terminal);
   return terminal;
 }
@@ -78,36 +93,52 @@ async function save(
   actor: Author,
   action: AuditAction,
   changed: TerminalRow,
-  detail = {},
+  trail?: AuditTrail,
 ): Promise<TerminalRow> {
   const terminal = await checked(tx, changed);
   await updateTerminal(tx, terminal, terminal);
-  await audit(tx, actor, action, terminal.id, {
-    name: terminal.name,
-    ...detail,
-  });
+  await audit(tx, actor, action, terminal.id, { name: terminal.name }, trail);
   await terminalChanged(tx, terminal);
   return terminal;
 }
 
-/** Scans that are stored keep the branch and the zone that they arrived under. */
+/** A new branch mends a mistake, for the whole of the terminal's latest stay. With `from` it is a move, and earlier scans stay. */
 export async function changeTerminal(
   tx: Db,
   actor: Author,
   before: TerminalRow,
-  change: Partial<TerminalFields>,
+  { from, ...change }: TerminalChange,
   now: Instant,
 ): Promise<TerminalRow> {
-  const active = bit(change.active ?? before.active === 1);
+  const company = await loadCompany(tx, actor.companyId);
+  const { branchId = before.branchId, active = before.active === 1 } = change;
+  const moves = branchId !== before.branchId || from !== undefined;
+  if (from && company.changeDate(from, now) > company.today(now)) {
+    throw invalid('from', [
+      'Record the move once the terminal has been moved',
+      'Catat pemindahan setelah mesin dipindahkan',
+    ]);
+  }
+  const stays = branchesOf(before);
+  const branches =
+    moves && (from ?? before.branches)
+      ? JSON.stringify(
+          changedFrom(stays, from ?? latestValue(stays).from, { branchId }),
+        )
+      : before.branches;
   const terminal = await save(
     tx,
     actor,
     'terminal.change',
-    { ...before, ...change, active },
-    { fields: Object.keys(change) },
+    { ...before, ...change, active: bit(active), branches },
+    {
+      before: { ...before, active: before.active === 1 },
+      after: { ...change, from },
+    },
   );
-  if (terminal.startsOn !== before.startsOn)
-    await reconsiderHeldScans(tx, await loadCompany(tx, actor.companyId), now);
+  if (moves) await rereadScans(tx, company, { terminalId: terminal.id }, now);
+  else if (terminal.startsOn !== before.startsOn)
+    await reconsiderHeldScans(tx, company, now);
   return terminal;
 }
 

@@ -1,8 +1,4 @@
-import {
-  UNSETTLED_SHOWN,
-  type UnsettledGroup,
-  type UnsettledItem,
-} from '@attendance/contract';
+import type { UnsettledGroup, UnsettledItem } from '@attendance/contract';
 import {
   OPEN_HOLDS,
   addDays,
@@ -17,7 +13,7 @@ import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
 import { unconfirmedPinsIn } from './pin-queries';
 import { allTerminals } from './queries';
-import { heldGroups } from './scan-queries';
+import { heldGroups } from './held-queries';
 
 const group = (
   kind: UnsettledGroup['kind'],
@@ -26,7 +22,7 @@ const group = (
 ): UnsettledGroup => ({
   kind,
   count,
-  items: items.slice(0, UNSETTLED_SHOWN),
+  items,
 });
 
 /** What on the terminals could still change the days of a range. Each item's id is a terminal's. */
@@ -46,20 +42,20 @@ export async function unsettledIn(
   );
   const held = await heldGroups(db, company.id, holds, range);
   const heldBy = groupBy(held, each => each.terminalId);
-  const holding = terminals.flatMap(({ id, name }) => {
-    const first = heldBy
-      .get(id)
-      ?.map(each => each.first)
-      .sort()[0];
-    return first
-      ? [{ id, name, employeeId: null, date: first.slice(0, 10) }]
-      : [];
+  const holding = terminals.flatMap(({ id, name, branchId }) => {
+    const own = heldBy.get(id) ?? [];
+    const [date] = own.map(each => each.first.slice(0, 10)).sort();
+    const scans = own.reduce((sum, each) => sum + each.scans, 0);
+    return date ? { id, name, branchId, employeeId: null, date, scans } : [];
   });
   const unconfirmed = (await unconfirmedPinsIn(db, company.id, range)).map(
     pin => ({
       id: pin.terminalId,
       employeeId: pin.employeeId,
       name: pin.fullName ?? pin.pin,
+      pin: pin.pin,
+      branchId:
+        terminals.find(({ id }) => id === pin.terminalId)?.branchId ?? null,
       date: null,
     }),
   );
@@ -81,6 +77,7 @@ export async function unsettledIn(
       {
         id: terminal.id,
         name: terminal.name,
+        branchId: terminal.branchId,
         employeeId: null,
         date: heard ? dateAt(heard, zone) : null,
       },

@@ -21,7 +21,7 @@ import { hasSecret } from './contact';
 import { rejectionCounts } from './log-queries';
 import { reviewCounts } from './pin-queries';
 import { addressesOf, unregisteredCallers, type TerminalRow } from './queries';
-import { heldGroups } from './scan-queries';
+import { heldGroups } from './held-queries';
 
 const NEW_ADDRESSES_SHOWN = 5;
 const CALLERS_LISTED_FOR = 7 * DAY;

@@ -33,6 +33,10 @@ export interface TerminalTables {
     clockWarningAt: number | null;
     /** Whether HR has been told of its present silence. */
     silenceTold: Bit;
+    /** JSON: its branches by date, once it has been moved. */
+    branches: string | null;
+    /** While a kiosk waits to be paired: when its code lapses. */
+    pairableUntil: number | null;
   };
   /** `address` is one address, or a trusted range in CIDR form. */
   terminalAddresses: OfTerminal & {
@@ -55,6 +59,9 @@ export interface TerminalTables {
     firstScanOn: string | null;
     lastScanOn: string | null;
     removed: Bit;
+    /** The import that added or last renamed it, and its name before that. */
+    importNumber: number | null;
+    earlierName: string | null;
   };
   scans: OfTerminal & {
     id: Generated<number>;
@@ -72,6 +79,24 @@ export interface TerminalTables {
     hold: Hold | null;
     employeeId: string | null;
     punchId: string | null;
+    /** The numbers of the imports that hold it, each between spaces. Null once the terminal itself has sent it. */
+    imports: string | null;
+    /** It is from a report that gives no seconds. */
+    toTheMinute: Bit;
+    /** JSON, on a kiosk's scan: the columns that the face check gave its punch. */
+    selfie: string | null;
+  };
+  terminalImports: OfTerminal & {
+    /** Short enough to stand in each of its scans. */
+    id: Generated<number>;
+    importId: string;
+    digest: string;
+    fileName: string;
+    scans: number;
+    added: number;
+    fromDate: string | null;
+    toDate: string | null;
+    at: number;
   };
   terminalLog: OfTerminal & {
     id: Generated<number>;
@@ -121,6 +146,8 @@ export const terminalTables: TableSpecs = {
       lastImportAt: 'instant?',
       clockWarningAt: 'instant?',
       silenceTold: 'int',
+      branches: 'text?',
+      pairableUntil: 'instant?',
     },
     primaryKey: ['id'],
     unique: [['callKey']],
@@ -148,6 +175,8 @@ export const terminalTables: TableSpecs = {
       firstScanOn: 'text?',
       lastScanOn: 'text?',
       removed: 'int',
+      importNumber: 'int?',
+      earlierName: 'text?',
     },
     primaryKey: ['terminalId', 'pin'],
     indexes: [['companyId', 'state']],
@@ -168,9 +197,28 @@ export const terminalTables: TableSpecs = {
       hold: 'text?',
       employeeId: 'text?',
       punchId: 'text?',
+      imports: 'text?',
+      toTheMinute: 'int',
+      selfie: 'text?',
     },
     unique: [['terminalId', 'wallTime', 'pin']],
     sparseIndexes: [['hold', 'companyId', 'terminalId', 'pin', 'wallTime']],
+  },
+  terminalImports: {
+    columns: {
+      id: 'serial',
+      importId: 'text',
+      ...ofTerminal,
+      digest: 'text',
+      fileName: 'text',
+      scans: 'int',
+      added: 'int',
+      fromDate: 'text?',
+      toDate: 'text?',
+      at: 'instant',
+    },
+    unique: [['terminalId', 'digest']],
+    indexes: [['companyId', 'id']],
   },
   terminalLog: {
     columns: {

@@ -1,57 +1,28 @@
-import { sheetRefusals } from '@attendance/contract';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { Refusal } from '../refusal';
-import { readDelimited, type TextOptions } from './delimited';
-import { readOldWorkbook } from './old-workbook';
-import { type UploadedSheet } from './sheet';
-import { readWorkbook } from './workbook';
+import { workerFile } from '../workers';
+import { readerApart } from './apart';
+import type { UploadedRow, UploadedSheet } from './sheet';
 
-const ZIP = '504b0304';
-/** Excel 95 to 2003, or the bare records that desktop attendance programs write. */
-const XLS = /^(d0cf11e0|090[0248](0[468]|10)00)$/;
-
-/** A terminal's text can hold a stray control byte, whereas a picture or an archive is full of them. */
-function isBinary(start: string): boolean {
-  const controls = start.match(/[^\P{Cc}\t\n\r\f](?=.)/gsu)?.length ?? 0;
-  const undecoded = start.split('\uFFFD').length - 1;
-  return controls > 0 && controls + undecoded > start.length / 10;
+export interface SheetsAsked {
+  bytes: Buffer;
+  maxRows: number;
 }
 
-function readText(
-  bytes: Buffer,
-  maxRows: number,
-  options: TextOptions,
-): UploadedSheet {
-  // Terminals pad names, and the end of a file, with NUL.
-  const decoded = legacyHookDecode(bytes, 'utf-8').replaceAll('\0', '');
-  const start = decoded.slice(0, 1000);
-  if (
-    /^\s*<(!doctype|\?xml|html|head|body|table|meta|style|div)/i.test(start)
-  ) {
-    throw new Refusal(sheetRefusals.web_page);
-  }
-  if (start.startsWith('%PDF') || isBinary(start)) {
-    throw new Refusal(sheetRefusals.not_a_table);
-  }
-  return readDelimited(decoded, maxRows, options);
+export interface SomeRows {
+  sheet: number;
+  rows: UploadedRow[];
 }
 
-/** Reads an xlsx or xls workbook, or delimited text, told apart by content. Gives each sheet that holds anything. */
+const readRows = readerApart<SheetsAsked, SomeRows>(
+  workerFile(import.meta.url, 'sheets'),
+);
+
+/** Reads an xlsx or xls workbook, or delimited text. Gives each sheet that holds anything. */
 export async function readSheets(
   bytes: Buffer,
   maxRows: number,
-  options: TextOptions = {},
 ): Promise<UploadedSheet[]> {
-  const signature = bytes.toString('hex', 0, 4);
-  const all = XLS.test(signature)
-    ? await readOldWorkbook(bytes)
-    : signature === ZIP
-      ? await readWorkbook(bytes, maxRows)
-      : [readText(bytes, maxRows, options)];
-  const sheets = all.filter(sheet => sheet.length > 0);
-  if (sheets.length === 0) throw new Refusal(sheetRefusals.empty_file);
-  if (sheets.reduce((sum, sheet) => sum + sheet.length, 0) > maxRows) {
-    throw new Refusal(sheetRefusals.too_many_rows, { limit: maxRows });
-  }
+  const sheets: UploadedSheet[] = [];
+  for (const { sheet, rows } of await readRows({ bytes, maxRows }))
+    (sheets[sheet] ??= []).push(...rows);
   return sheets;
 }

@@ -27,16 +27,13 @@ export function dayZeroOf({ from1904 }: UploadedCell): string {
   return from1904 ? '1904-01-01' : DAY_ZERO;
 }
 
-/** What a workbook's reader gave. Its numbers are cells already. */
-export function toCell(value: unknown): UploadedCell {
-  if (value === null) return EMPTY_CELL;
+export function toCell(value: Date | string | boolean): UploadedCell {
   if (value instanceof Date) {
     // A date is stored as a fraction of a day, which can fall just short of its second.
     const rounded = new Date(Math.round(value.getTime() / 1000) * 1000);
     const iso = rounded.toJSON() as string | null;
     return { text: iso?.slice(0, 19).replace('T', ' ') ?? '?', kind: 'date' };
   }
-  if (typeof value === 'object') return value as UploadedCell;
   return { text: String(value).trim(), kind: 'text' };
 }
 

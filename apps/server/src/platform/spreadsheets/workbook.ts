@@ -1,7 +1,16 @@
 import { sheetRefusals } from '@attendance/contract';
+import {
+  read,
+  set_cptable,
+  utils,
+  type CellObject,
+  type WorkBook,
+} from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { Refusal } from '../refusal';
 import {
+  EMPTY_CELL,
   MAX_COLUMNS,
   hasContent,
   toCell,
@@ -10,8 +19,9 @@ import {
 } from './sheet';
 
 const MAX_UNZIPPED_MB = 100;
-const MAX_GRID_CELLS = 10_000_000;
 const ZIP_STEP = 16 * 1024;
+
+set_cptable(codePages);
 
 /** Counts the bytes as they unpack, since an archive can lie about its sizes. */
 function unpack(bytes: Uint8Array): Record<string, Buffer> {
@@ -29,7 +39,7 @@ function unpack(bytes: Uint8Array): Record<string, Buffer> {
         });
       }
       chunks.push(chunk);
-      if (final) parts[file.name] = Buffer.concat(chunks);
+      if (final) parts[file.name] = tidied(Buffer.concat(chunks));
     };
     file.start();
   });
@@ -41,75 +51,82 @@ function unpack(bytes: Uint8Array): Record<string, Buffer> {
   return parts;
 }
 
-const ADDRESS =
-  /<(?:\w+:)?(?:c|row)\s[^<>]*?\br=["']([A-Z]*)([^"'<>]*)["'][^<>]*>/g;
+/** Formatting a whole sheet writes a million rows that hold nothing. */
+const EMPTY_CELLS = /<c r="[^<>]*\/>/g;
+const EMPTY_ROWS = /<row r="[^<>]*(?:\/>|><\/row>)/g;
+/** Programs other than Excel store an id of 16 digits or more as a number, which the reader would round. */
+const LONG_NUMBERS = /(<c r="\w+"(?: s="\d+")?)(?: t="n")?(><v>\d{15,}[1-9]<)/g;
 
-/** The reader fills the whole grid up to the farthest cell, so a tiny file can ask for gigabytes. */
-function checkExtents(parts: Buffer[], maxRows: number): void {
-  let gridCells = 0;
-  for (const part of parts) {
-    let [rows, columns] = [0, 1];
-    const addresses = part.toString('latin1').matchAll(ADDRESS);
-    for (const [tag, letters = '', digits] of addresses) {
-      rows = Math.max(rows, Number(digits));
-      if (tag.endsWith('/>')) continue;
-      const column = [...letters].reduce(
-        (sum, letter) => sum * 26 + letter.charCodeAt(0) - 64,
-        0,
-      );
-      columns = Math.max(columns, column);
-    }
-    if (columns > MAX_COLUMNS) {
-      throw new Refusal(sheetRefusals.too_many_columns, {
-        limit: MAX_COLUMNS,
-      });
-    }
-    gridCells += rows * columns;
-    if (!(gridCells <= MAX_GRID_CELLS)) {
-      throw new Refusal(sheetRefusals.too_many_rows, { limit: maxRows });
-    }
-  }
+function tidied(sheet: Buffer): Buffer {
+  const xml = sheet
+    .toString('latin1')
+    .replace(EMPTY_CELLS, '')
+    .replace(EMPTY_ROWS, '')
+    .replace(LONG_NUMBERS, '$1 t="str"$2');
+  return Buffer.from(xml, 'latin1');
 }
 
-/** Writers store a long whole number as `3.2010145089E+15`, and some store 7 as `7.0`. */
-function numberCell(stored: string): UploadedCell {
-  const value = Number(stored);
-  const plain = /^-?\d+$/.test(stored) || !Number.isFinite(value);
-  return { text: plain ? stored : String(value), kind: 'number' };
+function cellOf(
+  stored: CellObject | undefined,
+  from1904?: boolean,
+): UploadedCell {
+  if (stored?.v === undefined) return EMPTY_CELL;
+  if (stored.t === 'e') return toCell(utils.format_cell(stored));
+  const { v: value } = stored;
+  if (typeof value !== 'number') return toCell(value);
+  // A number holds no more digits than this, so a longer one is marked as shortened.
+  const exact = Math.abs(value) <= Number.MAX_SAFE_INTEGER;
+  return {
+    text: exact ? String(value) : value.toExponential(),
+    kind: 'number',
+    ...(from1904 && { from1904 }),
+  };
 }
 
-const SETTINGS = 'xl/workbook.xml';
-const FROM_1904 = /\bdate1904=["'](1|true)["']/;
+function sheetsOf(book: WorkBook): UploadedSheet[] {
+  const from1904 = book.Workbook?.WBProps?.date1904;
+  return book.SheetNames.map(name => {
+    const sheet = book.Sheets[name];
+    if (!sheet) throw new Refusal(sheetRefusals.damaged_workbook);
+    // By its entries, since the rows between them are holes.
+    return Object.entries(sheet['!data'] ?? [])
+      .map(([index, row]) => {
+        if (row.length > MAX_COLUMNS)
+          throw new Refusal(sheetRefusals.too_many_columns, {
+            limit: MAX_COLUMNS,
+          });
+        const cells = Array.from(row, cell => cellOf(cell, from1904));
+        return { number: Number(index) + 1, cells };
+      })
+      .filter(hasContent);
+  });
+}
 
-export async function readWorkbook(
-  bytes: Uint8Array,
-  maxRows: number,
-): Promise<UploadedSheet[]> {
-  const { default: readXlsxFile } = await import('read-excel-file/node');
+function readWorkbook(bytesOf: () => Uint8Array): UploadedSheet[] {
   try {
-    const parts = unpack(bytes);
-    checkExtents(Object.values(parts), maxRows);
-    const settings = String(parts[SETTINGS]);
-    const from1904 = FROM_1904.test(settings);
-    // The reader knows only one of the flag's two spellings.
-    if (from1904)
-      parts[SETTINGS] = Buffer.from(
-        settings.replace(FROM_1904, 'date1904="1"'),
-      );
-    const sheets = await readXlsxFile(
-      Buffer.from(zipSync(parts, { level: 0 })),
-      {
-        parseNumber: (stored): UploadedCell =>
-          from1904 ? { ...numberCell(stored), from1904 } : numberCell(stored),
-      },
-    );
-    return sheets.map(({ data }) =>
-      data
-        .map((row, index) => ({ number: index + 1, cells: row.map(toCell) }))
-        .filter(hasContent),
+    return sheetsOf(
+      read(Buffer.from(bytesOf()), {
+        dense: true,
+        cellDates: true,
+        cellFormula: false,
+        cellHTML: false,
+        cellText: false,
+        UTC: true,
+      }),
     );
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw new Refusal(sheetRefusals.damaged_workbook);
+    const locked = /password|encrypt/i.test(String(error));
+    throw new Refusal(
+      sheetRefusals[locked ? 'locked_workbook' : 'damaged_workbook'],
+    );
   }
+}
+
+export function readXls(bytes: Uint8Array): UploadedSheet[] {
+  return readWorkbook(() => bytes);
+}
+
+export function readXlsx(bytes: Uint8Array): UploadedSheet[] {
+  return readWorkbook(() => zipSync(unpack(bytes), { level: 0 }));
 }

@@ -1,7 +1,6 @@
 import {
   RECHECK_TERMINALS,
   heldScanCount,
-  terminalDraft,
   terminalIssues,
   useRead,
 } from '@attendance/client';
@@ -42,7 +41,7 @@ export function TerminalDetailScreen({
   const edit = (): void =>
     navigation.navigate('TerminalForm', {
       id,
-      draft: terminalDraft(query.data),
+      draft: query.data,
     });
   return (
     <Page

@@ -1,5 +1,4 @@
-import { terminalDraft, useSchemaForm, useWrite } from '@attendance/client';
-import { TerminalFields, terminalCalls } from '@attendance/contract';
+import { useTerminalForm } from '@attendance/client';
 import { TERMINAL_KINDS } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,35 +23,30 @@ export function TerminalFormScreen({
 }: ScreenProps<'TerminalForm'>): ReactElement {
   const { t } = useTranslation();
   const { id, draft } = route.params;
-  const { control, handleSubmit, formState } = useSchemaForm(
-    TerminalFields,
-    terminalDraft(draft),
-  );
-  const leave = useUnsavedGuard(formState.isDirty);
-  const create = useWrite(terminalCalls.create, {
-    onSuccess: added =>
-      leave(() => navigation.replace('TerminalDetail', { id: added.id })),
-  });
-  const update = useWrite(terminalCalls.update, {
-    onSuccess: () => {
+  const { form, changesBranch, save } = useTerminalForm(
+    id,
+    draft,
+    (saved): void => {
+      if (!id)
+        return leave(() =>
+          navigation.replace('TerminalDetail', { id: saved.id }),
+        );
       toast(t('common.saved'));
       leave();
     },
-  });
-  const write = id ? update : create;
-  const save = handleSubmit(body =>
-    id ? update.mutate({ params: { id }, body }) : create.mutate({ body }),
   );
+  const { control } = form;
+  const leave = useUnsavedGuard(form.formState.isDirty);
   return (
     <Page
       title={t(id ? 'terminals.edit' : 'terminals.add')}
       footer={
         <>
-          <ErrorBanner error={write.error} />
+          <ErrorBanner error={save.error} />
           <Button
             label={t('common.save')}
-            busy={write.isPending}
-            onPress={save}
+            busy={save.isPending}
+            onPress={form.handleSubmit(values => save.mutate(values))}
           />
         </>
       }
@@ -64,6 +58,15 @@ export function TerminalFormScreen({
         label={t('common.branch')}
         source={useBranchOptions}
       />
+      {changesBranch && (
+        <DateField
+          control={control}
+          name="from"
+          label={t('terminals.movedOn')}
+          hint={t('terminals.movedOnHint')}
+          clearable
+        />
+      )}
       <ChoiceField
         control={control}
         name="kind"

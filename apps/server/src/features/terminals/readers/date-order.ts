@@ -1,6 +1,6 @@
 import { scanFileRefusals, type DateOrder } from '@attendance/contract';
 import { Refusal } from '../../../platform/refusal';
-import type { WrittenScan } from './layouts';
+import type { WrittenScan } from './written';
 import { EARLIEST_PLAUSIBLE, plainText } from './reading';
 import { orderShownBy } from './wall-time';
 

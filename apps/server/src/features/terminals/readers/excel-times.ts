@@ -14,9 +14,14 @@ export function asMoment(cell: UploadedCell): UploadedCell {
   return toCell(new Date(Date.parse(dayZeroOf(cell)) + days * DAY));
 }
 
+/** A bare date shows with this time once it has been through a spreadsheet. */
+export function withoutMidnight(date: string): string {
+  return date.replace(/[ T]0?0[:.]00([:.]00)?$/, '');
+}
+
 export function joined(dateCell: UploadedCell, timeCell: UploadedCell): string {
   const [date, time] = [asMoment(dateCell), asMoment(timeCell)];
-  const day = date.text.replace(/[ T]0?0[:.]00([:.]00)?$/, '');
+  const day = withoutMidnight(date.text);
   return `${day} ${time.kind === 'date' ? time.text.slice(11) : time.text}`;
 }
 

@@ -1,28 +1,21 @@
 import {
   MAX_SCAN_FILE_ROWS,
   scanFileRefusals,
-  type DateOrder,
   type ScanImport,
 } from '@attendance/contract';
-import { addDays, type Zone } from '@attendance/rules';
+import { addDays } from '@attendance/rules';
 import { Refusal } from '../../../platform/refusal';
-import { readSheets } from '../../../platform/spreadsheets/read';
+import { parseSheets } from '../../../platform/spreadsheets/parse';
 import { lostDigits } from '../../../platform/spreadsheets/sheet';
 import { dateOrderOf, refuseSwappedDates } from './date-order';
-import { writtenScans, type WrittenScan } from './layouts';
+import { writtenFile } from './layouts';
 import { addScan, emptyReading, plainText, type Reading } from './reading';
+import type { FileContext } from './upload';
 import { readWallTime } from './wall-time';
-
-export interface FileContext {
-  zone: Zone;
-  dateOrder?: DateOrder;
-  /** The serial of the terminal that HR picked, and those of the company's others. */
-  serial: string;
-  otherSerials: readonly string[];
-}
+import type { WrittenScan } from './written';
 
 export type FileReading = Reading &
-  Pick<ScanImport, 'assumedDateOrder' | 'otherTerminals'>;
+  Pick<ScanImport, 'assumedDateOrder' | 'otherTerminals' | 'otherTimes'>;
 
 /** Fingerspot's software exports all of its terminals in one file, and a PIN may be someone else on each. */
 function splitBySerial(
@@ -49,35 +42,36 @@ function splitBySerial(
   return { own, otherTerminals };
 }
 
-export async function readScanFile(
-  bytes: Buffer,
-  context: FileContext,
-): Promise<FileReading> {
-  const sheets = await readSheets(bytes, MAX_SCAN_FILE_ROWS, {
+export function readScanFile(bytes: Buffer, context: FileContext): FileReading {
+  const sheets = parseSheets(bytes, MAX_SCAN_FILE_ROWS, {
     dropStrayQuotes: true,
   });
-  const bySheet = sheets.map(writtenScans);
-  bySheet.forEach(refuseSwappedDates);
-  const written = bySheet.flat();
+  const { scansBySheet, otherTimes, unused } = writtenFile(sheets);
+  scansBySheet.forEach(refuseSwappedDates);
+  const written = scansBySheet.flat();
   const { own, otherTerminals } = splitBySerial(written, context);
   const { order, assumed } = dateOrderOf(written, context.dateOrder);
   const reading = emptyReading();
+  let earlier = '';
   for (const scan of own) {
     if (lostDigits(scan.pin)) {
       const values = { row: scan.row, text: plainText(scan.pin.text, 40) };
       throw new Refusal(scanFileRefusals.ruined_pin, values);
     }
     let wallTime = readWallTime(scan.time, context.zone, order);
-    const earlier =
-      scan.follows && readWallTime(scan.follows, context.zone, order);
-    if (wallTime && earlier && wallTime < earlier) {
+    if (!scan.follows) earlier = '';
+    if (wallTime && wallTime < earlier) {
       wallTime = addDays(wallTime.slice(0, 10), 1) + wallTime.slice(10);
     }
+    earlier = wallTime ?? earlier;
     // Some tools write every number with a fraction.
     const pin = scan.pin.text.replace(/^(\d+)[.,]0$/, '$1');
     const { row, time, status, verify, name } = scan;
     addScan(reading, { row, pin, time, wallTime, status, verify, name });
   }
+  reading.rejected = reading.rejected
+    .concat(unused)
+    .sort((a, b) => a.row - b.row);
   if (reading.scans.length === 0 && otherTerminals.length === 0) {
     const top = sheets[0]?.[0];
     const line = top?.cells.map(cell => cell.text).join(' ') ?? '';
@@ -90,6 +84,7 @@ export async function readScanFile(
   return {
     ...reading,
     otherTerminals,
+    otherTimes,
     assumedDateOrder: assumed ? order : null,
   };
 }

@@ -1,15 +1,17 @@
 import type { Zone } from '@attendance/rules';
 import { asFields, asText, parseJson } from './json';
-import { addScan, checkPushSize, emptyReading, type Reading } from './reading';
+import { addScan, emptyReading, type Reading } from './reading';
 import { readWallTime } from './wall-time';
 
 /** `{scans: [{pin, time, name?}]}`, the list alone, or one scan. Anything else gives undefined. */
-export function readGeneric(body: Buffer, zone: Zone): Reading | undefined {
+export function itemsOf(body: Buffer): unknown[] | undefined {
   const sent = parseJson(body.toString());
   const fields = asFields(sent);
   const items = fields && 'pin' in fields ? [fields] : (fields?.scans ?? sent);
-  if (!Array.isArray(items)) return undefined;
-  checkPushSize(items.length);
+  return Array.isArray(items) ? items : undefined;
+}
+
+export function readGeneric(items: unknown[], zone: Zone): Reading {
   const reading = emptyReading();
   items.forEach((item: unknown, index) => {
     const scan = asFields(item) ?? {};

@@ -1,16 +1,31 @@
 import { zoneOffset, type Zone } from '@attendance/rules';
 import { XMLParser } from 'fast-xml-parser';
 import { asFields, asText, parseJson, type Fields } from './json';
-import { addScan, emptyReading, unreadable, type Reading } from './reading';
+import {
+  addScan,
+  emptyReading,
+  plainText,
+  unreadable,
+  type Reading,
+} from './reading';
 import { offsetIn, readWallTime } from './wall-time';
 
 const ACCESS_EVENT = '5';
-/** The sub-events that mean a person was recognised. Their neighbours, such as 39 and 76, are failures. */
-const RECOGNISED = new Set(
-  [1, 16, 38, 40, 43, 46, 54, 57, 60, 63, 66, 69, 72, 75, 77, 101, 153].map(
-    String,
-  ),
-);
+/** The sub-events that mean a person was recognised, by any mix of card, finger, face, iris, password, QR code and phone. */
+const RECOGNISED = [
+  1, 2, 16, 38, 40, 43, 46, 54, 57, 60, 63, 66, 69, 72, 75, 77, 101, 153, 156,
+  159, 179, 181, 190,
+];
+/** The rest of these ranges are refusals, time-outs and the door's own doings. */
+const KNOWN_RANGES = [
+  [1, 15],
+  [17, 33],
+  [35, 80],
+  [101, 104],
+  [151, 157],
+  [159, 160],
+  [179, 181],
+] as const;
 const MAX_EVENT_CHARS = 64 * 1024;
 const MAX_PARTS = 10;
 
@@ -50,10 +65,16 @@ export function readHikvision(body: Buffer, zone: Zone): Reading {
   const access = asFields(event.AccessControllerEvent) ?? {};
   const pin = asText(access.employeeNoString ?? access.employeeNo);
   const verify = asText(access.subEventType);
-  const isScan =
-    asText(access.majorEventType) === ACCESS_EVENT && RECOGNISED.has(verify);
-  if (!isScan || pin === '') return reading;
+  if (asText(access.majorEventType) !== ACCESS_EVENT || pin === '')
+    return reading;
   const time = asText(event.dateTime);
+  if (!RECOGNISED.includes(+verify)) {
+    if (!KNOWN_RANGES.some(([from, to]) => from <= +verify && +verify <= to)) {
+      const text = plainText(`PIN ${pin}, ${time}, #${verify}`, 100);
+      reading.rejected.push({ row: 1, code: 'unknown_event', text });
+    }
+    return reading;
+  }
   addScan(reading, {
     row: 1,
     pin,

@@ -1,8 +1,9 @@
-import type { TerminalLogCode } from '@attendance/contract';
+import type { RejectionCode, TerminalLogCode } from '@attendance/contract';
 import { isPin } from '@attendance/rules';
 import { tooLarge } from '../../../platform/refusal';
 
 const MAX_PUSHED_SCANS = 100_000;
+export const REJECTED_NAMED = 50;
 /** A terminal that has lost its clock starts again from the year 2000. */
 export const EARLIEST_PLAUSIBLE = '2010';
 
@@ -19,7 +20,7 @@ export interface Scan {
 
 export interface RejectedLine {
   row: number;
-  code: 'bad_pin' | 'bad_time' | 'bad_message';
+  code: RejectionCode;
   text: string;
 }
 
@@ -55,6 +56,7 @@ export function checkPushSize(scans: number): void {
 
 /** Text from a terminal, made fit to store, to show and to send back in a command. */
 export function plainText(text: string, maxLength: number): string {
+  if (text.length <= maxLength && /^\w*$/.test(text)) return text;
   const start = [...text.trim().slice(0, 2 * maxLength)].slice(0, maxLength);
   return start
     .join('')

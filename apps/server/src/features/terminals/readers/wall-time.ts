@@ -21,7 +21,7 @@ const LAST_SHORT_YEAR = 2069;
 const knownDates = new LRUCache<string, LocalDate>({ max: 5000 });
 
 /** Gives '' for what is no date. A backlog repeats few dates, so each is parsed once. */
-function readDate(text: string, order: DateOrder): LocalDate {
+export function readDate(text: string, order: DateOrder): LocalDate {
   const key = `${order} ${text}`;
   let date = knownDates.get(key);
   if (date === undefined) {

@@ -1,13 +1,7 @@
 import type { TerminalLogCode } from '@attendance/contract';
 import type { Zone } from '@attendance/rules';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import {
-  addScan,
-  addUser,
-  checkPushSize,
-  emptyReading,
-  type Reading,
-} from './reading';
+import { addScan, addUser, emptyReading, type Reading } from './reading';
 import { readWallTime } from './wall-time';
 
 const OPERATIONS = new Map<string, TerminalLogCode>([
@@ -34,7 +28,6 @@ export function linesOf(body: Buffer): string[] {
 
 /** `table=ATTLOG`: PIN, time, status and verify method, then columns that vary by firmware. */
 export function readAttlog(lines: string[], zone: Zone): Reading {
-  checkPushSize(lines.length);
   const reading = emptyReading();
   lines.forEach((line, index) => {
     const [pin = '', time = '', status, verify] = line.split('\t', 4);

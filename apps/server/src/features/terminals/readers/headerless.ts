@@ -1,0 +1,70 @@
+import { scanFileRefusals } from '@attendance/contract';
+import { Refusal } from '../../../platform/refusal';
+import { cellAt } from '../../../platform/spreadsheets/header';
+import type {
+  UploadedRow,
+  UploadedSheet,
+} from '../../../platform/spreadsheets/sheet';
+import { asMoment, withoutMidnight, zeroRestorer } from './excel-times';
+import { HAS_CLOCK, clockIn, scansOfDay, type WrittenScan } from './written';
+
+const dateIn = (row: UploadedRow): string => asMoment(cellAt(row, 1)).text;
+const hasBareDate = (row: UploadedRow): boolean =>
+  !HAS_CLOCK.test(withoutMidnight(dateIn(row)));
+
+/** Rows at the top are a title until one has a PIN, or a time with codes after it. */
+function withoutTitle(sheet: UploadedSheet): UploadedSheet {
+  const first = sheet.findIndex(
+    row =>
+      (/^\S*\d\S*$/.test(cellAt(row, 0).text) && dateIn(row) !== '') ||
+      (row.cells.slice(1, 3).some(clockIn) && cellAt(row, 3).text !== ''),
+  );
+  return sheet.slice(Math.max(0, first));
+}
+
+/** An in and an out, or more times in rising order. Others could as well be a shift's hours or a total. */
+function timeColumns(days: UploadedRow[]): number[] {
+  const columns = new Set<number>();
+  let falling: UploadedRow | undefined;
+  for (const row of days) {
+    let last = '';
+    row.cells.forEach((cell, index) => {
+      const clock = index > 1 && clockIn(cell);
+      if (!clock) return;
+      columns.add(index);
+      if (clock < last) falling ??= row;
+      last = clock;
+    });
+  }
+  if (columns.size > 2 && falling)
+    throw new Refusal(scanFileRefusals.unnamed_times, { row: falling.number });
+  return [...columns].sort((a, b) => a - b);
+}
+
+/**
+ * `attlog.dat` has PIN, time, machine number, status and verify method. After a bare date,
+ * the times stand in columns of their own: one from Excel's text import, or a whole day's.
+ */
+export function headerlessScans(sheet: UploadedSheet): WrittenScan[] {
+  const rows = withoutTitle(sheet);
+  const days = new Set(rows.filter(hasBareDate));
+  const columns = timeColumns([...days]);
+  // A sheet with no time in it is someone's notes.
+  if (days.size === rows.length && columns.length === 0) return [];
+  const timesOf = (row: UploadedRow) => columns.map(at => cellAt(row, at));
+  const restore = zeroRestorer([...days].flatMap(timesOf));
+  return rows.flatMap(row => {
+    const split = columns.length > 0 && days.has(row);
+    const lastTime = split ? Math.max(...columns) : 1;
+    const cell = cellAt(row, 1);
+    const scan = {
+      row: row.number,
+      pin: cellAt(row, 0),
+      status: cellAt(row, lastTime + 2).text,
+      verify: cellAt(row, lastTime + 3).text,
+    };
+    if (split) return scansOfDay(scan, cell, timesOf(row), restore);
+    const { text, kind } = asMoment(cell);
+    return { ...scan, cell, time: text, converted: kind === 'date' };
+  });
+}
