@@ -29,6 +29,7 @@ const targets = {
     });
   },
   office: withVite('apps/backoffice/vite.config.ts'),
+  kiosk: withVite('apps/backoffice/vite.kiosk.config.ts'),
   app: withVite('apps/mobile/vite.config.mts'),
   me: withVite('apps/mobile/vite.config.mts', 'me'),
 };

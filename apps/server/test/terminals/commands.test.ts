@@ -1,5 +1,8 @@
 import { peopleCalls, terminalCalls } from '@attendance/contract';
+import { DAY } from '@attendance/rules';
 import { expect, it } from 'vitest';
+import { sweepTerminals } from '../../src/features/terminals/sweep-queries';
+import { SYSTEM } from '../../src/platform/database/database';
 import { serverForFile, setTime } from '../support';
 import { newSite } from './site';
 
@@ -132,4 +135,27 @@ it('a command with no result is handed over again, and a refusal is shown', asyn
 it('other brands take no commands', async () => {
   const { order } = await commanded({ kind: 'hikvision' });
   expect((await order({ kind: 'ask_people' })).code).toBe('no_commands');
+});
+
+it('old commands and imports are forgotten, and a strange address unless its scans wait', async () => {
+  const { terminal, hr, order, statuses, punches } = await commanded();
+  await terminal.iclock('getrequest');
+  await terminal.iclock('getrequest', undefined, '198.51.100.7');
+  await terminal.push(['7 03-01 04:00'], '198.51.100.8');
+  await terminal.upload('7\t2027-03-01 05:00');
+  await order({ kind: 'ask_people' });
+  const leftAfter = async (days: number) => {
+    await server.db.write(SYSTEM, tx =>
+      sweepTerminals(tx, Date.now() + days * DAY),
+    );
+    return [
+      (await statuses()).length,
+      (await terminal.read()).newAddresses.length,
+      (await hr.call(terminalCalls.imports)).items.length,
+      (await punches()).length,
+    ];
+  };
+  expect(await leftAfter(30)).toEqual([1, 2, 1, 1]);
+  expect(await leftAfter(100)).toEqual([0, 1, 1, 1]);
+  expect(await leftAfter(400)).toEqual([0, 1, 0, 1]);
 });

@@ -1,8 +1,11 @@
+import { kiosk } from './terminals-kiosk';
+
 export const terminals = {
+  kiosk,
   title: ['Terminals', 'Mesin absensi'],
   hint: [
-    'Fingerprint and face machines, PINs and held scans',
-    'Mesin sidik jari dan wajah, PIN, dan scan tertahan',
+    'Fingerprint and face machines, kiosks, PINs and held scans',
+    'Mesin sidik jari dan wajah, kios, PIN, dan scan tertahan',
   ],
   terminal: ['Terminal', 'Mesin'],
   add: ['Add terminal', 'Tambah mesin'],
@@ -17,6 +20,7 @@ export const terminals = {
     zkteco: ['ZKTeco or Solution', 'ZKTeco atau Solution'],
     fingerspot: ['Fingerspot Revo', 'Fingerspot Revo'],
     hikvision: ['Hikvision', 'Hikvision'],
+    kiosk: ['Kiosk', 'Kios'],
     generic: ['Other (JSON or file)', 'Lainnya (JSON atau berkas)'],
   },
   serial: ['Serial number', 'Nomor seri'],
@@ -228,6 +232,10 @@ export const terminals = {
     generic: [
       'Have its software post each scan as JSON, or import its files.',
       'Atur perangkat lunaknya agar mengirim scan sebagai JSON, atau impor berkasnya.',
+    ],
+    kiosk: [
+      'Open this address in the browser of a tablet or phone at the door. Workers clock there with their number and a selfie.',
+      'Buka alamat ini di browser tablet atau ponsel di pintu. Karyawan absen di sana dengan nomor dan selfie.',
     ],
     mode: ['Server mode', 'Mode server'],
     host: ['Server address', 'Alamat server'],

@@ -4,4 +4,3 @@ export * from './pins';
 export * from './setup';
 export * from './summary';
 export * from './form';
-export * from '../ids';

@@ -40,6 +40,9 @@ const SETTLED_IN_PINS: Partial<Record<Hold, 'open' | 'all'>> = {
   left: 'all',
 };
 
+const hintsFor = (kind: Terminal['kind']) =>
+  kind === 'kiosk' ? kind : 'issue';
+
 /** For everything that a terminal holds for one reason, or for some of it. */
 export function holdRemedies(
   id: string,
@@ -62,12 +65,12 @@ export function holdRemedies(
   ];
 }
 
-function addressIssues({ id, newAddresses }: Terminal): TerminalIssue[] {
+function addressIssues({ id, kind, newAddresses }: Terminal): TerminalIssue[] {
   const { t } = i18n;
   return newAddresses.map(({ address, range }) => ({
     tone: 'bad',
     title: t('terminals.issue.address', { address }),
-    message: t('terminals.issue.addressHint'),
+    message: t(`terminals.${hintsFor(kind)}.addressHint`),
     remedies: (
       [
         ['trust', t('terminals.issue.trust')],
@@ -115,7 +118,7 @@ export function terminalIssues(terminal: Terminal): TerminalIssue[] {
       title: t('terminals.issue.silent', {
         when: terminalTime(terminal.lastContactAt, timeZone),
       }),
-      message: t('terminals.issue.silentHint'),
+      message: t(`terminals.${hintsFor(terminal.kind)}.silentHint`),
       remedies: [],
     });
   }

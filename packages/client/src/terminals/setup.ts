@@ -6,12 +6,42 @@ export interface TerminalSetup {
   where: string;
   settings: [label: string, value: string][];
   cautions: string[];
+  /** Where it has a secret that HR can replace. */
+  renewal?: { title: string; message: string };
+}
+
+function kioskSetup({ pairing, server }: TerminalDetail): TerminalSetup {
+  const { paired, code } = pairing ?? {};
+  const { host, port, https } = server;
+  const { t } = i18n;
+  const origin = `${https ? 'https' : 'http'}://${host}${port === (https ? 443 : 80) ? '' : `:${port}`}`;
+  return {
+    where: t('terminals.setup.kiosk'),
+    settings: [
+      [t('terminals.setup.path'), `${origin}/kiosk/`],
+      code
+        ? [t('terminals.kiosk.code'), `${code.slice(0, 5)} ${code.slice(5)}`]
+        : [
+            t('common.status'),
+            t(`terminals.kiosk.${paired ? 'paired' : 'unpaired'}`),
+          ],
+    ],
+    cautions: [
+      ...(code ? [t('terminals.kiosk.codeHint')] : []),
+      ...(https ? [] : [t('terminals.kiosk.needsHttps')]),
+    ],
+    renewal: {
+      title: t(`terminals.kiosk.${paired ? 'revoke' : 'renew'}`),
+      message: t('terminals.kiosk.renewHint'),
+    },
+  };
 }
 
 /** What the installer types into a terminal, in the order of its own menu. */
 export function terminalSetup(terminal: TerminalDetail): TerminalSetup {
   const { t } = i18n;
   const { kind, timeZone, pushPath = '' } = terminal;
+  if (kind === 'kiosk') return kioskSetup(terminal);
   const { host, port, https } = terminal.server;
   const server: TerminalSetup['settings'] = [
     [t('terminals.setup.host'), host],
@@ -50,5 +80,11 @@ export function terminalSetup(terminal: TerminalDetail): TerminalSetup {
     where: t(`terminals.setup.${kind}`),
     settings: settings[kind],
     cautions: cautions.filter(caution => caution !== false),
+    ...(pushPath !== '' && {
+      renewal: {
+        title: t('terminals.setup.renew'),
+        message: t('terminals.setup.renewHint'),
+      },
+    }),
   };
 }

@@ -84,7 +84,7 @@ export function terminalFacts(terminal: Terminal): [string, string][] {
   const when = (instant: string | null): string =>
     terminalTime(instant, terminal.timeZone);
   const byFile = terminal.status === 'files';
-  return [
+  const facts: [string, string][] = [
     byFile
       ? [t('terminals.lastImport'), when(terminal.lastImportAt)]
       : [t('terminals.lastContact'), when(terminal.lastContactAt)],
@@ -92,6 +92,7 @@ export function terminalFacts(terminal: Terminal): [string, string][] {
     [t('terminals.rejectedLines'), String(terminal.rejectedLines)],
     [t('terminals.serial'), terminal.serial],
   ];
+  return terminal.kind === 'kiosk' ? facts.slice(0, 2) : facts;
 }
 
 export function settledText(settled: Settled): string {

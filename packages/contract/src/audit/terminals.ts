@@ -14,6 +14,14 @@ export const terminalActions = {
       'Renewed the secret address of the terminal {{name}}',
       'Memperbarui alamat rahasia mesin {{name}}',
     ],
+    pair: [
+      'Paired the kiosk {{name}} from {{address}}',
+      'Memasangkan kios {{name}} dari {{address}}',
+    ],
+    revoke: [
+      'Revoked the kiosk {{name}}, and made a new pairing code',
+      'Mencabut kios {{name}} dan membuat kode pemasangan baru',
+    ],
     trust: [
       'Trusted {{address}} for the terminal {{name}}',
       'Memercayai {{address}} untuk mesin {{name}}',

@@ -76,7 +76,8 @@ export const terminalCalls = endpoints({
   renewSecret: {
     ...acts,
     path: '/admin/terminals/:id/secret',
-    summary: 'Replace the secret `pushPath`',
+    summary:
+      'Replace the secret `pushPath`, or revoke a kiosk and give it a new pairing code',
     response: TerminalDetail,
   },
   clearClockWarning: {

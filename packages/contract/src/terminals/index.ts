@@ -4,3 +4,4 @@ export * from './notices';
 export * from './scans';
 export * from './spreadsheets';
 export * from './terminal';
+export * from './kiosk';

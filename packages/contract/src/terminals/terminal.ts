@@ -71,6 +71,10 @@ export const Terminal = z.object({
 export type Terminal = z.output<typeof Terminal>;
 
 export const TerminalDetail = Terminal.extend({
+  /** A kiosk's. It has a code while it waits to be paired. */
+  pairing: z
+    .object({ paired: z.boolean(), code: z.string().nullable() })
+    .optional(),
   trustedAddresses: z.array(z.string()),
   /** What the installer types, judged from the address at which this call came in. */
   server: z.object({ host: z.string(), port: z.number(), https: z.boolean() }),

@@ -1,17 +1,19 @@
 import { DAY, HOUR, type Instant } from '../time/calendar';
 
-export const TERMINAL_KINDS = [
+export const TERMINAL_BRANDS = [
   'zkteco',
   'fingerspot',
   'hikvision',
   'generic',
 ] as const;
+export const TERMINAL_KINDS = [...TERMINAL_BRANDS, 'kiosk'] as const;
 export type TerminalKind = (typeof TERMINAL_KINDS)[number];
 
-/** Two kinds poll every few seconds. The others may call only when someone scans. */
+/** Three kinds poll every few seconds. The others may call only when someone scans. */
 const SILENT_AFTER: Record<TerminalKind, number> = {
   zkteco: HOUR,
   fingerspot: HOUR,
+  kiosk: HOUR,
   hikvision: DAY,
   generic: 3 * DAY,
 };
@@ -38,14 +40,15 @@ export function terminalStatus(
   return quietFor > SILENT_AFTER[terminal.kind] ? 'silent' : 'online';
 }
 
-/** Whether a terminal may still hold scans from before `end` that it has not handed over. */
+/** Whether a terminal may still hold scans from before `end` that it has not handed over. A kiosk stores none. */
 export function mayOweScans(
   terminal: TerminalContact,
   end: Instant,
   now: Instant,
 ): boolean {
   const status = terminalStatus(terminal, now);
-  if (status === 'off' || status === 'online') return false;
+  if (status === 'off' || status === 'online' || terminal.kind === 'kiosk')
+    return false;
   const { createdAt, lastContactAt, lastImportAt } = terminal;
   return Math.max(createdAt, lastContactAt ?? 0, lastImportAt ?? 0) < end;
 }

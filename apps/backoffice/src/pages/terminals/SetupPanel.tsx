@@ -12,7 +12,7 @@ export function SetupPanel({
   terminal: TerminalDetail;
 }): ReactNode {
   const { t } = useTranslation();
-  const { where, settings, cautions } = terminalSetup(terminal);
+  const { where, settings, cautions, renewal } = terminalSetup(terminal);
   const params = { id: terminal.id };
   const [renewing, setRenewing] = useState(false);
   const [distrusting, setDistrusting] = useState<string>();
@@ -24,9 +24,9 @@ export function SetupPanel({
         title={t(`terminals.kind.${terminal.kind}`)}
         subtitle={where}
         actions={
-          terminal.pushPath && (
+          renewal && (
             <Button variant="default" onClick={() => setRenewing(true)}>
-              {t('terminals.setup.renew')}
+              {renewal.title}
             </Button>
           )
         }
@@ -60,15 +60,15 @@ export function SetupPanel({
           </Group>
         ))}
       </Section>
-      {renewing && (
+      {renewing && renewal && (
         <ConfirmDialog
-          title={t('terminals.setup.renew')}
-          action={t('terminals.setup.renew')}
+          title={renewal.title}
+          action={renewal.title}
           danger
           onConfirm={() => renew.mutateAsync({ params })}
           onClose={() => setRenewing(false)}
         >
-          {t('terminals.setup.renewHint')}
+          {renewal.message}
         </ConfirmDialog>
       )}
       {distrusting && (

@@ -1,6 +1,6 @@
 import { useTerminalForm } from '@attendance/client';
 import type { TerminalFields } from '@attendance/contract';
-import { TERMINAL_KINDS } from '@attendance/rules';
+import { TERMINAL_BRANDS } from '@attendance/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -27,9 +27,11 @@ export function TerminalDialog({ id, draft, onClose }: Props): ReactNode {
   const { form, changesBranch, save } = useTerminalForm(id, draft, saved =>
     id ? showDone() : navigate(`/terminals/${saved.id}`),
   );
+  const isKiosk = draft.kind === 'kiosk';
+  const adding = isKiosk ? 'terminals.kiosk.add' : 'terminals.add';
   return (
     <FormDialog
-      title={t(id ? 'terminals.edit' : 'terminals.add')}
+      title={t(id ? 'terminals.edit' : adding)}
       form={form}
       onSubmit={save.mutateAsync}
       onClose={onClose}
@@ -49,27 +51,31 @@ export function TerminalDialog({ id, draft, onClose }: Props): ReactNode {
           description={t('terminals.movedOnHint')}
         />
       )}
-      <SelectField
-        form={form}
-        name="kind"
-        label={t('terminals.kindLabel')}
-        data={TERMINAL_KINDS.map(value => ({
-          value,
-          label: t(`terminals.kind.${value}`),
-        }))}
-      />
-      <TextField
-        form={form}
-        name="serial"
-        label={t('terminals.serial')}
-        description={t('terminals.serialHint')}
-      />
-      <DateField
-        form={form}
-        name="startsOn"
-        label={t('terminals.startsOn')}
-        description={t('terminals.startsOnHint')}
-      />
+      {!isKiosk && (
+        <>
+          <SelectField
+            form={form}
+            name="kind"
+            label={t('terminals.kindLabel')}
+            data={TERMINAL_BRANDS.map(value => ({
+              value,
+              label: t(`terminals.kind.${value}`),
+            }))}
+          />
+          <TextField
+            form={form}
+            name="serial"
+            label={t('terminals.serial')}
+            description={t('terminals.serialHint')}
+          />
+          <DateField
+            form={form}
+            name="startsOn"
+            label={t('terminals.startsOn')}
+            description={t('terminals.startsOnHint')}
+          />
+        </>
+      )}
       {id && (
         <CheckField
           form={form}

@@ -15,6 +15,8 @@ import { TerminalDialog } from './TerminalDialog';
 import { TerminalIssues } from './TerminalIssues';
 import { TerminalStatus } from './TerminalsTable';
 
+const KIOSK_TABS = ['setup', 'held'];
+
 export default function TerminalPage(): ReactNode {
   const { id = '' } = useParams();
   const terminal = useRead(
@@ -62,7 +64,11 @@ function LoadedTerminal({ terminal }: { terminal: TerminalDetail }): ReactNode {
         tabs={[
           {
             id: 'setup',
-            label: t('terminals.setup.title'),
+            label: t(
+              kind === 'kiosk'
+                ? 'terminals.kiosk.setup'
+                : 'terminals.setup.title',
+            ),
             content: <SetupPanel terminal={terminal} />,
           },
           {
@@ -86,7 +92,7 @@ function LoadedTerminal({ terminal }: { terminal: TerminalDetail }): ReactNode {
             label: t('terminals.log.title'),
             content: <LogTable terminal={terminal} />,
           },
-        ]}
+        ].filter(tab => kind !== 'kiosk' || KIOSK_TABS.includes(tab.id))}
       />
       {editing && (
         <TerminalDialog

@@ -21,12 +21,20 @@ export default function TerminalsPage(): ReactNode {
       title={t('terminals.title')}
       subtitle={t('terminals.hint')}
       actions={
-        <Button
-          variant={tab === 'terminals' ? 'filled' : 'default'}
-          onClick={() => setAdding({})}
-        >
-          {t('terminals.add')}
-        </Button>
+        <>
+          <Button
+            variant="default"
+            onClick={() => setAdding({ kind: 'kiosk' })}
+          >
+            {t('terminals.kiosk.add')}
+          </Button>
+          <Button
+            variant={tab === 'terminals' ? 'filled' : 'default'}
+            onClick={() => setAdding({})}
+          >
+            {t('terminals.add')}
+          </Button>
+        </>
       }
     >
       {callers.map((caller, index) => {

@@ -117,7 +117,7 @@ export function terminalRoutes(app: FastifyInstance): void {
 
   route(app, terminalCalls.renewSecret, async call => {
     const terminal = await change(call, (tx, before) =>
-      renewSecret(tx, call.caller, before),
+      renewSecret(tx, call.caller, before, call.now),
     );
     return toDetail(db.read, terminal, call.request, call.now);
   });

@@ -106,7 +106,7 @@ export async function recogniseSerial(
 export async function admit(
   tx: Db,
   terminal: TerminalRow,
-  { address, now }: Contact,
+  { address, now }: Pick<Contact, 'address' | 'now'>,
 ): Promise<string | null> {
   const { companyId, id } = terminal;
   const known = await addressesOf(tx, { companyId, ids: [id] });

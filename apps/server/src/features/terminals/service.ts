@@ -17,6 +17,7 @@ import type { Db } from '../../platform/database/database';
 import { Refusal, invalid, orNotFound } from '../../platform/refusal';
 import { terminalChanged } from './apply';
 import { hasSecret, secretKey, serialKey } from './contact';
+import { newPairing } from './pairing';
 import { reconsiderHeldScans } from './reconsider';
 import {
   allTerminals,
@@ -48,7 +49,8 @@ async function checked(tx: Db, terminal: TerminalRow): Promise<TerminalRow> {
   if (terminal.active && rivals.some(rival => rival && rival.id !== id)) {
     throw new Refusal(terminalRefusals.serial_taken, {}, { field: 'serial' });
   }
-  return { ...terminal, callKey: terminal.active ? key : null };
+  const callKey = kind === 'kiosk' ? terminal.callKey : key;
+  return { ...terminal, callKey: terminal.active ? callKey : null };
 }
 
 export async function registerTerminal(
@@ -73,6 +75,7 @@ export async function registerTerminal(
     silenceTold: 0,
     branches: null,
     pairableUntil: null,
+    ...(fields.kind === 'kiosk' && newPairing(now)),
   });
   // The caller has looked for a repeat, so a taken id is another company's.
   orNotFound((await insertTerminals(tx, [terminal]))[0]);
@@ -119,6 +122,12 @@ export async function changeTerminal(
       'Catat pemindahan setelah mesin dipindahkan',
     ]);
   }
+  if (change.kind && (change.kind === 'kiosk') !== (before.kind === 'kiosk')) {
+    throw invalid('kind', [
+      'A kiosk and a terminal cannot become each other',
+      'Kios dan mesin tidak dapat saling diubah',
+    ]);
+  }
   const stays = branchesOf(before);
   const branches =
     moves && (from ?? before.branches)
@@ -146,11 +155,19 @@ export function renewSecret(
   tx: Db,
   actor: Author,
   terminal: TerminalRow,
+  now: Instant,
 ): Promise<TerminalRow> {
-  return save(tx, actor, 'terminal.renew_secret', {
-    ...terminal,
-    secret: newSecret(),
-  });
+  const isKiosk = terminal.kind === 'kiosk';
+  return save(
+    tx,
+    actor,
+    isKiosk ? 'terminal.revoke' : 'terminal.renew_secret',
+    {
+      ...terminal,
+      ...(isKiosk && newPairing(now)),
+      secret: newSecret(),
+    },
+  );
 }
 
 export async function clearClockWarning(

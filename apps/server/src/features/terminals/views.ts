@@ -19,6 +19,7 @@ import { orNotFound } from '../../platform/refusal';
 import { awaitingTrust, normalAddress, rangeOf } from './addresses';
 import { hasSecret } from './contact';
 import { rejectionCounts } from './log-queries';
+import { pairingCodeOf } from './pairing';
 import { reviewCounts } from './pin-queries';
 import { addressesOf, unregisteredCallers, type TerminalRow } from './queries';
 import { heldGroups } from './held-queries';
@@ -94,7 +95,7 @@ function serverFor(
 ): TerminalDetail['server'] {
   const { terminalPort } = request.server.services;
   const [host, https] = [request.hostname, request.protocol === 'https'];
-  if (terminalPort && !(https && hasSecret(kind)))
+  if (terminalPort && kind !== 'kiosk' && !(https && hasSecret(kind)))
     return { host, port: terminalPort, https: false };
   return { host, port: request.port || (https ? 443 : 80), https };
 }
@@ -110,6 +111,12 @@ export async function toDetail(
   const addresses = await addressesOf(db, { companyId, ids: [id] });
   return {
     ...orNotFound(terminal),
+    ...(row.kind === 'kiosk' && {
+      pairing: {
+        paired: row.callKey !== null && row.pairableUntil === null,
+        code: pairingCodeOf(row, now),
+      },
+    }),
     trustedAddresses: addresses
       .filter(each => each.trusted)
       .map(each => each.address),

@@ -23,7 +23,7 @@ interface Props {
 
 export function SetupSection({ terminal }: Props): ReactElement {
   const { t } = useTranslation();
-  const { where, settings, cautions } = terminalSetup(terminal);
+  const { where, settings, cautions, renewal } = terminalSetup(terminal);
   const params = { id: terminal.id };
   const renew = useWrite(terminalCalls.renewSecret);
   const decide = useWrite(terminalCalls.decideAddress);
@@ -35,11 +35,14 @@ export function SetupSection({ terminal }: Props): ReactElement {
         ...settings.map(setting => setting.join(': ')),
       ].join('\n'),
     );
-  const askToRenew = (): Promise<boolean> =>
+  const askToRenew = ({
+    title,
+    message,
+  }: NonNullable<typeof renewal>): Promise<boolean> =>
     confirm({
-      title: t('terminals.setup.renew'),
-      message: t('terminals.setup.renewHint'),
-      confirmLabel: t('terminals.setup.renew'),
+      title,
+      message,
+      confirmLabel: title,
       danger: true,
       action: () => renew.mutateAsync({ params }),
     });
@@ -70,11 +73,11 @@ export function SetupSection({ terminal }: Props): ReactElement {
           label={t('terminals.setup.share')}
           onPress={share}
         />
-        {terminal.pushPath && (
+        {renewal && (
           <Button
             variant="link"
-            label={t('terminals.setup.renew')}
-            onPress={askToRenew}
+            label={renewal.title}
+            onPress={() => askToRenew(renewal)}
           />
         )}
       </Section>

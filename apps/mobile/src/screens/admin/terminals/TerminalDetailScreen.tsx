@@ -41,7 +41,7 @@ export function TerminalDetailScreen({
   const edit = (): void =>
     navigation.navigate('TerminalForm', {
       id,
-      draft: query.data,
+      draft: query.data ?? {},
     });
   return (
     <Page

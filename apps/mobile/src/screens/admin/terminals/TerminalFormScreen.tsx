@@ -1,5 +1,5 @@
 import { useTerminalForm } from '@attendance/client';
-import { TERMINAL_KINDS } from '@attendance/rules';
+import { TERMINAL_BRANDS } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -67,30 +67,34 @@ export function TerminalFormScreen({
           clearable
         />
       )}
-      <ChoiceField
-        control={control}
-        name="kind"
-        label={t('terminals.kindLabel')}
-        options={TERMINAL_KINDS.map(value => ({
-          value,
-          label: t(`terminals.kind.${value}`),
-        }))}
-      />
-      <TextField
-        control={control}
-        name="serial"
-        label={t('terminals.serial')}
-        hint={t('terminals.serialHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <DateField
-        control={control}
-        name="startsOn"
-        label={t('terminals.startsOn')}
-        hint={t('terminals.startsOnHint')}
-        clearable
-      />
+      {draft?.kind !== 'kiosk' && (
+        <>
+          <ChoiceField
+            control={control}
+            name="kind"
+            label={t('terminals.kindLabel')}
+            options={TERMINAL_BRANDS.map(value => ({
+              value,
+              label: t(`terminals.kind.${value}`),
+            }))}
+          />
+          <TextField
+            control={control}
+            name="serial"
+            label={t('terminals.serial')}
+            hint={t('terminals.serialHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <DateField
+            control={control}
+            name="startsOn"
+            label={t('terminals.startsOn')}
+            hint={t('terminals.startsOnHint')}
+            clearable
+          />
+        </>
+      )}
       {id && (
         <SwitchField
           control={control}

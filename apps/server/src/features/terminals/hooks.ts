@@ -1,1 +1,0 @@
-export { reconsiderHeldScans as onHoldsMayLift } from './reconsider';
