@@ -4,12 +4,22 @@ import {
   companyCalls,
   peopleCalls,
   requestCalls,
+  rosterCalls,
   setupCalls,
+  teamRequestCalls,
 } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { foundCompany } from '../../src/workflows/founding/founding';
-import { Actor, furnish, newCompany, serverForFile, setTime } from '../support';
+import {
+  Actor,
+  JAKARTA,
+  furnish,
+  iso,
+  newCompany,
+  serverForFile,
+  setTime,
+} from '../support';
 
 const server = serverForFile();
 
@@ -52,6 +62,7 @@ describe('the live board', () => {
       late: 1,
       review: 1,
       expected: 2,
+      overdue: 1,
     });
     expect(await memberOf(hr, late)).toMatchObject({
       state: 'in',
@@ -91,6 +102,72 @@ describe('the live board', () => {
       body: { decision: 'approved' },
     });
     expect((await memberOf(hr, worker)).state).toBe('leave');
+  });
+
+  it('names who is overdue once their grace has run out, and waits for those who are excused', async () => {
+    const { hr, add } = await newCompany(server);
+    await add({ fullName: 'Ayu' });
+    const enter = async (fullName, fields) =>
+      hr.call(teamRequestCalls.enter, {
+        body: {
+          employeeIds: [(await add({ fullName })).id],
+          reason: 'At the clinic first',
+          ...fields,
+        },
+      });
+    await enter('Bayu', {
+      type: 'permit',
+      start: iso('2027-03-01 08:00'),
+      end: iso('2027-03-01 10:00'),
+    });
+    await enter('Citra', {
+      type: 'annual',
+      start: '2027-03-01',
+      end: '2027-03-01',
+      halfDay: 'first',
+    });
+    async function overdueAt(time: string) {
+      setTime(`2027-03-01 ${time}`);
+      const [{ overdue }] = (await hr.call(boardCalls.board)).branches;
+      return overdue.map(each => `${each.fullName} ${each.overdueMinutes}`);
+    }
+    expect(await overdueAt('08:10')).toEqual([]);
+    expect(await overdueAt('08:11')).toEqual(['Ayu 11']);
+    expect(await overdueAt('10:30')).toEqual(['Ayu 150', 'Bayu 30']);
+    expect(await overdueAt('12:45')).toEqual([
+      'Ayu 285',
+      'Bayu 165',
+      'Citra 15',
+    ]);
+    expect(
+      (await hr.call(boardCalls.team, { query: { state: 'overdue' } })).items,
+    ).toHaveLength(3);
+    expect(await overdueAt('17:01')).toEqual([]);
+  });
+
+  it('shows someone who is lent at the branch that has them today', async () => {
+    const { hr, add } = await newCompany(server);
+    const person = await add();
+    const bogor = await hr.call(companyCalls.createBranch, {
+      body: { ...JAKARTA, name: 'Bogor' },
+    });
+    await totals(hr);
+    await hr.call(rosterCalls.lend, {
+      body: {
+        employeeIds: [person.id],
+        dates: ['2027-03-01'],
+        branchId: bogor.id,
+      },
+    });
+    expect(await memberOf(hr, person)).toMatchObject({
+      branchName: 'Bogor',
+      lentFrom: 'Jakarta',
+    });
+    setTime('2027-03-02 07:00');
+    expect(await memberOf(hr, person)).toMatchObject({
+      branchName: 'Jakarta',
+      lentFrom: null,
+    });
   });
 
   it('keeps a night shift on its own date after midnight', async () => {
@@ -184,6 +261,7 @@ describe('the live board', () => {
       in: 1,
       late: 1,
       expected: 1,
+      overdue: 1,
     });
   });
 

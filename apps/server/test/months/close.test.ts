@@ -7,6 +7,7 @@ import {
   requestCalls,
   reviewCalls,
   rosterCalls,
+  terminalCalls,
 } from '@attendance/contract';
 import { describe, expect, test } from 'vitest';
 import { ask, leave, newTeam, outcome, overtime } from '../requests/team';
@@ -155,6 +156,58 @@ test('unsettled things are listed, and the override is recorded and accepts the 
     action: 'month.close',
     detail: { override: true, unsettled: expected },
   });
+});
+
+test("reopening puts the flags that the override accepted back under review, and leaves HR's own decisions", async () => {
+  const team = await newTeam(server);
+  const { hr, employee } = team;
+  const flagged = [];
+  for (const date of ['03-01', '03-02']) {
+    await work(employee, `${date} 08:00`);
+    setTime(`2027-${date} 17:00`);
+    flagged.push(await employee.clock('out', FIELD_DUTY));
+  }
+  await hr.call(reviewCalls.review, {
+    params: flagged[0],
+    body: { decision: 'accept' },
+  });
+  setTime('2027-04-02 09:00');
+  await close(hr, { override: true });
+  expect(await itemOf(hr, employee)).toMatchObject({
+    presentDays: 2,
+    reviewDays: 0,
+  });
+  await reopen(hr);
+  expect(await itemOf(hr, employee)).toMatchObject({
+    presentDays: 1,
+    reviewDays: 1,
+  });
+  const { unsettled } = await hr.call(monthCalls.checklist, { params });
+  expect(unsettled).toMatchObject([
+    { kind: 'flagged_punches', items: [{ id: flagged[1].id }] },
+  ]);
+});
+
+test('reopening gives the scans of a PIN that was mended meanwhile to their real owner', async () => {
+  const company = await newCompany(server);
+  const { hr, add } = company;
+  const [wrong, right] = [await add({ employeeNumber: '7' }), await add()];
+  await (
+    await newScanner(company)
+  )('7', '03-01 05:00');
+  const [{ id: terminalId }] = (await hr.call(terminalCalls.list)).items;
+  setTime('2027-04-02 09:00');
+  await close(hr, { override: true });
+  await hr.call(terminalCalls.mapPins, {
+    body: { items: [{ terminalId, pin: '7', employeeId: right.id }] },
+  });
+  const incomplete = async () => [
+    (await itemOf(hr, wrong)).incompleteDays,
+    (await itemOf(hr, right)).incompleteDays,
+  ];
+  expect(await incomplete()).toEqual([1, 0]);
+  await reopen(hr);
+  expect(await incomplete()).toEqual([0, 1]);
 });
 
 describe('a closed month', () => {

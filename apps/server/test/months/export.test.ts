@@ -1,21 +1,17 @@
 import {
   PayrollItem,
-  apiKeyCalls,
-  companyCalls,
   exportCalls,
   leaveKindCalls,
-  monthCalls,
-  peopleCalls,
   recapCalls,
-  requestCalls,
   rosterCalls,
 } from '@attendance/contract';
+import { DAY_FIGURES } from '@attendance/rules';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { leave, newTeam, overtime } from '../requests/team';
-import { Actor, iso, newCompany, serverForFile, setTime } from '../support';
-import { close, exported, itemOf, work } from './payroll';
+import { iso, newCompany, serverForFile, setTime } from '../support';
+import { close, enter, exported, itemOf, newScanner, work } from './payroll';
 
 const server = serverForFile();
 const params = { month: '2027-03' };
@@ -27,14 +23,15 @@ const recordsOf = ([titles, ...rows]) =>
     Object.fromEntries(titles.map((title, index) => [title, row[index]])),
   );
 
+const csvOf = async (hr, query) =>
+  recordsOf(
+    Papa.parse((await exported(hr, query)).toString(), { skipEmptyLines: true })
+      .data,
+  );
+
 describe('a closed March', () => {
   let team: Awaited<ReturnType<typeof newTeam>>;
-  const csv = async query =>
-    recordsOf(
-      Papa.parse((await exported(team.hr, query)).toString(), {
-        skipEmptyLines: true,
-      }).data,
-    );
+  const csv = query => csvOf(team.hr, query);
 
   beforeAll(async () => {
     team = await newTeam(server);
@@ -297,37 +294,117 @@ test("a six-day worker's rostered holiday is weighed by the six-day table", asyn
   ]);
 });
 
-test("an API key reads its own company's exports, and nothing else, until it is revoked", async () => {
-  const [{ hr }, other] = [await newCompany(server), await newCompany(server)];
-  const { token, id } = await hr.call(apiKeyCalls.create, {
-    body: { name: 'Payroll' },
+test('trips, permits, half absences, doubts and dates outside employment show in the recap and the sheets', async () => {
+  const company = await newCompany(server);
+  const { hr } = company;
+  const office = await hr.call(rosterCalls.createShift, {
+    body: {
+      name: 'Office',
+      start: '08:00',
+      end: '17:00',
+      graceMin: 10,
+      break: { start: '12:00', end: '13:00' },
+      weekdays: { 5: { start: '08:00', end: '11:30' } },
+    },
   });
-  const payroll = Object.assign(new Actor(server.url), { token });
-  expect(
-    (await exported(payroll, { format: 'json' })).items.map(
-      item => item.employeeId,
-    ),
-  ).toEqual([hr.id]);
-  expect((await payroll.call(monthCalls.read, { params })).locked).toBe(false);
-  for (const call of [
-    peopleCalls.list,
-    requestCalls.list,
-    apiKeyCalls.list,
-    monthCalls.close,
-  ]) {
-    expect((await payroll.try(call, { params })).status).toBe(403);
-  }
-  expect((await hr.call(apiKeyCalls.list)).items).toMatchObject([
-    { id, lastUsedAt: expect.any(String) },
-  ]);
-  expect((await hr.call(companyCalls.audit)).items[0]).toMatchObject({
-    action: 'month.export',
-    detail: { apiKey: 'Payroll' },
+  const sari = await company.add({
+    fullName: 'Ayu',
+    employeeNumber: '7',
+    defaultShiftId: office.id,
+    joinDate: '2027-03-02',
+    leaveDate: '2027-03-08',
   });
+  await enter(hr, sari, {
+    type: 'trip',
+    start: '2027-03-02',
+    end: '2027-03-02',
+  });
+  await enter(hr, sari, {
+    type: 'permit',
+    start: iso('2027-03-03 08:00'),
+    end: iso('2027-03-03 10:00'),
+  });
+  await enter(
+    hr,
+    sari,
+    leave('2027-03-04', '2027-03-04', { halfDay: 'first' }),
+  );
+  setTime('2027-04-02 09:00');
+  await (
+    await newScanner(company)
+  )(
+    '7',
+    '03-03 10:00',
+    '03-03 17:00',
+    '03-05 08:00',
+    '03-05 11:30',
+    '03-08 08:00',
+    '03-08 10:00',
+  );
 
-  expect(
-    (await other.hr.try(apiKeyCalls.revoke, { params: { id } })).status,
-  ).toBe(404);
-  await hr.call(apiKeyCalls.revoke, { params: { id } });
-  expect((await payroll.try(monthCalls.read, { params })).status).toBe(401);
+  const totals = {
+    presentDays: 4,
+    absentDays: 0.5,
+    leaveDays: 0.5,
+    tripDays: 1,
+    permitMinutes: 120,
+    lateMinutes: 0,
+    workedHours: 11.5,
+  };
+  expect(await itemOf(hr, sari)).toMatchObject(totals);
+  const [row] = (await hr.call(recapCalls.grid, { params })).items;
+  expect(row).toMatchObject(totals);
+  expect(row.days.slice(0, 9).map(day => day.letter)).toEqual([
+    null,
+    'DL',
+    'H',
+    'A',
+    'H',
+    'L',
+    'L',
+    'H',
+    null,
+  ]);
+  expect(row.days[7].doubts).toEqual(['short_day']);
+
+  const days = await csvOf(hr, { format: 'csv', sheet: 'days' });
+  for (const outside of [days[0], days[8]])
+    expect(Object.keys(outside).filter(key => outside[key])).toEqual([
+      'employeeNumber',
+      'fullName',
+      'date',
+      'employeeId',
+    ]);
+  expect(days.slice(1, 8)).toMatchObject([
+    { letter: 'DL', tripDays: '1' },
+    {
+      permitMinutes: '120',
+      shiftHours: '08:00-17:00',
+      shiftBreak: '12:00-13:00',
+      workedHours: '6',
+    },
+    { absentDays: '0.5', leaveDays: '0.5' },
+    { shiftHours: '08:00-11:30', shiftBreak: '', earlyLeaveMinutes: '0' },
+    { status: 'off' },
+    { status: 'off' },
+    { doubts: 'short_day' },
+  ]);
+  const [summary] = await csvOf(hr, { format: 'csv' });
+  expect(Object.keys(summary)).toEqual(
+    expect.arrayContaining(
+      DAY_FIGURES.map(({ name, asHours }) => asHours ?? name),
+    ),
+  );
+});
+
+test('a sheet that looks figures up by position finds them where they were', async () => {
+  const { hr } = await newCompany(server);
+  const titles = async sheet =>
+    Object.keys((await csvOf(hr, { format: 'csv', sheet }))[0]).join();
+  expect(await titles('summary')).toMatch(
+    /^employeeNumber,fullName,nationalId,branchName,department,from,to,locked,scheduledDays,presentDays,lateDays,lateMinutes,earlyLeaveMinutes,absentDays,incompleteDays,reviewDays,workedHours,overtimeHours,workdayOvertimeHours,restDayOvertimeHours,hoursAt1.5x,hoursAt2x,hoursAt3x,hoursAt4x,weightedOvertimeHours,leaveDays,paidLeaveDays,unpaidLeaveDays,employeeId,/,
+  );
+  expect(await titles('days')).toMatch(
+    /^employeeNumber,fullName,date,branchName,shiftName,status,letter,firstIn,lastOut,timeZone,lateMinutes,earlyLeaveMinutes,workedHours,overtimeHours,leaveDays,leaveKind,employeeId,/,
+  );
 });

@@ -1,4 +1,9 @@
-import { exportCalls, monthCalls, terminalCalls } from '@attendance/contract';
+import {
+  exportCalls,
+  monthCalls,
+  teamRequestCalls,
+  terminalCalls,
+} from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { setTime, type Actor } from '../support/world';
 
@@ -26,6 +31,14 @@ export const reopen = (hr: Actor, month = '2027-03') =>
 
 export const exported = (who: Actor, query, month = '2027-03') =>
   who.call(exportCalls.download, { params: { month }, query });
+
+/** Enters a request for someone, which HR's entry approves at once. */
+export const enter = async (hr: Actor, { id }, fields) =>
+  (
+    await hr.call(teamRequestCalls.enter, {
+      body: { employeeIds: [id], reason: 'Told to HR in person', ...fields },
+    })
+  ).items[0];
 
 export async function itemOf(hr: Actor, { id }, month = '2027-03') {
   const { items } = await exported(hr, { format: 'json' }, month);

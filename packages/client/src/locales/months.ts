@@ -41,6 +41,11 @@ export const months = {
     doubtful: ['Doubtful', 'Meragukan'],
     confirmed: ['Marked as right', 'Ditandai benar'],
     corrected: ['Corrected', 'Dikoreksi'],
+    worked: ['Worked', 'Lama kerja'],
+    review: ['Review', 'Tinjau'],
+    noShift: ['No shift', 'Tanpa shift'],
+    noIn: ['The in is missing.', 'Absen masuk tidak ada.'],
+    noOut: ['The out is missing.', 'Absen pulang tidak ada.'],
     punch: ['Punch', 'Absen'],
     time: ['Time', 'Waktu'],
     method: ['Method', 'Metode'],
@@ -141,6 +146,20 @@ export const months = {
     checklist: ['Before you close', 'Sebelum menutup'],
     settled: ['Everything is settled.', 'Semua sudah selesai.'],
     running: ['This month is still running.', 'Periode ini masih berjalan.'],
+    notBegun: [
+      'This month has not begun, so it cannot be closed.',
+      'Periode ini belum dimulai, jadi belum dapat ditutup.',
+    ],
+    branchSettled: [
+      'Everything at this branch is settled.',
+      'Semua di cabang ini sudah selesai.',
+    ],
+    kindSettled: ['None are left', 'Tidak ada yang tersisa'],
+    ifClosed: ['If you close now:', 'Jika ditutup sekarang:'],
+    select: ['Select', 'Pilih'],
+    selectAll: ['Select all {{number}}', 'Pilih semua ({{number}})'],
+    look: ['Open', 'Buka'],
+    scansHeld: ['Scans held: {{number}}', '{{number}} scan tertahan'],
     more: ['and {{number}} more', 'dan {{number}} lainnya'],
     settle: ['Settle these', 'Selesaikan'],
     action: ['Close month', 'Tutup periode'],
@@ -191,8 +210,8 @@ export const months = {
       'Tidak dihitung, dan tidak dapat diputuskan setelah periode ditutup.',
     ],
     flagged_punches: [
-      'Closing accepts them.',
-      'Akan diterima saat periode ditutup.',
+      'They are accepted unseen, and go back under review if you reopen the month.',
+      'Diterima tanpa ditinjau, dan kembali ditinjau jika periode dibuka lagi.',
     ],
     incomplete_days: [
       'They count as neither present nor absent.',
@@ -222,6 +241,147 @@ export const months = {
       'They may hold scans that have not arrived.',
       'Mungkin menyimpan scan yang belum terkirim.',
     ],
+  },
+  remedy: {
+    shiftWorked: {
+      title: ['Roster the shift worked', 'Jadwalkan shift yang dijalani'],
+      effect: [
+        'Each day gets the shift that its punches fit, and is counted again.',
+        'Tiap hari diberi shift yang cocok dengan absennya, lalu dihitung ulang.',
+      ],
+      reason: [
+        'Worked another shift than was rostered',
+        'Bekerja pada shift yang berbeda dari jadwal',
+      ],
+    },
+    shiftTime: {
+      title: ["Use the shift's time", 'Pakai jam shift'],
+      effect: [
+        "A correction fills what is missing with the shift's own time. The punches are kept.",
+        'Koreksi mengisi absen yang terlewat dengan jam shift. Absen aslinya tetap tersimpan.',
+      ],
+      reason: [
+        'Worked the shift, and missed a punch',
+        'Bekerja sesuai shift, tetapi lupa absen',
+      ],
+    },
+    typedTime: {
+      title: ['Type a time', 'Ketik jam'],
+      effect: [
+        'A correction sets the times that you give. Leave one blank to keep its punch.',
+        'Koreksi memakai jam yang Anda isi. Kosongkan salah satunya agar absennya tetap berlaku.',
+      ],
+      reason: ['Time corrected by HR', 'Jam dikoreksi oleh HR'],
+    },
+    leave: {
+      title: ['Enter leave', 'Catat cuti atau sakit'],
+      effect: [
+        'It is approved at once, under the usual checks of balance and overlap.',
+        'Langsung disetujui, dengan pemeriksaan saldo dan tumpang tindih seperti biasa.',
+      ],
+      reason: [
+        'Reported to HR outside the app',
+        'Dilaporkan ke HR di luar aplikasi',
+      ],
+    },
+    overtime: {
+      title: ['Enter the overtime worked', 'Catat lembur sesuai absen'],
+      effect: [
+        'The hours that the punches show are approved as overtime at once.',
+        'Jam yang tercatat pada absen langsung disetujui sebagai lembur.',
+      ],
+      reason: [
+        'Overtime as the punches show it',
+        'Lembur sesuai catatan absen',
+      ],
+    },
+    cutOvertime: {
+      title: ['Cut to the hours worked', 'Sesuaikan dengan absen'],
+      effect: [
+        'The approved overtime is revoked, and the part that the punches show takes its place.',
+        'Lembur yang disetujui dicabut, lalu diganti dengan bagian yang tercatat pada absen.',
+      ],
+      reason: [
+        'Overtime as the punches show it',
+        'Lembur sesuai catatan absen',
+      ],
+    },
+    shift: {
+      title: ['Change the roster', 'Ubah jadwal'],
+      effect: [
+        'The day gets this shift, or becomes a day off, and is counted again.',
+        'Hari ini diberi shift tersebut atau dijadikan libur, lalu dihitung ulang.',
+      ],
+      reason: ['The roster was out of date', 'Jadwal belum diperbarui'],
+    },
+    confirm: {
+      title: ['Mark as right', 'Tandai benar'],
+      effect: [
+        'No figure changes. Each day leaves the checklist until something in it changes.',
+        'Tidak ada angka yang berubah. Hari itu keluar dari daftar sampai ada perubahan padanya.',
+      ],
+      reason: [
+        'Checked, and right as counted',
+        'Sudah diperiksa dan hitungannya benar',
+      ],
+    },
+    accept: {
+      title: ['Accept', 'Terima'],
+      effect: [
+        'The punches count, and a new phone that made one is trusted from then on. Their photos and places are under Flagged punches.',
+        'Absen dihitung, dan ponsel baru yang dipakai akan dipercaya sejak itu. Foto dan lokasinya ada di halaman tinjauan absen.',
+      ],
+      reason: ["Checked at the month's close", 'Diperiksa saat tutup periode'],
+    },
+    void: {
+      title: ['Void', 'Batalkan'],
+      effect: [
+        'The punches stop counting, and each person is told your reason.',
+        'Absen tidak lagi dihitung, dan alasan Anda disampaikan kepada karyawannya.',
+      ],
+      reason: [
+        'The punch could not be verified',
+        'Absen tidak dapat diverifikasi',
+      ],
+    },
+    approve: {
+      title: ['Approve', 'Setujui'],
+      effect: [
+        'Where a request still waits for a manager, you take over their level. The audit log shows that.',
+        'Jika pengajuan masih menunggu atasan, Anda mengambil alih tahapnya. Hal ini tercatat di log audit.',
+      ],
+      reason: ["Decided at the month's close", 'Diputuskan saat tutup periode'],
+    },
+    reject: {
+      title: ['Reject', 'Tolak'],
+      effect: [
+        'Each person is told your reason. Where a request still waits for a manager, you take over their level.',
+        'Alasan Anda disampaikan kepada karyawannya. Jika pengajuan masih menunggu atasan, Anda mengambil alih tahapnya.',
+      ],
+      reason: [
+        "Not approved by the month's close",
+        'Belum disetujui sampai tutup periode',
+      ],
+    },
+    timeIn: ['Time in', 'Jam masuk'],
+    timeOut: ['Time out', 'Jam pulang'],
+    kind: ['Kind', 'Jenis'],
+    part: ['Part of the day', 'Bagian hari'],
+    wholeDay: ['The whole day', 'Sehari penuh'],
+    noOvertime: ['No overtime', 'Tanpa lembur'],
+    preview: ['To be saved', 'Yang akan disimpan'],
+    apply: ['Apply to {{number}}', 'Terapkan pada {{number}}'],
+    done: ['Saved: {{number}}.', '{{number}} tersimpan.'],
+    waiting: [
+      'Your own, which wait for approval: {{number}}.',
+      '{{number}} milik Anda sendiri menunggu persetujuan.',
+    ],
+    refused: ['Left as they were: {{number}}.', '{{number}} tidak diubah.'],
+    notAll: ['Not everything was saved', 'Tidak semuanya tersimpan'],
+    unconfirm: ['Take the mark back', 'Batalkan tanda benar'],
+    otherRequest: ['Another request…', 'Pengajuan lain…'],
+    confirmPins: ['Confirm the matches', 'Konfirmasi kecocokan'],
+    openTerminal: ['Go to the terminal', 'Buka halaman mesin'],
   },
   export: {
     title: ['Export', 'Ekspor'],

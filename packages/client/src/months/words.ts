@@ -1,6 +1,7 @@
 import type { DayView, Punch, RecapDay } from '@attendance/contract';
 import { formatDate, formatInstant, type DateRange } from '@attendance/rules';
 import { currentLanguage, i18n } from '../i18n';
+import { hoursAndBreak } from '../roster/words';
 
 export function figureText(value: number): string {
   return value.toLocaleString(currentLanguage(), { maximumFractionDigits: 2 });
@@ -23,6 +24,11 @@ export function hoursText({
     return `${formatInstant(firstIn, timeZone, 'HH:mm')} – ${time(lastOut)}`;
   if (firstIn) return `${i18n.t('months.day.in')} ${time(firstIn)}`;
   return lastOut && `${i18n.t('months.day.out')} ${time(lastOut)}`;
+}
+
+/** A day's shift, with that date's own hours and break. */
+export function shiftText({ shiftName, shiftHours }: DayView): string | null {
+  return shiftHours && `${shiftName} ${hoursAndBreak(shiftHours)}`;
 }
 
 /** What sets a day apart, in a few words each. */

@@ -10,6 +10,10 @@ export const monthActions = {
       'Exported {{month}} as {{format}}',
       'Mengekspor periode {{month}} sebagai {{format}}',
     ],
+    roster_day: [
+      'Mended the roster of {{date}}',
+      'Membetulkan jadwal tanggal {{date}}',
+    ],
     report: [
       'Exported the report from {{from}} to {{to}}',
       'Mengekspor laporan {{from}} sampai {{to}}',

@@ -99,6 +99,13 @@ export const monthRefusals = refusals({
       'Masih ada {{count}} hal yang belum selesai di periode ini. Selesaikan dahulu, atau tetap tutup dengan persetujuan khusus.',
     ],
   },
+  not_employed_then: {
+    code: 'not_employed',
+    wording: [
+      'They were not employed on {{date}}',
+      'Karyawan ini tidak bekerja di perusahaan pada {{date}}',
+    ],
+  },
   already_closed: {
     code: 'month_locked',
     wording: ['This month is already closed', 'Periode ini sudah ditutup'],

@@ -3,4 +3,5 @@ export * from './close';
 export * from './export';
 export * from './notices';
 export * from './recap';
+export * from './remedies';
 export * from './report';

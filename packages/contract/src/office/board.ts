@@ -10,8 +10,8 @@ import {
   pageOf,
 } from '../core/fields';
 
-/** `late` is counted beside a person's standing; the others exclude each other. */
-export const BOARD_STATES = [...STANDINGS, 'late'] as const;
+/** `late` and `overdue` are counted beside a person's standing; the others exclude each other. */
+export const BOARD_STATES = [...STANDINGS, 'late', 'overdue'] as const;
 export const BoardState = z.enum(BOARD_STATES);
 export type BoardState = z.output<typeof BoardState>;
 
@@ -36,6 +36,10 @@ export const TeamMember = z.object({
   firstIn: InstantText.nullable(),
   lastOut: InstantText.nullable(),
   lateMinutes: z.number(),
+  /** Since they were due, for someone who is not in and whose grace has run out. Else 0. */
+  overdueMinutes: z.number(),
+  /** Their own branch's name, while they are lent to this one. */
+  lentFrom: z.string().nullable(),
 });
 export type TeamMember = z.output<typeof TeamMember>;
 
@@ -51,6 +55,15 @@ export const BranchToday = z.object({
   name: z.string(),
   timeZone: TimeZone,
   counts: BoardCounts,
+  /** The few who have been overdue longest. */
+  overdue: z.array(
+    TeamMember.pick({
+      employeeId: true,
+      fullName: true,
+      shiftName: true,
+      overdueMinutes: true,
+    }),
+  ),
 });
 export type BranchToday = z.output<typeof BranchToday>;
 

@@ -1,4 +1,5 @@
-import type { Day, DayStatus } from '../days/day';
+import type { Day } from '../days/day';
+import type { DayStatus } from '../days/status';
 
 /** Hadir, dinas luar, sakit, izin, cuti, alpa and libur, then tidak lengkap and perlu ditinjau. */
 export const RECAP_LETTERS = [

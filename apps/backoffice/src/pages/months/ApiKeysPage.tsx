@@ -1,4 +1,4 @@
-import { useRead, useSchemaForm, useWrite } from '@attendance/client';
+import { useNewId, useRead, useSchemaForm, useWrite } from '@attendance/client';
 import {
   ApiKeyFields,
   apiKeyCalls,
@@ -15,7 +15,6 @@ import {
   Text,
   TextInput,
 } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import { KeyRound } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -163,7 +162,7 @@ function NameDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(ApiKeyFields, { id: randomId('key-'), name: '' });
+  const form = useSchemaForm(ApiKeyFields, { id: useNewId(), name: '' });
   const create = useWrite(apiKeyCalls.create, {
     onSuccess: onIssued,
   });

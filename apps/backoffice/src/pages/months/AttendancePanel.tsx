@@ -1,4 +1,4 @@
-import { dayRemarks, figureText, useRead } from '@attendance/client';
+import { dayRemarks, figureText, shiftText, useRead } from '@attendance/client';
 import { TOTAL_NAMES, summaryCalls, type Employee } from '@attendance/contract';
 import type { LocalDate } from '@attendance/rules';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +12,7 @@ import {
   useFormat,
   useMonth,
 } from '../../kit';
+import { OpenRequest } from '../requests/RequestDialog';
 import { DayDialog } from './DayDialog';
 
 export default function AttendancePanel({
@@ -49,7 +50,7 @@ export default function AttendancePanel({
                   header: t('common.date'),
                   cell: day => format.date(day.date, 'ddd, D MMM'),
                 },
-                { header: t('roster.shift'), cell: day => day.shiftName },
+                { header: t('roster.shift'), cell: shiftText },
                 {
                   header: t('months.day.in'),
                   cell: day =>
@@ -85,6 +86,7 @@ export default function AttendancePanel({
           onClose={() => open(undefined)}
         />
       )}
+      <OpenRequest />
     </>
   );
 }

@@ -1,65 +1,61 @@
-import {
-  unsettledWords,
-  useChecklist,
-  useClosing,
-  useSchemaForm,
-  type Desk,
-} from '@attendance/client';
+import { useChecklist, useClosing, useSchemaForm } from '@attendance/client';
 import {
   CloseChoices,
+  type UnsettledKind,
   type Checklist,
+  type ChecklistGroup,
   type MonthState,
-  type UnsettledGroup,
 } from '@attendance/contract';
 import type { Month } from '@attendance/rules';
-import { Accordion, Anchor, Button, Group, List, Text } from '@mantine/core';
+import { Button, Chip, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import {
   CheckField,
+  Choice,
   FormDialog,
   Note,
   QueryState,
   Section,
-  StatusBadge,
   showDone,
+  useBranches,
+  useFormat,
+  useUrlState,
 } from '../../kit';
-
-const PAGES: Record<Desk, string> = {
-  requests: '/approvals',
-  flagged: '/flagged',
-  terminals: '/terminals',
-};
+import { ChecklistItems } from './ChecklistItems';
 
 export function ChecklistSection({ state }: { state: MonthState }): ReactNode {
   const { t } = useTranslation();
-  const { month } = state;
+  const { month, begun } = state;
   const [closing, setClosing] = useState(false);
   const checklist = useChecklist(month);
   return (
     <Section
       title={t('months.close.checklist')}
       actions={
-        <Button disabled={!checklist.data} onClick={() => setClosing(true)}>
-          {t('months.close.action')}
-        </Button>
+        <>
+          <BranchFilter groups={checklist.data?.unsettled ?? []} />
+          <Button
+            disabled={!checklist.data || !begun}
+            onClick={() => setClosing(true)}
+          >
+            {t('months.close.action')}
+          </Button>
+        </>
       }
     >
       <QueryState query={checklist}>
         {data => (
           <>
             {data.running && (
-              <Note tone="info">{t('months.close.running')}</Note>
+              <Note tone="info">
+                {t(begun ? 'months.close.running' : 'months.close.notBegun')}
+              </Note>
             )}
             {data.unsettled.length === 0 ? (
               <Note tone="good">{t('months.close.settled')}</Note>
             ) : (
-              <Accordion multiple>
-                {data.unsettled.map(group => (
-                  <UnsettledPanel key={group.kind} month={month} {...group} />
-                ))}
-              </Accordion>
+              <Unsettled month={month} groups={data.unsettled} />
             )}
             {closing && (
               <CloseDialog
@@ -75,48 +71,93 @@ export function ChecklistSection({ state }: { state: MonthState }): ReactNode {
   );
 }
 
-function UnsettledPanel({
-  month,
-  ...group
-}: UnsettledGroup & { month: Month }): ReactNode {
+const countAt = (
+  branchId: string | undefined,
+  group: ChecklistGroup,
+): number => (branchId ? (group.byBranch[branchId] ?? 0) : group.count);
+
+/** Offers the branches that have something to settle. */
+function BranchFilter({ groups }: { groups: ChecklistGroup[] }): ReactNode {
   const { t } = useTranslation();
-  const { title, ifClosed, lines, desk } = unsettledWords(group);
+  const [branchId, setBranch] = useUrlState('branch');
+  const options = useBranches().flatMap(({ id, name }) => {
+    const count = groups.reduce((sum, group) => sum + countAt(id, group), 0);
+    return count > 0 || id === branchId
+      ? { value: id, label: `${name} (${count})` }
+      : [];
+  });
+  if (options.length < 2 && !branchId) return null;
   return (
-    <Accordion.Item value={group.kind}>
-      <Accordion.Control>
-        <Group component="span" gap="xs" fw={500}>
-          {title}
-          <StatusBadge tone="warn">{group.count}</StatusBadge>
-        </Group>
-        <Text component="span" size="sm" c="dimmed">
-          {ifClosed}
-        </Text>
-      </Accordion.Control>
-      <Accordion.Panel>
-        <List size="sm" spacing={4} mb="xs" style={{ columnWidth: 280 }}>
-          {lines.map(({ text, employeeId }, index) => (
-            <List.Item key={index}>
-              {employeeId && !desk ? (
-                <Anchor
-                  component={Link}
-                  size="sm"
-                  to={`/employees/${employeeId}?tab=attendance&month=${month}`}
-                >
-                  {text}
-                </Anchor>
-              ) : (
-                text
-              )}
-            </List.Item>
+    <Choice
+      aria-label={t('common.branch')}
+      placeholder={t('office.kit.allBranches')}
+      searchable
+      clearable
+      data={options}
+      value={branchId ?? null}
+      onChange={setBranch}
+    />
+  );
+}
+
+/** Scans that are yet to count and decisions that are yet to be made can mend days, so they come first. */
+const WORKING_ORDER: UnsettledKind[] = [
+  'silent_terminals',
+  'held_scans',
+  'unconfirmed_pins',
+  'pending_requests',
+  'flagged_punches',
+  'doubtful_days',
+  'incomplete_days',
+  'uncovered_overtime',
+  'holiday_work',
+];
+const placeOf = (kind?: string): number =>
+  WORKING_ORDER.findIndex(each => each === kind);
+
+/** One kind at a time. Once it is settled, the next takes its place. */
+function Unsettled({
+  month,
+  groups,
+}: {
+  month: Month;
+  groups: ChecklistGroup[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [branchId] = useUrlState('branch');
+  const [asked, setKind] = useUrlState('kind');
+  const here = groups
+    .filter(group => countAt(branchId, group) > 0)
+    .sort((a, b) => placeOf(a.kind) - placeOf(b.kind));
+  const kind = (
+    here.find(group => placeOf(group.kind) >= placeOf(asked)) ?? here[0]
+  )?.kind;
+  if (!kind) return <Note tone="good">{t('months.close.branchSettled')}</Note>;
+  return (
+    <>
+      <Chip.Group value={kind} onChange={setKind} multiple={false}>
+        <Group
+          gap={6}
+          role="radiogroup"
+          aria-label={t('months.close.checklist')}
+        >
+          {here.map(group => (
+            <Chip key={group.kind} value={group.kind} variant="light">
+              {t(`months.unsettled.${group.kind}`)}:{' '}
+              {format.number(countAt(branchId, group))}
+            </Chip>
           ))}
-        </List>
-        {desk && (
-          <Button component={Link} to={PAGES[desk]} size="xs" variant="default">
-            {t('months.close.settle')}
-          </Button>
-        )}
-      </Accordion.Panel>
-    </Accordion.Item>
+        </Group>
+      </Chip.Group>
+      <Text size="sm" c="dimmed">
+        {t('months.close.ifClosed')} {t(`months.ifClosed.${kind}`)}
+      </Text>
+      <ChecklistItems
+        key={`${kind} ${branchId}`}
+        {...{ month, kind, branchId }}
+      />
+    </>
   );
 }
 

@@ -1,6 +1,18 @@
-import { dayRemarks, punchTimeText, useRead } from '@attendance/client';
-import { summaryCalls, type Punch } from '@attendance/contract';
-import type { LocalDate, Month } from '@attendance/rules';
+import {
+  dayRemarks,
+  punchTimeText,
+  shiftText,
+  useLanguage,
+  useRead,
+} from '@attendance/client';
+import {
+  describeHours,
+  doubtSentences,
+  say,
+  summaryCalls,
+  type Punch,
+} from '@attendance/contract';
+import type { Month } from '@attendance/rules';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +21,15 @@ import {
   DayBadge,
   Dialog,
   Facts,
+  Note,
   QueryState,
   StatusBadge,
   useFormat,
+  useMe,
   type Tone,
 } from '../../kit';
-
-export interface PersonDay {
-  employeeId: string;
-  fullName: string;
-  date: LocalDate;
-}
+import { ReviewButtons } from '../fraud/ReviewButtons';
+import { DayRemedies, type PersonDay } from './DayRemedies';
 
 interface Props extends PersonDay {
   month: Month;
@@ -41,27 +51,37 @@ export function DayDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
+  const { role } = useMe();
   const summary = useRead(summaryCalls.read, { query: { month, employeeId } });
   return (
     <Dialog
       title={`${fullName}, ${format.date(date, 'dddd D MMM YYYY')}`}
-      size="lg"
+      size={760}
       onClose={onClose}
     >
       <QueryState query={summary}>
-        {({ days, punches }) => {
+        {({ days, punches, locked }) => {
           const day = days.find(each => each.date === date);
           if (!day) return null;
+          const mendable = role === 'hr' && !locked;
           return (
             <>
               <Group gap="xs">
                 <DayBadge status={day.status} />
                 <Text size="sm">{dayRemarks(day).join(' · ')}</Text>
               </Group>
+              {day.doubts.length > 0 && (
+                <Note tone="warn">
+                  {day.doubts
+                    .map(doubt => say(doubtSentences[doubt], language))
+                    .join(' ')}
+                </Note>
+              )}
               <Facts
-                columns={3}
+                columns={4}
                 facts={[
-                  [t('roster.shift'), day.shiftName],
+                  [t('roster.shift'), shiftText(day)],
                   [
                     t('months.day.in'),
                     day.firstIn && format.time(day.firstIn, day.timeZone),
@@ -70,9 +90,13 @@ export function DayDialog({
                     t('months.day.out'),
                     day.lastOut && format.time(day.lastOut, day.timeZone),
                   ],
+                  [
+                    t('months.day.worked'),
+                    describeHours(day.workedHours, language),
+                  ],
                 ]}
               />
-              <DataTable
+              <DataTable<Punch>
                 label={t('months.pastDays')}
                 rows={punches.filter(punch => punch.workDate === date)}
                 rowKey={punch => punch.id}
@@ -98,8 +122,20 @@ export function DayDialog({
                       </StatusBadge>
                     ),
                   },
+                  ...(mendable
+                    ? [
+                        {
+                          header: t('months.day.review'),
+                          hideHeader: true,
+                          cell: (punch: Punch) => (
+                            <ReviewButtons punch={punch} />
+                          ),
+                        },
+                      ]
+                    : []),
                 ]}
               />
+              {mendable && <DayRemedies {...{ employeeId, fullName, date }} />}
             </>
           );
         }}

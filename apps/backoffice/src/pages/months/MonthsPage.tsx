@@ -10,6 +10,7 @@ import {
   useMonth,
   type PageTab,
 } from '../../kit';
+import { OpenRequest } from '../requests/RequestDialog';
 import { BranchesTab } from './BranchesTab';
 import { CloseTab } from './CloseTab';
 import { RecapTab } from './RecapTab';
@@ -50,6 +51,7 @@ export default function MonthsPage(): ReactNode {
       actions={<MonthSwitcher month={month} onChange={setMonth} />}
     >
       <PageTabs tabs={tabs} />
+      <OpenRequest />
     </Page>
   );
 }

@@ -25,7 +25,8 @@ import {
 } from '../../kit';
 import { DayButton, DayGrid } from '../roster/DayGrid';
 import { PeopleFilters, usePeopleFilter } from '../roster/PeopleFilters';
-import { DayDialog, type PersonDay } from './DayDialog';
+import { DayDialog } from './DayDialog';
+import type { PersonDay } from './DayRemedies';
 
 const LETTER_TONES: Record<RecapLetter, Tone> = {
   H: 'good',

@@ -12,7 +12,14 @@ import {
   type Column,
 } from '../../kit';
 import classes from './board.module.css';
-import { SHOWN_STATES, STATE_TONES, turnoutOf, type Selection } from './states';
+import {
+  NARROW_STATES,
+  useNarrow,
+  SHOWN_STATES,
+  STATE_TONES,
+  turnoutOf,
+  type Selection,
+} from './states';
 
 const SEARCH_FROM_BRANCHES = 12;
 
@@ -45,31 +52,39 @@ export function BranchBoard({ board, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [search, setSearch] = useState('');
-  const countColumns = SHOWN_STATES.map((state): Column<BranchToday> => {
-    const header = t(`office.today.state.${state}`);
-    return {
-      header,
-      align: 'center',
-      cell: ({ branchId, name, counts: { [state]: people } }) => (
-        <button
-          type="button"
-          className={classes.count}
-          style={
-            people > 0
-              ? {
-                  color: `var(--mantine-color-${TONE_COLOURS[STATE_TONES[state]]}-text)`,
-                  fontWeight: 700,
-                }
-              : undefined
-          }
-          aria-label={`${name}, ${header}: ${format.number(people)}`}
-          onClick={() => onSelect({ branchId, state })}
-        >
-          {format.number(people)}
-        </button>
-      ),
-    };
-  });
+  const narrow = useNarrow();
+  const countColumns = (narrow ? NARROW_STATES : SHOWN_STATES).map(
+    (state): Column<BranchToday> => {
+      const header = t(`office.today.state.${state}`);
+      return {
+        header,
+        align: 'center',
+        cell: ({ branchId, name, counts: { [state]: people } }) => (
+          <button
+            type="button"
+            className={classes.count}
+            style={
+              people > 0
+                ? {
+                    color: `var(--mantine-color-${TONE_COLOURS[STATE_TONES[state]]}-text)`,
+                    fontWeight: 700,
+                  }
+                : undefined
+            }
+            aria-label={`${name}, ${header}: ${format.number(people)}`}
+            onClick={() => onSelect({ branchId, state })}
+          >
+            {format.number(people)}
+          </button>
+        ),
+      };
+    },
+  );
+  const turnout: Column<BranchToday> = {
+    header: t('office.today.turnout'),
+    width: '16%',
+    cell: ({ counts }) => <Turnout counts={counts} />,
+  };
   return (
     <>
       {board.branches.length >= SEARCH_FROM_BRANCHES && (
@@ -95,19 +110,19 @@ export function BranchBoard({ board, onSelect }: Props): ReactNode {
         columns={[
           {
             header: t('common.branch'),
-            width: '18%',
-            cell: ({ name, timeZone }) => (
+            width: narrow ? undefined : '18%',
+            cell: ({ name, timeZone, counts }) => (
               <PersonCell
                 name={name}
-                details={[format.time(board.serverTime, timeZone)]}
+                details={[
+                  narrow
+                    ? t('office.today.arrived', turnoutOf(counts))
+                    : format.time(board.serverTime, timeZone),
+                ]}
               />
             ),
           },
-          {
-            header: t('office.today.turnout'),
-            width: '16%',
-            cell: ({ counts }) => <Turnout counts={counts} />,
-          },
+          ...(narrow ? [] : [turnout]),
           ...countColumns,
         ]}
       />

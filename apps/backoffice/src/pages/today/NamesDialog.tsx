@@ -1,4 +1,4 @@
-import { usePages } from '@attendance/client';
+import { hoursText, usePages } from '@attendance/client';
 import {
   BOARD_STATES,
   BoardState,
@@ -19,11 +19,22 @@ import {
   Toolbar,
   useFormat,
   useMe,
+  type Column,
 } from '../../kit';
-import { CLOCK_REFRESH, STATE_TONES, type Selection } from './states';
+import {
+  CLOCK_REFRESH,
+  STATE_TONES,
+  useNarrow,
+  type Selection,
+} from './states';
 
-function Standing({ state, lateMinutes }: TeamMember): ReactNode {
+function Standing({
+  state: standing,
+  lateMinutes,
+  overdueMinutes,
+}: TeamMember): ReactNode {
   const { t } = useTranslation();
+  const state = overdueMinutes > 0 ? 'overdue' : standing;
   return (
     <Group gap={4}>
       <StatusBadge tone={STATE_TONES[state]}>
@@ -63,6 +74,21 @@ export function NamesDialog({
   );
   const time = (instant: string | null, { timeZone }: TeamMember): string =>
     instant ? format.time(instant, timeZone) : '–';
+  const narrow = useNarrow();
+  const hours: Column<TeamMember>[] = [
+    {
+      header: t('office.today.shift'),
+      cell: person => person.shiftName ?? '–',
+    },
+    {
+      header: t('office.today.firstIn'),
+      cell: person => time(person.firstIn, person),
+    },
+    {
+      header: t('office.today.lastOut'),
+      cell: person => time(person.lastOut, person),
+    },
+  ];
   return (
     <Dialog title={title} size={900} onClose={onClose}>
       <Toolbar>
@@ -101,22 +127,14 @@ export function NamesDialog({
                 details={[
                   person.employeeNumber,
                   selection.branchId ? null : person.branchName,
+                  person.lentFrom &&
+                    t('office.today.lentFrom', { name: person.lentFrom }),
+                  narrow ? (hoursText(person) ?? person.shiftName) : null,
                 ]}
               />
             ),
           },
-          {
-            header: t('office.today.shift'),
-            cell: person => person.shiftName ?? '–',
-          },
-          {
-            header: t('office.today.firstIn'),
-            cell: person => time(person.firstIn, person),
-          },
-          {
-            header: t('office.today.lastOut'),
-            cell: person => time(person.lastOut, person),
-          },
+          ...(narrow ? [] : hours),
           {
             header: t('common.status'),
             cell: person => <Standing {...person} />,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Page, QueryState, useFormat, useMe } from '../../kit';
 import { BranchBoard } from './BranchBoard';
 import { NamesDialog } from './NamesDialog';
+import { Overdue } from './Overdue';
 import { SetupChecklist } from './SetupChecklist';
 import { CLOCK_REFRESH, type Selection } from './states';
 import { Totals } from './Totals';
@@ -37,6 +38,7 @@ export default function TodayPage(): ReactNode {
             {data.totals.people > 0 && (
               <Totals counts={data.totals} onSelect={select} />
             )}
+            <Overdue board={data} onSelect={select} />
             <BranchBoard board={data} onSelect={select} />
             <Waiting />
           </>

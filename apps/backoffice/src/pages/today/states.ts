@@ -1,9 +1,11 @@
 import type { BoardCounts, BoardState } from '@attendance/contract';
+import { useMatches } from '@mantine/core';
 import type { Tone } from '../../kit';
 
 export const STATE_TONES: Record<BoardState, Tone> = {
   in: 'good',
   late: 'warn',
+  overdue: 'bad',
   expected: 'muted',
   leave: 'info',
   review: 'warn',
@@ -18,11 +20,22 @@ export const SHOWN_STATES = [
   'in',
   'late',
   'expected',
+  'overdue',
   'leave',
   'review',
   'out',
   'absent',
 ] as const;
+
+/** What a phone has room for in the table of branches. */
+export const NARROW_STATES = ['late', 'overdue'] as const;
+
+export function useNarrow(): boolean {
+  return useMatches(
+    { base: true, xs: false },
+    { getInitialValueInEffect: false },
+  );
+}
 
 /** Which people a click on the board asks for. */
 export interface Selection {

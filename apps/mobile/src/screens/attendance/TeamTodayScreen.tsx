@@ -24,6 +24,7 @@ import type { Tone } from '../../themes/theme';
 const STATE_TONES: Record<BoardState, Tone> = {
   in: 'good',
   late: 'warn',
+  overdue: 'bad',
   expected: 'neutral',
   out: 'neutral',
   review: 'warn',
@@ -32,6 +33,9 @@ const STATE_TONES: Record<BoardState, Tone> = {
   incomplete: 'bad',
   off: 'neutral',
 };
+
+const stateOf = ({ state, overdueMinutes }: TeamMember): BoardState =>
+  overdueMinutes > 0 ? 'overdue' : state;
 
 /** Standings also change with the clock, which sends no event. */
 const LIVE = { refetchInterval: MINUTE, keepLast: true };
@@ -60,7 +64,12 @@ export function TeamTodayScreen({
     const late =
       member.lateMinutes > 0 &&
       t('months.day.lateBy', { minutes: member.lateMinutes });
-    return [hoursText(member) ?? member.shiftName, late, member.branchName]
+    return [
+      hoursText(member) ?? member.shiftName,
+      late,
+      member.branchName,
+      member.lentFrom && t('office.today.lentFrom', { name: member.lentFrom }),
+    ]
       .filter(Boolean)
       .join(' · ');
   }
@@ -100,8 +109,8 @@ export function TeamTodayScreen({
             leading={<Avatar name={member.fullName} size={40} />}
             trailing={
               <Chip
-                label={t(`office.today.state.${member.state}`)}
-                tone={STATE_TONES[member.state]}
+                label={t(`office.today.state.${stateOf(member)}`)}
+                tone={STATE_TONES[stateOf(member)]}
               />
             }
             onPress={() =>

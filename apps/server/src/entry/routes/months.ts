@@ -3,6 +3,7 @@ import {
   exportCalls,
   monthCalls,
   recapCalls,
+  remedyCalls,
   reportCalls,
   summaryCalls,
   type ReportScope,
@@ -22,6 +23,10 @@ import {
   takeOverApiKey,
 } from '../../workflows/months/api-keys';
 import { readChecklist } from '../../workflows/months/checklist';
+import { checklistItems } from '../../workflows/months/checklist-items';
+import { dayCasesOn } from '../../workflows/months/day-cases';
+import { applyRemedies } from '../../workflows/months/remedies';
+import { orNotFound } from '../../platform/refusal';
 import { closeMonth, reopenMonth } from '../../workflows/months/close';
 import { exportReport } from '../../workflows/months/export/report';
 import { exportMonth } from '../../workflows/months/export/service';
@@ -116,6 +121,24 @@ export function monthRoutes(app: FastifyInstance): void {
 
   route(app, monthCalls.checklist, async ({ caller, params, now }) =>
     readChecklist(db, await periodFor(caller, params), now),
+  );
+
+  route(app, remedyCalls.unsettled, async ({ caller, params, query, now }) =>
+    checklistItems(db, caller, await periodFor(caller, params), query, now),
+  );
+
+  route(app, remedyCalls.day, async ({ caller, query, now }) => {
+    const { person, company } = await loadPerson(
+      db.read,
+      caller.companyId,
+      query.employeeId,
+    );
+    const [dayCase] = await dayCasesOn(db, company, [person], query.date, now);
+    return orNotFound(dayCase);
+  });
+
+  route(app, remedyCalls.apply, ({ caller, body, language, now }) =>
+    applyRemedies(db, caller, body, language, now),
   );
 
   route(app, monthCalls.close, async ({ caller, params, body, now }) => {

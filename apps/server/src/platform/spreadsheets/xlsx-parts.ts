@@ -76,31 +76,43 @@ function cellContent(value: string | number, style: number): string {
   return `" s="${style}" t="inlineStr"><is>${text}</is></c>`;
 }
 
-/** Writes a sheet's rows one after another. Most of a large month's millions of cells repeat the one above. */
+/**
+ * Writes a sheet's rows one after another. A row is the pieces between the mentions of its
+ * number, and most of a large month's millions of pieces are the same as in the row above.
+ */
 function rowWriter(
   styles: readonly number[],
   firstLine: number,
 ): (cells: readonly ExportCell[]) => string {
-  const columns = styles.map((style, index) => ({
+  const starts = [
+    ...styles.map((_, index) => `<c r="${columnName(index)}`),
+    '</row>',
+  ];
+  const above = styles.map(style => ({
     style,
-    start: `<c r="${columnName(index)}`,
-    above: null as ExportCell,
-    content: '',
+    value: null as ExportCell,
+    next: 0,
+    piece: '',
   }));
-  let next = firstLine;
+  let line = firstLine;
   return cells => {
-    const line = String(next++);
-    let xml = `<row r="${line}">`;
-    columns.forEach((column, index) => {
+    const filledFrom = (index: number): number => {
+      while (index < styles.length && (cells[index] ?? null) === null) index++;
+      return index;
+    };
+    const pieces = ['<row r="', `">${starts[filledFrom(0)]}`];
+    above.forEach((last, index) => {
       const value = cells[index] ?? null;
       if (value === null) return;
-      if (value !== column.above) {
-        column.above = value;
-        column.content = cellContent(value, column.style);
+      const next = filledFrom(index + 1);
+      if (value !== last.value || next !== last.next) {
+        last.value = value;
+        last.next = next;
+        last.piece = cellContent(value, last.style) + starts[next];
       }
-      xml += column.start + line + column.content;
+      pieces.push(last.piece);
     });
-    return `${xml}</row>`;
+    return pieces.join(String(line++));
   };
 }
 

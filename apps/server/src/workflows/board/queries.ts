@@ -16,6 +16,9 @@ export const daysOnDate = prepared(
         'firstIn',
         'lastOut',
         'lateMinutes',
+        'leaveDays',
+        'permitMinutes',
+        'tripZone',
       ])
       .where('companyId', '=', companyId)
       .where('date', '=', date),

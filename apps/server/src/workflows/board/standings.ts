@@ -4,6 +4,7 @@ import {
   dateAt,
   datesIn,
   daysBetween,
+  employedOn,
   standingOn,
   valueOn,
   type Day,
@@ -15,10 +16,12 @@ import type { Caller } from '../../organisation/accounts/callers';
 import type { Company } from '../../organisation/company/company';
 import type { Database } from '../../platform/database/database';
 import { chunksOf, groupBy } from '../../platform/database/prepared';
-import { readDays, recountOutdatedDays } from '../../days/read';
+import { recountOutdatedDays } from '../../days/catch-up';
+import { readDays } from '../../days/read';
 import { PEOPLE_PER_BATCH } from '../../days/recount';
 import { orNotFound } from '../../platform/refusal';
 import { loadPeople, type Person } from '../../organisation/people/person';
+import { markOverdue } from './overdue';
 import { flaggedSince, daysOnDate, reportIds } from './queries';
 import { datesAround, rosteredDays } from './rostered';
 import { mayForEveryone } from '../../organisation/permissions/permissions';
@@ -32,6 +35,9 @@ type Glance = Pick<
   | 'firstIn'
   | 'lastOut'
   | 'lateMinutes'
+  | 'leaveDays'
+  | 'permitMinutes'
+  | 'tripZone'
 >;
 
 /** A person's days, one for each of `datesAround`. */
@@ -44,6 +50,7 @@ export interface PersonNow {
   person: Person;
   day: Glance;
   standing: Standing;
+  overdueMinutes: number;
 }
 
 async function companyDays(
@@ -51,7 +58,10 @@ async function companyDays(
   company: Company,
   now: Instant,
 ): Promise<PersonDays[]> {
-  await recountOutdatedDays(db, now);
+  await recountOutdatedDays(db, now, {
+    companyId: company.id,
+    range: datesAround(now),
+  });
   const rostered = await rosteredDays(db.read, company, now);
   const stored: Map<string, Glance>[] = [];
   for (const date of datesIn(datesAround(now))) {
@@ -111,20 +121,19 @@ export async function standingsFor(
   );
   const { from } = datesAround(now);
   const companyToday = company.today(now);
-  return seen.flatMap(({ person, days }) => {
+  const standings = seen.flatMap(({ person, days }) => {
     const zone = company.zoneOf(valueOn(person.terms, companyToday).branchId);
     const at = daysBetween(from, dateAt(now, zone));
     const day = currentDay(days[at - 1], orNotFound(days[at]), days[at + 1]);
-    const employed =
-      person.joinDate <= day.date && day.date <= (person.leaveDate ?? day.date);
-    if (
-      !company.branches.has(day.branchId) ||
-      (!employed && day.status === 'off')
-    )
+    if (!company.branches.has(day.branchId) || !employedOn(person, day.date))
       return [];
     const hasFlagged =
       flagged.get(person.id)?.some(punch => punch.workDate === day.date) ??
       false;
-    return [{ person, day, standing: standingOn(day, hasFlagged) }];
+    return [
+      { person, day, standing: standingOn(day, hasFlagged), overdueMinutes: 0 },
+    ];
   });
+  await markOverdue(db.read, company, standings, now);
+  return standings;
 }

@@ -1,6 +1,6 @@
-import type { DateRange, Instant, LocalDate } from '@attendance/rules';
+import type { DateRange, LocalDate } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
-import { ofCompany, prepared } from '../../platform/database/prepared';
+import { prepared } from '../../platform/database/prepared';
 
 export function flaggedPunchesIn(
   db: Db,
@@ -93,17 +93,3 @@ export const approvedOvertimeOn = prepared(
       .where('type', '=', 'overtime')
       .where(eb => eb(eb.cast('status', 'text'), '=', 'approved')),
 );
-
-/** The stored days that time has changed since they were counted. */
-export function outdatedDays(
-  db: Db,
-  companyId: string,
-  now: Instant,
-): Promise<{ date: LocalDate }[]> {
-  return db
-    .selectFrom('days')
-    .select('date')
-    .where('changesAt', '<', now)
-    .where(ofCompany('days', companyId))
-    .execute();
-}

@@ -15,7 +15,7 @@ import {
   type LocalDate,
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { recountOutdatedDays } from '../../days/read';
+import { recountOutdatedDays } from '../../days/catch-up';
 import { unsettledIn as unsettledOnTerminals } from '../../features/terminals/unsettled';
 import type { Database, Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
@@ -126,8 +126,9 @@ export async function unsettledIn(
   period: Period,
   now: Instant,
 ): Promise<{ groups: UnsettledGroup[]; someoneIn: boolean }> {
-  await untilTasksEnd(db, period.company.id);
-  await recountOutdatedDays(db, now);
+  const companyId = period.company.id;
+  await untilTasksEnd(db, companyId);
+  await recountOutdatedDays(db, now, { companyId, range: period.range });
   const { groups, someoneIn } = await faultyDays(db.read, period);
   const order = ({ kind }: UnsettledGroup): number =>
     UnsettledKind.options.indexOf(kind);

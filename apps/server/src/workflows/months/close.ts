@@ -4,7 +4,7 @@ import {
   type UnsettledGroup,
   type UnsettledKind,
 } from '@attendance/contract';
-import { MINUTE, inRange, type Instant, type Month } from '@attendance/rules';
+import { MINUTE, type Instant, type Month } from '@attendance/rules';
 import {
   companyScope,
   ownScope,
@@ -18,6 +18,7 @@ import type {
   Db,
   WriteScope,
 } from '../../platform/database/database';
+import { hasStaleDays } from '../../days/catch-up';
 import { recountStored } from '../../days/recount';
 import {
   EVERYONE,
@@ -37,7 +38,6 @@ import { rereadScans } from '../../features/terminals/reread';
 import { tasksOf } from '../../platform/tasks/queries';
 import { untilTasksEnd } from '../../platform/tasks/tasks';
 import { readChecklist, toChecklistGroup, undecidedIn } from './checklist';
-import { outdatedDays } from './checklist-queries';
 import { figuresInTurns } from './figures';
 import {
   hasBegun,
@@ -90,12 +90,7 @@ async function lockMonth(
     throw unsettledRefusal(undecided.map(toChecklistGroup));
 
   await acceptFlagsIn(tx, company, caller, range, now);
-  if (
-    (await outdatedDays(tx, companyId, now)).some(day =>
-      inRange(day.date, range),
-    )
-  )
-    return false;
+  if (await hasStaleDays(tx, companyId, range, now)) return false;
   const overridden = { ...listed, ...countsOf(undecided) };
   const override = Object.keys(overridden).length > 0;
   await insertLocks(tx, [

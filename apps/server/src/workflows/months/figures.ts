@@ -11,7 +11,8 @@ import {
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
-import { readDays, recountOutdatedDays } from '../../days/read';
+import { recountOutdatedDays } from '../../days/catch-up';
+import { readDays } from '../../days/read';
 import { orNotFound } from '../../platform/refusal';
 import { giveWay } from '../../platform/tasks/give-way';
 import type { Employed, Person } from '../../organisation/people/person';
@@ -123,13 +124,22 @@ export async function payrollLines<Someone extends Employed>(
   });
 }
 
+async function catchUp(
+  db: Database,
+  { company, range, lock }: Period,
+  now: Instant,
+): Promise<void> {
+  if (!lock)
+    await recountOutdatedDays(db, now, { companyId: company.id, range });
+}
+
 export async function* figuresInTurns(
   db: Database,
   period: Period,
   now: Instant,
   filter?: StaffScope,
 ): AsyncGenerator<PayrollLine[]> {
-  if (!period.lock) await recountOutdatedDays(db, now);
+  await catchUp(db, period, now);
   for await (const people of staffInTurns(db.read, period.company.id, filter))
     yield payrollLines(db.read, period, people, now);
 }
@@ -141,7 +151,7 @@ export async function figuresById(
   now: Instant,
   managerId?: string,
 ): Promise<PayrollLine<Employed>[]> {
-  if (!period.lock) await recountOutdatedDays(db, now);
+  await catchUp(db, period, now);
   const staff: Employed[] = [];
   for await (const people of inTurns(paging =>
     employedPage(db.read, period.company.id, { ...paging, managerId }),

@@ -12,7 +12,7 @@ import {
   type DayFigures,
   type Instant,
 } from '@attendance/rules';
-import { recountOutdatedDays } from '../../days/read';
+import { recountOutdatedDays } from '../../days/catch-up';
 import type { Company } from '../../organisation/company/company';
 import type { Database } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
@@ -47,7 +47,7 @@ export async function reportRows(
   { by, branchId, managerId, ...during }: ReportScope & { managerId?: string },
   now: Instant,
 ): Promise<ReportRow[]> {
-  await recountOutdatedDays(db, now);
+  await recountOutdatedDays(db, now, { companyId: company.id, range: during });
   const months = monthsOf(company, during);
   const rows: ReportRow[] = [];
   for await (const people of staffInTurns(db.read, company.id, {

@@ -6,6 +6,7 @@ export const today = {
     out: ['Clocked out', 'Sudah pulang'],
     late: ['Late', 'Terlambat'],
     expected: ['Not yet in', 'Belum masuk'],
+    overdue: ['Overdue', 'Lewat waktu'],
     review: ['Under review', 'Perlu ditinjau'],
     leave: ['On leave', 'Cuti atau izin'],
     absent: ['Absent', 'Alpa'],
@@ -23,6 +24,15 @@ export const today = {
   firstIn: ['In', 'Masuk'],
   lastOut: ['Out', 'Pulang'],
   lateBy: ['{{minutes}} min late', 'Telat {{minutes}} menit'],
+  overdueHint: [
+    'Their shift has begun, the grace has run out, and they are not in.',
+    'Shift sudah dimulai dan toleransi sudah habis, tetapi belum absen masuk.',
+  ],
+  overdueMost: [
+    'The {{number}} branches with the most. The table has the rest.',
+    '{{number}} cabang dengan jumlah terbanyak. Sisanya ada di tabel.',
+  ],
+  lentFrom: ['Lent by {{name}}', 'Diperbantukan dari {{name}}'],
   nobody: ['Nobody here right now', 'Saat ini tidak ada siapa pun'],
   noBranches: ['Nothing to show yet', 'Belum ada yang ditampilkan'],
   noBranchesHint: [

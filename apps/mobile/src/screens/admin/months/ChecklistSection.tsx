@@ -49,7 +49,15 @@ export function ChecklistSection({
       <QueryState query={checklist}>
         {data => (
           <>
-            {data.running && <Banner message={t('months.close.running')} />}
+            {data.running && (
+              <Banner
+                message={t(
+                  state.begun
+                    ? 'months.close.running'
+                    : 'months.close.notBegun',
+                )}
+              />
+            )}
             {data.unsettled.length === 0 && (
               <Banner tone="good" message={t('months.close.settled')} />
             )}
@@ -58,6 +66,7 @@ export function ChecklistSection({
             ))}
             <Button
               label={t('months.close.action')}
+              disabled={!state.begun}
               onPress={() => setClosing(true)}
             />
             {closing && (

@@ -5,9 +5,12 @@ import {
   type Wording,
 } from '@attendance/contract';
 import {
+  HOUR,
+  MINUTE,
+  SECOND,
+  dateAt,
   overLegalLimit,
   toHours,
-  toIso,
   weightedHours,
   zoneOffset,
   type Instant,
@@ -58,11 +61,16 @@ export async function loadPayrollMonth(
   return { db, period, leave, branchDate: listedOn(period, now), now };
 }
 
-/** `YYYY-MM-DD HH:mm:ss` on a zone's clock. A month has too many of these for moment's formatter. */
+const TWO_DIGITS = Array.from({ length: 60 }, (_, value) =>
+  String(value).padStart(2, '0'),
+);
+
+/** `YYYY-MM-DD HH:mm:ss` on a zone's clock. A month has too many of these for moment's formatter, or even a `Date`. */
 export function wallTime(instant: Instant, zone: Zone): string {
-  return toIso(instant + zoneOffset(zone))
-    .slice(0, 19)
-    .replace('T', ' ');
+  const local = instant + zoneOffset(zone);
+  const part = (unit: number, of: number) =>
+    TWO_DIGITS[Math.floor(local / unit) % of];
+  return `${dateAt(instant, zone)} ${part(HOUR, 24)}:${part(MINUTE, 60)}:${part(SECOND, 60)}`;
 }
 
 const hoursIn = (days: OvertimeDay[]): number =>

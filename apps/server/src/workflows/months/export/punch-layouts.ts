@@ -1,6 +1,6 @@
 import {
-  countedMarks,
   datesIn,
+  employedOn,
   pairsOf,
   type Mark,
   type Zone,
@@ -59,9 +59,9 @@ export function punchSheet(
     })) {
       for (const ledger of await loadLedgers(db.read, company, people, range)) {
         const timeline = timelineOf(ledger, lock?.closedAt ?? now);
-        yield datesIn(range).flatMap(date =>
-          rows(ledger.person, countedMarks(timeline, date), zone),
-        );
+        yield datesIn(range)
+          .filter(date => employedOn(ledger.person, date))
+          .flatMap(date => rows(ledger.person, timeline.marksOn(date), zone));
       }
     }
   }
