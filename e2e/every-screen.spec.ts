@@ -38,6 +38,7 @@ const EMPLOYEE: Stop[] = [
     [
       ['Notices', /^Notices/],
       ['HelpChat', /^Help chat/],
+      ['Schedule', /^Next seven days/],
       ['LeaveBalance', /^Leave balance/],
       [
         'Clock',
@@ -68,7 +69,14 @@ const HR: Stop[] = [
     'Home',
     'Home',
     [
-      ['Approvals', /^Approvals/, [['RequestDetail', / Level \d of/]]],
+      [
+        'Approvals',
+        /^Approvals/,
+        [
+          ['RequestDetail', / Level \d of/],
+          ['TeamRequest', 'Enter for others'],
+        ],
+      ],
       ['TeamToday', /^Team today/, [['MemberSummary', /^Agus/]]],
       [
         'Admin',
@@ -106,8 +114,14 @@ const HR: Stop[] = [
   ],
 ];
 
-/** These are seen before Home, in phone-accessibility.spec.ts. */
-const BEFORE_HOME = ['SignIn', 'Activation', 'PermissionPrimer'];
+/** These pass axe in the specs of sign-in, self-service and the phone's requests. */
+const SEEN_ELSEWHERE = [
+  'Entry',
+  'Slip',
+  'SignIn',
+  'Activation',
+  'PermissionPrimer',
+];
 const TABS = ['Home', 'Requests', 'Summary', 'Profile'];
 
 async function tour(phone: Phone, stops: Stop[]) {
@@ -179,7 +193,7 @@ test('the tour leaves out no screen', () => {
   ].map(match => match[1] ?? match[2]);
   const named = (stops: Stop[]) =>
     stops.flatMap(([screen, , further = []]) => [screen, ...named(further)]);
-  expect(new Set([...named([...EMPLOYEE, ...HR]), ...BEFORE_HOME])).toEqual(
+  expect(new Set([...named([...EMPLOYEE, ...HR]), ...SEEN_ELSEWHERE])).toEqual(
     new Set([...declared, ...TABS]),
   );
 });

@@ -1,22 +1,14 @@
-import {
-  MAX_FILE_BYTES,
-  approvalCalls,
-  requestCalls,
-} from '@attendance/contract';
+import { MAX_FILE_BYTES, approvalCalls } from '@attendance/contract';
 import {
   PDF,
   REASON,
   approve,
   ask,
   leave,
-  newTeam,
   overtime,
 } from '../apps/server/test/requests/team';
-import { test as base, expect, expectAccessible, type Phone } from './support';
-
-const test = base.extend<{ team: Awaited<ReturnType<typeof newTeam>> }>({
-  team: async ({ server, now }, use) => use(await newTeam(server, { now })),
-});
+import { expect, expectAccessible, type Phone } from './support';
+import { confirm, startRequest, stored, test } from './support/phone-requests';
 
 async function fillLeave(
   phone: Phone,
@@ -24,13 +16,9 @@ async function fillLeave(
   end: string,
   type = 'Annual leave',
 ) {
-  await phone.tap('New request');
-  await phone.page
-    .getByLabel('Type', { exact: true })
-    .selectOption({ label: type });
+  await startRequest(phone, type);
   await phone.page.getByLabel('Start date').fill(start);
   await phone.page.getByLabel('End date').fill(end);
-  await phone.page.getByLabel('Reason').fill(REASON);
 }
 
 async function attach(phone: Phone, buffer: Buffer) {
@@ -40,13 +28,6 @@ async function attach(phone: Phone, buffer: Buffer) {
     await chooser
   ).setFiles({ name: 'note.pdf', mimeType: 'application/pdf', buffer });
 }
-
-const confirm = (phone: Phone, name: string) =>
-  phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-const stored = async who => (await who.call(requestCalls.list)).items;
 
 test('two days of leave wait at level 1, pass the manager and HR, and lower the balance by 2 (checks 6 and 7)', async ({
   team,
@@ -222,7 +203,7 @@ test('overtime past midnight is edited, warned about and cancelled', async ({
   await expect(phone.text('Over the legal cap of 4 h a day')).toBeVisible();
   await phone.tap('Submit');
   await expect(
-    phone.text('2 Mar 2027, 20:00–00:30 WIB · 4 h 30 min'),
+    phone.text('2 Mar 2027, 20:00–00:30 (3 Mar) WIB · 4 h 30 min'),
   ).toBeVisible();
   await phone.tap('Cancel request');
   await confirm(phone, 'Cancel request');
@@ -241,6 +222,7 @@ test('after a forgotten clock-out, Home sends the correction in one tap', async 
   await phone.tap('Correct it');
   await phone.tap(/^I left when my shift ended.*17:00 WIB/);
   await expect(phone.text(/^No clock-out/)).toHaveCount(0);
+  await expect(phone.text('Request submitted')).toBeVisible();
   const [correction] = await stored(team.employee);
   await approve(team.manager, correction);
   await approve(team.hr, correction);

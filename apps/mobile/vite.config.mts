@@ -49,7 +49,7 @@ export default defineConfig(({ command, mode }) => {
         },
         {
           find: /^(react-native|expo)-linear-gradient$/,
-          replacement: join(here, 'preview/LinearGradient.tsx'),
+          replacement: join(here, 'browser/LinearGradient.tsx'),
         },
         // The locale and the time zones register with the CommonJS build.
         { find: /^moment$/, replacement: resolve('moment') },

@@ -1,40 +1,31 @@
 // Everything about the native builds that can be checked with Node alone.
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { mkdir, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
+import { join } from 'node:path';
+import '../../../scripts/register-typescript.js';
+import { generateInterfaces, readInterfaces } from './native/codegen.mjs';
+import { app, manifestOf, packages, run, runScript } from './native/tools.mjs';
 
-const MAX_ANDROID_BYTES = 6_000_000;
+// It loads the server's source, which only works once TypeScript is registered.
+const { liveFirstDay } = await import('./native/first-day.mjs');
+
+const MAX_ANDROID_BYTES = 5_500_000;
 const HERMES_FOLDERS = {
   linux: 'linux64-bin',
   darwin: 'osx-bin',
   win32: 'win64-bin',
 };
 
-const app = join(import.meta.dirname, '..');
-const require = createRequire(import.meta.url);
-const folderOf = name => dirname(require.resolve(`${name}/package.json`));
-const packages = dirname(folderOf('react-native'));
-
-async function run(program, ...args) {
-  const options = { cwd: app, maxBuffer: 100_000_000 };
-  return (await promisify(execFile)(program, args, options)).stdout;
-}
-
-function reactNative(...args) {
-  return run(process.execPath, join(packages, 'react-native/cli.js'), ...args);
-}
+const reactNative = (...args) => runScript('react-native/cli.js', ...args);
 
 /** Every dependency that has native code is linked on both platforms, but for jail-monkey on iOS. */
 async function checkAutolinking() {
   const { project, dependencies } = JSON.parse(await reactNative('config'));
   assert(project.android && project.ios, 'A native project was not found');
-  const native = Object.keys(require('../package.json').dependencies).filter(
-    name => existsSync(join(packages, name, 'android/build.gradle')),
+  const native = Object.keys(manifestOf(app).dependencies).filter(name =>
+    existsSync(join(packages, name, 'android/build.gradle')),
   );
   for (const name of native) {
     const { android, ios } = dependencies[name]?.platforms ?? {};
@@ -46,6 +37,7 @@ async function checkAutolinking() {
     );
   }
   console.log(`Autolinking: ${native.length} native libraries`);
+  return Object.values(dependencies);
 }
 
 async function checkLocationPatch() {
@@ -80,7 +72,7 @@ async function checkContents(platform, bundle) {
   );
 }
 
-/** Bundles and compiles as a release build does, and gives the size of the bytecode. */
+/** Bundles and compiles as a release build does. */
 async function buildRelease(platform, folder) {
   const bundle = join(folder, `${platform}.js`);
   const bytecode = join(folder, `${platform}.hbc`);
@@ -94,8 +86,8 @@ async function buildRelease(platform, folder) {
   await checkContents(platform, bundle);
   await run(
     join(
-      folderOf('hermes-compiler'),
-      'hermesc',
+      packages,
+      'hermes-compiler/hermesc',
       HERMES_FOLDERS[process.platform],
       'hermesc',
     ),
@@ -104,16 +96,41 @@ async function buildRelease(platform, folder) {
   );
   const { size } = await stat(bytecode);
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
-  return size;
+  assert(
+    platform !== 'android' || size < MAX_ANDROID_BYTES,
+    'Android is over its 5.5 MB budget',
+  );
+  return bundle;
+}
+
+async function prepare(platform, libraries, folder) {
+  await mkdir(folder);
+  const linked = libraries
+    .filter(({ platforms }) => platforms[platform])
+    .map(({ root }) => root);
+  await generateInterfaces(platform, folder);
+  const interfaces = await readInterfaces(platform, linked, folder);
+  console.log(
+    `${platform}: codegen passes, with ${Object.keys(interfaces).length} modules`,
+  );
+  return { platform, interfaces, bundle: await buildRelease(platform, folder) };
 }
 
 const folder = await mkdtemp(join(tmpdir(), 'hadir-bundles-'));
 try {
-  await checkAutolinking();
-  const androidBytes = await buildRelease('android', folder);
-  await buildRelease('ios', folder);
-  assert(androidBytes < MAX_ANDROID_BYTES, 'Android is over its 6 MB budget');
   await checkLocationPatch();
+  const libraries = await checkAutolinking();
+  const releases = await Promise.all(
+    ['android', 'ios'].map(platform =>
+      prepare(platform, libraries, join(folder, platform)),
+    ),
+  );
+  for (const release of releases) {
+    await liveFirstDay(release);
+    console.log(
+      `${release.platform}: the bundle activates, clocks in, restarts and sends a sick note`,
+    );
+  }
 } finally {
   await rm(folder, { recursive: true });
 }

@@ -1,14 +1,15 @@
-import { connect } from '@attendance/client';
+import {
+  blankRequest,
+  connect,
+  periodFrom,
+  requestSchema,
+  requestValuesOf,
+} from '@attendance/client';
 import axios, { AxiosError } from 'axios';
 import { draftRemoved, draftSaved } from '../src/redux/drafts-slice';
 import { store } from '../src/redux/store';
-import { sendDrafts } from '../src/requesting/drafts';
-import {
-  blankValues,
-  formSchema,
-  periodFrom,
-  valuesOf,
-} from '../src/requesting/form-values';
+import { deleteDraft } from '../src/requesting/drafts';
+import { sendDrafts } from '../src/requesting/send-drafts';
 
 // Its restore timer would outlive the tests. The browser tests cover a restart.
 jest.mock('redux-persist', () => ({
@@ -27,7 +28,7 @@ describe("the form's times", () => {
   };
   const correction = (startTime, endTime, workDay?) =>
     periodFrom(
-      { ...blankValues('correction', '2027-03-01'), startTime, endTime },
+      { ...blankRequest('correction', '2027-03-01'), startTime, endTime },
       { zone, workDay },
     );
 
@@ -58,14 +59,14 @@ describe("the form's times", () => {
       end: utc('02T00:30'),
       reason,
     };
-    expect(formSchema(() => ({ zone })).parse(valuesOf(fields, zone))).toEqual(
-      fields,
-    );
+    expect(
+      requestSchema(() => ({ zone })).parse(requestValuesOf(fields, zone)),
+    ).toEqual(fields);
   });
 
   it('get their errors beside their own inputs', () => {
-    const { error } = formSchema(() => ({ zone })).safeParse({
-      ...blankValues('overtime', '2027-03-01'),
+    const { error } = requestSchema(() => ({ zone })).safeParse({
+      ...blankRequest('overtime', '2027-03-01'),
       startTime: '17:00',
     });
     expect(error.issues.map(issue => issue.path[0])).toEqual([
@@ -135,6 +136,53 @@ describe('sending drafts', () => {
     await Promise.all([sendDrafts(), sendDrafts()]);
     expect(request).toHaveBeenCalledTimes(1);
     expect(drafts()).toEqual([]);
+  });
+
+  const answer = (status: string) => ({ data: { id: 'draft', status } });
+  const calls = () =>
+    request.mock.calls.map(
+      ([{ method, url }]) => `${method} ${url.replace(/.*example/, '')}`,
+    );
+
+  it.each([
+    ['pending', 'cancelled', 2],
+    ['cancelled', 'cancelled', 1],
+    ['approved', 'decided', 1],
+  ])(
+    'reports a deleted draft that is %s on the server as %s',
+    async (status, outcome, count) => {
+      request.mockResolvedValue(answer(status));
+      deleteDraft(drafts()[0]);
+      expect(await sendDrafts()).toEqual([outcome]);
+      expect(calls()).toEqual(
+        ['GET /requests/draft', 'POST /requests/draft/cancel'].slice(0, count),
+      );
+      expect(drafts()).toEqual([]);
+    },
+  );
+
+  it('forgets a deleted draft only once the server itself says that it never came', async () => {
+    const data = { code: 'not_found', message: 'Not found' };
+    request
+      .mockResolvedValueOnce({ data: '<html>Log in to the Wi-Fi</html>' })
+      .mockRejectedValueOnce(
+        new AxiosError('', '', {}, {}, { status: 404, data }),
+      );
+    deleteDraft(drafts()[0]);
+    expect(await sendDrafts()).toEqual([]);
+    expect(await sendDrafts()).toEqual(['deleted']);
+    expect(drafts()).toEqual([]);
+  });
+
+  it('cancels a draft that is deleted while it is on its way', async () => {
+    request
+      .mockResolvedValue(answer('pending'))
+      .mockImplementationOnce(async () => {
+        deleteDraft(drafts()[0]);
+        return { data: { ...fields, id: 'draft' } };
+      });
+    expect(await sendDrafts()).toEqual(['cancelled']);
+    expect(calls().at(-1)).toBe('POST /requests/draft/cancel');
   });
 
   it('follows up with the edit when an earlier version had arrived unanswered', async () => {

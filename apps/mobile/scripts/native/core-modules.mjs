@@ -7,10 +7,15 @@ const constants = values => ({ getConstants: () => values });
 export function coreModules(phone) {
   const display = { ...WINDOW, scale: 3, fontScale: 1 };
   const links = { getInitialURL: async () => phone.link ?? null };
+  const animations = {
+    startAnimatingNode: (_id, _node, _config, done) =>
+      void setImmediate(done, { finished: true }),
+  };
   const ofPlatform = {
     android: {
       PlatformConstants: constants({ Version: 35, Release: '15' }),
       IntentAndroid: links,
+      NativeAnimatedModule: animations,
       AccessibilityInfo: {},
       DeviceEventManager: {},
       SoundManager: {},
@@ -21,6 +26,7 @@ export function coreModules(phone) {
         interfaceIdiom: 'phone',
       }),
       LinkingManager: links,
+      NativeAnimatedTurboModule: animations,
       AccessibilityManager: {},
       KeyboardObserver: {},
     },
@@ -35,17 +41,19 @@ export function coreModules(phone) {
       reportException: ({ message, extraData }) =>
         phone.crash(new Error(extraData?.rawStack ?? message)),
     },
+    FileReaderModule: {},
     I18nManager: constants({ isRTL: false }),
     ImageLoader: {},
-    NativeAnimatedModule: {
-      startAnimatingNode: (_id, _node, _config, done) =>
-        void setImmediate(done, { finished: true }),
-    },
     NativeDOMCxx: {
       linkRootNode: () => ({}),
       measure: phone.screen.manager.measure,
     },
     NativeMicrotasksCxx: { queueMicrotask },
+    // With no answer, each flag keeps its default.
+    NativeReactNativeFeatureFlagsCxx: new Proxy(
+      {},
+      { get: () => () => undefined },
+    ),
     Networking: networking(phone),
     SourceCode: constants({ scriptURL: 'file:///app/main.jsbundle' }),
     StatusBarManager: constants({ HEIGHT: 47, DEFAULT_BACKGROUND_COLOR: 0 }),

@@ -55,6 +55,8 @@ export async function liveFirstDay(release) {
       { type: 'in', status: 'valid', keys: 1 },
     );
 
+    await phone.until('its reminders', () => phone.reminders.size > 0);
+
     phone.stop();
     phone.start();
     await phone.see('Clock Out');

@@ -106,6 +106,29 @@ function files({ disk, pdf }) {
   };
 }
 
+function notifications({ platform, reminders }) {
+  const allowed = async () => ({
+    authorizationStatus: 1,
+    android: { alarm: 1 },
+  });
+  const cancel = async ids => ids.forEach(id => reminders.delete(id));
+  return {
+    ...emitter,
+    ...(platform === 'android'
+      ? {
+          cancelAllNotificationsWithIds: cancel,
+          createChannel: async () => undefined,
+        }
+      : { cancelTriggerNotificationsWithIds: cancel }),
+    getNotificationSettings: allowed,
+    requestPermission: allowed,
+    getTriggerNotificationIds: async () => [...reminders.keys()],
+    cancelDisplayedNotifications: async () => undefined,
+    createTriggerNotification: async ({ id }, { timestamp }) =>
+      void reminders.set(id, timestamp),
+  };
+}
+
 /** The native halves of the libraries, each as its own source has it. */
 export function libraryModules(phone) {
   const { keychain } = phone;
@@ -119,6 +142,7 @@ export function libraryModules(phone) {
       },
     }),
     NitroModules: nitro(phone),
+    NotifeeApiModule: notifications(phone),
     ReactNativeBiometrics: biometrics(phone),
     RNBootSplash: { hide: async () => void (phone.splashHidden = true) },
     RNCConfigModule: { getConfig: () => ({ config: {} }) },
@@ -138,7 +162,7 @@ export function libraryModules(phone) {
       isEmulator: async () => false,
     },
     RNFusedLocation: location(phone),
-    RNGestureHandlerModule: {},
+    RNGestureHandlerModule: { getModuleId: () => 1 },
     RNKeychainManager: {
       getGenericPasswordForOptions: async ({ service }) =>
         keychain.get(service) ?? false,

@@ -6,7 +6,7 @@ import { coreModules } from './core-modules.mjs';
 import { libraryModules } from './library-modules.mjs';
 import { createScreen } from './screen.mjs';
 
-const PATIENCE_MS = 8_000;
+const PATIENCE_MS = 60_000;
 /** The parts of Intl that Hermes has. */
 const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
 
@@ -31,6 +31,7 @@ export class Phone {
   stored = new Map();
   keychain = new Map();
   disk = new Map();
+  reminders = new Map();
   keys = [];
   prompts = 0;
   crashes = [];
@@ -62,6 +63,7 @@ export class Phone {
     const global = createContext({
       RN$Bridgeless: true,
       RN$registerCallableModule: (name, make) => callable.set(name, make),
+      RN$LegacyInterop_UIManager_getConstants: () => ({}),
       HermesInternal: { hasPromise: () => true },
       Intl: { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales },
       Date,

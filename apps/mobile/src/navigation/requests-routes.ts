@@ -5,8 +5,11 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useInAppNotices } from '../notices/useInAppNotices';
 import { useDraftSender } from '../requesting/useDraftSender';
+import { useLeaveKinds } from '../requesting/usePeriodForm';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { EntryScreen } from '../screens/approvals/EntryScreen';
 import { RequestsAdminScreen } from '../screens/approvals/RequestsAdminScreen';
+import { TeamRequestScreen } from '../screens/approvals/TeamRequestScreen';
 import { LeaveBalanceCard } from '../screens/balance/LeaveBalanceCard';
 import { LeaveBalanceScreen } from '../screens/balance/LeaveBalanceScreen';
 import { NoticesBell } from '../screens/notices/NoticesBell';
@@ -15,6 +18,7 @@ import { MissedPunchPrompt } from '../screens/requests/MissedPunchPrompt';
 import { NewRequestScreen } from '../screens/requests/NewRequestScreen';
 import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { SwapPrompt } from '../screens/requests/SwapPrompt';
 import type { Area } from './area';
 
 declare module './routes' {
@@ -25,10 +29,13 @@ declare module './routes' {
           workDate?: LocalDate;
           requestId?: string;
           draftId?: string;
+          withdrawsId?: string;
         }
       | undefined;
     RequestDetail: { id: string };
     Approvals: undefined;
+    TeamRequest: undefined;
+    Entry: { id: string };
     LeaveBalance: undefined;
     Notices: undefined;
     RequestsAdmin: undefined;
@@ -40,6 +47,8 @@ export const requestsArea: Area = {
     NewRequest: NewRequestScreen,
     RequestDetail: RequestDetailScreen,
     Approvals: ApprovalsScreen,
+    TeamRequest: TeamRequestScreen,
+    Entry: EntryScreen,
     LeaveBalance: LeaveBalanceScreen,
     Notices: NoticesScreen,
     RequestsAdmin: RequestsAdminScreen,
@@ -68,7 +77,8 @@ export const requestsArea: Area = {
     },
   ],
   homeActions: [NoticesBell],
-  homePrompts: [MissedPunchPrompt],
+  homePrompts: [MissedPunchPrompt, SwapPrompt],
   homeCards: [LeaveBalanceCard],
-  background: [useDraftSender, useInAppNotices],
+  // The kinds are read ahead, so that the form has them offline.
+  background: [useDraftSender, useInAppNotices, useLeaveKinds],
 };

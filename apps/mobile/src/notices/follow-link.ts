@@ -22,6 +22,7 @@ export function followLink(
     case 'employee':
       return navigation.navigate('EmployeeForm', { id });
     case 'schedule':
+      return navigation.navigate('Schedule', { date: id || undefined });
     case 'roster':
       return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     case 'summary':

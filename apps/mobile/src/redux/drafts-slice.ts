@@ -1,3 +1,4 @@
+import type { RequestValues } from '@attendance/client';
 import type { RequestFields, Wording } from '@attendance/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PickedFile } from '../services/files';
@@ -10,6 +11,14 @@ export interface Draft {
   ownerId: string;
   title: Wording;
   fields: RequestFields;
+  /** The form as it was filled in. */
+  typed?: RequestValues;
+  /** The times in `fields` are a guess, since the day was unknown. They are dated again before they are sent. */
+  undated?: boolean;
+  /** No other version of it can have reached the server. */
+  unedited?: boolean;
+  /** It waits only to be cancelled, in case a try arrived. */
+  deleted?: boolean;
   /** The attachment's copy on this phone. It is uploaded unless `fields` has its reference. */
   file: PickedFile | null;
   /** Why the server refused it. It then waits for an edit. */

@@ -1,4 +1,4 @@
-import { CallError, call, i18n } from '@attendance/client';
+import { CallError, call, i18n, periodFrom } from '@attendance/client';
 import {
   fieldsOf,
   fileCalls,
@@ -6,22 +6,61 @@ import {
   type LeaveRequest,
   type RequestFields,
 } from '@attendance/contract';
+import { draftChanged, type Draft } from '../redux/drafts-slice';
+import { store } from '../redux/store';
 import { toUpload, type PickedFile } from '../services/files';
 
-/** The fields with their attachment's reference. A file that already has one is not uploaded again. */
-export async function withUpload(
-  fields: RequestFields,
-  picked: PickedFile | null,
-): Promise<RequestFields> {
-  if (!picked || fields.attachmentRef) return fields;
+/** Whether the server has yet to judge what was sent. */
+export function isUnanswered(error: CallError): boolean {
+  return error.passing || error.status === 401;
+}
+
+async function upload(picked: PickedFile): Promise<string> {
   const file = await toUpload(picked).catch(() => {
     throw new CallError(400, {
       code: 'invalid',
       message: i18n.t('requests.attachment.failed'),
     });
   });
-  const { fileRef } = await call(fileCalls.upload, { files: { file } });
-  return { ...fields, attachmentRef: fileRef };
+  return (await call(fileCalls.upload, { files: { file } })).fileRef;
+}
+
+/** A gateway's own page is a 200 too, and must not cost anyone their draft. */
+function notTheServer(): CallError {
+  return new CallError(502, {
+    code: 'unavailable',
+    message: i18n.t('common.unavailable'),
+  });
+}
+
+export function answerFor({ id }: Draft, answer: LeaveRequest): LeaveRequest {
+  if (answer.id !== id) throw notTheServer();
+  return answer;
+}
+
+/** The fields as they would have been online: their times dated by the day's shift, and their attachment uploaded once. */
+export async function readyFields({
+  fields,
+  file,
+  typed,
+  undated,
+}: Pick<
+  Draft,
+  'fields' | 'file' | 'typed' | 'undated'
+>): Promise<RequestFields> {
+  const ready = { ...fields };
+  if (typed && undated) {
+    const workDay = await call(requestCalls.workDay, {
+      params: { date: typed.date },
+    });
+    if (!workDay.day) throw notTheServer();
+    Object.assign(
+      ready,
+      periodFrom(typed, { zone: workDay.day.timeZone, workDay }),
+    );
+  }
+  if (file) ready.attachmentRef ??= await upload(file);
+  return ready;
 }
 
 /**
@@ -29,22 +68,19 @@ export async function withUpload(
  * try may have arrived unanswered and been edited here since: the edit then follows it.
  */
 export async function sendRequest(
-  id: string,
+  draft: Draft,
   fields: RequestFields,
-): Promise<LeaveRequest> {
-  const stored = await call(requestCalls.create, { body: { ...fields, id } });
-  // A gateway's own page is a 200 too, and must not cost anyone their draft.
-  if (stored.id !== id) {
-    throw new CallError(502, {
-      code: 'unavailable',
-      message: i18n.t('common.unavailable'),
-    });
-  }
+): Promise<void> {
+  const { id } = draft;
+  store.dispatch(draftChanged({ id, fields, undated: false }));
+  const stored = answerFor(
+    draft,
+    await call(requestCalls.create, { body: { ...fields, id } }),
+  );
   const kept: Record<string, unknown> = fieldsOf(stored);
-  const edited = Object.entries(fields).some(
+  const differs = Object.entries(fields).some(
     ([name, value]) => (value ?? null) !== (kept[name] ?? null),
   );
-  return edited && stored.revision === 1
-    ? call(requestCalls.update, { params: { id }, body: fields })
-    : stored;
+  if (differs && !draft.unedited && stored.revision === 1)
+    await call(requestCalls.update, { params: { id }, body: fields });
 }

@@ -1,4 +1,4 @@
-import type { StoredFile } from '@attendance/contract';
+import type { RequestFields, StoredFile } from '@attendance/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PickResult, PickedFile } from '../services/files';
@@ -17,6 +17,19 @@ export interface AttachmentChoice {
 
 export function isPicked(file: Attachment | null): file is PickedFile {
   return file !== null && 'path' in file;
+}
+
+/** The fields with a stored attachment's reference, or beside the file that is yet to be uploaded. */
+export function withAttachment(
+  fields: RequestFields,
+  file: Attachment | null,
+): { fields: RequestFields; file: PickedFile | null } {
+  return isPicked(file)
+    ? { fields: { ...fields, attachmentRef: null }, file }
+    : {
+        fields: { ...fields, attachmentRef: file?.fileRef ?? null },
+        file: null,
+      };
 }
 
 /** A form's attachment. When the form closes, the copies that no draft needs are deleted. */

@@ -4,24 +4,35 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { toast } from '../components';
 import { useOnline } from '../hooks/useOnline';
-import { sendDrafts, useDrafts } from './drafts';
+import { useDraftsWait } from './drafts';
+import { sendDrafts } from './send-drafts';
 
 /** The network can be up while the server is not, and then no event says when to try. */
 const RETRY_EVERY = 10 * SECOND;
+
+/** One message shows at a time, so the gravest comes first. */
+const NEWS = [
+  ['decided', 'phone.draft.decided', 'bad'],
+  ['refused', 'requests.draft.refusedNotice', 'bad'],
+  ['cancelled', 'phone.draft.cancelled', 'good'],
+  ['sent', 'requests.draft.sent', 'good'],
+] as const;
 
 /** Sends drafts when the connection returns. */
 export function useDraftSender(): void {
   const queries = useQueryClient();
   const online = useOnline();
-  const waiting = useDrafts().some(draft => draft.refusal === null);
+  const waiting = useDraftsWait();
 
   useEffect(() => {
     if (!online || !waiting) return undefined;
     async function send(): Promise<void> {
-      const { sent, refused } = await sendDrafts();
-      if (refused > 0) toast(i18n.t('requests.draft.refusedNotice'), 'bad');
-      else if (sent > 0) toast(i18n.t('requests.draft.sent'));
-      if (sent > 0) await queries.invalidateQueries();
+      const outcomes = await sendDrafts();
+      const [, text, tone] =
+        NEWS.find(([kind]) => outcomes.includes(kind)) ?? [];
+      if (!text) return;
+      toast(i18n.t(text), tone);
+      await queries.invalidateQueries();
     }
     void send();
     const timer = setInterval(send, RETRY_EVERY);

@@ -5,52 +5,81 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { toast } from '../components';
 import { useMe } from '../hooks/useMe';
-import { draftSaved, type Draft } from '../redux/drafts-slice';
+import {
+  draftChanged,
+  draftRemoved,
+  draftSaved,
+  type Draft,
+} from '../redux/drafts-slice';
 import { useStoreDispatch } from '../redux/store';
-import { dropDraft } from './drafts';
-import { sendRequest, withUpload } from './send-request';
+import { dropDraft, findDraft, holdDraft } from './drafts';
+import { isUnanswered, readyFields, sendRequest } from './send-request';
 
-export interface Submission extends Pick<
-  Draft,
-  'id' | 'title' | 'fields' | 'file'
-> {
+export interface Submission extends Omit<Draft, 'ownerId' | 'refusal'> {
   /** An edit of a request that the server already holds. It is never drafted. */
   stored?: boolean;
 }
 
-/** Sends a request, or keeps it as a draft when the server cannot be reached. */
+/** Sends a request. It is a draft until the server answers, so that closing the app meanwhile loses nothing. */
 export function useSubmitRequest(
-  onDone: () => void,
+  onDone?: () => void,
 ): UseMutationResult<void, CallError, Submission> {
   const queries = useQueryClient();
   const dispatch = useStoreDispatch();
   const ownerId = useMe().id;
+  const onShow = useRef(true);
 
-  async function submit({ stored, ...draft }: Submission): Promise<void> {
-    const { id } = draft;
-    let { fields } = draft;
+  useEffect(() => {
+    onShow.current = true;
+    return () => void (onShow.current = false);
+  }, []);
+
+  async function edit(submission: Submission): Promise<void> {
+    const params = { id: submission.id };
+    await call(requestCalls.update, {
+      params,
+      body: await readyFields(submission),
+    });
+    toast(i18n.t('requests.form.sent'));
+  }
+
+  async function create(submission: Submission): Promise<void> {
+    const { id } = submission;
+    const earlier = findDraft(id);
+    const draft = { ...submission, ownerId, refusal: null, unedited: !earlier };
+    const release = holdDraft(id);
+    dispatch(draftSaved(draft));
     try {
-      fields = await withUpload(fields, draft.file);
-      await (stored
-        ? call(requestCalls.update, { params: { id }, body: fields })
-        : sendRequest(id, fields));
+      const fields = await readyFields(draft);
+      // During an upload the draft may be deleted, or another person may sign in.
+      if (findDraft(id) !== draft) return;
+      await sendRequest(draft, fields);
+      if (findDraft(id)?.deleted) return;
       dropDraft(draft);
       toast(i18n.t('requests.form.sent'));
     } catch (error) {
-      const unanswered =
-        error instanceof CallError && (error.passing || error.status === 401);
-      if (stored || !unanswered) throw error;
-      dispatch(draftSaved({ ...draft, fields, ownerId, refusal: null }));
-      toast(i18n.t('requests.draft.kept'), 'warn');
+      if (!(error instanceof CallError)) throw error;
+      if (isUnanswered(error))
+        return toast(i18n.t('requests.draft.kept'), 'warn');
+      if (onShow.current) {
+        dispatch(earlier ? draftSaved(earlier) : draftRemoved(id));
+        throw error;
+      }
+      dispatch(draftChanged({ id, refusal: error.message }));
+      toast(i18n.t('requests.draft.refusedNotice'), 'bad');
+    } finally {
+      release();
     }
   }
 
   return useMutation<void, CallError, Submission>({
-    mutationFn: submit,
+    mutationFn: ({ stored, ...submission }) =>
+      (stored ? edit : create)(submission),
     onSuccess() {
-      onDone();
+      if (onShow.current) onDone?.();
       void queries.invalidateQueries();
     },
   });

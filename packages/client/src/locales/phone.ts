@@ -1,5 +1,65 @@
 export const phone = {
   ask: ['Make a request', 'Buat pengajuan'],
+  chooseAll: ['Choose all {{number}}', 'Pilih semua ({{number}})'],
+  dayBefore: ['The day before', 'Sehari sebelumnya'],
+  draft: {
+    cancelled: [
+      'The draft that you deleted had already arrived. It is now cancelled.',
+      'Draf yang Anda hapus ternyata sudah terkirim. Pengajuannya kini dibatalkan.',
+    ],
+    decided: [
+      'The draft that you deleted had already arrived, and could not be cancelled. See Requests.',
+      'Draf yang Anda hapus ternyata sudah terkirim, dan tidak bisa dibatalkan. Lihat Pengajuan.',
+    ],
+  },
+  withdraw: {
+    fromHint: [
+      'This date and the later ones are given up.',
+      'Tanggal ini dan sesudahnya dibatalkan.',
+    ],
+  },
+  swap: {
+    you: ['You', 'Anda'],
+    asks: [
+      '{{name}} asks to swap shifts with you',
+      '{{name}} mengajak Anda tukar shift',
+    ],
+    answer: ['See and answer', 'Lihat dan jawab'],
+    approve: ['Agree', 'Setuju'],
+    reject: ['Decline', 'Tolak'],
+    approveQuestion: [
+      'Swap shifts with {{name}}?',
+      'Tukar shift dengan {{name}}?',
+    ],
+    rejectQuestion: [
+      'Decline the swap with {{name}}?',
+      'Tolak tukar shift dengan {{name}}?',
+    ],
+    approvedToast: [
+      'You agreed. Your shifts change once it is approved.',
+      'Anda setuju. Shift Anda berubah setelah disetujui.',
+    ],
+    rejectedToast: ['You declined the swap', 'Anda menolak tukar shift'],
+  },
+  team: {
+    asManager: [
+      'Entering a request counts as your approval.',
+      'Pengajuan yang Anda buat dihitung sebagai persetujuan Anda.',
+    ],
+    asHr: [
+      'What HR enters for others is approved at once.',
+      'Pengajuan yang dibuat HRD untuk karyawan langsung disetujui.',
+    ],
+    shift: ['Shift: {{times}}', 'Shift: {{times}}'],
+    approveQuestion: [
+      'Approve all {{number}} requests?',
+      'Setujui {{number}} pengajuan ini?',
+    ],
+    rejectQuestion: [
+      'Reject all {{number}} requests?',
+      'Tolak {{number}} pengajuan ini?',
+    ],
+  },
   slip: {
     subtitle: ['From your activation slip', 'Dari slip aktivasi Anda'],
     login: ['Your login', 'Login Anda'],

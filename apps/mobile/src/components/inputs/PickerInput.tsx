@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from './FieldFrame';
-import { toggled } from './option';
+import { toggled, type Option } from './option';
 import { PickerSheet, type OptionSource } from './PickerSheet';
 import { TapField } from './TapField';
 
@@ -49,7 +49,9 @@ export function MultiPickerInput({
   return (
     <Picking
       {...props}
-      multiple
+      onPickAll={options =>
+        onChange([...new Set([...chosen, ...options.map(each => each.value)])])
+      }
       chosen={chosen}
       onPick={id => onChange(toggled(chosen, id))}
       onClear={() => onChange([])}
@@ -59,7 +61,7 @@ export function MultiPickerInput({
 
 interface PickingProps extends SharedProps {
   chosen: readonly string[];
-  multiple?: boolean;
+  onPickAll?(options: readonly Option[]): void;
   onPick(id: string): void;
   onClear(): void;
 }
@@ -71,7 +73,7 @@ function Picking({
   names,
   clearable,
   chosen,
-  multiple,
+  onPickAll,
   onPick,
   onClear,
   ...field
@@ -102,7 +104,7 @@ function Picking({
           title={field.label}
           source={useOptions}
           chosen={chosen}
-          multiple={multiple}
+          onPickAll={onPickAll}
           onClose={() => setOpen(false)}
           onPick={({ value, label }) => {
             setPicked({ ...picked, [value]: label });

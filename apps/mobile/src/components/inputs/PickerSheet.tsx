@@ -21,8 +21,8 @@ interface Props {
   onPick(option: Option): void;
   onClose(): void;
   chosen?: readonly string[];
-  /** Stays open after a pick, under a Done button. */
-  multiple?: boolean;
+  /** With this, the sheet stays open after a pick, under a Done button. */
+  onPickAll?(options: readonly Option[]): void;
 }
 
 export function PickerSheet({
@@ -31,11 +31,25 @@ export function PickerSheet({
   onPick,
   onClose,
   chosen = [],
-  multiple,
+  onPickAll,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useOptions(useDebounced(search.trim()));
+  const { items, hasNextPage } = query;
+  const multiple = onPickAll !== undefined;
+  const header = (
+    <>
+      <SearchInput value={search} onChange={setSearch} />
+      {multiple && items.length > 1 && !hasNextPage && (
+        <Button
+          variant="link"
+          label={t('phone.chooseAll', { number: items.length })}
+          onPress={() => onPickAll(items)}
+        />
+      )}
+    </>
+  );
   return (
     <BottomSheet
       title={title}
@@ -47,7 +61,7 @@ export function PickerSheet({
         query={query}
         gap={0}
         keyOf={option => option.value}
-        header={<SearchInput value={search} onChange={setSearch} />}
+        header={header}
         empty={{ icon: Search, tone: 'neutral', title: t('shell.noMatch') }}
         renderItem={option => (
           <Row

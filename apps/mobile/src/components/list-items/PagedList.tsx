@@ -12,6 +12,7 @@ import { PlaceInList } from './place-in-list';
 export interface ListQuery<Item> extends Query<unknown> {
   items: readonly Item[];
   loadMore?(): void;
+  hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
 }
 

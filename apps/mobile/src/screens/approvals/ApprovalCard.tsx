@@ -1,4 +1,5 @@
 import {
+  requestDetails,
   requestWords,
   waitedWords,
   type ApprovalSelection,
@@ -20,10 +21,10 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { useStack } from '../../navigation/routes';
+import { useOpenRequest } from '../../requesting/useOpenRequest';
 import { sizes } from '../../themes/theme';
 import { AttachmentRow } from '../requests/AttachmentRow';
-import { Briefing } from '../requests/FactList';
+import { Briefing, DetailList } from '../requests/FactList';
 import { DecisionButtons } from './DecisionButtons';
 
 interface Props {
@@ -38,7 +39,7 @@ export function ApprovalCard({
   selecting,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStack();
+  const open = useOpenRequest();
   const { title, period, amount } = requestWords(request);
   const ticked = selection.has(request);
   const refusal = selection.refusalOf(request);
@@ -52,9 +53,7 @@ export function ApprovalCard({
         'aria-checked': ticked,
         onPress: () => selection.toggle(request),
       } as const)
-    : {
-        onPress: () => navigation.navigate('RequestDetail', { id: request.id }),
-      };
+    : { onPress: () => open(request) };
   return (
     <Card tone={ticked ? 'good' : 'warn'} style={styles.card}>
       <Touchable {...opener}>
@@ -81,6 +80,7 @@ export function ApprovalCard({
           {request.reason}
         </Text>
       </Stack>
+      <DetailList details={requestDetails(request)} />
       {request.attachment && <AttachmentRow file={request.attachment} />}
       <Divider />
       <Briefing request={request} />

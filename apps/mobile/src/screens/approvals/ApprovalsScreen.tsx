@@ -1,11 +1,13 @@
 import {
   bulkOutcomeWords,
+  oncePerEntry,
   useApprovalSelection,
   usePages,
 } from '@attendance/client';
 import { approvalCalls } from '@attendance/contract';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,13 +20,17 @@ import {
   SegmentedTabs,
   toast,
 } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
 import { RequestCard } from '../requests/RequestCard';
 import { ApprovalCard } from './ApprovalCard';
 import { DeputyList } from './DeputyList';
+import { EntryCard } from './EntryCard';
 
 type Tab = 'waiting' | 'decided' | 'deputies';
 
-export function ApprovalsScreen(): ReactElement {
+export function ApprovalsScreen({
+  navigation,
+}: ScreenProps<'Approvals'>): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<Tab>('waiting');
   const [selecting, setSelecting] = useState(false);
@@ -63,7 +69,7 @@ export function ApprovalsScreen(): ReactElement {
       onPress={toggleSelecting}
     />
   );
-  const footer = selecting && (
+  const footer = selecting ? (
     <>
       <ErrorBanner error={selection.error} />
       <Button
@@ -75,6 +81,16 @@ export function ApprovalsScreen(): ReactElement {
         onPress={selection.approve}
       />
     </>
+  ) : (
+    tab !== 'deputies' && (
+      <Button
+        compact
+        variant="secondary"
+        icon={UserRoundPlus}
+        label={t('requests.entry.action')}
+        onPress={() => navigation.navigate('TeamRequest')}
+      />
+    )
   );
   return (
     <Page
@@ -85,7 +101,9 @@ export function ApprovalsScreen(): ReactElement {
     >
       {tab === 'waiting' && (
         <PagedList
-          query={inbox}
+          query={
+            selecting ? inbox : { ...inbox, items: oncePerEntry(inbox.items) }
+          }
           header={
             tabs || (
               <Button
@@ -101,9 +119,13 @@ export function ApprovalsScreen(): ReactElement {
             title: t('requests.approvals.empty'),
             message: t('requests.approvals.emptyHint'),
           }}
-          renderItem={request => (
-            <ApprovalCard {...{ request, selection, selecting }} />
-          )}
+          renderItem={request =>
+            request.entry && !selecting ? (
+              <EntryCard request={request} entry={request.entry} />
+            ) : (
+              <ApprovalCard {...{ request, selection, selecting }} />
+            )
+          }
         />
       )}
       {tab === 'decided' && <DecidedList header={tabs} />}

@@ -1,23 +1,16 @@
-import {
-  decisionOn,
-  requestWords,
-  useLanguage,
-  useWrite,
-} from '@attendance/client';
+import { decisionOn, requestWords, useWrite } from '@attendance/client';
 import {
   approvalCalls,
-  requestRefusals,
-  say,
+  type Decision,
   type LeaveRequest,
 } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, prompt, toast } from '../../components';
-import { Pair } from '../../components/layout/Pair';
+import { toast } from '../../components';
+import { ApproveOrReject } from './ApproveOrReject';
 
 interface Props {
   request: LeaveRequest;
-  /** Offer a comment on approval too. A rejection always needs one. */
   offerComment?: boolean;
 }
 
@@ -26,64 +19,31 @@ export function DecisionButtons({
   offerComment,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const decide = useWrite(approvalCalls.decide, {
-    onSuccess: ({ status }) =>
-      toast(
-        t(
-          status === 'rejected'
-            ? 'requests.approvals.rejectedToast'
-            : 'requests.approvals.approvedToast',
-        ),
-      ),
-  });
+  const write = useWrite(approvalCalls.decide);
+  const { id, chain, currentLevel, revision, employeeName: name } = request;
   const { title, period } = requestWords(request);
-  const name = request.employeeName;
-  const message = `${title}, ${period}`;
+  const seat = chain.find(({ level }) => level === currentLevel)?.seat;
+  const words = seat === 'colleague' ? 'phone.swap' : 'requests.approvals';
 
-  function approve(): void {
-    const question = {
-      title: t('requests.approvals.approveQuestion', { name }),
-      message,
-      confirmLabel: t('requests.approvals.approve'),
-      action: (comment: string) =>
-        decide.mutateAsync(decisionOn(request, 'approved', comment)),
-    };
-    void (offerComment
-      ? prompt({
-          ...question,
-          label: t('requests.approvals.optionalComment'),
-          optional: true,
-        })
-      : confirm(question));
-  }
-
-  function reject(): void {
-    void prompt({
-      title: t('requests.approvals.rejectQuestion', { name }),
-      message,
-      label: t('requests.approvals.comment'),
-      requiredMessage: say(requestRefusals.comment_required.wording, language),
-      confirmLabel: t('requests.approvals.reject'),
-      danger: true,
-      action: comment =>
-        decide.mutateAsync(decisionOn(request, 'rejected', comment)),
-    });
+  async function decide(decision: Decision, comment: string): Promise<void> {
+    await write.mutateAsync(decisionOn(request, decision, comment));
+    toast(t(`${words}.${decision}Toast`));
   }
 
   return (
-    <Pair>
-      <Button
-        compact
-        variant="danger"
-        label={t('requests.approvals.reject')}
-        onPress={reject}
-      />
-      <Button
-        compact
-        label={t('requests.approvals.approve')}
-        onPress={approve}
-      />
-    </Pair>
+    <ApproveOrReject
+      subject={`${revision} ${currentLevel} ${id}`}
+      message={`${title}, ${period}`}
+      approve={{
+        label: t(`${words}.approve`),
+        question: t(`${words}.approveQuestion`, { name }),
+      }}
+      reject={{
+        label: t(`${words}.reject`),
+        question: t(`${words}.rejectQuestion`, { name }),
+      }}
+      offerComment={offerComment}
+      onDecide={decide}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import {
   useLanguage,
+  useNewId,
   usePages,
   useSchemaForm,
   useWrite,
@@ -101,6 +102,7 @@ function DeputySheet({ onClose }: { onClose(): void }): ReactElement {
   const me = useMe();
   const today = dateAt(deviceNow(), me.timeZone);
   const form = useSchemaForm(DeputyFields, {
+    id: useNewId(),
     approverId: me.role === 'hr' ? '' : me.id,
     from: today,
     to: today,

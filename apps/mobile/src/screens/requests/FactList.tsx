@@ -1,4 +1,9 @@
-import { briefingFacts, useRead, type RequestFact } from '@attendance/client';
+import {
+  briefingFacts,
+  useRead,
+  type RequestDetail,
+  type RequestFact,
+} from '@attendance/client';
 import { requestCalls, type LeaveRequest } from '@attendance/contract';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import Timer from 'lucide-react-native/icons/timer';
@@ -6,7 +11,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Stack, Text, type Glyph } from '../../components';
+import { Detail, Icon, Stack, Text, type Glyph } from '../../components';
 
 const ICONS: Record<RequestFact['about'], Glyph> = {
   balance: TreePalm,
@@ -49,6 +54,14 @@ export function FactLine({
       </Stack>
     </Stack>
   );
+}
+
+export function DetailList({
+  details,
+}: {
+  details: RequestDetail[];
+}): ReactElement[] {
+  return details.map((detail, index) => <Detail key={index} {...detail} />);
 }
 
 /** What an approver needs in order to decide. */

@@ -1,16 +1,15 @@
-import { useRead } from '@attendance/client';
+import { useNewId, useRead } from '@attendance/client';
 import {
   REQUEST_TITLES,
   requestCalls,
   type DayView,
 } from '@attendance/contract';
 import { formatInstant } from '@attendance/rules';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Dialog, ErrorBanner, Loading, Text } from '../../components';
+import { Card, Dialog, Loading, Text } from '../../components';
 import { useStack } from '../../navigation/routes';
 import { useSubmitRequest } from '../../requesting/useSubmitRequest';
-import { newId } from '../../services/ids';
 
 interface Props {
   day: DayView;
@@ -25,10 +24,10 @@ export function MissedPunchDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
-  const [id] = useState(newId);
+  const id = useNewId();
   const { date: workDate, firstIn, lastOut } = day;
   const workDay = useRead(requestCalls.workDay, { params: { date: workDate } });
-  const submit = useSubmitRequest(onClose);
+  const submit = useSubmitRequest();
   const shift = workDay.data?.shift;
   // With both punches missing there is no single time to offer.
   const usual = firstIn ? shift?.end : lastOut && shift?.start;
@@ -37,6 +36,7 @@ export function MissedPunchDialog({
     const missing = firstIn
       ? { outAt: at, reason: t('requests.forgotten.reasonOut') }
       : { inAt: at, reason: t('requests.forgotten.reasonIn') };
+    onClose();
     submit.mutate({
       id,
       title: REQUEST_TITLES.correction,
@@ -56,11 +56,10 @@ export function MissedPunchDialog({
       message={t('requests.forgotten.message')}
       onClose={onClose}
     >
-      {workDay.isLoading || submit.isPending ? (
+      {workDay.isLoading ? (
         <Loading />
       ) : (
         <>
-          <ErrorBanner error={submit.error} />
           {usual ? (
             <Choice
               action={t(

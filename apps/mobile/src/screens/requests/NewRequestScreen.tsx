@@ -1,33 +1,41 @@
-import { useRead } from '@attendance/client';
+import { blankRequest, requestValuesOf, useRead } from '@attendance/client';
 import { fieldsOf, requestCalls } from '@attendance/contract';
-import { dateAt } from '@attendance/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, QueryState } from '../../components';
+import { useCalendar } from '../../hooks/useCalendar';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDrafts } from '../../requesting/drafts';
-import { blankValues, valuesOf } from '../../requesting/form-values';
-import { deviceNow } from '../../services/device';
 import { RequestFormPage } from './RequestFormPage';
 
 /** The form for a new request, a draft, or a pending request. */
 export function NewRequestScreen({
   route,
 }: ScreenProps<'NewRequest'>): ReactElement {
-  const { type = 'annual', workDate, requestId, draftId } = route.params ?? {};
+  const {
+    type = 'annual',
+    workDate,
+    requestId,
+    draftId,
+    withdrawsId = null,
+  } = route.params ?? {};
   const { timeZone } = useMe();
+  const { today } = useCalendar();
   const drafts = useDrafts();
   const [draft] = useState(() => drafts.find(({ id }) => id === draftId));
   if (requestId) return <StoredRequestForm id={requestId} />;
   const start = draft
     ? {
         id: draft.id,
-        values: valuesOf(draft.fields, timeZone),
+        values: draft.typed ?? requestValuesOf(draft.fields, timeZone),
         attachment: draft.file,
       }
     : {
-        values: blankValues(type, workDate ?? dateAt(deviceNow(), timeZone)),
+        values: {
+          ...blankRequest(type, workDate ?? today),
+          requestId: withdrawsId,
+        },
         attachment: null,
       };
   return <RequestFormPage start={start} draft={draft} />;
@@ -44,7 +52,11 @@ function StoredRequestForm({ id }: { id: string }): ReactElement {
       </Page>
     );
   }
-  const values = valuesOf(fieldsOf(request), request.timeZone);
+  const values = requestValuesOf(
+    fieldsOf(request),
+    request.timeZone,
+    request.workDate,
+  );
   return (
     <RequestFormPage
       start={{ id, stored: true, values, attachment: request.attachment }}

@@ -1,13 +1,20 @@
-import { deciderName, impactFacts, useLanguage } from '@attendance/client';
+import {
+  deciderName,
+  exchangeDetails,
+  impactFacts,
+  useLanguage,
+} from '@attendance/client';
 import { describeDays, describeHours } from '@attendance/contract';
+import type { Zone } from '@attendance/rules';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Text } from '../../components';
 import type { RequestForm } from '../../requesting/useRequestForm';
-import { FactLine, FactList } from './FactList';
+import { DetailList, FactLine, FactList } from './FactList';
 
 interface Props extends Pick<RequestForm, 'preview'> {
+  zone: Zone;
   /** Whether the request is kept as a draft when there is no connection. */
   drafts: boolean;
 }
@@ -15,6 +22,7 @@ interface Props extends Pick<RequestForm, 'preview'> {
 /** What sending would cost and who would decide, or why it would be refused. */
 export function PreviewCard({
   preview: { data, error },
+  zone,
   drafts,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -38,9 +46,14 @@ export function PreviewCard({
     (data.hours > 0 &&
       `${t('requests.form.hours')}: ${describeHours(data.hours, language)}`);
   const deciders = data.chain.map(deciderName).join(t('requests.chain.then'));
+  const names = {
+    own: t('phone.swap.you'),
+    colleague: t('requests.swap.other'),
+  };
   return (
     <Card role="status" aria-live="polite">
       {cost ? <Text variant="label">{cost}</Text> : null}
+      <DetailList details={exchangeDetails(data.exchanges, names, zone)} />
       <FactList facts={impactFacts(data)} />
       <FactLine
         icon={UserRoundCheck}

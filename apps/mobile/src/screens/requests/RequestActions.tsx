@@ -7,6 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, prompt, toast } from '../../components';
+import { useCalendar } from '../../hooks/useCalendar';
 import { useStack } from '../../navigation/routes';
 import { ReassignSheet } from '../approvals/ReassignSheet';
 import { Pair } from '../../components/layout/Pair';
@@ -15,7 +16,7 @@ interface Props {
   request: LeaveRequest;
 }
 
-export function OwnerActions({ request: { id } }: Props): ReactElement {
+export function OwnerActions({ request: { id, can } }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const cancel = useWrite(requestCalls.cancel, {
@@ -30,14 +31,18 @@ export function OwnerActions({ request: { id } }: Props): ReactElement {
       danger: true,
       action: () => cancel.mutateAsync({ params: { id } }),
     });
+  const cancelButton = (
+    <Button
+      compact
+      variant="danger"
+      label={t('requests.cancel.action')}
+      onPress={askToCancel}
+    />
+  );
+  if (!can.edit) return cancelButton;
   return (
     <Pair>
-      <Button
-        compact
-        variant="danger"
-        label={t('requests.cancel.action')}
-        onPress={askToCancel}
-      />
+      {cancelButton}
       <Button
         compact
         variant="secondary"
@@ -45,6 +50,30 @@ export function OwnerActions({ request: { id } }: Props): ReactElement {
         onPress={() => navigation.navigate('NewRequest', { requestId: id })}
       />
     </Pair>
+  );
+}
+
+export function WithdrawButton({
+  request: { id, start, end, workDate },
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { today } = useCalendar();
+  // Someone who is back early keeps the days that they have taken.
+  const from = workDate ?? (start < today && today <= end ? today : start);
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label={t('requests.withdraw.action')}
+      onPress={() =>
+        navigation.navigate('NewRequest', {
+          type: 'withdrawal',
+          withdrawsId: id,
+          workDate: from,
+        })
+      }
+    />
   );
 }
 

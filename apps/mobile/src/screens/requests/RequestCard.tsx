@@ -8,7 +8,6 @@ import {
 import {
   describePeriod,
   firstDateOf,
-  periodOf,
   say,
   type LeaveRequest,
 } from '@attendance/contract';
@@ -19,6 +18,7 @@ import { Card, Chip, DateBlock, Divider, Stack, Text } from '../../components';
 import { useMe } from '../../hooks/useMe';
 import { useStack } from '../../navigation/routes';
 import type { Draft } from '../../redux/drafts-slice';
+import { useOpenRequest } from '../../requesting/useOpenRequest';
 
 interface Props {
   request: LeaveRequest;
@@ -27,19 +27,19 @@ interface Props {
 }
 
 export function RequestCard({ request, named }: Props): ReactElement {
-  const navigation = useStack();
+  const open = useOpenRequest();
   const { title, period, amount, status } = requestWords(request);
   const what = [title, amount].filter(Boolean).join(' · ');
   return (
     <DatedCard
-      date={firstDateOf(periodOf(request), request.timeZone)}
+      date={request.workDate ?? request.start}
       title={named ? request.employeeName : what}
       lines={named ? [what, period] : [period]}
       mark={status}
       note={[waitingWords(request), named && waitedWords(request)]
         .filter(Boolean)
         .join(' · ')}
-      onPress={() => navigation.navigate('RequestDetail', { id: request.id })}
+      onPress={request.shown === 'decision' ? undefined : () => open(request)}
     />
   );
 }
@@ -49,11 +49,12 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const language = useLanguage();
   const navigation = useStack();
   const { timeZone } = useMe();
+  const date = draft.typed?.date ?? firstDateOf(draft.fields, timeZone);
   return (
     <DatedCard
-      date={firstDateOf(draft.fields, timeZone)}
+      date={date}
       title={say(draft.title, language)}
-      lines={[describePeriod(draft.fields, timeZone, language)]}
+      lines={[describePeriod(draft.fields, timeZone, language, date)]}
       mark={
         draft.refusal
           ? { label: t('requests.draft.refused'), tone: 'bad' }
@@ -71,7 +72,7 @@ interface DatedProps {
   lines: string[];
   mark: RequestMark;
   note: string;
-  onPress(): void;
+  onPress?(): void;
 }
 
 function DatedCard({

@@ -1,4 +1,9 @@
-import { momentWords, requestWords, useRead } from '@attendance/client';
+import {
+  momentWords,
+  requestDetails,
+  requestWords,
+  useRead,
+} from '@attendance/client';
 import { requestCalls, type LeaveRequest } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +22,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DecisionButtons } from '../approvals/DecisionButtons';
 import { AttachmentRow } from './AttachmentRow';
 import { ChainTimeline } from './ChainTimeline';
-import { Briefing } from './FactList';
-import { OwnerActions, ReassignButton, RevokeButton } from './RequestActions';
+import { Briefing, DetailList } from './FactList';
+import {
+  OwnerActions,
+  ReassignButton,
+  RevokeButton,
+  WithdrawButton,
+} from './RequestActions';
 
 export function RequestDetailScreen({
   route,
@@ -30,7 +40,8 @@ export function RequestDetailScreen({
     (request?.can.decide && (
       <DecisionButtons request={request} offerComment />
     )) ||
-    (request?.can.edit && <OwnerActions request={request} />);
+    (request?.can.cancel && <OwnerActions request={request} />) ||
+    (request?.can.withdraw && <WithdrawButton request={request} />);
   return (
     <Page title={t('requests.detail')} refreshable footer={footer}>
       <QueryState query={query}>
@@ -45,6 +56,7 @@ function Details({ request }: { request: LeaveRequest }): ReactElement {
   const own = useMe().id === request.employeeId;
   const { title, period, amount, status } = requestWords(request);
   const { chain, earlierDecisions, revocation, attachment, can } = request;
+  const whole = request.shown === 'whole';
   return (
     <>
       <Card tone={status.tone}>
@@ -53,7 +65,7 @@ function Details({ request }: { request: LeaveRequest }): ReactElement {
           {own ? title : `${request.employeeName}: ${title}`}
         </Text>
         <Text>{[period, amount].filter(Boolean).join(' · ')}</Text>
-        <Briefing request={request} />
+        {whole && <Briefing request={request} />}
       </Card>
       {revocation && (
         <Banner
@@ -69,7 +81,8 @@ function Details({ request }: { request: LeaveRequest }): ReactElement {
           message={t('requests.chain.stuckHint')}
         />
       )}
-      <Detail label={t('common.reason')} value={request.reason} />
+      <DetailList details={requestDetails(request)} />
+      {whole && <Detail label={t('common.reason')} value={request.reason} />}
       <Detail
         label={t('requests.submitted')}
         value={momentWords(request.createdAt, request.timeZone)}

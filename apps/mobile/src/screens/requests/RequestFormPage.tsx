@@ -1,6 +1,3 @@
-import { useLanguage } from '@attendance/client';
-import { REQUEST_TITLES, say } from '@attendance/contract';
-import { REQUEST_TYPES, isLeave } from '@attendance/rules';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,20 +7,17 @@ import {
   ErrorBanner,
   IconButton,
   Page,
-  SelectField,
-  TextField,
   confirm,
 } from '../../components';
 import type { Draft } from '../../redux/drafts-slice';
-import { dropDraft } from '../../requesting/drafts';
+import { deleteDraft } from '../../requesting/drafts';
 import {
   useRequestForm,
   type FormStart,
 } from '../../requesting/useRequestForm';
 import { AttachmentInput } from './AttachmentInput';
-import { LeaveFields } from './LeaveFields';
 import { PreviewCard } from './PreviewCard';
-import { TimeFields } from './TimeFields';
+import { RequestInputs } from './RequestInputs';
 
 interface Props {
   start: FormStart;
@@ -32,11 +26,10 @@ interface Props {
 
 export function RequestFormPage({ start, draft }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const request = useRequestForm(start);
-  const { form, values, preview } = request;
+  const { values, preview, clock } = request;
 
-  async function deleteDraft(doomed: Draft): Promise<void> {
+  async function askToDelete(doomed: Draft): Promise<void> {
     if (
       await confirm({
         title: t('requests.draft.deleteQuestion'),
@@ -44,7 +37,7 @@ export function RequestFormPage({ start, draft }: Props): ReactElement {
         danger: true,
       })
     ) {
-      dropDraft(doomed);
+      deleteDraft(doomed);
       request.close();
     }
   }
@@ -61,13 +54,19 @@ export function RequestFormPage({ start, draft }: Props): ReactElement {
   );
   return (
     <Page
-      title={t(start.id ? 'requests.edit' : 'requests.new')}
+      title={t(
+        start.id
+          ? 'requests.edit'
+          : values.requestId
+            ? 'requests.withdraw.action'
+            : 'requests.new',
+      )}
       actions={
         draft && (
           <IconButton
             icon={Trash}
             label={t('requests.draft.delete')}
-            onPress={() => deleteDraft(draft)}
+            onPress={() => askToDelete(draft)}
           />
         )
       }
@@ -81,28 +80,15 @@ export function RequestFormPage({ start, draft }: Props): ReactElement {
         />
       )}
       {start.stored && <Banner message={t('requests.form.restartsChain')} />}
-      <SelectField
-        control={form.control}
-        name="type"
-        label={t('requests.type')}
-        options={REQUEST_TYPES.map(type => ({
-          value: type,
-          label: say(REQUEST_TITLES[type], language),
-        }))}
-      />
-      {isLeave(values.type) ? (
-        <LeaveFields {...request} />
-      ) : (
-        <TimeFields {...request} />
-      )}
-      <PreviewCard preview={preview} drafts={!start.stored} />
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('common.reason')}
-        hint={t('requests.form.reasonHint')}
-        maxLength={500}
-        multiline
+      <RequestInputs
+        request={request}
+        preview={
+          <PreviewCard
+            preview={preview}
+            zone={clock.zone}
+            drafts={!start.stored}
+          />
+        }
       />
       <AttachmentInput
         choice={request.attachment}

@@ -1,5 +1,5 @@
-import { usePages, useRead } from '@attendance/client';
-import { leaveKindCalls, requestCalls } from '@attendance/contract';
+import { usePages } from '@attendance/client';
+import { requestCalls } from '@attendance/contract';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,8 +18,6 @@ export function RequestsScreen(): ReactElement {
   const requests = usePages(requestCalls.list, {
     query: { ...filters, limit: 30 },
   });
-  // Read ahead, so that the form can offer them after the connection is lost.
-  useRead(leaveKindCalls.list);
   const stored = new Set(requests.items.map(({ id }) => id));
   const drafts = useDrafts().filter(
     ({ id, refusal }) => refusal || !stored.has(id),

@@ -1,33 +1,33 @@
+import { requestInstants } from '@attendance/client';
 import { dateAt, formatInstant, type Instant } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField, Text, TimeField } from '../../components';
-import { instantsOf } from '../../requesting/form-values';
-import type { RequestForm } from '../../requesting/useRequestForm';
+import { Text, TimeField } from '../../components';
 import { Pair } from '../../components/layout/Pair';
+import type { PeriodForm } from '../../requesting/usePeriodForm';
+import { ShiftDateField } from './ShiftDateField';
 
-/** The date and two times of overtime or a correction. */
-export function TimeFields({
-  form: { control },
-  values,
-  clock,
-}: RequestForm): ReactElement {
+/** The date and two times of overtime, a permit or a correction. */
+export function TimeFields(props: PeriodForm): ReactElement {
   const { t } = useTranslation();
-  const { zone, workDay } = clock;
+  const {
+    form: { control },
+    values,
+    clock,
+  } = props;
+  const { zone } = clock;
+  const day = clock.workDay?.day;
   const corrects = values.type === 'correction';
-  const { start, end } = instantsOf(values, clock);
-  const shift = workDay?.shift;
-  const shiftTimes =
-    shift &&
-    `${formatInstant(shift.start, zone, 'HH:mm')}–${formatInstant(shift.end, zone, 'HH:mm z')}`;
+  const { start, end } = requestInstants(values, clock);
 
   function hintFor(
     chosen: Instant | null,
     recorded: string | null | undefined,
   ): string | undefined {
-    if (chosen !== null && dateAt(chosen, zone) > values.date)
-      return t('requests.form.nextDay');
-    if (!corrects || !workDay) return undefined;
+    const date = chosen === null ? values.date : dateAt(chosen, zone);
+    if (date > values.date) return t('requests.form.nextDay');
+    if (date < values.date) return t('phone.dayBefore');
+    if (!corrects || !day) return undefined;
     return recorded
       ? t('requests.form.recorded', {
           time: formatInstant(recorded, zone, 'HH:mm z'),
@@ -37,15 +37,9 @@ export function TimeFields({
 
   return (
     <>
-      <DateField
-        control={control}
-        name="date"
+      <ShiftDateField
+        {...props}
         label={t(corrects ? 'requests.form.workDate' : 'common.date')}
-        hint={
-          shiftTimes
-            ? t('requests.form.shift', { times: shiftTimes })
-            : undefined
-        }
       />
       <Pair>
         <TimeField
@@ -54,7 +48,7 @@ export function TimeFields({
           label={t(
             corrects ? 'requests.form.timeIn' : 'requests.form.startTime',
           )}
-          hint={hintFor(start, workDay?.day.firstIn)}
+          hint={hintFor(start, day?.firstIn)}
           clearable={corrects}
         />
         <TimeField
@@ -63,13 +57,15 @@ export function TimeFields({
           label={t(
             corrects ? 'requests.form.timeOut' : 'requests.form.endTime',
           )}
-          hint={hintFor(end, workDay?.day.lastOut)}
+          hint={hintFor(end, day?.lastOut)}
           clearable={corrects}
         />
       </Pair>
-      {corrects && (
+      {values.type !== 'overtime' && (
         <Text variant="caption" color="muted">
-          {t('requests.form.correctionHint')}
+          {t(
+            corrects ? 'requests.form.correctionHint' : 'requests.permit.hint',
+          )}
         </Text>
       )}
     </>

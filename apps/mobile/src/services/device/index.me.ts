@@ -1,5 +1,5 @@
+import { newId } from '@attendance/client';
 import type { Instant, Language } from '@attendance/rules';
-import { newId } from '../ids';
 import { persistStorage } from '../storage';
 
 const KEY = 'device-id';

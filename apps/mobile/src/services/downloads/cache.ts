@@ -5,6 +5,7 @@ import {
   addressOf,
   call,
   i18n,
+  newId,
   type Input,
   type InputArgs,
 } from '@attendance/client';
@@ -14,7 +15,6 @@ import {
   mkdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { newId } from '../ids';
 import type { DownloadEndpoint, LocalFile } from './types';
 
 const FOLDER = `${CachesDirectoryPath}/downloads`;

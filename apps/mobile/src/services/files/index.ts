@@ -1,4 +1,4 @@
-import type { UploadFile } from '@attendance/client';
+import { newId, type UploadFile } from '@attendance/client';
 import { MAX_FILE_BYTES } from '@attendance/contract';
 import {
   DocumentDirectoryPath,
@@ -15,7 +15,6 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { newId } from '../ids';
 import { PDF_TYPE, type PickResult, type PickedFile } from './types';
 
 export * from './types';

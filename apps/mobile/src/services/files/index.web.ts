@@ -1,6 +1,5 @@
-import type { UploadFile } from '@attendance/client';
+import { newId, type UploadFile } from '@attendance/client';
 import { MAX_FILE_BYTES } from '@attendance/contract';
-import { newId } from '../ids';
 import {
   PDF_TYPE,
   PHOTO_TYPES,

@@ -1,24 +1,26 @@
 import { kindWords, useLanguage } from '@attendance/client';
 import { HALF_DAY_TITLES, kindTitle, say } from '@attendance/contract';
+import { ZONES, isLeave, zoneLabel } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
+  ChoiceInput,
   DateField,
   DateInput,
   SelectField,
+  SwitchField,
 } from '../../components';
-import type { RequestForm } from '../../requesting/useRequestForm';
 import { Pair } from '../../components/layout/Pair';
+import { useLeaveKinds, type PeriodForm } from '../../requesting/usePeriodForm';
 
-export function LeaveFields({
-  form,
-  values,
-  kinds,
-}: RequestForm): ReactElement {
+/** The dates of leave or a trip. */
+export function DateFields(props: PeriodForm): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { form, values } = props;
   const { control } = form;
+  const kinds = useLeaveKinds();
   const kind = kinds.find(({ id }) => id === values.kindId);
 
   /** The end follows the start, until it has been moved past it. */
@@ -57,7 +59,8 @@ export function LeaveFields({
           min={values.date}
         />
       </Pair>
-      {values.date === values.endDate && (
+      {!isLeave(values.type) && <TripFields {...props} />}
+      {isLeave(values.type) && values.date === values.endDate && (
         <ChoiceField
           control={control}
           name="halfDay"
@@ -69,6 +72,28 @@ export function LeaveFields({
           ]}
         />
       )}
+    </>
+  );
+}
+
+function TripFields({ form, values, clock }: PeriodForm): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChoiceInput
+        label={t('requests.trip.zone')}
+        options={ZONES.map(zone => ({ value: zone, label: zoneLabel(zone) }))}
+        value={values.timeZone ?? clock.zone}
+        onChange={zone =>
+          form.setValue('timeZone', zone, { shouldDirty: true })
+        }
+      />
+      <SwitchField
+        control={form.control}
+        name="mustClock"
+        label={t('requests.trip.mustClock')}
+        hint={t(`requests.trip.${values.mustClock ? 'clocks' : 'noPunches'}`)}
+      />
     </>
   );
 }
