@@ -1,5 +1,4 @@
 import {
-  useNewId,
   useRead,
   type CallError,
   type RequestValues,
@@ -11,8 +10,10 @@ import {
   type RequestFields,
   type RequestPreview,
 } from '@attendance/contract';
+import { useState } from 'react';
 import { useUnsavedGuard } from '../hooks/useUnsavedGuard';
 import { useStack } from '../navigation/routes';
+import { newId } from '../services/ids';
 import { useDraftHold } from './drafts';
 import {
   useAttachment,
@@ -43,8 +44,8 @@ export interface RequestForm extends PeriodForm {
 
 export function useRequestForm(start: FormStart): RequestForm {
   const navigation = useStack();
-  const newId = useNewId();
-  const { id = newId, stored } = start;
+  const [id] = useState(() => start.id ?? newId());
+  const { stored } = start;
   useDraftHold(id);
 
   const periodForm = usePeriodForm(start.values);

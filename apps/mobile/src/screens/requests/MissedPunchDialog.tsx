@@ -1,15 +1,16 @@
-import { useNewId, useRead } from '@attendance/client';
+import { useRead } from '@attendance/client';
 import {
   REQUEST_TITLES,
   requestCalls,
   type DayView,
 } from '@attendance/contract';
 import { formatInstant } from '@attendance/rules';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Dialog, Loading, Text } from '../../components';
 import { useStack } from '../../navigation/routes';
 import { useSubmitRequest } from '../../requesting/useSubmitRequest';
+import { newId } from '../../services/ids';
 
 interface Props {
   day: DayView;
@@ -24,7 +25,7 @@ export function MissedPunchDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
-  const id = useNewId();
+  const [id] = useState(newId);
   const { date: workDate, firstIn, lastOut } = day;
   const workDay = useRead(requestCalls.workDay, { params: { date: workDate } });
   const submit = useSubmitRequest();
