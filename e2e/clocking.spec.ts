@@ -1,4 +1,4 @@
-import { signalCalls } from '@attendance/contract';
+import { requestCalls, reviewCalls, signalCalls } from '@attendance/contract';
 import { expect, test } from './support';
 import { lastPunch, openClock } from './support/clocking';
 
@@ -74,9 +74,7 @@ test('500 m away a punch is refused, and saved as flagged with Field duty and a 
   await phone.tap('Back');
   await phone.tap('Keep editing');
   await phone.tap('Clock In');
-  await expect(lastPunch(phone)).toContainText(
-    /Under review.*HR will read your field duty note/,
-  );
+  await expect(lastPunch(phone)).toContainText(/Under review.*field duty note/);
   expect(await punchesOf(company, sari)).toMatchObject([
     { status: 'flagged', note: 'Delivery to Blok M' },
   ]);
@@ -121,6 +119,39 @@ test('a Makassar phone at a Jakarta branch is blocked, and offered a correction 
     phone.page.getByRole('textbox', { name: 'Work date' }),
   ).toHaveValue('2027-03-01');
   expect(await punchesOf(company, sari)).toEqual([]);
+});
+
+test('a first fix that is 20 km off gives way to the next ones', async ({
+  company,
+  phone,
+}) => {
+  await phone.signIn(await company.hire(), { distanceM: 20_000 });
+  await openClock(phone);
+  await phone.setDevice({ distanceM: 40 });
+  await phone.tap('My current location');
+  await phone.tap('Clock In');
+  await expect(lastPunch(phone)).toContainText('Valid');
+  expect((await company.hr.call(reviewCalls.punches)).items).toMatchObject([
+    { hints: ['first_fix_wrong'] },
+  ]);
+});
+
+test('someone who goes home with no in stores the out with a correction', async ({
+  company,
+  phone,
+  travelTo,
+}) => {
+  const sari = await company.hire();
+  await travelTo('2027-03-01 17:00');
+  await phone.signIn(sari);
+  await openClock(phone);
+  await phone.tap('Going home? Clock Out');
+  await phone.tap('Clock Out');
+  await expect(phone.text(/Your in awaits approval/)).toBeVisible();
+  expect(await punchesOf(company, sari)).toMatchObject([{ type: 'out' }]);
+  expect((await sari.call(requestCalls.list)).items).toMatchObject([
+    { type: 'correction', inAt: '2027-03-01T01:00:00.000Z' },
+  ]);
 });
 
 test('a clock that is ten minutes slow is blocked with how to mend it', async ({

@@ -6,14 +6,22 @@ const statusOf = async (hr, { id }) =>
   (await hr.call(punchCalls.read, { params: { id } })).status;
 
 /** Each person clocks in on field duty. The list shows the last of them first. */
-async function flag(company, names: string[]) {
+async function flag(company, names: string[], fields = {}) {
   const punches = [];
   for (const fullName of names) {
     punches.push(
-      await (await company.hire({ fullName })).clock('in', FIELD_DUTY),
+      await (
+        await company.hire({ fullName, ...fields })
+      ).clock('in', FIELD_DUTY),
     );
   }
   return punches;
+}
+
+/** Waits until the back office shows someone's punch, and takes decisions on it. */
+async function expectOpen(page, name: string) {
+  await expect(page.getByRole('heading', { name, level: 2 })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Void' })).toBeEnabled();
 }
 
 async function openFlagged(phone) {
@@ -72,7 +80,7 @@ test('HR sees blocked attempts and allows a shared phone', async ({
     ['Signals', '1 flagged, 1 blocked'],
     ['Shared', 'Budi & Sari'],
   ]) {
-    await phone.page.getByRole('tab', { name }).click();
+    await phone.page.getByRole('radio', { name }).click();
     await expect(phone.text(shown)).toBeVisible();
     await expectAccessible(phone.page);
   }
@@ -89,8 +97,7 @@ test('HR works the back office queue from the keyboard', async ({
   const hostile = '<img src=x onerror=alert(1)>';
   const punches = await flag(company, ['Dian', hostile, 'Budi', 'Agus']);
   await openOffice(company.hr, 'flagged');
-  const open = name =>
-    expect(page.getByRole('heading', { name, level: 2 })).toBeVisible();
+  const open = name => expectOpen(page, name);
   await open('Agus');
   await expectAccessible(page);
 
@@ -119,6 +126,36 @@ test('HR works the back office queue from the keyboard', async ({
     [...punches, late].map(punch => statusOf(company.hr, punch)),
   );
   expect(statuses).toEqual(['valid', 'valid', 'voided', 'valid', 'flagged']);
+});
+
+test("a manager's double click accepts one punch, which they then undo", async ({
+  company,
+  page,
+  openOffice,
+}) => {
+  const manager = await company.hire({ role: 'approver' });
+  const punches = await flag(company, ['Sari', 'Budi'], {
+    managerId: manager.id,
+  });
+  const statuses = () =>
+    Promise.all(punches.map(punch => statusOf(company.hr, punch)));
+  await openOffice(manager, 'flagged');
+  await expectOpen(page, 'Budi');
+  await page
+    .getByRole('button', { name: 'Accept' })
+    .evaluate(async (button: HTMLElement) => {
+      for (const gap of [80, 170, 0]) {
+        button.click();
+        await new Promise(resolve => setTimeout(resolve, gap));
+      }
+    });
+  await expectOpen(page, 'Sari');
+  expect(await statuses()).toEqual(['flagged', 'valid']);
+
+  await page.getByRole('tab', { name: 'Decided' }).click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByText('No decisions yet')).toBeVisible();
+  expect(await statuses()).toEqual(['flagged', 'flagged']);
 });
 
 test.describe('in the demo company', () => {

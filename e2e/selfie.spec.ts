@@ -103,6 +103,29 @@ test('photos with no face are refused twice, and the third try is saved for revi
   await expect(lastPunch(phone)).toContainText('Under review');
 });
 
+test('photos that waited past their challenge are retaken, and never sent', async ({
+  company,
+  phone,
+  travelTo,
+}) => {
+  const pose = await seatBeforeCamera(phone.page);
+  await phone.signIn(await hireEnrolled(company));
+  await openSelfie(phone);
+  await takeSelfie(phone, pose);
+  await travelTo('2027-03-01 08:10');
+  let sent = 0;
+  phone.page.on(
+    'request',
+    request => (sent += +request.url().endsWith('/punches')),
+  );
+  await phone.tap('Clock In');
+  await expect(phone.text(/The photos waited too long/)).toBeVisible();
+  await takeSelfie(phone, pose);
+  await phone.tap('Clock In');
+  await expect(lastPunch(phone)).toContainText(/Selfie.*Valid/);
+  expect(sent).toBe(1);
+});
+
 test('a lost connection keeps the photos for another try', async ({
   company,
   phone,

@@ -3,7 +3,6 @@ import { pointNorthOf } from '@attendance/rules';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { digest } from '../../src/organisation/accounts/secrets';
-import { sessionByToken } from '../../src/organisation/accounts/queries';
 import { PunchQueue } from '../../src/features/clocking/punches/queue';
 import { newCompany, serverForFile } from '../support';
 import { FIELD_DUTY, onAnotherPhone } from './support';
@@ -20,7 +19,11 @@ async function crew(size: number) {
 /** Over HTTP, nothing could make sure that punches fall into one batch. */
 async function arrivalOf(actor, type = 'in', overrides = {}) {
   const tokenHash = digest(actor.token);
-  const [caller] = await sessionByToken(server.db.read, { tokenHash });
+  const caller = await server.db.read
+    .selectFrom('sessions')
+    .select(['employeeId as id', 'companyId', 'deviceId', 'secret'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   const sent = await actor.punchBody(type, overrides);
   return { caller, sent, now: Date.now() };
 }

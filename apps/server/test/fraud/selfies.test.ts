@@ -9,6 +9,7 @@ import {
 import { newCompany, serverForFile, setTime } from '../support';
 import {
   COLLEAGUE,
+  LOOKALIKE,
   casesOf,
   enrol,
   onAnotherPhone,
@@ -268,6 +269,18 @@ describe('a selfie punch', () => {
       selfieVouches: false,
     });
     expect(outcome(await trySelfie(next, 'in'))).toBe('flagged new_device');
+  });
+
+  it('by a lookalike is refused once they are enrolled at the same branch', async () => {
+    const { sari, hire } = await atWork();
+    await enrol(sari);
+    const phone = await onAnotherPhone(sari);
+    const byLookalike = async type =>
+      outcome(await trySelfie(phone, type, { person: LOOKALIKE }));
+    expect(await byLookalike('in')).toBe('valid');
+    await enrol(await hire(), LOOKALIKE);
+    expect(await byLookalike('out')).toBe('422 face_check no_match');
+    expect(outcome(await trySelfie(phone, 'out'))).toBe('valid');
   });
 
   it('that fails in the dark or behind a mask is told so, and the third is still saved', async () => {

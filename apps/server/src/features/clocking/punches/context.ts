@@ -12,7 +12,7 @@ import {
 import type { Ledger } from '../../../days/ledger';
 import type { Company } from '../../../organisation/company/company';
 import type { Person } from '../../../organisation/people/person';
-import type { PunchRow } from './queries';
+import type { PunchPlace } from './queries';
 
 export function todayOf(
   company: Company,
@@ -41,7 +41,7 @@ export function clockingTerms(
   { company, person, requests }: Ledger,
   timeline: Timeline,
 ): ClockingTerms {
-  const { date, ...sequence } = timeline.clockState();
+  const { date, next, allowed, missedIn } = timeline.clockState();
   // Whoever has asked for a forgotten in need not wait for the answer to go home.
   const inIsAskedFor =
     timeline.marksOn(date).length === 0 &&
@@ -60,12 +60,9 @@ export function clockingTerms(
     .flatMap(id => company.branches.get(id) ?? [])
     .filter(({ active }) => active);
   return {
-    ...sequence,
-    ...(inIsAskedFor && {
-      next: 'out',
-      allowed: ['out', 'in'],
-      missedIn: false,
-    }),
+    next: inIsAskedFor ? 'out' : next,
+    allowed: inIsAskedFor ? ['out', 'in'] : allowed,
+    missedIn: missedIn && !inIsAskedFor,
     workDate: date,
     monthLocked: company.lockOn(date) !== undefined,
     employed: employedOn(person, date),
@@ -77,7 +74,7 @@ export function clockingTerms(
 }
 
 /** Where a punch was made. A terminal scan stands at its branch. */
-export function fixOf(company: Company, punch: PunchRow): Fix | undefined {
+export function fixOf(company: Company, punch: PunchPlace): Fix | undefined {
   const { at, lat, lng, accuracyM } = punch;
   if (lat !== null && lng !== null)
     return { at, lat, lng, accuracyM: accuracyM ?? 0 };

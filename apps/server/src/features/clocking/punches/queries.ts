@@ -16,6 +16,15 @@ export const punchesWithIds = prepared((db, { ids }: { ids: string[] }) =>
   db.selectFrom('punches').selectAll().where('id', 'in', ids),
 );
 
+/** The same, with only what every new punch needs. */
+export const placesOfPunches = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('punches')
+    .select(['id', 'at', 'branchId', 'lat', 'lng', 'accuracyM'])
+    .where('id', 'in', ids),
+);
+export type PunchPlace = Awaited<ReturnType<typeof placesOfPunches>>[number];
+
 export const lastPunchOf = prepared((db, { id, companyId }: PersonRef) =>
   db
     .selectFrom('punches')

@@ -4,7 +4,13 @@ import type { Pixels } from './geometry';
 type Region = Record<'left' | 'right' | 'top' | 'bottom', number>;
 
 const BROW_AND_EYES = { left: 45, right: 105, top: 35, bottom: 58 };
-const MOUTH = { left: 52, right: 98, top: 92, bottom: 118 };
+/** Strips across the mouth. A beard leaves the lips to be seen in one of them. */
+const MOUTH = Array.from({ length: 9 }, (_, strip) => ({
+  left: 62,
+  right: 88,
+  top: 90 + 3 * strip,
+  bottom: 93 + 3 * strip,
+}));
 /** Of 255. Dark skin in good light is above it. */
 const DARK_BELOW = 55;
 /** Lips are redder than the brow, and cloth is far less so. */
@@ -33,14 +39,12 @@ function colourOf(
 
 /** What hides a face, as it is aligned for the recognition net. */
 export function obscuredBy(face: Pixels): SeenFace['obscured'] {
-  const [upper, lower] = [colourOf(face, BROW_AND_EYES), colourOf(face, MOUTH)];
-  if (upper.light < DARK_BELOW) return 'too_dark';
-  const contrast = Math.max(
-    lower.light / upper.light,
-    upper.light / lower.light,
+  const skin = colourOf(face, BROW_AND_EYES);
+  if (skin.light < DARK_BELOW) return 'too_dark';
+  const covered = MOUTH.map(strip => colourOf(face, strip)).every(
+    ({ light, redness }) =>
+      skin.redness - redness > MASK_REDNESS_LOSS ||
+      Math.max(light / skin.light, skin.light / light) > MASK_CONTRAST,
   );
-  return upper.redness - lower.redness > MASK_REDNESS_LOSS ||
-    contrast > MASK_CONTRAST
-    ? 'masked'
-    : undefined;
+  return covered ? 'masked' : undefined;
 }
