@@ -57,6 +57,8 @@ test('an approver sees their team, and no page of HR', async ({
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
     'Today',
     'Approvals',
+    'Flagged punches',
+    'Roster',
     'Months',
   ]);
 });

@@ -67,7 +67,10 @@ export function useAuditValues(): (entry: AuditLogEntry) => string[] {
 
     function inWords({ field, from, to, withheld }: AuditChange): string {
       if (withheld) return t('office.audit.withheld');
-      return action.endsWith('.create')
+      const isNew =
+        /\.(create|enter)$/.test(action) ||
+        (from === null && /^(from|to)$/.test(field));
+      return isNew
         ? spell(field, to)
         : `${spell(field, from)} → ${spell(field, to)}`;
     }

@@ -1,12 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-const HOMES = [
-  'office.audit.field',
-  'people.field',
-  'people.branches',
-  'people.settings',
-];
+const HOMES = ['office.audit.field', 'people.field'];
 
 /** Turns the API's field names into the labels that the forms give them. */
 export function useFieldNames(): (fields: string[]) => string {

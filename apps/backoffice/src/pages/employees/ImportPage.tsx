@@ -125,7 +125,7 @@ export default function ImportPage(): ReactNode {
               read(reading.file, answers);
             }}
           />
-          {faults && !waiting && (
+          {faults && (
             <RemarkTable
               label={t('office.import.problems')}
               remarks={faults.errors}

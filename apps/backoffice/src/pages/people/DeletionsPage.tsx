@@ -1,4 +1,4 @@
-import { usePages, useWrite } from '@attendance/client';
+import { useErasureEffect, usePages, useWrite } from '@attendance/client';
 import { privacyCalls, type DeletionRequest } from '@attendance/contract';
 import { Anchor, Button } from '@mantine/core';
 import { ShieldCheck } from 'lucide-react';
@@ -14,6 +14,10 @@ import {
   useFormat,
   type Column,
 } from '../../kit';
+
+function ErasureEffect({ employeeId }: { employeeId: string }): ReactNode {
+  return useErasureEffect(employeeId);
+}
 
 export default function DeletionsPage(): ReactNode {
   const { t } = useTranslation();
@@ -91,7 +95,7 @@ export default function DeletionsPage(): ReactNode {
           onConfirm={() => complete.mutateAsync({ params: { id: erasing.id } })}
           onClose={() => setErasing(undefined)}
         >
-          {t('people.privacy.effect')}
+          <ErasureEffect employeeId={erasing.employeeId} />
         </ConfirmDialog>
       )}
     </Page>

@@ -1,4 +1,4 @@
-import { useWrite } from '@attendance/client';
+import { useErasureEffect, useWrite } from '@attendance/client';
 import { privacyCalls, type DeletionRequest } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ export function DeletionChoice({
 }): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
+  const effect = useErasureEffect();
   const request = useWrite(privacyCalls.requestDeletion);
   const withdraw = useWrite(privacyCalls.withdrawDeletion);
 
@@ -36,7 +37,7 @@ export function DeletionChoice({
   const ask = (): Promise<boolean> =>
     confirm({
       title: t('people.privacy.requestTitle'),
-      message: t('people.privacy.effect'),
+      message: effect,
       confirmLabel: t('people.privacy.send'),
       danger: true,
       action: () => request.mutateAsync({}),

@@ -31,7 +31,9 @@ export interface NewAuditEntry extends AuditTrail {
 /** The log outlives an erasure, so it says that a personal field was changed, and never from what or to what. */
 function changesIn({ before = {}, after = {} }: AuditTrail): AuditChange[] {
   return Object.entries(after)
-    .filter(([, to]) => to !== undefined)
+    .filter(
+      ([field, to]) => to !== undefined && !/^(id|companyId)$/.test(field),
+    )
     .map(([field, to]: [string, unknown]) => ({
       field,
       from: (before as Record<string, unknown>)[field] ?? null,

@@ -22,6 +22,10 @@ export const faults = {
     'This row has more cells than there are headings. Put quotation marks around any text that holds the separator.',
     'Sel di baris ini lebih banyak daripada judul kolom. Beri tanda kutip pada teks yang mengandung pemisah.',
   ],
+  not_given: [
+    'New people need this. Fill it in, or give one for all who have none.',
+    'Wajib untuk karyawan baru. Isi di berkas, atau tentukan satu untuk semua yang kosong.',
+  ],
   required: ['This is required.', 'Wajib diisi.'],
   formula_error: [
     'The cell holds the error {{value}}. Mend its formula, or type the value.',

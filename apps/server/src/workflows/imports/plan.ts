@@ -7,7 +7,6 @@ import { toPerson } from '../../organisation/people/person';
 import type { EmployeeRow } from '../../organisation/people/queries';
 import type { Db } from '../../platform/database/database';
 import { loginNamer } from '../people/login-names';
-import { COLUMNS } from './columns';
 import { faults } from './faults';
 import { inTurns } from './in-turns';
 import { matchRows, repeatedRows } from './matching';
@@ -92,12 +91,9 @@ function completer(
             faults.unknown_branch,
             { value: section.heading },
           );
-      } else if (!given && field in table.columns) {
-        remarks.error(number, field, faults.required);
-      } else if (!given && isNews(field)) {
-        remarks.error(table.header.number, field, faults.missing_column, {
-          column: COLUMNS[field].title,
-        });
+      } else if (!given) {
+        const row = field in table.columns ? number : table.header.number;
+        if (isNews(field + row)) remarks.error(row, field, faults.not_given);
       }
     }
     return whole;

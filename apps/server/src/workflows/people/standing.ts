@@ -9,6 +9,7 @@ import {
 } from '@attendance/rules';
 import { loadLedger, timelineOf } from '../../days/ledger';
 import { rerouteWaiting } from '../../features/requests/routing';
+import { companyScope } from '../../organisation/accounts/callers';
 import { endSessions } from '../../organisation/accounts/sessions';
 import { loadCompany, type Company } from '../../organisation/company/company';
 import { HR, publish } from '../../organisation/events/publish';
@@ -145,20 +146,31 @@ async function refresh(
   await followStanding(tx, company, changed, now);
 }
 
-/**
- * Lets the planned changes and last working dates that have come take effect, for everyone or `only` one person.
- * Calls wait for it, so none depends on a job having run.
- */
-export async function applyDueChanges(
-  db: Database,
-  only?: PersonRef,
-): Promise<void> {
-  let due: PersonRef[];
-  do {
-    due = only ? [only] : await peopleDue(db.read, { now: Date.now() });
+async function refreshAllDue(db: Database): Promise<void> {
+  for (;;) {
+    const due = await peopleDue(db.read, { now: Date.now() });
+    if (due.length === 0) return;
     for (const [companyId, people] of groupBy(due, each => each.companyId)) {
       const ids = people.map(({ id }) => id);
       await db.write({ companyId }, tx => refresh(tx, companyId, ids));
     }
-  } while (!only && due.length > 0);
+  }
+}
+
+const lastRuns = new WeakMap<Database, Promise<void>>();
+
+/**
+ * Lets the planned changes and last working dates that have come take effect, for everyone or `only` one person.
+ * Calls wait for it, so none depends on a job having run.
+ */
+export function applyDueChanges(db: Database, only?: PersonRef): Promise<void> {
+  if (only)
+    return db.write(companyScope(only), tx =>
+      refresh(tx, only.companyId, [only.id]),
+    );
+  // One after another, so that the calls which arrive together do the work once.
+  const start = (): Promise<void> => refreshAllDue(db);
+  const run = lastRuns.get(db)?.then(start, start) ?? start();
+  lastRuns.set(db, run);
+  return run;
 }

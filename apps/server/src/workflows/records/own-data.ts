@@ -25,10 +25,11 @@ const DISCLOSED_TABLES: OwnedTable[] = [
   'deletionRequests',
 ];
 
-/** The template would open a face check, and the hints would teach how to avoid them. */
+/** The templates would open a face check, and the hints would teach how to avoid them. */
 const WITHHELD_COLUMNS = new Set([
   'companyId',
   'template',
+  'learned',
   'hints',
   'acceptedHints',
 ]);

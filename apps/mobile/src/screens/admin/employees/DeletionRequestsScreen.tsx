@@ -1,4 +1,4 @@
-import { usePages, useWrite } from '@attendance/client';
+import { useErasureEffect, usePages, useWrite } from '@attendance/client';
 import { privacyCalls, type DeletionRequest } from '@attendance/contract';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -38,6 +38,7 @@ export function DeletionRequestsScreen(): ReactElement {
 function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
   const { t } = useTranslation();
   const dates = useDates();
+  const effect = useErasureEffect(request.employeeId);
   const complete = useWrite(privacyCalls.completeDeletion);
   const { id, employeeName: name, at, status, doneAt } = request;
   const tone = status === 'open' ? 'warn' : 'good';
@@ -45,7 +46,7 @@ function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
   const ask = (): Promise<boolean> =>
     confirm({
       title: t('people.deletions.completeTitle', { name }),
-      message: t('people.privacy.effect'),
+      message: effect,
       confirmLabel: t('people.deletions.complete'),
       danger: true,
       action: () => complete.mutateAsync({ params: { id } }),
