@@ -10,6 +10,7 @@ import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
+import { guardDoubleClicks } from './shell/double-clicks';
 import { restoreLanguage } from './shell/language';
 import { SessionGate } from './shell/SessionGate';
 import { colourVariables, theme } from './theme/theme';
@@ -19,6 +20,7 @@ const nonce =
 // The scroll lock behind Mantine's dialogs looks for the nonce under this name.
 Object.assign(window, { __webpack_nonce__: nonce });
 restoreLanguage();
+guardDoubleClicks();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <MantineProvider

@@ -112,12 +112,14 @@ export function DateInput(
   );
 }
 
-/** A half-typed date reads as a blank one, so call this before saving. It tells whether it found one. */
+/** A half-typed date or time reads as a blank one, so call this before saving. It tells whether it found one. */
 export function pointOutHalfTyped(within: ParentNode): boolean {
   const input = [...within.querySelectorAll('input')].find(
-    each => each.type === 'date' && each.validity.badInput,
+    each => ['date', 'time'].includes(each.type) && each.validity.badInput,
   );
   input?.focus();
+  // A date field words this itself.
+  if (input?.type === 'time') input.reportValidity();
   return input?.checkValidity() === false;
 }
 
