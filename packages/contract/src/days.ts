@@ -41,8 +41,8 @@ export const doubtSentences: Record<Doubt, Wording> = {
     'Istirahat tidak diabsen, jadi jam kembalinya tidak diketahui.',
   ],
   night_before: [
-    'The punches begin in the small hours, so they may belong to the night before.',
-    'Absen dimulai dini hari, jadi mungkin milik malam sebelumnya.',
+    'The first punch may belong to the night before.',
+    'Absen pertamanya mungkin milik malam sebelumnya.',
   ],
 };
 

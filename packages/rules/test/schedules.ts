@@ -16,6 +16,20 @@ export const SHIFTS = {
   afternoon: { start: '14:00', end: '22:00', graceMin: 10 },
   short: { start: '08:00', end: '13:00', graceMin: 10 },
   midnight: { start: '00:00', end: '08:00', graceMin: 0 },
+  office: {
+    start: '08:00',
+    end: '17:00',
+    graceMin: 10,
+    break: { start: '12:00', end: '13:00', clocked: false },
+    weekdays: { 5: { start: '07:30', end: '11:30' } },
+  },
+  split: {
+    start: '10:00',
+    end: '22:00',
+    graceMin: 10,
+    break: { start: '14:00', end: '17:00', clocked: true },
+  },
+  watch: { start: '08:00', end: '08:00', graceMin: 10 },
 };
 
 /** One person in Jakarta, Monday to Friday on the day shift. 1 March 2027 is a Monday. */
@@ -79,3 +93,27 @@ export function timelineOf(facts: Partial<Facts>, now = '12-31 00:00') {
 
 export const dayOf = (date: string, facts: Partial<Facts>, now?: string) =>
   dayOn(timelineOf(facts, now), `2027-${date}`);
+
+/** `scans('03-01 08:00 17:00', '03-02 07:55')`. */
+export const scans = (...days: string[]) =>
+  days.flatMap(day => {
+    const [date, ...times] = day.split(' ');
+    return times.map(time => scan(`${date} ${time}`));
+  });
+
+/** Overtime or a permit, on the date when it starts. */
+export const hours = (start: string, end: string) => ({
+  date: `2027-${start.slice(0, 5)}`,
+  start: at(start),
+  end: at(end),
+});
+
+export const correction = (
+  inAt: string | null,
+  outAt: string | null = null,
+) => ({
+  date: `2027-${(inAt ?? outAt).slice(0, 5)}`,
+  inAt: inAt && at(inAt),
+  outAt: outAt && at(outAt),
+  askedAt: at('03-20 09:00'),
+});

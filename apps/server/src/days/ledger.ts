@@ -42,12 +42,13 @@ const byEmployee = <Row extends { employeeId: string }>(
   rows: Row[],
 ): Map<string, Row[]> => groupBy(rows, row => row.employeeId);
 
-/** The schedules of up to a few hundred people, good for `range` and a week on each side, in the order given. */
+/** The schedules of up to a few hundred people, good for `range` and `margin` days on each side, in the order given. */
 export async function loadSchedules(
   db: Db,
   company: Company,
   people: readonly Employed[],
   range: DateRange,
+  margin = USUAL_WITHIN_DAYS,
 ): Promise<Schedule[]> {
   if (people.length === 0) return [];
   const ids = people.map(person => person.id);
@@ -55,7 +56,7 @@ export async function loadSchedules(
     await rosterIn(db, {
       companyId: company.id,
       ids,
-      ...widen(range, USUAL_WITHIN_DAYS),
+      ...widen(range, margin),
     }),
   );
   return people.map(person => {
@@ -122,4 +123,18 @@ function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
 
 export function timelineOf(ledger: Ledger, now: Instant): Timeline {
   return new Timeline(factsOf(ledger), now);
+}
+
+/** A closed month's scans as they were read at its close, whichever rules held then. A corrected date is read afresh. */
+export function asClosed(ledger: Ledger): Ledger {
+  const { corrections } = factsOfRequests(ledger.requests);
+  const isSettled = ({ workDate }: LedgerPunch): boolean =>
+    ledger.company.lockOn(workDate) !== undefined &&
+    !corrections.some(({ date }) => date === workDate);
+  const punches = ledger.punches.flatMap(punch => {
+    if (!isSettled(punch)) return punch;
+    // Only the app's punches keep their stored type.
+    return punch.merged ? [] : { ...punch, source: 'app' as const };
+  });
+  return { ...ledger, punches };
 }

@@ -9,17 +9,6 @@ export interface Slice extends DateRange {
   ids: string[];
 }
 
-export const assignmentsIn = prepared(
-  (db, { companyId, ids, from, to }: Slice) =>
-    db
-      .selectFrom('shiftAssignments')
-      .select(['employeeId', 'date', 'shiftId'])
-      .where('employeeId', 'in', ids)
-      .where('date', '>=', from)
-      .where('date', '<=', to)
-      .where(ofCompany('shiftAssignments', companyId)),
-);
-
 export const punchesIn = prepared((db, { companyId, ids, from, to }: Slice) =>
   db
     .selectFrom('punches')

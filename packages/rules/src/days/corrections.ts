@@ -57,7 +57,7 @@ export function leftByCorrection(
     if (agenda.windowOn(date) ? distance < Infinity : distance <= NEAR)
       replaced = [first];
   }
-  if (first.type === 'in' && last.type === 'out') {
+  if (pairUp(passages)) {
     const onlyBreak =
       arrival &&
       departure &&
@@ -71,6 +71,13 @@ export function leftByCorrection(
     each =>
       !gone.includes(each) &&
       !(each.scanned && each.start <= askedAt && replaced.includes(each)),
+  );
+}
+
+function pairUp(passages: readonly Passage[]): boolean {
+  return (
+    passages.length % 2 === 0 &&
+    passages.every(({ type }, index) => type === (index % 2 ? 'out' : 'in'))
   );
 }
 

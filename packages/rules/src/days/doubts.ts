@@ -1,11 +1,12 @@
-import { HOUR, addDays, type LocalDate } from '../time/calendar';
+import { HOUR, MINUTE, addDays, type LocalDate } from '../time/calendar';
 import { between, lengthOf, without, type Span } from '../time/spans';
 import { dueSpans, returnFromBreak, type DueHours } from './due';
 import type { Mark } from './facts';
 import { betterShift, nightAcross } from './other-shift';
-import { lacksAPunch, pairsOf } from './pairing';
+import { isCorrected, pairsOf } from './pairing';
+import { REPEAT_WITHIN } from './passages';
 import type { Timeline } from './timeline';
-import { usualShiftIds } from './usual-shifts';
+import { FITS_WITHIN, usualShiftIds } from './usual-shifts';
 
 /** Why a day's figures may not be what really happened. A doubt changes no figure. */
 export const DOUBTS = [
@@ -20,10 +21,13 @@ export type Doubt = (typeof DOUBTS)[number];
 
 /** The share of the due hours that may be missing. Half a day is what a forgotten pair of scans leaves. */
 const MOST_MISSING = 0.35;
+const MEAL = HOUR;
 const LONGEST_ABSENCE = 2 * HOUR;
 /** Time at work outside the shift and its overtime, on a day with a shift and on one without. */
 const MOST_UNASKED = { shift: 5 * HOUR, none: 13 * HOUR };
 const SMALL_HOURS = 4 * HOUR;
+/** Whoever finds the wrong button in the app presses both within this time. */
+const BOTH_BUTTONS = 2 * MINUTE;
 
 /** A day with a first in and a last out. */
 interface Attendance {
@@ -36,19 +40,53 @@ interface Attendance {
   due: DueHours | null;
 }
 
+/** Whether two punches in a row betray that another was forgotten. */
+function hidesAPunch(
+  { timeline, date }: Attendance,
+  before: Mark,
+  mark: Mark,
+): boolean {
+  const apart = mark.at - before.at;
+  if (before.type !== mark.type) {
+    const { shift } = timeline.planOn(date);
+    const atAnEnd = ({ start, end }: Span): boolean =>
+      [start, end].some(at => Math.abs(at - mark.at) <= REPEAT_WITHIN);
+    const partsShiftFromOvertime =
+      mark.type === 'in' &&
+      shift &&
+      atAnEnd(shift) &&
+      timeline.askedOvertimeOn(date).some(atAnEnd);
+    return apart <= BOTH_BUTTONS && !partsShiftFromOvertime;
+  }
+  if (apart <= REPEAT_WITHIN) return false;
+  // A corrected time only moves the app's punch beside it.
+  return mark.type === 'in'
+    ? !isCorrected(before) &&
+        mark.at > (timeline.windowOn(date)?.arrivalUntil ?? 0)
+    : !isCorrected(mark) || before.scanned;
+}
+
+function lacksAPunch(day: Attendance): boolean {
+  return day.marks.some((mark, index) => {
+    const before = day.marks[index - 1];
+    return before !== undefined && hidesAPunch(day, before, mark);
+  });
+}
+
 /** What lies before a corrected in or after a corrected out has been vouched for. */
 function isShort({ due, firstIn, lastOut, atWork }: Attendance): boolean {
   const hours = dueSpans(due);
   const missing = between(
     without(hours, atWork),
-    firstIn.punchId === null ? firstIn.at : -Infinity,
-    lastOut.punchId === null ? lastOut.at : Infinity,
+    isCorrected(firstIn) ? firstIn.at : -Infinity,
+    isCorrected(lastOut) ? lastOut.at : Infinity,
   );
+  const absences = between(missing, firstIn.at, lastOut.at);
+  const meal = due?.break ? 0 : Math.min(lengthOf(absences), MEAL);
   return (
-    lengthOf(missing) > MOST_MISSING * lengthOf(hours) ||
-    between(missing, firstIn.at, lastOut.at).some(
-      ({ start, end }) => end - start > LONGEST_ABSENCE,
-    )
+    lengthOf(missing) - meal >
+      Math.max(MOST_MISSING * lengthOf(hours), LONGEST_ABSENCE) ||
+    absences.some(({ start, end }) => end - start > LONGEST_ABSENCE)
   );
 }
 
@@ -59,19 +97,15 @@ function isLong({
   lastOut,
   atWork,
 }: Attendance): boolean {
-  const { shift } = timeline.planOn(date);
-  const hours = shift ?? timeline.usualWindowOn(date);
-  const accounted = [...timeline.askedOvertimeOn(date)];
-  if (hours ?? (firstIn.punchId === null && lastOut.punchId === null)) {
-    accounted.push({
-      start: hours && firstIn.punchId !== null ? hours.start : firstIn.at,
-      end: hours && lastOut.punchId !== null ? hours.end : lastOut.at,
-    });
-  }
-  return (
-    lengthOf(without(atWork, accounted)) >
-    (hours ? MOST_UNASKED.shift : MOST_UNASKED.none)
-  );
+  if (isCorrected(firstIn) && isCorrected(lastOut)) return false;
+  const unasked = without(atWork, timeline.askedOvertimeOn(date));
+  const shift = timeline.planOn(date).shift ?? timeline.usualWindowOn(date);
+  if (!shift) return lengthOf(unasked) > MOST_UNASKED.none;
+  const vouched = {
+    start: isCorrected(firstIn) ? firstIn.at : shift.start,
+    end: isCorrected(lastOut) ? lastOut.at : shift.end,
+  };
+  return lengthOf(without(unasked, [vouched])) > MOST_UNASKED.shift;
 }
 
 function skippedBreak({ due, marks, firstIn, lastOut }: Attendance): boolean {
@@ -79,25 +113,36 @@ function skippedBreak({ due, marks, firstIn, lastOut }: Attendance): boolean {
     due?.break?.clocked === true &&
     firstIn.at < due.break.start &&
     lastOut.at > due.break.end &&
-    marks.some(mark => mark.punchId !== null) &&
+    !marks.every(isCorrected) &&
     !returnFromBreak(due, marks)
   );
 }
 
-/** A shift worker's scans that begin in the small hours of a free date, and fit none of their shifts. */
+/** A first in that the date's own hours do not explain, and that a night begun on the eve would. */
 function endsANight({ timeline, date, firstIn }: Attendance): boolean {
+  const { at } = firstIn;
+  const explains = (hours?: Span | null): boolean =>
+    at >= (hours?.start ?? Infinity) - FITS_WITHIN;
+  if (
+    isCorrected(firstIn) ||
+    explains(timeline.windowOn(date)) ||
+    timeline.askedOvertimeOn(date).some(explains)
+  )
+    return false;
+  const eve = addDays(date, -1);
+  const before = timeline.marksOn(eve);
+  if (before.length % 2 === 1 && nightAcross(timeline, eve)) return true;
+  if (at - (before.at(-1)?.at ?? 0) <= SMALL_HOURS) return true;
   return (
-    firstIn.scanned &&
-    !(timeline.windowOn(date) ?? timeline.usualWindowOn(date)) &&
-    firstIn.at - timeline.endOf(addDays(date, -1)) < SMALL_HOURS &&
+    at < timeline.endOf(eve) + SMALL_HOURS &&
+    !explains(timeline.usualWindowOn(date)) &&
     usualShiftIds(timeline.facts.schedule, date).length > 0
   );
 }
 
 /** Each explains those after it, so a day gets the first that fits. */
 function faultOf(day: Attendance): Doubt | undefined {
-  if (lacksAPunch(day.marks, day.timeline.windowOn(day.date)))
-    return 'unpaired_scans';
+  if (lacksAPunch(day)) return 'unpaired_scans';
   if (isShort(day)) return 'short_day';
   if (isLong(day)) return 'long_day';
   if (skippedBreak(day)) return 'break_not_clocked';

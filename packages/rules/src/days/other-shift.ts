@@ -1,5 +1,4 @@
 import {
-  HOUR,
   MINUTE,
   addDays,
   type Instant,
@@ -14,7 +13,7 @@ import { FITS_WITHIN } from './usual-shifts';
 /** People come and go this far from their shift's times every day. */
 const ON_TIME = 30 * MINUTE;
 /** By how much another shift must be nearer, over both ends. */
-const FAR_BETTER = HOUR;
+const FAR_BETTER = 30 * MINUTE;
 
 const distanceTo = (at: Instant, from: Instant, to: Instant): number =>
   Math.max(0, from - at, at - to);
@@ -60,10 +59,10 @@ export function betterShift(
   if (!first || !last || first === last || !least || !most) return undefined;
   const offStart = distanceTo(first.at, most.start, least.start);
   const offEnd = distanceTo(last.at, least.end, most.end);
-  const missed = Math.max(first.at - least.start, least.end - last.at);
-  // Off at one end alone is lateness or a long day, unless hours are missing there.
-  if (Math.min(offStart, offEnd) <= ON_TIME && missed <= FITS_WITHIN)
-    return undefined;
+  const offBothEnds = Math.min(offStart, offEnd) > ON_TIME;
+  // Staying on, however long, is no sign of another shift.
+  const hoursOff = Math.max(offStart, least.end - last.at) > FITS_WITHIN;
+  if (!offBothEnds && !hoursOff) return undefined;
   const stay = { start: first.at, end: last.at };
   return nearestShift(timeline, date, [stay], offStart + offEnd - FAR_BETTER);
 }

@@ -4,13 +4,7 @@ import type { Agenda } from './agenda';
 import { leftByCorrection } from './corrections';
 import { dueSpans } from './due';
 import type { CorrectionFact, Mark } from './facts';
-import {
-  REPEAT_WITHIN,
-  alternate,
-  passageOf,
-  passagesOf,
-  type Passage,
-} from './passages';
+import { alternate, passageOf, passagesOf, type Passage } from './passages';
 import type { WorkWindow } from './windows';
 
 /** The punches and corrected times that one work date has gathered, in time order. */
@@ -21,7 +15,7 @@ export interface DatedMarks {
   correction: CorrectionFact | undefined;
 }
 
-const isCorrected = (mark: Mark): boolean => mark.punchId === null;
+export const isCorrected = (mark: Mark): boolean => mark.punchId === null;
 
 /** A date's arrivals and departures that count, each with its type. */
 export function countedPassages(
@@ -75,19 +69,4 @@ export function pairsOf(marks: readonly Mark[]): Span[] {
     }
   });
   return pairs;
-}
-
-/** Whether two ins or two outs follow each other that are not one arrival or departure, clocked twice. */
-export function lacksAPunch(
-  marks: readonly Mark[],
-  window: WorkWindow | null,
-): boolean {
-  return marks.some(({ at, type }, index) => {
-    const before = marks[index - 1];
-    if (before?.type !== type || at - before.at <= REPEAT_WITHIN) return false;
-    // A corrected time moves the app's punch beside it.
-    return type === 'in'
-      ? !isCorrected(before) && at > (window?.arrivalUntil ?? 0)
-      : marks[index]?.punchId !== null || before.scanned;
-  });
 }

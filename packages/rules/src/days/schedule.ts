@@ -1,10 +1,9 @@
 import { isoWeekday, type LocalDate, type Zone } from '../time/calendar';
 import { valueOn, type History } from '../time/history';
-import type { Span } from '../time/spans';
 import { employedOn, type Employment } from './employment';
 import { plannedShift, type PlannedShift, type ShiftTimes } from './shifts';
 
-export type { Employment, Span };
+export type { Employment };
 
 export interface CompanyCalendar {
   startsOn: LocalDate;
@@ -15,7 +14,7 @@ export interface CompanyCalendar {
   zoneOf(branchId: string): Zone;
   holidayOn(date: LocalDate, branchId: string): string | undefined;
   /** Where true, a holiday frees nobody from their work week. */
-  worksOnHolidays?(branchId: string, date: LocalDate): boolean;
+  worksOnHolidays(branchId: string, date: LocalDate): boolean;
   /** The closed month that holds a date. */
   lockOn(date: LocalDate): object | undefined;
 }
@@ -57,8 +56,7 @@ export function planFor(
   const workWeek = terms.workWeek ?? valueOn(calendar.workWeeks, date).days;
   const assigned = schedule.assignments.get(date);
   const employed = terms.active && employedOn(employment, date);
-  const closed =
-    holiday !== null && !calendar.worksOnHolidays?.(branchId, date);
+  const closed = holiday !== null && !calendar.worksOnHolidays(branchId, date);
   const working =
     employed &&
     (assigned === undefined

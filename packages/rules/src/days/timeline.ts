@@ -3,6 +3,7 @@ import { addDays, type Instant, type LocalDate } from '../time/calendar';
 import { midpoint } from '../time/spans';
 import { Agenda } from './agenda';
 import { claims, latestCorrections } from './corrections';
+import { isWholeDay } from './due';
 import type { CorrectionFact, Facts, Mark, PunchFact } from './facts';
 import { countedMarksOf, countedPassages } from './pairing';
 import { REPEAT_WITHIN, type Passage } from './passages';
@@ -162,6 +163,9 @@ export class Timeline extends Agenda {
       const window = this.windowOn(date);
       if (!window || at < window.opens || at > window.closes) continue;
       if (type === 'out') return date;
+      // The morning after a night of leave is a new day, where a stray punch shows.
+      if (offset < 0 && at > midpoint(window) && isWholeDay(this.leaveOn(date)))
+        continue;
       const distance = Math.abs(at - window.start);
       if (distance < nearest) [best, nearest] = [date, distance];
     }

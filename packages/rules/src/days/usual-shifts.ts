@@ -73,6 +73,8 @@ function misfitOf(
   if (offStart < -FITS_WITHIN || Math.min(offStart, offEnd) > FITS_WITHIN)
     return Infinity;
 
+  const nextOpens = agenda.windowOn(addDays(date, 1))?.opens ?? Infinity;
+  if (offStart > FITS_WITHIN && departure >= nextOpens) return Infinity;
   const following = times.find(at => at > closes) ?? Infinity;
   if (beginsNextDay(agenda, date, departure, following)) return Infinity;
   return (

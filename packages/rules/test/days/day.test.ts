@@ -187,6 +187,21 @@ describe('an open in', () => {
     expect(next(facts, '03-07 12:01')).toBe('in');
   });
 
+  test('on a free day expires in time for the next shift, yet lets a night be finished', () => {
+    const since = (time: string) => ({ punches: [clockIn(`03-07 ${time}`)] });
+    expect(next(since('17:00'), '03-08 04:01')).toBe('in');
+    expect(next(since('22:00'), '03-08 06:05')).toBe('out');
+    expect(next(since('22:00'), '03-08 06:31')).toBe('in');
+  });
+
+  test('from the small hours keeps nobody from clocking in for their shift', () => {
+    const timeline = timelineOf(
+      { punches: [clockIn('03-02 00:35')] },
+      '03-02 07:55',
+    );
+    expect(timeline.clockState().allowed).toContain('in');
+  });
+
   test("made after its own day's window has closed does not block the next shift", () => {
     const punches = [
       clockIn('03-01 08:00'),
@@ -196,4 +211,15 @@ describe('an open in', () => {
     expect(next({ punches }, '03-02 01:00')).toBe('out');
     expect(next({ punches }, '03-02 07:55')).toBe('in');
   });
+});
+
+test("an out with no in is offered from the shift's midpoint until its window closes", () => {
+  const state = (now: string) =>
+    timelineOf({ schedule: night }, now).clockState();
+  expect(state('03-01 23:00').missedIn).toBe(false);
+  expect(state('03-02 06:00')).toMatchObject({
+    missedIn: true,
+    date: '2027-03-01',
+  });
+  expect(state('03-02 12:01').missedIn).toBe(false);
 });

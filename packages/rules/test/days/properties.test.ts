@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  HOUR,
   MINUTE,
   Timeline,
+  dateAt,
   datesIn,
   dayOn,
   planFor,
@@ -32,12 +34,54 @@ const punches = fc
     { maxLength: 40, size: 'max' },
   )
   .map(list => list.map((punch, n) => ({ ...punch, id: `p${n}` })));
-const anyFacts = fc
-  .tuple(rosterOf(Object.keys(SHIFTS)), punches)
-  .map(([schedule, list]): Facts => ({
-    ...withoutActivity(schedule),
-    punches: list,
+const few = <Value>(value: fc.Arbitrary<Value>) =>
+  fc.array(value, { maxLength: 2 });
+const someHours = fc
+  .tuple(instants, fc.integer({ min: 1, max: 9 }))
+  .map(([start, length]) => ({
+    date: dateAt(start, 'Asia/Jakarta'),
+    start,
+    end: start + length * HOUR,
   }));
+const oneDate = fc
+  .constantFrom(...WEEK)
+  .map(date => ({ from: date, to: date }));
+const uncorrected: fc.Arbitrary<Facts> = fc.record({
+  schedule: rosterOf(Object.keys(SHIFTS)),
+  punches,
+  leave: few(
+    fc
+      .tuple(oneDate, fc.constantFrom(null, 'first', 'second'))
+      .map(([dates, half]) => ({
+        ...dates,
+        half,
+        requestId: 'r',
+        kind: 'annual',
+      })),
+  ),
+  overtime: few(someHours),
+  pendingOvertime: few(someHours),
+  permits: few(someHours),
+  trips: few(
+    fc
+      .tuple(oneDate, fc.boolean())
+      .map(([dates, mustClock]) => ({ ...dates, mustClock, zone: null })),
+  ),
+  corrections: fc.constant([]),
+});
+const corrections = few(
+  fc
+    .tuple(someHours, fc.constantFrom('in', 'out', 'both'), instants)
+    .map(([{ date, start, end }, which, askedAt]) => ({
+      date,
+      inAt: which === 'out' ? null : start,
+      outAt: which === 'in' ? null : end,
+      askedAt,
+    })),
+);
+const anyFacts = fc
+  .tuple(uncorrected, corrections)
+  .map(([facts, list]) => ({ ...facts, corrections: list }));
 
 const daysAt = (facts: Facts, now: number) => {
   const timeline = new Timeline(facts, now);
@@ -56,7 +100,7 @@ test('the order in which punches arrive changes nothing', () => {
 
 test('every punch stands on exactly one date, unless it merged', () => {
   fc.assert(
-    fc.property(anyFacts, instants, (facts, now) => {
+    fc.property(uncorrected, instants, (facts, now) => {
       const timeline = new Timeline(facts, now);
       const placed = AROUND.flatMap(date => timeline.marksOn(date));
       const merged = timeline.marks.filter(mark => mark.merged);

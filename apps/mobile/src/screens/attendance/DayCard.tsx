@@ -1,5 +1,6 @@
 import {
   dayRemarks,
+  hoursAndBreak,
   hoursText,
   punchTimeText,
   useLanguage,
@@ -21,29 +22,33 @@ import {
 } from '../../components';
 import { DAY_TONES, PUNCH_TONES } from '../../constants/tones';
 import { formatMinutes } from '../../i18n/format';
-import { useStack } from '../../navigation/routes';
 
 interface Props {
   day: DayView;
   punches: Punch[];
-  correctable: boolean;
+  onCorrect?(day: DayView): void;
 }
 
 export function DayCard({ day, ...details }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [open, setOpen] = useState(false);
+  const doubtful = day.doubts.length > 0;
   const tone = DAY_TONES[day.status];
   const hours = hoursText(day);
   const remarks = [
     day.shiftName,
     day.workedMinutes > 0 && formatMinutes(day.workedMinutes, language),
     ...dayRemarks(day),
+    doubtful && t('months.day.doubtful'),
   ]
     .filter(Boolean)
     .join(' · ');
   return (
-    <Card tone={tone} style={styles.card}>
+    <Card
+      tone={doubtful && tone === 'good' ? 'warn' : tone}
+      style={styles.card}
+    >
       <Touchable
         aria-expanded={open}
         onPress={() => setOpen(!open)}
@@ -68,12 +73,16 @@ export function DayCard({ day, ...details }: Props): ReactElement {
   );
 }
 
-function DayPunches({ day, punches, correctable }: Props): ReactElement {
+function DayPunches({ day, punches, onCorrect }: Props): ReactElement {
   const { t } = useTranslation();
-  const stack = useStack();
   return (
     <View style={styles.details}>
       <Divider />
+      {day.shiftHours && (
+        <Text variant="caption" color="muted" style={styles.shift}>
+          {day.shiftName} · {hoursAndBreak(day.shiftHours)}
+        </Text>
+      )}
       {punches.map(punch => (
         <Row
           key={punch.id}
@@ -98,16 +107,11 @@ function DayPunches({ day, punches, correctable }: Props): ReactElement {
           {t('months.day.noPunches')}
         </Text>
       )}
-      {correctable && (
+      {onCorrect && (
         <Button
           variant="link"
           label={t('months.day.correct')}
-          onPress={() =>
-            stack.navigate('NewRequest', {
-              type: 'correction',
-              workDate: day.date,
-            })
-          }
+          onPress={() => onCorrect(day)}
         />
       )}
     </View>
@@ -125,5 +129,6 @@ const styles = StyleSheet.create({
   },
   spread: { justifyContent: 'space-between' },
   details: { paddingHorizontal: 12 },
+  shift: { paddingTop: 10 },
   none: { paddingVertical: 12 },
 });

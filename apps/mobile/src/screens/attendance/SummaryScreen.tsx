@@ -14,8 +14,9 @@ import {
 } from '../../components';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useMe } from '../../hooks/useMe';
-import type { ScreenProps } from '../../navigation/routes';
+import { useStack, type ScreenProps } from '../../navigation/routes';
 import { DayCard } from './DayCard';
+import { DaysToCheck } from './DaysToCheck';
 import { HoursChart } from './HoursChart';
 import { TotalsCard } from './TotalsCard';
 
@@ -59,12 +60,30 @@ function MonthDetails({ summary }: { summary: Summary }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const { today } = useCalendar();
+  const stack = useStack();
   const begun = (day: DayView): boolean =>
     day.date <= today || day.firstIn !== null;
-  const lists = {
-    pastDays: summary.days.filter(begun).reverse(),
-    comingDays: summary.days.filter(day => !begun(day) && day.status !== 'off'),
-  };
+  const past = summary.days.filter(day => day.employed && begun(day)).reverse();
+  // The totals already hold these. The rest of what is to come is on the schedule.
+  const ahead = summary.days.filter(
+    day =>
+      !begun(day) &&
+      day.leaveDays + day.tripDays + day.overtimeMinutes + day.permitMinutes >
+        0,
+  );
+  const correct =
+    summary.locked || summary.employeeId !== me.id
+      ? undefined
+      : ({ date }: DayView) =>
+          stack.navigate('NewRequest', { type: 'correction', workDate: date });
+  const cardOf = (day: DayView): ReactElement => (
+    <DayCard
+      key={day.date}
+      day={day}
+      punches={summary.punches.filter(punch => punch.workDate === day.date)}
+      onCorrect={begun(day) ? correct : undefined}
+    />
+  );
   return (
     <>
       {me.cutoffDay !== null && (
@@ -74,27 +93,15 @@ function MonthDetails({ summary }: { summary: Summary }): ReactElement {
       )}
       {summary.locked && <Banner icon={Lock} message={t('months.frozen')} />}
       <TotalsCard summary={summary} />
-      {lists.pastDays.length > 0 && <HoursChart days={summary.days} />}
-      {(['pastDays', 'comingDays'] as const).map(
-        list =>
-          lists[list].length > 0 && (
-            <Section key={list} title={t(`months.${list}`)}>
-              {lists[list].map(day => (
-                <DayCard
-                  key={day.date}
-                  day={day}
-                  punches={summary.punches.filter(
-                    punch => punch.workDate === day.date,
-                  )}
-                  correctable={
-                    begun(day) &&
-                    !summary.locked &&
-                    summary.employeeId === me.id
-                  }
-                />
-              ))}
-            </Section>
-          ),
+      {!summary.locked && <DaysToCheck days={past} onCorrect={correct} />}
+      {past.length > 0 && (
+        <>
+          <HoursChart days={summary.days} />
+          <Section title={t('months.pastDays')}>{past.map(cardOf)}</Section>
+        </>
+      )}
+      {ahead.length > 0 && (
+        <Section title={t('months.comingDays')}>{ahead.map(cardOf)}</Section>
       )}
     </>
   );

@@ -14,6 +14,9 @@ const ROWS: Total[][] = [
   ['incompleteDays', 'reviewDays'],
 ];
 
+/** Shown only in a month that has some. */
+const OCCASIONAL = ['tripDays', 'permitMinutes'] as const;
+
 /** The totals that want attention when they are not zero. */
 const WORRIES: Partial<Record<Total, Tone>> = {
   lateMinutes: 'warn',
@@ -41,6 +44,20 @@ export function TotalsCard({ summary }: { summary: Summary }): ReactElement {
           </Stack>
         </Fragment>
       ))}
+      {OCCASIONAL.some(total => summary[total] > 0) && (
+        <>
+          <Divider />
+          <Stack row gap={4} style={styles.row}>
+            {OCCASIONAL.map(total => (
+              <Figure
+                key={total}
+                value={figureText(summary[total])}
+                caption={t(`days.totals.${total}`)}
+              />
+            ))}
+          </Stack>
+        </>
+      )}
     </Card>
   );
 }

@@ -1,0 +1,29 @@
+import { newScanner } from '../apps/server/test/months/payroll';
+import { setTime } from '../apps/server/test/support/world';
+import { expect, expectAccessible, test } from './support';
+
+test('an employee sees what looks wrong with a day, and is offered its correction', async ({
+  company,
+  newPhone,
+}) => {
+  const sari = await company.hire({ employeeNumber: '7' });
+  const scan = await newScanner(company);
+  setTime('2027-03-03 07:00');
+  await scan(
+    '7',
+    '03-01 12:00',
+    '03-01 13:00',
+    '03-01 17:00',
+    '03-02 08:45',
+    '03-02 17:00',
+  );
+  const phone = await newPhone();
+  await phone.signIn(sari);
+  await phone.tap('Summary');
+  await expect(phone.text('The punches do not pair up')).toBeVisible();
+  await expectAccessible(phone.page);
+
+  await phone.tap('Correct this day');
+  await expect(phone.text(/1 Mar/).first()).toBeVisible();
+  await expect(phone.page.getByLabel('Reason')).toBeVisible();
+});
