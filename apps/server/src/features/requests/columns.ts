@@ -57,12 +57,9 @@ function sentColumns(
     return {
       fromDate: period.start,
       toDate: period.end,
-      ...(period.type === 'trip'
-        ? {
-            timeZone: period.timeZone ?? null,
-            mustClock: bit(period.mustClock ?? false),
-          }
-        : { halfDay: period.halfDay ?? null }),
+      ...('halfDay' in period && { halfDay: period.halfDay ?? null }),
+      ...('timeZone' in period && { timeZone: period.timeZone ?? null }),
+      ...('mustClock' in period && { mustClock: bit(period.mustClock ?? false) }),
       ...(period.type === 'other' && { kindId: period.kindId ?? null }),
     };
 

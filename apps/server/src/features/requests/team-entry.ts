@@ -113,10 +113,10 @@ export async function enterForTeam(
   if (earlier.some(row => (row.enteredBy ?? row.employeeId) !== id))
     throw new Refusal(requestRefusals.id_taken);
 
+  if (earlier.length > 0) await untilTasksEnd(db, companyId);
   let created = false;
-  if (earlier.length > 0) {
-    await untilTasksEnd(db, companyId);
-  } else {
+  // A repeat of an entry that was cut short finishes it.
+  if (earlier.length < (earlier[0]?.entrySize ?? 1)) {
     const chunks = chunksOf(submissions, peoplePerStep(fields));
     if (chunks.length > 1)
       await checkEntries(db.read, author, submissions, now);
