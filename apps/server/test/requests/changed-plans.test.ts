@@ -124,6 +124,9 @@ describe('sick leave', () => {
     expect((await dayOf(employee, '2027-03-09')).leave).toMatchObject([
       { kind: 'sick', days: 1 },
     ]);
+    expect(
+      await employee.call(requestCalls.preview, { body: withdrawal(week) }),
+    ).toMatchObject({ days: 3, balances: [{ after: 12 }] });
     await tryRevoke(hr, ill);
     expect(await left(employee)).toBe(7);
   });

@@ -2,8 +2,8 @@ export const requests = {
   title: ['Requests', 'Pengajuan'],
   empty: ['No requests yet', 'Belum ada pengajuan'],
   emptyHint: [
-    'Tap + to ask for leave or overtime, or to correct a day.',
-    'Ketuk + untuk mengajukan cuti, lembur, atau koreksi absen.',
+    'Tap + to ask for leave, overtime, a trip or a swap, or to correct a day.',
+    'Ketuk + untuk mengajukan cuti, lembur, dinas luar, tukar shift, atau koreksi absen.',
   ],
   noMatch: ['No request matches', 'Tidak ada pengajuan yang cocok'],
   clearFilters: ['Show all', 'Tampilkan semua'],
@@ -97,8 +97,6 @@ export const requests = {
       '{{gets}}, in place of {{had}}',
       '{{gets}}, menggantikan {{had}}',
     ],
-    agree: ['Agree', 'Setuju'],
-    decline: ['Decline', 'Tolak'],
   },
   withdraw: {
     action: ['Ask to withdraw', 'Ajukan penarikan'],
@@ -118,8 +116,8 @@ export const requests = {
     forOne: ['Enter for {{name}}', 'Ajukan untuk {{name}}'],
     people: ['People', 'Karyawan'],
     peopleHint: [
-      'Name, number, department or branch',
-      'Nama, nomor, departemen, atau cabang',
+      'Search by name, number, department or branch',
+      'Cari nama, nomor, departemen, atau cabang',
     ],
     addAll: ['Add all {{number}} found', 'Tambahkan semua ({{number}})'],
     left: ['inactive', 'nonaktif'],

@@ -68,8 +68,8 @@ export function entryPreviewWords(
     [...new Set(items.map(words))].join(' / ');
   const title = [
     second && i18n.t('requests.entry.several', { number: items.length }),
-    distinct(({ workDate }) =>
-      describePeriod(period, zone, language, workDate ?? undefined),
+    distinct(({ workDate, timeZone }) =>
+      describePeriod(period, timeZone, language, workDate ?? undefined),
     ),
     distinct(item => describeAmount({ ...item, type: period.type }, language)),
   ];

@@ -185,6 +185,7 @@ export const RequestPreview = RequestImpact.extend({
   days: z.number(),
   hours: z.number(),
   workDate: DateText.nullable(),
+  timeZone: TimeZone,
   exchanges: Exchanges,
   attachmentRequired: z.boolean(),
   chain: z.array(ChainLevel),

@@ -16,7 +16,7 @@ import {
   requestCalls,
   say,
   teamRequestCalls,
-  type RequestFields,
+  type WorkDay,
 } from '@attendance/contract';
 import {
   ASKABLE_TYPES,
@@ -63,7 +63,11 @@ export function EntryDialog({
   const employeeIds = people.map(person => person.id);
   const [first] = people;
 
-  const clock = useRef<WallClock>({ zone: timeZone, workDay: undefined });
+  const clockOf = (workDay?: WorkDay): WallClock => ({
+    zone: workDay?.day.timeZone ?? timeZone,
+    workDay,
+  });
+  const clock = useRef(clockOf());
   const form = useSchemaForm(
     requestSchema(() => clock.current),
     blankRequest(type, date ?? today),
@@ -75,10 +79,7 @@ export function EntryDialog({
     { params: { date: values.date }, query: { employeeId: first?.id } },
     { enabled: Boolean(first && values.date) },
   );
-  clock.current = {
-    zone: workDay.data?.day.timeZone ?? timeZone,
-    workDay: workDay.data,
-  };
+  clock.current = clockOf(workDay.data);
   const period = periodFrom(values, clock.current);
   const ready = period && first && !workDay.isLoading;
   const preview = useRead(
@@ -98,7 +99,12 @@ export function EntryDialog({
     onSuccess: ({ items }) => showDone(entryOutcomeWords(items)),
   });
 
-  async function save(fields: RequestFields): Promise<unknown> {
+  async function save(): Promise<unknown> {
+    // The date may have changed a moment ago, and its shift decides which day a time is on.
+    const { data } = workDay.data
+      ? workDay
+      : await workDay.refetch({ throwOnError: true });
+    const fields = requestSchema(() => clockOf(data)).parse(form.getValues());
     const stored = file && (await upload.mutateAsync({ files: { file } }));
     const attachmentRef = stored?.fileRef;
     return enter.mutateAsync({

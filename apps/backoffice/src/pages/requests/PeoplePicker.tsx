@@ -46,7 +46,7 @@ export function PeoplePicker({ value, onChange, error }: Props): ReactNode {
       hidePickedOptions
       name="employeeIds"
       label={t('requests.entry.people')}
-      placeholder={t('requests.entry.peopleHint')}
+      description={t('requests.entry.peopleHint')}
       nothingFoundMessage={t('office.kit.noMatch')}
       clearButtonProps={{ 'aria-label': t('office.kit.clear') }}
       styles={{ pillsList: { maxHeight: 120, overflowY: 'auto' } }}

@@ -49,11 +49,13 @@ export async function previewOf(
   { row, steps, attachmentDemand }: Draft,
 ): Promise<RequestPreview> {
   const owner = chains.person(row.employeeId);
+  const { workDate, timeZone } = termsOf(row, chains.zoneOf(row));
   return {
     ...(await impactOf(dossier, owner, { ...row, status: 'pending' })),
     days: row.days,
     hours: claimedHours([claimOf(row)]),
-    workDate: termsOf(row, chains.zoneOf(row)).workDate,
+    workDate,
+    timeZone,
     exchanges: namedExchanges(chains.company, row),
     attachmentRequired: attachmentDemand !== undefined,
     chain: steps.map(step => chains.openLevel(step)),

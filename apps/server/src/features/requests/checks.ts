@@ -8,6 +8,7 @@ import {
   claimRefusal,
   claimedSpan,
   covers,
+  datesIn,
   dayOn,
   daysInARow,
   drawsOnBalance,
@@ -20,6 +21,7 @@ import {
   workingDaysOf,
   yearsIn,
   type Claim,
+  type DateCost,
   type StandingClaim,
   type Timeline,
 } from '@attendance/rules';
@@ -70,15 +72,31 @@ export function takenOverBy(
     .map(({ row }) => row);
 }
 
-/** The working days that a request asks for, or gives up. */
+/** The working days that a request asks for. A withdrawal gives back only those that its leave still takes. */
+export function datesAskedFor(
+  dossier: Dossier,
+  person: Person,
+  asked: Asked,
+): DateCost[] {
+  const { type, withdrawsType, withdrawsId } = asked;
+  const claim = claimOf(asked);
+  if (withdrawsType && isLeave(withdrawsType))
+    return datesIn(claim).flatMap(date =>
+      dayOn(dossier.timelineOf(person), date)
+        .leave.filter(({ requestId }) => requestId === withdrawsId)
+        .map(({ days }) => ({ date, days })),
+    );
+  return REQUEST_RULES[withdrawsType ?? type].sends === 'dates'
+    ? workingDaysOf(dossier.ledgerOf(person).schedule, claim)
+    : [];
+}
+
 export function daysAskedFor(
   dossier: Dossier,
   person: Person,
   asked: Asked,
 ): number {
-  return REQUEST_RULES[asked.withdrawsType ?? asked.type].sends === 'dates'
-    ? sumDays(workingDaysOf(dossier.ledgerOf(person).schedule, claimOf(asked)))
-    : 0;
+  return sumDays(datesAskedFor(dossier, person, asked));
 }
 
 /** The balances that annual leave draws on, without the request itself among the pending ones. */

@@ -59,7 +59,9 @@ function sentColumns(
       toDate: period.end,
       ...('halfDay' in period && { halfDay: period.halfDay ?? null }),
       ...('timeZone' in period && { timeZone: period.timeZone ?? null }),
-      ...('mustClock' in period && { mustClock: bit(period.mustClock ?? false) }),
+      ...('mustClock' in period && {
+        mustClock: bit(period.mustClock ?? false),
+      }),
       ...(period.type === 'other' && { kindId: period.kindId ?? null }),
     };
 

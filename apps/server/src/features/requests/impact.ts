@@ -6,6 +6,7 @@ import {
   covers,
   dayOn,
   drawsOnBalance,
+  inRange,
   isLeave,
   overtimeLoad,
   sharedDates,
@@ -16,7 +17,7 @@ import { claimOf } from '../../days/leave/claims';
 import { timelineOf } from '../../days/ledger';
 import { toDayView } from '../../days/read';
 import type { Person } from '../../organisation/people/person';
-import { balancesFor, takenOverBy } from './checks';
+import { balancesFor, datesAskedFor, takenOverBy } from './checks';
 import type { Dossier } from './dossier';
 import type { RequestRow } from './queries';
 import { openDatesOf } from './withdrawals';
@@ -41,7 +42,11 @@ export async function impactOf(
   const { schedule } = dossier.ledgerOf(person);
   const pending = row.status === 'pending';
   const open = openDatesOf(dossier.company, claim);
-  const days = pending ? workingDaysOf(schedule, { ...claim, ...open }) : [];
+  const days = pending
+    ? datesAskedFor(dossier, person, row).filter(({ date }) =>
+        inRange(date, open ?? claim),
+      )
+    : [];
   const others = dossier.standingOf(person).filter(({ id }) => id !== row.id);
   return {
     balances: (await balancesFor(dossier, person, row)).map(balance => {

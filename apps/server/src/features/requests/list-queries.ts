@@ -11,6 +11,7 @@ import { mapPage, readPage } from '../../platform/database/paging';
 import { ofCompany } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/schema/tables';
 import type { PersonRef } from '../../organisation/people/queries';
+import { ofBranch } from '../../organisation/people/staff-queries';
 import type { RequestRow } from './queries';
 import { NOBODY } from '../../platform/schema/requests';
 
@@ -165,7 +166,7 @@ export interface Team {
   branchId?: string;
 }
 
-export function teamLeavePage(
+export async function teamLeavePage(
   db: Db,
   { companyId, managerId, branchId }: Team,
   { from, to }: DateRange,
@@ -186,6 +187,7 @@ export function teamLeavePage(
         : eb('requests.companyId', '=', companyId),
     );
   if (managerId) query = query.where('managerId', '=', managerId);
-  if (branchId) query = query.where('branchId', '=', branchId);
+  if (branchId)
+    query = query.where(await ofBranch(db, companyId, branchId, { from, to }));
   return readPage(query, ['nameKey', 'fromDate', 'requests.id'], 'asc', paging);
 }

@@ -1,1 +1,0 @@
-export { rerouteWaiting as onOrganisationChanged } from './routing';
