@@ -43,6 +43,15 @@ export const months = {
     corrected: ['Corrected', 'Dikoreksi'],
     worked: ['Worked', 'Lama kerja'],
     review: ['Review', 'Tinjau'],
+    punches: ['Punches', 'Absen'],
+    fitsShift: [
+      'The punches fit {{name}} far better.',
+      'Absennya jauh lebih cocok dengan shift {{name}}.',
+    ],
+    approvedOvertime: [
+      'Approved overtime: {{hours}}.',
+      'Lembur yang disetujui: {{hours}}.',
+    ],
     noShift: ['No shift', 'Tanpa shift'],
     noIn: ['The in is missing.', 'Absen masuk tidak ada.'],
     noOut: ['The out is missing.', 'Absen pulang tidak ada.'],
@@ -158,6 +167,11 @@ export const months = {
     ifClosed: ['If you close now:', 'Jika ditutup sekarang:'],
     select: ['Select', 'Pilih'],
     selectAll: ['Select all {{number}}', 'Pilih semua ({{number}})'],
+    find: ['Search by name, date or shift', 'Cari nama, tanggal, atau shift'],
+    notHeard: [
+      'Nothing has come from it since',
+      'Tidak ada data masuk sejak itu',
+    ],
     look: ['Open', 'Buka'],
     scansHeld: ['Scans held: {{number}}', '{{number}} scan tertahan'],
     more: ['and {{number}} more', 'dan {{number}} lainnya'],
@@ -371,7 +385,10 @@ export const months = {
     noOvertime: ['No overtime', 'Tanpa lembur'],
     preview: ['To be saved', 'Yang akan disimpan'],
     apply: ['Apply to {{number}}', 'Terapkan pada {{number}}'],
-    done: ['Saved: {{number}}.', '{{number}} tersimpan.'],
+    done: [
+      '{{remedy}}: done for {{number}}.',
+      '{{remedy}}: {{number}} selesai.',
+    ],
     waiting: [
       'Your own, which wait for approval: {{number}}.',
       '{{number}} milik Anda sendiri menunggu persetujuan.',

@@ -1,28 +1,18 @@
-import {
-  punchTimeText,
-  requestWords,
-  shiftText,
-  useLanguage,
-  usePages,
-  waitingWords,
-  figureText,
-} from '@attendance/client';
+import { usePages } from '@attendance/client';
 import {
   MAX_PAGE,
-  doubtSentences,
   remedyCalls,
-  say,
-  signalSentence,
   type ChecklistItem,
   type UnsettledKind,
 } from '@attendance/contract';
-import { formatInstant, type Month } from '@attendance/rules';
+import type { Month } from '@attendance/rules';
 import { Button, Checkbox, Group, Text } from '@mantine/core';
 import { CircleCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedTable, PersonCell, useEveryItem, useFormat } from '../../kit';
+import { PagedTable, SearchBox, useEveryItem, useFormat } from '../../kit';
 import { useOpenRequest } from '../requests/columns';
+import { checklistColumns, mentions } from './checklist-columns';
 import { DayDialog } from './DayDialog';
 import { OFFERS_BY_KIND } from './remedies/offers';
 import { Remedies } from './remedies/Remedies';
@@ -30,54 +20,6 @@ import { ConfirmPins, TerminalRemedies } from './remedies/terminals';
 
 const keyOf = ({ id, employeeId, date, pin }: ChecklistItem): string =>
   [id, employeeId, date, pin].join();
-
-/** What is known of an item, and under it what looks wrong. */
-function Findings({ item }: { item: ChecklistItem }): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const { case: dayCase, punch, request, pin, scans } = item;
-  const facts: (string | false | null | undefined)[] = [];
-  const notes: (string | null | undefined)[] = [];
-  if (dayCase) {
-    const { day, punchTimes } = dayCase;
-    facts.push(
-      shiftText(day) ?? t('months.day.noShift'),
-      punchTimes
-        .map(at => formatInstant(at, day.timeZone, 'HH:mm'))
-        .join(', ') || t('months.day.noPunches'),
-      day.overtimeHours > 0 &&
-        t('months.day.overtime', { hours: figureText(day.overtimeHours) }),
-    );
-    notes.push(
-      ...day.doubts.map(doubt => say(doubtSentences[doubt], language)),
-    );
-    if (day.status === 'incomplete')
-      notes.push(t(day.firstIn ? 'months.day.noOut' : 'months.day.noIn'));
-  } else if (punch) {
-    facts.push(
-      `${t(`common.punchType.${punch.type}`)} ${punchTimeText(punch)}`,
-      punch.note,
-    );
-    notes.push(...punch.flags.map(flag => signalSentence(flag, language)));
-  } else if (request) {
-    const { title, period } = requestWords(request);
-    facts.push(title, period);
-    notes.push(waitingWords(request));
-  } else {
-    facts.push(
-      pin && `PIN ${pin}`,
-      scans !== undefined && t('months.close.scansHeld', { number: scans }),
-    );
-  }
-  return (
-    <>
-      <Text size="sm">{facts.filter(Boolean).join(' · ')}</Text>
-      <Text size="xs" c="dimmed">
-        {notes.join(' ')}
-      </Text>
-    </>
-  );
-}
 
 interface Props {
   month: Month;
@@ -91,13 +33,16 @@ export function ChecklistItems({ month, kind, branchId }: Props): ReactNode {
   const format = useFormat();
   const [, openRequest] = useOpenRequest();
   const [opened, open] = useState<ChecklistItem>();
+  const [search, setSearch] = useState('');
   const [ticked, setTicked] = useState(new Set<string>());
   const pages = usePages(
     remedyCalls.unsettled,
     { params: { month }, query: { kind, branchId, limit: MAX_PAGE } },
     { staleTime: 0 },
   );
-  const items = useEveryItem<typeof remedyCalls.unsettled>(pages);
+  const items = useEveryItem<typeof remedyCalls.unsettled>(pages).filter(
+    item => !search || mentions(item, search),
+  );
   const selected = items.filter(item => ticked.has(keyOf(item)));
   const offers = OFFERS_BY_KIND[kind];
   const selectable = offers !== undefined || kind === 'unconfirmed_pins';
@@ -125,6 +70,12 @@ export function ChecklistItems({ month, kind, branchId }: Props): ReactNode {
 
   return (
     <>
+      <Group justify="space-between" gap="xs">
+        <Text size="sm" c="dimmed" flex="1 1 280px">
+          {t('months.close.ifClosed')} {t(`months.ifClosed.${kind}`)}
+        </Text>
+        <SearchBox label={t('months.close.find')} onSearch={setSearch} />
+      </Group>
       {selectable && (
         <Group gap="xs" display={items.length > 0 ? undefined : 'none'}>
           <Checkbox
@@ -144,7 +95,7 @@ export function ChecklistItems({ month, kind, branchId }: Props): ReactNode {
             }
           />
           {offers ? (
-            <Remedies counted names={offers} items={selected} />
+            <Remedies names={offers} items={items} selected={selected} />
           ) : (
             <ConfirmPins items={selected} />
           )}
@@ -154,29 +105,14 @@ export function ChecklistItems({ month, kind, branchId }: Props): ReactNode {
         label={t(`months.unsettled.${kind}`)}
         query={pages}
         rowKey={keyOf}
-        maxHeight="max(320px, 100dvh - 470px)"
-        empty={{ icon: CircleCheck, title: t('months.close.kindSettled') }}
+        maxHeight="max(320px, 100dvh - 490px)"
+        empty={{
+          icon: CircleCheck,
+          title: t(search ? 'office.kit.noMatch' : 'months.close.kindSettled'),
+        }}
         columns={[
           ...(selectable ? [tick] : []),
-          {
-            header: t('common.name'),
-            width: '24%',
-            cell: item => (
-              <PersonCell
-                name={item.name}
-                details={[item.employeeNumber, item.branchName]}
-              />
-            ),
-          },
-          {
-            header: t('common.date'),
-            width: 130,
-            cell: ({ date }) => date && format.date(date, 'ddd, D MMM'),
-          },
-          {
-            header: t('months.day.remarks'),
-            cell: item => <Findings item={item} />,
-          },
+          ...checklistColumns(Boolean(items[0]?.case)),
           {
             header: t('months.close.look'),
             hideHeader: true,

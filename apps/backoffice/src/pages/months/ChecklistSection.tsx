@@ -150,9 +150,6 @@ function Unsettled({
           ))}
         </Group>
       </Chip.Group>
-      <Text size="sm" c="dimmed">
-        {t('months.close.ifClosed')} {t(`months.ifClosed.${kind}`)}
-      </Text>
       <ChecklistItems
         key={`${kind} ${branchId}`}
         {...{ month, kind, branchId }}

@@ -9,6 +9,7 @@ import {
   describeHours,
   doubtSentences,
   say,
+  signalSentence,
   summaryCalls,
   type Punch,
 } from '@attendance/contract';
@@ -109,8 +110,13 @@ export function DayDialog({
                   { header: t('months.day.time'), cell: punchTimeText },
                   {
                     header: t('months.day.method'),
-                    cell: ({ method, note, reviewReason }) =>
-                      [t(`common.method.${method}`), note, reviewReason]
+                    cell: ({ method, note, flags, reviewReason }) =>
+                      [
+                        t(`common.method.${method}`),
+                        note,
+                        ...flags.map(flag => signalSentence(flag, language)),
+                        reviewReason,
+                      ]
                         .filter(Boolean)
                         .join(' · '),
                   },
@@ -128,7 +134,9 @@ export function DayDialog({
                           header: t('months.day.review'),
                           hideHeader: true,
                           cell: (punch: Punch) => (
-                            <ReviewButtons punch={punch} />
+                            <Group gap="xs" wrap="nowrap" justify="flex-end">
+                              <ReviewButtons punch={punch} />
+                            </Group>
                           ),
                         },
                       ]

@@ -13,12 +13,12 @@ import { RemedyDialog, type Planned } from './RemedyDialog';
 interface Props {
   names: OfferName[];
   items: ChecklistItem[];
-  /** Keep each button in its place, with the number of items that it fits. */
-  counted?: boolean;
+  /** The items that are ticked, where there is a choice. Each button then counts those that it fits. */
+  selected?: ChecklistItem[];
 }
 
 /** A button for each remedy, which applies to those of the items that it fits. */
-export function Remedies({ names, items, counted }: Props): ReactNode {
+export function Remedies({ names, items, selected }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   // The dialog keeps the items as they were, so that nothing unseen joins them.
@@ -36,7 +36,10 @@ export function Remedies({ names, items, counted }: Props): ReactNode {
     plans: Planned[],
   ): void {
     const summary = [
-      t('months.remedy.done', { number: format.number(done) }),
+      t('months.remedy.done', {
+        remedy: chosen && t(`months.remedy.${chosen.name}.title`),
+        number: format.number(done),
+      }),
       waiting > 0 && t('months.remedy.waiting', { number: waiting }),
       refused.length > 0 &&
         t('months.remedy.refused', { number: refused.length }),
@@ -54,11 +57,11 @@ export function Remedies({ names, items, counted }: Props): ReactNode {
   return (
     <>
       {names.map(name => {
-        const fitting = items
+        const fitting = (selected ?? items)
           .filter(offerNamed(name).fits)
           .slice(0, MAX_REMEDIES);
         return (
-          (counted || fitting.length > 0) && (
+          items.some(offerNamed(name).fits) && (
             <Button
               key={name}
               size="xs"
@@ -67,7 +70,7 @@ export function Remedies({ names, items, counted }: Props): ReactNode {
               onClick={() => choose({ name, items: fitting })}
             >
               {t(`months.remedy.${name}.title`)}
-              {counted &&
+              {selected &&
                 fitting.length > 0 &&
                 ` (${format.number(fitting.length)})`}
             </Button>

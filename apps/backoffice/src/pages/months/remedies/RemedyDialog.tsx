@@ -231,7 +231,10 @@ export function RemedyDialog({
           ]}
         />
       )}
-      <TextField form={form} name="reason" label={t('common.reason')} />
+      {/* A mark changes no figure, and keeps no reason. */}
+      {name !== 'confirm' && (
+        <TextField form={form} name="reason" label={t('common.reason')} />
+      )}
     </FormDialog>
   );
 }

@@ -35,7 +35,12 @@ export function ConfirmPins({ items }: { items: ChecklistItem[] }): ReactNode {
         await call(terminalCalls.mapPins, {
           body: { items: left.splice(0, MAX_PAGE) },
         });
-      showDone(t('months.remedy.done', { number }));
+      showDone(
+        t('months.remedy.done', {
+          remedy: t('months.remedy.confirmPins'),
+          number,
+        }),
+      );
     },
     onError: showFailure,
     onSettled: () => queries.invalidateQueries(),

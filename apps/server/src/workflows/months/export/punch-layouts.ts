@@ -5,7 +5,7 @@ import {
   type Mark,
   type Zone,
 } from '@attendance/rules';
-import { loadLedgers, timelineOf } from '../../../days/ledger';
+import { asClosed, loadLedgers, timelineOf } from '../../../days/ledger';
 import type { Person } from '../../../organisation/people/person';
 import type {
   ExportCell,
@@ -58,7 +58,7 @@ export function punchSheet(
       limit: PEOPLE_PER_TURN,
     })) {
       for (const ledger of await loadLedgers(db.read, company, people, range)) {
-        const timeline = timelineOf(ledger, lock?.closedAt ?? now);
+        const timeline = timelineOf(asClosed(ledger), lock?.closedAt ?? now);
         yield datesIn(range)
           .filter(date => employedOn(ledger.person, date))
           .flatMap(date => rows(ledger.person, timeline.marksOn(date), zone));
