@@ -18,6 +18,7 @@ import { rerouteEveryCompany } from '../features/requests/routing';
 import { recountOutdatedDays } from '../days/catch-up';
 import { sweepEvents } from '../organisation/events/sweep';
 import { pruneSignals } from '../features/clocking/fraud/pruning';
+import { sweepTerminals } from '../features/terminals/sweep-queries';
 
 const every = (
   everyMs: number,
@@ -45,6 +46,9 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
       'purge-selfies': every(HOUR, now => purgeOldSelfies(services, now)),
       'back-up': every(10 * MINUTE, now => backUpIfDue(services, now)),
       'prune-signals': every(HOUR, now => pruneSignals(db, now)),
+      'sweep-terminals': every(DAY, now =>
+        db.write(SYSTEM, tx => sweepTerminals(tx, now)),
+      ),
       'sweep-files': every(MINUTE, () => sweepFiles(services)),
       'sweep-accounts': every(HOUR, now =>
         db.write(SYSTEM, tx =>
