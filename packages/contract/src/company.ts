@@ -89,8 +89,6 @@ export const Branch = BranchFields.extend({
 });
 export type Branch = z.output<typeof Branch>;
 
-export type AuditEntry = AuditLogEntry;
-
 export const companyCalls = endpoints({
   read: {
     method: 'GET',

@@ -91,7 +91,7 @@ export async function storeAssignments(
   for (const ids of chunksOf([...entriesOf.keys()], PEOPLE_PER_BATCH)) {
     const people = await loadPeople(tx, company.id, ids);
     const range = spanOf(ids.flatMap(datesOf));
-    const before = await loadSchedules(tx, company, people, range);
+    const before = await loadSchedules(tx, company, people, range, 0);
     await writeEntries(
       tx,
       company.id,
@@ -101,7 +101,7 @@ export async function storeAssignments(
     await repricePendingLeave(tx, company, people, range);
     await publish(tx, company.id, 'roster', people.flatMap(watchersOf));
     if (!tell) continue;
-    const after = await loadSchedules(tx, company, people, range);
+    const after = await loadSchedules(tx, company, people, range, 0);
     const notices = people.flatMap(({ id }, index) => {
       const dates = changedComingDates(
         orNotFound(before[index]),

@@ -18,6 +18,10 @@ export const home = {
     noBranch: ['No branch yet', 'Belum ada cabang'],
     firstIn: ['In {{time}}', 'Masuk {{time}}'],
     lastOut: ['Out {{time}}', 'Pulang {{time}}'],
+    missedIn: [
+      'No clock-in is recorded. If you are going home, you can still clock out and send a correction with it.',
+      'Belum ada absen masuk. Jika hendak pulang, Anda tetap dapat absen pulang sekaligus mengajukan koreksi.',
+    ],
     late: ['{{duration}} late', 'Terlambat {{duration}}'],
   },
   lastPunch: ['Last punch', 'Absen terakhir'],
@@ -31,8 +35,8 @@ export const home = {
       'Absen dan jamnya sudah tersimpan. HRD akan mengonfirmasi ponsel atau sidik jari baru ini.',
     ],
     fieldDuty: [
-      'Your punch and its time are saved. HR will read your field duty note.',
-      'Absen dan jamnya sudah tersimpan. HRD akan membaca keterangan dinas luar Anda.',
+      'Your punch and its time are saved. Your manager or HR will read your field duty note.',
+      'Absen dan jamnya sudah tersimpan. Atasan atau HRD akan membaca keterangan dinas luar Anda.',
     ],
     other: [
       'Your punch and its time are saved. HR will take a look, and you need do nothing.',

@@ -219,12 +219,12 @@ export const roster = {
       'Mulai hari ini, karyawannya tetap mengikuti hari kerja pada hari-hari itu',
     ],
     wrongZone: [
-      'Longitude {{lng}} lies in {{fitting}}, not {{zone}}. With the wrong zone, phones there are refused and scans get the wrong hour.',
-      'Bujur {{lng}} termasuk {{fitting}}, bukan {{zone}}. Jika zonanya salah, ponsel di sana ditolak dan jam dari mesin absensi bergeser.',
+      'Longitude {{longitude}} lies in {{fitting}}, not {{zone}}. With the wrong zone, phones there are refused and scans get the wrong hour.',
+      'Bujur {{longitude}} termasuk {{fitting}}, bukan {{zone}}. Jika zonanya salah, ponsel di sana ditolak dan jam dari mesin absensi bergeser.',
     ],
     abroad: [
-      'Longitude {{lng}} lies outside Indonesia, which runs from 95 to 141.',
-      'Bujur {{lng}} berada di luar Indonesia, yang membentang dari 95 sampai 141.',
+      'Longitude {{longitude}} lies outside Indonesia, which runs from 95 to 141.',
+      'Bujur {{longitude}} berada di luar Indonesia, yang membentang dari 95 sampai 141.',
     ],
     checkZone: ['Does not fit the longitude', 'Tidak sesuai bujur'],
   },

@@ -21,6 +21,7 @@ import { useSchemaForm } from '../forms';
 import { useWrite } from '../hooks';
 import { TRANSFER_TIMEOUT_MS } from '../http';
 import { i18n } from '../i18n';
+import { newId } from '../new-id';
 import {
   differences,
   paragraphs,
@@ -38,9 +39,10 @@ export function zoneMisfitText({
 }: Pick<Branch, 'lng' | 'timeZone'>): string | undefined {
   const zones = zonesAt(lng);
   if (zones.includes(timeZone)) return undefined;
-  if (zones.length === 0) return i18n.t('roster.branch.abroad', { lng });
+  if (zones.length === 0)
+    return i18n.t('roster.branch.abroad', { longitude: lng });
   return i18n.t('roster.branch.wrongZone', {
-    lng,
+    longitude: lng,
     zone: zoneLabel(timeZone),
     fitting: zones.map(zoneLabel).join('/'),
   });
@@ -49,11 +51,8 @@ export function zoneMisfitText({
 /** Adds a branch, whose zone follows its longitude, or changes the given one. */
 export function useBranchEditor(
   branch: Branch | undefined,
-  {
-    timeZone,
-    newId,
-    onSuccess,
-  }: { timeZone: Zone; newId(): string; onSuccess(): void },
+  timeZone: Zone,
+  onSuccess: () => void,
 ): Editor<BranchValues, BranchValues> {
   const form = useSchemaForm(
     BranchForm,

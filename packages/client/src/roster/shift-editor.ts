@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { useSchemaForm } from '../forms';
 import { useWrite } from '../hooks';
 import { TRANSFER_TIMEOUT_MS } from '../http';
+import { newId } from '../new-id';
 import { differences, recountQuestion, type Editor } from './editor';
 
 const ShiftForm = ShiftFields.safeExtend({
@@ -56,16 +57,13 @@ export function chooseWeekdays(
   form.setValue('weekdays', Object.fromEntries(entries), { shouldDirty: true });
 }
 
-/** Adds a shift, or changes the given one. `newId` makes adding safe to repeat. */
+/** Adds a shift, or changes the given one. */
 export function useShiftEditor(
   shift: ListedShift | undefined,
-  {
-    today,
-    newId,
-    onSuccess,
-  }: { today: LocalDate; newId(): string; onSuccess?(): void },
+  today: LocalDate,
+  onSuccess?: () => void,
 ): ShiftEditor {
-  const [opened] = useState(shift);
+  const [{ opened, openedOn }] = useState({ opened: shift, openedOn: today });
   const form = useSchemaForm(ShiftForm, {
     ...(opened ?? { ...BLANK, id: newId() }),
     from: today,
@@ -88,7 +86,7 @@ export function useShiftEditor(
     until,
     ...times
   }: ShiftValues) {
-    if (from !== today || until)
+    if (from !== openedOn || until)
       return { ...times, from, until: until ?? undefined };
     const changed = differences(opened ?? {}, times);
     return Object.keys(changed).length > 0 ? changed : undefined;

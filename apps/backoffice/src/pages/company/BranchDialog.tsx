@@ -2,7 +2,6 @@ import { useBranchEditor } from '@attendance/client';
 import type { Branch } from '@attendance/contract';
 import { ZONES, zoneLabel } from '@attendance/rules';
 import { SimpleGrid, Text } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import type { ClipboardEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -25,11 +24,7 @@ export function BranchDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const editor = useBranchEditor(branch, {
-    timeZone: 'Asia/Jakarta',
-    newId: randomId,
-    onSuccess: () => showDone(),
-  });
+  const editor = useBranchEditor(branch, 'Asia/Jakarta', () => showDone());
   const { form } = editor;
 
   function pasteBoth(event: ClipboardEvent): void {

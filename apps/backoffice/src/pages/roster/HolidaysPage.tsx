@@ -1,4 +1,4 @@
-import { usePages, useSchemaForm, useWrite } from '@attendance/client';
+import { newId, usePages, useSchemaForm, useWrite } from '@attendance/client';
 import {
   HolidayFields,
   Id,
@@ -6,7 +6,6 @@ import {
   type Holiday,
 } from '@attendance/contract';
 import { Button } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -124,7 +123,7 @@ function HolidayDialog({
   const { t } = useTranslation();
   const form = useSchemaForm(
     HolidayForm,
-    holiday ?? { id: randomId(), name: '', branchId: null },
+    holiday ?? { id: newId(), name: '', branchId: null },
   );
   const onSuccess = (): void => showDone();
   const create = useWrite(rosterCalls.createHoliday, { onSuccess });

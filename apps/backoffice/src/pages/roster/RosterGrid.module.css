@@ -90,7 +90,7 @@
   }
 
   .roster tr td:first-child label {
-    padding-left: 5px;
+    padding-inline-start: 7px;
   }
 
   .roster tr td:first-child label span:first-child {

@@ -56,6 +56,7 @@ function WeeksTab(): ReactNode {
     cell: RosterCell;
   }>();
   const FillDialog = fill && FILLS[fill];
+  const sheetMenu = <SheetMenu view={view} narrow={narrow} />;
   const size = narrow ? 'xs' : 'sm';
   return (
     <>
@@ -64,9 +65,10 @@ function WeeksTab(): ReactNode {
         <Stepper unit="Week" onStep={step => setFrom(addDays(from, 7 * step))}>
           {periodText(range)}
         </Stepper>
+        {narrow && sheetMenu}
         <Toolbar>
           <PeopleFilters />
-          <SheetMenu view={view} narrow={narrow} />
+          {!narrow && sheetMenu}
         </Toolbar>
       </Group>
       <Group gap={narrow ? 6 : 'xs'}>

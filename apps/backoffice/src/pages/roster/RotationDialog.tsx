@@ -1,4 +1,10 @@
-import { call, useFill, useSchemaForm, useShifts } from '@attendance/client';
+import {
+  call,
+  newId,
+  useFill,
+  useSchemaForm,
+  useShifts,
+} from '@attendance/client';
 import {
   MAX_CREWS,
   RotationFields,
@@ -8,7 +14,6 @@ import {
 } from '@attendance/contract';
 import { addDays } from '@attendance/rules';
 import { Fieldset, Group, NumberInput, SimpleGrid, Stack } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +50,7 @@ export function RotationDialog({
   const { t } = useTranslation();
   const shifts = likelyShifts(useShifts().filter(shift => shift.active));
   const form = useSchemaForm(RotationFields, {
-    id: randomId(),
+    id: newId(),
     name: `${t('roster.rotation')} ${people[0]?.branchName ?? ''}`,
     from: range.from,
     to: addDays(range.from, 41),

@@ -25,6 +25,7 @@ import {
   DateField,
   FormDialog,
   IconButton,
+  PersonCell,
   QueryState,
   StatusBadge,
   TextField,
@@ -135,7 +136,15 @@ export function RotationsTab(): ReactNode {
               hint: t('roster.noRotationsHint'),
             }}
             columns={[
-              { header: t('common.name'), cell: ({ name }) => name },
+              {
+                header: t('common.name'),
+                cell: rotation => (
+                  <PersonCell
+                    name={rotation.name}
+                    details={[cycleOf(rotation)]}
+                  />
+                ),
+              },
               {
                 header: t('roster.filledTo'),
                 cell: ({ to }) => (
@@ -155,9 +164,8 @@ export function RotationsTab(): ReactNode {
               },
               {
                 header: t('roster.crews'),
-                cell: ({ crews }) => crews.map(crew => crew.length).join(' + '),
+                cell: ({ crews }) => crews.map(crew => crew.length).join('+'),
               },
-              { header: t('roster.cycle'), cell: cycleOf },
               {
                 header: t('common.delete'),
                 hideHeader: true,

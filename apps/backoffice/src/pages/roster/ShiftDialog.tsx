@@ -19,7 +19,6 @@ import {
   SimpleGrid,
   Stack,
 } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -110,11 +109,7 @@ export function ShiftDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const editor = useShiftEditor(shift, {
-    today: format.today,
-    newId: randomId,
-    onSuccess: () => showDone(),
-  });
+  const editor = useShiftEditor(shift, format.today, () => showDone());
   const { form } = editor;
   const weekdays = Object.keys(
     useWatch({ control: form.control, name: 'weekdays' }) ?? {},
@@ -160,6 +155,22 @@ export function ShiftDialog({
           />
         )}
       </SimpleGrid>
+      {shift && (
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>
+          <DateField
+            form={form}
+            name="from"
+            label={t('roster.appliesFrom')}
+            description={t('roster.appliesFromHint')}
+          />
+          <DateField
+            form={form}
+            name="until"
+            label={t('roster.appliesUntil')}
+            description={t('roster.appliesUntilHint')}
+          />
+        </SimpleGrid>
+      )}
       <HoursFields form={form} at="" />
       <Fieldset legend={t('roster.otherHours')} variant="unstyled">
         <Chip.Group
@@ -183,28 +194,12 @@ export function ShiftDialog({
       ))}
       <NumberField form={form} name="graceMin" label={t('roster.grace')} />
       {shift && (
-        <>
-          <SimpleGrid cols={{ base: 1, xs: 2 }}>
-            <DateField
-              form={form}
-              name="from"
-              label={t('roster.appliesFrom')}
-              description={t('roster.appliesFromHint')}
-            />
-            <DateField
-              form={form}
-              name="until"
-              label={t('roster.appliesUntil')}
-              description={t('roster.appliesUntilHint')}
-            />
-          </SimpleGrid>
-          <CheckField
-            form={form}
-            name="active"
-            label={t('roster.inUse')}
-            description={t('roster.inUseHint')}
-          />
-        </>
+        <CheckField
+          form={form}
+          name="active"
+          label={t('roster.inUse')}
+          description={t('roster.inUseHint')}
+        />
       )}
     </FormDialog>
   );

@@ -69,6 +69,11 @@ export function ShiftCard({ today }: { today: Today }): ReactElement {
         />
       )}
       {(day.firstIn ?? day.lastOut) && <DayTimes day={day} />}
+      {today.missedIn && (
+        <Text variant="caption" color="warn">
+          {t('home.shift.missedIn')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { Today } from '@attendance/contract';
 import { MINUTE, formatInstant } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clockStatus } from '../../clocking/status';
 import { Avatar, Stack, Text } from '../../components';
@@ -28,6 +28,7 @@ export function StatusHeader({ today, scrolled }: Props): ReactElement {
   const me = useMe();
   const now = useNow(MINUTE);
   const { top } = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < 360;
   const status = today && clockStatus(today);
   const opacity = scrolled.interpolate({
     inputRange: [0, 60],
@@ -59,7 +60,7 @@ export function StatusHeader({ today, scrolled }: Props): ReactElement {
             {formatInstant(
               today?.serverTime ?? now,
               me.timeZone,
-              'dddd, D MMMM',
+              narrow ? 'dddd, D MMM' : 'dddd, D MMMM',
               language,
             )}
           </Text>

@@ -1,4 +1,9 @@
-import { hoursAndBreak, noShiftText, timeAwayText } from '@attendance/client';
+import {
+  breakText,
+  noShiftText,
+  shiftHours,
+  timeAwayText,
+} from '@attendance/client';
 import type { ScheduledDay } from '@attendance/contract';
 import { zoneLabel } from '@attendance/rules';
 import { useState, type ReactElement } from 'react';
@@ -47,7 +52,12 @@ function DayRow({
               {shift?.name ?? noShiftText(day)}
             </Text>
           </ChipLine>
-          {shift && <Text variant="caption">{hoursAndBreak(shift)}</Text>}
+          {shift && <Text variant="caption">{shiftHours(shift)}</Text>}
+          {shift?.break?.clocked === false && (
+            <Text variant="caption" color="muted">
+              {breakText(shift)}
+            </Text>
+          )}
           {day.working && branch && (
             <Text variant="caption" color={day.lent ? 'warn' : 'muted'}>
               {day.lent

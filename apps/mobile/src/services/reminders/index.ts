@@ -18,7 +18,7 @@ notifee.onBackgroundEvent(async () => undefined);
 export async function reminderAccess(): Promise<ReminderAccess> {
   const { authorizationStatus, android } =
     await notifee.getNotificationSettings();
-  if (authorizationStatus === AuthorizationStatus.DENIED) return 'blocked';
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return 'blocked';
   return android.alarm === AndroidNotificationSetting.DISABLED
     ? 'inexact'
     : 'granted';
@@ -44,7 +44,8 @@ async function replace(
   );
   await notifee.cancelTriggerNotifications(stale);
   await notifee.cancelDisplayedNotifications();
-  if (reminders.length === 0) return;
+  const access = await reminderAccess();
+  if (reminders.length === 0 || access === 'blocked') return;
 
   await notifee.createChannel({
     id: CHANNEL,
@@ -54,7 +55,7 @@ async function replace(
   });
   // Without leave to set exact alarms, notifee drops one and says nothing.
   const type =
-    (await reminderAccess()) === 'granted'
+    access === 'granted'
       ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
       : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   for (const { at, ...notification } of reminders) {

@@ -8,7 +8,6 @@ import {
   type Instant,
   type LocalDate,
   type Schedule,
-  type Terms,
 } from '@attendance/rules';
 import { changedComingDates } from '../../days/assignments';
 import { loadSchedules } from '../../days/ledger';
@@ -59,7 +58,7 @@ async function* staffWithSchedules(
 ): AsyncGenerator<[Person, Schedule][]> {
   for await (const batch of everyone(db, company.id)) {
     const people = batch.filter(person => person.status === 'active');
-    const schedules = await loadSchedules(db, company, people, range);
+    const schedules = await loadSchedules(db, company, people, range, 0);
     yield people.map((person, index) => [person, orNotFound(schedules[index])]);
     await giveWay();
   }

@@ -107,7 +107,7 @@ async function auditEntriesOf(
   const entriesOf = groupBy(entries, entry => entry.employeeId);
   const range = spanOf(entries.map(entry => entry.date));
   const people = await loadPeople(tx, company.id, [...entriesOf.keys()]);
-  const schedules = await loadSchedules(tx, company, people, range);
+  const schedules = await loadSchedules(tx, company, people, range, 0);
   const trails = people.map((person, index) => ({
     person,
     trail: trailOf(

@@ -38,8 +38,8 @@ import { runTask } from '../../platform/tasks/tasks';
 import { fillTask, packed, type FillStep } from './fill-task';
 
 /** With these, a step takes some tens of milliseconds. */
-const CELLS_PER_STEP = 1000;
-const PEOPLE_PER_STEP = 128;
+const CELLS_PER_STEP = 600;
+const PEOPLE_PER_STEP = 64;
 const OVERTIMES_LISTED = 100;
 
 /** Who changes the roster, and how. */

@@ -36,7 +36,7 @@ import { idsLentTo } from './queries';
 import { loadTimeAway } from './time-away';
 
 /** How many dates of people a long read takes between two pauses. */
-const CELLS_PER_TURN = 7000;
+const CELLS_PER_TURN = 4000;
 
 export function toPersonRow(
   company: Company,
@@ -120,7 +120,7 @@ export async function rosterGrid(
 ): Promise<Page<RosterRow>> {
   const { db, user, company, now } = rostering;
   const { items: people, next } = await peopleOnShow(rostering, view);
-  const schedules = await loadSchedules(db.read, company, people, view);
+  const schedules = await loadSchedules(db.read, company, people, view, 0);
   const awayOn = await loadTimeAway(db.read, company.id, people, view);
   const ledgers = mayForEveryone(user, 'roster.mend')
     ? []
@@ -171,6 +171,7 @@ export async function* plansOnShow(
       rostering.company,
       items,
       view,
+      0,
     );
     yield items.map((person, index) => ({
       person,
@@ -187,7 +188,10 @@ export async function rosterHeadcount(
 ): Promise<Headcount[]> {
   const { db, company } = rostering;
   const counts = new Map(
-    [...company.shifts.keys()].map(id => [id, datesIn(view).map(() => 0)]),
+    [...company.shifts.keys()]
+      .map(id => company.shift(id, view.from))
+      .sort((a, b) => a.start.localeCompare(b.start))
+      .map(({ id }) => [id, datesIn(view).map(() => 0)]),
   );
   for await (const rows of plansOnShow(rostering, view)) {
     const awayOn = await loadTimeAway(

@@ -2,8 +2,6 @@ import type { ScheduledDay } from '@attendance/contract';
 import {
   clockTimes,
   datesIn,
-  inRange,
-  planFor,
   toIso,
   type DateRange,
   type Instant,
@@ -21,24 +19,14 @@ export async function readSchedule(
   now: Instant,
 ): Promise<ScheduledDay[]> {
   const { person, company } = await loadPerson(db, caller.companyId, caller.id);
-  const { schedule, trips, permits } = timelineOf(
-    await loadLedger(db, company, person, range),
-    now,
-  ).facts;
+  const ledger = await loadLedger(db, company, person, range);
+  const timeline = timelineOf(ledger, now);
   const awayOn = await loadTimeAway(db, company.id, [person], range);
   return datesIn(range).map(date => {
-    const trip = trips.find(each => inRange(date, each));
-    const plan = planFor(schedule, date, trip?.zone);
+    const plan = timeline.planOn(date);
     const { shift, working, holiday, zone: timeZone } = plan;
     const branch = company.branches.get(plan.branchId);
-    const leave = awayOn(person.id, plan);
-    const timeOff =
-      leave?.status === 'approved' && leave.type !== 'trip' ? leave : undefined;
-    const free = timeOff?.halfDay === null || trip?.mustClock === false;
-    const due =
-      shift && !free
-        ? clockTimes(shift, timeOff?.halfDay ?? null, permits)
-        : [];
+    const due = timeline.dueOn(date);
     return {
       date,
       shift: shift && {
@@ -49,9 +37,9 @@ export async function readSchedule(
       working,
       holiday,
       branch: branch ? { id: branch.id, name: branch.name, timeZone } : null,
-      lent: schedule.lentTo?.has(date) ?? false,
-      leave,
-      clockTimes: due.map(({ start, end }) => ({
+      lent: ledger.schedule.lentTo?.has(date) ?? false,
+      leave: awayOn(person.id, plan),
+      clockTimes: (due ? clockTimes(due) : []).map(({ start, end }) => ({
         inAt: toIso(start),
         outAt: toIso(end),
       })),

@@ -119,13 +119,17 @@ export class Company implements CompanyCalendar {
 
   /** A shift with the hours that it has on a date. */
   shift(id: string, date: LocalDate): Shift {
-    const { active, times, ...label } = orNotFound(this.shifts.get(id));
+    const { name, code, color, times } = orNotFound(this.shifts.get(id));
     const current = valueOn(times, date);
+    const { graceMin } = current;
     return {
-      ...label,
-      ...hoursOn(current, date),
-      graceMin: current.graceMin,
+      id,
       companyId: this.id,
+      name,
+      code,
+      color,
+      graceMin,
+      ...hoursOn(current, date),
     };
   }
 

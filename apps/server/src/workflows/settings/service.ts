@@ -24,8 +24,6 @@ import { EVERYONE, publish } from '../../organisation/events/publish';
 import type { Database } from '../../platform/database/database';
 import { conflict, orNotFound } from '../../platform/refusal';
 
-export { addBranch } from './branches';
-
 const WEEK_PARTS = [['days']] as const;
 
 export async function changeSettings(

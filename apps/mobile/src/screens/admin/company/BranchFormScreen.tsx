@@ -15,7 +15,6 @@ import { useMe } from '../../../hooks/useMe';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import type { ScreenProps } from '../../../navigation/routes';
 import { deviceTimeZone } from '../../../services/device';
-import { newId } from '../../../services/ids';
 import { MyLocationButton } from './MyLocationButton';
 
 /** Six decimals are about 10 cm. */
@@ -27,13 +26,9 @@ export function BranchFormScreen({
   const { t } = useTranslation();
   const { timeZone } = useMe();
   const branch = route.params?.branch;
-  const editor = useBranchEditor(branch, {
-    timeZone,
-    newId,
-    onSuccess() {
-      toast(t('common.saved'));
-      leave();
-    },
+  const editor = useBranchEditor(branch, timeZone, () => {
+    toast(t('common.saved'));
+    leave();
   });
   const { control, setValue, formState } = editor.form;
   const leave = useUnsavedGuard(formState.isDirty);

@@ -33,7 +33,6 @@ import { Pair } from '../../../components/layout/Pair';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import { useCalendar } from '../../../hooks/useCalendar';
 import { useDates } from '../../../hooks/useDates';
-import { newId } from '../../../services/ids';
 
 function HoursFields({
   form,
@@ -130,7 +129,7 @@ export function ShiftSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const editor = useShiftEditor(shift, { today: useCalendar().today, newId });
+  const editor = useShiftEditor(shift, useCalendar().today);
   const { form } = editor;
   const { control } = form;
   const weekdays = Object.keys(
