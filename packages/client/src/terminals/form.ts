@@ -14,7 +14,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSchemaForm } from '../forms';
 import { call, type CallError } from '../http';
-import { newId } from '../new-id';
+import { useNewId } from '../new-id';
 
 const TerminalForm = TerminalFields.extend({ from: DateText.nullable() });
 type Values = z.output<typeof TerminalForm>;
@@ -35,7 +35,7 @@ export function useTerminalForm(
   const queries = useQueryClient();
   const { name = '', branchId = '', kind = 'zkteco' } = known;
   const { startsOn = null, active = true } = known;
-  const [addedId] = useState(newId);
+  const addedId = useNewId();
   const { serial = kind === 'kiosk' ? `KIOSK-${addedId.slice(0, 8)}` : '' } =
     known;
   const [initial] = useState<Values>({

@@ -40,6 +40,7 @@ import {
   toTerminals,
 } from '../../features/terminals/views';
 import { requiredFile } from '../../platform/uploads';
+import { kioskRoutes } from './kiosk';
 
 interface Aimed {
   caller: Caller;
@@ -57,6 +58,7 @@ async function terminalOf(
 }
 
 export function terminalRoutes(app: FastifyInstance): void {
+  kioskRoutes(app);
   const { db } = app.services;
   const siteOf = ({
     caller: { companyId },

@@ -1,4 +1,9 @@
-import { terminalCalls } from '@attendance/contract';
+import { kioskCalls, terminalCalls } from '@attendance/contract';
+
+/** They take a kiosk's token, which the kiosk's own tests hold them to. */
+export const open = Object.values(kioskCalls).map(
+  ({ method, path }) => `${method} ${path}`,
+);
 
 export async function records({ hr, terminal }) {
   const { importId } = await hr.call(terminalCalls.import, {
