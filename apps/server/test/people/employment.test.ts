@@ -389,6 +389,10 @@ describe('a rehire', () => {
     expect((await rehire('2027-03-29')).body.code).toBe('month_locked');
     expect((await rehire('2027-04-05')).body.status).toBe('active');
     expect(
+      (await change(hr, sari, { managerId: hr.id, from: '2027-03-29' })).body
+        .code,
+    ).toBe('month_locked');
+    expect(
       (await change(hr, sari, { joinDate: '2027-03-05' })).body.field,
     ).toBe('joinDate');
 

@@ -320,8 +320,12 @@ export const people = {
       'Carried days not taken by {{date}}',
       'Sisa tahun lalu yang tidak diambil sampai {{date}}',
     ],
-    lapsing: [
-      'Carried days that lapse unless taken by {{date}}: {{days}}',
+    lapsing_one: [
+      '{{days}} carried day lapses unless taken by {{date}}',
+      '{{days}} hari sisa tahun lalu hangus jika tidak diambil sampai {{date}}',
+    ],
+    lapsing_other: [
+      '{{days}} carried days lapse unless taken by {{date}}',
       '{{days}} hari sisa tahun lalu hangus jika tidak diambil sampai {{date}}',
     ],
     waiting: [

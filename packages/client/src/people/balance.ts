@@ -56,6 +56,7 @@ export function balanceWarning({
     return i18n.t('people.balance.waiting', { date: spell(usableFrom) });
   if (!lapsing) return undefined;
   return i18n.t('people.balance.lapsing', {
+    count: lapsing.days,
     days: dayCount(lapsing.days),
     date: spell(lapsing.after),
   });

@@ -96,7 +96,7 @@ export async function authorise(
   }
 
   const now = Date.now();
-  let [session] = await sessionByToken(db.read, { tokenHash });
+  let session = await sessionByToken(db.read, tokenHash);
   // Clocking concerns the caller alone, so it waits for nobody else's dates.
   const alone = access === 'phone';
   if (
@@ -104,7 +104,7 @@ export async function authorise(
     ((alone ? session.changesAt : session.anyChangesAt) ?? Infinity) <= now
   ) {
     await catchUp(db, alone ? session : undefined);
-    [session] = await sessionByToken(db.read, { tokenHash });
+    session = await sessionByToken(db.read, tokenHash);
   }
   if (session?.endedBy) throw new Refusal(accountRefusals[session.endedBy]);
   if (!session || now - session.lastUsedAt > SESSION_IDLE[session.kind]) {

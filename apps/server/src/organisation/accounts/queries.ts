@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { inserter, prepared } from '../../platform/database/prepared';
+import { together } from '../../platform/database/together';
 import type { Row } from '../../platform/schema/tables';
 import type { SessionEnd, SessionKind } from '../../platform/schema/accounts';
 
@@ -21,14 +22,15 @@ export const saveAccounts = inserter('accounts', insert =>
   ),
 );
 
-export const sessionByToken = prepared(
-  (db, { tokenHash }: { tokenHash: string }) =>
+export const sessionByToken = together(
+  prepared((db, { keys }: { keys: string[] }) =>
     db
       .selectFrom('sessions')
       .innerJoin('employees', 'employees.id', 'sessions.employeeId')
       .select([
         'employees.id',
         'employees.companyId',
+        'tokenHash',
         'role',
         'kind',
         'deviceId',
@@ -44,7 +46,9 @@ export const sessionByToken = prepared(
           .limit(sql.lit(1))
           .as('anyChangesAt'),
       ])
-      .where('tokenHash', '=', tokenHash),
+      .where('tokenHash', 'in', keys),
+  ),
+  session => session.tokenHash,
 );
 
 /** A key works only while its holder is an HR user with access. */

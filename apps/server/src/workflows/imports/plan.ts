@@ -58,8 +58,17 @@ function differences(
   before: EmployeeRow,
   now: Instant,
 ): Fields {
-  const { defaultShiftId } = presentTerms(company, toPerson(before), now).terms;
-  const stored: Record<string, unknown> = { ...before, defaultShiftId };
+  const person = toPerson(before);
+  const { defaultShiftId } = presentTerms(company, person, now).terms;
+  // A list may still have the dates from before a rehire.
+  const earlier = person.earlierPeriods.find(
+    ({ from }) => from === fields.joinDate,
+  );
+  const stored: Record<string, unknown> = {
+    ...before,
+    defaultShiftId,
+    ...(earlier && { joinDate: earlier.from, leaveDate: earlier.to }),
+  };
   const differs = ([name, value]: [string, unknown]): boolean =>
     // A round trip through Excel drops leading zeros, which makes no new number.
     name === 'employeeNumber'

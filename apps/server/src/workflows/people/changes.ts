@@ -46,6 +46,7 @@ export interface EmployeeUpdate {
 export interface Applied extends Changed {
   /** The first date whose day may now count otherwise. */
   firstChanged: LocalDate | undefined;
+  rescheduledFrom: LocalDate | undefined;
 }
 
 /** A dated term's old value is the one that it had on the date of the change. */
@@ -132,7 +133,7 @@ async function store(
     fieldWorker: bit(after.fieldWorker),
   });
   const dates = [rescheduledFrom, ...moved.map(range => range.from)];
-  return { before, after, firstChanged: dates.sort()[0] };
+  return { before, after, rescheduledFrom, firstChanged: dates.sort()[0] };
 }
 
 async function assertStillGoverned(

@@ -92,12 +92,13 @@ export function redate(
   for (const key of [...SCHEDULE_TERMS, 'managerId'] as const) {
     const value = change[key];
     if (value === undefined) continue;
-    // A new manager changes no figure, so no closed month stands in its way.
+    // A new manager changes no figure, so a month that was closed early does not put it off.
     const from = change.from ?? (key === 'managerId' ? today : firstOpen);
     const changed = withTerm(terms, key, value, { from, today });
     if (isDeepStrictEqual(termsChanges(changed), termsChanges(terms))) continue;
     terms = changed;
     if (key !== 'managerId') rescheduled.push(company.changeDate(from, now));
+    else if (from < today) company.changeDate(from, now);
   }
   if (change.annualLeaveDays !== undefined) {
     const { from } = yearRange(yearOf(change.from ?? today));

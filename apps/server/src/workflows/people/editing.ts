@@ -8,6 +8,7 @@ import {
 } from '@attendance/contract';
 import {
   plannedChanges,
+  spanOf,
   valueOn,
   type Instant,
   type LocalDate,
@@ -15,6 +16,7 @@ import {
 import { reconsiderHeldScans } from '../../features/terminals/reconsider';
 import { resetAccess } from '../../organisation/accounts/sessions';
 import { audit } from '../../organisation/audit/audit';
+import { notify } from '../../organisation/events/publish';
 import { presentTerms } from '../../organisation/people/dated-terms';
 import {
   hasLeft,
@@ -81,12 +83,20 @@ export async function changeEmployee(
     [{ id, change, action }],
     now,
   );
-  const { after } = orNotFound(applied[0]);
+  const { after, rescheduledFrom } = orNotFound(applied[0]);
   await assertMayChange(tx, user, before, after);
   await assertNoLoop(tx, after, today);
   if (returns && change.leaveDate === undefined)
     assertNotLeft({ company, person: after }, now);
   if (mayFreeScans(applied)) await reconsiderHeldScans(tx, company, now);
+  if (rescheduledFrom && after.status === 'active' && !returns) {
+    const { to: date } = spanOf([rescheduledFrom, today]);
+    await notify(tx, company.id, [id], {
+      code: 'schedule_changed_from',
+      values: { from: date },
+      link: { to: 'schedule', id: date },
+    });
+  }
   return after;
 }
 
