@@ -50,6 +50,7 @@ export interface ReadOptions {
   enabled?: boolean;
   staleTime?: number;
   refetchInterval?: number;
+  timeoutMs?: number;
   /** Keep showing the last answer while the input changes, as a search box wants. */
   keepLast?: boolean;
 }
@@ -69,7 +70,8 @@ export function useRead<E extends Endpoint>(
 ): UseQueryResult<Output<E>, CallError> {
   return useQuery<Output<E>, CallError>({
     queryKey: keyOf(endpoint, input),
-    queryFn: ({ signal }) => untypedCall(endpoint, input, { signal }),
+    queryFn: ({ signal }) =>
+      untypedCall(endpoint, input, { signal, timeoutMs: options.timeoutMs }),
     ...queryOptions(endpoint, options),
   });
 }
@@ -94,7 +96,7 @@ export function usePages<E extends Endpoint>(
       untypedCall(
         endpoint,
         { ...given, query: { ...given.query, cursor } },
-        { signal },
+        { signal, timeoutMs: options.timeoutMs },
       ),
     getNextPageParam: page => page.next ?? undefined,
     ...queryOptions(endpoint, options),
