@@ -10,7 +10,6 @@ import {
   isoWeekday,
   widen,
   type DateRange,
-  type Instant,
   type LocalDate,
 } from '../time/calendar';
 import type { Span } from '../time/spans';

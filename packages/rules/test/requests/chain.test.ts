@@ -255,3 +255,35 @@ describe('any organisation, changing in any way', () => {
     );
   });
 });
+
+it('gives a swap two levels, never lets one of the two approve it, and never waits on people who are all on leave', () => {
+  const anyone = fc.constantFrom(...Object.keys(USUAL));
+  const member = fc.record({
+    managerId: fc.option(anyone),
+    onLeave: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(
+      fc.dictionary(anyone, member),
+      anyone,
+      anyone,
+      anyone,
+      (staff, ownerId, colleagueId, deputyId) => {
+        fc.pre(ownerId !== colleagueId);
+        const org = organisation(3, staff, { made: [deputyId] });
+        const [first, last, ...rest] = stepsAhead(org, {
+          ...freshChain(ownerId),
+          colleagueId,
+        });
+        expect([first.deciderIds, rest]).toEqual([[colleagueId], []]);
+        expect(last.deciderIds).not.toContain(ownerId);
+        expect(last.deciderIds).not.toContain(colleagueId);
+        expect(
+          last.seat === 'hr' ||
+            last.deciderIds.some(id => !org.member(id).onLeave),
+        ).toBe(true);
+      },
+    ),
+    { seed: 20 },
+  );
+});

@@ -27,7 +27,8 @@ import type { Db } from '../../platform/database/database';
 import { orNotFound } from '../../platform/refusal';
 import type { Row } from '../../platform/schema/tables';
 import type { Ledger } from '../ledger';
-import { balanceOf, leaveTaken } from './balance';
+import { balanceOf } from './balance';
+import { leaveTaken } from './balance-book';
 import { claimOf, scheduleOf } from './claims';
 import { changeRequest, requestsWithIds, standingRequestsOf } from './queries';
 

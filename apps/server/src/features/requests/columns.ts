@@ -39,8 +39,8 @@ export function columnsOf(
   period: RequestPeriod,
 ): PeriodColumns {
   return {
-    ...BLANK_PERIOD,
     type: period.type,
+    ...BLANK_PERIOD,
     ...sentColumns(dossier, person, period),
   };
 }

@@ -95,18 +95,14 @@ async function draftOf(
   const { companyId } = author;
   const { fields, entry, replaces } = submission;
   const person = chains.person(submission.employeeId);
-  const asked = {
-    ...chainedOf(author, submission),
-    ...columnsOf(dossier, person, fields),
-  };
+  const asked = Object.assign(
+    chainedOf(author, submission),
+    columnsOf(dossier, person, fields),
+  );
   await assess(dossier, person, asked, 'sending');
   const chain = chainOf(chains, author, asked);
   const [waiting] = chain.steps;
   const row: RequestRow = {
-    ...asked,
-    ...(waiting
-      ? { ...waitingAt(companyId, waiting), waitingSince: now }
-      : NOT_WAITING),
     companyId,
     status: waiting ? 'pending' : 'approved',
     days: daysAskedFor(dossier, person, asked),
@@ -123,6 +119,10 @@ async function draftOf(
     cancelledBy: null,
     revokedAt: null,
     revokeReason: null,
+    ...asked,
+    ...(waiting
+      ? { waitingSince: now, ...waitingAt(companyId, waiting) }
+      : NOT_WAITING),
   };
   return {
     ...chain,

@@ -27,7 +27,7 @@ import {
 } from './waiting';
 
 /** As many as one short transaction stores. */
-export const SUBMISSIONS_PER_STEP = 50;
+export const SUBMISSIONS_PER_STEP = 32;
 
 async function notStoredYet(
   db: Db,

@@ -5,6 +5,7 @@ import { publish } from '../../organisation/events/publish';
 import type { Database, Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
 import { giveWay } from '../../platform/tasks/give-way';
+import { defineTask, startTask } from '../../platform/tasks/tasks';
 import { Chains, deputiesAround } from './chains';
 import {
   companiesWithPendingRequests,
@@ -19,7 +20,7 @@ import {
   type RequestNotice,
 } from './waiting';
 
-const REQUESTS_PER_STEP = 256;
+const REQUESTS_PER_STEP = 128;
 
 async function reroute(
   tx: Db,
@@ -51,14 +52,22 @@ async function reroute(
   await publish(tx, company.id, 'request', relieved);
 }
 
+const rerouteTask = defineTask(
+  'reroute-requests',
+  async (tx, { ids, now }: { ids: string[]; now: Instant }, companyId) =>
+    reroute(tx, await loadCompany(tx, companyId), ids, now),
+);
+
 /** Moves each waiting level to whoever has it now. Call it after a role, status, manager or the number of levels has changed. */
 export async function rerouteWaiting(
   tx: Db,
   company: Company,
   now: Instant,
+  under?: readonly string[],
 ): Promise<void> {
-  for (const ids of chunksOf(await pendingRequestIds(tx, company.id)))
-    await reroute(tx, company, ids, now);
+  const pending = await pendingRequestIds(tx, company.id, under);
+  const steps = chunksOf(pending, REQUESTS_PER_STEP).map(ids => ({ ids, now }));
+  await startTask(tx, rerouteTask, company.id, steps);
 }
 
 /** The same after some approvers' leave or deputies have changed, for the requests that can come to them. */
@@ -71,9 +80,7 @@ export async function rerouteAround(
   const standInFor = (await deputiesAround(tx, company, now))
     .filter(row => approverIds.includes(row.deputyId))
     .map(row => row.approverId);
-  const under = [...approverIds, ...standInFor];
-  for (const ids of chunksOf(await pendingRequestIds(tx, company.id, under)))
-    await reroute(tx, company, ids, now);
+  await rerouteWaiting(tx, company, now, [...approverIds, ...standInFor]);
 }
 
 /** By company: the dates on which its waiting levels were last looked over. */
@@ -89,8 +96,8 @@ export async function rerouteForToday(
   if (reroutedOn.get(companyId) === today) return;
   const pending = await pendingRequestIds(db.read, companyId);
   for (const ids of chunksOf(pending, REQUESTS_PER_STEP)) {
-    await db.write({ companyId }, async tx =>
-      reroute(tx, await loadCompany(tx, companyId), ids, now),
+    await db.write({ companyId }, tx =>
+      rerouteTask.run(tx, { ids, now }, companyId),
     );
     await giveWay();
   }

@@ -1,5 +1,6 @@
 import {
   describeRequest,
+  type Wording,
   type WordingValues,
   type requestNotices,
 } from '@attendance/contract';
@@ -61,28 +62,34 @@ export async function notifyAbout(
   const { id: companyId } = chains.company;
   const rows = notices.map(({ row }) => row);
   const kinds = await kindsNamedBy(tx, companyId, rows);
+  // The requests of one entry share their period, which is slow to put into words.
+  const periods = new Map<string, Wording>();
+  const periodOf = (row: RequestRow): Wording => {
+    const terms = termsOf(row, chains.zoneOf(row));
+    const key = JSON.stringify(terms);
+    const period = periods.get(key) ?? [
+      describeRequest(terms, 'en'),
+      describeRequest(terms, 'id'),
+    ];
+    periods.set(key, period);
+    return period;
+  };
   await notifyAll(
     tx,
     companyId,
-    notices.map(({ row, to, code, values }) => {
-      const terms = termsOf(row, chains.zoneOf(row));
-      return {
-        to,
-        notice: {
-          code,
-          link: { to: 'request', id: row.id },
-          values: {
-            name: chains.person(row.employeeId).fullName,
-            title: titleOf(row, kinds),
-            period: [
-              describeRequest(terms, 'en'),
-              describeRequest(terms, 'id'),
-            ],
-            ...values,
-          },
+    notices.map(({ row, to, code, values }) => ({
+      to,
+      notice: {
+        code,
+        link: { to: 'request', id: row.id },
+        values: {
+          name: chains.person(row.employeeId).fullName,
+          title: titleOf(row, kinds),
+          period: periodOf(row),
+          ...values,
         },
-      };
-    }),
+      },
+    })),
   );
 }
 
