@@ -67,6 +67,10 @@ test('HR imports a sheet with its own codes after a preview, and prints the week
   await page.evaluate(() => void (window.print = () => undefined));
   await press(page, 'Sheet and print');
   await page.getByRole('menuitem', { name: 'Print the week' }).click();
+  await expect(page.locator('.print-only')).toBeAttached();
+  // Printing lays the page out again, at the paper's width.
+  await page.setViewportSize({ width: 720, height: 1000 });
+  await expect(button(page, 'Sheet and print')).toHaveText('');
   await expect(page.locator('.print-only tbody tr')).toHaveCount(61);
   const pdf = await page.pdf({
     format: 'A4',

@@ -46,7 +46,9 @@ export const Lending = PeopleOnDates.extend({ branchId: Id.nullable() });
 export type Lending = z.output<typeof Lending>;
 
 /** Dates that run forward, over a limited stretch. */
-export const spanOfAtMost = (days: number) =>
+export const spanOfAtMost = (
+  days: number,
+): z.ZodObject<Record<'from' | 'to', typeof DateText>> =>
   z
     .object({ from: DateText, to: DateText })
     .refine(

@@ -5,7 +5,7 @@ import {
   type RosterCell,
 } from '@attendance/contract';
 import { addDays, isoWeekday } from '@attendance/rules';
-import { Button, Group, Text } from '@mantine/core';
+import { Box, Button, Group, Text } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,17 +36,19 @@ const FILLS = {
 };
 type Fill = keyof typeof FILLS;
 
+const useScreen = (query: string): boolean =>
+  useMediaQuery(query, undefined, { getInitialValueInEffect: false });
+
 function WeeksTab(): ReactNode {
   const { t } = useTranslation();
   const { today } = useFormat();
-  const narrow = useMediaQuery('(max-width: 47.99em)', undefined, {
-    getInitialValueInEffect: false,
-  });
+  const narrow = useScreen('(max-width: 47.99em)');
+  const fitsTwoWeeks = useScreen('(min-width: 77em)');
   const [chosenFrom, setFrom] = useUrlState('from');
   const from =
     DateText.safeParse(chosenFrom).data ??
     addDays(today, 1 - isoWeekday(today));
-  const range = { from, to: addDays(from, narrow ? 6 : 13) };
+  const range = { from, to: addDays(from, fitsTwoWeeks ? 13 : 6) };
   const view = { ...usePeopleFilter(), ...range };
   const selection = useSelection(view);
   const number = selection.people.length;
@@ -56,7 +58,6 @@ function WeeksTab(): ReactNode {
     cell: RosterCell;
   }>();
   const FillDialog = fill && FILLS[fill];
-  const sheetMenu = <SheetMenu view={view} narrow={narrow} />;
   const size = narrow ? 'xs' : 'sm';
   return (
     <>
@@ -65,11 +66,16 @@ function WeeksTab(): ReactNode {
         <Stepper unit="Week" onStep={step => setFrom(addDays(from, 7 * step))}>
           {periodText(range)}
         </Stepper>
-        {narrow && sheetMenu}
-        <Toolbar>
-          <PeopleFilters />
-          {!narrow && sheetMenu}
-        </Toolbar>
+        <Box
+          ml={narrow ? 0 : 'auto'}
+          w={narrow ? '100%' : undefined}
+          style={{ order: narrow ? 1 : 0 }}
+        >
+          <Toolbar>
+            <PeopleFilters />
+          </Toolbar>
+        </Box>
+        <SheetMenu view={view} narrow={narrow} />
       </Group>
       <Group gap={narrow ? 6 : 'xs'}>
         <Button

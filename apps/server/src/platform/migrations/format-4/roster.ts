@@ -43,37 +43,45 @@ async function extendShifts(tx: Db): Promise<void> {
   );
 }
 
+async function extendSettings(tx: Db): Promise<void> {
+  await addColumns(tx, 'companies', { leavePolicy: ['text', NO_LEAVE_POLICY] });
+  await addColumns(tx, 'branches', {
+    holidayWork: ['text', CLOSED_ON_HOLIDAYS],
+  });
+}
+
+function addLendingsAndRotations(tx: Db): Promise<void> {
+  return createTables(tx, dialectOf(tx), {
+    lendings: {
+      columns: {
+        companyId: 'text',
+        employeeId: 'text',
+        date: 'text',
+        branchId: 'text',
+      },
+      primaryKey: ['employeeId', 'date'],
+      indexes: [['companyId', 'date']],
+    },
+    rotations: {
+      columns: {
+        id: 'text',
+        companyId: 'text',
+        name: 'text',
+        fromDate: 'text',
+        toDate: 'text',
+        steps: 'text',
+        crews: 'text',
+        offsetDays: 'int?',
+        keepHolidays: 'int',
+      },
+      primaryKey: ['id'],
+      indexes: [['companyId']],
+    },
+  });
+}
+
 export const roster: Step[] = [
-  tx => addColumns(tx, 'companies', { leavePolicy: ['text', NO_LEAVE_POLICY] }),
-  tx =>
-    addColumns(tx, 'branches', { holidayWork: ['text', CLOSED_ON_HOLIDAYS] }),
+  extendSettings,
   extendShifts,
-  tx =>
-    createTables(tx, dialectOf(tx), {
-      lendings: {
-        columns: {
-          companyId: 'text',
-          employeeId: 'text',
-          date: 'text',
-          branchId: 'text',
-        },
-        primaryKey: ['employeeId', 'date'],
-        indexes: [['companyId', 'date']],
-      },
-      rotations: {
-        columns: {
-          id: 'text',
-          companyId: 'text',
-          name: 'text',
-          fromDate: 'text',
-          toDate: 'text',
-          steps: 'text',
-          crews: 'text',
-          offsetDays: 'int?',
-          keepHolidays: 'int',
-        },
-        primaryKey: ['id'],
-        indexes: [['companyId']],
-      },
-    }),
+  addLendingsAndRotations,
 ];
