@@ -1,4 +1,5 @@
 import { companyCalls, peopleCalls } from '@attendance/contract';
+import type { Route } from '@playwright/test';
 import { PASSWORD, expect, expectAccessible, test } from './support';
 import {
   choose,
@@ -203,7 +204,12 @@ test('an import shows its faults by row and column, and hostile names stay text'
   await page.locator('input[type=file]').setInputFiles(sheet('28/02/2027'));
   await expectBothNames();
   await expectAccessible(page);
+  const saving = new Promise<Route>(resolve => {
+    void page.route('**/import*', resolve, { times: 1 });
+  });
   await page.getByRole('button', { name: 'Save all' }).click();
+  await expect(page.getByRole('button', { name: 'Save all' })).toBeDisabled();
+  await (await saving).continue();
   await page.getByRole('button', { name: 'Activation slips' }).click();
   await expectBothNames();
   await page.keyboard.press('Escape');

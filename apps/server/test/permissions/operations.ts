@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Actor } from '../support';
 import { pdf } from '../people/samples';
 import { AREAS } from './areas';
@@ -96,7 +97,12 @@ export async function perform(
   }
   const response = await actor.fetch(`${path}?${query}`, {
     method: operation.method,
-    ...encode(operation, idFor),
+    // Beside a record in the path, a body's id names what the call would create.
+    ...encode(operation, field =>
+      field === 'id' && operation.path.includes('{id}')
+        ? randomUUID()
+        : idFor(field),
+    ),
   });
   const endless = response.headers.get('content-type') === 'text/event-stream';
   const text = endless

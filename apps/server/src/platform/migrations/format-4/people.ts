@@ -62,8 +62,7 @@ const linkAuditEntries: Step = async tx => {
   );
 };
 
-export const people: Step[] = [
-  dateEmployees,
-  linkAuditEntries,
-  tx => run(tx, 'create index "notices_at" on "notices" ("at")'),
-];
+const indexNotices: Step = tx =>
+  run(tx, 'create index "notices_at" on "notices" ("at")');
+
+export const people: Step[] = [dateEmployees, linkAuditEntries, indexNotices];
