@@ -53,7 +53,7 @@ describe('a withdrawal', () => {
       outcome(await tryWithdraw(employee, week, { id })),
       outcome(await tryWithdraw(employee, week)),
       outcome(await tryWithdraw(employee, week, { id: week.id })),
-      outcome(await tryWithdraw(manager, week)),
+      outcome(await tryWithdraw(manager, week, { id })),
       outcome(await tryWithdraw(employee, body)),
     ]).toEqual([200, 'overlap', 'conflict', 'forbidden', 'not_approved']);
     await approve(manager, body);

@@ -39,6 +39,10 @@ export async function fileOwnRequest(
   now: Instant,
 ): Promise<Filed> {
   assertOwn(user, fields);
+  if (sends(fields, 'request')) {
+    const named = await findRequest(tx, user.companyId, fields.requestId);
+    if (orNotFound(named).employeeId !== user.id) throw forbidden();
+  }
   const { id = randomUUID() } = fields;
   const submission = { id, employeeId: user.id, fields };
   const [row] = await enterRequests(tx, user, [submission], now);
