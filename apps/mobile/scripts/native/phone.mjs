@@ -64,6 +64,7 @@ export class Phone {
       RN$Bridgeless: true,
       RN$registerCallableModule: (name, make) => callable.set(name, make),
       RN$LegacyInterop_UIManager_getConstants: () => ({}),
+      RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({}),
       HermesInternal: { hasPromise: () => true },
       Intl: { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales },
       Date,

@@ -27,7 +27,7 @@ export function MainAction(): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   disc: {
     width: sizes.disc,
-    aspectRatio: 1,
+    height: sizes.disc,
     marginTop: -sizes.disc / 2 - 4,
     alignItems: 'center',
     justifyContent: 'center',

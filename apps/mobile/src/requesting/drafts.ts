@@ -58,6 +58,14 @@ export function dropDraft({ id, file }: Draft): void {
   if (file) releaseCopy(file);
 }
 
+/** Drops a draft that the server has taken, unless it was edited or deleted on its way. */
+export function dropSent(id: string, sent: Draft['fields']): boolean {
+  const draft = findDraft(id);
+  if (draft?.fields !== sent || draft.deleted) return false;
+  dropDraft(draft);
+  return true;
+}
+
 /** A try that got no answer may have arrived, so the draft stays, unseen, until the server has been asked. */
 export function deleteDraft(draft: Draft): void {
   if (draft.refusal) dropDraft(draft);

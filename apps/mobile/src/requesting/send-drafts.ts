@@ -2,7 +2,7 @@ import { CallError, call } from '@attendance/client';
 import { requestCalls } from '@attendance/contract';
 import { draftChanged, type Draft } from '../redux/drafts-slice';
 import { store } from '../redux/store';
-import { dropDraft, findDraft, nextDraft } from './drafts';
+import { dropDraft, dropSent, findDraft, nextDraft } from './drafts';
 import {
   answerFor,
   isUnanswered,
@@ -41,8 +41,7 @@ async function send(draft: Draft): Promise<DraftOutcome | undefined> {
     if (nextDraft() !== draft) return undefined;
     await sendRequest(draft, fields);
     if (findDraft(id)?.deleted) return await takeBack(draft);
-    dropDraft(draft);
-    return 'sent';
+    return dropSent(id, fields) ? 'sent' : undefined;
   } catch (error) {
     if (!(error instanceof CallError)) throw error;
     if (isUnanswered(error) || findDraft(id)?.deleted) return undefined;

@@ -15,7 +15,7 @@ import {
   type Draft,
 } from '../redux/drafts-slice';
 import { useStoreDispatch } from '../redux/store';
-import { dropDraft, findDraft, holdDraft } from './drafts';
+import { dropSent, findDraft, holdDraft } from './drafts';
 import { isUnanswered, readyFields, sendRequest } from './send-request';
 
 export interface Submission extends Omit<Draft, 'ownerId' | 'refusal'> {
@@ -57,11 +57,10 @@ export function useSubmitRequest(
       // During an upload the draft may be deleted, or another person may sign in.
       if (findDraft(id) !== draft) return;
       await sendRequest(draft, fields);
-      if (findDraft(id)?.deleted) return;
-      dropDraft(draft);
-      toast(i18n.t('requests.form.sent'));
+      if (dropSent(id, fields)) toast(i18n.t('requests.form.sent'));
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
+      if (findDraft(id)?.deleted) return;
       if (isUnanswered(error))
         return toast(i18n.t('requests.draft.kept'), 'warn');
       if (onShow.current) {

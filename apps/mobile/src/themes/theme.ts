@@ -131,6 +131,8 @@ export const sizes = {
   header: 56,
   tabBar: 60,
   disc: 76,
+  /** A screen narrower than this. */
+  smallPhone: 360,
   /** On a tablet or a computer, the app is a column in the middle. */
   widest: 560,
 } as const;

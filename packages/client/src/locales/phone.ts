@@ -3,6 +3,10 @@ export const phone = {
   chooseAll: ['Choose all {{number}}', 'Pilih semua ({{number}})'],
   dayBefore: ['The day before', 'Sehari sebelumnya'],
   draft: {
+    deleteHint: [
+      'If it has already reached the server, it will be cancelled there.',
+      'Jika ternyata sudah sampai di server, pengajuannya akan dibatalkan.',
+    ],
     cancelled: [
       'The draft that you deleted had already arrived. It is now cancelled.',
       'Draf yang Anda hapus ternyata sudah terkirim. Pengajuannya kini dibatalkan.',

@@ -45,8 +45,10 @@ function WallClockInput({
 }: Props & { mode: 'date' | 'time'; text: Props['value'] }): ReactElement {
   const { t } = useTranslation();
   const dark = useTheme().name === 'dark';
+  const clears = Boolean(clearable && value);
   return (
-    <FieldFrame {...frame}>
+    // Half a small screen has no room for both the icon and the cross.
+    <FieldFrame {...frame} icon={clears ? undefined : frame.icon}>
       <View style={styles.grow}>
         <DateTimeTrigger
           {...{ mode, onChange, min, max, dark }}
@@ -60,7 +62,7 @@ function WallClockInput({
           </View>
         </DateTimeTrigger>
       </View>
-      {clearable && value ? (
+      {clears ? (
         <IconButton
           icon={X}
           color="muted"

@@ -1,6 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -17,6 +22,7 @@ interface Props {
   scroll?: boolean;
   /** Pull to refresh. */
   refreshable?: boolean;
+  /** A small phone has no room for a wider one. */
   gutter?: number;
   children: ReactNode;
 }
@@ -27,13 +33,16 @@ export function Page({
   footer,
   scroll = true,
   refreshable,
-  gutter = sizes.gutter,
+  gutter: wanted = sizes.gutter,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomSpace();
   const refreshControl = usePullToRefresh();
+  const { width } = useWindowDimensions();
+  const gutter =
+    width < sizes.smallPhone ? Math.min(wanted, sizes.gutter) : wanted;
   const focused = useIsFocused();
   return (
     // Android draws edge to edge, so it needs the padding too.

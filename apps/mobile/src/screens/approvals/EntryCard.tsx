@@ -12,27 +12,32 @@ interface Props {
 }
 
 /** Stands in the inbox for all the requests that were entered together. */
-export function EntryCard({
-  request,
-  entry: { id, size: number },
-}: Props): ReactElement {
+export function EntryCard({ request, entry }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStack();
   const { title, period } = requestWords(request);
   return (
     <Card tone="warn">
       <Stack gap={0}>
-        <Text variant="title">{`${title} · ${t('requests.entry.several', { number })}`}</Text>
+        <Text variant="title">{`${title} · ${t('requests.entry.several', { number: entry.size })}`}</Text>
         <Text>{period}</Text>
         <Text color="muted" numberOfLines={3}>
           {`${request.enteredByName ?? request.employeeName}: ${request.reason}`}
         </Text>
       </Stack>
-      <Button
-        compact
-        label={t('requests.entry.open', { number })}
-        onPress={() => navigation.navigate('Entry', { id })}
-      />
+      <EntryButton {...entry} />
     </Card>
+  );
+}
+
+export function EntryButton({ id, size }: Props['entry']): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label={t('requests.entry.open', { number: size })}
+      onPress={() => navigation.navigate('Entry', { id }, { pop: true })}
+    />
   );
 }

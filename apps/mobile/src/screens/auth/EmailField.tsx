@@ -9,6 +9,7 @@ function EmailInput(props: Omit<InputProps, 'label'>): ReactElement {
   return (
     <Input
       label={t('auth.email')}
+      placeholder={t('auth.emailHint')}
       icon={Mail}
       inputMode="email"
       autoComplete="username"

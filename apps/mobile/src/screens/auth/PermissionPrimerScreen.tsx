@@ -49,7 +49,7 @@ export function PermissionPrimerScreen({
         title={t('auth.primer.title')}
         subtitle={t('auth.primer.subtitle')}
       />
-      <Stack gap={24}>
+      <Stack gap={16}>
         {NEEDS.map(({ name, icon }) => (
           <Stack key={name} row gap={16}>
             <IconDisc icon={icon} size={52} />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Stack, Text } from '../../components';
 import { Logo } from '../../components/pictures/Logo';
+import { sizes } from '../../themes/theme';
 
 interface Props {
   title: string;
@@ -9,10 +10,16 @@ interface Props {
 }
 
 export function Welcome({ title, subtitle }: Props): ReactElement {
+  const small = useWindowDimensions().width < sizes.smallPhone;
   return (
     <Stack gap={4} style={styles.column}>
-      <Logo size={72} />
-      <Text role="heading" variant="display" center style={styles.title}>
+      <Logo size={small ? 40 : 72} />
+      <Text
+        role="heading"
+        variant={small ? 'heading' : 'display'}
+        center
+        style={!small && styles.title}
+      >
         {title}
       </Text>
       <Text color="muted" center>

@@ -65,11 +65,19 @@ export function DetailList({
 }
 
 /** What an approver needs in order to decide. */
-export function Briefing({ request }: { request: LeaveRequest }): ReactElement {
+export function Briefing({
+  request,
+}: {
+  request: LeaveRequest;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const { data, error } = useRead(requestCalls.briefing, {
-    params: { id: request.id },
-  });
+  const enabled = request.shown === 'whole';
+  const { data, error } = useRead(
+    requestCalls.briefing,
+    { params: { id: request.id } },
+    { enabled },
+  );
+  if (!enabled) return null;
   if (data) return <FactList facts={briefingFacts(request, data)} />;
   return (
     <Text variant="caption" color="muted">

@@ -4,8 +4,11 @@ import {
   impactFacts,
   useLanguage,
 } from '@attendance/client';
-import { describeDays, describeHours } from '@attendance/contract';
-import type { Zone } from '@attendance/rules';
+import {
+  describeDays,
+  describeHours,
+  describePeriod,
+} from '@attendance/contract';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +16,7 @@ import { Banner, Card, Text } from '../../components';
 import type { RequestForm } from '../../requesting/useRequestForm';
 import { DetailList, FactLine, FactList } from './FactList';
 
-interface Props extends Pick<RequestForm, 'preview'> {
-  zone: Zone;
+interface Props extends Pick<RequestForm, 'preview' | 'period' | 'clock'> {
   /** Whether the request is kept as a draft when there is no connection. */
   drafts: boolean;
 }
@@ -22,7 +24,8 @@ interface Props extends Pick<RequestForm, 'preview'> {
 /** What sending would cost and who would decide, or why it would be refused. */
 export function PreviewCard({
   preview: { data, error },
-  zone,
+  period,
+  clock: { zone },
   drafts,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -53,6 +56,11 @@ export function PreviewCard({
   return (
     <Card role="status" aria-live="polite">
       {cost ? <Text variant="label">{cost}</Text> : null}
+      {period && data.workDate && data.hours > 0 ? (
+        <Text variant="caption">
+          {describePeriod(period, zone, language, data.workDate)}
+        </Text>
+      ) : null}
       <DetailList details={exchangeDetails(data.exchanges, names, zone)} />
       <FactList facts={impactFacts(data)} />
       <FactLine

@@ -29,7 +29,9 @@ interface Props {
 export function RequestCard({ request, named }: Props): ReactElement {
   const open = useOpenRequest();
   const { title, period, amount, status } = requestWords(request);
-  const what = [title, amount].filter(Boolean).join(' · ');
+  const what = [title, amount, request.colleagueName]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <DatedCard
       date={request.workDate ?? request.start}

@@ -20,6 +20,7 @@ import {
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
 import { DecisionButtons } from '../approvals/DecisionButtons';
+import { EntryButton } from '../approvals/EntryCard';
 import { AttachmentRow } from './AttachmentRow';
 import { ChainTimeline } from './ChainTimeline';
 import { Briefing, DetailList } from './FactList';
@@ -65,7 +66,7 @@ function Details({ request }: { request: LeaveRequest }): ReactElement {
           {own ? title : `${request.employeeName}: ${title}`}
         </Text>
         <Text>{[period, amount].filter(Boolean).join(' · ')}</Text>
-        {whole && <Briefing request={request} />}
+        <Briefing request={request} />
       </Card>
       {revocation && (
         <Banner
@@ -98,6 +99,7 @@ function Details({ request }: { request: LeaveRequest }): ReactElement {
           <ChainTimeline request={request} levels={earlierDecisions} />
         </Section>
       )}
+      {whole && !own && request.entry && <EntryButton {...request.entry} />}
       {can.reassign && <ReassignButton request={request} />}
       {can.revoke && <RevokeButton request={request} />}
     </>

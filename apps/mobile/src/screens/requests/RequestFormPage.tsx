@@ -27,12 +27,13 @@ interface Props {
 export function RequestFormPage({ start, draft }: Props): ReactElement {
   const { t } = useTranslation();
   const request = useRequestForm(start);
-  const { values, preview, clock } = request;
+  const { values, preview } = request;
 
   async function askToDelete(doomed: Draft): Promise<void> {
     if (
       await confirm({
         title: t('requests.draft.deleteQuestion'),
+        message: doomed.refusal ? undefined : t('phone.draft.deleteHint'),
         confirmLabel: t('common.delete'),
         danger: true,
       })
@@ -82,13 +83,7 @@ export function RequestFormPage({ start, draft }: Props): ReactElement {
       {start.stored && <Banner message={t('requests.form.restartsChain')} />}
       <RequestInputs
         request={request}
-        preview={
-          <PreviewCard
-            preview={preview}
-            zone={clock.zone}
-            drafts={!start.stored}
-          />
-        }
+        preview={<PreviewCard {...request} drafts={!start.stored} />}
       />
       <AttachmentInput
         choice={request.attachment}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Page, PagedList } from '../../components';
 import { useStack } from '../../navigation/routes';
 import { useDrafts } from '../../requesting/drafts';
+import { useKnownColleagues } from '../../requesting/useKnownColleagues';
 import { DraftCard, RequestCard } from './RequestCard';
 import { RequestFilters, type Filters } from './RequestFilters';
 
@@ -18,6 +19,8 @@ export function RequestsScreen(): ReactElement {
   const requests = usePages(requestCalls.list, {
     query: { ...filters, limit: 30 },
   });
+  // Read ahead, so that a swap can be drafted after the connection is lost.
+  useKnownColleagues();
   const stored = new Set(requests.items.map(({ id }) => id));
   const drafts = useDrafts().filter(
     ({ id, refusal }) => refusal || !stored.has(id),

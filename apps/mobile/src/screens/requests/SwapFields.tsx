@@ -9,7 +9,7 @@ import {
   type Option,
 } from '../../components';
 import { useCalendar } from '../../hooks/useCalendar';
-import { useKeptRead } from '../../hooks/useKeptRead';
+import { useKnownColleagues } from '../../requesting/useKnownColleagues';
 import type { PeriodForm } from '../../requesting/usePeriodForm';
 import { ShiftDateField } from './ShiftDateField';
 
@@ -17,9 +17,7 @@ export function SwapFields(props: PeriodForm): ReactElement {
   const { t } = useTranslation();
   const { today } = useCalendar();
   const { form, values, clock, employeeId } = props;
-  const known = useKeptRead(requestCalls.colleagues, {
-    query: { date: `${today.slice(0, 7)}-01`, employeeId },
-  });
+  const known = useKnownColleagues(employeeId);
 
   /** Offline, the colleagues who were last seen, without their shifts. */
   function useColleagues(search: string): ListQuery<Option> {
@@ -30,7 +28,7 @@ export function SwapFields(props: PeriodForm): ReactElement {
     );
     const offline = pages.error?.passing && !pages.data;
     const colleagues = offline
-      ? (known.data?.items ?? []).filter(({ fullName }) =>
+      ? known.filter(({ fullName }) =>
           fullName.toLowerCase().includes(search.toLowerCase()),
         )
       : pages.items;
