@@ -108,8 +108,7 @@ export async function loadLedger(
 }
 
 function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
-  return {
-    ...factsOfRequests(requests),
+  return Object.assign(factsOfRequests(requests), {
     schedule,
     punches: punches.map(({ id, at, type, status, source, workDate }) => ({
       id,
@@ -118,7 +117,7 @@ function factsOf({ company, schedule, punches, requests }: Ledger): Facts {
       flagged: status === 'flagged',
       lockedOn: company.lockOn(workDate) && workDate,
     })),
-  };
+  });
 }
 
 export function timelineOf(ledger: Ledger, now: Instant): Timeline {

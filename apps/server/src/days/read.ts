@@ -85,8 +85,6 @@ export async function readDays(
   return storedDays(db.read, company, people, range, now);
 }
 
-export { recountOutdatedDays } from './catch-up';
-
 /** The clock on which a day's times are shown. */
 export function zoneOfDay(
   company: Company,

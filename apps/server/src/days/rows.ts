@@ -25,6 +25,9 @@ export function isOrdinary(day: Day): boolean {
 
 export function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
   return {
+    companyId,
+    employeeId: id,
+    ordinary: bit(isOrdinary(day)),
     ...day,
     employed: bit(day.employed),
     leave: toJson(day.leave),
@@ -32,9 +35,6 @@ export function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
     doubts: toJson(day.doubts),
     confirmed: bit(day.confirmed),
     corrected: bit(day.corrected),
-    companyId,
-    employeeId: id,
-    ordinary: bit(isOrdinary(day)),
   };
 }
 

@@ -12,20 +12,31 @@ import { tripOn, type Facts, type LeaveFact } from './facts';
 import { planFor, type DayPlan } from './schedule';
 import { windowFor, type WorkWindow } from './windows';
 
+/** A date is asked about many times, so each answer is kept. */
+interface Known {
+  plan: DayPlan;
+  due: DueHours | null | undefined;
+  window: WorkWindow | null | undefined;
+}
+
 /** What one person's roster and requests put on each date, before any punch is looked at. */
 export class Agenda {
-  private readonly plans = new Map<LocalDate, DayPlan>();
-  private readonly windows = new Map<LocalDate, WorkWindow | null>();
+  private readonly known = new Map<LocalDate, Known>();
 
   constructor(readonly facts: Facts) {}
 
-  planOn(date: LocalDate): DayPlan {
-    let plan = this.plans.get(date);
-    if (!plan) {
-      plan = planFor(this.facts.schedule, date, tripOn(this.facts, date)?.zone);
-      this.plans.set(date, plan);
+  private knownOf(date: LocalDate): Known {
+    let known = this.known.get(date);
+    if (!known) {
+      const zone = tripOn(this.facts, date)?.zone;
+      const plan = planFor(this.facts.schedule, date, zone);
+      this.known.set(date, (known = { plan, due: undefined, window: undefined }));
     }
-    return plan;
+    return known;
+  }
+
+  planOn(date: LocalDate): DayPlan {
+    return this.knownOf(date).plan;
   }
 
   leaveOn(date: LocalDate): LeaveFact[] {
@@ -36,10 +47,14 @@ export class Agenda {
 
   /** Null with no shift, on a full day of leave, and on a trip that needs no punches. */
   dueOn(date: LocalDate): DueHours | null {
-    const { shift } = this.planOn(date);
+    const known = this.knownOf(date);
+    const { shift } = known.plan;
     if (!shift || tripOn(this.facts, date)?.mustClock === false) return null;
-    const permits = this.facts.permits.filter(permit => permit.date === date);
-    return dueHours(shift, this.leaveOn(date), permits);
+    return (known.due ??= dueHours(
+      shift,
+      this.leaveOn(date),
+      this.facts.permits.filter(permit => permit.date === date),
+    ));
   }
 
   /** No hour is both shift and overtime, except on a public holiday, where the law makes the whole shift overtime. */
@@ -54,6 +69,7 @@ export class Agenda {
   /** A date's overtime, approved or pending. */
   askedOvertimeOn(date: LocalDate): readonly Span[] {
     const { overtime, pendingOvertime } = this.facts;
+    if (overtime.length + pendingOvertime.length === 0) return overtime;
     return this.outsideShifts(
       date,
       overtime.concat(pendingOvertime).filter(span => span.date === date),
@@ -61,12 +77,9 @@ export class Agenda {
   }
 
   windowOn(date: LocalDate): WorkWindow | null {
-    let window = this.windows.get(date);
-    if (window === undefined) {
-      window = this.windowAround(this.planOn(date));
-      this.windows.set(date, window);
-    }
-    return window;
+    const known = this.knownOf(date);
+    if (known.window === undefined) known.window = this.windowAround(known.plan);
+    return known.window;
   }
 
   /** The window that a shift has, or would have, on a date. */

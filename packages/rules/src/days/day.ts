@@ -8,7 +8,7 @@ import { lengthOf, wholeMinutes, without, type Span } from '../time/spans';
 import { doubtsOn, type Doubt } from './doubts';
 import { dueSpans, earlyMinutesOf, lateMinutesOf, workingSpans } from './due';
 import { employedOn } from './employment';
-import { tripOn, withoutActivity, type Mark } from './facts';
+import { tripOn, withoutActivity } from './facts';
 import type { DayFigures } from './figures';
 import { pairsOf } from './pairing';
 import { statusOn, type DayStatus } from './status';
@@ -168,11 +168,3 @@ function isCovered(
     missing === 0 || (missing <= COVER_TOLERANCE && missing < lengthOf(paid))
   );
 }
-
-export function countedMarks(
-  timeline: Timeline,
-  date: LocalDate,
-): readonly Mark[] {
-  return timeline.marksOn(date);
-}
-export type { DayStatus };

@@ -181,9 +181,8 @@ function examine(timeline: Timeline, date: LocalDate): Findings {
 /** What looks wrong with a date's punches, once its shift is over. */
 export function doubtsOn(timeline: Timeline, date: LocalDate): Doubt[] {
   const { fault, otherShiftId } = examine(timeline, date);
-  return DOUBTS.filter(
-    doubt => doubt === fault || (doubt === 'other_shift' && otherShiftId),
-  );
+  const doubts: Doubt[] = fault ? [fault] : [];
+  return otherShiftId ? ['other_shift', ...doubts] : doubts;
 }
 
 /** The shift that a date's punches point to, where that is not the rostered one. */

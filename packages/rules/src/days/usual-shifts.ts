@@ -103,7 +103,7 @@ export function usualWindowFor(
       if (!own) continue;
       const nextStart = agenda.windowOn(addDays(date, 1))?.start ?? Infinity;
       const closes = Math.min(own.closes, nextStart - KEPT_FOR_ROSTER);
-      const window = { ...own, closes, date, shiftId };
+      const window = Object.assign(own, { closes, date, shiftId });
       const misfit = misfitOf(agenda, window, times);
       if (misfit < least) [best, least] = [window, misfit];
     }

@@ -55,11 +55,15 @@ export function without(
   spans: readonly Span[],
   gaps: readonly Span[],
 ): readonly Span[] {
-  return gaps.reduce(
-    (left, gap) => [
-      ...between(left, -Infinity, gap.start),
-      ...between(left, gap.end, Infinity),
-    ],
-    spans,
-  );
+  for (const gap of gaps) {
+    const left: Span[] = [];
+    for (const { start, end } of spans) {
+      if (start < Math.min(end, gap.start))
+        left.push({ start, end: Math.min(end, gap.start) });
+      if (end > Math.max(start, gap.end))
+        left.push({ start: Math.max(start, gap.end), end });
+    }
+    spans = left;
+  }
+  return spans;
 }
