@@ -4,6 +4,7 @@ import {
   datesIn,
   dayOn,
   inRange,
+  keptToItsHours,
   spanOf,
   widen,
   type DateRange,
@@ -28,7 +29,6 @@ import {
 import { redateOvertime } from './leave/overtime-dates';
 import { loadLedgers, timelineOf, type Ledger } from './ledger';
 import { daysIn, insertPunches, movePunch } from './queries';
-import { isOrdinary } from './rows';
 import { storeDays, type RecountedDays } from './store';
 
 export const PEOPLE_PER_BATCH = 256;
@@ -50,13 +50,12 @@ const placementOf = ({ type, date, merged }: Mark): Placement => ({
 
 /** The dates that are stored: those with a punch or a request that bears on them. */
 function datesWithFacts({ marks, facts }: Timeline): Set<LocalDate> {
-  return new Set([
-    ...marks.map(mark => mark.date),
-    ...[...facts.overtime, ...facts.pendingOvertime, ...facts.permits].map(
-      hours => hours.date,
-    ),
-    ...[...facts.leave, ...facts.trips].flatMap(datesIn),
-  ]);
+  const { overtime, pendingOvertime, permits, leave, trips } = facts;
+  const dates = new Set([...leave, ...trips].flatMap(datesIn));
+  for (const list of [marks, overtime, pendingOvertime, permits]) {
+    for (const { date } of list) dates.add(date);
+  }
+  return dates;
 }
 
 /** Stores the placements that changed within `range`, and gives the dates that they left and joined. */
@@ -212,16 +211,15 @@ export function recountFrom(
   return recountStored(tx, company, { from, to: '2200-01-01' }, now, only);
 }
 
-/** A day that is not plainly right may read differently once the next date has punches, and any day once the date before has. */
+/** The dates beside some changed ones whose doubts may change with them. */
 function neighboursOf(timeline: Timeline, dates: Set<LocalDate>): LocalDate[] {
-  const beside = (offset: number): LocalDate[] =>
-    [...dates]
-      .map(date => addDays(date, offset))
-      .filter(date => !dates.has(date) && timeline.marksOn(date).length > 0);
-  return [
-    ...beside(-1).filter(date => !isOrdinary(dayOn(timeline, date))),
-    ...beside(1),
-  ];
+  const neighbours: LocalDate[] = [];
+  for (const date of dates) {
+    const eve = addDays(date, -1);
+    if (!keptToItsHours(timeline, eve)) neighbours.push(eve);
+    neighbours.push(addDays(date, 1));
+  }
+  return neighbours.filter(date => timeline.marksOn(date).length > 0);
 }
 
 /**

@@ -15,7 +15,7 @@ const toJson = (list: readonly unknown[]): string | null =>
 const toList = <Item>(json: string | null): Item[] =>
   json ? (JSON.parse(json) as Item[]) : [];
 
-export function isOrdinary(day: Day): boolean {
+function isOrdinary(day: Day): boolean {
   return (
     day.status === 'present' &&
     day.doubts.length === 0 &&

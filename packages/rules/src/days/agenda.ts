@@ -30,7 +30,10 @@ export class Agenda {
     if (!known) {
       const zone = tripOn(this.facts, date)?.zone;
       const plan = planFor(this.facts.schedule, date, zone);
-      this.known.set(date, (known = { plan, due: undefined, window: undefined }));
+      this.known.set(
+        date,
+        (known = { plan, due: undefined, window: undefined }),
+      );
     }
     return known;
   }
@@ -78,7 +81,8 @@ export class Agenda {
 
   windowOn(date: LocalDate): WorkWindow | null {
     const known = this.knownOf(date);
-    if (known.window === undefined) known.window = this.windowAround(known.plan);
+    if (known.window === undefined)
+      known.window = this.windowAround(known.plan);
     return known.window;
   }
 

@@ -149,6 +149,20 @@ function faultOf(day: Attendance): Doubt | undefined {
   return endsANight(day) ? 'night_before' : undefined;
 }
 
+/** An in and an out near the two ends of the date's own hours: no punch of the next date changes how it reads. */
+export function keptToItsHours(timeline: Timeline, date: LocalDate): boolean {
+  const marks = timeline.marksOn(date);
+  const [first, last] = [marks[0], marks.at(-1)];
+  const hours = timeline.windowOn(date) ?? timeline.usualWindowOn(date);
+  return (
+    hours !== undefined &&
+    first?.type === 'in' &&
+    last?.type === 'out' &&
+    Math.abs(first.at - hours.start) <= FITS_WITHIN &&
+    Math.abs(last.at - hours.end) <= FITS_WITHIN
+  );
+}
+
 interface Findings {
   fault?: Doubt;
   otherShiftId?: string;
@@ -169,7 +183,7 @@ function examine(timeline: Timeline, date: LocalDate): Findings {
         due: timeline.dueOn(date),
       })
     : undefined;
-  const sound = complete && !fault;
+  const sound = complete && (!fault || keptToItsHours(timeline, date));
   return {
     fault,
     otherShiftId:

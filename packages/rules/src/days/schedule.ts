@@ -3,8 +3,6 @@ import { valueOn, type History } from '../time/history';
 import { employedOn, type Employment } from './employment';
 import { plannedShift, type PlannedShift, type ShiftTimes } from './shifts';
 
-export type { Employment };
-
 export interface CompanyCalendar {
   startsOn: LocalDate;
   workWeeks: History<{ days: number[] }>;

@@ -70,8 +70,7 @@ function misfitOf(
   if (departure === undefined || departure > end + LATEST_DEPARTURE)
     return Infinity;
   const [offStart, offEnd] = [arrival - start, Math.abs(departure - end)];
-  if (offStart < -FITS_WITHIN || Math.min(offStart, offEnd) > FITS_WITHIN)
-    return Infinity;
+  if (Math.min(offStart, offEnd) > FITS_WITHIN) return Infinity;
 
   const nextOpens = agenda.windowOn(addDays(date, 1))?.opens ?? Infinity;
   if (offStart > FITS_WITHIN && departure >= nextOpens) return Infinity;
@@ -94,12 +93,16 @@ export function usualWindowFor(
   wholly: boolean,
 ): UsualWindow | undefined {
   const { schedule } = agenda.facts;
+  const [arrival = Infinity] = times;
   let best: UsualWindow | undefined;
   let least = wholly ? MISFIT.departure : Infinity;
   for (const date of dates) {
     for (const shiftId of usualShiftIds(schedule, date)) {
       const shift = shiftOn(schedule.calendar, shiftId, agenda.planOn(date));
-      const own = agenda.windowAround({ date, shift });
+      const near =
+        arrival >= shift.start - FITS_WITHIN &&
+        arrival <= shift.end + FITS_WITHIN;
+      const own = near && agenda.windowAround({ date, shift });
       if (!own) continue;
       const nextStart = agenda.windowOn(addDays(date, 1))?.start ?? Infinity;
       const closes = Math.min(own.closes, nextStart - KEPT_FOR_ROSTER);
