@@ -28,6 +28,12 @@ test('the public key and its attestation are remembered for as long as the phone
   expect(await createKey()).toEqual(key);
   expect(await currentKey()).toEqual(key);
   native.biometricKeysExist.mockResolvedValue({ keysExist: false });
+  native.isSensorAvailable.mockResolvedValue({ available: false });
+  expect(await currentKey()).toEqual(key);
+  native.isSensorAvailable.mockResolvedValue({
+    available: true,
+    biometryType: 'FaceID',
+  });
   expect(await currentKey()).toBeNull();
 });
 

@@ -14,7 +14,7 @@ export const fraudArea: Area = {
   homeTiles: [
     {
       icon: Flag,
-      title: 'fraud.title',
+      title: 'fraud.tile',
       route: 'FlaggedPunches',
       roles: ['approver'],
       order: 25,

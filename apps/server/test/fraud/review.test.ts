@@ -9,6 +9,7 @@ import {
 } from '@attendance/contract';
 import { expect, it } from 'vitest';
 import { pruneSignals } from '../../src/features/clocking/fraud/pruning';
+import { punchesWithIds } from '../../src/features/clocking/punches/queries';
 import { reopen } from '../months/payroll';
 import { newCompany, serverForFile, setTime } from '../support';
 import {
@@ -216,6 +217,25 @@ it('puts the flags that only the close accepted back under review at a reopening
     'voided outside_radius',
   );
   expect((await summary(sari)).presentDays).toBe(0);
+});
+
+it('accepts and restores more flags than one step holds', async () => {
+  const { hr, sari, punch, summary, companyId } = await flaggedDay();
+  await server.db.write({ companyId }, async tx => {
+    const [row] = await punchesWithIds(tx, { ids: [punch.id] });
+    const copies = Array.from({ length: 300 }, (_, n) => ({
+      ...row,
+      id: `${row.id}-${n}`,
+      at: row.at + n + 1,
+    }));
+    await tx.insertInto('punches').values(copies).execute();
+  });
+  await closeMarch(hr);
+  expect(await hr.call(signalCalls.waiting)).toEqual({ count: 0 });
+  expect(await summary(sari)).toMatchObject({ presentDays: 1, locked: true });
+  await reopen(hr);
+  expect(await hr.call(signalCalls.waiting)).toEqual({ count: 301 });
+  expect(await summary(sari)).toMatchObject({ reviewDays: 1 });
 });
 
 it('trusts no phone, and touches no other month, by closing with the override', async () => {

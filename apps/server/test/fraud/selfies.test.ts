@@ -6,6 +6,9 @@ import {
   eraseFaceData,
   purgeSelfies,
 } from '../../src/features/clocking/faces/erasure';
+import { enrolAtKiosk } from '../../src/features/clocking/faces/enrolment';
+import { loadPerson } from '../../src/organisation/people/person';
+import { pruneSignals } from '../../src/features/clocking/fraud/pruning';
 import { newCompany, serverForFile, setTime } from '../support';
 import {
   COLLEAGUE,
@@ -104,6 +107,36 @@ describe('enrolment', () => {
     expect(await again()).toBe(409);
     await hr.call(faceCalls.reset, { params });
     expect(await again()).toBe(201);
+  });
+
+  it('by a manager vouches for no phone until HR confirms it, which clears the punches that waited', async () => {
+    const { hr, hire, companyId } = await atWork();
+    const manager = await hire({ role: 'approver', fullName: 'Made' });
+    const sari = await hire({ managerId: manager.id });
+    const { person } = await loadPerson(server.db.read, companyId, sari.id);
+    const photo = { name: '', bytes: await portrait() };
+    const { services, faces } = server.app;
+    await enrolAtKiosk(
+      services,
+      faces,
+      { by: manager.employee, person },
+      [photo],
+      Date.now(),
+    );
+    expect(outcome(await trySelfie(sari, 'in'))).toBe(
+      'flagged enrolment_unconfirmed',
+    );
+    const next = await onAnotherPhone(sari);
+    await trySelfie(next, 'out');
+    expect((await hr.call(faceCalls.toConfirm)).items).toMatchObject([
+      { employeeId: sari.id, enrolledByName: 'Made' },
+    ]);
+    await hr.call(faceCalls.confirm, { params: { id: sari.id } });
+    expect(await casesOf(hr)).toMatchObject([
+      { status: 'flagged', flags: ['new_device'] },
+      { status: 'valid', flags: [] },
+    ]);
+    expect(outcome(await trySelfie(next, 'in'))).toBe('valid');
   });
 
   it('ends with a deletion request only for someone who had consented', async () => {
@@ -394,6 +427,23 @@ describe('a stored selfie', () => {
         200, 403, 403, 404,
       ]);
     }
+  });
+
+  it('of a refused try is forgotten with its attempt', async () => {
+    const { sari } = await atWork();
+    await enrol(sari);
+    await trySelfie(sari, 'in', { person: COLLEAGUE });
+    const { body: punch } = await trySelfie(sari, 'in');
+    setTime('2027-09-01 08:00');
+    await pruneSignals(server.db, Date.now());
+    const remembered = await server.db.read
+      .selectFrom('usedPhotos')
+      .select('punchId')
+      .where('employeeId', '=', sari.id)
+      .execute();
+    expect(new Set(remembered.map(({ punchId }) => punchId))).toEqual(
+      new Set([null, punch.id]),
+    );
   });
 
   it('is purged with its dates, or erased with its owner, while the punch stays', async () => {

@@ -1,5 +1,7 @@
 import { companyCalls, reviewCalls, signalCalls } from '@attendance/contract';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { SYSTEM } from '../../src/platform/database/database';
+import { clocking } from '../../src/platform/migrations/format-4/clocking';
 import { newCompany, serverForFile, setTime } from '../support';
 import {
   FIELD_DUTY,
@@ -123,6 +125,22 @@ describe('the trust that an accept gave', () => {
     expect(outcome(await (await phone.signIn()).tryClock('in'))).toBe(
       'flagged new_device',
     );
+  });
+
+  it('before the upgrade ends too', async () => {
+    const { hr, sari } = await atWork();
+    const phone = await onAnotherPhone(sari);
+    const punch = await phone.clock('in');
+    await review(hr, punch);
+    await server.db.write(SYSTEM, async tx => {
+      await tx
+        .updateTable('phones')
+        .set({ trustedBy: null, keyTrustedBy: null })
+        .execute();
+      await clocking.at(-1)(tx);
+    });
+    await undo(hr, punch);
+    expect(outcome(await phone.tryClock('out'))).toBe('flagged new_device');
   });
 
   it('to a combination of hints ends too', async () => {

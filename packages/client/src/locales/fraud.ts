@@ -1,5 +1,6 @@
 export const fraud = {
   title: ['Flagged punches', 'Absen perlu ditinjau'],
+  tile: ['Flagged punches', 'Tinjau absen'],
   menuHint: [
     'Accept or void, and see blocked attempts',
     'Terima atau batalkan, dan lihat percobaan yang diblokir',

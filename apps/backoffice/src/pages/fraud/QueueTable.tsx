@@ -32,15 +32,14 @@ export function QueueTable({ queue, current, onOpen }: Props): ReactNode {
       columns={[
         {
           header: t('common.employee'),
-          width: 210,
           cell: punch => (
-            <PersonCell name={punch.employeeName} details={[momentOf(punch)]} />
-          ),
-        },
-        {
-          header: t('fraud.why'),
-          cell: punch => (
-            <Text size="sm">{reasonsFor(punch, language).join(' ')}</Text>
+            <>
+              <PersonCell
+                name={punch.employeeName}
+                details={[momentOf(punch)]}
+              />
+              <Text size="sm">{reasonsFor(punch, language).join(' ')}</Text>
+            </>
           ),
         },
         queue.decided

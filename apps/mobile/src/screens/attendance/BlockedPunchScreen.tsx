@@ -57,13 +57,6 @@ export function BlockedPunchScreen({
             label={t('common.retry')}
             onPress={() => navigation.popTo('Clock')}
           />
-          {cause === 'timezone' && (
-            <Button
-              variant="link"
-              label={t('clock.requestTrip')}
-              onPress={() => askFor('trip')}
-            />
-          )}
           {needsHr ? (
             <Button
               variant="link"
@@ -107,6 +100,13 @@ export function BlockedPunchScreen({
           </Stack>
         ))}
       </Stack>
+      {cause === 'timezone' && (
+        <Button
+          variant="secondary"
+          label={t('clock.requestTrip')}
+          onPress={() => askFor('trip')}
+        />
+      )}
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import type { Fix, Geofence } from '@attendance/rules';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { BranchMap, Button } from '../../components';
 import { Fade } from '../../components/pictures/Fade';
 import { makeStyles, radii, sizes } from '../../themes/theme';
@@ -24,8 +24,10 @@ export function ClockMap({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On a short phone the distance and accuracy must still show under it.
+  const minHeight = Math.min(220, useWindowDimensions().height * 0.3);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { minHeight }]}>
       {branch && (
         <BranchMap
           branch={branch}
@@ -55,7 +57,6 @@ export function ClockMap({
 const useStyles = makeStyles(({ colors }) => ({
   frame: {
     flexGrow: 1,
-    minHeight: 220,
     justifyContent: 'flex-end',
     backgroundColor: colors.mapGround,
   },

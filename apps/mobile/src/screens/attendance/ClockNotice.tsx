@@ -72,25 +72,32 @@ export function ClockNotice({
       />
     );
   }
-  if (!methods.steered) {
-    return today.data?.proof.trusted === false ? (
-      <Banner
-        tone="warn"
-        title={t('clock.untrusted.title')}
-        message={t(
-          today.data.proof.selfieVouches
-            ? 'clock.untrusted.selfieOrHr'
-            : 'clock.untrusted.onlyHr',
-        )}
-      />
-    ) : null;
-  }
+  if (!methods.steered) return null;
   return (
     <Banner
       tone="warn"
       icon={Camera}
       title={t(`clock.steered.${methods.steered}.title`)}
       message={t(`clock.steered.${methods.steered}.advice`)}
+    />
+  );
+}
+
+/** For a phone whose punches are reviewed, unless it is already being steered to the selfie that ends that. */
+export function NewPhoneNote({
+  today,
+  methods,
+}: Clocking): ReactElement | null {
+  const { t } = useTranslation();
+  const proof = today.data?.proof;
+  if (!proof || proof.trusted || methods.steered === 'vouch') return null;
+  return (
+    <Banner
+      tone="warn"
+      title={t('clock.untrusted.title')}
+      message={t(
+        `clock.untrusted.${proof.selfieVouches ? 'selfieOrHr' : 'onlyHr'}`,
+      )}
     />
   );
 }

@@ -11,7 +11,7 @@ import { METHOD_ICONS } from '../../constants/methods';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { makeStyles, radii, sizes } from '../../themes/theme';
 import { ClockMap } from './ClockMap';
-import { ClockNotice } from './ClockNotice';
+import { ClockNotice, NewPhoneNote } from './ClockNotice';
 import { FixFacts } from './FixFacts';
 import { MethodPicker } from './MethodPicker';
 import { MissedInSheet } from './MissedInSheet';
@@ -35,7 +35,10 @@ export function ClockScreen(): ReactElement {
   const faults =
     position && branch ? locationFaults(position, branch) : undefined;
   const noteMissing = fieldDuty && Boolean(faults?.length) && !note.trim();
-  const next = today.data?.next;
+  const missedIn = today.data?.missedIn;
+  // After a refusal, the main button must not turn someone's way home into an in.
+  const kept = missedIn ? entered : undefined;
+  const next = kept ? 'out' : today.data?.next;
   const other = today.data?.allowed.find(type => type !== next);
   const waiting =
     fix.locating || (today.isFetching && !today.isFetchedAfterMount);
@@ -66,9 +69,9 @@ export function ClockScreen(): ReactElement {
             label={t(next ? `common.punchType.${next}` : 'clock.title')}
             icon={methods.method && METHOD_ICONS[methods.method]}
             {...{ busy, disabled }}
-            onPress={() => next && clock(next)}
+            onPress={() => next && (kept ? setGoingHome(true) : clock(next))}
           />
-          {today.data?.missedIn && (
+          {missedIn && !kept && (
             <Button
               variant="secondary"
               label={t('clock.missedIn.action')}
@@ -103,6 +106,7 @@ export function ClockScreen(): ReactElement {
           faults={faults}
           tripZone={today.data?.tripZone ?? null}
         />
+        <NewPhoneNote {...clocking} />
         <MethodPicker
           {...methods}
           choose={method => {

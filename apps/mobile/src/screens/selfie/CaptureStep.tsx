@@ -101,7 +101,7 @@ export function CaptureStep({
 const useStyles = makeStyles(({ colors }) => ({
   viewfinder: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 160,
     borderRadius: radii.sheet,
     overflow: 'hidden',
     backgroundColor: colors.field,

@@ -42,7 +42,9 @@ export async function biometricKind(): Promise<BiometricKind | null> {
 
 export async function currentKey(): Promise<NewKey | null> {
   const { keysExist } = await biometrics.biometricKeysExist();
-  const publicKey = keysExist && (await persistStorage.getItem(PUBLIC_KEY));
+  // An iPhone that has locked Face ID out may deny a key that it still holds.
+  const gone = !keysExist && (await biometricKind()) !== null;
+  const publicKey = !gone && (await persistStorage.getItem(PUBLIC_KEY));
   if (!publicKey) return null;
   const attestation = JSON.parse(
     (await persistStorage.getItem(ATTESTATION)) ?? '[]',

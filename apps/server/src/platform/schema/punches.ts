@@ -78,7 +78,7 @@ export const punchTables: TableSpecs = {
       punches_reviewed:
         '("companyId", "reviewedAt", "id") where "reviewedAt" is not null',
       punches_unreviewed:
-        '("companyId", "workDate") where "flags" is not null and "reviewedAt" is null',
+        '("companyId", "workDate", "status", "id") where "flags" is not null and "reviewedAt" is null',
     },
   },
 };

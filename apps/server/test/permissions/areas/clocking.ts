@@ -1,8 +1,12 @@
-export const forManager = ['GET /punches/{id}'];
+const REVIEWING = [
+  'POST /admin/punches/{id}/review',
+  'DELETE /admin/punches/{id}/review',
+];
+
+export const forManager = ['GET /punches/{id}', ...REVIEWING];
 
 export const adminForManagers = [
   'GET /admin/fraud/waiting',
   'POST /admin/punches/review',
-  'POST /admin/punches/{id}/review',
-  'DELETE /admin/punches/{id}/review',
+  ...REVIEWING,
 ];

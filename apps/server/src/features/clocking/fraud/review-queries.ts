@@ -166,15 +166,16 @@ export function unreviewedIn(
   db: Db,
   companyId: string,
   { from, to }: DateRange,
-): Promise<Pick<PunchRow, 'id' | 'employeeId' | 'workDate' | 'status'>[]> {
+): Promise<Pick<PunchRow, 'id' | 'status'>[]> {
   return db
     .selectFrom('punches')
-    .select(['id', 'employeeId', 'workDate', 'status'])
+    .select(['id', 'status'])
     .where('companyId', '=', companyId)
     .where('workDate', '>=', from)
     .where('workDate', '<=', to)
     .where('flags', 'is not', null)
     .where('reviewedAt', 'is', null)
+    .orderBy('workDate')
     .execute();
 }
 

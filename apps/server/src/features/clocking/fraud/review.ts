@@ -1,7 +1,6 @@
 import {
   commonRefusals,
   reviewRefusals,
-  type AuditAction,
   type Punch,
   type RefusalKind,
   type Review,
@@ -28,7 +27,7 @@ import type { User } from '../../../organisation/permissions/permissions';
 import type { Database, Db } from '../../../platform/database/database';
 import { chunksOf, groupBy } from '../../../platform/database/prepared';
 import { Refusal, orNotFound } from '../../../platform/refusal';
-import { defineTask, runTask } from '../../../platform/tasks/tasks';
+import { defineTask, runTask, startTask } from '../../../platform/tasks/tasks';
 import { setLearned } from '../faces/queries';
 import { changePunches, tellOwners } from '../punches/changes';
 import { toPunch } from '../punches/views';
@@ -37,6 +36,7 @@ import { punchesByIds, unreviewedIn, updateEvidence } from './review-queries';
 import { applyAccepts } from './trust';
 
 const PUNCHES_PER_STEP = 64;
+const FLAGS_PER_STEP = 256;
 
 const NOTICES = {
   accept: 'punch_accepted',
@@ -190,40 +190,66 @@ export async function reviewMany(
   };
 }
 
-/** Moves the punches of some dates whose flags nobody has decided. No phone gains or loses trust by it. */
-function movingFlags(
-  from: Punch['status'],
-  to: Punch['status'],
-  action: AuditAction,
-) {
+interface Moving {
+  author: Author;
+  range: DateRange;
+  from: Punch['status'];
+  to: Punch['status'];
+  now: Instant;
+}
+
+/** Nobody has looked at these punches, so no phone gains or loses trust by them. */
+const moveFlagsTask = defineTask(
+  'move-flags',
+  async (
+    tx,
+    { ids, author, range, from, to, now }: Moving & { ids: string[] },
+    companyId,
+  ) => {
+    const company = await loadCompany(tx, companyId);
+    const punches = (await punchesByIds(tx, companyId, ids)).filter(
+      ({ status, reviewedAt, workDate }) =>
+        status === from && reviewedAt === null && !company.lockOn(workDate),
+    );
+    await changePunches(tx, company, punches, { status: to }, now);
+    await audit(
+      tx,
+      author,
+      to === 'valid' ? 'punch.accept_remaining' : 'punch.review_again',
+      null,
+      { ...range, count: punches.length },
+      {
+        employeeIds: [...new Set(punches.map(punch => punch.employeeId))],
+        before: { status: from },
+        after: { status: to },
+      },
+    );
+  },
+);
+
+/** Moves the punches of some dates whose flags nobody has decided. Many follow the transaction, as a task. */
+function movingFlags(from: Punch['status'], to: Punch['status']) {
   return async (
     tx: Db,
-    company: Company,
-    author: Author,
+    { id: companyId }: Company,
+    { id }: Author,
     range: DateRange,
     now: Instant,
-  ): Promise<number> => {
-    const punches = (await unreviewedIn(tx, company.id, range)).filter(
-      punch => punch.status === from,
-    );
-    const count = punches.length;
-    if (count === 0) return 0;
-    await changePunches(tx, company, punches, { status: to }, now);
-    await audit(tx, author, action, null, { ...range, count });
-    return count;
+  ): Promise<void> => {
+    const moving = { author: { id, companyId }, range, from, to, now };
+    const punchIds = (await unreviewedIn(tx, companyId, range))
+      .filter(punch => punch.status === from)
+      .map(punch => punch.id);
+    const steps = chunksOf(punchIds, FLAGS_PER_STEP).map(ids => ({
+      ids,
+      ...moving,
+    }));
+    await startTask(tx, moveFlagsTask, companyId, steps);
   };
 }
 
 /** For a month that is closed with the override. */
-export const acceptFlagsIn = movingFlags(
-  'flagged',
-  'valid',
-  'punch.accept_remaining',
-);
+export const acceptFlagsIn = movingFlags('flagged', 'valid');
 
-/** Undoes that, for a month whose lock is gone from `company`. */
-export const restoreFlagsIn = movingFlags(
-  'valid',
-  'flagged',
-  'punch.review_again',
-);
+/** Undoes that, once the month's lock is gone. */
+export const restoreFlagsIn = movingFlags('valid', 'flagged');

@@ -25,7 +25,7 @@ export const clocking: Step[] = [
       tx,
       `create index "evidence_employeeId_at_signal" on "evidence" ("employeeId", "at", "signal")`,
       `create index "punches_reviewed" on "punches" ("companyId", "reviewedAt", "id") where "reviewedAt" is not null`,
-      `create index "punches_unreviewed" on "punches" ("companyId", "workDate") where "flags" is not null and "reviewedAt" is null`,
+      `create index "punches_unreviewed" on "punches" ("companyId", "workDate", "status", "id") where "flags" is not null and "reviewedAt" is null`,
     );
   },
   // So that an earlier accept, too, can be undone with its trust. Someone's only phone was trusted without one.
