@@ -44,9 +44,11 @@ export async function liveFirstDay(release) {
     await phone.tap('Clock In');
     await phone.until('the prompt', () => phone.prompts === 1);
     phone.cancelsPrompt = false;
-    await phone.until('the second prompt', async () => {
-      if (phone.prompts < 2) await phone.tap('Clock In');
-      return phone.prompts === 2;
+    // The button takes no tap until the cancelled try has ended.
+    await phone.until('the second prompt', () => {
+      const button = phone.screen.find('Clock In');
+      if (button && phone.prompts < 2) phone.screen.tap(button);
+      return phone.prompts >= 2;
     });
     await phone.see('Clock Out');
     const { type, status } = (await read(punchCalls.today)).lastPunch;
@@ -65,7 +67,7 @@ export async function liveFirstDay(release) {
     await phone.tap('Add PDF');
     await phone.see(pdf.name);
     await phone.tap('Submit');
-    await phone.see('Pending');
+    await phone.see('Pending at level 1');
     const [request] = (await read(requestCalls.list)).items;
     assert.equal(request.attachment.name, pdf.name);
   } finally {

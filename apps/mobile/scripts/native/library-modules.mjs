@@ -84,6 +84,7 @@ function files({ disk, pdf }) {
     uri: 'content://picked',
     name: pdf.name,
     type: 'application/pdf',
+    nativeType: 'application/pdf',
   };
   return {
     RNDocumentPicker: {
