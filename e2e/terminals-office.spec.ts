@@ -44,7 +44,7 @@ test('HR adds a Hikvision terminal, and the URL that it shows takes a scan', asy
   await expect(page.getByText('No held scans')).toBeVisible();
 });
 
-test('HR previews a file, corrects its date order, imports it and maps its PINs', async ({
+test('HR previews a file, corrects its date order, imports it, maps its PINs and undoes it', async ({
   server,
   company,
   page,
@@ -93,6 +93,18 @@ test('HR previews a file, corrects its date order, imports it and maps its PINs'
     { workDate: '2027-03-02' },
   ]);
   expect(await terminal.holds()).toEqual([]);
+
+  await page.getByRole('tab', { name: 'Import a file' }).click();
+  const undo = { name: 'Undo import' };
+  await page
+    .getByRole('row', { name: /AGL_001/ })
+    .getByRole('button', undo)
+    .click();
+  await page.getByRole('dialog').getByRole('button', undo).click();
+  await expect(
+    page.getByText('Import undone. Scans removed: 2.'),
+  ).toBeVisible();
+  expect((await company.summary(joko)).punches).toEqual([]);
 });
 
 test('HR hands a PIN over from a date, and leaves a doubtful suggestion for later', async ({

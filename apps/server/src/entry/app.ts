@@ -28,6 +28,7 @@ import type { Storage } from '../platform/storage';
 import { supportRoutes } from './routes/support';
 import { terminalReceivers } from './routes/receivers';
 import { terminalRoutes } from './routes/terminals';
+import { kioskRoutes } from './routes/kiosk';
 import { jobsOf } from './jobs';
 import { dayRoutes } from './routes/days';
 import { operationRoutes } from './routes/operations';
@@ -49,6 +50,7 @@ const AREAS = [
   faceRoutes,
   fraudRoutes,
   terminalRoutes,
+  kioskRoutes,
   requestRoutes,
   dayRoutes,
   monthRoutes,

@@ -1,6 +1,7 @@
 import {
   accountCalls,
   demoTerminalCalls,
+  kioskCalls,
   punchCalls,
   terminalCalls,
 } from '@attendance/contract';
@@ -9,7 +10,7 @@ import { DEMO_PASSWORD } from '../../src/entry/demo/cast';
 import { prepareDemo } from '../../src/entry/demo/demo';
 import { Actor, setTime, startServer } from '../support';
 
-it("the demo's simulator scans through the real receiver, and leaves HR something to settle", async () => {
+it("the demo's simulator scans through the real receiver, leaves HR something to settle, and pairs its kiosk", async () => {
   setTime('2027-03-01 07:55');
   const server = await startServer({}, prepareDemo);
   onTestFinished(() => server.close());
@@ -43,4 +44,8 @@ it("the demo's simulator scans through the real receiver, and leaves HR somethin
     ['27', 'unknown', 'Rizky Pratama'],
     ['9001', 'unknown', undefined],
   ]);
+
+  const link = await hr.fetch('/demo/kiosk', { redirect: 'manual' });
+  const [, code] = link.headers.get('location').split('#');
+  expect((await hr.try(kioskCalls.pair, { body: { code } })).status).toBe(200);
 });

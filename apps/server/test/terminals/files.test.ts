@@ -252,13 +252,18 @@ it.each(['xlsx', 'biff8'] as const)(
   },
 );
 
-it("a night shift's out in a daily report falls on the next date", async () => {
-  const file = 'No.ID;Tanggal;Scan Masuk;Scan Pulang\n7;31/03/2027;22.00;06.02';
-  expect(keys(await read(file))).toEqual([
-    '7 2027-03-31 22:00:00',
-    '7 2027-04-01 06:02:00',
-  ]);
-});
+it.each([
+  'No.ID;Tanggal;Scan Masuk;Scan Pulang\n7;31/03/2027;22.00;06.02',
+  'Scan Pulang;Scan Masuk;Tanggal;No.ID\n06.02;22.00;31/03/2027;7',
+])(
+  "a night shift's out in a daily report falls on the next date",
+  async file => {
+    expect(keys(await read(file))).toEqual([
+      '7 2027-03-31 22:00:00',
+      '7 2027-04-01 06:02:00',
+    ]);
+  },
+);
 
 it('an id of 18 digits stays exact, and one that Excel shortened is refused', async () => {
   const file = (pin: string) => `No.ID;Tgl/Waktu\n${pin};13/03/2027 07.00`;

@@ -140,6 +140,21 @@ it('a PIN that was mended while the month was closed takes its scans along on re
   expect(await present()).toEqual([0, 1]);
 });
 
+it("a handover's date that was mended while the month was closed holds on reopening", async () => {
+  const { terminal, sari, add, punches, close, reopen } = await mendable();
+  const joko = await add();
+  await terminal.push(['7 03-10 08:00', '7 03-25 08:00']);
+  await terminal.map('7', joko, '2027-03-02');
+  await close();
+  await terminal.map('7', sari);
+  await terminal.map('7', joko, '2027-03-20');
+  await reopen();
+  expect([await punches(), await punches(joko)]).toEqual([
+    ['03-10 in 08:00'],
+    ['03-25 in 08:00'],
+  ]);
+});
+
 describe('a terminal at the wrong branch', () => {
   async function misplaced() {
     const site = await mendable();

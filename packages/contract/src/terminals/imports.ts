@@ -4,7 +4,8 @@ import { refusals } from '../core/refusals';
 import { REJECTION_CODES } from './terminal';
 
 export const MAX_SCAN_FILE_BYTES = 20 * 1024 * 1024;
-export const MAX_SCAN_FILE_ROWS = 200_000;
+/** Room for 200,000 scans, and their titles and headers. */
+export const MAX_SCAN_FILE_ROWS = 210_000;
 
 export const DateOrder = z.enum(['day_first', 'month_first']);
 export type DateOrder = z.output<typeof DateOrder>;

@@ -39,10 +39,12 @@ export function ImportAnywhere(): ReactNode {
               maw={420}
               value={id ?? null}
               onChange={value => setId(value)}
-              data={terminals.items.map(terminal => ({
-                value: terminal.id,
-                label: `${terminal.name} (${terminal.branchName})`,
-              }))}
+              data={terminals.items
+                .filter(({ kind }) => kind !== 'kiosk')
+                .map(terminal => ({
+                  value: terminal.id,
+                  label: `${terminal.name} (${terminal.branchName})`,
+                }))}
             />
             {id ? (
               <ImportPanel key={id} terminalId={id} />

@@ -40,7 +40,6 @@ import {
   toTerminals,
 } from '../../features/terminals/views';
 import { requiredFile } from '../../platform/uploads';
-import { kioskRoutes } from './kiosk';
 
 interface Aimed {
   caller: Caller;
@@ -58,7 +57,6 @@ async function terminalOf(
 }
 
 export function terminalRoutes(app: FastifyInstance): void {
-  kioskRoutes(app);
   const { db } = app.services;
   const siteOf = ({
     caller: { companyId },

@@ -197,17 +197,15 @@ export function importedScans(
   terminal: TerminalRef,
   window: ScanWindow,
   mark: string,
-): Promise<
-  Pick<DatedScan, 'id' | 'pin' | 'employeeId' | 'imports' | 'workDate'>[]
-> {
+): Promise<Pick<DatedScan, 'id' | 'pin' | 'imports' | 'workDate'>[]> {
   return scansOf(db, terminal)
-    .select(['id', 'pin', 'employeeId', 'imports', WORK_DATE])
+    .select(['id', 'pin', 'imports', WORK_DATE])
     .where(inWindow(window))
     .where('imports', 'like', `%${mark}%`)
     .execute();
 }
 
-/** Scans that were read at another branch or in another zone, or that count for someone other than HR's latest choice. */
+/** Scans that were read at another branch or in another zone, and those of a PIN that HR has given to someone else or to several in turn. */
 export function misreadScans(
   db: Db,
   terminal: TerminalRef,
@@ -215,7 +213,8 @@ export function misreadScans(
   { branchId, offset }: { branchId: string; offset: number },
 ): Promise<Pick<ScanRow, 'id' | 'pin' | 'wallTime'>[]> {
   const hourThere = sql`("at" + ${sql.lit(offset)}) / ${sql.lit(HOUR)} % 24`;
-  const overruled = sql`(select "owners" is not null and coalesce("employeeId", '') <> "scans"."employeeId"
+  const overruled = sql`(select "owners" is not null and
+    (coalesce("employeeId", '') <> "scans"."employeeId" or "owners" like '%owner%owner%')
     from "terminalPins" where "terminalId" = "scans"."terminalId" and "pin" = "scans"."pin")`;
   return scansOf(db, terminal)
     .select(['id', 'pin', 'wallTime'])

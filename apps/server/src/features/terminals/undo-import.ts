@@ -26,7 +26,7 @@ interface UndoStep {
   ids?: number[];
   pins?: string[];
   /** On the last step. */
-  end?: { actor: Author; removed: number; employeeIds: string[] };
+  end?: { actor: Author; removed: number };
 }
 
 const markOf = ({ id }: ImportRow): string => ` ${id} `;
@@ -98,19 +98,12 @@ export const undoImportTask = defineTask(
     if (!end) return;
     await deleteImport(tx, row);
     await resetLastScan(tx, terminal);
-    await audit(
-      tx,
-      end.actor,
-      'terminal.undo_import',
-      terminal.id,
-      {
-        name: terminal.name,
-        count: end.removed,
-        from: row.fromDate,
-        to: row.toDate,
-      },
-      { employeeIds: end.employeeIds },
-    );
+    await audit(tx, end.actor, 'terminal.undo_import', terminal.id, {
+      name: terminal.name,
+      count: end.removed,
+      from: row.fromDate,
+      to: row.toDate,
+    });
     await terminalChanged(tx, terminal);
   },
 );
@@ -130,7 +123,7 @@ export async function undoImport(
     now,
   );
   const { fromDate: from, toDate: to } = row;
-  const [pins, people] = [new Set<string>(), new Set<string>()];
+  const pins = new Set<string>();
   let removed = 0;
   const found = await idsInSteps(
     db.read,
@@ -138,11 +131,10 @@ export async function undoImport(
     from && to ? [{ from, to }] : [],
     async window => {
       const scans = await importedScans(db.read, terminal, window, markOf(row));
-      for (const { pin, imports, workDate, employeeId } of scans) {
+      for (const { pin, imports, workDate } of scans) {
         pins.add(pin);
         if (imports !== markOf(row)) continue;
         if (workDate) company.assertOpen(workDate);
-        if (employeeId) people.add(employeeId);
         removed += 1;
       }
       return scans;
@@ -151,7 +143,7 @@ export async function undoImport(
   const steps = [
     ...found.map(ids => ({ ids })),
     ...chunksOf([...pins], PINS_PER_STEP).map(some => ({ pins: some })),
-    { end: { actor: { companyId, id }, removed, employeeIds: [...people] } },
+    { end: { actor: { companyId, id }, removed } },
   ];
   await runTask(
     db,

@@ -57,14 +57,16 @@ export function headerlessScans(sheet: UploadedSheet): WrittenScan[] {
     const split = columns.length > 0 && days.has(row);
     const lastTime = split ? Math.max(...columns) : 1;
     const cell = cellAt(row, 1);
+    const { text, kind } = asMoment(cell);
     const scan = {
       row: row.number,
       pin: cellAt(row, 0),
+      cell,
+      time: text,
+      converted: kind === 'date',
       status: cellAt(row, lastTime + 2).text,
       verify: cellAt(row, lastTime + 3).text,
     };
-    if (split) return scansOfDay(scan, cell, timesOf(row), restore);
-    const { text, kind } = asMoment(cell);
-    return { ...scan, cell, time: text, converted: kind === 'date' };
+    return split ? scansOfDay(scan, cell, timesOf(row), restore) : scan;
   });
 }

@@ -39,9 +39,13 @@ function labelled(
   if (at < 0) return undefined;
   const label = cellAt(row, at);
   const inside = { ...label, text: label.text.replace(/^[^:]*/, '') };
-  const value = [[inside, ...row.cells.slice(at + 1)], below?.cells.slice(at)]
-    .map(cells => cells?.find(isFilled))
-    .find(cell => cell && !OTHER_LABEL.test(cell.text));
+  const near = [[inside, ...row.cells.slice(at + 1)], below?.cells.slice(at)]
+    .flatMap(cells => cells?.find(isFilled) ?? [])
+    .filter(cell => !OTHER_LABEL.test(cell.text));
+  // A remark may stand far to the right of a PIN's label.
+  const value =
+    near.find(cell => labels === NAME_LABELS || /\d/.test(cell.text)) ??
+    near[0];
   return value
     ? { ...value, text: value.text.replace(/^: */, '') }
     : EMPTY_CELL;

@@ -57,12 +57,25 @@ const headed = ({ header }: ScanTable, kind: RegExp): number[] =>
     kind.test(headerKey(cell.text)) ? index : [],
   );
 
+/** In the day's order, which is the columns' own unless their headings number them or say in and out. */
 export function dayColumns(table: ScanTable): number[] {
   const sure = headed(table, SURE_SCANS);
   const { dateTime, time } = table.columns;
-  return sure.length > 0 || (dateTime ?? time) !== undefined
-    ? sure
-    : headed(table, LIKELY_SCANS);
+  const found =
+    sure.length > 0 || (dateTime ?? time) !== undefined
+      ? sure
+      : headed(table, LIKELY_SCANS);
+  const placeOf = (at: number): number => {
+    const key = headerKey(cellAt(table.header, at).text);
+    const side = /masuk|in/.test(key)
+      ? 0
+      : /pulang|keluar|out/.test(key)
+        ? 2
+        : 1;
+    return 3 * Number(key.replace(/\D/g, '')) + side;
+  };
+  const allDiffer = new Set(found.map(placeOf)).size === found.length;
+  return allDiffer ? found.sort((a, b) => placeOf(a) - placeOf(b)) : found;
 }
 
 function tableScans(table: ScanTable): WrittenScan[] {

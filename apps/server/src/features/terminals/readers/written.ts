@@ -38,7 +38,14 @@ function timesIn(cell: UploadedCell): UploadedCell[] {
 
 /** The scans of one person's day. A cell with no digit, such as a dash, is no scan. */
 export function scansOfDay(
-  scan: Omit<WrittenScan, 'cell' | 'time' | 'converted'>,
+  {
+    row,
+    pin,
+    name,
+    status,
+    verify,
+    serial,
+  }: Omit<WrittenScan, 'cell' | 'time' | 'converted'>,
   date: UploadedCell,
   cells: UploadedCell[],
   restore: (cell: UploadedCell) => UploadedCell,
@@ -49,12 +56,21 @@ export function scansOfDay(
     .flatMap(cell =>
       timesIn(restore(cell)).map(time => ({ cell, time: joined(date, time) })),
     )
-    .map((each, index) => ({
-      ...scan,
-      ...each,
-      converted,
-      follows: index > 0,
-    }));
+    .map(({ cell, time }, index) => {
+      const follows = index > 0;
+      return {
+        row,
+        pin,
+        name,
+        status,
+        verify,
+        serial,
+        cell,
+        time,
+        converted,
+        follows,
+      };
+    });
 }
 
 /** The time of day that a cell shows in any form, as `HH:mm`. A bare date has none. */
