@@ -170,9 +170,9 @@ function addEffects(
   let recounted = 0;
   for (const { date } of entries) {
     const [before, after] = [planFor(schedule, date), planFor(changed, date)];
+    // With no shift and no punch, nothing has been counted yet.
     const begun =
-      hasBegun(before, now) ||
-      hasBegun(after, now) ||
+      [before, after].some(plan => plan.shift && hasBegun(plan, now)) ||
       punches.some(punch => punch.workDate === date);
     if (begun && date >= schedule.calendar.startsOn && !sameDuty(before, after))
       recounted++;
