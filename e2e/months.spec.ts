@@ -231,10 +231,10 @@ test.describe('in the back office', () => {
     await expect(page.getByText('20 min late · Corrected')).toBeVisible();
 
     await press(page, 'Attendance correction: Approved');
-    await press(page, 'Revoke');
+    await press(page, 'Revoke approval');
     const last = page.getByRole('dialog').last();
     await last.getByLabel('Reason').fill('The wrong person');
-    await press(last, 'Revoke');
+    await press(last, /^Revoke/);
     await expect(page.getByLabel('Sari, 1 Mar 2027: Absent')).toBeAttached();
   });
 

@@ -303,7 +303,12 @@ describe('the set-up checklist', () => {
     const person = await add({ defaultShiftId: null });
     expect(await done()).toEqual(['branches', 'shifts', 'employees']);
     await assign(person, ['2027-03-08'], day.id);
-    await new Actor(server.url).activate(person.email, person.activationCode);
+    const phone = await new Actor(server.url).activate(
+      person.email,
+      person.activationCode,
+    );
     expect(await done()).toHaveLength(5);
+    await phone.clock('in');
+    expect(await done()).toHaveLength(6);
   });
 });

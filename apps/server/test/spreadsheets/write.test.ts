@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { expect, test } from 'vitest';
@@ -54,6 +55,24 @@ test('any printable text comes back from a workbook, over many rows and columns'
     await writeXlsx([{ name: 'A', columns: wide, rows }]),
   );
   expect(sheet.data.slice(1)).toEqual(rows);
+});
+
+test('a sheet of several megabytes comes back whole, under its own checksum', async () => {
+  const rows = Array.from({ length: 30_000 }, (_, n) => [
+    `Karyawan ${n >> 3} é`,
+    n,
+    n % 2 ? null : '2027-03-01',
+  ]);
+  const file = await writeXlsx([{ name: 'A', columns, rows }]);
+  const xml = unzipSync(file)['xl/worksheets/sheet1.xml'];
+  expect(xml.length).toBeGreaterThan(4_000_000);
+  const read = [...strFromU8(xml).matchAll(/>(Karyawan \d+ é)<.*?<v>(\d+)</g)];
+  expect(read.map(([, name, n]) => name + n).join()).toBe(
+    rows.map(([name, n]) => name + n).join(),
+  );
+  expect(file.includes(Buffer.from(Uint32Array.of(crc32(xml)).buffer))).toBe(
+    true,
+  );
 });
 
 test('a control character is spelled out, since XML forbids it', async () => {

@@ -16,8 +16,8 @@ import {
 import { useRead, useWrite } from '../hooks';
 import { currentLanguage, i18n } from '../i18n';
 
-/** Closing or reopening reads the whole company, which can take longer than an ordinary call. */
-const CLOSE_TIMEOUT_MS = 120_000;
+/** For a call that reads everyone's month, and may first have to wait for an import or a recount. */
+export const WHOLE_COMPANY_TIMEOUT_MS = 120_000;
 
 /** The part of the product in which HR settles something. */
 export type Desk = 'requests' | 'flagged' | 'terminals';
@@ -33,7 +33,11 @@ const SETTLED_AT: Partial<Record<UnsettledKind, Desk>> = {
 export function useChecklist(
   month: Month,
 ): ReturnType<typeof useRead<typeof monthCalls.checklist>> {
-  return useRead(monthCalls.checklist, { params: { month } }, { staleTime: 0 });
+  return useRead(
+    monthCalls.checklist,
+    { params: { month } },
+    { staleTime: 0, timeoutMs: WHOLE_COMPANY_TIMEOUT_MS },
+  );
 }
 
 function unsettledText({ name, date }: UnsettledItem): string {
@@ -46,7 +50,7 @@ export interface UnsettledWords {
   title: string;
   ifClosed: string;
   /** The first few items, then how many more there are. */
-  lines: { text: string; employeeId?: string | null }[];
+  lines: string[];
   desk?: Desk;
 }
 
@@ -56,13 +60,13 @@ export function unsettledWords({
   items,
 }: UnsettledGroup): UnsettledWords {
   const { t } = i18n;
-  const number = count - items.length;
+  const number = items.reduce((left, { scans = 1 }) => left - scans, count);
   return {
     title: t(`months.unsettled.${kind}`),
     ifClosed: t(`months.ifClosed.${kind}`),
     lines: [
-      ...items.map(item => ({ ...item, text: unsettledText(item) })),
-      ...(number > 0 ? [{ text: t('months.close.more', { number }) }] : []),
+      ...items.map(unsettledText),
+      ...(number > 0 ? [t('months.close.more', { number })] : []),
     ],
     desk: SETTLED_AT[kind],
   };
@@ -120,7 +124,7 @@ export function useClosing(
 ): Closing {
   const { month } = state;
   const write = useWrite(monthCalls.close, {
-    timeoutMs: CLOSE_TIMEOUT_MS,
+    timeoutMs: WHOLE_COMPANY_TIMEOUT_MS,
     onSuccess: () => announce(i18n.t('months.close.done')),
   });
   return {
@@ -137,7 +141,7 @@ export function useReopening(
   announce: (message: string) => void,
 ): (reason: string) => Promise<unknown> {
   const write = useWrite(monthCalls.reopen, {
-    timeoutMs: CLOSE_TIMEOUT_MS,
+    timeoutMs: WHOLE_COMPANY_TIMEOUT_MS,
     onSuccess: () => announce(i18n.t('months.close.reopened')),
   });
   return reason => write.mutateAsync({ params: { month }, body: { reason } });

@@ -9,6 +9,7 @@ export const SETUP_STEPS = [
   'employees',
   'schedule',
   'activation',
+  'clocking',
 ] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 

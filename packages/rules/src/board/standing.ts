@@ -13,13 +13,13 @@ export const STANDINGS = [
 ] as const;
 export type Standing = (typeof STANDINGS)[number];
 
-type Glance = Pick<Day, 'status' | 'firstIn' | 'lastOut'>;
+type DaySoFar = Pick<Day, 'status' | 'firstIn' | 'lastOut'>;
 
-const punched = (day?: Glance): boolean =>
+const punched = (day?: DaySoFar): boolean =>
   (day?.firstIn ?? day?.lastOut ?? null) !== null;
 
 /** The day that a person is living now, which around a night shift is not the calendar's. */
-export function currentDay<D extends Glance>(
+export function currentDay<D extends DaySoFar>(
   yesterday: D | undefined,
   today: D,
   tomorrow: D | undefined,
@@ -31,7 +31,7 @@ export function currentDay<D extends Glance>(
 }
 
 /** A flagged clock-in is under review at once, though its day says so only after the clock-out. */
-export function standingOn(day: Glance, hasFlaggedPunch: boolean): Standing {
+export function standingOn(day: DaySoFar, hasFlaggedPunch: boolean): Standing {
   switch (day.status) {
     case 'working':
       if (hasFlaggedPunch) return 'review';

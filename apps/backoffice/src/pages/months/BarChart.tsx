@@ -55,7 +55,7 @@ export function BarChart<Row extends Totals>({
             <Text size="sm" truncate>
               {nameOf(row)}
             </Text>
-            <Progress.Root size={14} bg="none">
+            <Progress.Root size={14} radius={0} bg="none">
               {series.map(({ figure, colour }) => (
                 <Progress.Section
                   key={figure}

@@ -1,4 +1,8 @@
-import { figureText, useRead } from '@attendance/client';
+import {
+  WHOLE_COMPANY_TIMEOUT_MS,
+  figureText,
+  useRead,
+} from '@attendance/client';
 import {
   TOTAL_NAMES,
   recapCalls,
@@ -12,7 +16,11 @@ import { BarChart } from './BarChart';
 
 export function BranchesTab({ month }: { month: Month }): ReactNode {
   const { t } = useTranslation();
-  const branches = useRead(recapCalls.branches, { params: { month } });
+  const branches = useRead(
+    recapCalls.branches,
+    { params: { month } },
+    { timeoutMs: WHOLE_COMPANY_TIMEOUT_MS },
+  );
   const figure = (
     name: (typeof TOTAL_NAMES)[number] | 'lateDays',
   ): Column<BranchTotals> => ({

@@ -1,4 +1,4 @@
-import { usePages } from '@attendance/client';
+import { WHOLE_COMPANY_TIMEOUT_MS, usePages } from '@attendance/client';
 import {
   MAX_PAGE,
   remedyCalls,
@@ -38,7 +38,7 @@ export function ChecklistItems({ month, kind, branchId }: Props): ReactNode {
   const pages = usePages(
     remedyCalls.unsettled,
     { params: { month }, query: { kind, branchId, limit: MAX_PAGE } },
-    { staleTime: 0 },
+    { staleTime: 0, timeoutMs: WHOLE_COMPANY_TIMEOUT_MS },
   );
   const items = useEveryItem<typeof remedyCalls.unsettled>(pages).filter(
     item => !search || mentions(item, search),

@@ -1,4 +1,9 @@
-import { call, figureText, usePages } from '@attendance/client';
+import {
+  WHOLE_COMPANY_TIMEOUT_MS,
+  call,
+  figureText,
+  usePages,
+} from '@attendance/client';
 import {
   ReportFigure,
   reportCalls,
@@ -7,7 +12,7 @@ import {
   type ReportRow,
 } from '@attendance/contract';
 import { monthRange, type Month, type Totals } from '@attendance/rules';
-import { Paper, SegmentedControl } from '@mantine/core';
+import { Group, Paper, SegmentedControl } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +60,11 @@ export function ReportTab({ month }: { month: Month }): ReactNode {
   const report = usePages(
     reportCalls.read,
     { query },
-    { keepLast: true, enabled: Boolean(range.from && range.to) },
+    {
+      keepLast: true,
+      timeoutMs: WHOLE_COMPANY_TIMEOUT_MS,
+      enabled: Boolean(range.from && range.to),
+    },
   );
 
   const figure = t(`months.totals.${by}`);
@@ -69,10 +78,11 @@ export function ReportTab({ month }: { month: Month }): ReactNode {
 
   return (
     <>
-      <Toolbar>
+      <Group gap="xs">
         {(['from', 'to'] as const).map(end => (
           <DateInput
             key={end}
+            w={190}
             label={t(`months.report.${end}`)}
             value={typed[end]}
             onChange={event =>
@@ -89,7 +99,7 @@ export function ReportTab({ month }: { month: Month }): ReactNode {
         >
           {t('months.report.download')}
         </DownloadButton>
-      </Toolbar>
+      </Group>
       <QueryState query={report}>
         {({ pages: [whole] }) =>
           whole && (

@@ -22,6 +22,7 @@ const PATHS: Record<SetupStep, string> = {
   employees: '/employees/import',
   schedule: '/roster',
   activation: '/employees',
+  clocking: '/terminals',
 };
 
 export function SetupChecklist(): ReactNode {
@@ -52,7 +53,7 @@ export function SetupChecklist(): ReactNode {
       }
     >
       <SimpleGrid
-        cols={{ base: 1, xs: 2, lg: SETUP_STEPS.length }}
+        cols={{ base: 1, xs: 2, md: 3, lg: SETUP_STEPS.length }}
         spacing="xs"
       >
         {SETUP_STEPS.map((step, index) => (

@@ -38,9 +38,9 @@ export default function TodayPage(): ReactNode {
             {data.totals.people > 0 && (
               <Totals counts={data.totals} onSelect={select} />
             )}
+            <Waiting />
             <Overdue board={data} onSelect={select} />
             <BranchBoard board={data} onSelect={select} />
-            <Waiting />
           </>
         )}
       </QueryState>

@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import { useFormat, useMe } from '../../kit';
 import { mayOpen, type MenuEntry } from '../area';
 import { areas } from '../areas';
+import classes from './board.module.css';
 
 function Queue({
   path,
@@ -44,7 +45,7 @@ function Queue({
 export function Waiting(): ReactNode {
   const me = useMe();
   return (
-    <Group gap="xs">
+    <Group gap="xs" className={classes.queues}>
       {areas
         .flatMap(area => area.pages)
         .map(

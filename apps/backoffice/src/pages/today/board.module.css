@@ -23,3 +23,7 @@
 .count:hover {
   background: var(--mantine-color-gray-light-hover);
 }
+
+.queues:empty {
+  display: none;
+}

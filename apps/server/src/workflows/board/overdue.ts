@@ -12,7 +12,7 @@ import type { Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
 import { orNotFound } from '../../platform/refusal';
 import { datesAround } from './rostered';
-import type { PersonNow } from './standings';
+import type { PersonNow } from './person-now';
 
 /** Sets how long ago each person who is not in was due, once their grace has run out. */
 export async function markOverdue(

@@ -91,13 +91,14 @@ export function headcount(
     .executeTakeFirstOrThrow();
 }
 
-export async function hasAssignments(
+export async function hasAny(
   db: Db,
+  table: 'shiftAssignments' | 'punches',
   companyId: string,
 ): Promise<boolean> {
   const rows = await db
-    .selectFrom('shiftAssignments')
-    .select('date')
+    .selectFrom(table)
+    .select('companyId')
     .where('companyId', '=', companyId)
     .limit(1)
     .execute();

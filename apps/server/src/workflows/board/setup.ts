@@ -3,7 +3,7 @@ import { latestValue } from '@attendance/rules';
 import { loadCompany } from '../../organisation/company/company';
 import type { Db } from '../../platform/database/database';
 import { everyone } from '../../organisation/people/person';
-import { hasAssignments, headcount } from './queries';
+import { hasAny, headcount } from './queries';
 
 async function anyoneHasDefaultShift(
   db: Db,
@@ -28,8 +28,9 @@ export async function setupProgress(
     shifts: shifts.size > 0,
     employees: accounts > 1,
     schedule:
-      (await hasAssignments(db, companyId)) ||
+      (await hasAny(db, 'shiftAssignments', companyId)) ||
       (await anyoneHasDefaultShift(db, companyId)),
     activation: activated > 1,
+    clocking: await hasAny(db, 'punches', companyId),
   };
 }

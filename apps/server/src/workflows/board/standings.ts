@@ -7,9 +7,7 @@ import {
   employedOn,
   standingOn,
   valueOn,
-  type Day,
   type Instant,
-  type Standing,
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Caller } from '../../organisation/accounts/callers';
@@ -22,35 +20,15 @@ import { PEOPLE_PER_BATCH } from '../../days/recount';
 import { orNotFound } from '../../platform/refusal';
 import { loadPeople, type Person } from '../../organisation/people/person';
 import { markOverdue } from './overdue';
+import type { BoardDay, PersonNow } from './person-now';
 import { flaggedSince, daysOnDate, reportIds } from './queries';
 import { datesAround, rosteredDays } from './rostered';
 import { mayForEveryone } from '../../organisation/permissions/permissions';
 
-type Glance = Pick<
-  Day,
-  | 'date'
-  | 'status'
-  | 'branchId'
-  | 'shiftId'
-  | 'firstIn'
-  | 'lastOut'
-  | 'lateMinutes'
-  | 'leaveDays'
-  | 'permitMinutes'
-  | 'tripZone'
->;
-
 /** A person's days, one for each of `datesAround`. */
 interface PersonDays {
   person: Person;
-  days: Glance[];
-}
-
-export interface PersonNow {
-  person: Person;
-  day: Glance;
-  standing: Standing;
-  overdueMinutes: number;
+  days: BoardDay[];
 }
 
 async function companyDays(
@@ -63,7 +41,7 @@ async function companyDays(
     range: datesAround(now),
   });
   const rostered = await rosteredDays(db.read, company, now);
-  const stored: Map<string, Glance>[] = [];
+  const stored: Map<string, BoardDay>[] = [];
   for (const date of datesIn(datesAround(now))) {
     const rows = await daysOnDate(db.read, { companyId: company.id, date });
     stored.push(new Map(rows.map(row => [row.employeeId, row])));

@@ -12,7 +12,7 @@ import { zoneOfDay } from '../../days/read';
 import type { Company } from '../../organisation/company/company';
 import { groupBy } from '../../platform/database/prepared';
 import { orNotFound } from '../../platform/refusal';
-import type { PersonNow } from './standings';
+import type { PersonNow } from './person-now';
 
 const OVERDUE_NAMED = 5;
 

@@ -84,13 +84,15 @@ async function lockMonth(
   if (period.lock) throw new Refusal(monthRefusals.already_closed);
   if (!stillStands(seen, period))
     throw new Refusal(monthRefusals.month_changed);
-  if ((await tasksOf(tx, companyId)).length > 0) return false;
   const undecided = await undecidedIn(tx, period, now);
   if (undecided.length > 0 && !choices.override)
     throw unsettledRefusal(undecided.map(toChecklistGroup));
 
   await acceptFlagsIn(tx, company, caller, range, now);
-  if (await hasStaleDays(tx, companyId, range, now)) return false;
+  const halfMade =
+    (await tasksOf(tx, companyId)).length > 0 ||
+    (await hasStaleDays(tx, companyId, range, now));
+  if (halfMade) return false;
   const overridden = { ...listed, ...countsOf(undecided) };
   const override = Object.keys(overridden).length > 0;
   await insertLocks(tx, [

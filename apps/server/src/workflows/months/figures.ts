@@ -49,10 +49,11 @@ export function staffInTurns(
   db: Db,
   companyId: string,
   filter: StaffScope = {},
+  pause = giveWay,
 ): AsyncGenerator<StaffMember[]> {
   return inTurns(
     paging => staffPage(db, companyId, { ...paging, ...filter }),
-    giveWay,
+    pause,
   );
 }
 

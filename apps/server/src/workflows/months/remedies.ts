@@ -24,7 +24,7 @@ const sizeOfStep = (remedy: Remedy): number =>
   remedy.action === 'decide' ||
   (remedy.action === 'enter' && remedy.inPlaceOf?.length)
     ? 8
-    : 48;
+    : 32;
 
 const dateOf = (remedy: Remedy): string =>
   'date' in remedy ? remedy.date : '';

@@ -84,4 +84,11 @@ export const setup = {
       'Tiap karyawan membuat kata sandi dengan kodenya.',
     ],
   },
+  clocking: {
+    title: ['Make the first punch', 'Lakukan absen pertama'],
+    text: [
+      'On a tablet as a kiosk, on a terminal, or in the app.',
+      'Lewat tablet sebagai kios, mesin absensi, atau aplikasi.',
+    ],
+  },
 } as const;

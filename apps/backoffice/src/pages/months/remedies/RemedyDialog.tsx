@@ -1,4 +1,5 @@
 import {
+  WHOLE_COMPANY_TIMEOUT_MS,
   useLanguage,
   useNewId,
   useRead,
@@ -33,8 +34,6 @@ import {
   useFormat,
 } from '../../../kit';
 import { offerNamed, type OfferName, type Plan, type Typed } from './offers';
-
-const LONG_CALL_MS = 120_000;
 
 const TypedFields = z.object({
   reason: RequestReason,
@@ -160,7 +159,9 @@ export function RemedyDialog({
   const format = useFormat();
   const { plan, asks, danger } = offerNamed(name);
   const id = useNewId();
-  const apply = useWrite(remedyCalls.apply, { timeoutMs: LONG_CALL_MS });
+  const apply = useWrite(remedyCalls.apply, {
+    timeoutMs: WHOLE_COMPANY_TIMEOUT_MS,
+  });
   const form = useSchemaForm(asks ? NEEDING[asks] : TypedFields, {
     reason: t(`months.remedy.${name}.reason`),
     startTime: '',

@@ -96,11 +96,7 @@ function UnsettledCard(group: UnsettledGroup): ReactElement {
         count={group.count}
         onPress={() => setOpen(!open)}
       />
-      {open && (
-        <Text style={styles.names}>
-          {lines.map(line => line.text).join('\n')}
-        </Text>
-      )}
+      {open && <Text style={styles.names}>{lines.join('\n')}</Text>}
       {open && desk && (
         <Button
           variant="link"

@@ -11,6 +11,7 @@ import {
   type ShiftHours,
   type Zone,
 } from '@attendance/rules';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { zoneOfDay } from '../../../days/read';
 import type { ExportSheet } from '../../../platform/spreadsheets/write';
 import { payrollDays, staffInTurns } from '../figures';
@@ -28,7 +29,7 @@ import {
 } from './fields';
 import { wallTime, type PayrollMonth } from './payroll-month';
 
-/** Each has a month of days to read. */
+/** Each has a month of days to read. Writing their rows then gives other calls many short turns. */
 const PEOPLE_PER_TURN = 64;
 
 const STATUSES: Record<DayStatus, Wording> = {
@@ -73,9 +74,14 @@ async function* dayLines({
   now,
 }: PayrollMonth): AsyncGenerator<DayLine[]> {
   const { company } = period;
-  for await (const people of staffInTurns(db.read, company.id, {
-    limit: PEOPLE_PER_TURN,
-  })) {
+  for await (const people of staffInTurns(
+    db.read,
+    company.id,
+    {
+      limit: PEOPLE_PER_TURN,
+    },
+    nextTurn,
+  )) {
     for (const { person, days } of await payrollDays(db, period, people, now)) {
       yield days.map(day => {
         const { date } = day;

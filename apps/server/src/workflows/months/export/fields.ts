@@ -81,11 +81,14 @@ export function figureField({
   };
 }
 
+/** They are read only when their sheet is written. */
+export type Batches<Line> = Iterable<Line>[] | AsyncIterable<Iterable<Line>>;
+
 export function sheetOf<Line>(
   reader: Reader,
   name: Wording,
   fields: Field<Line>[],
-  batches: Iterable<Line>[] | AsyncIterable<Iterable<Line>>,
+  batches: Batches<Line>,
 ): ExportSheet {
   function* rowsOf(lines: Iterable<Line>): Generator<ExportCell[]> {
     for (const line of lines) yield fields.map(field => field.value(line));

@@ -34,6 +34,25 @@ import {
 
 type Wanted = ExportQuery & { language: Language };
 
+/** The first sheet sets aside what the last one needs, so that the figures are read once. */
+function workbookOf(
+  source: PayrollMonth,
+  language: Language,
+): Promise<FileContent> {
+  const withOvertime: PayrollItem[] = [];
+  async function* items(): AsyncGenerator<PayrollItem[]> {
+    for await (const batch of payrollItems(source)) {
+      withOvertime.push(...batch.filter(item => item.overtime.length > 0));
+      yield batch;
+    }
+  }
+  return asWorkbook([
+    summarySheet(source, language, items()),
+    daysSheet(source, language),
+    overtimeSheet(language, [withOvertime]),
+  ]);
+}
+
 async function render(
   source: PayrollMonth,
   { format, sheet, timeZone, language }: Wanted,
@@ -41,22 +60,13 @@ async function render(
   if (format === 'odoo' || format === 'frappe')
     return asCsv(punchSheet(source, format, timeZone));
   if (format === 'json') return asJson(payrollItems(source));
-  if (format === 'csv' && sheet === 'days')
-    return asCsv(daysSheet(source, 'program'));
-  const items: PayrollItem[] = [];
-  for await (const batch of payrollItems(source)) items.push(...batch);
-  if (format === 'csv') {
-    return asCsv(
-      sheet === 'overtime'
-        ? overtimeSheet('program', items)
-        : summarySheet(source, 'program', items),
-    );
-  }
-  return asWorkbook([
-    summarySheet(source, language, items),
-    daysSheet(source, language),
-    overtimeSheet(language, items),
-  ]);
+  if (format === 'xlsx') return workbookOf(source, language);
+  if (sheet === 'days') return asCsv(daysSheet(source, 'program'));
+  return asCsv(
+    sheet === 'overtime'
+      ? overtimeSheet('program', payrollItems(source))
+      : summarySheet(source, 'program', payrollItems(source)),
+  );
 }
 
 /** A month's file. Only a closed month counts as exported: an open one gives a draft. */

@@ -17,6 +17,7 @@ import {
   own,
   sheetOf,
   worded,
+  type Batches,
   type Field,
   type Reader,
   type Who,
@@ -103,7 +104,7 @@ const FOLLOWED_BY: Partial<Record<DayFigure, Field<PayrollItem>[]>> = {
 export function summarySheet(
   { leave }: PayrollMonth,
   reader: Reader,
-  items: PayrollItem[],
+  batches: Batches<PayrollItem>,
 ): ExportSheet {
   const kinds = leave.map(({ kind, title }): Field<PayrollItem> => ({
     // The company's own kinds have random ids, which would tell a reader nothing.
@@ -127,18 +128,25 @@ export function summarySheet(
     // Last, so that a new kind moves no other column.
     ...kinds,
   ];
-  return sheetOf(reader, ['Summary', 'Rekap'], fields, [items]);
+  return sheetOf(reader, ['Summary', 'Rekap'], fields, batches);
 }
 
 export function overtimeSheet(
   reader: Reader,
-  items: PayrollItem[],
+  batches: Batches<PayrollItem>,
 ): ExportSheet {
   type Line = OvertimeLine & Who;
-  const lines = items.flatMap(
-    ({ employeeId, employeeNumber, fullName, overtime }) =>
-      overtime.map(line => ({ ...line, employeeId, employeeNumber, fullName })),
-  );
+  async function* lines(): AsyncGenerator<Line[]> {
+    for await (const items of batches) {
+      for (const { employeeId, employeeNumber, fullName, overtime } of items)
+        yield overtime.map(line => ({
+          ...line,
+          employeeId,
+          employeeNumber,
+          fullName,
+        }));
+    }
+  }
   const fields: Field<Line>[] = [
     ...WHO,
     WORK_DATE,
@@ -161,5 +169,5 @@ export function overtimeSheet(
     ),
     EMPLOYEE_ID,
   ];
-  return sheetOf(reader, ['Overtime', 'Lembur'], fields, [lines]);
+  return sheetOf(reader, ['Overtime', 'Lembur'], fields, lines());
 }
