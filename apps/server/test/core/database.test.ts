@@ -3,12 +3,12 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { SYSTEM, kyselyOver } from '../../src/platform/database/database';
-import { daysIn, lastStoredDates, punchesIn } from '../../src/days/queries';
+import { daysIn, punchesIn } from '../../src/days/queries';
 import { punchPage } from '../../src/features/clocking/fraud/review-queries';
 import { enqueue } from '../../src/platform/jobs/jobs';
 import {
-  otherDaysIn,
-  plainDayTallies,
+  unusualDaysIn,
+  ordinaryDaySums,
 } from '../../src/workflows/months/tally-queries';
 import {
   lastPunchOf,
@@ -19,6 +19,7 @@ import { daysWithLeave } from '../../src/days/leave/queries';
 import { DATABASE_FILE, openStorage } from '../../src/platform/storage';
 import { temporaryFolder } from '../support/command';
 import { newPostgresDatabase } from '../support/databases';
+import { firstDaysOf } from '../../src/days/due-queries';
 
 const add = (tx, id) => enqueue(tx, { id, kind: 'test', payload: {} });
 const ids = async db =>
@@ -90,30 +91,30 @@ const one = { companyId: 'c', id: 'a' };
 const many = Array.from({ length: 256 }, (_, n) => `person ${n}`);
 const slice = { companyId: 'c', ids: many, ...range };
 const PUNCHES = 'punches_workDate_employeeId_at (workDate=? AND employeeId=?';
-const [ORDINARY_DAY, OTHER] = [
-  'days_plain (employeeId=?',
-  'days_other (employeeId=?',
+const [ORDINARY, UNUSUAL] = [
+  'days_ordinary (employeeId=?',
+  'days_unusual (employeeId=?',
 ];
 
 test.each([
-  ['plain totals', db => plainDayTallies(db, slice), [ORDINARY_DAY]],
-  ['other totals', db => otherDaysIn(db, slice), [OTHER]],
-  ['days', db => daysIn(db, slice), [ORDINARY_DAY, OTHER]],
+  ['ordinary days', db => ordinaryDaySums(db, slice), [ORDINARY]],
+  ['unusual days', db => unusualDaysIn(db, slice), [UNUSUAL]],
+  ['days', db => daysIn(db, slice), [ORDINARY, UNUSUAL]],
   [
-    'last days',
-    db => lastStoredDates(db, 'c', range, many),
-    [ORDINARY_DAY, OTHER],
+    'days to recount',
+    db => firstDaysOf(db, slice, 1000, many),
+    [ORDINARY, UNUSUAL],
   ],
   [
     'leave',
     db => daysWithLeave(db, { companyId: 'c', employeeId: 'a', ...range }),
-    [OTHER],
+    [UNUSUAL],
   ],
-  ['download of days', db => rowsOf(db, 'days', one), [ORDINARY_DAY, OTHER]],
+  ['download of days', db => rowsOf(db, 'days', one), [ORDINARY, UNUSUAL]],
   ['download of punches', db => rowsOf(db, 'punches', one), [PUNCHES]],
   ['ledgers', db => punchesIn(db, slice), [PUNCHES]],
   ['punches', db => punchesOf(db, one, range), [PUNCHES]],
-  ['last punch', db => lastPunchOf(db, one), [PUNCHES, ORDINARY_DAY, OTHER]],
+  ['last punch', db => lastPunchOf(db, one), [PUNCHES, ORDINARY, UNUSUAL]],
   [
     'punch list',
     db => punchPage(db, 'c', { employeeId: 'a', limit: 50 }),

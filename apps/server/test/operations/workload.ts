@@ -32,7 +32,9 @@ export async function startMixedLoad(company) {
     await company.hire(),
   ];
   const patient = await company.hire();
-  const scanner = await company.add({ employeeNumber: '77' });
+  const scanners = [];
+  for (const employeeNumber of ['70', '71', '72', '73', '74'])
+    scanners.push(await company.add({ employeeNumber, defaultShiftId: null }));
   const terminal = {
     name: 'Door',
     branchId: company.branch.id,
@@ -87,12 +89,15 @@ export async function startMixedLoad(company) {
   }
 
   async function scan() {
-    // Three minutes apart, so that none merges, from midnight until before the test's 06:00.
+    // Each person's are 16 minutes apart, so that none merges, from midnight until before the test's 06:00.
     while (running && acknowledged.scans < 110) {
-      const time = new Date(acknowledged.scans * 180_000)
+      const time = new Date(Math.floor(acknowledged.scans / 5) * 960_000)
         .toISOString()
         .slice(11, 19);
-      const init = { method: 'POST', body: `77\t2027-03-01 ${time}\t0\t1\n` };
+      const init = {
+        method: 'POST',
+        body: `7${acknowledged.scans % 5}\t2027-03-01 ${time}\t0\t1\n`,
+      };
       const answer = await untilAnswered(async () => {
         const response = await fetch(
           `${company.hr.url}/iclock/cdata?SN=LOAD1&table=ATTLOG`,
@@ -140,7 +145,10 @@ export async function startMixedLoad(company) {
           await patient.call(fileCalls.download, { params: { fileRef } }),
         ).toEqual(file);
       }
-      expect((await company.summary(scanner)).punches).toHaveLength(
+      const scanned = await Promise.all(
+        scanners.map(each => company.summary(each)),
+      );
+      expect(scanned.flatMap(({ punches }) => punches)).toHaveLength(
         acknowledged.scans,
       );
       expect(
