@@ -184,6 +184,14 @@ export const requestRefusals = refusals({
       'Pilih rekan yang bekerja di cabang yang sama atau di bawah atasan yang sama',
     ],
   },
+  swap_for_one: {
+    status: 400,
+    code: 'invalid',
+    wording: [
+      'A swap is entered for one person and their colleague',
+      'Tukar shift diajukan untuk satu karyawan dan rekannya',
+    ],
+  },
   swap_changes_nothing: {
     wording: [
       'Both have the same shift then, so there is nothing to swap',

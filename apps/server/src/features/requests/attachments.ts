@@ -14,8 +14,8 @@ import { Refusal } from '../../platform/refusal';
 import { Chains } from './chains';
 import { handFileTo, requestsWithAttachment, type RequestRow } from './queries';
 
-/** Only the author's own upload will do, since the chain then gets to read it. */
-export async function assertOwnUpload(
+/** Only a file that the author uploaded or already has on a request will do, since the chain then gets to read it. */
+async function assertOwnUpload(
   db: Db,
   author: User,
   fileRef: string,
@@ -24,8 +24,8 @@ export async function assertOwnUpload(
   const own =
     file?.purpose === 'attachment' &&
     (file.ownerId === author.id ||
-      (await requestsWithAttachment(db, file)).some(
-        row => row.enteredBy === author.id,
+      (await requestsWithAttachment(db, file)).some(row =>
+        [row.employeeId, row.enteredBy].includes(author.id),
       ));
   if (!own)
     throw new Refusal(

@@ -131,13 +131,12 @@ async function draftOf(
   };
 }
 
-/** Checks some dozens of submissions, each beside the ones before it and the `unsaved` ones, and stores nothing. */
+/** Checks some dozens of submissions, each beside the ones before it, and stores nothing. */
 export async function draftRequests(
   db: Db,
   author: User,
   submissions: readonly Submission[],
   now: Instant,
-  unsaved: readonly RequestRow[] = [],
 ): Promise<Drafted> {
   const company = await loadCompany(db, author.companyId);
   const chains = await Chains.load(
@@ -153,7 +152,6 @@ export async function draftRequests(
     return { person, period };
   });
   const dossier = await Dossier.load(db, company, wishes, now);
-  for (const row of unsaved) dossier.add(row);
 
   const drafted: Drafted = { chains, dossier, drafts: [], refused: [] };
   for (const submission of submissions) {

@@ -45,11 +45,13 @@ export interface Change {
 
 export function dossierOn(
   { tx, chains, now }: Omit<Change, 'author'>,
-  row: RequestRow,
+  ...rows: RequestRow[]
 ): Promise<Dossier> {
-  const person = chains.person(row.employeeId);
-  const period = periodOf(termsOf(row, chains.zoneOf(row)));
-  return Dossier.load(tx, chains.company, [{ person, period }], now);
+  const wishes = rows.map(row => ({
+    person: chains.person(row.employeeId),
+    period: periodOf(termsOf(row, chains.zoneOf(row))),
+  }));
+  return Dossier.load(tx, chains.company, wishes, now);
 }
 
 /** Counts again the days that any of these states of some requests bear on. */
@@ -88,6 +90,11 @@ export async function recountFor(
     .map(row => row.employeeId);
   if (approversAway.length > 0)
     await rerouteAround(tx, company, approversAway, now);
+}
+
+export function changesOtherRecords({ type }: RequestRow): boolean {
+  const { changes, takesOver } = REQUEST_RULES[type];
+  return changes === null || takesOver !== undefined;
 }
 
 /** Changes the other records that a request changes once it is approved. */

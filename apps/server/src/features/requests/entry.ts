@@ -7,7 +7,7 @@ import type { Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
 import { giveWay } from '../../platform/tasks/give-way';
-import { assertOwnUpload, claimAttachments } from './attachments';
+import { claimAttachments } from './attachments';
 import { auditEntryOf } from './audit';
 import { approvalOf, type Chains } from './chains';
 import {
@@ -17,7 +17,13 @@ import {
   type Drafted,
   type Submission,
 } from './drafts';
-import { carryOut, recountFor } from './effects';
+import {
+  carryOut,
+  changesOtherRecords,
+  dossierOn,
+  recountFor,
+  type Change,
+} from './effects';
 import { insertApprovals, insertRequests, type RequestRow } from './queries';
 import {
   callToDecide,
@@ -45,7 +51,10 @@ async function notStoredYet(
   });
 }
 
-function noticesOf(chains: Chains, { row, steps }: Draft): RequestNotice[] {
+/** A stored request, with the levels that are left. */
+export type Entered = Pick<Draft, 'row' | 'steps'>;
+
+function noticesOf(chains: Chains, { row, steps }: Entered): RequestNotice[] {
   const [waiting] = steps;
   const notices: RequestNotice[] = [];
   if (row.enteredBy)
@@ -61,14 +70,13 @@ function noticesOf(chains: Chains, { row, steps }: Draft): RequestNotice[] {
   return notices;
 }
 
-/** Stores drafts that were made in this transaction, and puts the approved ones into effect. */
+/** Stores the requests themselves, which from then on stand in the way of any that clash. */
 export async function storeDrafts(
   tx: Db,
   author: User,
-  { chains, dossier, drafts }: Drafted,
-): Promise<RequestRow[]> {
-  const { now } = dossier;
-  const change = { tx, author, chains, now };
+  drafts: readonly Draft[],
+  now: Instant,
+): Promise<void> {
   const rows = drafts.map(({ row }) => row);
   await claimAttachments(tx, author, rows);
   if ((await insertRequests(tx, rows)).length < rows.length)
@@ -81,6 +89,15 @@ export async function storeDrafts(
         : [],
     ),
   );
+}
+
+/** All that follows from storing some requests. It refuses nothing. */
+export async function putIntoEffect(
+  change: Change,
+  entered: readonly Entered[],
+): Promise<void> {
+  const { tx, author, chains } = change;
+  const rows = entered.map(({ row }) => row);
   await auditAll(
     tx,
     author,
@@ -88,20 +105,24 @@ export async function storeDrafts(
       .filter(row => row.enteredBy)
       .map(row => auditEntryOf(change, 'request.enter', undefined, row)),
   );
-  for (const row of rows)
-    if (row.status === 'approved') await carryOut(change, dossier, row);
+  const changing = rows.filter(
+    row => row.status === 'approved' && changesOtherRecords(row),
+  );
+  if (changing.length > 0) {
+    const dossier = await dossierOn(change, ...changing);
+    for (const row of changing) await carryOut(change, dossier, row);
+  }
   await recountFor(change, rows);
   await notifyAbout(
     tx,
     chains,
-    ...drafts.flatMap(draft => noticesOf(chains, draft)),
+    ...entered.flatMap(each => noticesOf(chains, each)),
   );
   await publishChanges(
     tx,
     chains,
     rows.map(row => [row]),
   );
-  return rows;
 }
 
 /** Stores one step's submissions, all or none, and gives the new rows. An id that is stored already adds nothing. */
@@ -115,41 +136,23 @@ export async function enterRequests(
   if (fresh.length === 0) return [];
   const drafted = await draftRequests(tx, author, fresh, now);
   assertAccepted(author, drafted);
-  return storeDrafts(tx, author, drafted);
+  const { chains, drafts } = drafted;
+  await storeDrafts(tx, author, drafts, now);
+  await putIntoEffect({ tx, author, chains, now }, drafts);
+  return drafts.map(({ row }) => row);
 }
 
-/** Drafts any number of submissions, a step's worth at a time, with other calls in between. */
+/** Drafts one submission each for any number of people, a step's worth at a time, with other calls in between. */
 export async function* draftInSteps(
   db: Db,
   author: User,
   submissions: readonly Submission[],
   now: Instant,
 ): AsyncGenerator<Drafted> {
-  const unsaved: RequestRow[] = [];
   for (const step of chunksOf(submissions, SUBMISSIONS_PER_STEP)) {
     const fresh = await notStoredYet(db, author, step);
     if (fresh.length === 0) continue;
-    const people = new Set(fresh.map(({ employeeId }) => employeeId));
-    const theirs = unsaved.filter(row => people.has(row.employeeId));
-    const drafted = await draftRequests(db, author, fresh, now, theirs);
-    unsaved.push(...drafted.drafts.map(({ row }) => row));
-    yield drafted;
+    yield await draftRequests(db, author, fresh, now);
     await giveWay();
   }
-}
-
-/** Refuses as `enterRequests` would, for any number of submissions, and stores nothing. */
-export async function checkEntries(
-  db: Db,
-  author: User,
-  submissions: readonly Submission[],
-  now: Instant,
-): Promise<void> {
-  const fileRefs = new Set<string | null>();
-  for await (const drafted of draftInSteps(db, author, submissions, now)) {
-    assertAccepted(author, drafted);
-    for (const { row } of drafted.drafts) fileRefs.add(row.attachmentRef);
-  }
-  for (const fileRef of fileRefs)
-    if (fileRef) await assertOwnUpload(db, author, fileRef);
 }

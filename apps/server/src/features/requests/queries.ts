@@ -1,4 +1,9 @@
-import { LEAVE_TYPES, type DateRange, type LocalDate } from '@attendance/rules';
+import {
+  LEAVE_TYPES,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+} from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import {
   inserter,
@@ -46,6 +51,24 @@ export function pendingRequestsIn(
     .where('toDate', '>=', from)
     .where('fromDate', '<=', to)
     .orderBy('createdAt')
+    .execute();
+}
+
+/** The company's requests that were made, or edited and still wait, since an instant. */
+export function requestsSentSince(
+  db: Db,
+  companyId: string,
+  since: Instant,
+): Promise<Pick<RequestRow, 'id' | 'employeeId' | 'revision'>[]> {
+  const requests = db
+    .selectFrom('requests')
+    .select(['id', 'employeeId', 'revision'])
+    .where('companyId', '=', companyId);
+  return requests
+    .where('createdAt', '>=', since)
+    .unionAll(
+      requests.where('status', '=', 'pending').where('askedAt', '>=', since),
+    )
     .execute();
 }
 

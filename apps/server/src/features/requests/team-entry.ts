@@ -18,36 +18,13 @@ import { may, type User } from '../../organisation/permissions/permissions';
 import type { Database, Db } from '../../platform/database/database';
 import { chunksOf, groupBy } from '../../platform/database/prepared';
 import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
-import { defineTask, runTask, untilTasksEnd } from '../../platform/tasks/tasks';
 import { previewOf } from './briefing';
 import { Chains } from './chains';
 import { naming, type Submission } from './drafts';
-import {
-  SUBMISSIONS_PER_STEP,
-  checkEntries,
-  draftInSteps,
-  enterRequests,
-} from './entry';
+import { SUBMISSIONS_PER_STEP, draftInSteps, enterRequests } from './entry';
+import { enterInSteps } from './large-entry';
 import { findRequest, requestsOfEntry, type RequestRow } from './queries';
 import { notifyAbout } from './waiting';
-
-interface Step {
-  author: User;
-  now: Instant;
-  submissions: Submission[];
-  /** Set on the last step. */
-  endsEntry?: string;
-}
-
-const enterForTeamTask = defineTask(
-  'enter-requests',
-  async (tx, { author, now, submissions, endsEntry }: Step) => {
-    const rows = await enterRequests(tx, author, submissions, now);
-    if (endsEntry && rows.length > 0)
-      await callDecidersOf(tx, author, endsEntry, now);
-    return rows.length;
-  },
-);
 
 async function callDecidersOf(
   tx: Db,
@@ -81,6 +58,13 @@ function submissionsOf(
   if (employeeIds.includes(author.id) && !may(author, 'request.enter', author))
     throw forbidden();
   const people = [...new Set(employeeIds)];
+  // Each would be given the one colleague's same shift.
+  if (sends(fields, 'colleague') && people.length > 1)
+    throw new Refusal(
+      requestRefusals.swap_for_one,
+      {},
+      { field: 'employeeIds' },
+    );
   return people.map(employeeId => ({
     id: createHash('sha256')
       .update(`${employeeId} ${entryId}`)
@@ -113,22 +97,19 @@ export async function enterForTeam(
   if (earlier.some(row => (row.enteredBy ?? row.employeeId) !== id))
     throw new Refusal(requestRefusals.id_taken);
 
-  if (earlier.length > 0) await untilTasksEnd(db, companyId);
-  let created = false;
-  // A repeat of an entry that was cut short finishes it.
-  if (earlier.length < (earlier[0]?.entrySize ?? 1)) {
-    const chunks = chunksOf(submissions, peoplePerStep(fields));
-    if (chunks.length > 1)
-      await checkEntries(db.read, author, submissions, now);
-    const steps = chunks.map((chunk, index) => ({
-      author,
-      now,
-      submissions: chunk,
-      ...(index === chunks.length - 1 && { endsEntry: entryId }),
-    }));
-    const added = await runTask(db, enterForTeamTask, companyId, steps);
-    created = added.some(count => count > 0);
-  }
+  const perStep = peoplePerStep(fields);
+  const alongside = (tx: Db): Promise<void> =>
+    callDecidersOf(tx, author, entryId, now);
+  const enter = (): Promise<boolean> =>
+    submissions.length > perStep
+      ? enterInSteps(db, author, submissions, now, { perStep, alongside })
+      : db.write({ companyId }, async tx => {
+          const added = await enterRequests(tx, author, submissions, now);
+          if (added.length > 0) await alongside(tx);
+          return added.length > 0;
+        });
+  const created = earlier.length === 0 && (await enter());
+
   const order = new Map(submissions.map((each, index) => [each.id, index]));
   const rows = await requestsOfEntry(db.read, companyId, entryId);
   return {
