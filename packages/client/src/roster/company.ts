@@ -53,12 +53,13 @@ export function useBranchEditor(
   branch: Branch | undefined,
   timeZone: Zone,
   onSuccess: () => void,
+  name = '',
 ): Editor<BranchValues, BranchValues> {
   const form = useSchemaForm(
     BranchForm,
     branch ?? {
       id: newId(),
-      name: '',
+      name,
       radiusM: 100,
       timeZone,
       active: true,

@@ -18,13 +18,21 @@ const POSITION = /(-?\d{1,2}[.,]\d+)[,;\s]+(-?\d{1,3}[.,]\d+)/;
 
 export function BranchDialog({
   branch,
+  name,
   onClose,
 }: {
   branch?: Branch;
+  /** What a new branch is called at first. */
+  name?: string;
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const editor = useBranchEditor(branch, 'Asia/Jakarta', () => showDone());
+  const editor = useBranchEditor(
+    branch,
+    'Asia/Jakarta',
+    () => showDone(),
+    name,
+  );
   const { form } = editor;
 
   function pasteBoth(event: ClipboardEvent): void {
