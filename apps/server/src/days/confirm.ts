@@ -1,5 +1,5 @@
 import type { LocalDate } from '@attendance/rules';
-import { audit } from '../organisation/audit/audit';
+import { auditAll } from '../organisation/audit/audit';
 import type { Company } from '../organisation/company/company';
 import { publish, watchersOf } from '../organisation/events/publish';
 import { loadPeople } from '../organisation/people/person';
@@ -43,8 +43,16 @@ export async function confirmDays(
     );
   }
   const action = confirmed ? 'day.confirm' : 'day.unconfirm';
-  for (const { employeeId, date } of changed)
-    await audit(tx, user, action, employeeId, { date });
+  await auditAll(
+    tx,
+    user,
+    changed.map(({ employeeId, date }) => ({
+      action,
+      subjectId: employeeId,
+      employeeIds: [employeeId],
+      detail: { date },
+    })),
+  );
   if (changed.length > 0)
     await publish(tx, company.id, 'month', people.flatMap(watchersOf), {});
   return changed.length;

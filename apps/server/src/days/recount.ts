@@ -33,7 +33,7 @@ import { storeDays, type RecountedDays } from './store';
 
 export const PEOPLE_PER_BATCH = 256;
 /** This many stored days are too many for one transaction, since punches wait behind it. */
-export const DAYS_PER_STEP = 1000;
+export const DAYS_PER_STEP = 400;
 const PEOPLE_PER_STEP = 64;
 
 type Placement = Pick<Row<'punches'>, 'type' | 'workDate' | 'merged'>;
