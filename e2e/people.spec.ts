@@ -74,6 +74,28 @@ test('HR records that a manager has left, and rehires them later', async ({
   await expect(page.getByText('5 Jan 2026 – 1 Mar 2027')).toBeVisible();
 });
 
+test('an import offers to add a branch that the list names', async ({
+  company,
+  page,
+  openOffice,
+}) => {
+  await openOffice(company.hr, 'employees/import');
+  await page
+    .locator('input[type=file]')
+    .setInputFiles(
+      csvFile(['Nama;Tgl Masuk', 'Outlet Padang', 'Joko;15/1/2026']),
+    );
+  await press(page, 'Add Outlet Padang');
+  await dialog(page).getByLabel('Latitude').pressSequentially('-0.9471');
+  await dialog(page).getByLabel('Longitude').fill('100.4172');
+  await press(dialog(page), 'Save');
+  await press(page, 'Save all');
+  await expect(page.getByText('1 added, 0 updated')).toBeVisible();
+  expect((await company.hr.call(companyCalls.branches)).items[1]).toMatchObject(
+    { name: 'Outlet Padang', lat: -0.9471 },
+  );
+});
+
 test('an import asks once for what the list lacks, and what an unknown column is', async ({
   company,
   page,

@@ -144,6 +144,8 @@ export const Employee = z.object({
   status: EmployeeStatus,
   /** Inactive, with the last working date over. */
   left: z.boolean(),
+  /** The first day back of a leaver who has been rehired. Their access begins then. */
+  returnsOn: DateText.nullable(),
   /** Whether a password has been set. */
   activated: z.boolean(),
   companyName: z.string(),
@@ -155,6 +157,8 @@ export type Employee = z.output<typeof Employee>;
 export const Activation = z.object({
   activationCode: z.string(),
   activationExpiresAt: InstantText,
+  /** Only where the code waits for a rehire's first day back. */
+  activationStartsAt: InstantText.optional(),
 });
 export type Activation = z.output<typeof Activation>;
 
@@ -196,6 +200,13 @@ export const peopleRefusals = refusals({
     wording: [
       '{{name}} left on {{date}}. Rehire them, or mend the last working date.',
       '{{name}} sudah keluar pada {{date}}. Pekerjakan kembali, atau perbaiki tanggal keluarnya.',
+    ],
+  },
+  not_back_yet: {
+    code: 'has_left',
+    wording: [
+      '{{name}} is rehired from {{date}}. Change the join date, or take the rehire back.',
+      '{{name}} dipekerjakan kembali mulai {{date}}. Ubah tanggal masuknya, atau batalkan penerimaannya.',
     ],
   },
   own_reset: {

@@ -118,6 +118,7 @@ describe("a clerk's list", () => {
         await send(LIST.replace('CABANG BOGOR', heading), { joinDate }),
       ).toMatchObject({
         needs: ['branchId'],
+        unknownBranches: [heading],
         errors: [{ row: 6, message: expect.stringContaining(heading) }],
       });
     }
@@ -151,6 +152,40 @@ describe("a clerk's list", () => {
     expect(
       (await staff()).filter(person => person.managerName === 'Zul'),
     ).toHaveLength(300);
+  });
+
+  test('is saved whole or not at all while someone is added by hand with a number from its end', async () => {
+    const { send, staff, add } = await clerk();
+    const rows = Array.from({ length: 400 }, (_, n) => `Kru ${n},${n + 1}`);
+    let ended = false;
+    const saving = send(['Nama,NIP', ...rows].join('\n')).finally(
+      () => (ended = true),
+    );
+    while (!ended && (await staff()).length === 0);
+    await expect(add({ employeeNumber: '400' })).rejects.toThrow(/409/);
+    expect((await saving).created).toBe(400);
+  });
+
+  test('sets the leave of a sole HR user, also when it gives them a colleague', async () => {
+    const { hr, send, leaveLeft } = await clerk();
+    await send('Nama,Peran,Sisa Cuti\nHana HR,,5\nIka,HRD,');
+    expect(await leaveLeft(hr)).toBe(5);
+  });
+
+  test('is checked against planned managers before anything is saved', async () => {
+    const { hr, send, add } = await clerk();
+    const ani = await add({ fullName: 'Ani', role: 'approver' });
+    const budi = await add({ fullName: 'Budi', role: 'approver' });
+    await hr.call(peopleCalls.update, {
+      params: { id: ani.id },
+      body: { managerId: budi.id, from: '2027-04-01' },
+    });
+    expect((await send('Nama,Atasan\nBudi,Ani')).errors).toMatchObject([
+      { column: 'Atasan' },
+    ]);
+    expect((await send('Nama,Peran\nBudi,Karyawan')).errors).toMatchObject([
+      { column: 'Peran' },
+    ]);
   });
 
   test('cannot set the leave of the HR user who imports it, beside a colleague', async () => {

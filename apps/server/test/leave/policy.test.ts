@@ -98,6 +98,17 @@ test('no annual leave is dated within the waiting time', async () => {
   ]);
 });
 
+test('prorated days are earned while waiting, and can be carried', async () => {
+  const { balance } = await under(
+    { waitingMonths: 3, prorate: true, carryOverDays: 6 },
+    { joinDate: '2027-10-20' },
+  );
+  expect([await balance(2027), await balance(2028)]).toMatchObject([
+    { entitled: 3, usableFrom: '2028-01-20' },
+    { entitled: 15 },
+  ]);
+});
+
 describe('carrying 6 days until 31 March', () => {
   const CARRY = { carryOverDays: 6, carryOverUntil: '03-31' };
 
@@ -138,6 +149,15 @@ describe('carrying 6 days until 31 March', () => {
     });
     await travelTo('2028-04-01');
     expect(await balance(2028)).toMatchObject({ used: 4, remaining: 12 });
+  });
+
+  test('begins with the first year that the company counts, or that HR has adjusted', async () => {
+    const { hr, sari, balance } = await under({ carryOverDays: 6 });
+    expect((await balance(2027)).entitled).toBe(12);
+    await hr.call(balanceCalls.adjust, {
+      body: { employeeId: sari.id, year: 2026, days: -8, reason: 'Taken' },
+    });
+    expect((await balance(2027)).entitled).toBe(16);
   });
 
   test('does not let a day be spent in December and again in January', async () => {

@@ -4,11 +4,13 @@ import {
   approvalCalls,
   companyCalls,
   employmentCalls,
+  importCalls,
   leavingCalls,
   monthCalls,
   noticeCalls,
   peopleCalls,
   requestCalls,
+  rosterCalls,
   setupCalls,
   summaryCalls,
 } from '@attendance/contract';
@@ -356,6 +358,54 @@ describe('recording a leaving', () => {
     ]);
   });
 
+  test('moves the handover with the last date, and drops it when they stay', async () => {
+    const { hr, add } = await newCompany(server);
+    const [leaver, heir] = [
+      await add({ role: 'approver' }),
+      await add({ role: 'approver' }),
+    ];
+    const sari = await add({ managerId: leaver.id });
+    const planned = async () =>
+      (await hr.call(employmentCalls.planned, about(sari))).items;
+    const record = (lastDate, { id }) =>
+      hr.call(
+        leavingCalls.record,
+        about(leaver, { lastDate, successorId: id }),
+      );
+
+    await record('2027-03-10', heir);
+    await change(hr, leaver, { leaveDate: '2027-03-31' });
+    expect(await planned()).toMatchObject([
+      { from: '2027-04-01', managerId: heir.id },
+    ]);
+    await record('2027-03-19', hr);
+    expect(await planned()).toMatchObject([
+      { from: '2027-03-20', managerId: hr.id },
+    ]);
+    await change(hr, leaver, { leaveDate: null });
+    expect(await planned()).toEqual([]);
+  });
+
+  test('answers once a team too large for one step is handed over', async () => {
+    const { hr, add, branch } = await newCompany(server);
+    const leaver = await add({ fullName: 'Zul', role: 'approver' });
+    const rows = Array.from({ length: 40 }, (_, index) => `Kru ${index},Zul`);
+    await hr.call(importCalls.employees, {
+      query: { branchId: branch.id, joinDate: '2027-03-01' },
+      files: { file: Buffer.from(['Nama,Atasan', ...rows].join('\n')) },
+    });
+    await hr.call(
+      leavingCalls.record,
+      about(leaver, { lastDate: '2027-02-26', successorId: hr.id }),
+    );
+    const { items } = await hr.call(peopleCalls.list, {
+      query: { search: 'kru' },
+    });
+    expect(items.map(({ managerId }) => managerId)).toEqual(
+      rows.map(() => hr.id),
+    );
+  });
+
   test('can keep an API key working under whoever records it', async () => {
     const { hr, hire } = await newCompany(server);
     const leaver = await hire({ role: 'hr' });
@@ -403,6 +453,58 @@ describe('a rehire', () => {
       earlierPeriods: [],
       left: true,
     });
+  });
+
+  test('from a later date gives no access until then, and its code waits', async () => {
+    const { hr, hire } = await newCompany(server);
+    const leaver = await hire({ role: 'hr', leaveDate: '2027-03-02' });
+    await leaver.call(apiKeyCalls.create, { body: { name: 'Payroll' } });
+    setTime('2027-03-04 09:00');
+    const rehire = async from =>
+      (await hr.try(employmentCalls.rehire, about(leaver, { from }))).body;
+    const back = await rehire('2027-04-05');
+    expect(back).toMatchObject({
+      status: 'inactive',
+      left: true,
+      returnsOn: '2027-04-05',
+    });
+    expect((await rehire('2027-04-05')).activationCode).toBe(
+      back.activationCode,
+    );
+    expect((await rehire('2027-04-12')).detail).toBe('not_back_yet');
+    expect((await change(hr, leaver, { status: 'active' })).body.detail).toBe(
+      'not_back_yet',
+    );
+    expect((await change(hr, hr, { leaveDate: '2027-03-31' })).body.code).toBe(
+      'last_hr',
+    );
+    expect((await hr.call(apiKeyCalls.list)).items).toEqual([]);
+
+    const activate = () => leaver.activate(back.email, back.activationCode);
+    setTime('2027-04-04 23:58');
+    await expect(activate()).rejects.toThrow(/no_account/);
+    setTime('2027-04-05 00:01');
+    expect((await activate()).employee).toMatchObject({
+      status: 'active',
+      left: false,
+      returnsOn: null,
+    });
+  });
+
+  test('can clock in on the eve of a first shift that begins at midnight', async () => {
+    const { hr, hire } = await newCompany(server);
+    const { id: defaultShiftId } = await hr.call(rosterCalls.createShift, {
+      body: { name: 'Third', start: '00:00', end: '08:00', graceMin: 0 },
+    });
+    const guard = await hire({ leaveDate: '2027-03-01' });
+    setTime('2027-03-03 09:00');
+    const back = await hr.call(
+      employmentCalls.rehire,
+      about(guard, { from: '2027-03-09', defaultShiftId }),
+    );
+    setTime('2027-03-08 23:45');
+    await guard.activate(back.email, back.activationCode);
+    expect((await guard.clock('in')).workDate).toBe('2027-03-09');
   });
 
   test('ends the period of someone who was only deactivated on that day', async () => {

@@ -38,6 +38,13 @@ test.each([
   expect((await change(hr, hr, body)).status).toBe(200);
 });
 
+test('an HR user cannot raise their allowance while stepping down', async () => {
+  const { hr, add } = await newCompany(server);
+  await add({ role: 'hr' });
+  const body = { annualLeaveDays: 30, role: 'approver' };
+  expect((await change(hr, hr, body)).body.detail).toBe('own_record');
+});
+
 test('the numbers 7 and 007 cannot both be given', async () => {
   const { hr, add } = await newCompany(server);
   const budi = await add({ fullName: 'Budi', employeeNumber: '7' });

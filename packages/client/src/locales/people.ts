@@ -233,6 +233,8 @@ export const people = {
       '{{name}} sudah keluar. Pekerjakan kembali lewat back office.',
     ],
     left: ['Left', 'Sudah keluar'],
+    leavesOn: ['Leaves {{date}}', 'Keluar {{date}}'],
+    returnsOn: ['Back on {{date}}', 'Kembali {{date}}'],
     workWeekHint: [
       "With none chosen, the company's applies",
       'Jika kosong, mengikuti hari kerja perusahaan',

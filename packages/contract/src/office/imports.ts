@@ -57,6 +57,8 @@ export const ImportFaults = z.object({
   errors: z.array(CellRemark),
   needs: z.array(z.enum(['branchId', 'joinDate'])),
   columns: z.array(ImportColumn),
+  /** The first few branches that the file names and the company does not have. */
+  unknownBranches: z.array(z.string()),
 });
 export type ImportFaults = z.output<typeof ImportFaults>;
 
@@ -105,7 +107,7 @@ export const EmployeeImport = z.object({
   updated: z.number(),
   rows: z.array(ImportedRow),
   warnings: z.array(CellRemark),
-  columns: z.array(ImportColumn),
+  ...ImportFaults.pick({ columns: true, unknownBranches: true }).shape,
   /** Headings that name nothing that we keep. */
   ignoredColumns: z.array(z.string()),
 });
@@ -116,8 +118,8 @@ export const importRefusals = refusals({
     status: 409,
     code: 'conflict',
     wording: [
-      'Someone was added while this file was being saved. Import it again.',
-      'Ada karyawan yang ditambahkan saat berkas ini disimpan. Impor sekali lagi.',
+      'The staff, a branch or a month changed while this file was being checked. Import it again.',
+      'Data karyawan, cabang, atau periode berubah saat berkas ini diperiksa. Impor sekali lagi.',
     ],
   },
   /** It comes with the fields of `ImportFaults`. */

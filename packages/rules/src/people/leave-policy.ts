@@ -66,16 +66,23 @@ export function waitsUntil(
   return end && date < end ? end : undefined;
 }
 
-/** A joining month counts in full, and leaving takes nothing away. */
-function monthsEarned(account: LeaveAccount, year: number): number {
+/**
+ * Prorated leave is earned month by month, also while waiting: a joining month counts in full, and leaving takes
+ * nothing away. Otherwise a year's leave comes whole, once the waiting time is over.
+ */
+function monthsEarned({ policy, person }: LeaveAccount, year: number): number {
   const range = yearRange(year);
-  const periods = periodsOf(account.person).filter(
-    ({ from, to }) =>
-      to >= range.from &&
-      monthsLater(from, account.policy.waitingMonths) <=
-        (to < range.to ? to : range.to),
+  const periods = periodsOf(person).filter(
+    ({ from, to }) => from <= range.to && to >= range.from,
   );
-  if (!account.policy.prorate) return periods.length > 0 ? 12 : 0;
+  if (!policy.prorate) {
+    const usable = periods.some(
+      ({ from, to }) =>
+        monthsLater(from, policy.waitingMonths) <=
+        (to < range.to ? to : range.to),
+    );
+    return usable ? 12 : 0;
+  }
   return Array.from({ length: 12 }, (_, index) => year * 12 + index).filter(
     month =>
       periods.some(

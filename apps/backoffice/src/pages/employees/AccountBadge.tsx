@@ -11,16 +11,19 @@ const TONES = {
 } as const;
 
 export function AccountBadge({
-  employee: { status, activated, left, leaveDate },
+  employee: { status, activated, left, leaveDate, returnsOn },
 }: {
   employee: Employee;
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  if (status === 'active' && leaveDate) {
+  const date = returnsOn ?? (status === 'active' && leaveDate);
+  if (date) {
     return (
       <StatusBadge tone="info">
-        {t('office.employees.leavesOn', { date: format.date(leaveDate) })}
+        {t(`people.employees.${returnsOn ? 'returnsOn' : 'leavesOn'}`, {
+          date: format.date(date),
+        })}
       </StatusBadge>
     );
   }

@@ -50,18 +50,20 @@ export function EmployeeActions({
       update.mutateAsync({ params, body: { status: 'active' } }),
   };
   const active = employee.status === 'active';
+  const dueBack = employee.returnsOn !== null;
   const colleague = employee.id !== me.id;
   const possible: Record<Action, boolean> = {
-    resetAccess: active && colleague,
+    resetAccess: (active || dueBack) && colleague,
     resetFace: active,
-    undoRehire: employee.earlierPeriods.length > 0 && !employee.left,
+    undoRehire:
+      dueBack || (employee.earlierPeriods.length > 0 && !employee.left),
     deactivate: active && colleague,
     reactivate: !active && !employee.left,
   };
   const offered = (Object.keys(possible) as Action[]).filter(
     name => possible[name],
   );
-  const turn = employee.left ? 'rehire' : 'leaving';
+  const turn = employee.left && !dueBack ? 'rehire' : 'leaving';
   const close = (): void => setDialog(undefined);
   return (
     <>

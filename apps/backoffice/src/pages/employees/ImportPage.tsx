@@ -16,7 +16,11 @@ import {
   useFormat,
 } from '../../kit';
 import { ImportDone } from './ImportDone';
-import { ImportQuestions, type Answers } from './ImportQuestions';
+import {
+  ImportQuestions,
+  UnknownBranches,
+  type Answers,
+} from './ImportQuestions';
 import { ImportPreview, RemarkTable } from './ImportTables';
 
 /** A file with what the server last said of it, which stays on show while it is asked again. */
@@ -116,6 +120,10 @@ export default function ImportPage(): ReactNode {
             </>
           }
         >
+          <UnknownBranches
+            names={(outcome ?? faults)?.unknownBranches ?? []}
+            onAdded={() => read(reading.file, reading.answers)}
+          />
           <ImportQuestions
             needs={faults?.needs ?? []}
             columns={(outcome ?? faults)?.columns ?? []}

@@ -4,11 +4,13 @@ import {
   type ImportColumn,
   type ImportFaults,
 } from '@attendance/contract';
-import { Button, SimpleGrid } from '@mantine/core';
+import { Button, Group, SimpleGrid, Text } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
+import { Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchPicker, Choice, DateInput } from '../../kit';
+import { BranchDialog } from '../company/BranchDialog';
 
 /** What HR has said about a file, beyond what is in it. */
 export interface Answers {
@@ -23,6 +25,44 @@ interface Props {
   columns: ImportColumn[];
   answers: Answers;
   onAnswer(answers: Answers): void;
+}
+
+/** Adds them without leaving the preview. A branch needs its position, so none is made from its name alone. */
+export function UnknownBranches({
+  names,
+  onAdded,
+}: {
+  names: string[];
+  onAdded(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState<string>();
+  if (names.length === 0) return null;
+  return (
+    <Group gap="xs">
+      <Text size="sm">{t('office.import.unknownBranches')}</Text>
+      {names.map(name => (
+        <Button
+          key={name}
+          variant="default"
+          size="xs"
+          leftSection={<Plus size={14} />}
+          onClick={() => setAdding(name)}
+        >
+          {t('office.import.addBranch', { name })}
+        </Button>
+      ))}
+      {adding && (
+        <BranchDialog
+          name={adding}
+          onClose={() => {
+            setAdding(undefined);
+            onAdded();
+          }}
+        />
+      )}
+    </Group>
+  );
 }
 
 export function ImportQuestions({

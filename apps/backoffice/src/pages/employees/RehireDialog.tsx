@@ -59,6 +59,7 @@ export function RehireDialog({
         form={form}
         name="from"
         label={t('office.rehire.from')}
+        description={t('office.rehire.fromHint')}
         data-autofocus
       />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>

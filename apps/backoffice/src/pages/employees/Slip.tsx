@@ -51,6 +51,12 @@ export function Slip({ slip }: { slip: ActivationSlip }): ReactNode {
         <dd className={classes.code}>
           {slip.activationCode.replace(/^\d{4}/, '$& ')}
         </dd>
+        {slip.activationStartsAt && (
+          <>
+            <dt>{t('office.slips.from')}</dt>
+            <dd>{format.instant(slip.activationStartsAt)}</dd>
+          </>
+        )}
       </dl>
       <p>
         {t('office.slips.steps', {

@@ -75,7 +75,11 @@ export async function loadLeaveBook(
       policy,
       person,
       adjustments,
-      firstYear: yearOf(company.startsOn),
+      // By adjusting an earlier year, HR puts it on record.
+      firstYear: Math.min(
+        yearOf(company.startsOn),
+        ...adjustments.map(({ year }) => year),
+      ),
     },
     adjustments,
     requests,

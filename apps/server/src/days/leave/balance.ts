@@ -21,8 +21,6 @@ import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
 import { loadLeaveBook, type LeaveBook } from './balance-book';
 
-export { leaveTaken } from './balance-book';
-
 function entry(
   kind: StatementEntry['kind'],
   days: number,

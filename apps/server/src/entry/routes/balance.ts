@@ -32,6 +32,7 @@ export function balanceRoutes(app: FastifyInstance): void {
     const { companyId } = caller;
     const { id = '', employeeId, year } = body;
     return db.write({ companyId, employeeIds: [employeeId] }, async tx => {
+      await assertMay(tx, caller, 'leave.adjust', { id: employeeId });
       if (!isRepeat(await adjustmentWithId(tx, id), employeeId))
         return adjustBalance(tx, caller, body, now);
       void reply.code(200);

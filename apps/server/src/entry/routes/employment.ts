@@ -1,12 +1,12 @@
 import { employmentCalls, leavingCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
-import { companyScope } from '../../organisation/accounts/callers';
 import { loadPerson } from '../../organisation/people/person';
 import { readEmployee } from '../../organisation/people/views';
 import { plannedFor, replan } from '../../workflows/people/editing';
 import { effectOf } from '../../workflows/people/effect';
 import { leavingBriefing, recordLeaving } from '../../workflows/people/leaving';
 import { rehire, undoRehire } from '../../workflows/people/rehire';
+import { changeStaff } from '../../workflows/people/staff-lock';
 import { route } from '../http/route';
 
 export function employmentRoutes(app: FastifyInstance): void {
@@ -23,13 +23,11 @@ export function employmentRoutes(app: FastifyInstance): void {
   });
 
   route(app, employmentCalls.replacePlanned, ({ caller, params, body, now }) =>
-    db.write(companyScope(caller), tx => replan(tx, caller, params, body, now)),
+    changeStaff(db, caller, tx => replan(tx, caller, params, body, now)),
   );
 
   route(app, employmentCalls.cancelPlanned, ({ caller, params, now }) =>
-    db.write(companyScope(caller), tx =>
-      replan(tx, caller, params, undefined, now),
-    ),
+    changeStaff(db, caller, tx => replan(tx, caller, params, undefined, now)),
   );
 
   route(app, leavingCalls.briefing, ({ caller, params, query, now }) =>
@@ -37,14 +35,14 @@ export function employmentRoutes(app: FastifyInstance): void {
   );
 
   route(app, leavingCalls.record, ({ caller, params: { id }, body, now }) =>
-    db.write(companyScope(caller), async tx => {
+    changeStaff(db, caller, async tx => {
       await recordLeaving(tx, caller, id, body, now);
       return readEmployee(tx, caller.companyId, id);
     }),
   );
 
   route(app, employmentCalls.rehire, ({ caller, params: { id }, body, now }) =>
-    db.write(companyScope(caller), async tx => {
+    changeStaff(db, caller, async tx => {
       const activation = await rehire(tx, caller, id, body, now);
       return {
         ...(await readEmployee(tx, caller.companyId, id)),
@@ -54,8 +52,6 @@ export function employmentRoutes(app: FastifyInstance): void {
   );
 
   route(app, employmentCalls.undoRehire, ({ caller, params, now }) =>
-    db.write(companyScope(caller), tx =>
-      undoRehire(tx, caller, params.id, now),
-    ),
+    changeStaff(db, caller, tx => undoRehire(tx, caller, params.id, now)),
   );
 }

@@ -1,9 +1,10 @@
 import { peopleCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
-import { companyScope, ownScope } from '../../organisation/accounts/callers';
+import { ownScope } from '../../organisation/accounts/callers';
 import { loadCompany } from '../../organisation/company/company';
 import { mapPage } from '../../platform/database/paging';
 import { HR, publish } from '../../organisation/events/publish';
+import { changeStaff } from '../../workflows/people/staff-lock';
 import { route } from '../http/route';
 import { employmentRoutes } from './employment';
 import { withNormalPhone } from '../../organisation/people/phone-numbers';
@@ -12,6 +13,7 @@ import {
   updateEmployee,
 } from '../../organisation/people/queries';
 import { changeEmployee, resetAccessFor } from '../../workflows/people/editing';
+import { handOverReports } from '../../workflows/people/handover';
 import { hireEmployee } from '../../workflows/people/service';
 import { readEmployee, toEmployee } from '../../organisation/people/views';
 
@@ -41,7 +43,7 @@ export function peopleRoutes(app: FastifyInstance): void {
   );
 
   route(app, peopleCalls.create, ({ caller, body, now, reply }) =>
-    db.write(companyScope(caller), async tx => {
+    changeStaff(db, caller, async tx => {
       const { id, activation, created } = await hireEmployee(
         tx,
         caller,
@@ -57,16 +59,22 @@ export function peopleRoutes(app: FastifyInstance): void {
   );
 
   route(app, peopleCalls.update, ({ caller, params: { id }, body, now }) =>
-    db.write(companyScope(caller), async tx => {
-      await changeEmployee(tx, caller, id, withNormalPhone(body), now);
+    changeStaff(db, caller, async tx => {
+      const changed = await changeEmployee(
+        tx,
+        caller,
+        id,
+        withNormalPhone(body),
+        now,
+      );
+      if (changed.before.leaveDate !== changed.after.leaveDate)
+        await handOverReports(tx, caller, changed, undefined, now);
       return readEmployee(tx, caller.companyId, id);
     }),
   );
 
   route(app, peopleCalls.resetAccess, ({ caller, params, now }) =>
-    db.write(companyScope(caller), tx =>
-      resetAccessFor(tx, caller, params.id, now),
-    ),
+    changeStaff(db, caller, tx => resetAccessFor(tx, caller, params.id, now)),
   );
 
   employmentRoutes(app);

@@ -10,10 +10,7 @@ import type { Db } from '../../platform/database/database';
 import { notify, publish, watchersOf } from '../../organisation/events/publish';
 import { Refusal } from '../../platform/refusal';
 import { loadPerson } from '../../organisation/people/person';
-import {
-  type User,
-  assertMay,
-} from '../../organisation/permissions/permissions';
+import type { User } from '../../organisation/permissions/permissions';
 import { insertAdjustments } from '../../days/leave/balance-queries';
 import { balanceOf } from '../../days/leave/balance';
 
@@ -26,7 +23,6 @@ export async function adjustBalance(
   const { companyId } = hr;
   const { id = randomUUID(), employeeId, year, days, reason } = fields;
   const owner = await loadPerson(tx, companyId, employeeId);
-  await assertMay(tx, hr, 'leave.adjust', owner.person);
   const own = hr.id === employeeId;
   await insertAdjustments(tx, [
     {

@@ -19,9 +19,9 @@ export function newActivationCode(): string {
 }
 
 /** A code that only the holder of `secret` can know, and that is the same each time it is asked for. */
-export function repeatableCode(secret: string, employeeId: string): string {
+export function repeatableCode(secret: string, occasion: string): string {
   const bytes = createHmac('sha256', secret)
-    .update(`activation ${employeeId}`)
+    .update(`activation ${occasion}`)
     .digest();
   return asCode(bytes.readUIntBE(0, 6) % CODES);
 }

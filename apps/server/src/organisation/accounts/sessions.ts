@@ -1,5 +1,5 @@
 import type { Activation } from '@attendance/contract';
-import { DAY, toIso } from '@attendance/rules';
+import { DAY, toIso, type Instant } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import { publish } from '../events/publish';
 import { orNotFound } from '../../platform/refusal';
@@ -83,12 +83,14 @@ export function codeDigest(employeeId: string, code: string): string {
 /** Someone who is to get an activation code: a random one, unless it is given. */
 export type CodeHolder = PersonRef & { code?: string };
 
-/** Gives each person a new activation code, in place of any password or earlier code. */
+/** Gives each person a new activation code, in place of any password or earlier code. Its life counts from `usableAt`. */
 export async function issueCodes(
   tx: Db,
   holders: readonly CodeHolder[],
+  usableAt: Instant = 0,
 ): Promise<Activation[]> {
-  const codeExpiresAt = Date.now() + CODE_LIFE;
+  const now = Date.now();
+  const codeExpiresAt = Math.max(now, usableAt) + CODE_LIFE;
   const issued = holders.map(holder => ({
     ...holder,
     code: holder.code ?? newActivationCode(),
@@ -106,14 +108,16 @@ export async function issueCodes(
   return issued.map(({ code }) => ({
     activationCode: code,
     activationExpiresAt: toIso(codeExpiresAt),
+    ...(usableAt > now && { activationStartsAt: toIso(usableAt) }),
   }));
 }
 
 export async function resetAccess(
   tx: Db,
-  holder: PersonRef,
+  holder: CodeHolder,
+  usableAt?: Instant,
 ): Promise<Activation> {
   await endSessions(tx, holder);
   await forgetFailures(tx, holder.id);
-  return orNotFound((await issueCodes(tx, [holder]))[0]);
+  return orNotFound((await issueCodes(tx, [holder], usableAt))[0]);
 }

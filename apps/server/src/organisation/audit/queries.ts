@@ -1,4 +1,4 @@
-import type { AuditFilter, Page } from '@attendance/contract';
+import type { AuditAction, AuditFilter, Page } from '@attendance/contract';
 import type { Db } from '../../platform/database/database';
 import { readPage } from '../../platform/database/paging';
 import {
@@ -50,6 +50,34 @@ export function auditPage(
   if (actorId) query = query.where('actorId', '=', actorId);
   if (actions) query = query.where('action', 'in', actions);
   return readPage(query.selectAll(), ['id'], 'desc', paging);
+}
+
+export async function lastAuditId(db: Db, companyId: string): Promise<number> {
+  const last = await db
+    .selectFrom('auditLog')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.id ?? 0;
+}
+
+export async function isLoggedAfter(
+  db: Db,
+  companyId: string,
+  id: number,
+  actions: AuditAction[],
+): Promise<boolean> {
+  const entry = await db
+    .selectFrom('auditLog')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '>', id)
+    .where('action', 'in', actions)
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
 }
 
 /** The names of those of the ids that are in a table. */

@@ -6,6 +6,7 @@ import {
   type History,
   type Instant,
   type JobTerms,
+  type LocalDate,
 } from '@attendance/rules';
 import { loadCompany, type Company } from '../company/company';
 import type { Db } from '../../platform/database/database';
@@ -95,15 +96,28 @@ export interface PersonInCompany {
   person: Person;
 }
 
-/** Whether someone is without access because their last working date is over. */
-export function hasLeft(
-  company: Company,
-  { status, leaveDate, branchId }: Person,
+/** Whether someone has been rehired from a date that is still to come. */
+export function isDueBack(person: Person, today: LocalDate): boolean {
+  return person.earlierPeriods.length > 0 && today < person.joinDate;
+}
+
+/** Whether plans must reckon with someone: they have access, or are due back. */
+export function isOnStaff(person: Person, today: LocalDate): boolean {
+  return person.status === 'active' || isDueBack(person, today);
+}
+
+/** For someone who is without access because a last working date is over: that date, and their first day back. */
+export function departureOf(
+  { company, person }: PersonInCompany,
   now: Instant,
-): boolean {
-  return (
-    status === 'inactive' &&
-    leaveDate !== null &&
-    leaveDate < dateAt(now, company.zoneOf(branchId))
-  );
+): { leftOn: LocalDate; returnsOn: LocalDate | null } | undefined {
+  if (person.status === 'active') return undefined;
+  const today = dateAt(now, company.zoneOf(person.branchId));
+  const returnsOn = isDueBack(person, today) ? person.joinDate : null;
+  const leftOn = returnsOn
+    ? person.earlierPeriods.at(-1)?.to
+    : person.leaveDate;
+  return leftOn && (returnsOn || leftOn < today)
+    ? { leftOn, returnsOn }
+    : undefined;
 }

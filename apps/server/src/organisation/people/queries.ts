@@ -201,7 +201,7 @@ export function holderOfNumber(
     .executeTakeFirst();
 }
 
-/** The active people who report to a manager today, and some more who are waiting for a change. */
+/** The people who report to a manager today, and some more who are waiting for a change. */
 export function possibleReports(
   db: Db,
   manager: PersonRef,
@@ -214,7 +214,6 @@ export function possibleReports(
     )
     .where(contains('terms', manager.id))
     .where(ofCompany('employees', manager.companyId))
-    .where('status', '=', 'active')
     .orderBy('nameKey')
     .execute();
 }

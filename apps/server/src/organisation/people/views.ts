@@ -3,7 +3,7 @@ import { loadCompany, type Company } from '../company/company';
 import type { Db } from '../../platform/database/database';
 import { orNotFound } from '../../platform/refusal';
 import { presentTerms } from './dated-terms';
-import { hasLeft, toPerson } from './person';
+import { departureOf, toPerson } from './person';
 import { findEmployee, type EmployeeViewRow } from './queries';
 
 export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
@@ -20,12 +20,14 @@ export function toEmployee(company: Company, row: EmployeeViewRow): Employee {
   const person = toPerson(row);
   const now = Date.now();
   const { defaultShiftId, workWeek } = presentTerms(company, person, now).terms;
+  const departure = departureOf({ company, person }, now);
   return {
     ...fields,
     extraBranchIds: person.extraBranchIds,
     fieldWorker: person.fieldWorker,
     earlierPeriods: person.earlierPeriods,
-    left: hasLeft(company, person, now),
+    left: departure !== undefined,
+    returnsOn: departure?.returnsOn ?? null,
     branchName: company.branches.get(row.branchId ?? '')?.name ?? null,
     timeZone: company.zoneOf(row.branchId),
     defaultShiftId,

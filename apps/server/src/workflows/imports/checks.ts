@@ -1,6 +1,17 @@
 import { peopleRefusals } from '@attendance/contract';
-import { pinKey, type Instant } from '@attendance/rules';
-import { toPerson } from '../../organisation/people/person';
+import {
+  approves,
+  pinKey,
+  plannedChanges,
+  type Dated,
+  type Instant,
+  type LocalDate,
+} from '@attendance/rules';
+import {
+  isDueBack,
+  isOnStaff,
+  toPerson,
+} from '../../organisation/people/person';
 import { takenEmails } from '../../organisation/people/queries';
 import {
   assertMay,
@@ -19,19 +30,51 @@ import type { Remarks } from './remarks';
 
 type Check = (entry: Entry) => void;
 
-/** Everyone who would be above themselves. Each person is visited once, however long the chain. */
-function inLoops(members: Map<string, Member>): Set<string> {
+type PlannedManager = Dated<Pick<Member, 'id' | 'managerId'>>;
+
+/** The managers that people are to have on later dates, soonest first. */
+function plannedManagers(
+  { staff, members }: Plan,
+  today: LocalDate,
+): PlannedManager[] {
+  return staff
+    .filter(({ changesAt }) => changesAt !== null)
+    .map(toPerson)
+    .filter(person => isOnStaff(person, today))
+    .flatMap(person => {
+      const { id, terms, joinDate } = person;
+      const back = { from: joinDate, managerId: members.get(id)?.managerId };
+      return [
+        ...(isDueBack(person, today) ? [back] : []),
+        ...plannedChanges(terms, today),
+      ]
+        .filter(({ managerId }) => managerId !== undefined)
+        .map(({ from, managerId }) => ({ id, from, managerId }));
+    })
+    .sort((a, b) => a.from.localeCompare(b.from));
+}
+
+/** Everyone who would be above themselves, today or once a plan begins. Each date visits a person once, however long the chain. */
+function inLoops(members: Member[], plans: PlannedManager[]): Set<string> {
   const looped = new Set<string>();
-  const visited = new Set<string>();
-  for (const start of members.keys()) {
-    const path: string[] = [];
-    let id: string | null | undefined = start;
-    for (; id && !visited.has(id); id = members.get(id)?.managerId) {
-      visited.add(id);
-      path.push(id);
+  const managers = new Map<string, Member['managerId']>();
+  for (const movers of [
+    members,
+    ...groupBy(plans, ({ from }) => from).values(),
+  ]) {
+    for (const { id, managerId } of movers) managers.set(id, managerId);
+    const visited = new Set<string>();
+    for (const start of movers) {
+      const path: string[] = [];
+      let id: Member['managerId'] = start.id;
+      for (; id && !visited.has(id); id = managers.get(id)) {
+        visited.add(id);
+        path.push(id);
+      }
+      const rejoins = id ? path.indexOf(id) : -1;
+      if (rejoins >= 0)
+        for (const each of path.slice(rejoins)) looped.add(each);
     }
-    const rejoins = id ? path.indexOf(id) : -1;
-    if (rejoins >= 0) for (const each of path.slice(rejoins)) looped.add(each);
   }
   return looped;
 }
@@ -59,12 +102,14 @@ function numbersAreFree({ staff }: Plan, remarks: Remarks): Check {
 }
 
 /** The rules on managers and HR, judged on the company as the whole file would leave it. */
-function organisationHolds({ members }: Plan, remarks: Remarks): Check {
-  const looped = inLoops(members);
+function organisationHolds(plan: Plan, remarks: Remarks, now: Instant): Check {
+  const { company, members } = plan;
+  const plans = plannedManagers(plan, company.today(now));
+  const looped = inLoops([...members.values()], plans);
   const active = [...members.values()].filter(
     ({ status }) => status === 'active',
   );
-  const teams = groupBy(active, member => member.managerId);
+  const teams = groupBy([...active, ...plans], member => member.managerId);
   const hrRemains = active.some(
     ({ role, leaveDate }) => role === 'hr' && !leaveDate,
   );
@@ -73,7 +118,7 @@ function organisationHolds({ members }: Plan, remarks: Remarks): Check {
     const name = manager?.fullName ?? '';
     if (manager && looped.has(id)) {
       remarks.error(row, 'managerId', peopleRefusals.manager_loop.wording);
-    } else if (manager?.role === 'employee') {
+    } else if (manager && !approves(manager)) {
       remarks.error(row, 'managerId', faults.manager_role, { name });
     } else if (manager?.status === 'inactive' && manager.leaveDate) {
       remarks.error(row, 'managerId', peopleRefusals.manager_left.wording, {

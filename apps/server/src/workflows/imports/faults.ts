@@ -63,6 +63,10 @@ export const faults = {
     'No branch is named "{{value}}". Add it under Branches, or mend the name.',
     'Tidak ada cabang bernama "{{value}}". Tambahkan di menu Cabang, atau perbaiki namanya.',
   ],
+  branch_stands_in: [
+    'No branch is named "{{value}}", so the new people under it get the branch that you chose for all.',
+    'Tidak ada cabang bernama "{{value}}", jadi karyawan baru di bawahnya masuk ke cabang yang Anda pilih.',
+  ],
   unknown_shift: [
     'No shift is named "{{value}}". Create it under Shifts, or mend the name.',
     'Tidak ada shift bernama "{{value}}". Buat di menu Shift, atau perbaiki namanya.',

@@ -1,4 +1,4 @@
-import { pinKey } from '@attendance/rules';
+import { approves, pinKey } from '@attendance/rules';
 import { groupBy } from '../../platform/database/prepared';
 import { headerKey } from '../../platform/spreadsheets/header';
 import { faults } from './faults';
@@ -35,7 +35,7 @@ export async function linkManagers(
       [];
     const likelier: ((member: Member) => boolean)[] = [
       ({ id, status }) => status === 'active' && id !== report.id,
-      ({ role }) => !hasRoles || role !== 'employee',
+      member => !hasRoles || approves(member),
       ({ branchId }) => branchId === report.branchId,
     ];
     return likelier.reduce(
@@ -57,7 +57,7 @@ export async function linkManagers(
     if (manager.id === member.managerId) return;
     member.managerId = changes.managerId = manager.id;
     const own = entryOf.get(manager.id);
-    if (own && !hasRoles && manager.role === 'employee') {
+    if (own && !hasRoles && !approves(manager)) {
       manager.role = own.changes.role = 'approver';
       remarks.warn(own.row, 'managerId', faults.made_approver, {
         name: manager.fullName ?? '',

@@ -93,13 +93,11 @@ function completer(
       const given = (whole[field] = options[field]);
       if (!given) remarks.needs.add(field);
       if (field === 'branchId' && section) {
-        if (isNews(section))
-          remarks[given ? 'warn' : 'error'](
-            section.row,
-            field,
-            faults.unknown_branch,
-            { value: section.heading },
-          );
+        if (!isNews(section)) continue;
+        const { row, heading: value } = section;
+        remarks.lacksBranch(value);
+        if (given) remarks.warn(row, field, faults.branch_stands_in, { value });
+        else remarks.error(row, field, faults.unknown_branch, { value });
       } else if (!given) {
         const row = field in table.columns ? number : table.header.number;
         if (isNews(field + row)) remarks.error(row, field, faults.not_given);

@@ -23,18 +23,6 @@ export async function allEmployees(
   }
 }
 
-export async function countEmployees(
-  db: Db,
-  companyId: string,
-): Promise<number> {
-  const { count } = await db
-    .selectFrom('employees')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('companyId', '=', companyId)
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 type Unactivated = Pick<
   Row<'employees'>,
   'id' | 'companyId' | 'fullName' | 'email' | 'employeeNumber'

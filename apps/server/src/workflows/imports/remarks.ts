@@ -10,7 +10,10 @@ import {
 } from '@attendance/contract';
 import type { Language } from '@attendance/rules';
 import { Refusal } from '../../platform/refusal';
+import { headerKey } from '../../platform/spreadsheets/header';
 import { COLUMNS, type Field } from './columns';
+
+const BRANCHES_NAMED = 12;
 
 /** Collects everything that is wrong with a file, so that HR can mend it in one go. */
 export class Remarks {
@@ -19,8 +22,17 @@ export class Remarks {
   columns: ImportColumn[] = [];
   private readonly errors: CellRemark[] = [];
   private errorCount = 0;
+  private readonly branchNames = new Map<string, string>();
 
   constructor(readonly language: Language) {}
+
+  get unknownBranches(): string[] {
+    return [...this.branchNames.values()].slice(0, BRANCHES_NAMED);
+  }
+
+  lacksBranch(name: string): void {
+    this.branchNames.set(headerKey(name), name);
+  }
 
   error(
     row: number,
@@ -52,7 +64,12 @@ export class Remarks {
     return new Refusal(
       importRefusals.import_errors,
       { count: this.errorCount },
-      { errors, needs: [...this.needs], columns: this.columns },
+      {
+        errors,
+        needs: [...this.needs],
+        columns: this.columns,
+        unknownBranches: this.unknownBranches,
+      },
     );
   }
 

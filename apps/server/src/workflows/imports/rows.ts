@@ -76,6 +76,8 @@ export async function readRows(
       const cell = cellAt(row, table.columns[field]);
       const reading = readCell(field, cell, text);
       if ('fault' in reading) {
+        if (reading.fault === faults.unknown_branch)
+          remarks.lacksBranch(text.slice(0, 200));
         remarks.error(number, field, reading.fault, {
           value: text.slice(0, 60),
           ...reading.values,

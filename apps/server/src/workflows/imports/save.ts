@@ -1,24 +1,41 @@
-import { importRefusals, type Activation } from '@attendance/contract';
+import {
+  importRefusals,
+  type Activation,
+  type AuditAction,
+} from '@attendance/contract';
 import { spanOf, yearOf, type Instant } from '@attendance/rules';
 import { balanceOf } from '../../days/leave/balance';
 import { adjustBalance } from '../../features/requests/adjustments';
 import { reconsiderHeldScans } from '../../features/terminals/reconsider';
 import { audit } from '../../organisation/audit/audit';
+import { isLoggedAfter } from '../../organisation/audit/queries';
 import { loadCompany } from '../../organisation/company/company';
 import { loadPerson } from '../../organisation/people/person';
 import { takenEmails, updateEmployee } from '../../organisation/people/queries';
 import type { User } from '../../organisation/permissions/permissions';
 import type { Database, Db } from '../../platform/database/database';
-import { chunksOf } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
 import { defineTask, runTask } from '../../platform/tasks/tasks';
 import { applyChanges, type EmployeeUpdate } from '../people/changes';
 import { addEmployees, auditHires, type NewEmployee } from '../people/service';
 import type { Plan } from './plan';
-import { countEmployees } from './queries';
 
-const HIRES_PER_STEP = 128;
-const CHANGES_PER_STEP = 16;
+/** A step has room for this many new people. A change or a balance takes the room of several. */
+const STEP_ROOM = 128;
+const CHANGE_COST = 8;
+
+/** What can make a file that has been checked wrong. */
+const OVERTAKING: AuditAction[] = [
+  'employee.create',
+  'employee.change',
+  'employee.cancel_plan',
+  'employee.leave',
+  'employee.rehire',
+  'employee.undo_rehire',
+  'branch.change',
+  'shift.change',
+  'month.close',
+];
 
 interface LeaveLeft {
   id: string;
@@ -28,11 +45,11 @@ interface LeaveLeft {
 interface Step {
   user: User;
   file: string;
-  /** In the first step: how many people the company had when the file was checked. */
-  staff?: number;
-  hires?: NewEmployee[];
-  updates?: EmployeeUpdate[];
-  balances?: LeaveLeft[];
+  /** In the first step: the audit log's last entry when the file was checked. */
+  checkedAfter?: number;
+  hires: NewEmployee[];
+  updates: EmployeeUpdate[];
+  balances: LeaveLeft[];
   /** In the last step. */
   totals?: { created: number; updated: number };
 }
@@ -59,31 +76,21 @@ async function setLeaveLeft(
   await updateEmployee(tx, owner.person, { importedLeaveLeft: left });
 }
 
+/** Once the first step has run, other changes to the staff wait for the last. */
 export const employeeImportTask = defineTask(
   'employee-import',
   async (tx, step: Step, companyId) => {
-    const {
-      user,
-      file,
-      staff,
-      hires = [],
-      updates = [],
-      balances = [],
-      totals,
-    } = step;
+    const { user, file, checkedAfter, hires, updates, balances, totals } = step;
     const now = Date.now();
-    // A second click on Save checks the same file against a staff that does not have its people yet.
     const overtaken =
-      staff !== undefined && staff !== (await countEmployees(tx, companyId));
-    if (
-      overtaken ||
-      (
-        await takenEmails(
-          tx,
-          hires.map(({ email }) => email),
-        )
-      ).size > 0
-    )
+      checkedAfter !== undefined &&
+      (await isLoggedAfter(tx, companyId, checkedAfter, OVERTAKING));
+    // Another company on this server does not wait, and shares its login names.
+    const taken = await takenEmails(
+      tx,
+      hires.map(({ email }) => email),
+    );
+    if (overtaken || taken.size > 0)
       throw new Refusal(importRefusals.staff_changed);
 
     const company = await loadCompany(tx, companyId);
@@ -100,55 +107,44 @@ export const employeeImportTask = defineTask(
   },
 );
 
-/** Whoever steps down or leaves does so last, once their successors are in place, so that no step is refused. */
-function updatesIn({ entries }: Plan): EmployeeUpdate[] {
-  const first: EmployeeUpdate[] = [];
-  const last: EmployeeUpdate[] = [];
-  for (const { id, before, changes } of entries) {
-    if (!before) continue;
-    const { role, leaveDate, ...rest } = changes;
-    const stepsDown =
-      before.role !== 'employee' && role !== 'hr' && (role ?? leaveDate);
-    const change = stepsDown ? rest : changes;
-    if (Object.keys(change).length > 0) first.push({ id, change });
-    if (stepsDown) last.push({ id, change: { role, leaveDate } });
-  }
-  return [...first, ...last];
-}
-
 /** Saves a plan that has no errors, and gives the new people's activation codes by their ids. */
 export async function savePlan(
   db: Database,
   { id: userId, companyId, role }: User,
-  plan: Plan,
-  file: string,
+  { entries }: Plan,
+  { file, checkedAfter }: Pick<Step, 'file' | 'checkedAfter'>,
 ): Promise<Map<string, Activation | undefined>> {
-  const hires = plan.entries
-    .filter(({ before }) => !before)
-    .map(
-      ({ id, changes }) =>
-        ({ id, role: 'employee', ...changes }) as NewEmployee,
-    );
-  const updates = updatesIn(plan);
-  const balances = plan.entries.flatMap(({ id, leaveLeft: days }) =>
-    days === undefined ? [] : { id, days },
-  );
-  const totals = {
-    created: hires.length,
-    updated: new Set(updates.map(({ id }) => id)).size,
-  };
-  const parts = [
-    ...chunksOf(hires, HIRES_PER_STEP).map(chunk => ({ hires: chunk })),
-    ...chunksOf(updates, CHANGES_PER_STEP).map(chunk => ({ updates: chunk })),
-    ...chunksOf(balances, CHANGES_PER_STEP).map(chunk => ({ balances: chunk })),
-    { totals },
-  ];
-  const steps = parts.map((part, index): Step => ({
-    ...part,
-    user: { id: userId, companyId, role },
+  const user = { id: userId, companyId, role };
+  const newStep = (): Step => ({
+    user,
     file,
-    staff: index === 0 ? plan.staff.length : undefined,
-  }));
+    hires: [],
+    updates: [],
+    balances: [],
+  });
+  let step: Step = { ...newStep(), checkedAfter };
+  let room = STEP_ROOM;
+  const steps = [step];
+  function stepFor(cost: number): Step {
+    if (room < cost) {
+      steps.push((step = newStep()));
+      room = STEP_ROOM;
+    }
+    room -= cost;
+    return step;
+  }
+
+  const hires = entries.filter(({ before }) => !before);
+  const updates = entries.filter(
+    ({ before, changes }) => before && Object.keys(changes).length > 0,
+  );
+  for (const { id, changes } of hires)
+    stepFor(1).hires.push({ id, role: 'employee', ...changes } as NewEmployee);
+  for (const { id, changes: change } of updates)
+    stepFor(CHANGE_COST).updates.push({ id, change });
+  for (const { id, leaveLeft: days } of entries)
+    if (days !== undefined) stepFor(CHANGE_COST).balances.push({ id, days });
+  step.totals = { created: hires.length, updated: updates.length };
   return new Map(
     (await runTask(db, employeeImportTask, companyId, steps)).flat(),
   );

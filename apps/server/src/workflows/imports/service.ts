@@ -6,6 +6,7 @@ import {
   type ImportOptions,
 } from '@attendance/contract';
 import type { Instant, Language, LocalDate } from '@attendance/rules';
+import { lastAuditId } from '../../organisation/audit/queries';
 import { loadCompany } from '../../organisation/company/company';
 import type { User } from '../../organisation/permissions/permissions';
 import type { Database } from '../../platform/database/database';
@@ -65,14 +66,15 @@ export async function importEmployees(
   options: ImportOptions & { language: Language; now: Instant },
 ): Promise<EmployeeImport> {
   const { preview = false, branchId, language, now } = options;
+  const sheets = await readSheets(file.bytes, MAX_IMPORT_ROWS + SPARE_ROWS);
+  await untilTasksEnd(db, user.companyId);
+  const checkedAfter = await lastAuditId(db.read, user.companyId);
   const company = await loadCompany(db.read, user.companyId);
   assertReferencesExist(company, { branchId });
   const remarks = new Remarks(language);
-  const sheets = await readSheets(file.bytes, MAX_IMPORT_ROWS + SPARE_ROWS);
   const table = findEmployeeTable(sheets, remarks, options.columns);
   const rows = await readRows(table, lookupsOf(company, now), remarks);
 
-  await untilTasksEnd(db, company.id);
   const plan = await planImport(
     db.read,
     company,
@@ -84,7 +86,9 @@ export async function importEmployees(
   await checkPlan(db.read, user, plan, remarks, now);
   remarks.refuseIfAny();
 
-  const codes = preview ? undefined : await savePlan(db, user, plan, file.name);
+  const codes = preview
+    ? undefined
+    : await savePlan(db, user, plan, { file: file.name, checkedAfter });
   const today = company.today(now);
   const imported = await inTurns(plan.entries, entry =>
     toImportedRow(plan, entry, today, codes?.get(entry.id)),
@@ -97,6 +101,7 @@ export async function importEmployees(
     rows: imported,
     warnings: remarks.warnings.toSorted((a, b) => a.row - b.row),
     columns: remarks.columns,
+    unknownBranches: remarks.unknownBranches,
     ignoredColumns: table.ignoredColumns,
   };
 }

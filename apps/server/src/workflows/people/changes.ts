@@ -1,4 +1,4 @@
-import { peopleRefusals, type AuditAction } from '@attendance/contract';
+import type { AuditAction } from '@attendance/contract';
 import {
   pinKey,
   termsChanges,
@@ -18,15 +18,13 @@ import { presentTerms } from '../../organisation/people/dated-terms';
 import { toPerson, type Person } from '../../organisation/people/person';
 import {
   employeeRows,
-  hasLastingHr,
   updateEmployee,
   type EmployeeRow,
 } from '../../organisation/people/queries';
 import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
-import { Refusal, orNotFound } from '../../platform/refusal';
+import { orNotFound } from '../../platform/refusal';
 import { bit } from '../../platform/schema/columns';
-import { assertManagesNobody } from './checks';
 import { redate, type PersonChange } from './dating';
 import { countedIn } from './effect';
 import {
@@ -136,25 +134,7 @@ async function store(
   return { before, after, rescheduledFrom, firstChanged: dates.sort()[0] };
 }
 
-async function assertStillGoverned(
-  tx: Db,
-  company: Company,
-  applied: Applied[],
-  now: Instant,
-): Promise<void> {
-  const hr = applied.filter(({ before }) => before.role === 'hr');
-  if (
-    anyDiffers(hr, 'role', 'status', 'leaveDate') &&
-    !(await hasLastingHr(tx, company.id))
-  )
-    throw new Refusal(peopleRefusals.last_hr);
-  for (const { before, after } of applied) {
-    if (before.role !== 'employee' && after.role === 'employee')
-      await assertManagesNobody(tx, after, company.today(now));
-  }
-}
-
-/** Stores and logs changes whose references have been checked, then brings sessions, chains and days in line, once for all of them. */
+/** Stores and logs changes that have been checked, then brings sessions, chains and days in line, once for all of them. */
 export async function applyChanges(
   tx: Db,
   author: Author,
@@ -175,7 +155,6 @@ export async function applyChanges(
       ...trailOf(row, one, update, presentTerms(company, before, now).today),
     );
   }
-  await assertStillGoverned(tx, company, applied, now);
   await followStanding(tx, company, applied, now);
   for (const [from, group] of groupBy(applied, each => each.firstChanged)) {
     const people = group.map(each => each.after);

@@ -1,5 +1,6 @@
 import { peopleRefusals, type EmployeeFields } from '@attendance/contract';
 import {
+  approves,
   pinKey,
   plannedChanges,
   termsChanges,
@@ -14,15 +15,18 @@ import {
   type User,
 } from '../../organisation/permissions/permissions';
 import {
+  isOnStaff,
   loadPeople,
   toPerson,
   type Person,
 } from '../../organisation/people/person';
 import {
+  hasLastingHr,
   possibleReports,
   holderOfEmail,
   holderOfNumber,
 } from '../../organisation/people/queries';
+import { anyDiffers, type Changed } from './standing';
 
 export function assertReferencesExist(
   company: Company,
@@ -77,7 +81,7 @@ async function assertMayManage(
       'No such employee',
       'Karyawan tidak ditemukan',
     ]);
-  if (manager.role === 'employee')
+  if (!approves(manager))
     throw new Refusal(peopleRefusals.manager_role, {}, field);
   const { fullName: name, leaveDate: date } = manager;
   if (date && date < from)
@@ -111,36 +115,54 @@ export async function assertNoLoop(
   }
 }
 
-/** Who reports to a manager on a date or is to later, each with the dates from which they do. */
-export async function reportsFrom(
-  db: Db,
-  manager: Person,
+/** The dates from which someone reports to a manager, on `date` or later. */
+export function reportingDates(
+  { terms }: Person,
+  managerId: string,
   date: LocalDate,
-): Promise<{ person: Person; dates: LocalDate[] }[]> {
-  return (await possibleReports(db, manager))
-    .map(toPerson)
-    .map(person => ({
-      person,
-      dates: [
-        { ...valueOn(person.terms, date), from: date },
-        ...plannedChanges(person.terms, date),
-      ]
-        .filter(({ managerId }) => managerId === manager.id)
-        .map(({ from }) => from),
-    }))
-    .filter(({ dates }) => dates.length > 0);
+): LocalDate[] {
+  return [
+    { ...valueOn(terms, date), from: date },
+    ...plannedChanges(terms, date),
+  ]
+    .filter(term => term.managerId === managerId)
+    .map(({ from }) => from);
 }
 
-export async function assertManagesNobody(
+/** Those who report to a manager, or are to. */
+export async function reportsOf(
   db: Db,
-  person: Person,
+  manager: Person,
+  today: LocalDate,
+): Promise<Person[]> {
+  return (await possibleReports(db, manager))
+    .map(toPerson)
+    .filter(
+      person =>
+        isOnStaff(person, today) &&
+        reportingDates(person, manager.id, today).length > 0,
+    );
+}
+
+/** Refuses a stored change that has left the company without HR, or a team under a plain employee. */
+export async function assertStillGoverned(
+  db: Db,
+  changed: Changed,
   today: LocalDate,
 ): Promise<void> {
-  const { length: reports } = await reportsFrom(db, person, today);
+  const { before, after } = changed;
+  if (
+    before.role === 'hr' &&
+    anyDiffers([changed], 'role', 'status', 'leaveDate') &&
+    !(await hasLastingHr(db, after.companyId))
+  )
+    throw new Refusal(peopleRefusals.last_hr);
+  if (!approves(before) || approves(after)) return;
+  const { length: reports } = await reportsOf(db, after, today);
   if (reports > 0) {
     throw new Refusal(
       peopleRefusals.has_reports,
-      { name: person.fullName, reports },
+      { name: after.fullName, reports },
       { field: 'role' },
     );
   }

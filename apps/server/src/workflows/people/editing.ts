@@ -19,31 +19,35 @@ import { audit } from '../../organisation/audit/audit';
 import { notify } from '../../organisation/events/publish';
 import { presentTerms } from '../../organisation/people/dated-terms';
 import {
-  hasLeft,
+  departureOf,
   loadPeople,
   loadPerson,
-  type Person,
   type PersonInCompany,
 } from '../../organisation/people/person';
 import type { User } from '../../organisation/permissions/permissions';
 import type { Db } from '../../platform/database/database';
 import { Refusal, orNotFound } from '../../platform/refusal';
 import { applyChanges, mayFreeScans } from './changes';
-import type { PersonChange } from './dating';
-import { assertMayChange, assertNoLoop, checkEmployee } from './checks';
+import { redate, type PersonChange } from './dating';
+import { returnInstant, type Changed } from './standing';
+import {
+  assertMayChange,
+  assertNoLoop,
+  assertStillGoverned,
+  checkEmployee,
+} from './checks';
 
-function assertNotLeft(
-  { company, person }: PersonInCompany,
-  now: Instant,
-): void {
-  if (hasLeft(company, person, now))
-    throw new Refusal(peopleRefusals.has_left, {
-      name: person.fullName,
-      date: person.leaveDate ?? '',
-    });
+export function assertNotLeft(owner: PersonInCompany, now: Instant): void {
+  const departure = departureOf(owner, now);
+  if (!departure) return;
+  const { leftOn, returnsOn } = departure;
+  throw new Refusal(peopleRefusals[returnsOn ? 'not_back_yet' : 'has_left'], {
+    name: owner.person.fullName,
+    date: returnsOn ?? leftOn,
+  });
 }
 
-/** Checks and stores one person's change, and gives them as they then are. */
+/** Checks and stores one person's change. */
 export async function changeEmployee(
   tx: Db,
   user: User,
@@ -51,7 +55,7 @@ export async function changeEmployee(
   change: PersonChange,
   now: Instant,
   action?: AuditAction,
-): Promise<Person> {
+): Promise<Changed> {
   const { person: before, company } = await loadPerson(tx, user.companyId, id);
   const { today } = presentTerms(company, before, now);
   const from = change.from ?? today;
@@ -62,19 +66,27 @@ export async function changeEmployee(
   const news = Object.entries(change).filter(
     ([key, value]) => value !== old[key],
   );
-  // While they were away, their manager may have been demoted and their branch closed.
+  // While they were away, their manager may have been demoted, their branch closed or their shift retired.
   const returns = before.status === 'inactive' && change.status === 'active';
   const {
     managerId = before.managerId,
     branchId = before.branchId ?? undefined,
+    defaultShiftId = valueOn(before.terms, from).defaultShiftId,
   } = change;
   await checkEmployee(
     tx,
     company,
     id,
-    { ...Object.fromEntries(news), ...(returns && { managerId, branchId }) },
+    {
+      ...Object.fromEntries(news),
+      ...(returns && { managerId, branchId, defaultShiftId }),
+    },
     from,
   );
+  await assertMayChange(tx, user, before, {
+    ...change,
+    terms: redate(company, before, change, now).person.terms,
+  });
 
   const applied = await applyChanges(
     tx,
@@ -84,7 +96,7 @@ export async function changeEmployee(
     now,
   );
   const { after, rescheduledFrom } = orNotFound(applied[0]);
-  await assertMayChange(tx, user, before, after);
+  await assertStillGoverned(tx, { before, after }, today);
   await assertNoLoop(tx, after, today);
   if (returns && change.leaveDate === undefined)
     assertNotLeft({ company, person: after }, now);
@@ -97,7 +109,7 @@ export async function changeEmployee(
       link: { to: 'schedule', id: date },
     });
   }
-  return after;
+  return { before, after };
 }
 
 export async function plannedFor(
@@ -148,9 +160,9 @@ export async function resetAccessFor(
 ): Promise<Activation> {
   if (id === user.id) throw new Refusal(peopleRefusals.own_reset);
   const owner = await loadPerson(tx, user.companyId, id);
-  assertNotLeft(owner, now);
+  if (!departureOf(owner, now)?.returnsOn) assertNotLeft(owner, now);
   await audit(tx, user, 'employee.reset_access', id, {
     name: owner.person.fullName,
   });
-  return resetAccess(tx, owner.person);
+  return resetAccess(tx, owner.person, returnInstant(owner));
 }

@@ -1,14 +1,8 @@
+import type { LeavingBriefing, LeavingFields } from '@attendance/contract';
 import {
-  peopleRefusals,
-  type LeavingBriefing,
-  type LeavingFields,
-} from '@attendance/contract';
-import {
-  addDays,
   leaveYear,
   plannedChanges,
   spanOf,
-  valueOn,
   yearOf,
   type Instant,
   type LocalDate,
@@ -26,25 +20,11 @@ import {
 } from '../../organisation/people/person';
 import type { User } from '../../organisation/permissions/permissions';
 import type { Db } from '../../platform/database/database';
-import { Refusal } from '../../platform/refusal';
 import { listApiKeys, revokeApiKey, takeOverApiKey } from '../months/api-keys';
-import { applyChanges } from './changes';
-import { assertNoLoop, checkEmployee, reportsFrom } from './checks';
 import { redate } from './dating';
 import { changeEmployee } from './editing';
 import { countedIn } from './effect';
-
-/** The day after the last date, or today if that has passed. */
-function handoverDate(
-  { company, person }: PersonInCompany,
-  lastDate: LocalDate,
-  now: Instant,
-): LocalDate {
-  return spanOf([
-    addDays(lastDate, 1),
-    presentTerms(company, person, now).today,
-  ]).to;
-}
+import { handOverReports, planHandover } from './handover';
 
 async function leaveLeftOn(
   db: Db,
@@ -76,46 +56,15 @@ export async function leavingBriefing(
     { leaveDate: lastDate },
     now,
   );
-  const reports = await reportsFrom(
-    db,
-    person,
-    handoverDate(owner, lastDate, now),
-  );
+  const changed = { before: owner.person, after: person };
+  const handovers = await planHandover(db, company, changed, null, now);
   return {
     dropped: await countedIn(db, owner, moved, now),
-    reports: reports.map(report => report.person.fullName),
+    reports: handovers.map(({ report }) => report.fullName),
     requests: await requestsAtLeaving(db, user, person, lastDate, now),
     leaveLeft: await leaveLeftOn(db, { company, person }, lastDate),
     apiKeys: await listApiKeys(db, company.id, id),
   };
-}
-
-async function handOverReports(
-  tx: Db,
-  user: User,
-  owner: PersonInCompany,
-  { lastDate, successorId = null }: LeavingFields,
-  now: Instant,
-): Promise<void> {
-  const { company, person: leaver } = owner;
-  const date = handoverDate(owner, lastDate, now);
-  const reports = await reportsFrom(tx, leaver, date);
-  if (reports.length === 0) return;
-  if (successorId === leaver.id)
-    throw new Refusal(
-      peopleRefusals.manager_left,
-      { name: leaver.fullName, date: lastDate },
-      { field: 'successorId' },
-    );
-  await checkEmployee(tx, company, leaver.id, { managerId: successorId }, date);
-  const updates = reports.flatMap(({ person: { id }, dates }) => {
-    // A successor from within the team moves up under the leaver's own manager.
-    const managerId =
-      id === successorId ? valueOn(leaver.terms, date).managerId : successorId;
-    return dates.map(from => ({ id, change: { managerId, from } }));
-  });
-  for (const { after } of await applyChanges(tx, user, company, updates, now))
-    await assertNoLoop(tx, after, date);
 }
 
 export async function recordLeaving(
@@ -125,13 +74,13 @@ export async function recordLeaving(
   fields: LeavingFields,
   now: Instant,
 ): Promise<void> {
-  const { lastDate, cancelPending } = fields;
+  const { lastDate, cancelPending, successorId = null } = fields;
   const { company, person: before } = await loadPerson(tx, user.companyId, id);
   const { today } = presentTerms(company, before, now);
   const unplan = plannedChanges(before.terms, spanOf([today, lastDate]).to).map(
     ({ from }) => from,
   );
-  const person = await changeEmployee(
+  const changed = await changeEmployee(
     tx,
     user,
     id,
@@ -139,7 +88,8 @@ export async function recordLeaving(
     now,
     'employee.leave',
   );
-  await handOverReports(tx, user, { company, person }, fields, now);
+  const person = changed.after;
+  await handOverReports(tx, user, changed, successorId, now);
   await endRequestsAfter(tx, user, person, lastDate, now, { cancelPending });
   if (fields.removePins)
     await removeLeaversPins(tx, user, person, lastDate, now);

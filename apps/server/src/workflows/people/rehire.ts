@@ -5,44 +5,52 @@ import {
 } from '@attendance/contract';
 import {
   addDays,
+  approves,
+  plannedChanges,
   termsChanges,
   type Instant,
   type LocalDate,
 } from '@attendance/rules';
+import type { Caller } from '../../organisation/accounts/callers';
+import { findAccount } from '../../organisation/accounts/queries';
+import { repeatableCode } from '../../organisation/accounts/secrets';
 import { resetAccess } from '../../organisation/accounts/sessions';
-import { presentTerms } from '../../organisation/people/dated-terms';
 import {
+  departureOf,
   loadPeople,
   loadPerson,
   type Person,
+  type PersonInCompany,
 } from '../../organisation/people/person';
 import type { User } from '../../organisation/permissions/permissions';
 import type { Db } from '../../platform/database/database';
 import { Refusal, invalid } from '../../platform/refusal';
-import { changeEmployee } from './editing';
+import { listApiKeys, revokeApiKey } from '../months/api-keys';
+import { assertNotLeft, changeEmployee } from './editing';
+import { returnInstant } from './standing';
 
 /** Where a period ended. Someone who was only deactivated left on that day. */
-function endOfPeriod(person: Person, today: LocalDate): LocalDate | undefined {
-  const { leaveDate, joinDate, status, terms } = person;
-  if (leaveDate && leaveDate < today) return leaveDate;
-  if (status === 'active') return undefined;
+function endOfPeriod(owner: PersonInCompany, now: Instant): LocalDate {
+  const departure = departureOf(owner, now);
+  if (departure?.returnsOn) assertNotLeft(owner, now);
+  if (departure) return departure.leftOn;
+  const { fullName: name, joinDate, status, terms } = owner.person;
+  if (status === 'active')
+    throw new Refusal(employmentRefusals.not_left, { name });
   const stopped =
     termsChanges(terms).findLast(({ active }) => active === false)?.from ?? '';
   return stopped > joinDate ? addDays(stopped, -1) : joinDate;
 }
 
-/** Starts a new period. The earlier ones keep their days, and the gap counts for nothing. */
-export async function rehire(
+async function startPeriod(
   tx: Db,
   user: User,
-  id: string,
+  owner: PersonInCompany,
   fields: RehireFields,
   now: Instant,
-): Promise<Activation> {
-  const { company, person } = await loadPerson(tx, user.companyId, id);
-  const to = endOfPeriod(person, presentTerms(company, person, now).today);
-  if (!to)
-    throw new Refusal(employmentRefusals.not_left, { name: person.fullName });
+): Promise<Person> {
+  const { company, person } = owner;
+  const to = endOfPeriod(owner, now);
   if (fields.from <= to)
     throw invalid('from', [
       'Must be after the last working date',
@@ -52,7 +60,7 @@ export async function rehire(
   const [manager] = await loadPeople(tx, company.id, [person.managerId ?? '']);
   const stillManages =
     manager &&
-    manager.role !== 'employee' &&
+    approves(manager) &&
     (manager.leaveDate ?? fields.from) >= fields.from;
   const change = {
     managerId: stillManages ? manager.id : null,
@@ -62,8 +70,37 @@ export async function rehire(
     leaveDate: null,
     earlierPeriods: [...person.earlierPeriods, { from: person.joinDate, to }],
   };
-  await changeEmployee(tx, user, id, change, now, 'employee.rehire');
-  return resetAccess(tx, person);
+  // Keys that stopped when they left must not wake with them.
+  for (const key of await listApiKeys(tx, company.id, person.id))
+    await revokeApiKey(tx, user, key.id, now);
+  return (
+    await changeEmployee(tx, user, person.id, change, now, 'employee.rehire')
+  ).after;
+}
+
+/** Starts a new period. The earlier ones keep their days, and the gap counts for nothing. A repeat gives the same code. */
+export async function rehire(
+  tx: Db,
+  caller: Caller,
+  id: string,
+  fields: RehireFields,
+  now: Instant,
+): Promise<Activation> {
+  const owner = await loadPerson(tx, caller.companyId, id);
+  const isRepeat =
+    owner.person.earlierPeriods.length > 0 &&
+    owner.person.joinDate === fields.from &&
+    owner.person.leaveDate === null &&
+    !(await findAccount(tx, 'id', id))?.passwordHash;
+  const person = isRepeat
+    ? owner.person
+    : await startPeriod(tx, caller, owner, fields, now);
+  const code = repeatableCode(caller.secret, `${id} ${fields.from}`);
+  return resetAccess(
+    tx,
+    { ...person, code },
+    returnInstant({ ...owner, person }),
+  );
 }
 
 export async function undoRehire(
@@ -82,6 +119,7 @@ export async function undoRehire(
     joinDate: period.from,
     leaveDate: period.to,
     earlierPeriods: person.earlierPeriods.slice(0, -1),
+    unplan: plannedChanges(person.terms, period.to).map(({ from }) => from),
   };
   await changeEmployee(tx, user, id, change, now, 'employee.undo_rehire');
 }

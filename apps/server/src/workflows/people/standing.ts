@@ -1,11 +1,15 @@
 import {
   DAY,
+  HOUR,
   addDays,
   dayOn,
   instantAt,
   latestValue,
+  spanOf,
   valueOn,
   type Instant,
+  type LocalDate,
+  type Timeline,
 } from '@attendance/rules';
 import { loadLedger, timelineOf } from '../../days/ledger';
 import { rerouteWaiting } from '../../features/requests/routing';
@@ -14,7 +18,11 @@ import { endSessions } from '../../organisation/accounts/sessions';
 import { loadCompany, type Company } from '../../organisation/company/company';
 import { HR, publish } from '../../organisation/events/publish';
 import { presentTerms } from '../../organisation/people/dated-terms';
-import { loadPeople, type Person } from '../../organisation/people/person';
+import {
+  loadPeople,
+  type Person,
+  type PersonInCompany,
+} from '../../organisation/people/person';
 import {
   peopleDue,
   updateEmployee,
@@ -24,6 +32,9 @@ import {
 import { hasSoleHr } from '../../organisation/permissions/permissions';
 import type { Database, Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
+
+/** As long before midnight as the next day's window can open. */
+const EVE = 4 * HOUR;
 
 /** The columns that hold today's values, so that no reader has to work them out from dates. */
 type Standing = Pick<
@@ -36,22 +47,50 @@ export interface Changed {
   after: Person;
 }
 
+async function timelineOn(
+  db: Db,
+  { company, person }: PersonInCompany,
+  date: LocalDate,
+  now: Instant,
+): Promise<Timeline> {
+  return timelineOf(await loadLedger(db, company, person, spanOf([date])), now);
+}
+
+/** When a rehire's first day back begins. Someone new has never lost access, and need not wait. */
+export function returnInstant({ company, person }: PersonInCompany): Instant {
+  const { joinDate, earlierPeriods, terms } = person;
+  const zone = company.zoneOf(valueOn(terms, joinDate).branchId);
+  return earlierPeriods.length > 0 ? instantAt(joinDate, '00:00', zone) : 0;
+}
+
+/** The start of the first day back, or of its shift's window if that is sooner. The roster is only asked on the eve. */
+async function accessStart(
+  db: Db,
+  owner: PersonInCompany,
+  now: Instant,
+): Promise<Instant> {
+  const midnight = returnInstant(owner);
+  if (now >= midnight) return midnight;
+  if (now < midnight - EVE) return midnight - EVE;
+  const { joinDate } = owner.person;
+  const window = (await timelineOn(db, owner, joinDate, now)).windowOn(
+    joinDate,
+  );
+  return Math.min(midnight, window?.opens ?? midnight);
+}
+
 /** The end of the last working date or, once that has come, of the work that began on it. */
 async function accessEnd(
   db: Db,
-  company: Company,
-  person: Person,
+  owner: PersonInCompany,
   now: Instant,
 ): Promise<Instant> {
-  const { leaveDate: date } = person;
+  const { leaveDate: date, terms } = owner.person;
   if (!date) return Infinity;
-  const zone = company.zoneOf(valueOn(person.terms, date).branchId);
+  const zone = owner.company.zoneOf(valueOn(terms, date).branchId);
   const midnight = instantAt(addDays(date, 1), '00:00', zone);
   if (now < midnight || now > midnight + 2 * DAY) return midnight;
-  const timeline = timelineOf(
-    await loadLedger(db, company, person, { from: date, to: date }),
-    now,
-  );
+  const timeline = await timelineOn(db, owner, date, now);
   const { status, changesAt } = dayOn(timeline, date);
   return Math.max(
     midnight,
@@ -67,11 +106,12 @@ export async function standingOf(
   now: Instant,
 ): Promise<Standing> {
   const { terms, until } = presentTerms(company, person, now);
-  const end = await accessEnd(db, company, person, now);
-  const changesAt = Math.min(until, now < end ? end : Infinity);
+  const start = await accessStart(db, { company, person }, now);
+  const end = await accessEnd(db, { company, person }, now);
+  const changesAt = Math.min(until, ...[start, end].filter(at => at > now));
+  const active = start <= now && now < end && latestValue(person.terms).active;
   return {
-    status:
-      now < end && latestValue(person.terms).active ? 'active' : 'inactive',
+    status: active ? 'active' : 'inactive',
     branchId: terms.branchId || null,
     managerId: terms.managerId,
     annualLeaveDays: terms.annualLeaveDays,

@@ -20,7 +20,6 @@ export const records = {
       'The new allowance is for all of {{year}}, and the years after it.',
       'Jatah baru berlaku untuk seluruh tahun {{year}} dan seterusnya.',
     ],
-    leavesOn: ['Leaves {{date}}', 'Keluar {{date}}'],
     earlierPeriods: ['Employed before', 'Masa kerja sebelumnya'],
     record: ['Record', 'Data'],
     history: ['History', 'Riwayat'],
@@ -120,6 +119,10 @@ export const records = {
       'Riwayat {{name}} tetap tersimpan. Masa berhentinya tidak dihitung, dan ia mendapat kode aktivasi baru.',
     ],
     from: ['First day back', 'Hari pertama kembali'],
+    fromHint: [
+      'Their access begins on this date',
+      'Aksesnya dimulai pada tanggal ini',
+    ],
   },
   slips: {
     title: ['Activation slips', 'Slip aktivasi'],
@@ -146,6 +149,7 @@ export const records = {
     ],
     print: ['Print', 'Cetak'],
     server: ['Server', 'Server'],
+    from: ['Works from', 'Berlaku mulai'],
     qr: [
       'QR code for the server and the login',
       'Kode QR untuk server dan nama login',
@@ -191,6 +195,11 @@ export const records = {
       'Join date for new people who have none',
       'Tanggal masuk untuk karyawan baru yang belum diisi',
     ],
+    unknownBranches: [
+      'The file names branches that you have not added yet.',
+      'Berkas menyebut cabang yang belum Anda tambahkan.',
+    ],
+    addBranch: ['Add {{name}}', 'Tambah {{name}}'],
     columns: ['What the columns are', 'Arti tiap kolom'],
     showColumns: ['Say what the columns are', 'Tentukan arti kolom'],
     notImported: ['Not imported', 'Tidak diimpor'],

@@ -8,6 +8,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Row, Section, confirm, type Glyph } from '../../../components';
+import { useDates } from '../../../hooks/useDates';
 import { useMe } from '../../../hooks/useMe';
 import { ActivationDialog } from './ActivationDialog';
 
@@ -18,6 +19,7 @@ export function AccountRows({
   employee: Employee;
 }): ReactElement {
   const { t } = useTranslation();
+  const dates = useDates();
   const params = { id: employee.id };
   const named = { name: employee.fullName };
   const face = useRead(faceCalls.readFor, { params }).data?.state;
@@ -27,6 +29,12 @@ export function AccountRows({
 
   const colleague = useMe().id !== employee.id;
 
+  if (employee.returnsOn) {
+    const date = dates.date(employee.returnsOn);
+    return (
+      <Banner tone="warn" message={t('people.employees.returnsOn', { date })} />
+    );
+  }
   if (employee.left)
     return (
       <Banner tone="warn" message={t('people.employees.leftHint', named)} />
