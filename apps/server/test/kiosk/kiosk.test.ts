@@ -259,6 +259,16 @@ describe('enrolment at a kiosk', () => {
     expect(await sari.call(faceCalls.read)).toMatchObject({ state: 'none' });
   });
 
+  it('is closed to a manager whose last date has passed', async () => {
+    const { tablet, hr, manager } = await atTheDoor();
+    await hr.call(peopleCalls.update, {
+      params: { id: manager.id },
+      body: { leaveDate: '2027-03-01' },
+    });
+    setTime('2027-03-03 08:00');
+    expect((await tablet.witness(manager)).status).toBe(403);
+  });
+
   it.each([
     ['hr', []],
     ['manager', ['enrolment_unconfirmed']],

@@ -8,6 +8,7 @@ import { loadCompany } from '../../organisation/company/company';
 import { orNotFound } from '../../platform/refusal';
 import { admitWitness, enrolWorker } from '../../workflows/kiosk/enrolment';
 import { challengeAt, punchAtKiosk } from '../../workflows/kiosk/punches';
+import { applyDueChanges } from '../../workflows/people/standing';
 import { route } from '../http/route';
 
 /** Timed from when the call had arrived whole, so that a slow upload cannot make a punch earlier. */
@@ -28,6 +29,7 @@ function pairedRoutes(app: FastifyInstance): void {
   app.addHook('onRequest', async request => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
     request.contact = await recogniseKiosk(db, token ?? '', request.ip);
+    await applyDueChanges(db);
   });
 
   route(app, kioskCalls.state, async call => {

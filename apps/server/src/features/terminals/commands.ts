@@ -276,11 +276,18 @@ export async function removeLeaversPins(
       now,
       dueAt,
     );
-    await audit(tx, actor, 'terminal.command', id, {
-      name,
-      kind,
-      pins: [spelling],
-    });
+    await audit(
+      tx,
+      actor,
+      'terminal.command',
+      id,
+      {
+        name,
+        kind,
+        pins: [spelling],
+      },
+      { employeeIds: [person.id] },
+    );
   }
   return pins.length;
 }
