@@ -163,6 +163,22 @@ describe('sick leave', () => {
     expect((await summary(employee)).overtimeHours).toBe(2);
   });
 
+  it('for half a day takes only the overtime on its own side of the shift', async () => {
+    const { employee, granted, summary } = await newTeam(server);
+    await granted(overtime('2027-03-02 07:00', '2027-03-02 08:00'));
+    await granted(overtime('2027-03-02 17:00', '2027-03-02 19:00'));
+    await granted(sick('2027-03-02', '2027-03-02', { halfDay: 'second' }));
+    expect((await summary(employee)).overtimeHours).toBe(1);
+  });
+
+  it('keeps its dates when HR undoes a withdrawal of the leave under it', async () => {
+    const { hr, employee, granted } = await newTeam(server);
+    const week = await granted(leave('2027-03-08', '2027-03-12'));
+    await granted(sick('2027-03-10'));
+    const undone = await tryRevoke(hr, await granted(withdrawal(week)));
+    expect([outcome(undone), await left(employee)]).toEqual([200, 8]);
+  });
+
   it('does not take overtime that was worked', async () => {
     const { employee, granted } = await newTeam(server);
     await granted(overtime('2027-03-02 06:00', '2027-03-02 08:00'));

@@ -245,6 +245,14 @@ describe("a manager's entry", () => {
       'Made needs your decision for 2 people: Overtime, 2 Mar 2027, 17:00–19:00 WIB',
     ]);
 
+    const later = await ask(manager, leave('2027-03-08'));
+    expect(
+      await hr.call(approvalCalls.inbox, { query: { oncePerEntry: true } }),
+    ).toMatchObject({
+      items: [{ entry: { id: fields.id } }, { id: later.id }],
+      total: 2,
+    });
+
     const params = { id: fields.id };
     const decideAll = decision =>
       hr.try(teamRequestCalls.decideEntry, { params, body: { decision } });
@@ -256,6 +264,28 @@ describe("a manager's entry", () => {
     expect(
       sheet.items.map(each => `${each.employeeName} ${each.status}`),
     ).toEqual(['Eka approved', 'Tono approved']);
+  });
+
+  it('is approved for the rest when one of its people no longer passes', async () => {
+    const { hr, manager, employee, add, change } = await newTeam(server);
+    const tono = await add({ managerId: manager.id });
+    const [kept, short] = await enter(
+      manager,
+      [employee, tono],
+      leave('2027-03-08'),
+    );
+    await change(tono, { annualLeaveDays: 0 });
+    expect(
+      await hr.call(teamRequestCalls.decideEntry, {
+        params: kept.entry,
+        body: { decision: 'approved' },
+      }),
+    ).toMatchObject({
+      decided: [kept.id],
+      refused: [{ id: short.id, code: 'balance' }],
+    });
+    expect((await balance(employee)).used).toBe(1);
+    expect(await inbox(hr)).toEqual([short.id]);
   });
 
   it('goes on through three levels, and to HR alone with one', async () => {

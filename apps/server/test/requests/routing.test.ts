@@ -66,6 +66,9 @@ describe('someone whose last working date has passed', () => {
     await nameDeputy(other, manager, '2027-03-01', '2027-03-31');
     await nameDeputy(manager, other, '2027-03-01', '2027-03-31');
     await change(manager, { leaveDate: '2027-03-02' });
+    await expect(
+      nameDeputy(other, manager, '2027-04-01', '2027-04-02'),
+    ).rejects.toThrow('cannot_deputise');
     const [own, theirs] = [
       await ask(employee, leave('2027-03-15')),
       await ask(report, leave('2027-03-15')),

@@ -14,6 +14,7 @@ import {
   read,
   tryAsk,
   tryDecide,
+  tryEnter,
   tryRevoke,
 } from './team';
 
@@ -64,6 +65,13 @@ describe('a swap', () => {
     );
     await tryRevoke(hr, request);
     expect(await shiftsOn()).toEqual(['Day', 'Night']);
+  });
+
+  it("cannot be entered to give one colleague's shift to several people", async () => {
+    const { hr, manager, employee, tono } = await newPair();
+    expect(outcome(await tryEnter(hr, [employee, manager], swap(tono)))).toBe(
+      'invalid',
+    );
   });
 
   it('exchanges both dates, and none between them', async () => {

@@ -10,14 +10,13 @@ import { useRead, useWrite } from '../hooks';
 import type { CallError, Input } from '../http';
 import { i18n } from '../i18n';
 
-const COUNT_ONLY = { query: { limit: 1 } };
-
 export function useInboxCount(): number | undefined {
-  return useRead(approvalCalls.inbox, COUNT_ONLY).data?.total;
+  const query = { limit: 1, oncePerEntry: true };
+  return useRead(approvalCalls.inbox, { query }).data?.total;
 }
 
 export function useOverdueCount(): number | undefined {
-  return useRead(approvalCalls.overdue, COUNT_ONLY).data?.total;
+  return useRead(approvalCalls.overdue, { query: { limit: 1 } }).data?.total;
 }
 
 export function bulkOutcomeWords({ approved, refused }: BulkOutcome): string {

@@ -4,6 +4,7 @@ import { endpoints } from '../core/endpoint';
 import {
   ById,
   DateText,
+  Flag,
   Id,
   MonthText,
   Paging,
@@ -98,6 +99,12 @@ export const CompanyRequestFilter = RequestFilter.extend({
 });
 export type CompanyRequestFilter = z.output<typeof CompanyRequestFilter>;
 
+export const InboxFilter = Paging.extend({
+  /** Of requests that were entered together, one stands for them all. */
+  oncePerEntry: Flag.optional(),
+});
+export type InboxFilter = z.output<typeof InboxFilter>;
+
 export const CalendarFilter = Paging.extend({
   month: MonthText,
   branchId: Id.optional(),
@@ -120,7 +127,7 @@ export const approvalCalls = endpoints({
     path: '/approvals',
     summary: 'Requests that await the caller, oldest first',
     access: 'employee',
-    query: Paging,
+    query: InboxFilter,
     response: CountedRequests,
     topics: ['request', 'people'],
   },

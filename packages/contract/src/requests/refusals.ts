@@ -264,8 +264,8 @@ export const requestRefusals = refusals({
   },
   cannot_deputise: {
     wording: [
-      'A deputy is another active approver. HR already decides last, and so neither needs nor is one.',
-      'Pengganti harus penyetuju aktif yang lain. HRD sudah memutuskan di tingkat terakhir, jadi tidak memerlukan atau menjadi pengganti.',
+      'A deputy is another approver who is still employed on those dates. HR already decides last, and so neither needs nor is one.',
+      'Pengganti harus penyetuju lain yang masih bekerja pada tanggal itu. HRD sudah memutuskan di tingkat terakhir, jadi tidak memerlukan atau menjadi pengganti.',
     ],
   },
   deputy_in_past: {

@@ -122,6 +122,8 @@ export interface StandingClaim extends Claim {
   approved: boolean;
   /** Whether punches show work within its hours. */
   worked?: boolean;
+  /** The half of the shift that its hours lie next to. */
+  besideHalf?: HalfDay;
 }
 
 /** Sickness takes dates from approved annual leave, and lets overtime that nobody worked lapse. */
@@ -130,5 +132,5 @@ export function takesOver(claim: Claim, other: StandingClaim): boolean {
   if (!sharedDates(claim, other)) return false;
   return covers(other, 'days off')
     ? other.approved
-    : claim.half === null && !other.worked;
+    : !other.worked && (claim.half === null || claim.half === other.besideHalf);
 }

@@ -1,6 +1,7 @@
 import { briefingFacts, useRead } from '@attendance/client';
 import { requestCalls, type LeaveRequest } from '@attendance/contract';
 import { Text } from '@mantine/core';
+import { useInViewport } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,14 +34,21 @@ export function Briefing({
   size: Size;
 }): ReactNode {
   const { t } = useTranslation();
-  const enabled = request.shown === 'whole';
+  // An order can list a thousand people, and each row is a call of its own.
+  const { ref, inViewport } = useInViewport<HTMLDivElement>();
   const { data, error } = useRead(
     requestCalls.briefing,
     { params: { id: request.id } },
-    { enabled },
+    { enabled: inViewport },
   );
   const lines = data
     ? briefingFacts(request, data)
     : [{ text: error?.message ?? t('common.loading'), warns: false }];
-  return enabled && <FactLines lines={lines} size={size} />;
+  return (
+    request.shown === 'whole' && (
+      <div ref={ref}>
+        <FactLines lines={lines} size={size} />
+      </div>
+    )
+  );
 }

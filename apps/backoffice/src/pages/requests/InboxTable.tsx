@@ -1,6 +1,5 @@
 import {
   bulkOutcomeWords,
-  oncePerEntry,
   requestDetails,
   requestWords,
   useApprovalSelection,
@@ -34,7 +33,9 @@ export function InboxTable(): ReactNode {
   const [, open] = useOpenRequest();
   const [, openEntry] = useOpenEntry();
   const { employee, what, reason } = useRequestColumns();
-  const inbox = usePages(approvalCalls.inbox, { query: { limit: 50 } });
+  const inbox = usePages(approvalCalls.inbox, {
+    query: { limit: 50, oncePerEntry: true },
+  });
   const singles = inbox.items.filter(({ entry }) => !entry);
   const selection = useApprovalSelection(singles, outcome => {
     const message = bulkOutcomeWords(outcome);
@@ -122,7 +123,7 @@ export function InboxTable(): ReactNode {
       <ErrorNote error={selection.error} />
       <PagedTable
         label={t('requests.approvals.waiting')}
-        query={{ ...inbox, items: oncePerEntry(inbox.items) }}
+        query={inbox}
         rowKey={request => request.id}
         onOpen={({ id, entry }) => (entry ? openEntry(entry.id) : open(id))}
         empty={{

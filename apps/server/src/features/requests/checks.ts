@@ -38,11 +38,21 @@ export type Asked = PeriodColumns & { id: string };
 
 type Other = StandingClaim & { row: RequestRow };
 
-function wasWorked(timeline: Timeline, claim: Claim): boolean {
+function hoursInTheirDay(
+  timeline: Timeline,
+  claim: Claim,
+): Pick<StandingClaim, 'worked' | 'besideHalf'> {
   const hours = claimedSpan(claim);
-  if (!hours) return false;
+  if (!hours) return {};
+  const { shift } = timeline.planOn(claim.from);
   const { firstIn: start, lastOut: end } = dayOn(timeline, claim.from);
-  return start !== null && end !== null && spansOverlap({ start, end }, hours);
+  return {
+    worked:
+      start !== null && end !== null && spansOverlap({ start, end }, hours),
+    ...(shift && {
+      besideHalf: hours.start < shift.start ? 'first' : 'second',
+    }),
+  };
 }
 
 function othersBeside(
@@ -55,8 +65,8 @@ function othersBeside(
     .filter(row => row.id !== id)
     .map(row => {
       const claim = claimOf(row);
-      const worked = wasWorked(dossier.timelineOf(person), claim);
-      return { ...claim, row, worked, approved: row.status === 'approved' };
+      const hours = hoursInTheirDay(dossier.timelineOf(person), claim);
+      return { ...claim, ...hours, row, approved: row.status === 'approved' };
     });
 }
 
@@ -137,6 +147,9 @@ export async function assess(
     throw new Refusal(requestRefusals.unknown_kind, {}, { field: 'kindId' });
   if (covers(asked, 'shifts')) assertSwappable(dossier, person, asked);
 
+  // Leave that is put back lies under the sickness that had taken its dates.
+  const liesUnder = (other: Claim): boolean =>
+    isLeave(claim.type) && takesOver(other, { ...claim, approved: true });
   const timeline = dossier.timelineOf(person);
   const refusal = claimRefusal(claim, {
     now: dossier.now,
@@ -146,7 +159,7 @@ export async function assess(
     beyondRoster: dossier.isBeyondRoster(person, claim.to),
     day: covers(claim, 'punches') ? dayOn(timeline, claim.from) : undefined,
     others: othersBeside(dossier, person, asked).filter(
-      other => sending || other.approved,
+      other => sending || (other.approved && !liesUnder(other)),
     ),
   });
   if (refusal)

@@ -18,9 +18,15 @@ import { tellOfNewCost } from '../../days/leave/costs';
 import { changeRequest } from '../../days/leave/queries';
 import { auditAll } from '../../organisation/audit/audit';
 import type { User } from '../../organisation/permissions/permissions';
+import { chunksOf } from '../../platform/database/prepared';
 import { Refusal, orNotFound } from '../../platform/refusal';
 import { giveWay } from '../../platform/tasks/give-way';
-import { assertPending, withRequest, type Transactions } from './access';
+import {
+  assertPending,
+  withRequest,
+  within,
+  type Transactions,
+} from './access';
 import { auditChange, auditEntryOf } from './audit';
 import { Chains, approvalOf } from './chains';
 import { assess, daysAskedFor } from './checks';
@@ -41,6 +47,8 @@ import {
   waitingAt,
 } from './waiting';
 import { openDatesOrRefuse } from './withdrawals';
+
+const DECISIONS_PER_STEP = 8;
 
 export function decide(
   db: Transactions,
@@ -67,7 +75,7 @@ export function decide(
   });
 }
 
-/** Decides several requests, each on its own. A refused one does not stop the rest. */
+/** Decides several requests, a few in each transaction. A refused one does not stop the rest. */
 export async function decideEach(
   db: Transactions,
   user: User,
@@ -77,16 +85,23 @@ export async function decideEach(
 ): Promise<{ decided: string[]; refused: BulkOutcome['refused'] }> {
   const decided: string[] = [];
   const refused: BulkOutcome['refused'] = [];
-  for (const { id, ...fields } of decisions) {
+  async function decideTogether(some: typeof decisions): Promise<void> {
+    const ids = some.map(({ id }) => id);
     try {
-      await decide(db, user, id, fields, now);
-      decided.push(id);
+      await db.write({ companyId: user.companyId }, async tx => {
+        for (const { id, ...fields } of some)
+          await decide(within(tx), user, id, fields, now);
+      });
+      decided.push(...ids);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      refused.push({ ...error.bodyIn(language), id });
+      if (some.length > 1) for (const one of some) await decideTogether([one]);
+      else refused.push({ ...error.bodyIn(language), id: orNotFound(ids[0]) });
     }
     await giveWay();
   }
+  for (const some of chunksOf(decisions, DECISIONS_PER_STEP))
+    await decideTogether(some);
   return { decided, refused };
 }
 

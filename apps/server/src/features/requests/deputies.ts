@@ -63,7 +63,9 @@ export async function nameDeputy(
   };
   if (stored) return { deputy, created: false };
 
-  if (!isApprover(approver) || !isApprover(person) || approverId === deputyId) {
+  const serves = (each: Person): boolean =>
+    isApprover(each) && from <= (each.leaveDate ?? from);
+  if (!serves(approver) || !serves(person) || approverId === deputyId) {
     throw new Refusal(
       requestRefusals.cannot_deputise,
       {},

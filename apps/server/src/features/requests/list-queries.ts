@@ -1,4 +1,9 @@
-import type { CompanyRequestFilter, Page, Paging } from '@attendance/contract';
+import type {
+  CompanyRequestFilter,
+  InboxFilter,
+  Page,
+  Paging,
+} from '@attendance/contract';
 import {
   REQUEST_TYPES,
   covers,
@@ -66,7 +71,7 @@ export interface Inbox {
 export function inboxPage(
   db: Db,
   { companyId, deciderId, own, standsInFor }: Inbox,
-  paging: Paging,
+  { oncePerEntry, ...paging }: InboxFilter,
 ): Promise<CountedPage> {
   const query = db
     .selectFrom('requests')
@@ -92,7 +97,21 @@ export function inboxPage(
       ]);
       return eb.not(eb.exists(beforeHr).and(eb.exists(decidedThis)));
     });
-  return oldestFirst(query, paging);
+  if (!oncePerEntry) return oldestFirst(query, paging);
+  const firstOfEachEntry = query
+    .select(eb => eb.fn.min('id').as('id'))
+    .where('entrySize', '>', 1)
+    .groupBy(['createdAt', 'entryId']);
+  return oldestFirst(
+    query.where(eb =>
+      eb(eb.fn.coalesce('entrySize', eb.lit(1)), '=', 1).or(
+        'id',
+        'in',
+        firstOfEachEntry,
+      ),
+    ),
+    paging,
+  );
 }
 
 export function overduePage(

@@ -2,7 +2,7 @@ import type { Db } from '../../platform/database/database';
 import { ofCompany } from '../../platform/database/prepared';
 import type { RequestRow } from './queries';
 
-/** With `under`, only those in whose chain one of these approvers may stand. */
+/** With `under`, only those that one of these people asked for, or in whose chain one may stand. */
 export async function pendingRequestIds(
   db: Db,
   companyId: string,
@@ -21,9 +21,13 @@ export async function pendingRequestIds(
         .select('owner.id')
         .whereRef('owner.id', '=', 'requests.employeeId')
         .where(inner =>
-          inner('manager.id', 'in', under).or('manager.managerId', 'in', under),
+          inner('owner.id', 'in', under)
+            .or('manager.id', 'in', under)
+            .or('manager.managerId', 'in', under),
         );
-      return eb('reassigned', 'is not', null).or(eb.exists(theirs));
+      return eb('reassigned', 'is not', null)
+        .or('colleagueId', 'in', under)
+        .or(eb.exists(theirs));
     });
   return (await query.orderBy('createdAt').execute()).map(({ id }) => id);
 }

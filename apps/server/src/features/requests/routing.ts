@@ -70,30 +70,24 @@ export async function rerouteWaiting(
   await startTask(tx, rerouteTask, company.id, steps);
 }
 
-/** The same after some approvers' leave or deputies have changed, for the requests that can come to them. */
+/** The same after some people's manager, leave or deputies have changed, for their own requests and those that can come to them. */
 export async function rerouteAround(
   tx: Db,
   company: Company,
-  approverIds: readonly string[],
+  employeeIds: readonly string[],
   now: Instant,
 ): Promise<void> {
   const standInFor = (await deputiesAround(tx, company, now))
-    .filter(row => approverIds.includes(row.deputyId))
+    .filter(row => employeeIds.includes(row.deputyId))
     .map(row => row.approverId);
-  await rerouteWaiting(tx, company, now, [...approverIds, ...standInFor]);
+  await rerouteWaiting(tx, company, now, [...employeeIds, ...standInFor]);
 }
 
-/** By company: the dates on which its waiting levels were last looked over. */
-const reroutedOn = new Map<string, string>();
-
-/** Leave and deputies begin and end at midnight, with no call. So an inbox looks the waiting levels over once a day before it is read. */
-export async function rerouteForToday(
+async function rerouteAll(
   db: Database,
   companyId: string,
   now: Instant,
 ): Promise<void> {
-  const today = ZONES.map(zone => dateAt(now, zone)).join();
-  if (reroutedOn.get(companyId) === today) return;
   const pending = await pendingRequestIds(db.read, companyId);
   for (const ids of chunksOf(pending, REQUESTS_PER_STEP)) {
     await db.write({ companyId }, tx =>
@@ -101,7 +95,24 @@ export async function rerouteForToday(
     );
     await giveWay();
   }
-  reroutedOn.set(companyId, today);
+}
+
+/** By company: the last daily pass over its waiting levels, which all of that day's readers share. */
+const dailyPasses = new Map<string, { today: string; done: Promise<void> }>();
+
+/** Leave and deputies begin and end at midnight, with no call. So an inbox looks the waiting levels over once a day before it is read. */
+export function rerouteForToday(
+  db: Database,
+  companyId: string,
+  now: Instant,
+): Promise<void> {
+  const today = ZONES.map(zone => dateAt(now, zone)).join();
+  const last = dailyPasses.get(companyId);
+  if (last?.today === today) return last.done;
+  const done = rerouteAll(db, companyId, now);
+  dailyPasses.set(companyId, { today, done });
+  done.catch(() => dailyPasses.delete(companyId));
+  return done;
 }
 
 /** Tells the new deciders also where nobody opens an inbox. */
