@@ -13,4 +13,8 @@ export const rosterNotices = {
     'Your schedule changes from {{from}}',
     'Jadwal Anda berubah mulai {{from}}',
   ],
+  overtime_shortened: [
+    'From {{from}}, a shift now overlaps approved overtime of {{names}}. Those hours count as the shift alone.',
+    'Mulai {{from}}, ada shift yang bertumpang tindih dengan lembur yang disetujui untuk {{names}}. Jam itu hanya dihitung sebagai shift.',
+  ],
 } satisfies Record<string, Wording>;

@@ -1,9 +1,14 @@
-import { companyCalls, peopleCalls, rosterCalls } from '@attendance/contract';
+import {
+  companyCalls,
+  noticeCalls,
+  peopleCalls,
+  rosterCalls,
+} from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { work } from '../months/payroll';
-import { JAKARTA, newCompany, serverForFile, setTime } from '../support';
-import { gridOf, noticesOf, scheduleOf } from './helpers';
+import { JAKARTA, iso, newCompany, serverForFile, setTime } from '../support';
+import { approved, gridOf, noticesOf, scheduleOf } from './helpers';
 
 const server = serverForFile();
 const EARLY = { name: 'Early', start: '06:00', end: '14:00', graceMin: 0 };
@@ -245,3 +250,23 @@ test.each([
     expect((await other.hr.try(endpoint, { body })).status).toBe(409);
   },
 );
+
+test('HR is told when longer hours take part of approved overtime', async () => {
+  const company = await newCompany(server);
+  const { hr, day } = company;
+  const sari = await company.add({ fullName: 'Sari' });
+  await approved(company, sari, {
+    type: 'overtime',
+    start: iso('2027-03-02 17:00'),
+    end: iso('2027-03-02 19:00'),
+  });
+  for (const body of [{ start: '07:00' }, { end: '18:00' }])
+    await hr.call(rosterCalls.updateShift, { params: day, body });
+  expect((await company.summary(sari)).overtimeHours).toBe(1);
+  expect((await hr.call(noticeCalls.list)).items).toMatchObject([
+    {
+      code: 'overtime_shortened',
+      values: { names: 'Sari', from: '2027-03-02' },
+    },
+  ]);
+});

@@ -75,7 +75,10 @@ export function useShiftEditor(
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
 
-  /** The form shows today's times, so for other dates all that it shows is meant. */
+  /**
+   * Only what was changed. For other dates, which may have other hours than the form shows, hours go
+   * whole, and with nothing changed the shift returns to today's times.
+   */
   function newTimes({
     id,
     name,
@@ -86,10 +89,14 @@ export function useShiftEditor(
     until,
     ...times
   }: ShiftValues) {
-    if (from !== openedOn || until)
-      return { ...times, from, until: until ?? undefined };
     const changed = differences(opened ?? {}, times);
-    return Object.keys(changed).length > 0 ? changed : undefined;
+    const { graceMin, ...newHours } = changed;
+    const isEmpty = (fields: object) => Object.keys(fields).length === 0;
+    if (from === openedOn && !until)
+      return isEmpty(changed) ? undefined : changed;
+    const dates = { from, until: until ?? undefined };
+    if (isEmpty(changed)) return { ...times, ...dates };
+    return { ...(!isEmpty(newHours) && times), graceMin, ...dates };
   }
 
   return {

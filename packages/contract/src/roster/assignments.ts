@@ -51,16 +51,16 @@ export const spanOfAtMost = (
 ): z.ZodObject<Record<'from' | 'to', typeof DateText>> =>
   z
     .object({ from: DateText, to: DateText })
-    .refine(
-      ({ from, to }) => to >= from && daysBetween(from, to) < days,
-      saying(
+    .refine(({ from, to }) => to >= from && daysBetween(from, to) < days, {
+      when: ({ issues }) => issues.length === 0,
+      ...saying(
         [
           `End on or after the start, within ${days} days`,
           `Akhiri pada atau setelah tanggal mulai, dalam ${days} hari`,
         ],
         ['to'],
       ),
-    );
+    });
 
 export const DateSpan = spanOfAtMost(366);
 

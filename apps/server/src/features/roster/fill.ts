@@ -9,17 +9,18 @@ import {
   hasBegun,
   planFor,
   sameDuty,
+  shortenedOvertime,
   spanOf,
   toIso,
   withEntries,
   daysBetween,
+  type DateRange,
   type DayPlan,
   type Instant,
   type LocalDate,
   type RosterChoice,
   type RosterEntry,
   type Schedule,
-  type Span,
 } from '@attendance/rules';
 import { whyFixed } from '../../days/fixed-dates';
 import { loadLedgers, type Ledger } from '../../days/ledger';
@@ -40,6 +41,8 @@ import { fillTask, packed, type FillStep } from './fill-task';
 /** With these, a step takes some tens of milliseconds. */
 const CELLS_PER_STEP = 600;
 const PEOPLE_PER_STEP = 64;
+/** A date that was worked is also recounted, which takes as long as storing this many. */
+const CELLS_PER_WORKED_DATE = 3;
 const OVERTIMES_LISTED = 100;
 
 /** Who changes the roster, and how. */
@@ -149,13 +152,6 @@ function entriesFor(
   });
 }
 
-/** On a public holiday the whole shift is overtime, so the two don't compete. */
-const takesOver = ({ shift, holiday }: DayPlan, overtime: Span): boolean =>
-  shift !== null &&
-  holiday === null &&
-  shift.start < overtime.end &&
-  overtime.start < shift.end;
-
 /** Adds to `outcome` what the entries do to the person's pay. */
 function addEffects(
   { person, schedule, requests, punches }: Ledger,
@@ -164,9 +160,6 @@ function addEffects(
   outcome: RosterChange,
 ): void {
   const changed = withEntries(schedule, entries);
-  const overtimes = requests
-    .filter(({ type, status }) => type === 'overtime' && status === 'approved')
-    .map(({ startAt, endAt }) => ({ start: startAt ?? 0, end: endAt ?? 0 }));
   let recounted = 0;
   for (const { date } of entries) {
     const [before, after] = [planFor(schedule, date), planFor(changed, date)];
@@ -176,24 +169,29 @@ function addEffects(
       punches.some(punch => punch.workDate === date);
     if (begun && date >= schedule.calendar.startsOn && !sameDuty(before, after))
       recounted++;
-    for (const overtime of overtimes) {
-      if (
-        !takesOver(after, overtime) ||
-        sameDuty(before, after) ||
-        outcome.overtime.length === OVERTIMES_LISTED
-      )
-        continue;
-      outcome.overtime.push({
-        employeeId: person.id,
-        fullName: person.fullName,
-        start: toIso(overtime.start),
-        end: toIso(overtime.end),
-        timeZone: after.zone,
-      });
-    }
+  }
+  for (const { date, start, end } of shortenedOvertime(
+    requests,
+    schedule,
+    changed,
+  )) {
+    if (outcome.overtime.length === OVERTIMES_LISTED) break;
+    outcome.overtime.push({
+      employeeId: person.id,
+      fullName: person.fullName,
+      start: toIso(start),
+      end: toIso(end),
+      timeZone: planFor(changed, date).zone,
+    });
   }
   outcome.recounted.days += recounted;
   if (recounted > 0) outcome.recounted.people++;
+}
+
+function peoplePerStep({ from, to }: DateRange, today: LocalDate): number {
+  const cells =
+    (daysBetween(from, to) + 1) * (from <= today ? CELLS_PER_WORKED_DATE : 1);
+  return Math.min(PEOPLE_PER_STEP, Math.ceil(CELLS_PER_STEP / cells));
 }
 
 /** Checks a whole change of the roster, then stores it in steps that no punch waits long for. */
@@ -214,10 +212,7 @@ export async function fillRoster(
   const range = spanOf(
     fill.dates.length > 0 ? fill.dates : [company.today(now)],
   );
-  const perStep = Math.min(
-    PEOPLE_PER_STEP,
-    Math.ceil(CELLS_PER_STEP / (daysBetween(range.from, range.to) + 1)),
-  );
+  const perStep = peoplePerStep(range, company.today(now));
   const outcome = noChange();
   const steps: FillStep[] = [];
   const stepOf = (entries: RosterEntry[]): FillStep => ({

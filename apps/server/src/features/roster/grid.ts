@@ -33,10 +33,10 @@ import { orNotFound } from '../../platform/refusal';
 import { giveWay } from '../../platform/tasks/give-way';
 import type { Rostering } from './fill';
 import { idsLentTo } from './queries';
-import { loadTimeAway } from './time-away';
+import { standingRequestsBy, timeAwayOn } from './time-away';
 
-/** How many dates of people a long read takes between two pauses. */
-const CELLS_PER_TURN = 4000;
+/** A page holds about this many dates of people at most, so that no punch waits long behind it. */
+const CELLS_PER_PAGE = 4000;
 
 export function toPersonRow(
   company: Company,
@@ -91,10 +91,15 @@ function peopleOnShow(
 ): Promise<Page<Person>> {
   const { db, user } = rostering;
   const managerId = limitedTo(user, 'roster.plan');
+  const limit = Math.min(
+    view.limit,
+    Math.ceil(CELLS_PER_PAGE / datesIn(view).length),
+  );
   return firstFilledPage(view.cursor, async cursor => {
     const { items, next } = await staffPage(db.read, user.companyId, {
       ...view,
       cursor,
+      limit,
       managerId,
       during: view,
     });
@@ -121,7 +126,7 @@ export async function rosterGrid(
   const { db, user, company, now } = rostering;
   const { items: people, next } = await peopleOnShow(rostering, view);
   const schedules = await loadSchedules(db.read, company, people, view, 0);
-  const awayOn = await loadTimeAway(db.read, company.id, people, view);
+  const requests = await standingRequestsBy(db.read, company.id, people, view);
   const ledgers = mayForEveryone(user, 'roster.mend')
     ? []
     : await loadLedgers(db.read, company, people, view);
@@ -141,7 +146,7 @@ export async function rosterGrid(
         assigned: schedule.assignments.has(date),
         holiday,
         lentTo: host ? { id: host.id, name: host.name } : null,
-        leave: awayOn(person.id, plan),
+        leave: timeAwayOn(plan, requests.get(person.id)),
         fixed: Boolean(
           ledger &&
           whyFixed(ledger, { employeeId: person.id, date, shiftId: null }, now),
@@ -159,12 +164,11 @@ export async function* plansOnShow(
   view: RosterView,
 ): AsyncGenerator<{ person: Person; plans: DayPlan[] }[]> {
   const dates = datesIn(view);
-  const limit = Math.min(MAX_PAGE, Math.ceil(CELLS_PER_TURN / dates.length));
   for (let cursor: string | undefined; ; await giveWay()) {
     const { items, next } = await peopleOnShow(rostering, {
       ...view,
       cursor,
-      limit,
+      limit: MAX_PAGE,
     });
     const schedules = await loadSchedules(
       rostering.db.read,
@@ -194,18 +198,19 @@ export async function rosterHeadcount(
       .map(({ id }) => [id, datesIn(view).map(() => 0)]),
   );
   for await (const rows of plansOnShow(rostering, view)) {
-    const awayOn = await loadTimeAway(
+    const requests = await standingRequestsBy(
       db.read,
       company.id,
       rows.map(row => row.person),
       view,
     );
     for (const { person, plans } of rows) {
+      const own = requests.get(person.id);
       for (const [day, plan] of plans.entries()) {
         const people = plan.shift && counts.get(plan.shift.id);
         if (!people || plan.branchId !== (view.branchId ?? plan.branchId))
           continue;
-        const away = awayOn(person.id, plan);
+        const away = own && timeAwayOn(plan, own);
         if (away?.status !== 'approved' || away.halfDay)
           people[day] = (people[day] ?? 0) + 1;
       }

@@ -1,12 +1,6 @@
-import type { TimeAway } from '@attendance/contract';
 import type { DateRange } from '@attendance/rules';
-import type { Slice } from '../../days/queries';
 import type { Db } from '../../platform/database/database';
-import {
-  inserter,
-  ofCompany,
-  prepared,
-} from '../../platform/database/prepared';
+import { inserter } from '../../platform/database/prepared';
 import type { Row } from '../../platform/schema/tables';
 
 export const insertHolidays = inserter('holidays');
@@ -64,28 +58,19 @@ export async function idsLentTo(
   return rows.map(row => row.employeeId);
 }
 
-/** The casts keep SQLite on the index that starts with the person. */
-export const timeAwayIn = prepared((db, { companyId, ids, from, to }: Slice) =>
-  db
+export async function idsWithOvertimeIn(
+  db: Db,
+  companyId: string,
+  { from, to }: DateRange,
+): Promise<string[]> {
+  const rows = await db
     .selectFrom('requests')
-    .select([
-      'id as requestId',
-      'employeeId',
-      'type',
-      'status',
-      'halfDay',
-      'fromDate',
-      'toDate',
-    ])
-    .where('employeeId', 'in', ids)
+    .select('employeeId')
+    .distinct()
+    .where('companyId', '=', companyId)
     .where('toDate', '>=', from)
-    .where('fromDate', '<=', to)
-    .where(eb => eb(eb.cast('status', 'text'), 'in', ['approved', 'pending']))
-    .where(eb =>
-      eb(eb.cast('type', 'text'), 'in', ['annual', 'sick', 'other', 'trip']),
-    )
-    .where(ofCompany('requests', companyId))
-    .$castTo<
-      TimeAway & Pick<Row<'requests'>, 'employeeId' | 'fromDate' | 'toDate'>
-    >(),
-);
+    .where('toDate', '<=', to)
+    .where('type', '=', 'overtime')
+    .execute();
+  return rows.map(row => row.employeeId);
+}

@@ -65,7 +65,10 @@ function crewNumbers(crews: string[][]): Map<string, number> {
   return numbers;
 }
 
-/** A rotation's crews without those who have left, or undefined unless the user may roster them all. */
+/**
+ * A rotation's crews without those who have left the company, or the team of the manager who saved it.
+ * For any other user it is undefined, unless they may roster them all.
+ */
 async function crewsFor(
   { db, user }: Rostering,
   row: StoredRotation,
@@ -76,8 +79,8 @@ async function crewsFor(
     if (index > 0) await giveWay();
     for (const person of await loadPeople(db.read, user.companyId, ids)) {
       if (person.status !== 'active') continue;
-      if (!may(user, 'roster.plan', person)) return undefined;
-      members.set(person.id, person);
+      if (may(user, 'roster.plan', person)) members.set(person.id, person);
+      else if (row.savedBy !== user.id) return undefined;
     }
   }
   if (members.size === 0 && !mayForEveryone(user, 'roster.plan'))
@@ -121,8 +124,8 @@ async function assertInNoOther(
       (await loadRostered(rostering, [shared]))[0],
     );
     throw conflict([
-      `${fullName} is in the rotation ${other.name} on these dates. Take them out of it first.`,
-      `${fullName} termasuk rotasi ${other.name} pada tanggal ini. Keluarkan dahulu dari rotasi itu.`,
+      `${fullName} is in the rotation ${other.name} on these dates. Take them out of it first, or ask HR to.`,
+      `${fullName} termasuk rotasi ${other.name} pada tanggal ini. Keluarkan dahulu dari rotasi itu, atau minta bantuan HRD.`,
     ]);
   }
 }
@@ -160,7 +163,7 @@ export async function rotateCrews(
   rostering: Rostering,
   fields: RotationFields,
 ): Promise<RosterChange> {
-  const { db, company } = rostering;
+  const { db, user, company } = rostering;
   const {
     id = randomUUID(),
     name,
@@ -188,6 +191,7 @@ export async function rotateCrews(
     crews: JSON.stringify(crews),
     offsetDays,
     keepHolidays: bit(keepHolidays),
+    savedBy: user.id,
   };
   const cycle = cycleOf(row);
   return fillRoster(rostering, {
@@ -208,7 +212,7 @@ export async function changeRotation(
   id: string,
   change: RotationChange,
 ): Promise<RosterChange> {
-  const { company, now } = rostering;
+  const { user, company, now } = rostering;
   const { row: old, crews: oldCrews } = await ownRotation(rostering, id);
   const {
     name = old.name,
@@ -256,7 +260,13 @@ export async function changeRotation(
         : { shiftId: rotationShift(cycle, crew, date) };
     },
     rotation: {
-      row: { ...old, name, toDate: to, crews: JSON.stringify(crews) },
+      row: {
+        ...old,
+        name,
+        toDate: to,
+        crews: JSON.stringify(crews),
+        savedBy: user.id,
+      },
       trail: {
         before: { name: old.name, to: old.toDate },
         after: { name, to },

@@ -1,16 +1,20 @@
 import type { ScheduledDay } from '@attendance/contract';
 import {
+  Timeline,
   clockTimes,
   datesIn,
+  factsOfRequests,
   toIso,
   type DateRange,
   type Instant,
 } from '@attendance/rules';
-import { loadLedger, timelineOf } from '../../days/ledger';
+import { loadSchedules } from '../../days/ledger';
+import { standingRequestsIn } from '../../days/queries';
 import { loadPerson } from '../../organisation/people/person';
 import type { PersonRef } from '../../organisation/people/queries';
 import type { Db } from '../../platform/database/database';
-import { loadTimeAway } from './time-away';
+import { orNotFound } from '../../platform/refusal';
+import { timeAwayOn } from './time-away';
 
 export async function readSchedule(
   db: Db,
@@ -19,14 +23,26 @@ export async function readSchedule(
   now: Instant,
 ): Promise<ScheduledDay[]> {
   const { person, company } = await loadPerson(db, caller.companyId, caller.id);
-  const ledger = await loadLedger(db, company, person, range);
-  const timeline = timelineOf(ledger, now);
-  const awayOn = await loadTimeAway(db, company.id, [person], range);
+  const schedule = orNotFound(
+    (await loadSchedules(db, company, [person], range, 1))[0],
+  );
+  const requests = await standingRequestsIn(db, {
+    companyId: company.id,
+    ids: [person.id],
+    ...range,
+  });
+  const agenda = new Timeline(
+    {
+      ...factsOfRequests(requests),
+      schedule,
+      punches: [],
+    },
+    now,
+  );
   return datesIn(range).map(date => {
-    const plan = timeline.planOn(date);
+    const plan = agenda.planOn(date);
     const { shift, working, holiday, zone: timeZone } = plan;
     const branch = company.branches.get(plan.branchId);
-    const due = timeline.dueOn(date);
     return {
       date,
       shift: shift && {
@@ -37,9 +53,9 @@ export async function readSchedule(
       working,
       holiday,
       branch: branch ? { id: branch.id, name: branch.name, timeZone } : null,
-      lent: ledger.schedule.lentTo?.has(date) ?? false,
-      leave: awayOn(person.id, plan),
-      clockTimes: (due ? clockTimes(due) : []).map(({ start, end }) => ({
+      lent: schedule.lentTo?.has(date) ?? false,
+      leave: timeAwayOn(plan, requests),
+      clockTimes: clockTimes(agenda, date).map(({ start, end }) => ({
         inAt: toIso(start),
         outAt: toIso(end),
       })),

@@ -32,15 +32,9 @@ import type { Database, Db } from '../../platform/database/database';
 import { conflict, invalid, orNotFound } from '../../platform/refusal';
 import { bit } from '../../platform/schema/columns';
 import type { Row } from '../../platform/schema/tables';
-import {
-  assertIdFree,
-  changeCalendar,
-  onwardFrom,
-  peopleStillUsing,
-  someNames,
-  type Created,
-} from './calendar';
+import { assertIdFree, changeCalendar, type Created } from './calendar';
 import { insertShifts, updateShift } from './queries';
+import { onwardFrom, peopleStillUsing, someNames } from './staff';
 
 /** Names and codes are told apart by neither letter case nor spacing. */
 export const labelKey = (label: string): string =>

@@ -1,39 +1,43 @@
 import type { TimeAway } from '@attendance/contract';
-import type { DateRange, DayPlan } from '@attendance/rules';
+import { sends, type DateRange, type DayPlan } from '@attendance/rules';
+import { standingRequestsIn, type LedgerRequest } from '../../days/queries';
 import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
-import { timeAwayIn } from './queries';
+
+/** The pending and approved requests of up to a few hundred people, by person. */
+export async function standingRequestsBy(
+  db: Db,
+  companyId: string,
+  people: readonly { id: string }[],
+  { from, to }: DateRange,
+): Promise<Map<string, LedgerRequest[]>> {
+  const ids = people.map(person => person.id);
+  if (ids.length === 0) return new Map();
+  return groupBy(
+    await standingRequestsIn(db, { companyId, ids, from, to }),
+    request => request.employeeId,
+  );
+}
 
 /** Approved comes before pending, and sick leave before the annual leave whose dates it takes. */
 const weightOf = ({ status, type }: TimeAway): number =>
   (status === 'approved' ? 2 : 0) + Number(type === 'sick');
 
-/** Looks up the leave or trip of up to a few hundred people. A day off has none. */
-export async function loadTimeAway(
-  db: Db,
-  companyId: string,
-  people: readonly { id: string }[],
-  { from, to }: DateRange,
-): Promise<(employeeId: string, plan: DayPlan) => TimeAway | null> {
-  const ids = people.map(person => person.id);
-  const rows =
-    ids.length > 0 ? await timeAwayIn(db, { companyId, ids, from, to }) : [];
-  const byPerson = groupBy(
-    rows.sort((a, b) => weightOf(b) - weightOf(a)),
-    row => row.employeeId,
-  );
-  return (employeeId, { date, working }) => {
-    const [first, second] =
-      byPerson
-        .get(employeeId)
-        ?.filter(row => row.fromDate <= date && date <= row.toDate) ?? [];
-    if (!first || !working) return null;
-    const { requestId, type, status } = first;
-    return {
-      requestId,
+/** The leave or trip that one person's standing requests put on a date. A day off has none. */
+export function timeAwayOn(
+  { date, working }: DayPlan,
+  requests: readonly LedgerRequest[] = [],
+): TimeAway | null {
+  const [first, second] = requests
+    .filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate)
+    .map(({ id, type, status, halfDay }) => ({
+      requestId: id,
       type,
       status,
-      halfDay: second?.status === status ? null : first.halfDay,
-    };
-  };
+      halfDay,
+    }))
+    .filter((request): request is TimeAway => sends(request, 'dates'))
+    .sort((a, b) => weightOf(b) - weightOf(a));
+  if (!first || !working) return null;
+  return second?.status === first.status ? { ...first, halfDay: null } : first;
 }

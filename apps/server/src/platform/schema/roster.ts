@@ -40,6 +40,8 @@ export interface RosterTables {
     crews: string;
     offsetDays: number | null;
     keepHolidays: Bit;
+    /** The employee who made it or last changed it. */
+    savedBy: string;
   };
   holidays: {
     id: string;
@@ -94,6 +96,7 @@ export const rosterTables: TableSpecs = {
       crews: 'text',
       offsetDays: 'int?',
       keepHolidays: 'int',
+      savedBy: 'text',
     },
     primaryKey: ['id'],
     indexes: [['companyId']],

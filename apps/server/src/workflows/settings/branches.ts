@@ -1,13 +1,12 @@
 import type { Branch, Parsed, companyCalls } from '@attendance/contract';
 import { changedFrom, startHistory, type Instant } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
+import { assertIdFree, changeCalendar } from '../../features/roster/calendar';
 import {
-  assertIdFree,
-  changeCalendar,
   onwardFrom,
   peopleStillUsing,
   someNames,
-} from '../../features/roster/calendar';
+} from '../../features/roster/staff';
 import { rereadScans } from '../../features/terminals/reread';
 import { audit, type Author } from '../../organisation/audit/audit';
 import {

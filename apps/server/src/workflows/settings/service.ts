@@ -15,7 +15,8 @@ import {
 } from '@attendance/rules';
 import { isDeepStrictEqual } from 'node:util';
 import { rerouteWaiting } from '../../features/requests/routing';
-import { changeCalendar, onwardFrom } from '../../features/roster/calendar';
+import { changeCalendar } from '../../features/roster/calendar';
+import { onwardFrom } from '../../features/roster/staff';
 import { reconsiderHeldScans } from '../../features/terminals/reconsider';
 import { audit, type Author } from '../../organisation/audit/audit';
 import { reviseCompany } from '../../organisation/company/company';

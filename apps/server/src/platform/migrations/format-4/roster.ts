@@ -73,6 +73,7 @@ function addLendingsAndRotations(tx: Db): Promise<void> {
         crews: 'text',
         offsetDays: 'int?',
         keepHolidays: 'int',
+        savedBy: 'text',
       },
       primaryKey: ['id'],
       indexes: [['companyId']],
