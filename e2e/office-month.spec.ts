@@ -232,8 +232,7 @@ test('a new customer lives a whole month, from init to the payroll file', async 
     await press('Assign shift');
     await choose(page, 'Shift', /Kantor/);
     await form.getByLabel('Last date').fill(march(31));
-    await press('Save');
-    await confirm('Yes, save');
+    await confirm();
     await menuLink(page, 'Today').click();
     await expect(
       page.getByRole('button', { name: 'Makassar, Not yet in: 25' }),

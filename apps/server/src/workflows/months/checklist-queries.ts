@@ -2,11 +2,20 @@ import type { DateRange, LocalDate } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
 
+/** A punch or request that waits for a decision, with its owner's name and stored terms. */
+export interface Undecided {
+  id: string;
+  employeeId: string;
+  date: LocalDate;
+  name: string;
+  terms: string;
+}
+
 export function flaggedPunchesIn(
   db: Db,
   companyId: string,
   { from, to }: DateRange,
-) {
+): Promise<Undecided[]> {
   return db
     .selectFrom('punches')
     .innerJoin('employees', 'employees.id', 'punches.employeeId')
@@ -28,7 +37,7 @@ export function pendingRequestsIn(
   db: Db,
   companyId: string,
   { from, to }: DateRange,
-) {
+): Promise<Undecided[]> {
   return db
     .selectFrom('requests')
     .innerJoin('employees', 'employees.id', 'requests.employeeId')

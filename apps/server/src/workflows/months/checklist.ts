@@ -25,6 +25,7 @@ import {
   flaggedPunchesIn,
   notableDaysOn,
   pendingRequestsIn,
+  type Undecided,
 } from './checklist-queries';
 import type { Period } from './period';
 import { lastDateIsOpen } from './running';
@@ -38,10 +39,7 @@ const groupOf = (
   items,
 });
 
-function atTheirBranch({
-  terms,
-  ...item
-}: UnsettledItem & { date: LocalDate; terms: string }): UnsettledItem {
+function atTheirBranch({ terms, ...item }: Undecided): UnsettledItem {
   const history = JSON.parse(terms) as Employment['terms'];
   return { ...item, branchId: valueOn(history, item.date).branchId };
 }
