@@ -185,16 +185,22 @@ describe('sending drafts', () => {
     expect(calls().at(-1)).toBe('POST /requests/draft/cancel');
   });
 
-  it('follows up with the edit when an earlier version had arrived unanswered', async () => {
-    request.mockResolvedValue({
-      data: { ...fields, end: '2027-03-08', id: 'draft', revision: 1 },
-    });
-    await sendDrafts();
-    expect(
-      request.mock.calls.map(([{ method, data }]) => [method, data.end]),
-    ).toEqual([
-      ['POST', '2027-03-09'],
-      ['PUT', '2027-03-09'],
-    ]);
-  });
+  it.each([
+    [0, 1, ['POST']],
+    [1, 1, ['POST', 'PUT']],
+    [2, 2, ['POST', 'PUT']],
+    [1, 2, ['POST']],
+  ])(
+    'after %i edits of a draft that arrived unanswered and is at revision %i, sends %j',
+    async (edits, revision, methods) => {
+      store.dispatch(draftSaved({ ...drafts()[0], edits }));
+      request.mockResolvedValue({
+        data: { ...fields, end: '2027-03-08', id: 'draft', revision },
+      });
+      await sendDrafts();
+      expect(
+        request.mock.calls.map(([{ method, data }]) => [method, data.end]),
+      ).toEqual(methods.map(method => [method, '2027-03-09']));
+    },
+  );
 });

@@ -15,8 +15,8 @@ export interface Draft {
   typed?: RequestValues;
   /** The times in `fields` are a guess, since the day was unknown. They are dated again before they are sent. */
   undated?: boolean;
-  /** No other version of it can have reached the server. */
-  unedited?: boolean;
+  /** How many earlier versions of it may have reached the server. */
+  edits?: number;
   /** It waits only to be cancelled, in case a try arrived. */
   deleted?: boolean;
   /** The attachment's copy on this phone. It is uploaded unless `fields` has its reference. */

@@ -71,7 +71,7 @@ export async function sendRequest(
   draft: Draft,
   fields: RequestFields,
 ): Promise<void> {
-  const { id } = draft;
+  const { id, edits = 1 } = draft;
   store.dispatch(draftChanged({ id, fields, undated: false }));
   const stored = answerFor(
     draft,
@@ -81,6 +81,7 @@ export async function sendRequest(
   const differs = Object.entries(fields).some(
     ([name, value]) => (value ?? null) !== (kept[name] ?? null),
   );
-  if (differs && !draft.unedited && stored.revision === 1)
+  // A higher revision is an edit that was made on the request itself, and stays.
+  if (differs && stored.revision <= edits)
     await call(requestCalls.update, { params: { id }, body: fields });
 }

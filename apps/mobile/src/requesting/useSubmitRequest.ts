@@ -49,7 +49,8 @@ export function useSubmitRequest(
   async function create(submission: Submission): Promise<void> {
     const { id } = submission;
     const earlier = findDraft(id);
-    const draft = { ...submission, ownerId, refusal: null, unedited: !earlier };
+    const edits = earlier ? (earlier.edits ?? 1) + 1 : 0;
+    const draft = { ...submission, ownerId, refusal: null, edits };
     const release = holdDraft(id);
     dispatch(draftSaved(draft));
     try {

@@ -1,5 +1,6 @@
 import { SignInFields } from '@attendance/contract';
 import { z } from 'zod';
+import { defaultServerUrl, inBrowser } from '../services/config';
 import { ServerFields } from './server-address';
 
 /** What an activation slip's QR code tells. The code itself is typed. */
@@ -10,7 +11,8 @@ export interface Slip {
 
 const APP_LINK = 'hadir://activate?';
 const Slip = z.object({
-  server: ServerFields.shape.address,
+  // Self-service has one server, also on plain HTTP.
+  server: inBrowser ? z.literal(defaultServerUrl) : ServerFields.shape.address,
   login: SignInFields.shape.email,
 });
 

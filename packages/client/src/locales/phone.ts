@@ -1,6 +1,8 @@
 export const phone = {
   ask: ['Make a request', 'Buat pengajuan'],
   chooseAll: ['Choose all {{number}}', 'Pilih semua ({{number}})'],
+  copied: ['Copied. Paste it into a message.', 'Tersalin. Tempelkan di pesan.'],
+  saveToRead: ['Save {{name}} to read it', 'Simpan {{name}} untuk membacanya'],
   dayBefore: ['The day before', 'Sehari sebelumnya'],
   draft: {
     deleteHint: [
@@ -86,6 +88,10 @@ export const phone = {
     needed: [
       'A browser cannot clock. For that, use the app, a kiosk or a terminal.',
       'Browser tidak bisa dipakai untuk absen. Gunakan aplikasi, kios, atau mesin absensi.',
+    ],
+    needsHttps: [
+      'A browser cannot clock. Use a kiosk or a terminal. The app works once this server has an https:// address.',
+      'Browser tidak bisa dipakai untuk absen. Gunakan kios atau mesin absensi. Aplikasi bisa dipakai setelah server ini beralamat https://.',
     ],
     download: ['Get the Android app', 'Unduh aplikasi Android'],
     open: ['Open the app', 'Buka aplikasi'],

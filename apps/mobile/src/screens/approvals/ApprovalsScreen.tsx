@@ -1,6 +1,5 @@
 import {
   bulkOutcomeWords,
-  oncePerEntry,
   useApprovalSelection,
   usePages,
 } from '@attendance/client';
@@ -34,7 +33,9 @@ export function ApprovalsScreen({
   const { t } = useTranslation();
   const [tab, setTab] = useState<Tab>('waiting');
   const [selecting, setSelecting] = useState(false);
-  const inbox = usePages(approvalCalls.inbox, { query: { limit: 20 } });
+  const inbox = usePages(approvalCalls.inbox, {
+    query: { limit: 20, oncePerEntry: !selecting },
+  });
   const selection = useApprovalSelection(inbox.items, outcome => {
     setSelecting(false);
     toast(
@@ -101,9 +102,7 @@ export function ApprovalsScreen({
     >
       {tab === 'waiting' && (
         <PagedList
-          query={
-            selecting ? inbox : { ...inbox, items: oncePerEntry(inbox.items) }
-          }
+          query={inbox}
           header={
             tabs || (
               <Button

@@ -1,8 +1,12 @@
+import { i18n } from '@attendance/client';
+import { Clipboard } from 'react-native';
+import { toast } from '../../components/modals/overlays';
 import type { LocalFile } from '../downloads';
 
-/** A desktop browser has no share sheet, so the text goes to the clipboard. */
-export function shareText(message: string): Promise<void> {
-  return navigator.clipboard.writeText(message);
+/** A desktop browser has no share sheet, and `navigator.clipboard` needs HTTPS. */
+export async function shareText(message: string): Promise<void> {
+  Clipboard.setString(message);
+  toast(i18n.t('phone.copied'));
 }
 
 export async function shareFile({ uri, name }: LocalFile): Promise<void> {
