@@ -58,14 +58,16 @@ function hoursInTheirDay(
 function othersBeside(
   dossier: Dossier,
   person: Person,
-  { id }: Asked,
+  { id, type }: Asked,
 ): Other[] {
   return dossier
     .standingOf(person)
     .filter(row => row.id !== id)
     .map(row => {
       const claim = claimOf(row);
-      const hours = hoursInTheirDay(dossier.timelineOf(person), claim);
+      const hours =
+        REQUEST_RULES[type].takesOver &&
+        hoursInTheirDay(dossier.timelineOf(person), claim);
       return { ...claim, ...hours, row, approved: row.status === 'approved' };
     });
 }
@@ -184,8 +186,8 @@ export function attachmentDemand(
   person: Person,
   asked: Asked,
 ): Refusal | undefined {
-  if (!isLeave(asked.type)) return undefined;
   const kind = kindOf(dossier, asked);
+  if (!needsAttachment(asked.type, Infinity, kind)) return undefined;
   const days = daysInARow(
     dossier.ledgerOf(person).schedule,
     claimOf(asked),

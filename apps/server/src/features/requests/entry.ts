@@ -32,8 +32,8 @@ import {
   type RequestNotice,
 } from './waiting';
 
-/** As many as one short transaction stores. */
-export const SUBMISSIONS_PER_STEP = 32;
+/** As many as one short step checks, or puts into effect. */
+export const SUBMISSIONS_PER_STEP = 64;
 
 async function notStoredYet(
   db: Db,

@@ -100,8 +100,9 @@ export async function enterForTeam(
   const perStep = peoplePerStep(fields);
   const alongside = (tx: Db): Promise<void> =>
     callDecidersOf(tx, author, entryId, now);
+  // A single transaction does the work of two steps.
   const enter = (): Promise<boolean> =>
-    submissions.length > perStep
+    submissions.length > Math.ceil(perStep / 2)
       ? enterInSteps(db, author, submissions, now, { perStep, alongside })
       : db.write({ companyId }, async tx => {
           const added = await enterRequests(tx, author, submissions, now);
