@@ -7,6 +7,7 @@ export const STANDINGS = [
   'expected',
   'review',
   'leave',
+  'trip',
   'absent',
   'incomplete',
   'off',
@@ -37,7 +38,8 @@ export function standingOn(day: DaySoFar, hasFlaggedPunch: boolean): Standing {
       if (hasFlaggedPunch) return 'review';
       return day.lastOut === null ? 'in' : 'out';
     case 'present':
-      return 'out';
+      // Only a trip makes a day present with no out.
+      return day.lastOut === null ? 'trip' : 'out';
     case 'upcoming':
       return 'expected';
     case 'holiday':

@@ -46,6 +46,11 @@ describe('a standing', () => {
     expect(standingOn(day('working', null, 2), false)).toBe('out');
   });
 
+  it('is on a trip, and not gone home, on a day that is present with no out', () => {
+    expect(standingOn(day('present'), false)).toBe('trip');
+    expect(standingOn(day('present', 1, 2), false)).toBe('out');
+  });
+
   it('counts a holiday as a day off', () => {
     expect(standingOn(day('holiday'), false)).toBe('off');
   });

@@ -8,6 +8,7 @@ export const STATE_TONES: Record<BoardState, Tone> = {
   overdue: 'bad',
   expected: 'muted',
   leave: 'info',
+  trip: 'info',
   review: 'warn',
   out: 'good',
   absent: 'bad',
@@ -50,6 +51,6 @@ export function turnoutOf(counts: BoardCounts): {
   arrived: number;
   due: number;
 } {
-  const due = counts.people - counts.off - counts.leave;
+  const due = counts.people - counts.off - counts.leave - counts.trip;
   return { arrived: due - counts.expected - counts.absent, due };
 }

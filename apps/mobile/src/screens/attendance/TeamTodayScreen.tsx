@@ -29,6 +29,7 @@ const STATE_TONES: Record<BoardState, Tone> = {
   out: 'neutral',
   review: 'warn',
   leave: 'neutral',
+  trip: 'neutral',
   absent: 'bad',
   incomplete: 'bad',
   off: 'neutral',

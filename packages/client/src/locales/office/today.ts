@@ -9,6 +9,7 @@ export const today = {
     overdue: ['Overdue', 'Lewat waktu'],
     review: ['Under review', 'Perlu ditinjau'],
     leave: ['On leave', 'Cuti atau izin'],
+    trip: ['On a trip', 'Dinas luar'],
     absent: ['Absent', 'Alpa'],
     incomplete: ['Incomplete', 'Tidak lengkap'],
     off: ['Day off', 'Libur'],
