@@ -5,7 +5,7 @@ import {
   peopleCalls,
 } from '@attendance/contract';
 import { describe, expect, test } from 'vitest';
-import { Actor, JAKARTA, newCompany, serverForFile } from '../support';
+import { Actor, JAKARTA, newCompany, serverForFile, setTime } from '../support';
 
 const server = serverForFile();
 const joinDate = '2026-01-05';
@@ -185,6 +185,18 @@ describe("a clerk's list", () => {
     ]);
     expect((await send('Nama,Peran\nBudi,Karyawan')).errors).toMatchObject([
       { column: 'Peran' },
+    ]);
+  });
+
+  test('says in its preview what a changed date would drop', async () => {
+    const { send, add } = await clerk();
+    await add({ fullName: 'Ani' });
+    setTime('2027-03-04 06:00');
+    const { warnings } = await send('Nama,Tgl Masuk\nAni,2027-03-03', {
+      preview: true,
+    });
+    expect(warnings).toMatchObject([
+      { row: 2, message: expect.stringContaining('Absences: 2.') },
     ]);
   });
 

@@ -4,6 +4,7 @@ import {
   reviewCalls,
   peopleCalls,
   requestCalls,
+  rosterCalls,
 } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -93,4 +94,21 @@ test("a person's filter finds reviews, decisions and rosters, and narrows by act
     'punch.accept',
   ]);
   expect(await actions({ actorId: manager.id })).toEqual(['request.approve']);
+});
+
+test('an entry about several people names them', async () => {
+  const { hr, add, night } = await newCompany(server);
+  const people = [
+    await add({ fullName: 'Ani' }),
+    await add({ fullName: 'Budi' }),
+  ];
+  await hr.call(rosterCalls.assign, {
+    body: {
+      employeeIds: people.map(({ id }) => id),
+      dates: ['2027-03-08'],
+      shiftId: night.id,
+    },
+  });
+  const [entry] = (await hr.call(companyCalls.audit)).items;
+  expect(entry.employeeNames.sort()).toEqual(['Ani', 'Budi']);
 });

@@ -19,6 +19,8 @@ export const AuditLogEntry = z.object({
   subjectId: z.string().nullable(),
   /** Set when the subject is an employee. */
   subjectName: z.string().nullable(),
+  /** For an entry with no one subject: the first few of the people whom it concerns. */
+  employeeNames: z.array(z.string()),
   detail: z.record(z.string(), z.unknown()),
   changes: z.array(AuditChange),
   /** The name of each person, branch, shift and terminal whose id is in `changes`. */

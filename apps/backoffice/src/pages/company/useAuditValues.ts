@@ -39,7 +39,7 @@ export function useAuditValues(): (entry: AuditLogEntry) => string[] {
       : fieldNames([field]);
   };
 
-  return ({ action, changes, names }) => {
+  return ({ action, detail, changes, names }) => {
     function spell(field: string, value: unknown): string {
       if (value === null || value === undefined || value === '')
         return t('office.audit.value.nothing');
@@ -65,16 +65,21 @@ export function useAuditValues(): (entry: AuditLogEntry) => string[] {
         : text;
     }
 
+    const isNew = /\.(create|enter)$/.test(action);
     function inWords({ field, from, to, withheld }: AuditChange): string {
       if (withheld) return t('office.audit.withheld');
-      const isNew =
-        /\.(create|enter)$/.test(action) ||
-        (from === null && /^(from|to)$/.test(field));
-      return isNew
+      return isNew || (from === null && /^(from|to)$/.test(field))
         ? spell(field, to)
         : `${spell(field, from)} → ${spell(field, to)}`;
     }
+    // The entry's sentence already has a new thing's name and dates.
+    const isSaid = ({ field, from, to }: AuditChange): boolean =>
+      from === null &&
+      /^(name|date|from|to)$/.test(field) &&
+      to === detail[field];
 
-    return changes.map(change => `${label(change.field)}: ${inWords(change)}`);
+    return changes
+      .filter(change => !isSaid(change))
+      .map(change => `${label(change.field)}: ${inWords(change)}`);
   };
 }

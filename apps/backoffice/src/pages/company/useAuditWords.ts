@@ -1,4 +1,12 @@
-import { DateText, MonthText, type AuditLogEntry } from '@attendance/contract';
+import { currentLanguage } from '@attendance/client';
+import {
+  DateText,
+  MonthText,
+  REQUEST_TITLES,
+  say,
+  type AuditLogEntry,
+} from '@attendance/contract';
+import type { RequestType } from '@attendance/rules';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useBranches, useFormat } from '../../kit';
@@ -31,10 +39,22 @@ export function useAuditWords(): (entry: AuditLogEntry) => {
     const known = [from, to].flatMap(
       value => DateText.safeParse(value).data ?? [],
     );
-    return [...new Set(known)].map(value => format.date(value)).join(' – ');
+    const value = [...new Set(known)]
+      .map(each => format.date(each))
+      .join(' – ');
+    return value && !date && !to
+      ? t('office.audit.detail.from', { value })
+      : value;
   }
 
-  return ({ action, subjectId, subjectName, detail, changes }) => {
+  return ({
+    action,
+    subjectId,
+    subjectName,
+    employeeNames,
+    detail,
+    changes,
+  }) => {
     const { fields, names, name: given, ...rest } = detail;
     const month = MonthText.safeParse(detail.month).data;
     const branch = branches.find(({ id }) => id === subjectId);
@@ -44,6 +64,9 @@ export function useAuditWords(): (entry: AuditLogEntry) => {
     const changed = Array.isArray(fields)
       ? (fields as string[])
       : Object.keys(rest);
+    const title = action.startsWith('request.')
+      ? REQUEST_TITLES[detail.type as RequestType]
+      : undefined;
     return {
       name: t(`office.audit.action.${action}` as ParseKeys, {
         defaultValue: action,
@@ -56,6 +79,12 @@ export function useAuditWords(): (entry: AuditLogEntry) => {
           ? fieldNames(changed.filter(field => field !== 'from'))
           : undefined,
         action.startsWith('roster.') ? (subjectName ?? undefined) : undefined,
+        employeeNames.join(', ') +
+          (Number(detail.people) > employeeNames.length &&
+          employeeNames.length > 0
+            ? ', …'
+            : ''),
+        title && say(title, currentLanguage()),
         dates(detail),
         ...PHRASED.filter(key => detail[key]).map(key =>
           t(`office.audit.detail.${key}`, { value: detail[key] }),

@@ -3,6 +3,7 @@ import {
   type Employee,
   type RefusalKind,
 } from '@attendance/contract';
+import { approves } from '@attendance/rules';
 import { hash, verify } from '@node-rs/argon2';
 import type { Database, Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
@@ -127,7 +128,7 @@ export function signIn(
         : Boolean(account && codeFits(account, code)) && hash(password),
     async (tx, account, newHash) => {
       const holder = { id: account.employeeId, companyId: account.companyId };
-      if (!deviceId && account.role === 'employee')
+      if (!deviceId && !approves(account))
         throw new Refusal(accountRefusals.office_closed);
       if (typeof newHash === 'string') await setPassword(tx, account, newHash);
       const token = await startSession(

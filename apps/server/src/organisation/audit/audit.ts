@@ -28,6 +28,12 @@ export interface NewAuditEntry extends AuditTrail {
   detail?: object;
 }
 
+/** An entry with no one subject names this many of the people whom it concerns. */
+const PEOPLE_NAMED = 5;
+
+const peopleIn = (trail: AuditTrail = {}): string[] =>
+  [...new Set(trail.employeeIds)].flatMap(id => id ?? []);
+
 /** The log outlives an erasure, so it says that a personal field was changed, and never from what or to what. */
 function changesIn({ before = {}, after = {} }: AuditTrail): AuditChange[] {
   return Object.entries(after)
@@ -62,16 +68,24 @@ export async function auditAll(
       actorId,
       action: entry.action,
       subjectId: entry.subjectId,
-      detail: JSON.stringify({ ...entry.detail, changes: changesIn(entry) }),
+      detail: JSON.stringify({
+        ...entry.detail,
+        changes: changesIn(entry),
+        someIds: entry.subjectId
+          ? undefined
+          : peopleIn(entry).slice(0, PEOPLE_NAMED),
+      }),
     })),
   );
   // Ids are given in the order of the rows, but not always returned in it.
   const links = stored
     .sort((a, b) => a.id - b.id)
     .flatMap(({ id: entryId }, index) =>
-      [...new Set(entries[index]?.employeeIds)].flatMap(employeeId =>
-        employeeId ? { companyId, employeeId, entryId } : [],
-      ),
+      peopleIn(entries[index]).map(employeeId => ({
+        companyId,
+        employeeId,
+        entryId,
+      })),
     );
   await insertAuditPeople(tx, links);
 }

@@ -14,11 +14,16 @@ import { auditPage, namesIn } from './queries';
 
 export function contentOf(
   row: Row<'auditLog'>,
-): Pick<AuditLogEntry, 'detail' | 'changes'> {
-  const { changes, ...detail } = JSON.parse(row.detail) as {
+): Pick<AuditLogEntry, 'detail' | 'changes'> & { someIds: string[] } {
+  const {
+    changes,
+    someIds = [],
+    ...detail
+  } = JSON.parse(row.detail) as {
     changes: AuditChange[];
+    someIds?: string[];
   };
-  return { detail, changes };
+  return { detail, changes, someIds };
 }
 
 function actionsUnder(action: string): string[] {
@@ -50,9 +55,10 @@ export async function readAuditLog(
       ...contentOf(row),
     }),
   );
-  const ids = page.items.flatMap(({ actorId, subjectId, changes }) => [
+  const ids = page.items.flatMap(({ actorId, subjectId, someIds, changes }) => [
     actorId ?? '',
     subjectId ?? '',
+    ...someIds,
     ...idsIn(changes),
   ]);
   const { branches, shifts } = await loadCompany(db, companyId);
@@ -65,11 +71,12 @@ export async function readAuditLog(
       (branches.get(id) ?? shifts.get(id))?.name;
     return name ? [[id, name]] : [];
   };
-  return mapPage(page, ({ companyId: _, ...entry }) => ({
+  return mapPage(page, ({ companyId: _, someIds, ...entry }) => ({
     ...entry,
     at: toIso(entry.at),
     actorName: people.get(entry.actorId ?? '') ?? null,
     subjectName: people.get(entry.subjectId ?? '') ?? null,
+    employeeNames: someIds.flatMap(id => people.get(id) ?? []),
     names: Object.fromEntries(idsIn(entry.changes).flatMap(named)),
   }));
 }

@@ -60,8 +60,8 @@ export const faults = {
     '"{{value}}" bukan peran. Gunakan Karyawan, Penyetuju, atau HRD.',
   ],
   unknown_branch: [
-    'No branch is named "{{value}}". Add it under Branches, or mend the name.',
-    'Tidak ada cabang bernama "{{value}}". Tambahkan di menu Cabang, atau perbaiki namanya.',
+    'No branch is named "{{value}}". Add it, or mend the name.',
+    'Tidak ada cabang bernama "{{value}}". Tambahkan cabangnya, atau perbaiki namanya.',
   ],
   branch_stands_in: [
     'No branch is named "{{value}}", so the new people under it get the branch that you chose for all.',
@@ -126,6 +126,18 @@ export const faults = {
   leaves_before_joining: [
     'The last working date, {{leaveDate}}, is before the join date, {{joinDate}}.',
     'Tanggal keluar, {{leaveDate}}, lebih awal daripada tanggal masuk, {{joinDate}}.',
+  ],
+  drops_days: [
+    'With this date, these no longer count. Worked days: {{workedDays}}. Absences: {{absentDays}}. Leave days: {{leaveDays}}. Overtime hours: {{overtimeHours}}.',
+    'Dengan tanggal ini, berikut tidak lagi dihitung: {{workedDays}} hari kerja, {{absentDays}} hari alpa, {{leaveDays}} hari cuti, dan {{overtimeHours}} jam lembur.',
+  ],
+  adds_absences: [
+    'This date adds absences: {{addedAbsences}}.',
+    'Tanggal ini menambah {{addedAbsences}} hari alpa.',
+  ],
+  recounts_days: [
+    'This recounts days already worked: {{recountedDays}}.',
+    'Perubahan ini menghitung ulang {{recountedDays}} hari yang sudah dikerjakan.',
   ],
   day_first: [
     'Dates in this column were read day first, so "{{value}}" is {{date}}.',

@@ -52,6 +52,15 @@ export interface Plan {
   members: Map<string, Member>;
 }
 
+export function touchesDays({
+  joinDate,
+  leaveDate,
+  branchId,
+  defaultShiftId,
+}: Fields): boolean {
+  return Boolean(joinDate ?? leaveDate ?? branchId ?? defaultShiftId);
+}
+
 function differences(
   company: Company,
   fields: Fields,

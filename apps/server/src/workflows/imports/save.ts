@@ -18,11 +18,12 @@ import { Refusal } from '../../platform/refusal';
 import { defineTask, runTask } from '../../platform/tasks/tasks';
 import { applyChanges, type EmployeeUpdate } from '../people/changes';
 import { addEmployees, auditHires, type NewEmployee } from '../people/service';
-import type { Plan } from './plan';
+import { touchesDays, type Plan } from './plan';
 
 /** A step has room for this many new people. A change or a balance takes the room of several. */
 const STEP_ROOM = 128;
 const CHANGE_COST = 8;
+const RECOUNT_COST = 32;
 
 /** What can make a file that has been checked wrong. */
 const OVERTAKING: AuditAction[] = [
@@ -141,7 +142,10 @@ export async function savePlan(
   for (const { id, changes } of hires)
     stepFor(1).hires.push({ id, role: 'employee', ...changes } as NewEmployee);
   for (const { id, changes: change } of updates)
-    stepFor(CHANGE_COST).updates.push({ id, change });
+    stepFor(touchesDays(change) ? RECOUNT_COST : CHANGE_COST).updates.push({
+      id,
+      change,
+    });
   for (const { id, leaveLeft: days } of entries)
     if (days !== undefined) stepFor(CHANGE_COST).balances.push({ id, days });
   step.totals = { created: hires.length, updated: updates.length };

@@ -17,6 +17,7 @@ import type { UploadedFile } from '../../platform/uploads';
 import { assertReferencesExist } from '../people/checks';
 import { lookupsOf } from './cells';
 import { checkPlan } from './checks';
+import { warnOfEffects } from './effects';
 import { inTurns } from './in-turns';
 import { linkManagers } from './managers';
 import { planImport, type Entry, type Plan } from './plan';
@@ -85,6 +86,7 @@ export async function importEmployees(
   await linkManagers(plan, remarks);
   await checkPlan(db.read, user, plan, remarks, now);
   remarks.refuseIfAny();
+  if (preview) await warnOfEffects(db.read, plan, remarks, now);
 
   const codes = preview
     ? undefined

@@ -2,6 +2,7 @@ import {
   DAY,
   HOUR,
   addDays,
+  approves,
   dayOn,
   instantAt,
   latestValue,
@@ -12,7 +13,7 @@ import {
   type Timeline,
 } from '@attendance/rules';
 import { loadLedger, timelineOf } from '../../days/ledger';
-import { rerouteWaiting } from '../../features/requests/routing';
+import { rerouteAround, rerouteWaiting } from '../../features/requests/routing';
 import { companyScope } from '../../organisation/accounts/callers';
 import { endSessions } from '../../organisation/accounts/sessions';
 import { loadCompany, type Company } from '../../organisation/company/company';
@@ -126,7 +127,7 @@ async function adjustSessions(
   if (after.status === 'inactive' && before.status === 'active')
     return endSessions(tx, after);
   if (after.role === before.role) return;
-  if (after.role === 'employee')
+  if (!approves(after))
     await endSessions(tx, after, 'signed_out', ({ kind }) => kind === 'office');
   // A stream's audiences follow the role, so it must reconnect.
   await publish(tx, after.companyId, 'session', [after.id], {
@@ -151,8 +152,15 @@ export async function followStanding(
   now: Instant,
 ): Promise<void> {
   for (const each of changed) await adjustSessions(tx, each);
-  if (anyDiffers(changed, 'role', 'status', 'managerId'))
-    await rerouteWaiting(tx, company, now);
+  const hr = changed.filter(({ before, after }) =>
+    [before.role, after.role].includes('hr'),
+  );
+  const movedIds = changed
+    .filter(each => anyDiffers([each], 'role', 'status', 'managerId'))
+    .map(({ after }) => after.id);
+  // HR stands in every chain.
+  if (anyDiffers(hr, 'role', 'status')) await rerouteWaiting(tx, company, now);
+  else if (movedIds.length > 0) await rerouteAround(tx, company, movedIds, now);
   await publish(tx, company.id, 'people', [
     HR,
     ...changed.flatMap(({ before, after }) => [

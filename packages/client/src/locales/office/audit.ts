@@ -66,6 +66,7 @@ export const audit = {
       'Clocking was stopped for the rest of it',
       'Absen dihentikan untuk sisa periode',
     ],
+    from: ['From {{value}}', 'Mulai {{value}}'],
     own: ['Their own', 'Milik sendiri'],
     ownPunch: [
       'Their own punch, as the only HR user',
@@ -118,7 +119,7 @@ export const audit = {
     indonesianName: ['Indonesian name', 'Nama Indonesia'],
     maxDays: ['Most days', 'Hari terbanyak'],
     attachmentRequired: ['Needs an attachment', 'Wajib lampiran'],
-    active: ['Status', 'Status'],
+    active: ['Active', 'Aktif'],
     status: ['Status', 'Status'],
     approvalLevels: ['Approval levels', 'Tingkat persetujuan'],
     start: ['Start', 'Mulai'],
