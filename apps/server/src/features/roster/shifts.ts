@@ -20,6 +20,7 @@ import {
   type LocalDate,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
+import { recountFrom } from '../../days/recount';
 import { audit, type Author } from '../../organisation/audit/audit';
 import {
   loadCompany,
@@ -156,6 +157,8 @@ export async function addShift(
     );
     await publish(tx, company.id, 'roster', [EVERYONE]);
     company = await reviseCompany(tx, company.id);
+    // Days already worked may fit it better than their own shift.
+    await recountFrom(tx, company, company.startsOn, now);
   }
   return { entity: listedShift(company, id, now), created };
 }
