@@ -12,7 +12,7 @@ const test = base.extend<{ team: Awaited<ReturnType<typeof newTeam>> }>({
   team: async ({ server, now }, use) => use(await newTeam(server, { now })),
 });
 
-test('a manager orders overtime for the line at 360 px, and HR approves it at once and prints the order', async ({
+test('a manager orders overtime for the line at 360 px, and HR approves, prints and revokes it as one', async ({
   team,
   page,
   openOffice,
@@ -58,6 +58,13 @@ test('a manager orders overtime for the line at 360 px, and HR approves it at on
   await page.emulateMedia({ media: 'print' });
   await expect(page.getByRole('heading')).toHaveText('Overtime order');
   await expect(page.getByRole('row')).toHaveText([/Signature/, /Eka/, /Tono/]);
+
+  await page.emulateMedia({ media: 'screen' });
+  await click('Revoke all 2');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('The wrong date');
+  await click('Revoke approval');
+  await expect(page.getByText('2 revoked')).toBeVisible();
+  expect((await team.summary(team.employee)).overtimeHours).toBe(0);
 });
 
 test('HR enters sick leave from a paper note, and later shortens it', async ({
@@ -75,13 +82,11 @@ test('HR enters sick leave from a paper note, and later shortens it', async ({
   await page.getByLabel('End date').fill('2027-03-03');
   await page.getByLabel('Reason').fill(REASON);
   await expect(page.getByText('Attachment (required)')).toBeVisible();
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'surat.pdf',
-      mimeType: 'application/pdf',
-      buffer: PDF,
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'surat.pdf',
+    mimeType: 'application/pdf',
+    buffer: PDF,
+  });
   await click('Save');
   await expect(page.getByText('1 entered and approved')).toBeVisible();
   expect((await team.summary(team.employee)).leaveDays).toBe(3);

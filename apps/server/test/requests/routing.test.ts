@@ -123,6 +123,16 @@ describe('an approver who has left the chain', () => {
     );
   });
 
+  it("no longer follows a former report's balance through what they approved", async () => {
+    const { manager, employee, change, granted } = await newTeam(server);
+    const params = await granted(leave('2027-03-08'));
+    const balances = async () =>
+      (await manager.call(requestCalls.briefing, { params })).balances;
+    expect(await balances()).toHaveLength(1);
+    await change(employee, { managerId: null });
+    expect(await balances()).toEqual([]);
+  });
+
   it('reads nothing once demoted, edited or not', async () => {
     const { manager, employee, change, granted } = await newTeam(server);
     const request = await granted(leave('2027-03-08'));

@@ -74,6 +74,17 @@ describe('a swap', () => {
     );
   });
 
+  it('goes through the chain when HR enters it with themselves as the colleague', async () => {
+    const { hr, tono, hire } = await newPair();
+    const second = await hire({ role: 'hr' });
+    const [request] = await enter(second, [tono], swap(second));
+    expect([request.status, await inbox(hr), await inbox(second)]).toEqual([
+      'pending',
+      [request.id],
+      [],
+    ]);
+  });
+
   it('exchanges both dates, and none between them', async () => {
     const { manager, employee, tono, shiftsOn, assign } = await newPair();
     await assign(tono, ['2027-03-05'], null);

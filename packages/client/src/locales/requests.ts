@@ -151,6 +151,8 @@ export const requests = {
     approveAll: ['Approve all {{number}}', 'Setujui semua ({{number}})'],
     rejectAll: ['Reject all {{number}}', 'Tolak semua ({{number}})'],
     rejectedMany: ['{{number}} rejected', '{{number}} ditolak'],
+    revokeAll: ['Revoke all {{number}}', 'Cabut semua ({{number}})'],
+    revokedMany: ['{{number}} revoked', '{{number}} dicabut'],
   },
   order: {
     title: ['Overtime order', 'Surat Perintah Lembur'],

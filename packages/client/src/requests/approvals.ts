@@ -39,16 +39,6 @@ export function entryOutcomeWords(entered: readonly LeaveRequest[]): string {
     .join('; ');
 }
 
-/** Of requests that were entered together, only the first, which stands for them all. */
-export function oncePerEntry(
-  requests: readonly LeaveRequest[],
-): LeaveRequest[] {
-  const seen = new Set<string>();
-  return requests.filter(
-    ({ entry }) => !entry || (!seen.has(entry.id) && seen.add(entry.id)),
-  );
-}
-
 /** A decision names the level and revision on screen, so that it never lands on something unseen. */
 export function decisionOn(
   { id, currentLevel: level, revision }: LeaveRequest,

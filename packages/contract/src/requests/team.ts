@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { endpoints } from '../core/endpoint';
 import { ById, Id, pageOf } from '../core/fields';
 import { RefusalBody } from '../core/refusals';
-import { BulkOutcome, DecisionFields, ListedPerson } from './approvals';
+import {
+  BulkOutcome,
+  DecisionFields,
+  ListedPerson,
+  ReasonFields,
+} from './approvals';
 import { TeamRequestFields, TeamRequestPeriod } from './fields';
 import { LeaveRequest, NameFilter, RequestPreview } from './request';
 
@@ -74,6 +79,18 @@ export const teamRequestCalls = endpoints({
     body: DecisionFields.pick({ decision: true, comment: true }),
     response: z.object({
       decided: z.array(Id),
+      refused: BulkOutcome.shape.refused,
+    }),
+  },
+  revokeEntry: {
+    method: 'POST',
+    path: '/team/requests/:id/revoke',
+    summary: 'Revoke every approved request of an entry',
+    access: 'hr',
+    params: ById,
+    body: ReasonFields,
+    response: z.object({
+      revoked: z.array(Id),
       refused: BulkOutcome.shape.refused,
     }),
   },

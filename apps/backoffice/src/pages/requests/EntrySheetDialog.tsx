@@ -65,8 +65,15 @@ function EntrySheetDialog({
 function Entry({ id, sheet }: { id: string; sheet: EntrySheet }): ReactNode {
   const { t } = useTranslation();
   const [, openRequest] = useOpenRequest();
-  const [rejecting, setRejecting] = useState(false);
+  const [askingWhy, askWhy] = useState<'reject' | 'revoke' | null>(null);
   const decide = useWrite(teamRequestCalls.decideEntry);
+  const revoke = useWrite(teamRequestCalls.revokeEntry, {
+    onSuccess: ({ revoked }) =>
+      showDone(t('requests.entry.revokedMany', { number: revoked.length })),
+  });
+  const refused = [decide, revoke].flatMap(({ data }) => data?.refused ?? []);
+  const revocable = sheet.items.filter(({ can }) => can.revoke).length;
+  const revokeAll = t('requests.entry.revokeAll', { number: revocable });
   const number = sheet.items.filter(({ can }) => can.decide).length;
   const justAppeared = useJustAppeared(`${id} ${number}`);
   const [first] = sheet.items;
@@ -123,10 +130,7 @@ function Entry({ id, sheet }: { id: string; sheet: EntrySheet }): ReactNode {
               <>
                 <Briefing request={request} size="xs" />
                 <Text size="xs" c="red" role="status">
-                  {
-                    decide.data?.refused.find(each => each.id === request.id)
-                      ?.message
-                  }
+                  {refused.find(each => each.id === request.id)?.message}
                 </Text>
               </>
             ),
@@ -144,12 +148,21 @@ function Entry({ id, sheet }: { id: string; sheet: EntrySheet }): ReactNode {
             {t('requests.order.print')}
           </Button>
         )}
+        {revocable > 1 && (
+          <Button
+            variant="default"
+            disabled={justAppeared}
+            onClick={() => askWhy('revoke')}
+          >
+            {revokeAll}
+          </Button>
+        )}
         {number > 0 && (
           <>
             <Button
               variant="default"
               disabled={justAppeared}
-              onClick={() => setRejecting(true)}
+              onClick={() => askWhy('reject')}
             >
               {t('requests.entry.rejectAll', { number })}
             </Button>
@@ -165,15 +178,28 @@ function Entry({ id, sheet }: { id: string; sheet: EntrySheet }): ReactNode {
         )}
       </Actions>
       {covers(first, 'extra hours') && <OvertimeOrder id={id} sheet={sheet} />}
-      {rejecting && (
+      {askingWhy === 'reject' && (
         <ReasonDialog
           danger
           title={t('requests.entry.rejectAll', { number })}
           action={t('requests.approvals.reject')}
           label={t('requests.approvals.comment')}
           onConfirm={comment => decideAll('rejected', comment)}
-          onClose={() => setRejecting(false)}
+          onClose={() => askWhy(null)}
         />
+      )}
+      {askingWhy === 'revoke' && (
+        <ReasonDialog
+          danger
+          title={revokeAll}
+          action={t('requests.admin.revoke')}
+          onConfirm={reason =>
+            revoke.mutateAsync({ params: { id }, body: { reason } })
+          }
+          onClose={() => askWhy(null)}
+        >
+          {t('requests.admin.revokeMessage')}
+        </ReasonDialog>
       )}
     </>
   );

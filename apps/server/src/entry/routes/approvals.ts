@@ -3,11 +3,8 @@ import { dateAt } from '@attendance/rules';
 import type { FastifyInstance } from 'fastify';
 import { ownScope } from '../../organisation/accounts/callers';
 import { route } from '../http/route';
-import {
-  decide,
-  decideEach,
-  reassign,
-} from '../../features/requests/decisions';
+import { decide, reassign } from '../../features/requests/decisions';
+import { changeEach } from '../../features/requests/in-bulk';
 import { revoke } from '../../features/requests/revoking';
 import { rerouteForToday } from '../../features/requests/routing';
 import { approverPage } from '../../features/requests/team-queries';
@@ -73,18 +70,15 @@ export function approvalRoutes(app: FastifyInstance): void {
     app,
     approvalCalls.approveMany,
     async ({ caller, body, now, language }) => {
-      const decisions = body.requests.map(seen => ({
-        ...seen,
-        decision: 'approved' as const,
-      }));
-      const { decided, refused } = await decideEach(
+      const { changed, refused } = await changeEach(
         db,
         caller,
-        decisions,
-        now,
+        body.requests,
         language,
+        (step, { id, ...seen }) =>
+          decide(step, caller, id, { ...seen, decision: 'approved' }, now),
       );
-      return { approved: decided, refused };
+      return { approved: changed, refused };
     },
   );
 

@@ -1,6 +1,8 @@
 import { teamRequestCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
-import { assertReasoned, decideEach } from '../../features/requests/decisions';
+import { assertReasoned, decide } from '../../features/requests/decisions';
+import { changeEach } from '../../features/requests/in-bulk';
+import { revoke } from '../../features/requests/revoking';
 import {
   enterForTeam,
   openEntry,
@@ -59,7 +61,30 @@ export function teamRequestRoutes(app: FastifyInstance): void {
           ? { ...body, id: row.id, revision: row.revision, level }
           : [];
       });
-      return decideEach(db, caller, decisions, now, language);
+      const { changed, refused } = await changeEach(
+        db,
+        caller,
+        decisions,
+        language,
+        (step, { id, ...fields }) => decide(step, caller, id, fields, now),
+      );
+      return { decided: changed, refused };
+    },
+  );
+
+  route(
+    app,
+    teamRequestCalls.revokeEntry,
+    async ({ caller, params, body, now, language }) => {
+      const { rows } = await openEntry(db.read, caller, params.id, now);
+      const { changed, refused } = await changeEach(
+        db,
+        caller,
+        rows.filter(row => row.status === 'approved'),
+        language,
+        (step, { id }) => revoke(step, caller, id, body.reason, now),
+      );
+      return { revoked: changed, refused };
     },
   );
 }

@@ -36,7 +36,7 @@ import { toPunch } from '../clocking/punches/views';
 import { openRequest } from './access';
 import { draftRequests, type Draft, type Drafted } from './drafts';
 import { dossierOn } from './effects';
-import { impactOf } from './impact';
+import { NO_IMPACT, impactOf } from './impact';
 import { teamLeavePage } from './list-queries';
 import { findRequest, type RequestRow } from './queries';
 import { namedExchanges, toNamedShift } from './swaps';
@@ -96,11 +96,16 @@ export async function briefingOn(
     row.status === 'pending' &&
     user.id !== owner.id &&
     may(user, 'attendance.read', owner);
+  // Today's balance and totals are no business of someone whose part is done.
+  const follows =
+    may(user, 'attendance.read', owner) ||
+    (row.status === 'pending' &&
+      chains.stepsAhead(row).some(step => step.deciderIds.includes(user.id)));
   const punches = covers(row, 'extra hours', 'shift hours', 'punches')
     ? await punchesOf(db, owner, claimOf(row))
     : [];
   return {
-    ...(await impactOf(dossier, owner, row)),
+    ...(follows ? await impactOf(dossier, owner, row) : NO_IMPACT),
     othersOff: seesTeam ? await othersOff(db, owner, row) : null,
     punches: punches.map(punch => {
       const { type, at, timeZone, status } = toPunch(chains.company, punch);

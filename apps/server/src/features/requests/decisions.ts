@@ -1,7 +1,6 @@
 import {
   commonRefusals,
   requestRefusals,
-  type BulkOutcome,
   type DecisionFields,
   type ReassignFields,
 } from '@attendance/contract';
@@ -11,22 +10,14 @@ import {
   stepsAhead,
   type ChainStep,
   type Instant,
-  type Language,
 } from '@attendance/rules';
 import { claimOf } from '../../days/leave/claims';
 import { tellOfNewCost } from '../../days/leave/costs';
 import { changeRequest } from '../../days/leave/queries';
 import { auditAll } from '../../organisation/audit/audit';
 import type { User } from '../../organisation/permissions/permissions';
-import { chunksOf } from '../../platform/database/prepared';
 import { Refusal, orNotFound } from '../../platform/refusal';
-import { giveWay } from '../../platform/tasks/give-way';
-import {
-  assertPending,
-  withRequest,
-  within,
-  type Transactions,
-} from './access';
+import { assertPending, withRequest, type Transactions } from './access';
 import { auditChange, auditEntryOf } from './audit';
 import { Chains, approvalOf } from './chains';
 import { assess, daysAskedFor } from './checks';
@@ -47,8 +38,6 @@ import {
   waitingAt,
 } from './waiting';
 import { openDatesOrRefuse } from './withdrawals';
-
-const DECISIONS_PER_STEP = 8;
 
 export function decide(
   db: Transactions,
@@ -73,36 +62,6 @@ export function decide(
     await publishChange(tx, chains, changed, row);
     return changed;
   });
-}
-
-/** Decides several requests, a few in each transaction. A refused one does not stop the rest. */
-export async function decideEach(
-  db: Transactions,
-  user: User,
-  decisions: readonly (DecisionFields & { id: string })[],
-  now: Instant,
-  language: Language,
-): Promise<{ decided: string[]; refused: BulkOutcome['refused'] }> {
-  const decided: string[] = [];
-  const refused: BulkOutcome['refused'] = [];
-  async function decideTogether(some: typeof decisions): Promise<void> {
-    const ids = some.map(({ id }) => id);
-    try {
-      await db.write({ companyId: user.companyId }, async tx => {
-        for (const { id, ...fields } of some)
-          await decide(within(tx), user, id, fields, now);
-      });
-      decided.push(...ids);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      if (some.length > 1) for (const one of some) await decideTogether([one]);
-      else refused.push({ ...error.bodyIn(language), id: orNotFound(ids[0]) });
-    }
-    await giveWay();
-  }
-  for (const some of chunksOf(decisions, DECISIONS_PER_STEP))
-    await decideTogether(some);
-  return { decided, refused };
 }
 
 export function assertReasoned({ decision, comment }: DecisionFields): void {

@@ -65,7 +65,8 @@ function chainOf(
 ): Pick<Draft, 'passed' | 'steps'> {
   const { id: approverId } = author;
   const owner = chains.person(request.employeeId);
-  if (request.enteredBy && may(author, 'request.oversee', owner))
+  const forOthers = ![owner.id, request.colleagueId].includes(approverId);
+  if (forOthers && may(author, 'request.oversee', owner))
     return {
       passed: { level: 1, seat: 'hr', approverId, deciderIds: [approverId] },
       steps: [],

@@ -22,7 +22,7 @@ import type { Dossier } from './dossier';
 import type { RequestRow } from './queries';
 import { openDatesOf } from './withdrawals';
 
-const NO_IMPACT: RequestImpact = {
+export const NO_IMPACT: RequestImpact = {
   balances: [],
   overtime: null,
   day: null,

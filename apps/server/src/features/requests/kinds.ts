@@ -13,7 +13,7 @@ import type { Db } from '../../platform/database/database';
 import { EVERYONE, publish } from '../../organisation/events/publish';
 import { Refusal, orNotFound } from '../../platform/refusal';
 import { idInUse } from '../../platform/repeats';
-import { saveKind, storedKinds } from './leave-queries';
+import { saveKind, storedKinds } from './kind-queries';
 import type { RequestRow } from './queries';
 
 const MAX_KINDS = 100;
