@@ -48,6 +48,11 @@ module.exports = {
     ),
     ...layerRules,
     forbid(
+      'steps-stay-frozen',
+      { path: `${SERVER}/platform/migrations/(format-|changes)` },
+      { path: `^packages/|${SERVER}/platform/schema/(?!columns)` },
+    ),
+    forbid(
       'server-files-lie-in-a-layer',
       {},
       { path: SERVER, pathNot: `${SERVER}/(${LAYERS.join('|')})/` },

@@ -14,12 +14,7 @@ const run = (program, args, cwd = folder) =>
   execFileSync(program, args, { cwd, encoding: 'utf8' });
 
 function pack() {
-  const scripts = process.env.ALREADY_BUILT ? ['--ignore-scripts'] : [];
-  run(
-    'npm',
-    ['pack', '--silent', '--pack-destination', folder, ...scripts],
-    '.',
-  );
+  run('npm', ['pack', '--silent', '--pack-destination', folder], '.');
   return join(folder, readdirSync(folder)[0]);
 }
 

@@ -17,6 +17,10 @@ export const operationNotices = {
     'The nightly backup failed. Tell whoever runs the server; Settings shows the cause.',
     'Pencadangan malam gagal. Beri tahu pengelola server; penyebabnya tertera di Pengaturan.',
   ],
+  change_unfinished: [
+    'An import or other large change was cut short, and only part of it is saved. Check your last one, and make it again.',
+    'Impor atau perubahan besar terhenti, dan baru sebagian yang tersimpan. Periksa perubahan terakhir Anda, lalu ulangi.',
+  ],
 } satisfies Record<string, Wording>;
 
 export const operationCalls = endpoints({

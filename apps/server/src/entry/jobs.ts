@@ -19,6 +19,7 @@ import { recountOutdatedDays } from '../days/catch-up';
 import { sweepEvents } from '../organisation/events/sweep';
 import { pruneSignals } from '../features/clocking/fraud/pruning';
 import { sweepTerminals } from '../features/terminals/sweep-queries';
+import { HR, notify } from '../organisation/events/publish';
 
 const every = (
   everyMs: number,
@@ -36,9 +37,14 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
         freezeMonth(db, companyId, month),
     },
     recurring: {
-      'resume-tasks': every(10 * SECOND, now => resumeTasks(services, now)),
+      'resume-tasks': every(10 * SECOND, async now => {
+        for (const companyId of await resumeTasks(services, now))
+          await db.write({ companyId }, tx =>
+            notify(tx, companyId, [HR], { code: 'change_unfinished' }),
+          );
+      }),
       'apply-due-changes': every(MINUTE, () => applyDueChanges(db)),
-      'settle-days': every(5 * SECOND, now => recountOutdatedDays(db, now)),
+      'recount-days': every(5 * SECOND, now => recountOutdatedDays(db, now)),
       'reroute-requests': every(10 * MINUTE, now =>
         rerouteEveryCompany(db, now),
       ),

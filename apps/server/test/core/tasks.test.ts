@@ -60,7 +60,10 @@ test('neither a refusal nor a step that always fails keeps a task for ever', asy
   ]) {
     const { ran, task } = recorder(() => error);
     await expect(runTask(server.db, task, 'c', [1, 2])).rejects.toBe(error);
-    for (let count = 0; count < resumes; count++) await resume();
+    const told = [];
+    for (let count = 0; count < resumes; count++)
+      told.push(...(await resume()));
+    expect(told).toEqual(resumes ? ['c'] : []);
     expect([ran, await tasksOf(server.db.read, 'c')]).toEqual([[], []]);
   }
 });

@@ -56,6 +56,8 @@ export function route<E extends Endpoint>(
 ): void {
   const { method, path, access, upload, params, query, body } = endpoint;
   const answers = endpoint.response ?? endpoint.download;
+  const mayStartTasks =
+    method !== 'GET' && (access === 'hr' || access === 'approver');
   app.route({
     method,
     url: path,
@@ -77,6 +79,7 @@ export function route<E extends Endpoint>(
       if (upload && request.isMultipart()) await app.limitUploads(request);
       const sent = upload ? await readUpload(request, upload) : undefined;
       void reply.code(endpoint.creates ? 201 : answers ? 200 : 204);
+      const began = performance.now();
       const answer = await handler({
         caller: request.caller,
         params: params && parseInput(params, request.params),
@@ -88,8 +91,8 @@ export function route<E extends Endpoint>(
         request,
         reply,
       } as Call<E>);
-      if (access === 'hr' && method !== 'GET' && request.caller)
-        await untilStartedTasksEnd(request.caller.companyId);
+      if (mayStartTasks && request.caller)
+        await untilStartedTasksEnd(request.caller.companyId, began);
       return answers ? answer : reply.send();
     },
   });

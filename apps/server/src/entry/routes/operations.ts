@@ -1,7 +1,7 @@
 import { operationCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import product from '../../../../../package.json' with { type: 'json' };
-import { writeProbe } from '../../platform/database/probe';
+import { writeProbe } from '../../platform/probe';
 import { tasksOf } from '../../platform/tasks/queries';
 import { readBackupState } from '../../workflows/backup/nightly';
 import { route } from '../http/route';
@@ -9,7 +9,7 @@ import { peopleToRecount } from '../../days/catch-up';
 
 export function operationRoutes(app: FastifyInstance): void {
   const { db } = app.services;
-  const assertWritable = writeProbe(db);
+  const assertWritable = writeProbe(app.services);
 
   route(app, operationCalls.health, async () => {
     await assertWritable();

@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
 import type { Tables } from '../schema/tables';
-import { dialectOf, type Db, type TableReader } from './database';
+import {
+  dialectOf,
+  type Db,
+  type TableReader,
+  type Database,
+} from './database';
 import { inserter } from './prepared';
 
 /** Fills every table of `tx`, which must be empty and in the source's format. */
@@ -21,4 +26,16 @@ export async function copyRows(batchesOf: TableReader, tx: Db): Promise<void> {
 
 export async function vacuumInto(db: Db, file: string): Promise<void> {
   await sql`vacuum into ${file}`.execute(db);
+}
+
+/** Rewrites a SQLite file without its free pages, in which erased text may still stand. Nothing else may be using it. */
+export async function compact(database: Database): Promise<void> {
+  if (database.dialect !== 'sqlite') return;
+  for (const statement of [
+    'pragma temp_store = FILE',
+    'vacuum',
+    'pragma temp_store = MEMORY',
+  ])
+    await sql.raw(statement).execute(database.read);
+  await database.forgetDeleted();
 }

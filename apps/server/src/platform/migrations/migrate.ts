@@ -11,6 +11,7 @@ import { toFormat1 } from './format-1';
 import { toFormat2 } from './format-2';
 import { toFormat3 } from './format-3';
 import { toFormat4 } from './format-4';
+import { compact } from '../database/copy-queries';
 
 /** A released step never changes: a new column or table is a new step, beside its change to the schema. */
 const STEPS: Step[] = [toFormat1, toFormat2, toFormat3, toFormat4];
@@ -44,7 +45,10 @@ export async function migrate(
 ): Promise<void> {
   const stored = await formatOf(database.read);
   if (stored === to) return;
-  if (stored > 0) await backUp?.(stored);
+  if (stored > 0) {
+    await compact(database);
+    await backUp?.(stored);
+  }
   await database.write(SYSTEM, async tx => {
     // Another server may have got here first.
     const from = await formatOf(tx);

@@ -15,7 +15,8 @@ export async function updateTask(
     .updateTable('tasks')
     .set({ ...change, touchedAt: Date.now() })
     .where('id', '=', id)
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow();
 }
 
 /** Removes a step and gives it, unless another server already has. */

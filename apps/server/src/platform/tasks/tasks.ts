@@ -144,8 +144,8 @@ export async function runTask<Step, Result>(
   return runSteps(db, task, row);
 }
 
-/** The tasks that this server's transactions have left to run, with their company. */
-const started = new Map<Promise<unknown>, string>();
+/** The tasks that this server's transactions have left to run. */
+const started = new Map<Promise<unknown>, { companyId: string; at: number }>();
 
 /** `runTask` from inside a transaction. A single step runs in it; more are stored with it, and follow its commit. */
 export async function startTask<Step>(
@@ -170,15 +170,18 @@ export async function startTask<Step>(
         stored.some(({ id }) => id === row.id) && runSteps(db, task, row),
     )
     .finally(() => started.delete(running));
-  started.set(running, companyId);
+  started.set(running, { companyId, at: performance.now() });
   // With nobody waiting, `resumeTasks` meets the fault again and logs it.
   running.catch(() => undefined);
 }
 
-/** Lets a call answer only once what it set going can be read. */
-export async function untilStartedTasksEnd(companyId: string): Promise<void> {
-  for (const [running, company] of started)
-    if (company === companyId) await running;
+/** Lets a call answer only once what it set going can be read. `since` is the call's own start, by `performance.now()`. */
+export async function untilStartedTasksEnd(
+  companyId: string,
+  since = 0,
+): Promise<void> {
+  for (const [running, task] of started)
+    if (task.companyId === companyId && task.at >= since) await running;
 }
 
 /** For whoever must not read half of a change. */
@@ -189,24 +192,30 @@ export async function untilTasksEnd(
   while ((await tasksOf(db.read, companyId)).length > 0) await setTimeout(50);
 }
 
-/** Finishes the tasks that a kill or a fault cut short. One that was not yet stored whole changed nothing, and is dropped. */
+/**
+ * Finishes the tasks that a kill or a fault cut short, and gives the companies of those that had to be given up.
+ * One that was not yet stored whole changed nothing, and is simply dropped.
+ */
 export async function resumeTasks(
   { db, log }: Services,
   now: Instant,
-): Promise<void> {
+): Promise<string[]> {
+  const givenUp: string[] = [];
   for (const row of await tasksUntouchedSince(db.read, now - STALLED_AFTER)) {
-    const { id, kind, ready, resumed, done, total } = row;
+    const { id, companyId, kind, ready, resumed } = row;
     const task = defined.get(kind);
     if (task && ready && resumed < MOST_RESUMES) {
       await keepBooks(db, id, tx =>
         updateTask(tx, id, { resumed: resumed + 1 }),
       );
-      await runSteps(db, task, row).catch((error: unknown) =>
-        log.error({ ...loggable(error), task: kind }, 'A task failed'),
-      );
+      await runSteps(db, task, row).catch((error: unknown) => {
+        log.error({ ...loggable(error), task: kind }, 'A task failed');
+        if (error instanceof Refusal) givenUp.push(companyId);
+      });
     } else {
-      if (ready) log.error({ task: kind, done, total }, 'A task was given up');
+      if (ready) givenUp.push(companyId);
       await keepBooks(db, id, tx => deleteTask(tx, id));
     }
   }
+  return givenUp;
 }

@@ -32,7 +32,10 @@ function backUpAside(
     minThreads: 1,
     maxThreads: 1,
   });
-  return pool.run({ ...plan, name }).finally(() => pool.destroy());
+  return pool
+    .run({ ...plan, name })
+    .catch((error: Error) => error.message)
+    .finally(() => pool.destroy());
 }
 
 /** A night that the server was off for is made up when it starts. A failure is tried again every hour, and HR is told once. */
@@ -58,7 +61,7 @@ export async function backUpIfDue(
     ? { dueAt: nextNight(now), lastAt: now }
     : { dueAt: now + HOUR, lastAt: state.lastAt };
   await db.write(SYSTEM, tx => saveNightlyState(tx, { ...times, failure }));
-  if (!failure || state.failure) return;
+  if (!failure || failure === state.failure) return;
   for (const companyId of await allCompanyIds(db.read))
     await db.write({ companyId }, tx =>
       notify(tx, companyId, [HR], { code: 'backup_failed' }),

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { existsSync, readdirSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { rename, access, rm } from 'node:fs/promises';
 import { join, resolve, dirname } from 'node:path';
 import { allCompanyIds } from '../../organisation/company/queries';
 import { formatOf } from '../../platform/migrations/migrate';
@@ -77,6 +77,8 @@ export async function backUp(
         missing: unread.filter(id => stillLive.has(id)),
       };
     });
+    // A run on another machine may have taken this folder for a killed one's.
+    await access(join(partial, DATABASE_FILE));
     await rename(partial, to);
     return copied;
   });
@@ -106,6 +108,9 @@ export async function restoreFrom(
     const inPlace =
       !settings.s3 && resolve(from) === resolve(settings.data ?? '');
     const ids = inPlace ? [] : await liveFileIds(source.read, Date.now());
+    // A bucket, or a folder that has files already, may hold the only copy of some.
+    const ownFolder =
+      !settings.s3 && !existsSync(join(settings.data ?? '', 'files'));
     try {
       const missing = await copyFiles(
         ids,
@@ -118,7 +123,11 @@ export async function restoreFrom(
         : copyDatabase(source, target.db));
       return { files: ids.length - missing.length, missing };
     } catch (error) {
-      await Promise.allSettled(ids.map(id => target.files.remove(id)));
+      if (ownFolder)
+        await rm(join(settings.data ?? '', 'files'), {
+          recursive: true,
+          force: true,
+        });
       throw error;
     }
   }).finally(() => source.close());

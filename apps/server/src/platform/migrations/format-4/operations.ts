@@ -1,8 +1,10 @@
 import { dialectOf } from '../../database/database';
 import { createTables } from '../../schema/columns';
-import type { Step } from '../changes';
+import { type Step, run } from '../changes';
 
 export const operations: Step[] = [
+  // Recurring jobs are stored again at the start, under today's names.
+  tx => run(tx, 'delete from "jobs" where "id" = "kind"'),
   tx =>
     createTables(tx, dialectOf(tx), {
       nightlyBackup: {
