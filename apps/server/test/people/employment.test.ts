@@ -218,6 +218,20 @@ describe('the last working date', () => {
     );
   });
 
+  test("ends a deputy's turn, so that nothing waits for them", async () => {
+    const { hr, hire, add } = await newCompany(server);
+    const manager = await hire({ role: 'approver' });
+    const deputy = await add({ role: 'approver', leaveDate: '2027-03-02' });
+    await manager.call(approvalCalls.nameDeputy, {
+      body: { deputyId: deputy.id, from: '2027-03-01', to: '2027-03-05' },
+    });
+    await approve(hr, await ask(manager, '2027-03-01', '2027-03-05'));
+    await ask(await hire({ managerId: manager.id }), '2027-03-15');
+    expect((await hr.call(approvalCalls.inbox)).items).toHaveLength(0);
+    setTime('2027-03-03 08:00');
+    expect((await hr.call(approvalCalls.inbox)).items).toHaveLength(1);
+  });
+
   test('gives access back when it is mended', async () => {
     const { hr, hire } = await newCompany(server);
     const sari = await hire();
@@ -435,9 +449,15 @@ describe('a rehire', () => {
       params: { month: '2027-03' },
       body: { override: true },
     });
+    const exported = async () =>
+      (await json(hr, '/admin/months/2027-03/export?format=json')).items.map(
+        ({ exportedAt, ...line }) => line,
+      );
+    const closed = await exported();
     expect((await rehire('2027-03-05')).body.field).toBe('from');
     expect((await rehire('2027-03-29')).body.code).toBe('month_locked');
     expect((await rehire('2027-04-05')).body.status).toBe('active');
+    expect(await exported()).toEqual(closed);
     expect(
       (await change(hr, sari, { managerId: hr.id, from: '2027-03-29' })).body
         .code,

@@ -13,7 +13,7 @@ import type { Db } from '../../platform/database/database';
 import type { Row } from '../../platform/schema/tables';
 import { adjustmentsOf } from './balance-queries';
 import { claimOf, scheduleOf } from './claims';
-import { daysWithLeave, standingRequests } from './queries';
+import { daysWithLeave, standingRequestsOf } from './queries';
 
 export type RequestCost = DateCost & { requestId: string };
 
@@ -58,7 +58,13 @@ export async function loadLeaveBook(
   const whose = { companyId: company.id, employeeId: person.id };
   const adjustments = await adjustmentsOf(db, whose);
   const taken = await leaveTaken(db, person, range);
-  const requests = (await standingRequests(db, { ...whose, ...range })).filter(
+  const requests = (
+    await standingRequestsOf(db, {
+      companyId: company.id,
+      ids: [person.id],
+      ...range,
+    })
+  ).filter(
     ({ type, status, id }) =>
       type === 'annual' && (status !== 'pending' || id !== except),
   );
