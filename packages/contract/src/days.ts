@@ -44,6 +44,10 @@ export const doubtSentences: Record<Doubt, Wording> = {
     'The first punch may belong to the night before.',
     'Absen pertamanya mungkin milik malam sebelumnya.',
   ],
+  morning_after: [
+    "The next day's first punch may belong to this day.",
+    'Absen pertama esok harinya mungkin milik tanggal ini.',
+  ],
 };
 
 const Hours = z.object({ start: TimeText, end: TimeText });

@@ -57,7 +57,7 @@ export function firstDaysIn(
     .execute();
 }
 
-/** Up to `limit` of some people's stored days in a range, and of their days with no shift in a wider one. */
+/** Up to `limit` of some people's stored days in a range, and of those in a wider one that may hold punches off the roster. */
 export function firstDaysOf(
   db: Db,
   { companyId, from, to }: Dates,
@@ -70,7 +70,13 @@ export function firstDaysOf(
     .where('employeeId', 'in', ids)
     .where('date', '>=', wider.from)
     .where('date', '<=', wider.to)
-    .where(eb => eb.between('date', from, to).or('shiftId', 'is', null))
+    .where(eb =>
+      eb
+        .between('date', from, to)
+        .or('shiftId', 'is', null)
+        .or('status', '!=', 'present')
+        .or('doubts', 'is not', null),
+    )
     .where(ofCompany('days', companyId))
     .limit(limit)
     .execute();

@@ -1,17 +1,12 @@
 import {
   USUAL_WITHIN_DAYS,
-  addDays,
-  datesIn,
   dayOn,
   inRange,
-  keptToItsHours,
   spanOf,
   widen,
   type DateRange,
   type Instant,
   type LocalDate,
-  type Mark,
-  type Timeline,
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import type { Company } from '../organisation/company/company';
@@ -28,7 +23,14 @@ import {
 } from './due-queries';
 import { redateOvertime } from './leave/overtime-dates';
 import { loadLedgers, timelineOf, type Ledger } from './ledger';
-import { daysIn, insertPunches, movePunch } from './queries';
+import {
+  datesChangedBy,
+  datesWithFacts,
+  movesOf,
+  placementOf,
+  rangeBeyond,
+} from './moves';
+import { daysIn, insertPunches } from './queries';
 import { storeDays, type RecountedDays } from './store';
 
 export const PEOPLE_PER_BATCH = 256;
@@ -36,54 +38,10 @@ export const PEOPLE_PER_BATCH = 256;
 export const DAYS_PER_STEP = 400;
 const PEOPLE_PER_STEP = 64;
 
-type Placement = Pick<Row<'punches'>, 'type' | 'workDate' | 'merged'>;
 /** A punch before the recount has given it its work date. A scan's type is ignored. */
 export type UnplacedPunch = Omit<Row<'punches'>, 'workDate' | 'merged'>;
 
 const UNPLACED = { workDate: '', merged: bit(false) };
-
-const placementOf = ({ type, date, merged }: Mark): Placement => ({
-  type,
-  workDate: date,
-  merged: bit(merged),
-});
-
-/** The dates that are stored: those with a punch or a request that bears on them. */
-function datesWithFacts({ marks, facts }: Timeline): Set<LocalDate> {
-  const { overtime, pendingOvertime, permits, leave, trips } = facts;
-  const dates = new Set([...leave, ...trips].flatMap(datesIn));
-  for (const list of [marks, overtime, pendingOvertime, permits]) {
-    for (const { date } of list) dates.add(date);
-  }
-  return dates;
-}
-
-/** Stores the placements that changed within `range`, and gives the dates that they left and joined. */
-async function movePunches(
-  tx: Db,
-  ledger: Ledger,
-  timeline: Timeline,
-  range: DateRange,
-): Promise<LocalDate[]> {
-  const marks = new Map(timeline.marks.map(mark => [mark.punchId, mark]));
-  const touched: LocalDate[] = [];
-  for (const { id, type, workDate, merged } of ledger.punches) {
-    const mark = marks.get(id);
-    if (
-      !mark ||
-      (mark.type === type &&
-        mark.date === workDate &&
-        bit(mark.merged) === merged)
-    )
-      continue;
-    if (!inRange(workDate, range) && !inRange(mark.date, range)) continue;
-    if (ledger.company.lockOn(workDate) ?? ledger.company.lockOn(mark.date))
-      continue;
-    await movePunch(tx, { id, ...placementOf(mark) });
-    touched.push(workDate, mark.date);
-  }
-  return touched;
-}
 
 /** Derives people's days again, however many they are. Closed months stay as they are. */
 export async function recountNow(
@@ -106,11 +64,17 @@ export async function recountNow(
     for (const ledger of await loadLedgers(tx, company, batch, range)) {
       await redateOvertime(tx, ledger, reach);
       const timeline = timelineOf(ledger, now);
-      await movePunches(tx, ledger, timeline, reach);
+      const moves = movesOf(ledger, timeline);
+      const wider = rangeBeyond(ledger, datesChangedBy(timeline, moves));
+      if (wider) {
+        await recountNow(tx, company, [ledger.person], wider, now);
+        continue;
+      }
       const dates = datesWithFacts(timeline);
       const stored = storedOf.get(ledger.person.id) ?? [];
       counted.push({
         ledger,
+        moves,
         days: [...dates].filter(isOpen).map(date => dayOn(timeline, date)),
         emptied: stored
           .map(day => day.date)
@@ -211,17 +175,6 @@ export function recountFrom(
   return recountStored(tx, company, { from, to: '2200-01-01' }, now, only);
 }
 
-/** The dates beside some changed ones whose doubts may change with them. */
-function neighboursOf(timeline: Timeline, dates: Set<LocalDate>): LocalDate[] {
-  const neighbours: LocalDate[] = [];
-  for (const date of dates) {
-    const eve = addDays(date, -1);
-    if (!keptToItsHours(timeline, eve)) neighbours.push(eve);
-    neighbours.push(addDays(date, 1));
-  }
-  return neighbours.filter(date => timeline.marksOn(date).length > 0);
-}
-
 /**
  * Gives new punches their work dates and stores them, and recounts only the days that they
  * change. Each ledger must be good for the dates of its punches.
@@ -233,9 +186,9 @@ export async function addPunches(
 ): Promise<Row<'punches'>[]> {
   const rows: Row<'punches'>[] = [];
   const counted: RecountedDays[] = [];
-  for (const { ledger, punches } of additions.filter(
-    each => each.punches.length > 0,
-  )) {
+  const unfinished = new Map<Ledger, DateRange>();
+  for (const { ledger, punches } of additions) {
+    if (punches.length === 0) continue;
     const fresh = new Map(
       punches.map(punch => [punch.id, Object.assign(punch, UNPLACED)]),
     );
@@ -243,31 +196,33 @@ export async function addPunches(
       { ...ledger, punches: [...ledger.punches, ...fresh.values()] },
       now,
     );
-    const dates = new Set<LocalDate>();
+    const added: LocalDate[] = [];
     for (const mark of timeline.marks) {
       const punch = fresh.get(mark.punchId ?? '');
       if (!punch) continue;
       rows.push(Object.assign(punch, placementOf(mark)));
-      dates.add(mark.date);
+      added.push(mark.date);
     }
-    const reach = widen(spanOf([...dates]), 1);
-    for (const date of await movePunches(tx, ledger, timeline, reach))
-      dates.add(date);
-    for (const date of neighboursOf(timeline, dates)) {
-      if (inRange(date, ledger.reach)) dates.add(date);
+    const moves = movesOf(ledger, timeline);
+    const dates = datesChangedBy(timeline, moves, added);
+    const wider = rangeBeyond(ledger, dates);
+    if (wider) {
+      unfinished.set(ledger, wider);
+      continue;
     }
-
     const withFacts = datesWithFacts(timeline);
-    const open = [...dates].filter(date => !ledger.company.lockOn(date));
     counted.push({
       ledger,
-      days: open
+      moves,
+      days: dates
         .filter(date => withFacts.has(date))
         .map(date => dayOn(timeline, date)),
-      emptied: open.filter(date => !withFacts.has(date)),
+      emptied: dates.filter(date => !withFacts.has(date)),
     });
   }
   await insertPunches(tx, rows);
   await storeDays(tx, counted);
+  for (const [{ company, person }, range] of unfinished)
+    await recountNow(tx, company, [person], range, now);
   return rows;
 }

@@ -24,18 +24,21 @@ function isOrdinary(day: Day): boolean {
 }
 
 export function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
-  return {
-    companyId,
-    employeeId: id,
-    ordinary: bit(isOrdinary(day)),
-    ...day,
-    employed: bit(day.employed),
-    leave: toJson(day.leave),
-    uncoveredOvertime: toJson(day.uncoveredOvertime),
-    doubts: toJson(day.doubts),
-    confirmed: bit(day.confirmed),
-    corrected: bit(day.corrected),
-  };
+  // A spread among other fields is many times slower.
+  return Object.assign(
+    { ...day },
+    {
+      companyId,
+      employeeId: id,
+      ordinary: bit(isOrdinary(day)),
+      employed: bit(day.employed),
+      leave: toJson(day.leave),
+      uncoveredOvertime: toJson(day.uncoveredOvertime),
+      doubts: toJson(day.doubts),
+      confirmed: bit(day.confirmed),
+      corrected: bit(day.corrected),
+    },
+  );
 }
 
 export function toDay({ employeeId, ...day }: StoredDay): Day {

@@ -2,11 +2,19 @@ import type { Day, LocalDate } from '@attendance/rules';
 import type { Db } from '../platform/database/database';
 import { toRow } from './rows';
 import type { Ledger } from './ledger';
-import { DERIVED, deleteDay, saveDays, type StoredDay } from './queries';
+import type { Move } from './moves';
+import {
+  DERIVED,
+  deleteDay,
+  movePunch,
+  saveDays,
+  type StoredDay,
+} from './queries';
 import { updateLeaveCosts } from './leave/costs';
 
 export interface RecountedDays {
   ledger: Ledger;
+  moves: Move[];
   days: Day[];
   /** The dates that no longer have a punch or an approved request. */
   emptied: LocalDate[];
@@ -29,7 +37,9 @@ export async function storeDays(
       }),
   );
   await saveDays(tx, changed);
-  for (const { ledger, days, emptied } of counted) {
+  for (const { ledger, moves, days, emptied } of counted) {
+    for (const { punch, to } of moves)
+      await movePunch(tx, { id: punch.id, ...to });
     const { companyId, id } = ledger.person;
     for (const date of emptied) await deleteDay(tx, { companyId, id, date });
     await updateLeaveCosts(tx, ledger, days);

@@ -7,6 +7,10 @@ export const days = {
   noIn: ['The in is missing.', 'Absen masuk tidak ada.'],
   noOut: ['The out is missing.', 'Absen pulang tidak ada.'],
   correct: ['Correct this day', 'Koreksi tanggal ini'],
+  correctionPending: [
+    'Your correction is waiting for approval.',
+    'Koreksi Anda sedang menunggu persetujuan.',
+  ],
   totals: {
     tripDays: ['Days on a trip', 'Hari dinas luar'],
     permitMinutes: ['Minutes excused', 'Menit izin'],

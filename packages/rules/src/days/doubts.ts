@@ -1,12 +1,19 @@
-import { HOUR, MINUTE, addDays, type LocalDate } from '../time/calendar';
+import {
+  HOUR,
+  MINUTE,
+  addDays,
+  type Instant,
+  type LocalDate,
+} from '../time/calendar';
 import { between, lengthOf, without, type Span } from '../time/spans';
-import { dueSpans, returnFromBreak, type DueHours } from './due';
+import { dueSpans, type DueHours } from './due';
 import type { Mark } from './facts';
-import { betterShift, nightAcross } from './other-shift';
+import { ORDINARY_LATENESS, betterShift, nightAcross } from './other-shift';
 import { isCorrected, pairsOf } from './pairing';
 import { REPEAT_WITHIN } from './passages';
 import type { Timeline } from './timeline';
-import { FITS_WITHIN, usualShiftIds } from './usual-shifts';
+import { FITS_WITHIN, SHORTEST_REST, usualShiftIds } from './usual-shifts';
+import { EARLY_ARRIVAL } from './windows';
 
 /** Why a day's figures may not be what really happened. A doubt changes no figure. */
 export const DOUBTS = [
@@ -16,12 +23,15 @@ export const DOUBTS = [
   'long_day',
   'break_not_clocked',
   'night_before',
+  'morning_after',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
 /** The share of the due hours that may be missing. Half a day is what a forgotten pair of scans leaves. */
 const MOST_MISSING = 0.35;
 const MEAL = HOUR;
+/** An absence for less of a clocked break than this share was something else. */
+const LEAST_OF_BREAK = 0.25;
 const LONGEST_ABSENCE = 2 * HOUR;
 /** Time at work outside the shift and its overtime, on a day with a shift and on one without. */
 const MOST_UNASKED = { shift: 5 * HOUR, none: 13 * HOUR };
@@ -86,6 +96,8 @@ function isShort({ due, firstIn, lastOut, atWork }: Attendance): boolean {
   return (
     lengthOf(missing) - meal >
       Math.max(MOST_MISSING * lengthOf(hours), LONGEST_ABSENCE) ||
+    lengthOf(between(missing, -Infinity, firstIn.at)) > ORDINARY_LATENESS ||
+    lengthOf(between(missing, lastOut.at, Infinity)) > LONGEST_ABSENCE ||
     absences.some(({ start, end }) => end - start > LONGEST_ABSENCE)
   );
 }
@@ -108,35 +120,63 @@ function isLong({
   return lengthOf(without(unasked, [vouched])) > MOST_UNASKED.shift;
 }
 
-function skippedBreak({ due, marks, firstIn, lastOut }: Attendance): boolean {
+function skippedBreak({
+  due,
+  marks,
+  firstIn,
+  lastOut,
+  atWork,
+}: Attendance): boolean {
+  if (!due?.break?.clocked) return false;
+  const { start, end } = due.break;
   return (
-    due?.break?.clocked === true &&
-    firstIn.at < due.break.start &&
-    lastOut.at > due.break.end &&
+    firstIn.at < start &&
+    lastOut.at > end &&
     !marks.every(isCorrected) &&
-    !returnFromBreak(due, marks)
+    lengthOf(without([due.break], atWork)) < LEAST_OF_BREAK * (end - start)
   );
 }
 
-/** A first in that the date's own hours do not explain, and that a night begun on the eve would. */
+const isDueBy = (at: Instant, hours?: Span | null): boolean =>
+  at >= (hours?.start ?? Infinity) - EARLY_ARRIVAL;
+
+/** A date's first punch, long before its shift or overtime, or with neither. */
+function comesUnasked(timeline: Timeline, { at, date }: Mark): boolean {
+  return (
+    !isDueBy(at, timeline.windowOn(date)) &&
+    !timeline.askedOvertimeOn(date).some(hours => isDueBy(at, hours))
+  );
+}
+
+/** A first punch that the date's own hours do not explain, and that a night begun on the eve would. */
 function endsANight({ timeline, date, firstIn }: Attendance): boolean {
   const { at } = firstIn;
-  const explains = (hours?: Span | null): boolean =>
-    at >= (hours?.start ?? Infinity) - FITS_WITHIN;
-  if (
-    isCorrected(firstIn) ||
-    explains(timeline.windowOn(date)) ||
-    timeline.askedOvertimeOn(date).some(explains)
-  )
-    return false;
+  if (isCorrected(firstIn))
+    return timeline.marks.some(
+      mark => mark.date === date && mark.at < at - SHORTEST_REST,
+    );
+  if (!comesUnasked(timeline, firstIn)) return false;
   const eve = addDays(date, -1);
   const before = timeline.marksOn(eve);
   if (before.length % 2 === 1 && nightAcross(timeline, eve)) return true;
   if (at - (before.at(-1)?.at ?? 0) <= SMALL_HOURS) return true;
   return (
     at < timeline.endOf(eve) + SMALL_HOURS &&
-    !explains(timeline.usualWindowOn(date)) &&
+    !isDueBy(at, timeline.usualWindowOn(date)) &&
     usualShiftIds(timeline.facts.schedule, date).length > 0
+  );
+}
+
+/** The same, seen from the eve: the next date begins with a punch that this day's work would explain. */
+function runsOn({ timeline, date, lastOut }: Attendance): boolean {
+  const after = timeline.marksOn(addDays(date, 1));
+  const [next] = after;
+  if (!next || isCorrected(next) || isCorrected(lastOut)) return false;
+  return (
+    !keptToItsHours(timeline, date) &&
+    comesUnasked(timeline, next) &&
+    (next.at - lastOut.at <= SMALL_HOURS ||
+      (after.length % 2 === 1 && nightAcross(timeline, date) !== undefined))
   );
 }
 
@@ -146,7 +186,8 @@ function faultOf(day: Attendance): Doubt | undefined {
   if (isShort(day)) return 'short_day';
   if (isLong(day)) return 'long_day';
   if (skippedBreak(day)) return 'break_not_clocked';
-  return endsANight(day) ? 'night_before' : undefined;
+  if (endsANight(day)) return 'night_before';
+  return runsOn(day) ? 'morning_after' : undefined;
 }
 
 /** An in and an out near the two ends of the date's own hours: no punch of the next date changes how it reads. */

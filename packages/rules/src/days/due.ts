@@ -59,7 +59,7 @@ const minutesLate = (due: DueHours, start: Instant, at: Instant): number =>
   wholeMinutes(unexcused(due, start, at) - due.graceMin * MINUTE);
 
 /** The in that ends the last absence to overlap a clocked break. */
-export function returnFromBreak(
+function returnFromBreak(
   { break: pause }: DueHours,
   marks: readonly Mark[],
 ): Mark | undefined {

@@ -7,9 +7,13 @@ import {
 import { hullOf, type Span } from '../time/spans';
 import { dueSpans } from './due';
 import { shiftOn } from './schedule';
+import type { PlannedShift } from './shifts';
 import type { Timeline } from './timeline';
 import { FITS_WITHIN } from './usual-shifts';
+import { EARLY_ARRIVAL } from './windows';
 
+/** Traffic and errands make people this late. Past it, a forgotten punch is as likely. */
+export const ORDINARY_LATENESS = 150 * MINUTE;
 /** People come and go this far from their shift's times every day. */
 const ON_TIME = 30 * MINUTE;
 /** By how much another shift must be nearer, over both ends. */
@@ -18,27 +22,29 @@ const FAR_BETTER = 30 * MINUTE;
 const distanceTo = (at: Instant, from: Instant, to: Instant): number =>
   Math.max(0, from - at, at - to);
 
-/** The company's shift that is nearest to one of some stays, and nearer than `within` over both ends. */
+const overBothEnds = (stay: Span, shift: Span): number =>
+  Math.abs(stay.start - shift.start) + Math.abs(stay.end - shift.end);
+
+/** Of the company's other shifts that one of some stays could be, the nearest. */
 function nearestShift(
   timeline: Timeline,
   date: LocalDate,
   stays: readonly Span[],
-  within = Infinity,
-): string | undefined {
+): PlannedShift | undefined {
   const { calendar } = timeline.facts.schedule;
   const plan = timeline.planOn(date);
-  let best: string | undefined;
+  let best: PlannedShift | undefined;
+  let least = Infinity;
   for (const id of calendar.shifts.keys()) {
     if (id === plan.shift?.id) continue;
     const shift = shiftOn(calendar, id, plan);
-    for (const { start, end } of stays) {
-      const offStart = Math.abs(start - shift.start);
-      const offEnd = Math.abs(end - shift.end);
-      if (
-        Math.max(offStart, offEnd) <= FITS_WITHIN &&
-        offStart + offEnd < within
-      )
-        [best, within] = [id, offStart + offEnd];
+    for (const stay of stays) {
+      const fits =
+        stay.start >= shift.start - FITS_WITHIN &&
+        stay.start <= shift.start + ORDINARY_LATENESS &&
+        Math.abs(stay.end - shift.end) <= FITS_WITHIN;
+      if (fits && overBothEnds(stay, shift) < least)
+        [best, least] = [shift, overBothEnds(stay, shift)];
     }
   }
   return best;
@@ -62,9 +68,14 @@ export function betterShift(
   const offBothEnds = Math.min(offStart, offEnd) > ON_TIME;
   // Staying on, however long, is no sign of another shift.
   const hoursOff = Math.max(offStart, least.end - last.at) > FITS_WITHIN;
-  if (!offBothEnds && !hoursOff) return undefined;
+  const tooEarly = first.at < most.start - EARLY_ARRIVAL;
+  if (!offBothEnds && !hoursOff && !tooEarly) return undefined;
   const stay = { start: first.at, end: last.at };
-  return nearestShift(timeline, date, [stay], offStart + offEnd - FAR_BETTER);
+  const other = nearestShift(timeline, date, [stay]);
+  if (!other) return undefined;
+  const cameForIt = tooEarly && Math.abs(first.at - other.start) <= ON_TIME;
+  const farBetter = overBothEnds(stay, other) < offStart + offEnd - FAR_BETTER;
+  return cameForIt || farBetter ? other.id : undefined;
 }
 
 /** The night shift that fits one of a date's punches and one that fell to the next date. */
@@ -87,5 +98,5 @@ export function nightAcross(
         !near(end, following?.start) ||
         !(near(start, own?.start) || near(start, own?.end)),
     );
-  return stays.length > 0 ? nearestShift(timeline, date, stays) : undefined;
+  return stays.length > 0 ? nearestShift(timeline, date, stays)?.id : undefined;
 }

@@ -196,10 +196,8 @@ export class Timeline extends Agenda {
     );
     if (entry.type === 'out' || free.length === 0) return undefined;
     const from = this.marks.length;
-    const times = this.entries
-      .slice(from, from + LOOK_AHEAD)
-      .map(each => each.at);
-    const window = usualWindowFor(this, free, times, this.placed.has(own));
+    const coming = this.entries.slice(from, from + LOOK_AHEAD);
+    const window = usualWindowFor(this, free, coming, this.placed.has(own));
     if (window) this.usual.set(window.date, window);
     return window?.date;
   }

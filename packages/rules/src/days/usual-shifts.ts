@@ -8,6 +8,7 @@ import {
 } from '../time/calendar';
 import { valueOn } from '../time/history';
 import type { Agenda } from './agenda';
+import type { PunchFact } from './facts';
 import { shiftOn, type Schedule } from './schedule';
 import type { WorkWindow } from './windows';
 
@@ -17,11 +18,13 @@ export const USUAL_WITHIN_DAYS = 7;
 /** A punch this close to a shift's start or end fits it. */
 export const FITS_WITHIN = 2 * HOUR;
 const LATEST_DEPARTURE = 3 * HOUR;
-const SHORTEST_REST = 10 * HOUR;
+export const SHORTEST_REST = 10 * HOUR;
 /** A scan this soon before a rostered shift is always that shift's. */
 const KEPT_FOR_ROSTER = HOUR;
 /** A shift that fits at both ends outranks one that fits the arrival, which outranks one that fits the departure. */
 const MISFIT = { arrival: 9 * HOUR, departure: 5 * HOUR };
+
+type Timed = Pick<PunchFact, 'at' | 'type'>;
 
 /** The window of a shift that someone worked on a date where the roster has none. */
 export interface UsualWindow extends WorkWindow {
@@ -63,19 +66,19 @@ function beginsNextDay(
 function misfitOf(
   agenda: Agenda,
   { date, start, end, closes }: UsualWindow,
-  times: readonly Instant[],
+  punches: readonly Timed[],
 ): number {
-  const [arrival = Infinity] = times;
-  const departure = times.findLast(at => at <= closes);
-  if (departure === undefined || departure > end + LATEST_DEPARTURE)
-    return Infinity;
-  const [offStart, offEnd] = [arrival - start, Math.abs(departure - end)];
+  const [first] = punches;
+  const last = punches.findLast(({ at }) => at <= closes);
+  if (!first || !last || last.at > end + LATEST_DEPARTURE) return Infinity;
+  const offStart = first.at - start;
+  const offEnd = last.type === 'in' ? Infinity : Math.abs(last.at - end);
   if (Math.min(offStart, offEnd) > FITS_WITHIN) return Infinity;
 
   const nextOpens = agenda.windowOn(addDays(date, 1))?.opens ?? Infinity;
-  if (offStart > FITS_WITHIN && departure >= nextOpens) return Infinity;
-  const following = times.find(at => at > closes) ?? Infinity;
-  if (beginsNextDay(agenda, date, departure, following)) return Infinity;
+  if (offStart > FITS_WITHIN && last.at >= nextOpens) return Infinity;
+  const following = punches.find(({ at }) => at > closes)?.at ?? Infinity;
+  if (beginsNextDay(agenda, date, last.at, following)) return Infinity;
   return (
     (offStart > FITS_WITHIN ? MISFIT.arrival : Math.abs(offStart)) +
     (offEnd > FITS_WITHIN ? MISFIT.departure : offEnd)
@@ -83,17 +86,17 @@ function misfitOf(
 }
 
 /**
- * The usual shift, on one of some free dates, that best fits the punches from the first of `times` on.
+ * The usual shift, on one of some free dates, that best fits some punches, from the first on.
  * With `wholly`, it must fit at both ends.
  */
 export function usualWindowFor(
   agenda: Agenda,
   dates: readonly LocalDate[],
-  times: readonly Instant[],
+  punches: readonly Timed[],
   wholly: boolean,
 ): UsualWindow | undefined {
   const { schedule } = agenda.facts;
-  const [arrival = Infinity] = times;
+  const arrival = punches[0]?.at ?? Infinity;
   let best: UsualWindow | undefined;
   let least = wholly ? MISFIT.departure : Infinity;
   for (const date of dates) {
@@ -107,7 +110,7 @@ export function usualWindowFor(
       const nextStart = agenda.windowOn(addDays(date, 1))?.start ?? Infinity;
       const closes = Math.min(own.closes, nextStart - KEPT_FOR_ROSTER);
       const window = Object.assign(own, { closes, date, shiftId });
-      const misfit = misfitOf(agenda, window, times);
+      const misfit = misfitOf(agenda, window, punches);
       if (misfit < least) [best, least] = [window, misfit];
     }
   }

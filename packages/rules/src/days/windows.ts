@@ -19,7 +19,8 @@ export const HANDOVER = 30 * MINUTE;
 
 const OPEN_WITHOUT_SHIFT = 16 * HOUR;
 const A_DAYS_WORK = 9 * HOUR;
-const EARLY_ARRIVAL = 90 * MINUTE;
+/** Few come earlier than this for a shift. */
+export const EARLY_ARRIVAL = 90 * MINUTE;
 
 /** A date's window. With no shift, its overtime serves as one; with neither, it has none. */
 export function windowFor(

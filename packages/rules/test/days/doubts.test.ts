@@ -27,6 +27,9 @@ test.each([
   ['afternoon', '05:55 13:58', 'other_shift'],
   ['day', '05:55 14:05', 'other_shift'],
   ['split', '10:00 22:00', 'break_not_clocked'],
+  ['split', '10:58 12:23 14:07 22:22', 'break_not_clocked'],
+  ['day', '10:44 17:12', 'short_day'],
+  ['day', '07:55 14:30', 'short_day'],
 ])('on the %s shift, scans at %s are doubted as %s', (shift, times, doubt) => {
   expect(doubtsOf(shift, times)).toContain(doubt);
 });
@@ -81,4 +84,30 @@ test("a forgotten out is not taken for a 24-hour shift that ends with tomorrow's
     status: 'incomplete',
     doubts: [],
   });
+});
+
+test("the end of an untold night is not taken silently for the next day's arrival", () => {
+  const punches = scans('03-01 21:55', '03-02 06:05 07:55 17:00');
+  expect(dayOf('03-02', { punches }).doubts).toEqual(['night_before']);
+});
+
+test('a free night whose last punch fell to the next date is doubted itself', () => {
+  const facts = {
+    schedule: scheduleOf({ shift: 'night' }),
+    punches: [
+      clockIn('03-06 21:45'),
+      clockOut('03-07 01:03'),
+      clockIn('03-07 06:05'),
+    ],
+  };
+  expect(dayOf('03-06', facts).doubts).toContain('morning_after');
+});
+
+test("an in at dawn is not taken for the end of the eve's usual night", () => {
+  const facts = {
+    schedule: scheduleOf({ shift: 'night' }),
+    punches: [clockIn('03-07 06:55'), clockOut('03-07 12:42')],
+  };
+  expect(dayOf('03-06', facts).status).toBe('off');
+  expect(dayOf('03-07', facts).workedMinutes).toBe(347);
 });

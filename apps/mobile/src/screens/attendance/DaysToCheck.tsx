@@ -1,5 +1,10 @@
-import { hoursText, useLanguage } from '@attendance/client';
-import { doubtSentences, say, type DayView } from '@attendance/contract';
+import { hoursText, useLanguage, useRead } from '@attendance/client';
+import {
+  doubtSentences,
+  requestCalls,
+  say,
+  type DayView,
+} from '@attendance/contract';
 import { formatDate } from '@attendance/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +24,16 @@ export function DaysToCheck({ days, onCorrect }: Props): ReactElement | null {
     day =>
       !day.confirmed && (day.status === 'incomplete' || day.doubts.length > 0),
   );
+  const mayCorrect = onCorrect !== undefined;
+  const { data: pending } = useRead(
+    requestCalls.list,
+    { query: { type: 'correction', status: 'pending' } },
+    { enabled: mayCorrect && toCheck.length > 0 },
+  );
   if (toCheck.length === 0) return null;
   return (
     <Section title={t('days.toCheck')}>
-      {onCorrect && (
+      {mayCorrect && (
         <Text variant="caption" color="muted">
           {t('days.toCheckHint')}
         </Text>
@@ -34,6 +45,10 @@ export function DaysToCheck({ days, onCorrect }: Props): ReactElement | null {
         );
         if (incomplete)
           sentences.unshift(t(day.firstIn ? 'days.noOut' : 'days.noIn'));
+        const asked =
+          mayCorrect &&
+          pending?.items.some(({ workDate }) => workDate === day.date);
+        if (asked) sentences.push(t('days.correctionPending'));
         return (
           <Banner
             key={day.date}
@@ -46,10 +61,9 @@ export function DaysToCheck({ days, onCorrect }: Props): ReactElement | null {
               .join(' · ')}
             message={sentences.join(' ')}
             action={
-              onCorrect && {
-                label: t('days.correct'),
-                onPress: () => onCorrect(day),
-              }
+              mayCorrect && !asked
+                ? { label: t('days.correct'), onPress: () => onCorrect(day) }
+                : undefined
             }
           />
         );
