@@ -177,6 +177,26 @@ it('day rows with no header give an in and an out, and a bare date is no scan', 
 });
 
 it.each([
+  [[0.25, 0.75], ['06:00', '18:00'], 0],
+  [['07:00', '17,05'], ['07:00'], 1],
+  [['07:00', 1700], ['07:00'], 1],
+])(
+  'with no header, each of the times %j is read or reported',
+  async (cells, times, reported) => {
+    const { scans, rejected } = await read(
+      await workbook([[5, '13/03/2027', ...cells]]),
+    );
+    expect(scans.map(scan => scan.wallTime.slice(11, 16))).toEqual(times);
+    expect(rejected).toHaveLength(reported);
+  },
+);
+
+it("a scan's time of day on another date is no repeat of it", async () => {
+  const { rejected } = await read('5;13/03/2027 08:00;14/03/2027 08:00');
+  expect(rejected).toMatchObject([{ code: 'unused_time' }]);
+});
+
+it.each([
   ['unnamed_times', [[5, '13/03/2027', '07:00', '18:00', '11:00']]],
   [
     'no_scans',
@@ -262,6 +282,39 @@ it.each([
       '7 2027-03-31 22:00:00',
       '7 2027-04-01 06:02:00',
     ]);
+  },
+);
+
+it.each([
+  [new Date('2027-03-13T07:55Z'), new Date('2027-03-14T08:05Z')],
+  ['13/03/2027 07:55', '14/03/2027 08:05'],
+])(
+  'the out of a 24-hour shift keeps the date in its cell',
+  async (...times) => {
+    const file = await workbook([
+      ['PIN', 'Tanggal', 'Scan Masuk', 'Scan Pulang'],
+      [7, new Date('2027-03-13'), ...times],
+    ]);
+    expect(keys(await read(file))).toEqual([
+      '7 2027-03-13 07:55:00',
+      '7 2027-03-14 08:05:00',
+    ]);
+  },
+);
+
+it.each(['', 'PIN;Tanggal;Scan Masuk;Scan Pulang\n'])(
+  '00:00 is midnight, unless a day of nothing else shows that it stands for no scan',
+  async header => {
+    const file = `${header}7;13/03/2027;16:00;00:00`;
+    expect(keys(await read(file))).toEqual([
+      '7 2027-03-13 16:00:00',
+      '7 2027-03-14 00:00:00',
+    ]);
+    const padded = await read(`${file}\n7;14/03/2027;00:00;00:00`);
+    expect(keys(padded)).toEqual(['7 2027-03-13 16:00:00']);
+    expect(padded.rejected.map(line => line.code)).toEqual(
+      Array(3).fill('unused_time'),
+    );
   },
 );
 

@@ -26,8 +26,8 @@ const fileOf = (...scans: string[]) =>
     .map(({ pin, wallTime }) => `${pin}\t${wallTime}`)
     .join('\n');
 
-async function mendable() {
-  const site = await newSite(server);
+async function mendable(terminalFields = {}) {
+  const site = await newSite(server, terminalFields);
   const { hr, terminal } = site;
   setTime('2027-04-02 09:00');
   return {
@@ -182,6 +182,28 @@ describe('a terminal at the wrong branch', () => {
       ['03-02 in 07:00'],
     ]);
     expect(await terminal.holds()).toEqual(['unknown_pin']);
+  });
+
+  it('keeps the instant of a scan that came with an offset', async () => {
+    const { terminal, hr, add, change, punches } = await mendable({
+      kind: 'generic',
+    });
+    const { id: branchId } = await hr.call(companyCalls.createBranch, {
+      body: MAKASSAR,
+    });
+    const andi = await add({ branchId });
+    await terminal.map('9', andi);
+    await terminal.send({
+      method: 'POST',
+      url: terminal.pushPath,
+      payload: JSON.stringify([
+        { pin: '9', time: '2027-03-01T08:00:00+08:00' },
+        { pin: '9', time: '2027-03-02 08:00:00' },
+      ]),
+    });
+    expect(await punches(andi)).toEqual(['03-01 in 07:00', '03-02 in 08:00']);
+    await change({ branchId });
+    expect(await punches(andi)).toEqual(['03-01 in 07:00', '03-02 in 07:00']);
   });
 
   it('keeps a closed month as it is, until that is reopened', async () => {

@@ -218,6 +218,7 @@ describe.skipIf(samplesMissing)(`captured messages (${NEEDS_SAMPLES})`, () => {
       {
         pin: '001',
         wallTime: '2025-10-22 13:43:48',
+        zoned: true,
         status: 'checkIn',
         verify: '38',
       },

@@ -57,7 +57,7 @@ export const terminals = {
   never: ['Never', 'Belum pernah'],
   attention: ['Needs attention', 'Perlu perhatian'],
   actions: ['Actions', 'Tindakan'],
-  settled: [
+  tally: [
     'Scans applied: {{applied}}. Still held: {{held}}.',
     'Scan diterapkan: {{applied}}. Masih tertahan: {{held}}.',
   ],

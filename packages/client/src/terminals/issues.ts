@@ -1,7 +1,7 @@
 import {
   terminalCalls,
   type HeldScanDecision,
-  type Settled,
+  type ScanTally,
   type Terminal,
 } from '@attendance/contract';
 import type { Hold } from '@attendance/rules';
@@ -14,7 +14,7 @@ import { call, type CallError } from '../http';
 import { i18n } from '../i18n';
 import {
   scanDates,
-  settledText,
+  scanTallyText,
   terminalTime,
   useTerminals,
   useUnregisteredTerminals,
@@ -22,7 +22,7 @@ import {
 
 export interface TerminalRemedy {
   label: string;
-  run(): Promise<Settled | void>;
+  run(): Promise<ScanTally | void>;
 }
 
 /** Something on a terminal that waits for HR, with the ways to settle it. */
@@ -31,7 +31,7 @@ export interface TerminalIssue {
   title: string;
   message: string;
   remedies: TerminalRemedy[];
-  /** It is settled in the list of PINs. */
+  /** It is mended in the list of PINs. */
   inPins?: 'open' | 'all';
 }
 
@@ -149,12 +149,11 @@ export function terminalIssues(terminal: Terminal): TerminalIssue[] {
 
 export function useTerminalRemedy(
   onDone: (message: string) => void,
-): UseMutationResult<Settled | void, CallError, TerminalRemedy> {
+): UseMutationResult<ScanTally | void, CallError, TerminalRemedy> {
   const queries = useQueryClient();
   return useMutation({
     mutationFn: remedy => remedy.run(),
-    onSuccess: settled =>
-      onDone(settledText(settled || { applied: 0, held: 0 })),
+    onSuccess: tally => onDone(scanTallyText(tally || { applied: 0, held: 0 })),
     onSettled: () => queries.invalidateQueries(),
   });
 }

@@ -8,7 +8,7 @@ import {
 import { usePages, useWrite, type PagesResult } from '../hooks';
 import type { CallError } from '../http';
 import { i18n } from '../i18n';
-import { settledText } from './summary';
+import { scanTallyText } from './summary';
 
 export const PIN_VIEWS = ['open', 'leavers', 'all'] as const;
 
@@ -105,9 +105,9 @@ export function usePinReview(
       write.mutate(
         { body: { items: ready } },
         {
-          onSuccess: settled => {
+          onSuccess: tally => {
             setChoices(unsaved);
-            onSaved(settledText(settled));
+            onSaved(scanTallyText(tally));
           },
         },
       ),

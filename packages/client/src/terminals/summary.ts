@@ -2,7 +2,7 @@ import {
   MAX_PAGE,
   terminalCalls,
   type HeldScan,
-  type Settled,
+  type ScanTally,
   type Terminal,
   type TerminalFields,
   type UnregisteredTerminal,
@@ -95,11 +95,9 @@ export function terminalFacts(terminal: Terminal): [string, string][] {
   return terminal.kind === 'kiosk' ? facts.slice(0, 2) : facts;
 }
 
-export function settledText(settled: Settled): string {
-  const changed = settled.applied + settled.held > 0;
-  return changed
-    ? i18n.t('terminals.settled', settled)
-    : i18n.t('common.saved');
+export function scanTallyText(tally: ScanTally): string {
+  const changed = tally.applied + tally.held > 0;
+  return changed ? i18n.t('terminals.tally', tally) : i18n.t('common.saved');
 }
 
 export function describeCaller(

@@ -31,8 +31,8 @@ const reads = { method: 'GET', access: 'hr', topics: ['terminal'] } as const;
 const acts = { method: 'POST', access: 'hr', params: ById } as const;
 
 /** How many scans became punches, and how many of those looked at are still held. */
-const Settled = z.object({ applied: z.number(), held: z.number() });
-export type Settled = z.output<typeof Settled>;
+const ScanTally = z.object({ applied: z.number(), held: z.number() });
+export type ScanTally = z.output<typeof ScanTally>;
 
 export const terminalCalls = endpoints({
   list: {
@@ -91,7 +91,7 @@ export const terminalCalls = endpoints({
     summary:
       'Trust an address or its range and apply its scans, or forget it and set them aside',
     body: AddressDecision,
-    response: Settled,
+    response: ScanTally,
   },
   log: {
     ...reads,
@@ -157,7 +157,7 @@ export const terminalCalls = endpoints({
     summary: 'Say whose PINs are. Their scans in open months follow.',
     access: 'hr',
     body: z.object({ items: z.array(PinMapping).min(1).max(500) }),
-    response: Settled,
+    response: ScanTally,
   },
   heldScans: {
     ...reads,
@@ -171,7 +171,7 @@ export const terminalCalls = endpoints({
     path: '/admin/terminals/:id/held-scans',
     summary: 'Release, dismiss or restore held scans',
     body: HeldScanDecision,
-    response: Settled,
+    response: ScanTally,
   },
 });
 

@@ -9,6 +9,7 @@ export function isPin(text: string): boolean {
 
 /** The one spelling under which a PIN or an employee number is compared. */
 export function pinKey(text: string): string {
+  if (/^[1-9]\d*$/.test(text)) return text;
   const key = text.trim().toUpperCase();
   return /^\d+$/.test(key) ? key.replace(/^0+(?=\d)/, '') : key;
 }

@@ -1,6 +1,11 @@
-import type { NoticeCode, Settled, WordingValues } from '@attendance/contract';
-import { OPEN_HOLDS, datedAhead, type Hold } from '@attendance/rules';
+import type {
+  NoticeCode,
+  ScanTally,
+  WordingValues,
+} from '@attendance/contract';
+import { OPEN_HOLDS, datedAhead, spanOf, type Hold } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
+import { groupBy } from '../../platform/database/prepared';
 import { addPunches } from '../../days/recount';
 import {
   HR,
@@ -38,14 +43,14 @@ export function terminalChanged(
   return publish(tx, companyId, 'terminal', [HR], { id });
 }
 
-export function tally(scans: readonly NewScan[]): Settled {
+export function tally(scans: readonly NewScan[]): ScanTally {
   return {
     applied: scans.filter(scan => scan.punchId).length,
     held: scans.filter(({ hold }) => hold && OPEN_HOLDS.includes(hold)).length,
   };
 }
 
-export function sumOf(tallies: readonly Settled[]): Settled {
+export function sumOf(tallies: readonly ScanTally[]): ScanTally {
   return {
     applied: tallies.reduce((sum, each) => sum + each.applied, 0),
     held: tallies.reduce((sum, each) => sum + each.held, 0),
@@ -86,8 +91,8 @@ export async function applyScans(
   const telling = scans.filter(
     ({ hold, selfie }) => !selfie && !(hold && DOUBTFUL.includes(hold)),
   );
-  for (const scan of telling) book.noteScan(scan.pin, dateOf(scan));
-  for (const pin of new Set(telling.map(scan => scan.pin))) book.rematch(pin);
+  for (const [pin, own] of groupBy(telling, scan => scan.pin))
+    book.noteScans(pin, spanOf(own.map(dateOf)));
   await book.save(tx);
   return scans;
 }

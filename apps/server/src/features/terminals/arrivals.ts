@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/database';
 import { groupBy } from '../../platform/database/prepared';
 import { bit } from '../../platform/schema/columns';
 import type { Scan } from './readers/reading';
-import { keyOf } from './readers/steps';
+import { instantOf, keyOf } from './readers/steps';
 import { storedAlike, type DatedScan, type NewScan } from './scan-queries';
 import { placed, type Site } from './site';
 
@@ -24,14 +24,15 @@ export interface Arrivals {
 }
 
 export function toNewScan(origin: ScanOrigin, scan: Scan): NewScan {
-  const { terminal, address, file, now } = origin;
+  const { company, terminal, address, file, now } = origin;
   return placed<NewScan>(origin, {
     companyId: terminal.companyId,
     terminalId: terminal.id,
     branchId: terminal.branchId,
     pin: pinKey(scan.pin),
     wallTime: scan.wallTime,
-    at: now,
+    at: scan.zoned ? instantOf(scan, company.zoneOf(terminal.branchId)) : now,
+    zoned: bit(scan.zoned ?? false),
     status: scan.status,
     verify: scan.verify,
     address,
@@ -52,7 +53,7 @@ const minuteOf = ({ pin, wallTime }: NewScan): string =>
 function withSource(
   site: Site,
   stored: DatedScan,
-  { imports, toTheMinute, wallTime }: NewScan,
+  { imports, toTheMinute, wallTime, at, zoned }: NewScan,
 ): NewScan {
   const both =
     stored.imports &&
@@ -61,7 +62,14 @@ function withSource(
       ? stored.imports
       : stored.imports + imports.slice(1));
   if (stored.toTheMinute && !toTheMinute)
-    return placed(site, { ...stored, imports: both, toTheMinute, wallTime });
+    return placed(site, {
+      ...stored,
+      imports: both,
+      toTheMinute,
+      wallTime,
+      at,
+      zoned,
+    });
   return both === stored.imports ? stored : { ...stored, imports: both };
 }
 
@@ -73,6 +81,7 @@ export async function sortArrivals(
 ): Promise<Arrivals> {
   const scans = sent.map(scan => toNewScan(origin, scan));
   const rows = await storedAlike(db, origin.terminal, scans);
+  if (rows.length === 0) return { fresh: scans, vouched: [], confirmed: [] };
   const exact = new Map(rows.map(row => [keyOf(row), row]));
   const byMinute = groupBy(rows, minuteOf);
   const arrivals: Arrivals = { fresh: [], vouched: [], confirmed: [] };

@@ -2,7 +2,7 @@ import type {
   AddressDecision,
   HeldScan,
   HeldScanDecision,
-  Settled,
+  ScanTally,
 } from '@attendance/contract';
 import { toIso, type Instant } from '@attendance/rules';
 import { audit, type Author } from '../../organisation/audit/audit';
@@ -35,7 +35,11 @@ const covers = (decision: AddressDecision, sender: string): boolean =>
   [sender, rangeOf(sender)].includes(scopeOf(decision));
 
 /** Judges scans afresh, by the addresses that are trusted now. Any other is put to HR again. */
-async function rejudge(tx: Db, site: Site, scans: NewScan[]): Promise<Settled> {
+async function rejudge(
+  tx: Db,
+  site: Site,
+  scans: NewScan[],
+): Promise<ScanTally> {
   const { companyId, id: terminalId } = site.terminal;
   const known = await addressesOf(tx, { companyId, ids: [terminalId] });
   const senders = new Set(scans.flatMap(scan => scan.address ?? []));
@@ -132,7 +136,7 @@ async function decide(
   { terminal, now }: Site,
   decision: Decision,
   filter: HeldFilter,
-): Promise<Settled> {
+): Promise<ScanTally> {
   const slices = await heldSlices(db.read, terminal, filter);
   const count = slices.reduce((sum, slice) => sum + slice.scans, 0);
   const step = { terminalId: terminal.id, now, decision };
@@ -153,7 +157,7 @@ export async function decideHeld(
   actor: Author,
   site: Site,
   decision: HeldScanDecision,
-): Promise<Settled> {
+): Promise<ScanTally> {
   const { action, reason, ids } = decision;
   if (
     (action === 'release' && reason !== 'future') ||
@@ -172,7 +176,7 @@ export async function decideAddress(
   actor: Author,
   site: Site,
   decision: AddressDecision,
-): Promise<Settled> {
+): Promise<ScanTally> {
   const { companyId, id } = site.terminal;
   const known = (await addressesOf(db.read, { companyId, ids: [id] })).map(
     row => row.address,

@@ -29,6 +29,7 @@ export interface Verdicts {
 interface Candidate {
   scan: NewScan;
   person: Person;
+  punch: UnplacedPunch;
   holdOn(date: LocalDate): Hold | null;
   /** It lies beside a closed month, the start date, a move or a last day, so its work date decides. */
   borderline: boolean;
@@ -57,15 +58,21 @@ function holdOf(
   });
 }
 
-/** A version 7 UUID. A batch of random ids would rewrite a page of the punches' index for each scan. */
-function timeOrderedId(at: Instant): string {
-  const time = at.toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+/** Makes version 7 UUIDs that sort together. Random ids would rewrite a page of the punches' index for each scan. */
+function neighbouringIds(): () => string {
+  const time = Date.now().toString(16).padStart(12, '0');
+  const start = `${time.slice(0, 8)}-${time.slice(8)}-7`;
+  return () => start + randomUUID().slice(15);
 }
 
-function toPunch(company: Company, { scan, person }: Candidate): UnplacedPunch {
+function toPunch(
+  company: Company,
+  scan: NewScan,
+  person: Person,
+  id: string,
+): UnplacedPunch {
   return {
-    id: timeOrderedId(scan.receivedAt),
+    id,
     companyId: company.id,
     employeeId: person.id,
     branchId: scan.branchId,
@@ -117,20 +124,15 @@ function judgeOwn(
   now: Instant,
   verdicts: Verdicts,
 ): void {
-  const trials = candidates.map(candidate => ({
-    candidate,
-    punch: toPunch(ledger.company, candidate),
-  }));
   const workDates = candidates.some(candidate => candidate.borderline)
     ? workDatesOf(
         ledger,
-        trials.map(trial => trial.punch),
+        candidates.map(candidate => candidate.punch),
         now,
       )
     : undefined;
   const punches: UnplacedPunch[] = [];
-  for (const { candidate, punch } of trials) {
-    const { scan, person, holdOn } = candidate;
+  for (const { scan, person, punch, holdOn } of candidates) {
     const hold = workDates
       ? holdOn(workDates.get(punch.id) ?? dateOf(scan))
       : null;
@@ -155,6 +157,7 @@ export async function judge(
   const { company, now } = site;
   const verdicts: Verdicts = { scans: [], additions: [] };
   const candidates: Candidate[] = [];
+  const newId = neighbouringIds();
   for (const scan of scans) {
     const date = dateOf(scan);
     const thatDay = book.ownerOf(scan);
@@ -168,9 +171,10 @@ export async function judge(
     const borderline = [-1, 1].some(
       days => holdOn(addDays(date, days)) !== hold,
     );
-    if (person && (borderline || !hold))
-      candidates.push({ scan, person, holdOn, borderline });
-    else
+    if (person && (borderline || !hold)) {
+      const punch = toPunch(company, scan, person, newId());
+      candidates.push({ scan, person, punch, holdOn, borderline });
+    } else
       verdicts.scans.push({
         ...scan,
         hold,

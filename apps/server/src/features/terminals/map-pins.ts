@@ -1,7 +1,7 @@
 import {
   terminalRefusals,
   type PinMapping,
-  type Settled,
+  type ScanTally,
 } from '@attendance/contract';
 import { HOLDS, pinKey, type Instant } from '@attendance/rules';
 import { auditAll, type Author } from '../../organisation/audit/audit';
@@ -145,7 +145,7 @@ export async function mapPins(
   { companyId, id: actorId }: Author,
   mappings: PinMapping[],
   now: Instant,
-): Promise<Settled> {
+): Promise<ScanTally> {
   const ids = mappings.flatMap(({ employeeId }) => employeeId ?? []);
   const people = groupBy(
     await loadPeople(db.read, companyId, ids),

@@ -6,6 +6,7 @@ import {
   pinKey,
   startHistory,
   valueOn,
+  type DateRange,
   type History,
   type LocalDate,
 } from '@attendance/rules';
@@ -168,18 +169,22 @@ export class PinBook {
       this.rows.set(pin, row);
       this.changed.add(row);
     }
-    for (const [key, value] of Object.entries(facts)) {
-      if (value === undefined || row[key as keyof PinRow] === value) continue;
-      this.changed.add(Object.assign(row, { [key]: value }));
+    let key: keyof PinRow;
+    for (key in facts) {
+      const value = facts[key];
+      if (value === undefined || row[key] === value) continue;
+      (row as Record<keyof PinRow, unknown>)[key] = value;
+      this.changed.add(row);
     }
   }
 
-  noteScan(pin: string, date: LocalDate): void {
+  noteScans(pin: string, { from, to }: DateRange): void {
     const { firstScanOn, lastScanOn } = this.rows.get(pin) ?? {};
-    this.note(pin, {
-      firstScanOn: firstScanOn && firstScanOn < date ? firstScanOn : date,
-      ...((lastScanOn ?? '') < date && { lastScanOn: date, removed: 0 }),
-    });
+    if (!firstScanOn || from < firstScanOn)
+      this.note(pin, { firstScanOn: from });
+    if (!lastScanOn || lastScanOn < to)
+      this.note(pin, { lastScanOn: to, removed: 0 });
+    this.rematch(pin);
   }
 
   /** Records whom a PIN that HR has not mapped matches, as of its last scan or else today. */

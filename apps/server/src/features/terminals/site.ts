@@ -1,6 +1,5 @@
 import {
   datedAhead,
-  instantAt,
   startHistory,
   valueOn,
   type History,
@@ -11,7 +10,7 @@ import type { Db } from '../../platform/database/database';
 import { orNotFound } from '../../platform/refusal';
 import { bit } from '../../platform/schema/columns';
 import { findTerminal, type TerminalRef, type TerminalRow } from './queries';
-import { dateOf } from './readers/steps';
+import { dateOf, instantOf } from './readers/steps';
 import type { NewScan } from './scan-queries';
 
 /** A terminal and its company, as one transaction sees them. */
@@ -39,16 +38,16 @@ export function branchesOf({
     : startHistory({ branchId });
 }
 
-/** A scan at the branch where its terminal stood that day, on that branch's clock. A kiosk's keeps the server's time. */
+/** A scan at the branch where its terminal stood that day, and on that branch's clock unless its instant is known. */
 export function placed<Scan extends NewScan>(
   { company, terminal }: Site,
   scan: Scan,
 ): Scan {
   const date = dateOf(scan);
-  const { branchId } = valueOn(branchesOf(terminal), date);
-  const at = scan.selfie
-    ? scan.at
-    : instantAt(date, scan.wallTime.slice(11), company.zoneOf(branchId));
+  const { branchId } = terminal.branches
+    ? valueOn(branchesOf(terminal), date)
+    : terminal;
+  const at = scan.zoned ? scan.at : instantOf(scan, company.zoneOf(branchId));
   const ahead = bit(scan.ahead === 1 && datedAhead(at, scan.receivedAt));
   return { ...scan, branchId, at, ahead };
 }

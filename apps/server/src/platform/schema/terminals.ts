@@ -69,6 +69,8 @@ export interface TerminalTables {
     pin: string;
     wallTime: string;
     at: number;
+    /** Its instant came with it, so a mended zone leaves that alone. */
+    zoned: Bit;
     status: string;
     verify: string;
     receivedAt: number;
@@ -200,6 +202,7 @@ export const terminalTables: TableSpecs = {
       imports: 'text?',
       toTheMinute: 'int',
       selfie: 'text?',
+      zoned: 'int',
     },
     unique: [['terminalId', 'wallTime', 'pin']],
     sparseIndexes: [['hold', 'companyId', 'terminalId', 'pin', 'wallTime']],

@@ -8,6 +8,8 @@ import { Refusal } from '../refusal';
 const PATIENCE_MS = 60_000;
 const KEPT_FOR_MS = 60_000;
 const HEAP_MB = 768;
+/** Nearly all that a parse allocates lives to its end, so frequent collections free little. */
+const YOUNG_HEAP_MB = 16;
 
 /** A result comes in pieces, since unpacking it whole would hold the server up too. */
 type Message<Piece> =
@@ -33,7 +35,11 @@ export function serveReads<Input, Piece>(
 
 function start(file: string): ChildProcess {
   const worker = fork(file, {
-    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_MB}`],
+    execArgv: [
+      ...process.execArgv,
+      `--max-old-space-size=${HEAP_MB}`,
+      `--min-semi-space-size=${YOUNG_HEAP_MB}`,
+    ],
     serialization: 'advanced',
     stdio: 'ignore',
   });

@@ -29,7 +29,10 @@ function likeliestSeparator(text: string): string {
 
 function toCell(value: string): UploadedCell {
   // ="007" is how exports stop Excel from dropping zeros.
-  const text = value.trim().replace(/^="(.*)"$/, '$1');
+  const trimmed = value.trim();
+  const text = trimmed.startsWith('=')
+    ? trimmed.replace(/^="(.*)"$/, '$1')
+    : trimmed;
   return text === '' ? EMPTY_CELL : { text, kind: 'text' };
 }
 

@@ -87,7 +87,7 @@ async function storeScan(
   const scan = {
     ...toNewScan(
       { ...site, address },
-      { pin, wallTime, status: '', verify: '' },
+      { pin, wallTime, status: '', verify: '', zoned: true },
     ),
     employeeId: person.id,
     selfie: JSON.stringify(proof),

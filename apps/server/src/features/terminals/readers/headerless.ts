@@ -5,8 +5,11 @@ import type {
   UploadedRow,
   UploadedSheet,
 } from '../../../platform/spreadsheets/sheet';
-import { asMoment, withoutMidnight, zeroRestorer } from './excel-times';
+import { asMoment, tidierFor, withoutMidnight } from './excel-times';
 import { HAS_CLOCK, clockIn, scansOfDay, type WrittenScan } from './written';
+
+/** Such as 0.75, 17,05 or 1700. In a column of times it is read or reported, and anywhere else it would be lost. */
+const TIME_AS_NUMBER = /^(\d\d?[.,]\d*[1-9]\d*|([01]\d|2[0-3]),?[0-5]\d)$/;
 
 const dateIn = (row: UploadedRow): string => asMoment(cellAt(row, 1)).text;
 const hasBareDate = (row: UploadedRow): boolean =>
@@ -29,9 +32,10 @@ function timeColumns(days: UploadedRow[]): number[] {
   for (const row of days) {
     let last = '';
     row.cells.forEach((cell, index) => {
-      const clock = index > 1 && clockIn(cell);
+      if (index < 2) return;
+      const clock = clockIn(cell);
+      if (clock || TIME_AS_NUMBER.test(cell.text)) columns.add(index);
       if (!clock) return;
-      columns.add(index);
       if (clock < last) falling ??= row;
       last = clock;
     });
@@ -52,7 +56,7 @@ export function headerlessScans(sheet: UploadedSheet): WrittenScan[] {
   // A sheet with no time in it is someone's notes.
   if (days.size === rows.length && columns.length === 0) return [];
   const timesOf = (row: UploadedRow) => columns.map(at => cellAt(row, at));
-  const restore = zeroRestorer([...days].flatMap(timesOf));
+  const tidy = tidierFor([...days].map(timesOf));
   return rows.flatMap(row => {
     const split = columns.length > 0 && days.has(row);
     const lastTime = split ? Math.max(...columns) : 1;
@@ -67,6 +71,6 @@ export function headerlessScans(sheet: UploadedSheet): WrittenScan[] {
       status: cellAt(row, lastTime + 2).text,
       verify: cellAt(row, lastTime + 3).text,
     };
-    return split ? scansOfDay(scan, cell, timesOf(row), restore) : scan;
+    return split ? scansOfDay(scan, cell, timesOf(row), tidy) : scan;
   });
 }

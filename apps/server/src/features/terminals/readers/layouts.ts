@@ -1,9 +1,14 @@
 import type { ScanImport } from '@attendance/contract';
-import type { UploadedSheet } from '../../../platform/spreadsheets/sheet';
+import { ZONES } from '@attendance/rules';
+import type {
+  UploadedCell,
+  UploadedSheet,
+} from '../../../platform/spreadsheets/sheet';
 import { headerlessScans } from './headerless';
 import { plainText, type RejectedLine } from './reading';
 import { dailyDetail, standardReport } from './reports';
 import { aligned, readTable, scanTable } from './tables';
+import { readWallTime } from './wall-time';
 import { clockIn, type WrittenScan, type WrittenSheet } from './written';
 
 const PLACES_NAMED = 20;
@@ -49,6 +54,14 @@ function asSummary(sheet: UploadedSheet): WrittenSheet {
   return { scans: [], others: new Map(cells.map(cell => [cell, title])) };
 }
 
+/** A row may give its scan's time twice, with and without the date. */
+function repeats(cell: UploadedCell, { time }: WrittenScan): boolean {
+  const dated = readWallTime(cell.text, ZONES[0]);
+  return dated
+    ? dated === readWallTime(time, ZONES[0])
+    : clockIn(cell) === clockIn({ ...cell, text: time });
+}
+
 export function writtenFile(uploaded: UploadedSheet[]): WrittenFile {
   const sheets = uploaded.map(withoutLeadingColumns);
   const logs = sheets.map(standardReport);
@@ -69,9 +82,7 @@ export function writtenFile(uploaded: UploadedSheet[]): WrittenFile {
         const place = others.get(cell);
         if (place !== undefined)
           counts.set(place, (counts.get(place) ?? 0) + 1);
-        else if (
-          !own.some(({ time }) => clockIn({ ...cell, text: time }) === clock)
-        ) {
+        else if (!own.some(scan => repeats(cell, scan))) {
           const text = cell.kind === 'text' ? plainText(cell.text, 80) : clock;
           unused.push({ row, code: 'unused_time', text });
         }

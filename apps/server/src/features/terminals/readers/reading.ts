@@ -1,6 +1,7 @@
 import type { RejectionCode, TerminalLogCode } from '@attendance/contract';
 import { isPin } from '@attendance/rules';
 import { tooLarge } from '../../../platform/refusal';
+import { offsetIn } from './wall-time';
 
 const MAX_PUSHED_SCANS = 100_000;
 export const REJECTED_NAMED = 50;
@@ -13,6 +14,8 @@ export interface Scan {
   pin: string;
   /** `YYYY-MM-DD HH:mm:ss` on the branch's clock. */
   wallTime: string;
+  /** It was written with an offset, and has been brought onto that clock. */
+  zoned?: true;
   /** The in/out key and the verify method: kept as they came, and never used. */
   status: string;
   verify: string;
@@ -93,10 +96,11 @@ export function addScan(reading: Reading, fields: ScanFields): void {
   reading.scans.push({
     pin,
     wallTime,
+    zoned: offsetIn(fields.time) !== undefined || undefined,
     status: plainText(status, 20),
     verify: plainText(verify, 20),
   });
-  addUser(reading, { pin, name });
+  if (name) addUser(reading, { pin, name });
 }
 
 export function addUser(reading: Reading, user: TerminalUser): void {

@@ -7,7 +7,7 @@ import {
   type UploadedRow,
   type UploadedSheet,
 } from '../../../platform/spreadsheets/sheet';
-import { zeroRestorer } from './excel-times';
+import { tidierFor } from './excel-times';
 import {
   COLUMNS,
   dayColumns,
@@ -98,10 +98,10 @@ export function standardReport(sheet: UploadedSheet): WrittenSheet | undefined {
     }
   }
   if (!dates || !person) return undefined;
-  const restore = zeroRestorer(days.map(day => day.cell));
+  const tidy = tidierFor(days.map(day => [day.cell]));
   return {
     scans: days.flatMap(({ date, cell, ...scan }) =>
-      scansOfDay(scan, { text: date, kind: 'text' }, [cell], restore),
+      scansOfDay(scan, { text: date, kind: 'text' }, [cell], tidy),
     ),
     others: new Map(),
   };

@@ -9,7 +9,7 @@ import type {
   UploadedRow,
   UploadedSheet,
 } from '../../../platform/spreadsheets/sheet';
-import { asMoment, joined, withoutMidnight, zeroRestorer } from './excel-times';
+import { asMoment, joined, tidierFor, withoutMidnight } from './excel-times';
 import {
   HAS_CLOCK,
   scansOfDay,
@@ -83,7 +83,7 @@ function tableScans(table: ScanTable): WrittenScan[] {
   const daily = dayColumns(table);
   const timesOf = (row: UploadedRow): UploadedCell[] =>
     (daily.length > 0 ? daily : [columns.time]).map(at => cellAt(row, at));
-  const restore = zeroRestorer(rows.flatMap(timesOf));
+  const tidy = tidierFor(rows.map(timesOf));
   const dateOf = (row: UploadedRow): UploadedCell =>
     cellAt(row, columns.dateTime ?? columns.date ?? columns.time);
   const datesAreBare = !rows.some(row =>
@@ -110,7 +110,7 @@ function tableScans(table: ScanTable): WrittenScan[] {
       serial: textOf('serial'),
     };
     if (!timeApart) return scan;
-    const scans = scansOfDay(scan, cell, timesOf(row), restore);
+    const scans = scansOfDay(scan, cell, timesOf(row), tidy);
     // A day may have no scan, but a scan's row must have its time.
     return scans.length > 0 || daily.length > 0
       ? scans

@@ -12,6 +12,7 @@ import { readWrittenDate } from '../../../platform/spreadsheets/written-date';
 
 const DATE_AND_TIME =
   /^(.+?)(?:[ ,]+|T)(\d\d?)[:.](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(Z|[+-]\d\d:?\d\d)?$/i;
+const AS_STORED = /^\d{4}-\d\d-\d\d (?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/;
 const NUMERIC_DATE = /^(\d\d?)[-/.](\d\d?)[-/.](?:\d\d){1,2}\b/;
 
@@ -34,7 +35,7 @@ export function readDate(text: string, order: DateOrder): LocalDate {
 
 /** Milliseconds east of UTC, where the text ends in an offset. */
 export function offsetIn(text: string): number | undefined {
-  const match = /:\d\d(?:\.\d+)? ?(?:Z|([+-])(\d\d):?(\d\d))$/i.exec(text);
+  const match = /:\d\d(?:\.\d+)? ?(?:Z|([+-])(\d\d):?(\d\d))\s*$/i.exec(text);
   if (!match) return undefined;
   const [, sign, hours = 0, minutes = 0] = match;
   return (sign === '-' ? -1 : 1) * (+hours * 60 + +minutes) * MINUTE;
@@ -47,6 +48,8 @@ export function readWallTime(
   order: DateOrder = 'day_first',
 ): string | undefined {
   if (written.length > 60) return undefined;
+  if (AS_STORED.test(written))
+    return readDate(written.slice(0, 10), order) ? written : undefined;
   const text = written
     .trim()
     .replace(/\s+/g, ' ')

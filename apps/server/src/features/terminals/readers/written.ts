@@ -1,5 +1,5 @@
 import type { UploadedCell } from '../../../platform/spreadsheets/sheet';
-import { asMoment, joined } from './excel-times';
+import { asMoment, isZeroTime, joined, type Tidier } from './excel-times';
 
 /** One scan as a file writes it, before its date is understood. */
 export interface WrittenScan {
@@ -48,13 +48,13 @@ export function scansOfDay(
   }: Omit<WrittenScan, 'cell' | 'time' | 'converted'>,
   date: UploadedCell,
   cells: UploadedCell[],
-  restore: (cell: UploadedCell) => UploadedCell,
+  tidy: Tidier,
 ): WrittenScan[] {
   const converted = asMoment(date).kind === 'date';
   return cells
-    .filter(cell => /\d/.test(cell.text))
+    .filter(cell => /\d/.test(tidy(cell).text))
     .flatMap(cell =>
-      timesIn(restore(cell)).map(time => ({ cell, time: joined(date, time) })),
+      timesIn(tidy(cell)).map(time => ({ cell, time: joined(date, time) })),
     )
     .map(({ cell, time }, index) => {
       const follows = index > 0;
@@ -81,5 +81,5 @@ export function clockIn(cell: UploadedCell): string | undefined {
     /(?:^|\s)([01]?\d|2[0-3])\.([0-5]\d)(?:\.\d\d)?(?:$|\s)/.exec(text) ??
     [];
   const clock = hour && `${hour.padStart(2, '0')}:${minute}`;
-  return clock === '00:00' && text.length > 8 ? undefined : clock;
+  return clock === '00:00' && !isZeroTime(cell) ? undefined : clock;
 }

@@ -64,10 +64,25 @@ const movedTerminals: Step = async tx => {
   );
 };
 
+/** Hikvision's events carry an offset, and their sub-type tells them from a file's rows. */
+const zonedScans: Step = async tx => {
+  await addColumns(tx, 'scans', { zoned: ['int', 0] });
+  await run(
+    tx,
+    `update "scans" set "zoned" = 1 where substr("verify", 1, 1) between '1' and '9'
+     and "terminalId" in (select "id" from "terminals" where "kind" = 'hikvision')`,
+  );
+};
+
 const unsentRanks: Step = tx =>
   run(
     tx,
     `update "terminalCommands" set "text" = replace("text", '\tPri=0', '') where "dueAt" is not null`,
   );
 
-export const terminals: Step[] = [undoableImports, movedTerminals, unsentRanks];
+export const terminals: Step[] = [
+  undoableImports,
+  movedTerminals,
+  zonedScans,
+  unsentRanks,
+];
