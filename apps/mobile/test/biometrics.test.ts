@@ -65,11 +65,17 @@ test('a dismissed prompt is a cancel', async () => {
 test.each(
   isAndroid
     ? [
-        [
-          'Error signing payload: Key permanently invalidated',
-          '',
-          'invalidated',
-        ],
+        ...[
+          ['Key permanently invalidated', 'invalidated'],
+          ['User changed or deleted their auth credentials', 'invalidated'],
+          ['Failed to obtain information about key', 'invalidated'],
+          ['FragmentActivity must not be null.', 'failed'],
+          ['Keystore operation failed', 'failed'],
+        ].map(([cause, status]) => [
+          `Error signing payload: ${cause}`,
+          `Error generating signature: ${cause}`,
+          status,
+        ]),
         ['Terlalu banyak upaya. Coba lagi nanti.', '', 'failed'],
       ]
     : [

@@ -1,4 +1,9 @@
-import { faceCalls, fileCalls, punchCalls } from '@attendance/contract';
+import {
+  companyCalls,
+  faceCalls,
+  fileCalls,
+  punchCalls,
+} from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -314,6 +319,21 @@ describe('a selfie punch', () => {
     await enrol(await hire(), LOOKALIKE);
     expect(await byLookalike('out')).toBe('422 face_check no_match');
     expect(outcome(await trySelfie(phone, 'out'))).toBe('valid');
+  });
+
+  it('by a lookalike from another branch is refused where they may clock too', async () => {
+    const { sari, hr, hire, branch } = await atWork();
+    const { id: branchId } = await hr.call(companyCalls.createBranch, {
+      body: { ...branch, id: randomUUID(), name: 'Bekasi', lng: 107 },
+    });
+    await enrol(sari);
+    await enrol(
+      await hire({ branchId, extraBranchIds: [branch.id] }),
+      LOOKALIKE,
+    );
+    expect(outcome(await trySelfie(sari, 'in', { person: LOOKALIKE }))).toBe(
+      '422 face_check no_match',
+    );
   });
 
   it('that fails in the dark or behind a mask is told so, and the third is still saved', async () => {

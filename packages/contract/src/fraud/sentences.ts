@@ -41,6 +41,10 @@ const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
     'The face was enrolled at a kiosk, and HR has not confirmed it yet.',
     'Wajah didaftarkan di kios dan belum dikonfirmasi HRD.',
   ],
+  enrolled_on_new_device: [
+    'The face was enrolled on a phone that is not confirmed. Accept a punch from that phone, or reset the face.',
+    'Wajah didaftarkan di ponsel yang belum dikonfirmasi. Terima satu absen dari ponsel itu, atau atur ulang wajahnya.',
+  ],
   hints: [
     'The phone and its location both look unusual.',
     'Ponsel dan lokasinya sama-sama tampak tidak wajar.',

@@ -82,7 +82,7 @@ function poseOrLikenessFault(
 /** The first check that a selfie fails, or the mask or darkness that is the likely cause. */
 export function selfieFault(selfie: SelfieEvidence): FaceFault | undefined {
   const { front, turned } = selfie;
-  if (!front || !turned) return 'no_face';
+  if (!front || !turned) return front?.obscured ?? 'no_face';
   if (front.accompanied || turned.accompanied) return 'many_faces';
   const fault = poseOrLikenessFault(front, turned, selfie);
   if (fault) return front.obscured ?? fault;

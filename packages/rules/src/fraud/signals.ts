@@ -21,6 +21,7 @@ export const PUNCH_FLAGS = [
   'face_pending',
   'no_template',
   'enrolment_unconfirmed',
+  'enrolled_on_new_device',
   'hints',
   'first_fix_often_wrong',
 ] as const;

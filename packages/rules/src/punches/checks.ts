@@ -120,7 +120,7 @@ export function refusalFor(
   if (Math.abs(deviceTime - context.serverTime) > MAX_CLOCK_SKEW) {
     return 'clock_skew';
   }
-  // A fix carries the satellites' time, so it may run ahead of a slow phone clock.
+  // A fix can carry the satellites' time, so it may run ahead of a slow phone clock.
   if (
     deviceTime - fix.at > MAX_FIX_AGE ||
     fix.at - deviceTime > MAX_CLOCK_SKEW

@@ -22,6 +22,7 @@ describe('a selfie', () => {
     [undefined, {}],
     [undefined, { turn: 'right', turned: face(0.5, 0.4) }],
     ['no_face', { turned: null }],
+    ['masked', { front: { ...face(0.1), obscured: 'masked' }, turned: null }],
     ['many_faces', { front: face(0.1, 0, true) }],
     ['not_frontal', { front: face(0.1, 0.4), turned: face(0.1, 0) }],
     ['no_match', { front: face(0.48) }],

@@ -19,17 +19,20 @@ const KINDS = {
 } as const;
 
 /**
- * By the library's own words: its code on Android, and its message on iOS, where it calls every
- * keychain error "Key not found". Android's other codes are the system's translated texts.
+ * The library gives every error of the key store one prefix, so only these words show that the key
+ * is gone. Replacing it after a passing error would put an honest person's punches under review.
  */
-function outcomeOf({
-  code = '',
-  message,
-}: Error & { code?: string }): SignResult {
+const KEY_GONE = [
+  'Key not found: error item not found',
+  'Key permanently invalidated',
+  'User changed or deleted their auth credentials',
+  'Failed to obtain',
+  'Supplied key (null)',
+];
+
+function outcomeOf({ message }: Error): SignResult {
   if (message === 'Key not found: -128') return { status: 'cancelled' };
-  const keyGone =
-    code.startsWith('Error signing payload') ||
-    message === 'Key not found: error item not found';
+  const keyGone = KEY_GONE.some(words => message.includes(words));
   return { status: keyGone ? 'invalidated' : 'failed' };
 }
 

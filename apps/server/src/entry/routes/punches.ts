@@ -2,7 +2,7 @@ import { RequestFields, punchCalls } from '@attendance/contract';
 import type { FastifyInstance } from 'fastify';
 import { ownScope } from '../../organisation/accounts/callers';
 import { clockWithSelfie } from '../../features/clocking/faces/app-selfie';
-import { keepAttempt } from '../../features/clocking/fraud/attempts';
+import { keepIfBlocked } from '../../features/clocking/fraud/attempts';
 import { registerKey } from '../../features/clocking/fraud/phones';
 import { proofOf } from '../../features/clocking/fraud/trust';
 import { fileOwnRequest } from '../../features/requests/service';
@@ -10,10 +10,7 @@ import { parseInput } from '../http/input';
 import { orNotFound } from '../../platform/refusal';
 import { route } from '../http/route';
 import { loadPerson } from '../../organisation/people/person';
-import {
-  Blocked,
-  type Arrival,
-} from '../../features/clocking/punches/admission';
+import type { Arrival } from '../../features/clocking/punches/admission';
 import { punchesWithIds } from '../../features/clocking/punches/queries';
 import { PunchQueue } from '../../features/clocking/punches/queue';
 import { examineKey } from '../../features/clocking/punches/signature';
@@ -58,19 +55,13 @@ export function punchRoutes(app: FastifyInstance): void {
 
   route(app, punchCalls.create, async ({ caller, body, files, now, reply }) => {
     const arrival = withCorrection({ caller, sent: body, now });
-    try {
-      const { punch, repeated } = await (body.method === 'selfie'
+    const { punch, repeated } = await (
+      body.method === 'selfie'
         ? clockWithSelfie(app.services, app.faces, arrival, files)
-        : queue.clock(arrival));
-      if (repeated) void reply.code(200);
-      return punch;
-    } catch (error) {
-      // A failed face check has been kept already, in the transaction that counted the tries.
-      if (error instanceof Blocked && !error.selfieRef) {
-        await db.write(ownScope(caller), tx => keepAttempt(tx, error));
-      }
-      throw error;
-    }
+        : queue.clock(arrival)
+    ).catch(keepIfBlocked(db));
+    if (repeated) void reply.code(200);
+    return punch;
   });
 
   route(app, punchCalls.read, async ({ caller, params }) => {

@@ -6,6 +6,7 @@ import type { Db, WriteScope } from '../../../platform/database/database';
 import { Refusal, orNotFound } from '../../../platform/refusal';
 import type { Services } from '../../../platform/services';
 import { saveEvidence } from '../fraud/evidence';
+import { enrolledOnNewPhone } from '../fraud/trust';
 import type { PunchTry } from '../punches/admission';
 import { todayOf } from '../punches/context';
 import type { PunchRow } from '../punches/queries';
@@ -88,6 +89,8 @@ export async function withKioskSelfie<Result>(
     if (proof instanceof Refusal) return proof;
     const { flags, selfieRef } = proof;
     if (!face?.template) flags.push('no_template');
+    else if (await enrolledOnNewPhone(tx, face))
+      flags.push('enrolled_on_new_device');
     await saveEvidence(
       tx,
       { id, companyId, employeeId, branchId, at: now },

@@ -78,21 +78,25 @@ export function templatesAfter(
   { companyId, branchId }: { companyId: string; branchId?: string },
   after: string,
 ): Promise<Pick<Face, 'employeeId' | 'template' | 'learned'>[]> {
+  const staff = db
+    .selectFrom('employees')
+    .select('id')
+    .where(ofCompany('employees', companyId))
+    .where('status', '=', 'active')
+    .where(eb =>
+      eb('branchId', '=', branchId ?? '').or(
+        'extraBranchIds',
+        'like',
+        `%${branchId}%`,
+      ),
+    );
   return db
     .selectFrom('faces')
     .select(['employeeId', 'template', 'learned'])
     .where('companyId', '=', companyId)
     .where('employeeId', '>', after)
     .$if(branchId !== undefined, query =>
-      query.where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('employees')
-            .select('id')
-            .whereRef('id', '=', 'faces.employeeId')
-            .where('branchId', '=', branchId ?? '')
-            .where('status', '=', 'active'),
-        ),
-      ),
+      query.where('employeeId', 'in', staff),
     )
     .orderBy('employeeId')
     .limit(500)

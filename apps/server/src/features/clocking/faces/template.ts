@@ -28,7 +28,7 @@ export function currentTemplate(
   return packed ? unpackTemplate(packed) : null;
 }
 
-/** Those of a company, or of one branch's staff. */
+/** Those of a company, or of all who may clock at one branch. */
 export async function templatesOf(
   db: Db,
   of: { companyId: string; branchId?: string },

@@ -1,12 +1,13 @@
 import type { BlockedAttempt, Page, Paging } from '@attendance/contract';
 import { MINUTE, deviceHints, distanceM, toIso } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
+import { ownScope } from '../../../organisation/accounts/callers';
 import { loadCompany } from '../../../organisation/company/company';
 import { bit } from '../../../platform/schema/columns';
-import type { Db } from '../../../platform/database/database';
+import type { Database, Db } from '../../../platform/database/database';
 import { mapPage } from '../../../platform/database/paging';
 import { HR, publish } from '../../../organisation/events/publish';
-import type { Blocked, PunchTry } from '../punches/admission';
+import { Blocked, type PunchTry } from '../punches/admission';
 import { joinCodes, splitCodes } from '../punches/views';
 import { namesOf } from './names';
 import { attemptPage, attemptsSince, insertAttempts } from './signal-queries';
@@ -55,6 +56,20 @@ export async function keepAttempt(
     },
   ]);
   await publish(tx, companyId, 'punch', [HR], { employeeId });
+}
+
+/** A handler for a try's failure, which keeps a blocked one for HR before it passes the failure on. */
+export function keepIfBlocked(
+  db: Database,
+): (error: unknown) => Promise<never> {
+  return async error => {
+    // One with a photo has been kept already, in the transaction that counted the tries.
+    if (error instanceof Blocked && !error.selfieRef)
+      await db.write(ownScope(error.punch.ledger.person), tx =>
+        keepAttempt(tx, error),
+      );
+    throw error;
+  };
 }
 
 export async function listAttempts(

@@ -51,6 +51,16 @@ export function vouchedFor(
   return withTrust(phone, earlier ? keyHash : null, enrolledOn.trustedBy);
 }
 
+/** Whoever has the password can enrol their own face on their own phone, and must not pass at a kiosk with it. */
+export async function enrolledOnNewPhone(
+  db: Db,
+  { companyId, employeeId, deviceId }: Face,
+): Promise<boolean> {
+  if (deviceId === null) return false;
+  const phones = await storedPhones(db, { companyId, ids: [employeeId] });
+  return !phones.some(one => one.deviceId === deviceId && one.trusted);
+}
+
 /** How a phone stands, and whether a selfie could mend that. */
 export async function proofOf(
   db: Db,
