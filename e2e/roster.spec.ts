@@ -79,7 +79,7 @@ test('HR imports a sheet with its own codes after a preview, and prints the week
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });
 
-test('planned hours survive a rename and can be cancelled, and a recount is asked about', async ({
+test('planned hours survive a rename and a new grace and can be cancelled, and a recount is asked about', async ({
   company,
   page,
   openOffice,
@@ -98,6 +98,11 @@ test('planned hours survive a rename and can be cancelled, and a recount is aske
   await expect(row).toContainText(
     /08:00–17:00.*From 1 Apr 2027: 08:00–15:00.*From 30 Apr 2027: 08:00–17:00/,
   );
+  await press(page, 'Office');
+  await page.getByLabel('Grace (minutes)').fill('15');
+  await page.getByLabel('New times apply from').fill('2027-04-01');
+  await press(page, 'Save');
+  await expect(row).toContainText(/From 1 Apr 2027: 08:00–15:00; .*15/);
   await press(row, 'Cancel the change of 1 Apr 2027');
   await press(page, 'Cancel the change');
   await expect(row).not.toContainText('From');
@@ -203,12 +208,15 @@ test('HR creates a 24-hour shift on the phone and assigns it', async ({
   ]);
 });
 
-test("Home follows a change to the coming week, and the month's schedule opens offline", async ({
+test("Home leads a manager to the roster, follows a change to the coming week, and the month's schedule opens offline", async ({
   company,
   phone,
 }) => {
-  const sari = await company.hire();
+  const sari = await company.hire({ role: 'approver' });
   await phone.signIn(sari);
+  const opened = phone.page.context().waitForEvent('page');
+  await phone.tap("Open the team's roster");
+  await expect(await opened).toHaveURL(/office\/roster/);
   await company.assign(sari, ['2027-03-06'], company.night.id);
   await expect(
     phone.button(/^Next seven days.*Saturday 22:00–06:00/),

@@ -256,6 +256,7 @@ export const roster = {
     off: ['Off', 'Libur'],
     work: ['Work', 'Kerja'],
     today: ['Today', 'Hari ini'],
+    planTeam: ["Open the team's roster", 'Buka jadwal tim'],
     earlier: ['Show earlier days', 'Tampilkan hari sebelumnya'],
   },
   reminders: {

@@ -12,6 +12,7 @@ import { Greeting } from './Greeting';
 import { HomeMap } from './HomeMap';
 import { HomeTiles } from './HomeTiles';
 import { LastPunchCard } from './LastPunchCard';
+import { RosterLink } from './RosterLink';
 import { ShiftCard } from './ShiftCard';
 import { HEADER_HEIGHT, StatusHeader } from './StatusHeader';
 import { WeekCard } from './WeekCard';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
           </QueryState>
           <HomeTiles />
           <WeekCard />
+          <RosterLink />
           {CARDS.map((Extra, index) => (
             <Extra key={index} />
           ))}

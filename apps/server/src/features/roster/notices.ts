@@ -49,7 +49,12 @@ export async function tellOfNewShifts(
   if (dates.length === 0) return;
   const code =
     dates.length === 1 ? 'schedule_day_changed' : 'schedule_changed_from';
-  for await (const batch of staffWithSchedules(db.read, after, spanOf(dates))) {
+  for await (const batch of staffWithSchedules(
+    db.read,
+    after,
+    spanOf(dates),
+    today,
+  )) {
     const notices = batch.flatMap(([{ id }, schedule]) => {
       const old = { ...schedule, calendar: before };
       const from = dates.find(

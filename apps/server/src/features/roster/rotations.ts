@@ -16,7 +16,11 @@ import {
 } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { audit } from '../../organisation/audit/audit';
-import { loadPeople, type Person } from '../../organisation/people/person';
+import {
+  isOnStaff,
+  loadPeople,
+  type Person,
+} from '../../organisation/people/person';
 import {
   may,
   mayForEveryone,
@@ -70,15 +74,16 @@ function crewNumbers(crews: string[][]): Map<string, number> {
  * For any other user it is undefined, unless they may roster them all.
  */
 async function crewsFor(
-  { db, user }: Rostering,
+  { db, user, company, now }: Rostering,
   row: StoredRotation,
 ): Promise<Person[][] | undefined> {
+  const today = company.today(now);
   const crews = crewIdsOf(row);
   const members = new Map<string, Person>();
   for (const [index, ids] of chunksOf(crews.flat()).entries()) {
     if (index > 0) await giveWay();
     for (const person of await loadPeople(db.read, user.companyId, ids)) {
-      if (person.status !== 'active') continue;
+      if (!isOnStaff(person, today)) continue;
       if (may(user, 'roster.plan', person)) members.set(person.id, person);
       else if (row.savedBy !== user.id) return undefined;
     }

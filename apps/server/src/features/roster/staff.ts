@@ -7,7 +7,11 @@ import {
 } from '@attendance/rules';
 import { loadSchedules } from '../../days/ledger';
 import { loadCompany, type Company } from '../../organisation/company/company';
-import { everyone, type Person } from '../../organisation/people/person';
+import {
+  everyone,
+  isOnStaff,
+  type Person,
+} from '../../organisation/people/person';
 import type { Db } from '../../platform/database/database';
 import { orNotFound } from '../../platform/refusal';
 import { giveWay } from '../../platform/tasks/give-way';
@@ -21,9 +25,10 @@ export async function* staffWithSchedules(
   db: Db,
   company: Company,
   range: DateRange,
+  today: LocalDate,
 ): AsyncGenerator<[Person, Schedule][]> {
   for await (const batch of everyone(db, company.id)) {
-    const people = batch.filter(person => person.status === 'active');
+    const people = batch.filter(person => isOnStaff(person, today));
     const schedules = await loadSchedules(db, company, people, range, 0);
     yield people.map((person, index) => [person, orNotFound(schedules[index])]);
     await giveWay();
@@ -44,6 +49,7 @@ export async function peopleStillUsing(
     db,
     company,
     onwardFrom(today),
+    today,
   )) {
     for (const [person, { assignments, lentTo = [] }] of batch) {
       const since = valueOn(person.terms, today).from;
