@@ -93,3 +93,38 @@ test('a draft that arrived unanswered and was deleted offline is cancelled on re
   await expect(phone.text(/It is now cancelled/)).toBeVisible();
   expect(await stored(team.employee)).toMatchObject([{ status: 'cancelled' }]);
 });
+
+test('a trip, a permit and a swap are drafted after an offline start', async ({
+  team,
+  phone,
+}) => {
+  await team.add({
+    fullName: 'Budi',
+    managerId: team.manager.id,
+    defaultShiftId: team.night.id,
+  });
+  await phone.signIn(team.employee);
+  await phone.tap('Requests');
+  await phone.page.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('Budi'),
+  );
+  await phone.setDevice({ online: false });
+  await phone.page.reload();
+  await phone.tap('Requests');
+  await expect(phone.text(/You can still make a request/)).toBeVisible();
+  await startRequest(phone, 'Business trip', DATES);
+  await phone.tap('Submit');
+  await startRequest(phone, 'Permit for some hours', {
+    Date: '2027-03-02',
+    'Start time': '08:00',
+    'End time': '10:00',
+  });
+  await phone.tap('Submit');
+  await startRequest(phone, 'Shift swap', { Date: '2027-03-05' });
+  await phone.tap(/^Swap with/);
+  await phone.tap('Budi');
+  await phone.tap('Submit');
+  await expect(phone.button(/Draft/)).toHaveCount(3);
+  await phone.setDevice({ online: true });
+  await expect(phone.button(/Pending at level 1/)).toHaveCount(3);
+});

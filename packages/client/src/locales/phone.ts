@@ -5,6 +5,10 @@ export const phone = {
   saveToRead: ['Save {{name}} to read it', 'Simpan {{name}} untuk membacanya'],
   dayBefore: ['The day before', 'Sehari sebelumnya'],
   draft: {
+    possible: [
+      'You can still make a request. It is sent when the connection returns.',
+      'Anda tetap bisa membuat pengajuan. Pengajuan dikirim saat koneksi kembali.',
+    ],
     deleteHint: [
       'If it has already reached the server, it will be cancelled there.',
       'Jika ternyata sudah sampai di server, pengajuannya akan dibatalkan.',
@@ -56,7 +60,10 @@ export const phone = {
       'What HR enters for others is approved at once.',
       'Pengajuan yang dibuat HRD untuk karyawan langsung disetujui.',
     ],
-    shift: ['Shift: {{times}}', 'Shift: {{times}}'],
+    shift: [
+      'Shift of the first person chosen: {{times}}',
+      'Shift karyawan pertama yang dipilih: {{times}}',
+    ],
     approveQuestion: [
       'Approve all {{number}} requests?',
       'Setujui {{number}} pengajuan ini?',

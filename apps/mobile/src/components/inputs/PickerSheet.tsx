@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -70,10 +72,10 @@ export function PickerSheet({
             trailing={
               chosen.includes(option.value) ? (
                 <View role="img" aria-label={t('shell.chosen')}>
-                  <Icon icon={Check} color="good" />
+                  <Icon icon={multiple ? SquareCheck : Check} color="good" />
                 </View>
               ) : (
-                false
+                multiple && <Icon icon={Square} color="muted" />
               )
             }
             onPress={() => {

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { sizes } from '../../themes/theme';
 
-const HALF_WIDTH = 140;
+interface Props {
+  /** The width that each needs at the usual text size. */
+  least?: number;
+  children: [ReactElement, ReactElement];
+}
 
 /** Two fields or buttons side by side, or one under the other when the text is large. */
-export function Pair({
-  children,
-}: {
-  children: [ReactElement, ReactElement];
-}): ReactElement {
+export function Pair({ least = 140, children }: Props): ReactElement {
   const half = {
     flexGrow: 1,
-    flexBasis: HALF_WIDTH * useWindowDimensions().fontScale - sizes.gap,
+    flexBasis: least * useWindowDimensions().fontScale - sizes.gap,
   };
   return (
     <View style={styles.pair}>

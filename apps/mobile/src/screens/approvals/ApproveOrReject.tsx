@@ -56,7 +56,7 @@ export function ApproveOrReject({
   }
 
   return (
-    <Pair>
+    <Pair least={120}>
       <Button
         compact
         variant="danger"

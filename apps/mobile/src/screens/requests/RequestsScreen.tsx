@@ -5,7 +5,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Page, PagedList } from '../../components';
+import { Banner, IconButton, Page, PagedList } from '../../components';
 import { useStack } from '../../navigation/routes';
 import { useDrafts } from '../../requesting/drafts';
 import { useKnownColleagues } from '../../requesting/useKnownColleagues';
@@ -25,6 +25,7 @@ export function RequestsScreen(): ReactElement {
   const drafts = useDrafts().filter(
     ({ id, refusal }) => refusal || !stored.has(id),
   );
+  const items = [...drafts.reverse(), ...requests.items];
   const actions = (
     <>
       <IconButton
@@ -44,9 +45,16 @@ export function RequestsScreen(): ReactElement {
   return (
     <Page title={t('requests.title')} scroll={false} actions={actions}>
       <PagedList
-        query={{ ...requests, items: [...drafts.reverse(), ...requests.items] }}
+        query={{ ...requests, items }}
         header={
-          filters && <RequestFilters value={filters} onChange={setFilters} />
+          <>
+            {filters && (
+              <RequestFilters value={filters} onChange={setFilters} />
+            )}
+            {requests.error?.passing && items.length === 0 && (
+              <Banner message={t('phone.draft.possible')} />
+            )}
+          </>
         }
         empty={
           filters?.status || filters?.type

@@ -1,5 +1,6 @@
 import { newId, type UploadFile } from '@attendance/client';
 import { MAX_FILE_BYTES } from '@attendance/contract';
+import { createStore, del, get, set } from 'idb-keyval';
 import {
   PDF_TYPE,
   PHOTO_TYPES,
@@ -9,8 +10,8 @@ import {
 
 export * from './types';
 
-/** The browser's cache storage outlives a reload, as a phone's document folder outlives a restart. */
-const folder = (): Promise<Cache> => caches.open('attachments');
+/** It outlives a reload, as a phone's document folder outlives a restart. It holds bytes, since Safari's private windows store no Blob. */
+const folder = createStore('attachments', 'files');
 
 function choose(types: string[]): Promise<File | undefined> {
   return new Promise(resolve => {
@@ -28,9 +29,9 @@ async function pickOne(types: string[]): Promise<PickResult> {
   const { name, type, size } = chosen;
   if (!types.includes(type)) return { status: 'wrong_type' };
   if (size > MAX_FILE_BYTES) return { status: 'too_large' };
-  const path = `attachments/${newId()}`;
+  const path = newId();
   try {
-    await (await folder()).put(path, new Response(chosen));
+    await set(path, await chosen.arrayBuffer(), folder);
   } catch {
     return { status: 'failed' };
   }
@@ -38,9 +39,9 @@ async function pickOne(types: string[]): Promise<PickResult> {
 }
 
 async function read({ path, name, type }: PickedFile): Promise<File> {
-  const copy = await (await folder()).match(path);
+  const copy = await get<ArrayBuffer>(path, folder);
   if (!copy) throw new Error(`The copy of ${name} is gone`);
-  return new File([await copy.blob()], name, { type });
+  return new File([copy], name, { type });
 }
 
 export function pickPhoto(): Promise<PickResult> {
@@ -59,6 +60,6 @@ export function toUpload(file: PickedFile): Promise<UploadFile> {
   return read(file);
 }
 
-export async function discardFile(file: PickedFile): Promise<void> {
-  await (await folder()).delete(file.path);
+export function discardFile(file: PickedFile): Promise<void> {
+  return del(file.path, folder);
 }
