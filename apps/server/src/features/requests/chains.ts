@@ -2,11 +2,8 @@ import type { ChainLevel, DecisionFields } from '@attendance/contract';
 import {
   approves,
   covers,
-  dateAt,
-  inRange,
   stepsAhead,
   toIso,
-  widen,
   type ChainProgress,
   type ChainStep,
   type Instant,
@@ -20,15 +17,11 @@ import { chunksOf, groupBy } from '../../platform/database/prepared';
 import { activeHrIds } from '../../organisation/people/queries';
 import { orNotFound } from '../../platform/refusal';
 import { loadPeople, type Person } from '../../organisation/people/person';
-import { deputiesIn, type DeputyRow } from './deputy-queries';
+import type { DeputyRow } from './deputy-queries';
+import { approversOnLeave, deputiesAround, standsInNow } from './stand-ins';
 import { zoneOn } from '../../days/leave/claims';
 import type { NewRow } from '../../platform/schema/tables';
-import {
-  approvalsOf,
-  wholeDaysOff,
-  type ApprovalRow,
-  type RequestRow,
-} from './queries';
+import { approvalsOf, type ApprovalRow, type RequestRow } from './queries';
 import { type User, may } from '../../organisation/permissions/permissions';
 
 export type Chained = Pick<
@@ -273,55 +266,8 @@ export function approvalOf(
   };
 }
 
-async function approversOnLeave(
-  db: Db,
-  company: Company,
-  people: ReadonlyMap<string, Person>,
-  now: Instant,
-): Promise<Set<string>> {
-  const today = company.today(now);
-  const around = widen({ from: today, to: today }, 1);
-  const approverIds = [...people.values()].filter(approves).map(({ id }) => id);
-  const away = new Set<string>();
-  for (const ids of chunksOf(approverIds)) {
-    const slice = { companyId: company.id, ids, ...around };
-    for (const { employeeId, ...dates } of await wholeDaysOff(db, slice)) {
-      const { branchId } = orNotFound(people.get(employeeId));
-      if (inRange(dateAt(now, company.zoneOf(branchId)), dates))
-        away.add(employeeId);
-    }
-  }
-  return away;
-}
-
 function reassignedIn({ reassigned }: Chained): ChainProgress['reassigned'] {
   return reassigned
     ? (JSON.parse(reassigned) as ChainProgress['reassigned'])
     : {};
-}
-
-/** The deputies who may be standing in now, in one zone or another. */
-export function deputiesAround(
-  db: Db,
-  company: Company,
-  now: Instant,
-): Promise<DeputyRow[]> {
-  const today = company.today(now);
-  return deputiesIn(db, {
-    companyId: company.id,
-    ...widen({ from: today, to: today }, 1),
-  });
-}
-
-/** A deputy's dates are those of their own branch. */
-export function standsInNow(
-  company: Company,
-  row: DeputyRow,
-  deputy: Person,
-  now: Instant,
-): boolean {
-  return inRange(dateAt(now, company.zoneOf(deputy.branchId)), {
-    from: row.fromDate,
-    to: row.toDate,
-  });
 }

@@ -11,7 +11,7 @@ import { HR, notify, publish } from '../../organisation/events/publish';
 import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
 import { idInUse } from '../../platform/repeats';
 import { loadPerson, type Person } from '../../organisation/people/person';
-import { deputiesAround, standsInNow } from './chains';
+import { deputiesAround, standsInNow } from './stand-ins';
 import { deleteDeputy, findDeputy, insertDeputies } from './deputy-queries';
 import type { Inbox } from './list-queries';
 import { rerouteAround } from './routing';

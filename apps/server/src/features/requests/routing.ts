@@ -6,12 +6,13 @@ import type { Database, Db } from '../../platform/database/database';
 import { chunksOf } from '../../platform/database/prepared';
 import { giveWay } from '../../platform/tasks/give-way';
 import { defineTask, startTask } from '../../platform/tasks/tasks';
-import { Chains, deputiesAround } from './chains';
+import { Chains } from './chains';
 import {
   companiesWithPendingRequests,
   moveWaiting,
   pendingRequestIds,
 } from './routing-queries';
+import { deputiesAround } from './stand-ins';
 import {
   callToDecide,
   notifyAbout,

@@ -49,6 +49,9 @@ async function callDecidersOf(
   }
 }
 
+const digest = (text: string): string =>
+  createHash('sha256').update(text).digest('hex').slice(0, 16);
+
 /** Each request's id follows from the entry's, so that a repeat meets the ones that are stored. */
 function submissionsOf(
   author: User,
@@ -65,11 +68,10 @@ function submissionsOf(
       {},
       { field: 'employeeIds' },
     );
+  // Ids with one prefix lie together in every index, so storing them all writes few pages.
+  const prefix = digest(entryId);
   return people.map(employeeId => ({
-    id: createHash('sha256')
-      .update(`${employeeId} ${entryId}`)
-      .digest('hex')
-      .slice(0, 32),
+    id: prefix + digest(employeeId),
     employeeId,
     fields,
     entry: { id: entryId, size: people.length },
