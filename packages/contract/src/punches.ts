@@ -220,13 +220,13 @@ export const punchRefusals = refusals({
   low_accuracy: {
     wording: [
       'Your location is only accurate to {{accuracyM}} m, and 100 m is needed. Refresh it under open sky, or mark Field duty and add a note.',
-      'Akurasi lokasi Anda hanya {{accuracyM}} m, padahal perlu 100 m. Perbarui di tempat terbuka, atau tandai Dinas luar dan isi keterangan.',
+      'Akurasi lokasi Anda hanya {{accuracyM}} m, padahal perlu 100 m. Perbarui di tempat terbuka, atau tandai Tugas lapangan dan isi keterangan.',
     ],
   },
   outside_radius: {
     wording: [
       'You are {{distanceM}} m from {{branch}}, outside its {{radiusM}} m radius. Move closer, or mark Field duty and add a note.',
-      'Anda {{distanceM}} m dari {{branch}}, di luar radius {{radiusM}} m. Mendekatlah, atau tandai Dinas luar dan isi keterangan.',
+      'Anda {{distanceM}} m dari {{branch}}, di luar radius {{radiusM}} m. Mendekatlah, atau tandai Tugas lapangan dan isi keterangan.',
     ],
   },
   bad_proof: {

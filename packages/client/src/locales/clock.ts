@@ -39,7 +39,7 @@ export const clock = {
     mocked: ['Mock location', 'Lokasi palsu'],
   },
   fieldDuty: {
-    label: ['Field duty', 'Dinas luar'],
+    label: ['Field duty', 'Tugas lapangan'],
     hint: {
       reviewed: ['Working away from the branch', 'Bekerja di luar cabang'],
       trip: ['Approved for your trip', 'Perjalanan Anda sudah disetujui'],
@@ -48,10 +48,10 @@ export const clock = {
         'Disetujui untuk Anda setiap hari',
       ],
     },
-    mark: ['Mark Field duty', 'Tandai Dinas luar'],
+    mark: ['Mark Field duty', 'Tandai Tugas lapangan'],
     note: ['Note for HR', 'Keterangan untuk HRD'],
     example: ['Where you are, and why', 'Di mana Anda, dan untuk apa'],
-    noteMissing: ['Field duty needs a note', 'Dinas luar perlu keterangan'],
+    noteMissing: ['Field duty needs a note', 'Tugas lapangan perlu keterangan'],
   },
   missedIn: {
     action: ['Going home? Clock Out', 'Mau pulang? Absen pulang'],

@@ -19,7 +19,7 @@ export const fraud = {
   empty: ['Nothing to review', 'Tidak ada yang perlu ditinjau'],
   emptyHint: [
     'Field duty, new phones and failed selfies will appear here.',
-    'Dinas luar, ponsel baru, dan selfie yang gagal akan muncul di sini.',
+    'Tugas lapangan, ponsel baru, dan selfie yang gagal akan muncul di sini.',
   ],
   noneDecided: ['No decisions yet', 'Belum ada keputusan'],
   noneDecidedHint: [
@@ -149,7 +149,7 @@ export const fraud = {
     ],
     period: [
       'The last {{days}} days, without field duty. A signal is a reason to ask, and proves nothing.',
-      '{{days}} hari terakhir, tanpa dinas luar. Sinyal adalah alasan untuk bertanya, bukan bukti.',
+      '{{days}} hari terakhir, tanpa tugas lapangan. Sinyal adalah alasan untuk bertanya, bukan bukti.',
     ],
     flagged: ['Flagged', 'Ditandai'],
     blocked: ['Blocked', 'Diblokir'],

@@ -11,7 +11,7 @@ import type { PunchCase } from './review';
 const SENTENCES: Record<PunchFlag | Hint | AttemptReason, Wording> = {
   outside_radius: [
     'Made on field duty, outside the branch radius.',
-    'Dilakukan saat dinas luar, di luar radius cabang.',
+    'Dilakukan saat tugas lapangan, di luar radius cabang.',
   ],
   low_accuracy: [
     'The location was accurate to worse than 100 m.',

@@ -38,6 +38,7 @@ export function ClockScreen(): ReactElement {
   const missedIn = today.data?.missedIn;
   // After a refusal, the main button must not turn someone's way home into an in.
   const kept = missedIn ? entered : undefined;
+  const likelyGoingHome = missedIn && !kept;
   const next = kept ? 'out' : today.data?.next;
   const other = today.data?.allowed.find(type => type !== next);
   const waiting =
@@ -66,14 +67,14 @@ export function ClockScreen(): ReactElement {
             onFieldDuty={() => markFieldDuty(true)}
           />
           <Button
+            variant={likelyGoingHome ? 'secondary' : 'primary'}
             label={t(next ? `common.punchType.${next}` : 'clock.title')}
             icon={methods.method && METHOD_ICONS[methods.method]}
             {...{ busy, disabled }}
             onPress={() => next && (kept ? setGoingHome(true) : clock(next))}
           />
-          {missedIn && !kept && (
+          {likelyGoingHome && (
             <Button
-              variant="secondary"
               label={t('clock.missedIn.action')}
               disabled={busy || disabled}
               onPress={() => setGoingHome(true)}
