@@ -44,28 +44,6 @@ export async function changeRequest<
   return { ...row, ...change };
 }
 
-/** One person's pending and approved requests that touch a range. */
-export const standingRequests = prepared(
-  (
-    db,
-    {
-      companyId,
-      employeeId,
-      from,
-      to,
-    }: DateRange & { companyId: string; employeeId: string },
-  ) =>
-    db
-      .selectFrom('requests')
-      .selectAll()
-      .where('employeeId', '=', employeeId)
-      .where('toDate', '>=', from)
-      .where('fromDate', '<=', to)
-      .where('status', 'in', ['pending', 'approved'])
-      .where(ofCompany('requests', companyId))
-      .orderBy('toDate'),
-);
-
 /** Some people's pending and approved requests that touch a range. */
 export const standingRequestsOf = prepared(
   (db, { companyId, ids, from, to }: Slice) =>
