@@ -67,7 +67,7 @@ export const punchTables: TableSpecs = {
       merged: 'int',
     },
     primaryKey: ['id'],
-    indexes: [['companyId', 'status', 'at']],
+    indexes: [['companyId', 'status', 'workDate']],
     // SQLite logs pages, which a date's writes should share. PostgreSQL logs rows, and keeps the order that reads best.
     indexesOn: {
       sqlite: [['workDate', 'employeeId', 'at']],

@@ -4,7 +4,7 @@ import {
   type PunchFilter,
   type QueueFilter,
 } from '@attendance/contract';
-import { DAY, PLACE_FLAGS, type DateRange } from '@attendance/rules';
+import { PLACE_FLAGS, type DateRange } from '@attendance/rules';
 import type { Db } from '../../../platform/database/database';
 import { readPage } from '../../../platform/database/paging';
 import {
@@ -63,28 +63,22 @@ export async function punchPage(
   let query = db.selectFrom('punches').selectAll().where('merged', '=', 0);
   if (status) query = query.where('status', '=', status);
   if (branchId) query = query.where('branchId', '=', branchId);
-  // The bounds on time say nothing new, but the index can use them.
-  if (from)
-    query = query
-      .where('workDate', '>=', from)
-      .where('at', '>', Date.parse(from) - 2 * DAY);
-  if (to)
-    query = query
-      .where('workDate', '<=', to)
-      .where('at', '<', Date.parse(to) + 3 * DAY);
+  if (from) query = query.where('workDate', '>=', from);
+  if (to) query = query.where('workDate', '<=', to);
+  const newest = (punches: typeof query, limit = filter.limit) =>
+    readPage(punches, ['workDate', 'at', 'id'], 'desc', { ...filter, limit });
   if (employeeId) {
-    const own = query
-      .where(workDateIn(db, { from, to }))
-      .where('employeeId', '=', employeeId)
-      .where(ofCompany('punches', companyId));
-    return readPage(own, ['workDate', 'at', 'id'], 'desc', filter);
+    return newest(
+      query
+        .where(workDateIn(db, { from, to }))
+        .where('employeeId', '=', employeeId)
+        .where(ofCompany('punches', companyId)),
+    );
   }
 
-  const newest = (punches: typeof query, limit = filter.limit) =>
-    readPage(punches, ['at', 'id'], 'desc', { ...filter, limit });
   const all = query.where('companyId', '=', companyId);
   if (status) return newest(all);
-  // The index is in time order within each status, so the page is picked from the head of each.
+  // The index is in date order within each status, so the page is picked from the head of each.
   const ids = [''];
   for (const each of PunchStatus.options) {
     const head = await newest(all.where('status', '=', each), filter.limit + 1);

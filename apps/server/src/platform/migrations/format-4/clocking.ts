@@ -24,6 +24,8 @@ export const clocking: Step[] = [
     await run(
       tx,
       `create index "evidence_employeeId_at_signal" on "evidence" ("employeeId", "at", "signal")`,
+      `drop index "punches_companyId_status_at"`,
+      `create index "punches_companyId_status_workDate" on "punches" ("companyId", "status", "workDate")`,
       `create index "punches_reviewed" on "punches" ("companyId", "reviewedAt", "id") where "reviewedAt" is not null`,
       `create index "punches_unreviewed" on "punches" ("companyId", "workDate", "status", "id") where "flags" is not null and "reviewedAt" is null`,
     );
