@@ -397,6 +397,10 @@ export const terminals = {
     held: ['New, but held', 'Baru, tetapi ditahan'],
     unknown: ['Unknown PINs', 'PIN tidak dikenal'],
     people: ['People in the file', 'Karyawan dalam berkas'],
+    beforeStart: [
+      'Scans before {{date}} will be held.',
+      'Scan sebelum {{date}} akan ditahan.',
+    ],
     ambiguous: [
       'Its dates could be read with the day or the month first. Check the range above.',
       'Tanggalnya bisa dibaca dengan tanggal atau bulan lebih dulu. Periksa rentang di atas.',

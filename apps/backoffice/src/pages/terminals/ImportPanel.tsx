@@ -115,6 +115,7 @@ export function ImportPanel({
   return (
     <Section title={file.name} subtitle={t('terminals.import.preview')}>
       <ImportPreview
+        terminalId={id}
         result={preview.data}
         onDateOrder={order => look(file, order)}
       />

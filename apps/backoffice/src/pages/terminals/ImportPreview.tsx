@@ -1,5 +1,10 @@
-import { scanDates } from '@attendance/client';
-import { DateOrder, type ScanImport } from '@attendance/contract';
+import { scanDates, useRead } from '@attendance/client';
+import {
+  DateOrder,
+  companyCalls,
+  terminalCalls,
+  type ScanImport,
+} from '@attendance/contract';
 import { List, SegmentedControl, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,14 +20,23 @@ import {
 const REJECTED_SHOWN = 10;
 
 interface Props {
+  terminalId: string;
   result: ScanImport;
   onDateOrder(order: DateOrder): void;
 }
 
-export function ImportPreview({ result, onDateOrder }: Props): ReactNode {
+export function ImportPreview({
+  terminalId: id,
+  result,
+  onDateOrder,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const { number } = useFormat();
+  const { date, number } = useFormat();
   const { from, to, pins, rejected } = result;
+  const startsOn = [
+    useRead(companyCalls.read).data?.startsOn ?? '',
+    useRead(terminalCalls.read, { params: { id } }).data?.startsOn ?? '',
+  ].sort()[1];
   return (
     <>
       <Facts
@@ -39,6 +53,12 @@ export function ImportPreview({ result, onDateOrder }: Props): ReactNode {
           [t('terminals.import.duplicates'), number(result.duplicates)],
         ]}
       />
+      {from && startsOn && from < startsOn && (
+        <Note tone="warn">
+          {t('terminals.import.beforeStart', { date: date(startsOn) })}{' '}
+          {t('terminals.holdHint.before_start')}
+        </Note>
+      )}
       {result.assumedDateOrder && (
         <Note tone="warn">
           <Stack gap="xs" align="flex-start">

@@ -197,7 +197,7 @@ async function enqueue(
   await terminalChanged(tx, terminal);
 }
 
-export const queueCommandsTask = defineTask(
+const queueCommandsTask = defineTask(
   'queue-commands',
   async (tx, step: CommandStep, companyId) => {
     const { terminalId: id, now, command, actor } = step;

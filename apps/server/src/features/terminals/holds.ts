@@ -102,7 +102,7 @@ async function record(
   );
 }
 
-export const decideHeldScansTask = defineTask(
+const decideHeldScansTask = defineTask(
   'decide-held-scans',
   async (
     tx,

@@ -16,6 +16,7 @@ import { saveImport, type ImportRow } from './import-queries';
 import { takeIn, totalOf, type Intake } from './intake';
 import { judge } from './judge';
 import { PINS_PER_STEP, PinBook } from './pin-book';
+import { pinsByOwner } from './pin-queries';
 import { allTerminals, updateTerminal } from './queries';
 import { plainText, type Reading } from './readers/reading';
 import {
@@ -35,7 +36,7 @@ interface ImportStep {
 
 type Outcome = Intake & Pick<ScanImport, 'importId'>;
 
-export const importScansTask = defineTask(
+const importScansTask = defineTask(
   'import-scans',
   async (
     tx,
@@ -176,12 +177,16 @@ export async function importScans(
   const others = (await allTerminals(db.read, company.id)).filter(
     ({ id }) => id !== terminal.id,
   );
-  const file = await readUploadedScans(upload.bytes, {
-    zone: company.zoneOf(terminal.branchId),
-    dateOrder,
-    serial: terminal.serial,
-    otherSerials: others.map(other => other.serial),
-  });
+  const file = await readUploadedScans(
+    upload.bytes,
+    {
+      zone: company.zoneOf(terminal.branchId),
+      dateOrder,
+      serial: terminal.serial,
+      otherSerials: others.map(other => other.serial),
+    },
+    await pinsByOwner(db.read, terminal),
+  );
   const outcome = await (preview
     ? foresee(db.read, site, file)
     : save(db, actor, site, upload.name, file));

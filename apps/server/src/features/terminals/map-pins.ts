@@ -85,7 +85,7 @@ async function assign(
   return scansOfPinsAfter(tx, terminal, pins, plannedThrough);
 }
 
-export const mapPinsTask = defineTask(
+const mapPinsTask = defineTask(
   'map-pins',
   async (
     tx,

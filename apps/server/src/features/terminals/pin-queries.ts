@@ -98,6 +98,27 @@ export const holdersOfNumbers = prepared(
       .where('numberKey', 'in', pins),
 );
 
+/** A terminal's PINs and everyone's number, in the order of their owners' ids. */
+export async function pinsByOwner(
+  db: Db,
+  { companyId, id }: TerminalRef,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('employees')
+    .select(['id', 'numberKey as pin'])
+    .where('companyId', '=', companyId)
+    .unionAll(
+      pinsOf(db, { companyId, id })
+        .clearSelect()
+        .select(['employeeId as id', 'pin'])
+        .where('employeeId', 'is not', null)
+        .$narrowType<{ id: string }>(),
+    )
+    .orderBy('id')
+    .execute();
+  return rows.flatMap(row => row.pin ?? []);
+}
+
 /** The unconfirmed PINs that an employee's number equals, but for those that match them already and hold no scan. */
 export function matchablePins(
   db: Db,

@@ -21,7 +21,7 @@ interface Piece {
   held?: HeldSlice;
 }
 
-export const applyHeldScansTask = defineTask(
+const applyHeldScansTask = defineTask(
   'apply-held-scans',
   async (tx, pieces: Piece[], companyId) => {
     for (const { terminalId: id, now, pins, held } of pieces) {

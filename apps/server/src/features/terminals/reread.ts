@@ -78,7 +78,7 @@ interface Piece {
   now: Instant;
 }
 
-export const rereadScansTask = defineTask(
+const rereadScansTask = defineTask(
   'reread-scans',
   async (
     tx,
@@ -98,7 +98,7 @@ interface Search extends Piece {
   offset: number;
 }
 
-export const checkScansTask = defineTask(
+const checkScansTask = defineTask(
   'check-scans',
   async (tx, searches: Search[], companyId) => {
     for (const { terminalId, now, window, ...place } of searches) {

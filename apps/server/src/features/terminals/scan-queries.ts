@@ -114,12 +114,26 @@ const orAnySecond = lookUp(
   sql`"wallTime" > "column2" and "wallTime" <= ${MINUTE_SENT} || ':59'`,
 );
 
+const newestTime = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('scans')
+    .select('wallTime')
+    .where('terminalId', '=', id)
+    .orderBy('wallTime', 'desc')
+    .limit(1),
+);
+
 /** The stored scans that one step's worth may repeat. */
 export async function storedAlike(
   db: Db,
   terminal: TerminalRef,
-  scans: NewScan[],
+  sent: NewScan[],
 ): Promise<DatedScan[]> {
+  // A terminal sends in time order, so most scans need no search.
+  const [newest] = await newestTime(db, { id: terminal.id });
+  const scans = sent.filter(
+    scan => newest && scan.wallTime.slice(0, 16) < newest.wallTime,
+  );
   if (scans.length === 0) return [];
   const found = await (scans[0]?.toTheMinute ? orAnySecond : orItsMinute)(db, {
     id: terminal.id,

@@ -87,7 +87,7 @@ async function takePinsBack(
   await deleteBarePins(tx, site.terminal, pins);
 }
 
-export const undoImportTask = defineTask(
+const undoImportTask = defineTask(
   'undo-scan-import',
   async (tx, { importId, now, ids, pins, end }: UndoStep, companyId) => {
     const row = orNotFound(await findImport(tx, companyId, importId));

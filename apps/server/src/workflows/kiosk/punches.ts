@@ -11,8 +11,7 @@ import {
   type KioskProof,
 } from '../../features/clocking/faces/kiosk-selfie';
 import type { SelfieFiles } from '../../features/clocking/faces/selfie';
-import { keepAttempt } from '../../features/clocking/fraud/attempts';
-import { Blocked } from '../../features/clocking/punches/admission';
+import { keepIfBlocked } from '../../features/clocking/fraud/attempts';
 import {
   challengeHolds,
   issueChallenge,
@@ -139,11 +138,6 @@ export async function punchAtKiosk(
         return orNotFound(await stored(tx));
       },
     },
-  ).catch(async (error: unknown) => {
-    // One with a photo has been kept already, in the transaction that counted the tries.
-    if (error instanceof Blocked && !error.selfieRef)
-      await db.write(scope, tx => keepAttempt(tx, error));
-    throw error;
-  });
+  ).catch(keepIfBlocked(db));
   return { receipt, repeated: false };
 }

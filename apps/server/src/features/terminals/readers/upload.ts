@@ -33,9 +33,11 @@ export type ScanFile = [summary: FileSummary, ...steps: Scan[][]];
 
 const read = readerApart(workerFile(import.meta.url, 'scan-file'));
 
+/** The steps follow `pinOrder`, since people with neighbouring ids share the pages of each date. */
 export function readUploadedScans(
   bytes: Buffer,
   context: FileContext,
+  pinOrder: string[],
 ): Promise<ScanFile> {
-  return read([bytes, context]) as Promise<ScanFile>;
+  return read([bytes, context, pinOrder]) as Promise<ScanFile>;
 }
