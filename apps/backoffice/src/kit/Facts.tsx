@@ -9,7 +9,11 @@ interface Props {
 /** Labelled values, read-only. */
 export function Facts({ facts, columns = 2 }: Props): ReactNode {
   return (
-    <SimpleGrid component="dl" cols={{ base: 1, xs: columns }} m={0}>
+    <SimpleGrid
+      component="dl"
+      cols={{ base: Math.ceil(columns / 2), xs: columns }}
+      m={0}
+    >
       {facts.map(([label, value]) => (
         <div key={label}>
           <Text component="dt" size="xs" c="dimmed">

@@ -27,14 +27,13 @@ function executorFor(statement: Sqlite.Statement): Execute {
       numAffectedRows: BigInt(statement.run(...parameters).changes),
     });
   }
-  // The driver takes over twice as long to make an object as to make an array that is named here.
-  const names = statement.columns().map(column => column.name);
-  const blank = Object.fromEntries<unknown>(names.map(name => [name, null]));
-  const toRow = (values: unknown[]): object => {
-    const row = { ...blank };
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
-  };
+  // The driver takes over twice as long to make an object as an array, and a compiled literal names one at no cost.
+  const fields = statement
+    .columns()
+    .map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  const toRow = new Function('values', `return { ${fields.join()} }`) as (
+    values: unknown[],
+  ) => object;
   statement.raw();
   return parameters => ({
     rows: (statement.all(...parameters) as unknown[][]).map(toRow),
