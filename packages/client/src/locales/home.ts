@@ -36,7 +36,7 @@ export const home = {
     ],
     fieldDuty: [
       'Your punch and its time are saved. Your manager or HR will read your field duty note.',
-      'Absen dan jamnya sudah tersimpan. Atasan atau HRD akan membaca keterangan dinas luar Anda.',
+      'Absen dan jamnya sudah tersimpan. Atasan atau HRD akan membaca keterangan tugas lapangan Anda.',
     ],
     other: [
       'Your punch and its time are saved. HR will take a look, and you need do nothing.',

@@ -104,7 +104,7 @@ export function skippedText({ skipped }: RosterChange): string | undefined {
 
 export function overtimeClashText({
   overtime,
-}: RosterChange): string | undefined {
+}: Pick<RosterChange, 'overtime'>): string | undefined {
   if (overtime.length === 0) return undefined;
   const named = overtime
     .slice(0, OVERTIMES_NAMED)
