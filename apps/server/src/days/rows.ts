@@ -24,30 +24,28 @@ function isOrdinary(day: Day): boolean {
 }
 
 export function toRow({ companyId, id }: Person, day: Day): Row<'days'> {
-  // A spread among other fields is many times slower.
-  return Object.assign(
-    { ...day },
-    {
-      companyId,
-      employeeId: id,
-      ordinary: bit(isOrdinary(day)),
-      employed: bit(day.employed),
-      leave: toJson(day.leave),
-      uncoveredOvertime: toJson(day.uncoveredOvertime),
-      doubts: toJson(day.doubts),
-      confirmed: bit(day.confirmed),
-      corrected: bit(day.corrected),
-    },
-  );
+  return {
+    companyId,
+    employeeId: id,
+    ordinary: bit(isOrdinary(day)),
+    ...day,
+    employed: bit(day.employed),
+    leave: toJson(day.leave),
+    uncoveredOvertime: toJson(day.uncoveredOvertime),
+    doubts: toJson(day.doubts),
+    confirmed: bit(day.confirmed),
+    corrected: bit(day.corrected),
+  };
 }
 
-export function toDay({ employeeId, ...day }: StoredDay): Day {
-  return Object.assign(day, {
+export function toDay(day: StoredDay): Day {
+  return {
+    ...day,
     employed: day.employed === 1,
     leave: toList<LeaveTaken>(day.leave),
     uncoveredOvertime: toList<Instant>(day.uncoveredOvertime),
     doubts: day.confirmed ? [] : toList<Doubt>(day.doubts),
     confirmed: day.confirmed === 1,
     corrected: day.corrected === 1,
-  });
+  };
 }

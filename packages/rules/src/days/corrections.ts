@@ -61,10 +61,15 @@ export function leftByCorrection(
     const onlyBreak =
       arrival &&
       departure &&
-      Math.min(afterIn(first), beforeOut(last)) > NEAR &&
+      Math.min(afterIn(first), beforeOut(last)) > HOUR &&
       last.end - first.start <= longestBreak(agenda, date);
     if (!onlyBreak) replaced = [arrival, departure];
-  } else if (arrival && departure && gone.length === 0) {
+  } else if (
+    arrival &&
+    departure &&
+    gone.length === 0 &&
+    passages.length % 2 === 1
+  ) {
     replaced = [afterIn(first) < beforeOut(last) ? first : last];
   }
   return passages.filter(

@@ -120,21 +120,10 @@ function isLong({
   return lengthOf(without(unasked, [vouched])) > MOST_UNASKED.shift;
 }
 
-function skippedBreak({
-  due,
-  marks,
-  firstIn,
-  lastOut,
-  atWork,
-}: Attendance): boolean {
-  if (!due?.break?.clocked) return false;
-  const { start, end } = due.break;
-  return (
-    firstIn.at < start &&
-    lastOut.at > end &&
-    !marks.every(isCorrected) &&
-    lengthOf(without([due.break], atWork)) < LEAST_OF_BREAK * (end - start)
-  );
+function skippedBreak({ due, marks, atWork }: Attendance): boolean {
+  if (!due?.break?.clocked || marks.every(isCorrected)) return false;
+  const pause = [due.break];
+  return lengthOf(without(pause, atWork)) < LEAST_OF_BREAK * lengthOf(pause);
 }
 
 const isDueBy = (at: Instant, hours?: Span | null): boolean =>
@@ -158,8 +147,15 @@ function endsANight({ timeline, date, firstIn }: Attendance): boolean {
   if (!comesUnasked(timeline, firstIn)) return false;
   const eve = addDays(date, -1);
   const before = timeline.marksOn(eve);
-  if (before.length % 2 === 1 && nightAcross(timeline, eve)) return true;
-  if (at - (before.at(-1)?.at ?? 0) <= SMALL_HOURS) return true;
+  const last = before.at(-1);
+  if (last && at - last.at <= SMALL_HOURS) return true;
+  if (last && before.length % 2 === 1) {
+    const latestOut = Math.max(
+      last.at + SHORTEST_REST,
+      timeline.closesAfter(last) + FITS_WITHIN,
+    );
+    if (at <= latestOut || nightAcross(timeline, eve)) return true;
+  }
   return (
     at < timeline.endOf(eve) + SMALL_HOURS &&
     !isDueBy(at, timeline.usualWindowOn(date)) &&
@@ -172,11 +168,11 @@ function runsOn({ timeline, date, lastOut }: Attendance): boolean {
   const after = timeline.marksOn(addDays(date, 1));
   const [next] = after;
   if (!next || isCorrected(next) || isCorrected(lastOut)) return false;
+  const soon = after.length % 2 === 1 ? SHORTEST_REST : SMALL_HOURS;
   return (
     !keptToItsHours(timeline, date) &&
     comesUnasked(timeline, next) &&
-    (next.at - lastOut.at <= SMALL_HOURS ||
-      (after.length % 2 === 1 && nightAcross(timeline, date) !== undefined))
+    (next.at - lastOut.at <= soon || nightAcross(timeline, date) !== undefined)
   );
 }
 

@@ -73,7 +73,10 @@ export function betterShift(
   const stay = { start: first.at, end: last.at };
   const other = nearestShift(timeline, date, [stay]);
   if (!other) return undefined;
-  const cameForIt = tooEarly && Math.abs(first.at - other.start) <= ON_TIME;
+  const cameForIt =
+    tooEarly &&
+    distanceTo(first.at, other.start - EARLY_ARRIVAL, other.start + ON_TIME) ===
+      0;
   const farBetter = overBothEnds(stay, other) < offStart + offEnd - FAR_BETTER;
   return cameForIt || farBetter ? other.id : undefined;
 }

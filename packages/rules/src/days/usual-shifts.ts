@@ -7,6 +7,7 @@ import {
   type LocalDate,
 } from '../time/calendar';
 import { valueOn } from '../time/history';
+import { hullOf } from '../time/spans';
 import type { Agenda } from './agenda';
 import type { PunchFact } from './facts';
 import { shiftOn, type Schedule } from './schedule';
@@ -19,7 +20,7 @@ export const USUAL_WITHIN_DAYS = 7;
 export const FITS_WITHIN = 2 * HOUR;
 const LATEST_DEPARTURE = 3 * HOUR;
 export const SHORTEST_REST = 10 * HOUR;
-/** A scan this soon before a rostered shift is always that shift's. */
+/** A scan this soon before a rostered shift or its overtime is always that day's. */
 const KEPT_FOR_ROSTER = HOUR;
 /** A shift that fits at both ends outranks one that fits the arrival, which outranks one that fits the departure. */
 const MISFIT = { arrival: 9 * HOUR, departure: 5 * HOUR };
@@ -107,7 +108,10 @@ export function usualWindowFor(
         arrival <= shift.end + FITS_WITHIN;
       const own = near && agenda.windowAround({ date, shift });
       if (!own) continue;
-      const nextStart = agenda.windowOn(addDays(date, 1))?.start ?? Infinity;
+      const next = addDays(date, 1);
+      const nextStart =
+        hullOf(agenda.windowOn(next), agenda.askedOvertimeOn(next))?.start ??
+        Infinity;
       const closes = Math.min(own.closes, nextStart - KEPT_FOR_ROSTER);
       const window = Object.assign(own, { closes, date, shiftId });
       const misfit = misfitOf(agenda, window, punches);

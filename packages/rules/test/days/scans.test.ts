@@ -159,6 +159,14 @@ test('two scans between shifts that meet are an out and an in', () => {
 });
 
 describe('a correction', () => {
+  test("of both times keeps a pause between the app's out and a scan", () => {
+    const facts = {
+      punches: [clockOut('03-01 12:40'), scan('03-01 13:40')],
+      corrections: [correction('03-01 08:00', '03-01 17:00')],
+    };
+    expect(dayOf('03-01', facts).workedMinutes).toBe(480);
+  });
+
   test.each([
     ['09:00 12:00 13:00 17:00', '08:00', null, 480],
     ['12:00 13:00 17:00', '08:00', null, 480],
@@ -170,6 +178,8 @@ describe('a correction', () => {
     ['09:00', '08:00', '17:00', 540],
     ['12:00 13:00 16:30', '08:00', '17:00', 480],
     ['12:00 13:00', '08:00', '17:00', 480],
+    ['14:30 15:30', '08:00', '17:00', 480],
+    ['09:00 10:00', '08:00', '17:00', 540],
   ])(
     'beside scans at %s, of the in to %s and the out to %s, makes %d minutes',
     (times, inAt, outAt, workedMinutes) => {

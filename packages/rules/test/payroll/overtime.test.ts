@@ -7,10 +7,9 @@ import {
   overLegalLimit,
   overtimeDayType,
   payrollFigures,
-  punchesCover,
   weightedHours,
 } from '../../src';
-import { at, dayOf, scheduleOf } from '../schedules';
+import { at, dayOf, hours, scans, scheduleOf } from '../schedules';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 
@@ -161,19 +160,15 @@ describe('the day type', () => {
 });
 
 test.each([
-  ['06:30', '19:00', true],
-  ['08:00', '18:50', true],
-  ['08:00', '18:00', false],
-  ['08:00', '17:00', false],
-  ['08:00', null, false],
-])(
-  'punches from %s to %s cover overtime of 17:00-19:00: %s',
-  (from, to, covers) => {
-    const day = {
-      firstIn: at(`03-01 ${from}`),
-      lastOut: to ? at(`03-01 ${to}`) : null,
-    };
-    const span = { start: at('03-01 17:00'), end: at('03-01 19:00') };
-    expect(punchesCover(day, span)).toBe(covers);
-  },
-);
+  ['06:30 19:00', true],
+  ['08:00 18:50', true],
+  ['08:00 18:00', false],
+  ['08:00 17:00', false],
+  ['08:00', false],
+])('scans at %s cover overtime of 17:00-19:00: %s', (times, covers) => {
+  const { uncoveredOvertime } = dayOf('03-01', {
+    punches: scans(`03-01 ${times}`),
+    overtime: [hours('03-01 17:00', '03-01 19:00')],
+  });
+  expect(uncoveredOvertime).toEqual(covers ? [] : [at('03-01 17:00')]);
+});

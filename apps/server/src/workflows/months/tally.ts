@@ -33,8 +33,9 @@ export async function tallyFigures(
   if (people.length === 0) return [];
   const ids = people.map(person => person.id);
   const slice = { companyId: company.id, ids, ...range };
-  const tallies = await ordinaryDaySums(db, slice);
+  // In this order, a day that a clock-out makes ordinary between the two reads is not missed.
   const others = groupBy(await unusualDaysIn(db, slice), row => row.employeeId);
+  const tallies = await ordinaryDaySums(db, slice);
   const tallyOf = new Map(tallies.map(tally => [tally.employeeId, tally]));
   const schedules = await loadSchedules(db, company, people, range);
   const dates = datesIn(range).map(date => ({
