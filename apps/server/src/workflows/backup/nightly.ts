@@ -38,7 +38,7 @@ function backUpAside(
     .finally(() => pool.destroy());
 }
 
-/** A night that the server was off for is made up when it starts. A failure is tried again every hour, and HR is told once. */
+/** A night that the server was off for is made up when it starts. A failure is tried again every hour, and HR is told at most once a night. */
 export async function backUpIfDue(
   { db, nightlyBackups }: Services,
   now: Instant,
@@ -61,7 +61,8 @@ export async function backUpIfDue(
     ? { dueAt: nextNight(now), lastAt: now }
     : { dueAt: now + HOUR, lastAt: state.lastAt };
   await db.write(SYSTEM, tx => saveNightlyState(tx, { ...times, failure }));
-  if (!failure || failure === state.failure) return;
+  const retry = state.dueAt !== nextNight(state.dueAt - 1);
+  if (!failure || retry || failure === state.failure) return;
   for (const companyId of await allCompanyIds(db.read))
     await db.write({ companyId }, tx =>
       notify(tx, companyId, [HR], { code: 'backup_failed' }),
