@@ -26,6 +26,19 @@ export const kiosk = {
     "Its punches are held. A branch's address often changes, but someone may also have carried the kiosk elsewhere.",
     'Absen dari alamat ini ditahan. Alamat cabang sering berubah, tetapi bisa juga kios dibawa ke tempat lain.',
   ],
+  noNumber: [
+    'People at this branch who have no employee number, and so cannot clock here: {{people}}',
+    'Karyawan cabang ini yang belum punya nomor karyawan, sehingga belum bisa absen di sini: {{people}}',
+  ],
+  giveNumbers: ['Give them numbers', 'Beri nomor'],
+  giveNumbersHint: [
+    'Each gets the next free employee number from {{first}}. You can change it on their page.',
+    'Masing-masing mendapat nomor karyawan yang belum terpakai, mulai {{first}}. Nomornya bisa diubah di halaman karyawan.',
+  ],
+  numbersGiven: [
+    'Their numbers are listed under Employees.',
+    'Nomor mereka tercantum di halaman Karyawan.',
+  ],
   pairTitle: ['Pair this kiosk', 'Pasangkan kios ini'],
   pairHint: [
     'HR gets the code in the back office, under Terminals > Add kiosk.',

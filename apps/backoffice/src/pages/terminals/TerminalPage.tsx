@@ -9,6 +9,7 @@ import { CommandsPanel } from './CommandsPanel';
 import { HeldScansTable } from './HeldScansTable';
 import { ImportPanel } from './ImportPanel';
 import { LogTable } from './LogTable';
+import { MissingNumbers } from './MissingNumbers';
 import { PinsTable } from './PinsTable';
 import { SetupPanel } from './SetupPanel';
 import { TerminalDialog } from './TerminalDialog';
@@ -60,6 +61,7 @@ function LoadedTerminal({ terminal }: { terminal: TerminalDetail }): ReactNode {
         <Facts columns={4} facts={terminalFacts(terminal)} />
       </Paper>
       <TerminalIssues terminal={terminal} />
+      {kind === 'kiosk' && <MissingNumbers branchId={terminal.branchId} />}
       <PageTabs
         tabs={[
           {
