@@ -210,6 +210,55 @@ test('reopening gives the scans of a PIN that was mended meanwhile to their real
   expect(await incomplete()).toEqual([0, 1]);
 });
 
+describe('reopening recounts what the lock kept out', () => {
+  test("a branch's mended zone", async () => {
+    const { hr, employee, branch } = await newTeam(server);
+    await work(employee, '03-10 08:00', '03-10 17:00');
+    setTime('2027-04-02 09:00');
+    await close(hr);
+    await hr.call(companyCalls.updateBranch, {
+      params: { id: branch.id },
+      body: { timeZone: 'Asia/Makassar', lat: -5.1, lng: 119.43 },
+    });
+    expect((await itemOf(hr, employee)).lateMinutes).toBe(0);
+    await reopen(hr);
+    expect((await itemOf(hr, employee)).lateMinutes).toBe(50);
+  });
+
+  test("the next month's roster, which makes a free night's scans a pair", async () => {
+    const company = await newCompany(server);
+    const { hr, add, assign, night } = company;
+    const person = await add({ employeeNumber: '7' });
+    setTime('2027-04-02 09:00');
+    await (
+      await newScanner(company)
+    )('7', '03-27 22:00', '03-28 06:00');
+    await close(hr, { override: true });
+    await assign(person, ['2027-04-01', '2027-04-02'], night.id);
+    const doubted = async () =>
+      (await company.summary(person)).days
+        .slice(26, 28)
+        .map(({ status, doubts }) => [status, ...doubts].join());
+    expect(await doubted()).not.toEqual(['present', 'off']);
+    await reopen(hr);
+    expect(await doubted()).toEqual(['present', 'off']);
+  });
+
+  test('a scan in the small hours of the next month, which puts its eve in doubt', async () => {
+    const company = await newCompany(server);
+    const person = await company.add({ employeeNumber: '7' });
+    const scan = await newScanner(company);
+    setTime('2027-04-02 09:00');
+    await scan('7', '03-31 08:00', '03-31 21:50');
+    await close(company.hr, { override: true });
+    await scan('7', '04-01 01:00');
+    const doubts = async () => (await company.summary(person)).days[30].doubts;
+    expect(await doubts()).toEqual([]);
+    await reopen(company.hr);
+    expect(await doubts()).toEqual(['morning_after']);
+  });
+});
+
 describe('a closed month', () => {
   async function closedMarch() {
     const team = await newTeam(server);

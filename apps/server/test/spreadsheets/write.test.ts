@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
+import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
@@ -9,6 +10,7 @@ import {
   writeXlsx,
   type Column,
 } from '../../src/platform/spreadsheets/write';
+import { writeXlsxApart } from '../../src/platform/spreadsheets/write-apart';
 
 const columns: Column[] = [
   { title: 'Id', kind: 'text' },
@@ -57,13 +59,15 @@ test('any printable text comes back from a workbook, over many rows and columns'
   expect(sheet.data.slice(1)).toEqual(rows);
 });
 
-test('a sheet of several megabytes comes back whole, under its own checksum', async () => {
+test('a sheet of several megabytes comes back whole from another thread, under its own checksum', async () => {
   const rows = Array.from({ length: 30_000 }, (_, n) => [
     `Karyawan ${n >> 3} é`,
     n,
     n % 2 ? null : '2027-03-01',
   ]);
-  const file = await writeXlsx([{ name: 'A', columns, rows }]);
+  const file = await buffer(
+    await writeXlsxApart([{ name: 'A', columns, rows }]),
+  );
   const xml = unzipSync(file)['xl/worksheets/sheet1.xml'];
   expect(xml.length).toBeGreaterThan(4_000_000);
   const read = [...strFromU8(xml).matchAll(/>(Karyawan \d+ é)<.*?<v>(\d+)</g)];

@@ -395,6 +395,10 @@ export const months = {
     ],
     refused: ['Left as they were: {{number}}.', '{{number}} tidak diubah.'],
     notAll: ['Not everything was saved', 'Tidak semuanya tersimpan'],
+    lessOvertime: [
+      'Some overtime no longer counts',
+      'Sebagian lembur tidak lagi dihitung',
+    ],
     unconfirm: ['Take the mark back', 'Batalkan tanda benar'],
     otherRequest: ['Another request…', 'Pengajuan lain…'],
     confirmPins: ['Confirm the matches', 'Konfirmasi kecocokan'],

@@ -6,6 +6,7 @@ import { DayView } from '../days';
 import { Punch } from '../punches';
 import { RequestPeriod, RequestReason } from '../requests/fields';
 import { Decision, LeaveRequest } from '../requests/request';
+import { RosterChange } from '../roster/assignments';
 import { ByMonth, UnsettledItem, UnsettledKind } from './close';
 
 export const MAX_REMEDIES = 2000;
@@ -92,6 +93,8 @@ export const RemedyOutcome = z.object({
   done: z.number(),
   /** HR's own requests, which go through their chain. */
   waiting: z.number(),
+  /** Approved overtime that a rostered shift now overlaps. Those hours count as the shift alone. */
+  overtime: RosterChange.shape.overtime,
   /** By their place in `remedies`. Each of these changed nothing. */
   refused: z.array(
     z.object({ index: z.number(), code: z.string(), message: z.string() }),

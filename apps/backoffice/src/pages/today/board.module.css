@@ -4,6 +4,9 @@
 }
 
 .tile {
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
   border: 1px solid var(--edge);
   background: var(--surface);

@@ -27,7 +27,8 @@ import { checklistItems } from '../../workflows/months/checklist-items';
 import { dayCasesOn } from '../../workflows/months/day-cases';
 import { applyRemedies } from '../../workflows/months/remedies';
 import { orNotFound } from '../../platform/refusal';
-import { closeMonth, reopenMonth } from '../../workflows/months/close';
+import { closeMonth } from '../../workflows/months/close';
+import { reopenMonth } from '../../workflows/months/reopen';
 import { exportReport } from '../../workflows/months/export/report';
 import { exportMonth } from '../../workflows/months/export/service';
 import {

@@ -11,6 +11,8 @@ export interface MonthTables {
     override: Bit;
     /** JSON: the kinds of leave as they stood at the close. */
     leaveKinds: string;
+    /** The stored format at the close, whose rules counted the days. */
+    format: number;
     /** Whether `monthFigures` holds everyone. */
     frozen: Bit;
     exportedAt: number | null;
@@ -51,6 +53,7 @@ export const monthTables: TableSpecs = {
       frozen: 'int',
       exportedAt: 'instant?',
       selfiesPurged: 'int',
+      format: 'int',
     },
     primaryKey: ['companyId', 'month'],
   },

@@ -15,7 +15,7 @@ const ROWS_PER_TURN = 250;
 const RUNS_AS_FORMULA = /^[=+\-@\t\r]/;
 
 /** Gives the event loop a turn between batches, so that clocking carries on. */
-async function* inBatches(
+export async function* inBatches(
   rows: ExportSheet['rows'],
 ): AsyncGenerator<ExportCell[][]> {
   let batch: ExportCell[][] = [];
@@ -34,13 +34,13 @@ async function* inBatches(
  * Compresses rows as they come. A library that takes whole sheets needs about
  * a gigabyte for the days of 10,000 people, and blocks while it works.
  */
-export async function writeXlsx(
+export async function streamXlsx(
   sheets: readonly ExportSheet[],
-): Promise<Buffer> {
-  const output: Uint8Array[] = [];
+  onBytes: (bytes: Uint8Array) => void,
+): Promise<void> {
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
-    output.push(bytes);
+    onBytes(bytes);
   });
   for (const [path, xml] of Object.entries(workbookParts(sheets)))
     await new ZipEntry(zip, path).add(xml).end();
@@ -55,6 +55,13 @@ export async function writeXlsx(
     await file.add(SHEET_END).end();
   }
   zip.end();
+}
+
+export async function writeXlsx(
+  sheets: readonly ExportSheet[],
+): Promise<Buffer> {
+  const output: Uint8Array[] = [];
+  await streamXlsx(sheets, bytes => output.push(bytes));
   return Buffer.concat(output);
 }
 

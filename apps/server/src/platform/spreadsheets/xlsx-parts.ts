@@ -1,4 +1,3 @@
-import { daysBetween } from '@attendance/rules';
 import { DAY_ZERO } from './sheet';
 
 export type ExportCell = string | number | null;
@@ -17,6 +16,10 @@ export interface ExportSheet {
   /** All at hand, or batch after batch as they are read. */
   rows: Iterable<ExportCell[]> | AsyncIterable<Iterable<ExportCell[]>>;
 }
+
+// Not from the rules, whose time zones would double the memory of the thread that writes.
+const DAY = 86_400_000;
+const ZERO = Date.parse(DAY_ZERO);
 
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -69,7 +72,7 @@ function cellContent(value: string | number, style: number): string {
   if (typeof value === 'number')
     return `${style ? `" s="${style}` : ''}"><v>${value}</v></c>`;
   if (style === STYLE.date)
-    return cellContent(daysBetween(DAY_ZERO, value), style);
+    return cellContent((Date.parse(value) - ZERO) / DAY, style);
   const text = PLAIN_TEXT.test(value)
     ? `<t>${value}</t>`
     : `<t xml:space="preserve">${escaped(value)}</t>`;

@@ -1,5 +1,5 @@
 import type { Topic } from '@attendance/contract';
-import type { Instant, LocalDate } from '@attendance/rules';
+import type { LocalDate } from '@attendance/rules';
 import type { Db } from '../../platform/database/database';
 import { ofCompany, prepared } from '../../platform/database/prepared';
 
@@ -25,13 +25,13 @@ export const daysOnDate = prepared(
 );
 
 export const flaggedSince = prepared(
-  (db, { companyId, since }: { companyId: string; since: Instant }) =>
+  (db, { companyId, since }: { companyId: string; since: LocalDate }) =>
     db
       .selectFrom('punches')
       .select(['employeeId', 'workDate'])
       .where('companyId', '=', companyId)
       .where('status', '=', 'flagged')
-      .where('at', '>=', since),
+      .where('workDate', '>=', since),
 );
 
 export async function reportIds(

@@ -1,5 +1,4 @@
 import {
-  DAY,
   currentDay,
   dateAt,
   datesIn,
@@ -90,14 +89,11 @@ export async function standingsFor(
   const seen = mayForEveryone(caller, 'attendance.read')
     ? await companyDays(db, company, now)
     : await teamDays(db, company, caller.id, now);
+  const { from } = datesAround(now);
   const flagged = groupBy(
-    await flaggedSince(db.read, {
-      companyId: company.id,
-      since: now - 2 * DAY,
-    }),
+    await flaggedSince(db.read, { companyId: company.id, since: from }),
     punch => punch.employeeId,
   );
-  const { from } = datesAround(now);
   const companyToday = company.today(now);
   const standings = seen.flatMap(({ person, days }) => {
     const zone = company.zoneOf(valueOn(person.terms, companyToday).branchId);

@@ -19,33 +19,20 @@ import type {
   WriteScope,
 } from '../../platform/database/database';
 import { hasStaleDays } from '../../days/catch-up';
-import { recountStored } from '../../days/recount';
-import {
-  EVERYONE,
-  HR,
-  notify,
-  publish,
-} from '../../organisation/events/publish';
+import { EVERYONE, publish } from '../../organisation/events/publish';
 import {
   acceptFlagsIn,
   restoreFlagsIn,
 } from '../../features/clocking/fraud/review';
+import { FORMAT } from '../../platform/migrations/migrate';
 import { Refusal } from '../../platform/refusal';
 import { enqueue } from '../../platform/jobs/jobs';
-import { loadPerson } from '../../organisation/people/person';
 import { leaveKinds } from '../../features/requests/kinds';
-import { rereadScans } from '../../features/terminals/reread';
 import { tasksOf } from '../../platform/tasks/queries';
 import { untilTasksEnd } from '../../platform/tasks/tasks';
 import { readChecklist, toChecklistGroup, undecidedIn } from './checklist';
 import { figuresInTurns } from './figures';
-import {
-  hasBegun,
-  loadPeriod,
-  periodOf,
-  stillStands,
-  type Period,
-} from './period';
+import { hasBegun, loadPeriod, stillStands, type Period } from './period';
 import {
   deleteLockAndFigures,
   insertLocks,
@@ -105,6 +92,7 @@ async function lockMonth(
       closedBy: caller.id,
       override: bit(override),
       leaveKinds: JSON.stringify(await leaveKinds(tx, companyId)),
+      format: FORMAT,
       frozen: 0,
       exportedAt: null,
       selfiesPurged: 0,
@@ -164,6 +152,23 @@ export async function freezeMonth(
   });
 }
 
+/** Flags are accepted ahead of the lock, and must not stay so in a month that stays open. */
+async function giveFlagsBack(
+  db: Database,
+  caller: Caller,
+  { month }: Period,
+): Promise<void> {
+  await untilTasksEnd(db, caller.companyId);
+  await db.write(companyScope(caller), async tx => {
+    const { company, range, lock } = await loadPeriod(
+      tx,
+      caller.companyId,
+      month,
+    );
+    if (!lock) await restoreFlagsIn(tx, company, caller, range, Date.now());
+  });
+}
+
 export async function closeMonth(
   db: Database,
   caller: Caller,
@@ -195,38 +200,6 @@ export async function closeMonth(
     );
     if (locked) return freezeMonth(db, caller.companyId, month);
   }
+  await giveFlagsBack(db, caller, period);
   throw new Refusal(monthRefusals.month_changed);
-}
-
-export async function reopenMonth(
-  db: Database,
-  caller: Caller,
-  month: Month,
-  reason: string,
-  now: Instant,
-): Promise<void> {
-  const { companyId } = caller;
-  await db.write(companyScope(caller), async tx => {
-    const { person, company: before } = await loadPerson(
-      tx,
-      companyId,
-      caller.id,
-    );
-    const { lock, range } = periodOf(before, month);
-    if (!lock) throw new Refusal(monthRefusals.not_closed);
-    await deleteLockAndFigures(tx, lock);
-    const company = await reviseCompany(tx, companyId);
-    await restoreFlagsIn(tx, company, caller, range, now);
-    // The lock kept out changes from beside the month: late scans, mended PINs, the next shift, a branch's zone.
-    await rereadScans(tx, company, { range }, now);
-    await recountStored(tx, company, range, now);
-    await audit(tx, caller, 'month.reopen', month, { month, reason });
-    await notify(tx, companyId, [HR], {
-      code: 'month_reopened',
-      values: { name: person.fullName, reason, ...range },
-      link: { to: 'months' },
-    });
-    await publish(tx, companyId, 'month', [EVERYONE], { month, locked: false });
-  });
-  await untilTasksEnd(db, companyId);
 }

@@ -79,12 +79,13 @@ export async function payrollDays<Someone extends Person>(
   period: Period,
   people: readonly Someone[],
   now: Instant,
+  read = readDays,
 ): Promise<{ person: Someone; days: Day[] }[]> {
   const { company, range, lock } = period;
   const frozen = lock?.frozen
     ? await frozenFigures(db.read, period, people)
     : undefined;
-  const days = await readDays(db, company, people, range, now);
+  const days = await read(db, company, people, range, now);
   return people
     .map((person, index) => ({ person, days: orNotFound(days[index]) }))
     .filter(
@@ -125,7 +126,7 @@ export async function payrollLines<Someone extends Employed>(
   });
 }
 
-async function catchUp(
+export async function catchUp(
   db: Database,
   { company, range, lock }: Period,
   now: Instant,

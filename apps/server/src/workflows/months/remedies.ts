@@ -7,15 +7,14 @@ import { chunksOf, groupBy } from '../../platform/database/prepared';
 import { unlessRefused } from '../../platform/database/savepoint';
 import { Refusal } from '../../platform/refusal';
 import { defineTask, runTask } from '../../platform/tasks/tasks';
-import { applyAlike, type Mending } from './remedy-actions';
+import { applyAlike, type Aftermath, type Mending } from './remedy-actions';
 
 interface Step extends Mending {
   /** All of one action, each with its place in the order. */
   items: [index: number, remedy: Remedy][];
 }
 
-interface StepResult {
-  waiting: number;
+interface StepResult extends Aftermath {
   refused: { index: number; refusal: Refusal }[];
 }
 
@@ -31,6 +30,7 @@ const dateOf = (remedy: Remedy): string =>
 
 const together = (results: StepResult[]): StepResult => ({
   waiting: results.reduce((sum, { waiting }) => sum + waiting, 0),
+  overtime: results.flatMap(({ overtime }) => overtime),
   refused: results.flatMap(({ refused }) => refused),
 });
 
@@ -44,10 +44,11 @@ async function runStep(tx: Db, step: Step): Promise<StepResult> {
       items.map(([, remedy]) => remedy),
     ),
   );
-  if (!(outcome instanceof Refusal)) return { waiting: outcome, refused: [] };
+  if (!(outcome instanceof Refusal)) return { ...outcome, refused: [] };
   if (items.length === 1)
     return {
       waiting: 0,
+      overtime: [],
       refused: items.map(([index]) => ({ index, refusal: outcome })),
     };
   const halves: StepResult[] = [];
@@ -77,12 +78,13 @@ export async function applyRemedies(
     ))
       steps.push(...chunksOf(all, size).map(items => ({ ...mending, items })));
   }
-  const { waiting, refused } = together(
+  const { waiting, overtime, refused } = together(
     await runTask(db, remedyTask, companyId, steps),
   );
   return {
     done: remedies.length - waiting - refused.length,
     waiting,
+    overtime,
     refused: refused
       .sort((a, b) => a.index - b.index)
       .map(({ index, refusal }) => {

@@ -1,9 +1,23 @@
 // Each remedy is the very change that HR could make elsewhere, with its checks, audit entry and notices.
-import { monthRefusals, type Remedy } from '@attendance/contract';
-import { SEATS, planFor, spanOf, type Instant } from '@attendance/rules';
+// One whose result already stands is passed over, so that a repeat answers as the first call did.
+import {
+  monthRefusals,
+  type Remedy,
+  type RemedyOutcome,
+} from '@attendance/contract';
+import {
+  SEATS,
+  planFor,
+  shortenedOvertime,
+  spanOf,
+  toIso,
+  type Instant,
+} from '@attendance/rules';
 import { storeAssignments } from '../../days/assignments';
 import { confirmDays } from '../../days/confirm';
-import { loadSchedules } from '../../days/ledger';
+import { requestsWithIds } from '../../days/leave/queries';
+import { loadLedgers, loadSchedules } from '../../days/ledger';
+import { punchesByIds } from '../../features/clocking/fraud/review-queries';
 import { reviewTask } from '../../features/clocking/fraud/review';
 import { openRequest, within } from '../../features/requests/access';
 import { decide, reassign } from '../../features/requests/decisions';
@@ -28,20 +42,29 @@ export interface Mending {
   now: Instant;
 }
 
-/** It may give how many of the remedies now wait in a chain. */
+/** What HR must be told, beyond that the remedies were applied. */
+export type Aftermath = Pick<RemedyOutcome, 'waiting' | 'overtime'>;
+
 type Apply<Action extends Remedy['action']> = (
   tx: Db,
   mending: Mending,
   remedies: Extract<Remedy, { action: Action }>[],
-) => Promise<number | void>;
+) => Promise<Partial<Aftermath> | void>;
+
+async function storedRequest(tx: Db, { companyId }: User, id: string) {
+  return orNotFound((await requestsWithIds(tx, { companyId, ids: [id] }))[0]);
+}
 
 const enter: Apply<'enter'> = async (
   tx,
   { user, orderId, reason, now },
   remedies,
 ) => {
-  for (const id of remedies.flatMap(remedy => remedy.inPlaceOf ?? []))
-    await revoke(within(tx), user, id, reason, now);
+  for (const id of remedies.flatMap(remedy => remedy.inPlaceOf ?? [])) {
+    const { status, revokeReason } = await storedRequest(tx, user, id);
+    if (status === 'approved' || revokeReason !== reason)
+      await revoke(within(tx), user, id, reason, now);
+  }
   const submissions = remedies.map(({ employeeId, requests }) =>
     requests.map(period => ({
       id: digest(JSON.stringify([orderId, employeeId, period])),
@@ -49,23 +72,25 @@ const enter: Apply<'enter'> = async (
       fields: { ...period, reason },
     })),
   );
-  const stored = await enterRequests(tx, user, submissions.flat(), now);
-  const pending = stored
-    .filter(row => row.status === 'pending')
-    .map(row => row.id);
-  return submissions.filter(own => own.some(({ id }) => pending.includes(id)))
-    .length;
+  await enterRequests(tx, user, submissions.flat(), now);
+  let waiting = 0;
+  for (const [first] of submissions) {
+    if (first?.employeeId !== user.id) continue;
+    if ((await storedRequest(tx, user, first.id)).status === 'pending')
+      waiting++;
+  }
+  return { waiting };
 };
 
 const roster: Apply<'roster'> = async (tx, { user, reason, now }, remedies) => {
   const company = await loadCompany(tx, user.companyId);
-  const dates = remedies.map(remedy => remedy.date);
+  const range = spanOf(remedies.map(remedy => remedy.date));
   const people = await loadPeople(
     tx,
     company.id,
     remedies.map(remedy => remedy.employeeId),
   );
-  const schedules = await loadSchedules(tx, company, people, spanOf(dates));
+  const ledgers = await loadLedgers(tx, company, people, range);
   for (const person of people) await assertMay(tx, user, 'roster.mend', person);
   // Of two remedies for one day, the later holds.
   const entries = [
@@ -74,8 +99,8 @@ const roster: Apply<'roster'> = async (tx, { user, reason, now }, remedies) => {
     ).values(),
   ];
   const changes = entries.map(({ employeeId, date, shiftId }) => {
-    const index = people.findIndex(({ id }) => id === employeeId);
-    const plan = planFor(orNotFound(schedules[index]), date);
+    const ledger = ledgers.find(({ person }) => person.id === employeeId);
+    const plan = planFor(orNotFound(ledger).schedule, date);
     company.assertOpen(date);
     if (shiftId) orNotFound(company.shifts.get(shiftId));
     if (!plan.employed)
@@ -90,6 +115,18 @@ const roster: Apply<'roster'> = async (tx, { user, reason, now }, remedies) => {
   });
   await storeAssignments(tx, company, entries, now);
   await auditAll(tx, user, changes);
+  const mended = await loadSchedules(tx, company, people, range);
+  const overtime = ledgers.flatMap(({ person, requests, schedule }, index) => {
+    const after = orNotFound(mended[index]);
+    return shortenedOvertime(requests, schedule, after).map(hours => ({
+      employeeId: person.id,
+      fullName: person.fullName,
+      start: toIso(hours.start),
+      end: toIso(hours.end),
+      timeZone: planFor(after, hours.date).zone,
+    }));
+  });
+  return { overtime };
 };
 
 const confirm: Apply<'confirm'> = async (tx, { user }, days) => {
@@ -105,7 +142,14 @@ const review: Apply<'review'> = async (
     remedies,
     remedy => remedy.decision,
   )) {
-    const ids = alike.map(remedy => remedy.punchId);
+    const asked = alike.map(remedy => remedy.punchId);
+    const settled = (await punchesByIds(tx, reviewer.companyId, asked))
+      .filter(
+        ({ status }) => status === (decision === 'accept' ? 'valid' : 'voided'),
+      )
+      .map(punch => punch.id);
+    const ids = asked.filter(id => !settled.includes(id));
+    if (ids.length === 0) continue;
     const obstacles = await reviewTask.run(
       tx,
       { reviewer, ids, decision, reason, ifStatus: 'flagged', now },
@@ -134,6 +178,8 @@ async function takeOverLevels(
 const decideRequests: Apply<'decide'> = async (tx, mending, remedies) => {
   const { user, reason: comment, now } = mending;
   for (const { requestId, decision, revision } of remedies) {
+    if ((await storedRequest(tx, user, requestId)).status === decision)
+      continue;
     await takeOverLevels(tx, mending, requestId);
     await decide(
       within(tx),
@@ -153,14 +199,14 @@ const ACTIONS: { [Action in Remedy['action']]: Apply<Action> } = {
   decide: decideRequests,
 };
 
-/** Applies remedies of one action, all or none, and gives how many of them now wait in a chain. */
+/** Applies remedies of one action, all or none. */
 export async function applyAlike(
   tx: Db,
   mending: Mending,
   remedies: Remedy[],
-): Promise<number> {
+): Promise<Aftermath> {
   const apply = ACTIONS[orNotFound(remedies[0]).action] as Apply<
     Remedy['action']
   >;
-  return (await apply(tx, mending, remedies)) ?? 0;
+  return { waiting: 0, overtime: [], ...(await apply(tx, mending, remedies)) };
 }

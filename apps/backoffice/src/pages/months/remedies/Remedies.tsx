@@ -1,3 +1,4 @@
+import { overtimeClashText } from '@attendance/client';
 import {
   MAX_REMEDIES,
   type ChecklistItem,
@@ -32,9 +33,10 @@ export function Remedies({ names, items, selected }: Props): ReactNode {
   }>();
 
   function report(
-    { done, waiting, refused }: RemedyOutcome,
+    { done, waiting, overtime, refused }: RemedyOutcome,
     plans: Planned[],
   ): void {
+    const clash = overtimeClashText({ overtime });
     const summary = [
       t('months.remedy.done', {
         remedy: chosen && t(`months.remedy.${chosen.name}.title`),
@@ -43,6 +45,7 @@ export function Remedies({ names, items, selected }: Props): ReactNode {
       waiting > 0 && t('months.remedy.waiting', { number: waiting }),
       refused.length > 0 &&
         t('months.remedy.refused', { number: refused.length }),
+      clash,
     ]
       .filter(Boolean)
       .join(' ');
@@ -50,7 +53,7 @@ export function Remedies({ names, items, selected }: Props): ReactNode {
       const { name, date } = plans[index]?.item ?? {};
       return `${name}, ${date && format.date(date, 'D MMM')}: ${message.replace(`${name}: `, '')}`;
     });
-    if (refusals.length > 0) setPartly({ summary, refusals });
+    if (refusals.length > 0 || clash) setPartly({ summary, refusals });
     else showDone(summary);
   }
 
@@ -86,7 +89,11 @@ export function Remedies({ names, items, selected }: Props): ReactNode {
       )}
       {partly && (
         <Dialog
-          title={t('months.remedy.notAll')}
+          title={t(
+            partly.refusals.length > 0
+              ? 'months.remedy.notAll'
+              : 'months.remedy.lessOvertime',
+          )}
           size="lg"
           onClose={() => setPartly(undefined)}
         >

@@ -11,4 +11,10 @@ const giveKeysTheirHolders: Step = async tx => {
   );
 };
 
-export const months: Step[] = [giveKeysTheirHolders];
+const noteWhichRulesClosedEachMonth: Step = tx =>
+  addColumns(tx, 'monthLocks', { format: ['int', 3] });
+
+export const months: Step[] = [
+  giveKeysTheirHolders,
+  noteWhichRulesClosedEachMonth,
+];

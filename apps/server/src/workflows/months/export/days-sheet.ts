@@ -1,6 +1,7 @@
 import { doubtSentences, type Wording } from '@attendance/contract';
 import {
   DAY_FIGURES,
+  datesIn,
   hoursOn,
   recapLetter,
   valueOn,
@@ -14,7 +15,8 @@ import {
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { zoneOfDay } from '../../../days/read';
 import type { ExportSheet } from '../../../platform/spreadsheets/write';
-import { payrollDays, staffInTurns } from '../figures';
+import { catchUp, payrollDays, staffInTurns } from '../figures';
+import type { Period } from '../period';
 import {
   BRANCH,
   EMPLOYEE_ID,
@@ -28,9 +30,10 @@ import {
   type Who,
 } from './fields';
 import { wallTime, type PayrollMonth } from './payroll-month';
+import { sheetDays } from './sheet-days';
 
 /** Each has a month of days to read. Writing their rows then gives other calls many short turns. */
-const PEOPLE_PER_TURN = 64;
+const PEOPLE_PER_TURN = 128;
 
 const STATUSES: Record<DayStatus, Wording> = {
   incomplete: ['Incomplete', 'Tidak lengkap'],
@@ -60,12 +63,41 @@ const TOLD_BY_OTHER_COLUMNS: DayFigure[] = [
   'reviewDays',
 ];
 
+interface ShiftText {
+  name: string;
+  hours: string | null;
+  break: string | null;
+}
+
 interface DayLine extends Who {
   date: string;
   day: Day;
   zone: Zone;
-  shiftName: string | undefined;
-  hours: ShiftHours | undefined;
+  shift: ShiftText | undefined;
+}
+
+const hoursText = (hours: ShiftHours | null): string | null =>
+  hours && `${hours.start}-${hours.end}`;
+
+/** By shift, then by date. */
+function shiftTexts({
+  company,
+  range,
+}: Period): Map<string | null, Map<string, ShiftText>> {
+  return new Map(
+    [...company.shifts.values()].map(({ id, name, times }) => [
+      id,
+      new Map(
+        datesIn(range).map(date => {
+          const hours = hoursOn(valueOn(times, date), date);
+          return [
+            date,
+            { name, hours: hoursText(hours), break: hoursText(hours.break) },
+          ];
+        }),
+      ),
+    ]),
+  );
 }
 
 async function* dayLines({
@@ -74,29 +106,26 @@ async function* dayLines({
   now,
 }: PayrollMonth): AsyncGenerator<DayLine[]> {
   const { company } = period;
-  for await (const people of staffInTurns(
+  const shifts = shiftTexts(period);
+  await catchUp(db, period, now);
+  const batches = staffInTurns(
     db.read,
     company.id,
-    {
-      limit: PEOPLE_PER_TURN,
-    },
+    { limit: PEOPLE_PER_TURN },
     nextTurn,
-  )) {
-    for (const { person, days } of await payrollDays(db, period, people, now)) {
-      yield days.map(day => {
-        const { date } = day;
-        const shift = company.shifts.get(day.shiftId ?? '');
-        return {
-          employeeId: person.id,
-          employeeNumber: person.employeeNumber,
-          fullName: person.fullName,
-          date,
-          day,
-          zone: zoneOfDay(company, day),
-          shiftName: shift?.name,
-          hours: shift && hoursOn(valueOn(shift.times, date), date),
-        };
-      });
+  );
+  for await (const people of batches) {
+    const listed = await payrollDays(db, period, people, now, sheetDays);
+    for (const { person, days } of listed) {
+      yield days.map(day => ({
+        employeeId: person.id,
+        employeeNumber: person.employeeNumber,
+        fullName: person.fullName,
+        date: day.date,
+        day,
+        zone: zoneOfDay(company, day),
+        shift: shifts.get(day.shiftId)?.get(day.date),
+      }));
     }
   }
 }
@@ -106,7 +135,7 @@ function text(
   key: string,
   title: Wording,
   width: number,
-  value: (line: DayLine) => string | null | undefined,
+  value: (line: DayLine) => string | false | null | undefined,
 ): Field<DayLine> {
   return {
     key,
@@ -132,15 +161,18 @@ function figures(wanted: (name: DayFigure) => boolean): Field<DayLine>[] {
     }));
 }
 
-const hoursText = (hours?: ShiftHours | null): string | null =>
-  hours ? `${hours.start}-${hours.end}` : null;
-
 export function daysSheet(source: PayrollMonth, reader: Reader): ExportSheet {
   const { branches } = source.period.company;
   const kindNames = new Map(
     source.leave.map(({ kind, title }) => [
       kind,
       worded(reader, title[0], title),
+    ]),
+  );
+  const statuses = new Map(
+    Object.entries(STATUSES).map(([status, words]) => [
+      status,
+      worded(reader, status, words),
     ]),
   );
   const fields: Field<DayLine>[] = [
@@ -152,30 +184,41 @@ export function daysSheet(source: PayrollMonth, reader: Reader): ExportSheet {
       22,
       ({ day }) => branches.get(day.branchId)?.name,
     ),
-    text('shiftName', ['Shift', 'Shift'], 12, line => line.shiftName),
-    text('status', ['Status', 'Status'], 16, ({ day: { status } }) =>
-      worded(reader, status, STATUSES[status]),
+    text('shiftName', ['Shift', 'Shift'], 12, line => line.shift?.name),
+    text('status', ['Status', 'Status'], 16, ({ day }) =>
+      statuses.get(day.status),
     ),
     text('letter', ['Code', 'Kode'], 7, ({ day }) => recapLetter(day)),
     time('firstIn', ['In', 'Masuk']),
     time('lastOut', ['Out', 'Pulang']),
     text('timeZone', ['Zone', 'Zona'], 7, ({ zone }) => zoneLabel(zone)),
     ...figures(name => BESIDE_THE_TIMES.includes(name)),
-    text('leaveKind', ['Kind of leave', 'Jenis cuti'], 20, ({ day }) =>
-      day.leave.map(({ kind }) => kindNames.get(kind)).join(', '),
+    text(
+      'leaveKind',
+      ['Kind of leave', 'Jenis cuti'],
+      20,
+      ({ day }) =>
+        day.leave.length > 0 &&
+        day.leave.map(({ kind }) => kindNames.get(kind)).join(', '),
     ),
     // In a workbook people go by the number and name; a program may have neither to join on.
     ...(reader === 'program' ? [EMPLOYEE_ID] : []),
-    text('shiftHours', ['Shift hours', 'Jam shift'], 13, ({ hours }) =>
-      hoursText(hours),
+    text(
+      'shiftHours',
+      ['Shift hours', 'Jam shift'],
+      13,
+      line => line.shift?.hours,
     ),
-    text('shiftBreak', ['Break', 'Istirahat'], 13, ({ hours }) =>
-      hoursText(hours?.break),
-    ),
-    text('doubts', ['Doubts', 'Keraguan'], 30, ({ day }) =>
-      day.doubts
-        .map(doubt => worded(reader, doubt, doubtSentences[doubt]))
-        .join(' '),
+    text('shiftBreak', ['Break', 'Istirahat'], 13, line => line.shift?.break),
+    text(
+      'doubts',
+      ['Doubts', 'Keraguan'],
+      30,
+      ({ day }) =>
+        day.doubts.length > 0 &&
+        day.doubts
+          .map(doubt => worded(reader, doubt, doubtSentences[doubt]))
+          .join(' '),
     ),
     ...figures(
       name => ![...BESIDE_THE_TIMES, ...TOLD_BY_OTHER_COLUMNS].includes(name),

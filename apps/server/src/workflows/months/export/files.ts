@@ -1,14 +1,15 @@
+import type { Readable } from 'node:stream';
 import {
   CSV_MIME,
   XLSX_MIME,
   writeCsv,
-  writeXlsx,
   type ExportSheet,
 } from '../../../platform/spreadsheets/write';
+import { writeXlsxApart } from '../../../platform/spreadsheets/write-apart';
 
 export interface FileContent {
   mime: string;
-  content: Buffer;
+  content: Buffer | Readable;
 }
 
 export interface ExportFile extends FileContent {
@@ -22,7 +23,7 @@ export async function asCsv(
 }
 
 export async function asWorkbook(sheets: ExportSheet[]): Promise<FileContent> {
-  return { mime: XLSX_MIME, content: await writeXlsx(sheets) };
+  return { mime: XLSX_MIME, content: await writeXlsxApart(sheets) };
 }
 
 /** A list as the API gives one. It is written a batch at a time, since the whole would hold up punches. */
