@@ -252,8 +252,8 @@ export const months = {
       'Scan-nya dihitung untuk karyawan bernomor sama.',
     ],
     silent_terminals: [
-      'They may hold scans that have not arrived.',
-      'Mungkin menyimpan scan yang belum terkirim.',
+      'Scans that they send later do not count until the month is reopened.',
+      'Scan yang terkirim belakangan tidak dihitung sampai periode dibuka kembali.',
     ],
   },
   remedy: {
