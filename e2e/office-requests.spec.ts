@@ -96,5 +96,8 @@ test('HR enters sick leave from a paper note, and later shortens it', async ({
   await click('Shorten');
   await page.getByLabel('Reason').fill('Back at work a day early');
   await click('Shorten');
-  await expect(page.getByText('1–2 Mar 2027 · 2 days')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(
+    page.getByRole('table').getByText('1–2 Mar 2027 · 2 days'),
+  ).toBeVisible();
 });

@@ -16,7 +16,7 @@ import { DAYS_PER_STEP } from '../../days/recount';
 import { loadCompany } from '../../organisation/company/company';
 import { may, type User } from '../../organisation/permissions/permissions';
 import type { Database, Db } from '../../platform/database/database';
-import { chunksOf, groupBy } from '../../platform/database/prepared';
+import { groupBy } from '../../platform/database/prepared';
 import { Refusal, forbidden, orNotFound } from '../../platform/refusal';
 import { previewOf } from './briefing';
 import { Chains } from './chains';
