@@ -226,7 +226,7 @@ export const people = {
     ],
     fieldWorkerHint: [
       'Their field-duty punches count wherever they are, with no review. Fake GPS is still blocked.',
-      'Absen dinas lapangannya sah di mana pun tanpa ditinjau. GPS palsu tetap diblokir.',
+      'Absen tugas lapangannya sah di mana pun tanpa ditinjau. GPS palsu tetap diblokir.',
     ],
     leftHint: [
       '{{name}} has left. You can rehire them in the back office.',

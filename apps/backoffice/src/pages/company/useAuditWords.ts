@@ -55,15 +55,12 @@ export function useAuditWords(): (entry: AuditLogEntry) => {
     detail,
     changes,
   }) => {
-    const { fields, names, name: given, ...rest } = detail;
+    const { fields, names, name: given } = detail;
     const month = MonthText.safeParse(detail.month).data;
     const branch = branches.find(({ id }) => id === subjectId);
     const name = Array.isArray(names)
       ? names.join(', ')
       : (given ?? subjectName ?? branch?.name ?? '');
-    const changed = Array.isArray(fields)
-      ? (fields as string[])
-      : Object.keys(rest);
     const title = action.startsWith('request.')
       ? REQUEST_TITLES[detail.type as RequestType]
       : undefined;
@@ -73,10 +70,8 @@ export function useAuditWords(): (entry: AuditLogEntry) => {
         replace: { ...detail, name, month: month && format.month(month) },
       }),
       details: [
-        // An entry that an earlier release wrote names its fields, and has no values.
-        changes.length === 0 &&
-        /^(company|branch|employee|shift)\.change$/.test(action)
-          ? fieldNames(changed.filter(field => field !== 'from'))
+        changes.length === 0 && Array.isArray(fields)
+          ? fieldNames((fields as string[]).filter(field => field !== 'from'))
           : undefined,
         action.startsWith('roster.') ? (subjectName ?? undefined) : undefined,
         employeeNames.join(', ') +

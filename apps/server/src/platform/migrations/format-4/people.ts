@@ -62,7 +62,26 @@ const linkAuditEntries: Step = async tx => {
   );
 };
 
+/** These entries kept only their new values. The log shows which fields those were. */
+const nameChangedFields: Step = tx =>
+  rewriteRows<{ id: number; action: string; detail: string }>(
+    tx,
+    'auditLog',
+    ['id'],
+    row => {
+      if (!/^(company|branch|employee|shift)\.change$/.test(row.action)) return;
+      const detail = JSON.parse(row.detail) as object;
+      const fields = Object.keys(detail).filter(key => key !== 'name');
+      return { detail: JSON.stringify({ fields, ...detail }) };
+    },
+  );
+
 const indexNotices: Step = tx =>
   run(tx, 'create index "notices_at" on "notices" ("at")');
 
-export const people: Step[] = [dateEmployees, linkAuditEntries, indexNotices];
+export const people: Step[] = [
+  dateEmployees,
+  nameChangedFields,
+  linkAuditEntries,
+  indexNotices,
+];
