@@ -31,7 +31,7 @@ export function jobsOf(services: Services, faces: FacePool): JobList {
   const { db } = services;
   return {
     stored: {
-      'settle-selfie': pending => checkPendingSelfie(services, faces, pending),
+      'check-selfie': pending => checkPendingSelfie(services, faces, pending),
       'find-same-face': owner => findSameFace(db, owner),
       'freeze-month': ({ companyId, month }) =>
         freezeMonth(db, companyId, month),

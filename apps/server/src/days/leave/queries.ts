@@ -57,3 +57,15 @@ export const standingRequestsOf = prepared(
       .where(ofCompany('requests', companyId))
       .orderBy('toDate'),
 );
+
+export const peopleWithPendingRequests = prepared(
+  (db, { companyId, from, to }: DateRange & { companyId: string }) =>
+    db
+      .selectFrom('requests')
+      .select('employeeId')
+      .distinct()
+      .where('companyId', '=', companyId)
+      .where('status', '=', 'pending')
+      .where('toDate', '>=', from)
+      .where('fromDate', '<=', to),
+);

@@ -10,6 +10,11 @@ import { EVERYONE, publish } from '../../organisation/events/publish';
 import type { Database, Db } from '../../platform/database/database';
 import { conflict } from '../../platform/refusal';
 import { tellOfNewShifts, tellOfShortenedOvertime } from './notices';
+import { repricePendingLeave } from '../../days/leave/costs';
+import { peopleWithPendingRequests } from '../../days/leave/queries';
+import { loadPeople } from '../../organisation/people/person';
+import { chunksOf } from '../../platform/database/prepared';
+import { giveWay } from '../../platform/tasks/give-way';
 
 /** A create's answer. `created` is false where its id was stored before. */
 export interface Created<Entity> {
@@ -22,6 +27,31 @@ export async function assertIdFree(
 ): Promise<void> {
   if (await isIdTaken(...args))
     throw conflict(['That id is taken', 'Id itu sudah dipakai'], 'id');
+}
+
+const OWNERS_PER_STEP = 32;
+
+async function repriceAllPendingLeave(
+  db: Database,
+  companyId: string,
+  range: DateRange,
+): Promise<void> {
+  const owners = await peopleWithPendingRequests(db.read, {
+    companyId,
+    ...range,
+  });
+  for (const some of chunksOf(owners, OWNERS_PER_STEP)) {
+    const employeeIds = some.map(({ employeeId }) => employeeId);
+    await db.write({ companyId, employeeIds }, async tx =>
+      repricePendingLeave(
+        tx,
+        await loadCompany(tx, companyId),
+        await loadPeople(tx, companyId, employeeIds),
+        range,
+      ),
+    );
+    await giveWay();
+  }
 }
 
 /**
@@ -43,7 +73,9 @@ export async function changeCalendar(
     return { before, after, ranges };
   });
   await tellOfNewShifts(db, before, after, ranges, now);
-  for (const range of ranges)
+  for (const range of ranges) {
     await tellOfShortenedOvertime(db, before, after, range);
+    await repriceAllPendingLeave(db, companyId, range);
+  }
   return after;
 }

@@ -8,7 +8,7 @@ interface PersonRef {
 
 /** What each kind of stored job is given. The kinds and their payloads are part of the stored format. */
 export interface JobPayloads {
-  'settle-selfie': { owner: PersonRef; punchId: string; turn: Turn };
+  'check-selfie': { owner: PersonRef; punchId: string; turn: Turn };
   'find-same-face': PersonRef;
   'freeze-month': { companyId: string; month: Month };
 }

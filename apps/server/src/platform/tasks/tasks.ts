@@ -17,6 +17,7 @@ import {
   updateTask,
 } from './queries';
 import { databaseOf, type Database, type Db } from '../database/database';
+import type { TaskKind } from './kinds';
 
 /** A task that has made no step for this long has lost its server. */
 const STALLED_AFTER = 15 * SECOND;
@@ -26,7 +27,7 @@ const STEPS_STORED_AT_ONCE = 16;
 
 /** A kind of change that is too long for one transaction. Its steps are stored, so they are plain JSON. */
 export interface Task<Step = never, Result = unknown> {
-  kind: string;
+  kind: TaskKind;
   run(tx: Db, step: Step, companyId: string): Promise<Result>;
 }
 
@@ -34,7 +35,7 @@ const defined = new Map<string, Task>();
 
 /** Call it as its module loads, so that a server that has just started can finish what another began. */
 export function defineTask<Step, Result>(
-  kind: string,
+  kind: TaskKind,
   run: Task<Step, Result>['run'],
 ): Task<Step, Result> {
   defined.set(kind, { kind, run });
@@ -165,10 +166,10 @@ export async function startTask<Step>(
   const running = db
     // This waits for `tx` to end, which may yet be undone.
     .write({ companyId }, later => tasksOf(later, companyId))
-    .then(
-      async stored =>
-        stored.some(({ id }) => id === row.id) && runSteps(db, task, row),
-    )
+    .then(async stored => {
+      await giveWay();
+      return stored.some(({ id }) => id === row.id) && runSteps(db, task, row);
+    })
     .finally(() => started.delete(running));
   started.set(running, { companyId, at: performance.now() });
   // With nobody waiting, `resumeTasks` meets the fault again and logs it.

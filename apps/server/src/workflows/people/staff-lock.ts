@@ -4,7 +4,7 @@ import { untilTasksEnd } from '../../platform/tasks/tasks';
 import { employeeImportTask } from '../imports/save';
 import { handoverTask } from './handover';
 
-const STAFF_TASKS = [employeeImportTask.kind, handoverTask.kind];
+const STAFF_TASKS: string[] = [employeeImportTask.kind, handoverTask.kind];
 
 /**
  * A transaction that changes employees. It never falls between the steps of a long change to the staff,

@@ -16,12 +16,12 @@ import { faceOf, setPrints } from './queries';
 import { judge, takesSelfies, type Verdict } from './verdict';
 import type { JobPayloads } from '../../../platform/jobs/kinds';
 
-type PendingSelfie = JobPayloads['settle-selfie'];
+type PendingSelfie = JobPayloads['check-selfie'];
 
 export function checkFaceLater(tx: Db, payload: PendingSelfie): Promise<void> {
   return enqueue(tx, {
-    id: `settle-selfie:${payload.punchId}`,
-    kind: 'settle-selfie',
+    id: `check-selfie:${payload.punchId}`,
+    kind: 'check-selfie',
     payload,
   });
 }

@@ -6,6 +6,11 @@ export const operations: Step[] = [
   // Recurring jobs are stored again at the start, under today's names.
   tx => run(tx, 'delete from "jobs" where "id" = "kind"'),
   tx =>
+    run(
+      tx,
+      `update "jobs" set "kind" = 'check-selfie' where "kind" = 'settle-selfie'`,
+    ),
+  tx =>
     createTables(tx, dialectOf(tx), {
       nightlyBackup: {
         columns: { dueAt: 'instant', lastAt: 'instant?', failure: 'text?' },
