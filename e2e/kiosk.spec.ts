@@ -20,6 +20,7 @@ test('HR pairs a kiosk, a worker gets a number, is enrolled and clocks there, an
   await page.getByRole('option').first().click();
   await page.getByRole('button', { name: 'Save' }).click();
   const code = await page.getByText(/^\d{5} \d{5}$/).textContent();
+  // 9001 is taken, and Hana, the HR user, comes before Sari.
   const give = { name: 'Give them numbers' };
   await page.getByRole('button', give).click();
   await page.getByRole('dialog').getByRole('button', give).click();
@@ -30,7 +31,7 @@ test('HR pairs a kiosk, a worker gets a number, is enrolled and clocks there, an
   await expect(tablet.getByText('Monday, 1 March 2027')).toBeVisible();
   await expectAccessible(tablet);
   await tap('Enrol a face');
-  await tablet.getByLabel("The worker's number").fill('9002');
+  await tablet.getByLabel("The worker's number").fill('9003');
   await tablet.getByLabel(/email/i).fill(hr.employee.email);
   await tablet.getByLabel('Password').fill(PASSWORD);
   await tap('Continue');
@@ -42,7 +43,7 @@ test('HR pairs a kiosk, a worker gets a number, is enrolled and clocks there, an
     timeout: 60_000,
   });
 
-  await clock('9002');
+  await clock('9003');
   await expect(tablet.getByRole('status')).toContainText(
     /Clocked in at \d\d:\d\d WIB.*Sari Wulandari/,
   );
