@@ -17,6 +17,7 @@ const targets = {
         'apps/server/src/entry/cli/main.ts',
         'apps/server/src/**/*.worker.ts',
       ],
+      absWorkingDir: process.cwd(),
       entryNames: '[name]',
       outdir: 'dist/server',
       external: Object.keys(dependencies),

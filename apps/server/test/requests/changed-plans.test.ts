@@ -1,4 +1,4 @@
-import { monthCalls, requestCalls } from '@attendance/contract';
+import { monthCalls, requestCalls, rosterCalls } from '@attendance/contract';
 import { datesIn } from '@attendance/rules';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
@@ -322,4 +322,15 @@ describe("leave beyond the end of a shift worker's roster", () => {
       ]),
     );
   });
+});
+
+it('tells the owner of pending leave when a new holiday changes its cost', async () => {
+  const { employee, hr } = await newTeam(server);
+  await ask(employee, leave('2027-04-05', '2027-04-09'));
+  await hr.call(rosterCalls.createHoliday, {
+    body: { date: '2027-04-07', name: 'Libur daerah' },
+  });
+  expect(await notices(employee)).toContain(
+    'Your leave of 5–9 Apr 2027 now costs 4 days, in place of 5 days',
+  );
 });
