@@ -1,5 +1,4 @@
 import { companyCalls, exportCalls, fileCalls } from '@attendance/contract';
-import Sqlite from 'better-sqlite3';
 import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, expect, test } from 'vitest';

@@ -1,6 +1,6 @@
 // What a step is written with. Steps know no table's type and no rule, since those describe today's format.
 import { sql, type Kysely } from 'kysely';
-import { dialectOf, type Db } from '../database/database';
+import type { Db } from '../database/database';
 import { sqlTypeOf, type PlainColumn } from '../schema/columns';
 
 export type Step = (tx: Db) => Promise<void>;

@@ -12,7 +12,6 @@ import {
   valueOn,
   type Employment,
   type Instant,
-  type LocalDate,
 } from '@attendance/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { recountOutdatedDays } from '../../days/catch-up';

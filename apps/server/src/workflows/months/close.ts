@@ -33,12 +33,7 @@ import { untilTasksEnd } from '../../platform/tasks/tasks';
 import { readChecklist, toChecklistGroup, undecidedIn } from './checklist';
 import { figuresInTurns } from './figures';
 import { hasBegun, loadPeriod, stillStands, type Period } from './period';
-import {
-  deleteLockAndFigures,
-  insertLocks,
-  saveFigures,
-  updateLock,
-} from './queries';
+import { insertLocks, saveFigures, updateLock } from './queries';
 
 const MOST_TRIES = 5;
 

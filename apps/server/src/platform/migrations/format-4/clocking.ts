@@ -1,4 +1,5 @@
 import { addColumns, run, type Step } from '../changes';
+import type { Db } from '../../database/database';
 
 /** The first accepted `new_device` punch from a phone that also meets a condition. */
 const acceptFrom = (condition: string): string => `(
@@ -8,7 +9,7 @@ const acceptFrom = (condition: string): string => `(
   order by "reviewedAt" limit 1)`;
 
 export const clocking: Step[] = [
-  async tx => {
+  async (tx: Db): Promise<void> => {
     await addColumns(tx, 'faces', {
       learned: 'text?',
       enrolledBy: 'text?',
@@ -31,7 +32,7 @@ export const clocking: Step[] = [
     );
   },
   // So that an earlier accept, too, can be undone with its trust. Someone's only phone was trusted without one.
-  tx =>
+  (tx: Db): Promise<void> =>
     run(
       tx,
       `create table "accepts" as

@@ -1,16 +1,16 @@
-import { dialectOf } from '../../database/database';
+import { dialectOf, type Db } from '../../database/database';
 import { createTables } from '../../schema/columns';
 import { type Step, run } from '../changes';
 
 export const operations: Step[] = [
   // Recurring jobs are stored again at the start, under today's names.
-  tx => run(tx, 'delete from "jobs" where "id" = "kind"'),
-  tx =>
+  (tx: Db): Promise<void> => run(tx, 'delete from "jobs" where "id" = "kind"'),
+  (tx: Db): Promise<void> =>
     run(
       tx,
       `update "jobs" set "kind" = 'check-selfie' where "kind" = 'settle-selfie'`,
     ),
-  tx =>
+  (tx: Db): Promise<void> =>
     createTables(tx, dialectOf(tx), {
       nightlyBackup: {
         columns: { dueAt: 'instant', lastAt: 'instant?', failure: 'text?' },

@@ -1,7 +1,8 @@
 import { addColumns, run, type Step } from '../changes';
+import type { Db } from '../../database/database';
 
 export const requests: Step[] = [
-  tx =>
+  (tx: Db): Promise<void> =>
     addColumns(tx, 'requests', {
       timeZone: 'text?',
       mustClock: ['int', 0],
@@ -16,8 +17,9 @@ export const requests: Step[] = [
       entryId: 'text?',
       entrySize: 'int?',
     }),
-  tx => addColumns(tx, 'approvals', { decidedTerms: 'text?' }),
-  tx =>
+  (tx: Db): Promise<void> =>
+    addColumns(tx, 'approvals', { decidedTerms: 'text?' }),
+  (tx: Db): Promise<void> =>
     run(
       tx,
       'create index "requests_entryId" on "requests" ("entryId") where "entryId" is not null',
