@@ -51,9 +51,9 @@ function provideChromium() {
 }
 
 const vitest = report =>
-  `vitest run --maxWorkers=50% --reporter=dot --reporter=json --outputFile=${report}`;
+  `vitest run --maxWorkers=75% --reporter=dot --reporter=json --outputFile=${report}`;
 
-async function runWithoutBrowser() {
+async function testServer() {
   // The two runs are in different time zones, neither of them a branch's.
   await run('Rules, and the server on SQLite', vitest, {
     TZ: 'America/Los_Angeles',
@@ -70,6 +70,13 @@ async function runWithoutBrowser() {
   } else {
     missing('PostgreSQL', "the server's tests on it");
   }
+}
+
+async function testApps() {
+  await run(
+    'The phone app and the back office in Chromium',
+    () => 'playwright test --workers=50% --reporter=list,json',
+  );
   await run(
     "The phone's native modules",
     report =>
@@ -82,13 +89,7 @@ provideChromium();
 if (!findProgram(['weed']))
   missing('SeaweedFS', 'the tests of several servers');
 
-await Promise.all([
-  runWithoutBrowser(),
-  run(
-    'The phone app and the back office in Chromium',
-    () => 'playwright test --workers=75% --reporter=list,json',
-  ),
-]);
+await Promise.all([testServer(), testApps()]);
 
 console.log(
   `\n${total.passed} passed, ${total.failed} failed, ${total.skipped} skipped`,
