@@ -24,8 +24,11 @@ export async function copyRows(batchesOf: TableReader, tx: Db): Promise<void> {
   }
 }
 
-export async function vacuumInto(db: Db, file: string): Promise<void> {
-  await sql`vacuum into ${file}`.execute(db);
+export async function sqliteFileOf(db: Db): Promise<string | undefined> {
+  const { rows } = await sql<{
+    file: string;
+  }>`select file from pragma_database_list`.execute(db);
+  return rows[0]?.file;
 }
 
 /** Rewrites a SQLite file without its free pages, in which erased text may still stand. Nothing else may be using it. */

@@ -1,3 +1,5 @@
+import Sqlite from 'better-sqlite3';
+import { fsyncSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SYSTEM, type Database } from './database';
@@ -5,7 +7,7 @@ import { formatOf, migrate } from '../migrations/migrate';
 import { chunksOf } from './prepared';
 import { openSqlite } from './sqlite';
 import type { FileStore } from '../stores/store';
-import { copyRows, vacuumInto } from './copy-queries';
+import { copyRows, sqliteFileOf } from './copy-queries';
 import { withScratchFolder } from '../scratch';
 
 /** Copies a database as it stands at one moment, in its own format, into an empty one of either kind. */
@@ -19,16 +21,34 @@ export async function copyDatabase(
   );
 }
 
+const PAGES_PER_SYNC = 2000;
+
+/** Syncs as it goes, since one sync of the whole copy would keep the disk from a punch's. */
+async function copyPages(from: Database, file: string): Promise<void> {
+  const copy = await open(file, 'wx');
+  const source = new Sqlite(await sqliteFileOf(from.read), { readonly: true });
+  try {
+    // An open read keeps one moment in view. Without it, each new punch would restart the copy.
+    source.exec('begin; select 1 from sqlite_master');
+    await source.backup(file, {
+      progress() {
+        fsyncSync(copy.fd);
+        return PAGES_PER_SYNC;
+      },
+    });
+    await copy.sync();
+  } finally {
+    source.close();
+    await copy.close();
+  }
+}
+
 /** Every backup is a SQLite file, so that it can be restored to either kind of database. */
 export async function copyToSqlite(
   from: Database,
   file: string,
 ): Promise<void> {
-  if (from.dialect === 'sqlite') {
-    await vacuumInto(from.read, file);
-    const written = await open(file, 'r+');
-    return written.sync().finally(() => written.close());
-  }
+  if (from.dialect === 'sqlite') return copyPages(from, file);
   const to = openSqlite(file);
   await copyDatabase(from, to).finally(() => to.close());
 }
