@@ -13,16 +13,14 @@ const date = '2027-03-01';
 const RUNS = { seed: 17, numRuns: 500 };
 
 /** Scans on the quarter hour, from 07:00 to 22:00. */
-const anyScans = fc
-  .uniqueArray(fc.nat(60), { maxLength: 5 })
-  .map(quarters =>
-    quarters.map(n =>
-      scan('03-01 07:00', {
-        id: `scan ${n}`,
-        at: at('03-01 07:00') + n * 15 * MINUTE,
-      }),
-    ),
-  );
+const anyScans = fc.uniqueArray(fc.nat(60), { maxLength: 5 }).map(quarters =>
+  quarters.map(n =>
+    scan('03-01 07:00', {
+      id: `scan ${n}`,
+      at: at('03-01 07:00') + n * 15 * MINUTE,
+    }),
+  ),
+);
 
 test("wherever the shift's time is offered, it makes a present day, and keeps the punch at the other end", () => {
   let offered = 0;
